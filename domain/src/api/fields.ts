@@ -1,0 +1,60 @@
+import {z} from 'zod';
+import {AMOUNT_DIGITS, decimalProblem, PRICE_DECIMALS, QTY_DECIMALS, QTY_DIGITS, type DecimalRule} from '../decimal';
+import type {FieldErrorCode} from '../errors';
+
+export const MAX_LINES = 2000;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_BODY_BYTES = 1024 * 1024;
+
+const decimal = (rule: DecimalRule) =>
+  z.string('required').superRefine((value, context) => {
+    const problem = decimalProblem(value, rule);
+    if (problem) context.addIssue({code: 'custom', message: problem});
+  });
+
+export const qtyField = decimal({decimals: QTY_DECIMALS, digits: QTY_DIGITS, sign: 'notNegative'});
+export const positiveQtyField = decimal({decimals: QTY_DECIMALS, digits: QTY_DIGITS, sign: 'positive'});
+export const signedQtyField = decimal({decimals: QTY_DECIMALS, digits: QTY_DIGITS, sign: 'any'});
+export const priceField = decimal({decimals: PRICE_DECIMALS, digits: AMOUNT_DIGITS, sign: 'positive'});
+/** `parseAmount` then holds these to the currency's own decimals. */
+export const amountField = decimal({decimals: PRICE_DECIMALS, digits: AMOUNT_DIGITS, sign: 'notNegative'});
+export const positiveAmountField = priceField;
+
+/** Trimmed, and possibly empty. PostgreSQL cannot store NUL. */
+export const textField = (maxLength: number, tooLong: FieldErrorCode = 'too_long') =>
+  z
+    .string('required')
+    .trim()
+    .max(maxLength, tooLong)
+    .refine(value => !value.includes('\0'), 'bad_characters');
+
+export const nameField = (maxLength = 200) => textField(maxLength).min(1, 'required');
+export const noteField = textField(MAX_NOTE_LENGTH, 'note_too_long');
+export const searchField = textField(200).optional();
+
+export const idField = z
+  .string('required')
+  .min(1, 'required')
+  .regex(/^[\w-]{0,64}$/, 'invalid');
+export const idParams = z.object({id: idField});
+export const dayField = z.iso.date('not_a_date').regex(/^2[01]/, 'not_a_date');
+export const timeField = z.iso.datetime({offset: true, error: 'invalid'});
+export const flagQuery = z.enum(['true', 'false']);
+
+export const linesField = <Line extends z.ZodType>(line: Line) =>
+  z.array(line, 'required').min(1, 'no_lines').max(MAX_LINES, 'too_many_lines');
+
+export const pageQuery = z.object({
+  limit: z.coerce.number<number>().int().min(1).max(200).default(50),
+  cursor: textField(2000).optional(),
+});
+
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({items: z.array(item), nextCursor: z.string().nullable()});
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export const okResponse = z.object({ok: z.literal(true)});

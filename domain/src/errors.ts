@@ -1,0 +1,86 @@
+/** Each refusal's HTTP status and English text. The app translates by code, with the same `{{params}}`. */
+export const errors = {
+  invalid_input: [400, 'Invalid input: {{detail}}'],
+  not_signed_in: [401, 'Sign in to continue'],
+  wrong_credentials: [401, 'wrong credentials'],
+  account_disabled: [403, 'account disabled'],
+  forbidden: [403, 'Your role may not do this'],
+  not_found: [404, 'Not found'],
+  idempotency_mismatch: [409, 'This idempotency key was already used with other content'],
+  too_large: [413, 'Too large: the limit is {{limit}}'],
+  too_fast: [429, 'Too many requests. Wait a moment and try again'],
+  internal: [500, 'The server could not finish this. Try again'],
+
+  amount_decimals: [400, 'An amount in {{currency}} has at most {{decimals}} decimals'],
+  total_too_large: [400, 'A total must be below 1,000,000,000,000'],
+
+  // Accounts and settings
+
+  // Catalogue and stock
+
+  // Scanning
+  code_not_recognised: [404, 'Code not recognised'],
+
+  // Orders and deliveries
+  order_not_found: [404, 'Order not found'],
+  order_changed: [409, 'This order has already changed. Look at it again'],
+  order_stopped: [409, 'This order was stopped'],
+  over_credit_limit: [409, 'This order is over the credit limit and needs approval'],
+  unknown_product: [400, 'A product on this order does not exist'],
+  product_unavailable: [409, '{{product}} is no longer available'],
+  no_supplier_price: [409, '{{product}} has no price from this supplier. Enter one'],
+  price_changed: [409, 'The price of {{product}} is now {{price}}'],
+  wrong_party: [400, 'Choose a customer for a sales order, or a supplier for a purchase'],
+  not_a_driver: [400, 'Choose an active driver'],
+  date_in_past: [400, 'The due date cannot be in the past'],
+  not_a_delivery_day: [400, 'There are no deliveries on that day'],
+  lines_mismatch: [400, 'Give every line of the order exactly once'],
+  over_delivery: [400, 'Delivered exceeds ordered'],
+  bad_signature: [400, 'The signature must be a PNG image with something drawn on it'],
+  delivery_conflict: [409, 'The order changed before this arrived. The manager has your signed delivery to review'],
+  return_too_large: [409, 'Only {{qty}} of {{product}} can be returned'],
+  already_resolved: [409, 'This was already resolved'],
+  wrong_outcome: [400, 'Close a remainder; restock, write off or reject a return'],
+  remainder_moved_on: [409, 'This remainder is already on a later order'],
+
+  // Billing and documents
+
+  // Production and reports
+} as const satisfies Record<string, readonly [number, string]>;
+
+/** What can be wrong with one field. A schema's issue carries one of these codes as its message. */
+export const fieldErrors = {
+  required: 'Required',
+  invalid: 'Not valid',
+  too_long: 'Too long',
+  bad_characters: 'Contains characters that cannot be stored',
+  not_a_number: 'Enter a number',
+  negative: 'Must be 0 or more',
+  not_positive: 'Must be greater than 0',
+  qty_decimals: 'At most 3 decimals',
+  price_decimals: 'At most 4 decimals',
+  qty_too_large: 'Must be below 1,000,000,000',
+  amount_too_large: 'Must be below 1,000,000,000,000',
+  not_a_date: 'Enter a date between 2000 and 2199 as YYYY-MM-DD',
+  no_lines: 'Add at least one line',
+  too_many_lines: 'At most 2,000 lines',
+  note_too_long: 'At most 2,000 characters',
+} as const;
+
+export type ErrorCode = keyof typeof errors;
+export type FieldErrorCode = keyof typeof fieldErrors;
+export type ErrorParams = Record<string, string | number>;
+
+export class DomainError extends Error {
+  readonly code: ErrorCode;
+  readonly params: ErrorParams;
+  readonly status: number;
+
+  constructor(code: ErrorCode, params: ErrorParams = {}) {
+    const [status, text] = errors[code];
+    super(text.replace(/{{(\w+)}}/g, (_, name: string) => String(params[name])));
+    this.code = code;
+    this.params = params;
+    this.status = status;
+  }
+}

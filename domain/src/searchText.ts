@@ -1,0 +1,22 @@
+// Letters with a stroke have no decomposition, so normalising alone leaves them.
+const PLAIN_LETTERS: Record<string, string> = {
+  đ: 'd',
+  ł: 'l',
+  ø: 'o',
+  ħ: 'h',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
+
+/** Text as searches compare it: lower case, without accents or extra spaces. */
+export const searchText = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[đłøħıßæœς]/g, letter => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/\s+/g, ' ')
+    .trim();
