@@ -4,4 +4,8 @@ export * from './decimal';
 export * from './errors';
 export * from './money';
 export * from './roles';
+export * from './scanning/barcode';
+export * from './scanning/gs1';
+export * from './scanning/gtin';
 export * from './searchText';
+export * from './typedNumber';

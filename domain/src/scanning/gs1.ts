@@ -40,9 +40,12 @@ function splitElements(text: string): string[] | null {
 
 /** `(01)…(3103)…`, as printed under the bars and as some decoders report it. */
 const bracketedElements = (text: string): string[] =>
-  text
-    .split(/(?=\(\d{2,4}\))/)
-    .map(element => element.replace(/^\((\d{2,4})\)/, '$1').replaceAll(GROUP_SEPARATOR, '').trim());
+  text.split(/(?=\(\d{2,4}\))/).map(element =>
+    element
+      .replace(/^\((\d{2,4})\)/, '$1')
+      .replaceAll(GROUP_SEPARATOR, '')
+      .trim(),
+  );
 
 /** GS1 Digital Link: `https://host/any/path/01/<gtin>/10/<lot>?3103=<weight>`. The link is never opened. */
 function linkElements(link: string): string[] | null {
