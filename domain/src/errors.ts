@@ -42,7 +42,6 @@ export const errors = {
   return_too_large: [409, 'Only {{qty}} of {{product}} can be returned'],
   already_resolved: [409, 'This was already resolved'],
   wrong_outcome: [400, 'Close a remainder; restock, write off or reject a return'],
-  remainder_moved_on: [409, 'This remainder is already on a later order'],
 
   // Billing and documents
 

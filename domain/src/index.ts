@@ -9,3 +9,6 @@ export * from './scanning/gs1';
 export * from './scanning/gtin';
 export * from './searchText';
 export * from './typedNumber';
+export * from './orderSteps';
+export * from './phoneTime';
+export * from './reconcile';

@@ -1,0 +1,125 @@
+import {z} from 'zod';
+import {ORDER_STATUSES, ORDER_TYPES} from '../orderSteps';
+
+const text = z.string();
+const maybe = z.string().nullable();
+
+export const orderSummarySchema = z.object({
+  id: text,
+  code: text,
+  type: z.enum(ORDER_TYPES),
+  status: z.enum(ORDER_STATUSES),
+  partyId: text,
+  partyName: text,
+  createdBy: text,
+  createdAt: text,
+  dueDate: text,
+  checkedAt: maybe,
+  acceptedAt: maybe,
+  deliveredAt: maybe,
+  stoppedAt: maybe,
+  revision: z.number(),
+  driverId: maybe,
+  driverName: maybe,
+  parentOrderId: maybe.describe('The short order that this one follows up, or the order that a return came from'),
+  parentOrderCode: maybe,
+  total: text,
+  lineCount: z.number(),
+  previewLines: z.array(z.object({name: text, unit: text, qty: text, amount: text})).describe('The first two lines'),
+  hasShortfall: z.boolean(),
+  discrepancyTotal: maybe.optional().describe('Manager and supplier only'),
+  overCreditLimit: z.boolean().optional().describe('Manager only. True until a manager approves'),
+});
+export type OrderSummary = z.infer<typeof orderSummarySchema>;
+
+export const OUTSTANDING_OUTCOMES = ['delivered', 'carried', 'closed', 'restock', 'write_off', 'reject'] as const;
+export type OutstandingOutcome = (typeof OUTSTANDING_OUTCOMES)[number];
+
+export const orderLineSchema = z.object({
+  id: text,
+  productId: text,
+  sku: text,
+  name: text,
+  unit: text,
+  qtyOrdered: text,
+  qtyCounted: maybe,
+  qtyDelivered: maybe,
+  qtyBefore: text.describe('Delivered by earlier orders of the chain'),
+  unitPrice: text,
+  amount: text,
+  reason: maybe.describe('Why a returned line came back'),
+  remainder: z
+    .object({
+      qty: text.describe('Still to come or called off, wherever the chain has got to'),
+      state: z.enum(['coming', 'delivered', 'closed']),
+      dueDate: maybe,
+      followUpOrderId: maybe,
+    })
+    .nullable(),
+  qtyReturnable: text.optional().describe('On a delivered sales order'),
+  priceOverridden: z.boolean().optional().describe('Manager only'),
+  stockOnHand: text.optional().describe('Manager only, on an open sales order'),
+  stockAvailable: text.optional().describe('On hand less all that is reserved, this line included'),
+});
+export type OrderLine = z.infer<typeof orderLineSchema>;
+
+export const ORDER_EVENT_KINDS = [
+  'status',
+  'date_changed',
+  'driver_changed',
+  'driver_planned',
+  'driver_accepted',
+  'lines_changed',
+  'credit_approved',
+  'attempt_failed',
+  'stopped',
+  'resumed',
+  'signature_filed',
+] as const;
+export type OrderEventKind = (typeof ORDER_EVENT_KINDS)[number];
+
+export const orderEventSchema = z.object({
+  id: text,
+  kind: z.enum(ORDER_EVENT_KINDS),
+  status: z.enum(ORDER_STATUSES),
+  at: text,
+  dueDate: maybe.describe('The new date of a date_changed event'),
+  // The rest is for the manager only.
+  byName: text.optional(),
+  driverId: maybe.optional(),
+  driverName: maybe.optional(),
+  lat: z.number().nullable().optional(),
+  lng: z.number().nullable().optional(),
+  reason: maybe.optional(),
+});
+export type OrderEvent = z.infer<typeof orderEventSchema>;
+
+export const signatureSchema = z.object({
+  id: text,
+  signerName: text,
+  signedAt: text,
+  receivedAt: text,
+  clockFlagged: z.boolean(),
+});
+export type Signature = z.infer<typeof signatureSchema>;
+
+export const orderSchema = orderSummarySchema.extend({
+  note: text,
+  partyAddress: text,
+  partyPhone: maybe,
+  lines: z.array(orderLineSchema),
+  events: z.array(orderEventSchema).describe('Newest first'),
+  signature: signatureSchema.nullable(),
+  invoicedTotal: maybe,
+  linkedOrders: z
+    .array(orderSummarySchema.pick({id: true, code: true, type: true, status: true, dueDate: true, stoppedAt: true}))
+    .describe('Its follow-up and returns, as far as the reader may see them'),
+  qrToken: text.optional().describe('Manager and supplier only'),
+  discrepancies: z.array(z.object({lineId: text, difference: text, amount: text})).optional(),
+  // The rest is for the manager only.
+  removedLines: z.array(orderLineSchema).optional(),
+  otherSignatures: z.array(signatureSchema).optional(),
+  plannedDriverId: maybe.optional().describe('Who gets a follow-up once it is checked'),
+  shortOfStock: z.boolean().optional(),
+});
+export type Order = z.infer<typeof orderSchema>;

@@ -1,0 +1,117 @@
+import {z} from 'zod';
+import {ORDER_STATUSES} from '../orderSteps';
+import {flagQuery, idField, idParams, okResponse, pageOf, pageQuery, searchField} from './fields';
+import {OUTSTANDING_OUTCOMES} from './orderRecords';
+import {reasonField} from './orders';
+import {route} from './route';
+
+const text = z.string();
+const maybe = z.string().nullable();
+
+export const OUTSTANDING_KINDS = ['remainder_next_day', 'returned'] as const;
+export type OutstandingKind = (typeof OUTSTANDING_KINDS)[number];
+
+const partyKind = z.enum(['customer', 'supplier']);
+
+export const outstandingSchema = z.object({
+  id: text,
+  kind: z.enum(OUTSTANDING_KINDS),
+  orderId: text,
+  orderCode: text,
+  orderLineId: text,
+  partyId: text,
+  partyName: text,
+  partyKind,
+  productId: text,
+  name: text,
+  unit: text,
+  qty: text,
+  qtyFirstOrdered: text.describe('For a remainder, what the first order of the chain asked for'),
+  reason: maybe.describe('A shortfall reason, or the words given for a return'),
+  shortfallNumber: z.number().describe('1 for the first shortfall of a chain'),
+  createdAt: text,
+  resolved: z.boolean(),
+  resolvedAt: maybe,
+  outcome: z.enum(OUTSTANDING_OUTCOMES).nullable(),
+  resolutionReason: maybe,
+  stockOnHand: text,
+  nextPurchase: z.object({orderId: text, code: text, qty: text, dueDate: text}).nullable(),
+  followUpOrderId: maybe,
+  followUp: z
+    .object({
+      code: text,
+      status: z.enum(ORDER_STATUSES),
+      dueDate: text,
+      revision: z.number(),
+      failedAttempts: z.number(),
+      driverId: maybe.describe('The assigned driver, or the one who gets it once it is checked'),
+      driverName: maybe,
+    })
+    .nullable(),
+});
+export type Outstanding = z.infer<typeof outstandingSchema>;
+
+export const vanItemSchema = z.object({
+  id: text,
+  orderId: text,
+  orderCode: text,
+  productId: text,
+  name: text,
+  unit: text,
+  qty: text,
+  driverId: maybe.describe('Null for goods that were checked and never left the dock'),
+  driverName: maybe,
+  createdAt: text,
+});
+export type VanItem = z.infer<typeof vanItemSchema>;
+
+export const outstandingRoutes = {
+  listOutstanding: route({
+    method: 'GET',
+    path: '/outstanding',
+    roles: ['manager'],
+    summary: 'Remainders and returned goods, newest first. With `resolved=false` they come party by party',
+    query: pageQuery.extend({
+      resolved: flagQuery.optional(),
+      kind: z.enum(OUTSTANDING_KINDS).optional(),
+      partyId: idField.optional(),
+      partyKind: partyKind.optional(),
+      overdue: flagQuery.optional(),
+      q: searchField,
+    }),
+    response: pageOf(outstandingSchema),
+  }),
+  countOutstanding: route({
+    method: 'GET',
+    path: '/outstanding-counts',
+    roles: ['manager'],
+    summary: 'What waits for the manager',
+    response: z.record(z.enum(['remainders', 'overdue', 'returns', 'submissions', 'vanItems']), z.number()),
+  }),
+  resolveOutstanding: route({
+    method: 'POST',
+    path: '/outstanding/:id/resolve',
+    roles: ['manager'],
+    summary: 'Close a remainder, or restock, write off or reject returned goods',
+    params: idParams,
+    body: z.object({outcome: z.enum(['closed', 'restock', 'write_off', 'reject']), reason: reasonField.optional()}),
+    response: outstandingSchema,
+  }),
+  listVanItems: route({
+    method: 'GET',
+    path: '/van-items',
+    roles: ['manager'],
+    summary: 'Goods that were loaded and not delivered, and are still to come back',
+    query: pageQuery,
+    response: pageOf(vanItemSchema),
+  }),
+  settleVanItem: route({
+    method: 'POST',
+    path: '/van-items/:id/settle',
+    roles: ['manager'],
+    summary: 'Mark goods as back on the shelf, or as lost, which takes them out of stock',
+    params: idParams,
+    body: z.object({outcome: z.enum(['shelved', 'lost'])}),
+    response: okResponse,
+  }),
+};

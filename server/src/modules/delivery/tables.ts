@@ -1,0 +1,72 @@
+import type {OutstandingKind, OutstandingOutcome, Submission} from '@wdm/domain';
+
+export interface SignatureRow {
+  id: string;
+  orderId: string;
+  signerName: string;
+  signedAt: string;
+  receivedAt: string;
+  clockFlaggedAt: string | null;
+  /** Null while its submission waits for review, or was dismissed. */
+  filedAt: string | null;
+  image: Buffer;
+}
+
+export interface OutstandingRow {
+  id: string;
+  kind: OutstandingKind;
+  orderId: string;
+  orderLineId: string;
+  rootLineId: string;
+  partyId: string;
+  productId: string;
+  qty: bigint;
+  amount: bigint;
+  reason: string | null;
+  shortfallNumber: bigint;
+  followUpOrderId: string | null;
+  followUpLineId: string | null;
+  /** The business day of the shortfall or the return. */
+  day: string;
+  createdAt: string;
+  stockAnnouncedAt: string | null;
+  resolvedAt: string | null;
+  resolvedBy: string | null;
+  outcome: OutstandingOutcome | null;
+  resolutionReason: string | null;
+}
+
+export interface SubmissionRow {
+  id: string;
+  orderId: string;
+  driverId: string;
+  entryKey: string;
+  signatureId: string;
+  cause: Submission['cause'];
+  /** JSON of the request's fields. */
+  content: string;
+  outcome: Submission['outcome'];
+  reviewedAt: string | null;
+  reviewedBy: string | null;
+}
+
+export interface VanItemRow {
+  id: string;
+  orderId: string;
+  orderLineId: string;
+  rootLineId: string;
+  productId: string;
+  driverId: string | null;
+  qty: bigint;
+  createdAt: string;
+  settledAt: string | null;
+  /** `void` when a signed delivery shows that the goods were handed over after all. */
+  outcome: 'shelved' | 'lost' | 'reloaded' | 'void' | null;
+}
+
+export interface DeliveryTables {
+  signatures: SignatureRow;
+  outstanding: OutstandingRow;
+  submissions: SubmissionRow;
+  van_items: VanItemRow;
+}
