@@ -17,6 +17,17 @@ export const errors = {
   // Accounts and settings
 
   // Catalogue and stock
+  no_such_product: [400, 'That product does not exist'],
+  no_such_category: [400, 'Choose a category that is not archived'],
+  category_exists: [409, 'There is already a category named {{name}} here'],
+  category_loop: [400, 'A category cannot be inside itself'],
+  category_in_use: [409, 'Move or archive its products and subcategories first'],
+  sku_taken: [409, 'This SKU already belongs to {{product}}'],
+  barcode_taken: [409, 'This code already belongs to {{product}}'],
+  party_code_taken: [409, 'This code already belongs to {{party}}'],
+  not_a_customer: [400, 'Only a customer has own prices. A supplier keeps its price list'],
+  price_date_taken: [409, 'This product already has a price from that date. Edit that one'],
+  stock_too_large: [409, 'Stock must stay below 1,000,000,000,000'],
 
   // Scanning
   code_not_recognised: [404, 'Code not recognised'],
@@ -62,6 +73,9 @@ export const fieldErrors = {
   qty_too_large: 'Must be below 1,000,000,000',
   amount_too_large: 'Must be below 1,000,000,000,000',
   not_a_date: 'Enter a date between 2000 and 2199 as YYYY-MM-DD',
+  not_zero: 'Must not be 0',
+  terms_days: 'Enter a whole number of days from 0 to 365',
+  customer_or_supplier: 'Must be customer or supplier',
   no_lines: 'Add at least one line',
   too_many_lines: 'At most 2,000 lines',
   note_too_long: 'At most 2,000 characters',

@@ -1,6 +1,10 @@
 import {deliveryRoutes} from './delivery';
 import {orderRoutes} from './orders';
 import {outstandingRoutes} from './outstanding';
+import {catalogueRoutes} from './catalogue';
+import {partyRoutes} from './parties';
+import {priceListRoutes} from './priceList';
+import {stockRoutes} from './stock';
 import {scanningRoutes} from './scanning';
 
 export * from './delivery';
@@ -8,6 +12,10 @@ export * from './fields';
 export * from './orderRecords';
 export * from './orders';
 export * from './outstanding';
+export * from './catalogue';
+export * from './parties';
+export * from './priceList';
+export * from './stock';
 export * from './route';
 export * from './scanning';
 
@@ -15,6 +23,10 @@ export const routes = {
   ...orderRoutes,
   ...deliveryRoutes,
   ...outstandingRoutes,
+  ...catalogueRoutes,
+  ...partyRoutes,
+  ...priceListRoutes,
+  ...stockRoutes,
   ...scanningRoutes,
 };
 

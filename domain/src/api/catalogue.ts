@@ -1,0 +1,169 @@
+import {z} from 'zod';
+import {
+  flagQuery,
+  idField,
+  idParams,
+  nameField,
+  okResponse,
+  pageOf,
+  pageQuery,
+  positiveQtyField,
+  priceField,
+  qtyField,
+  searchField,
+  textField,
+} from './fields';
+import {route} from './route';
+
+const MAX_BARCODE_LENGTH = 100;
+
+const categorySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  parentId: z.string().nullable(),
+  path: z.string().describe('The names from the top category down, joined by " / "'),
+  productCount: z.number().describe('Products on sale here and in its subcategories'),
+  archivedAt: z.string().nullable(),
+});
+export type Category = z.infer<typeof categorySchema>;
+
+const productNameSchema = z.object({id: z.string(), sku: z.string(), name: z.string(), unit: z.string()});
+
+const productSchema = productNameSchema.extend({
+  categoryId: z.string(),
+  barcode: z.string().nullable().describe('The first code that stands for one unit'),
+  salePrice: z.string(),
+  stockOnHand: z.string(),
+  lowStockLevel: z.string(),
+  archivedAt: z.string().nullable(),
+});
+export type Product = z.infer<typeof productSchema>;
+
+const productDetailSchema = productSchema.extend({
+  categoryName: z.string(),
+  barcodes: z.array(z.object({id: z.string(), code: z.string(), packQty: z.string()})),
+  reserved: z.string().describe('What open sales orders still need'),
+  available: z.string().describe('On hand less reserved'),
+  loaded: z.string().describe('On hand, but checked or on a van'),
+  onShelf: z.string().describe('On hand less loaded: what a shelf count should find'),
+  incoming: z.string().describe('On open purchase orders'),
+});
+export type ProductDetail = z.infer<typeof productDetailSchema>;
+
+const catalogueItemSchema = productNameSchema.extend({categoryId: z.string(), price: z.string()});
+export type CatalogueItem = z.infer<typeof catalogueItemSchema>;
+
+export const categoryInput = z.object({name: nameField(100), parentId: idField.nullish()});
+
+export const productInput = z.object({
+  sku: nameField(64),
+  name: nameField(),
+  categoryId: idField,
+  unit: nameField(30),
+  salePrice: priceField,
+  barcode: textField(MAX_BARCODE_LENGTH).nullish(),
+  lowStockLevel: qtyField.optional(),
+});
+
+export const barcodeInput = z.object({code: nameField(MAX_BARCODE_LENGTH), packQty: positiveQtyField.default('1')});
+
+export const productFilter = pageQuery.extend({
+  q: searchField.describe('Words of the name or SKU, or a whole barcode'),
+  categoryId: idField.optional().describe('Includes its subcategories'),
+  ids: z
+    .string()
+    .regex(/^[\w-]{1,64}(,[\w-]{1,64}){0,199}$/, 'invalid')
+    .optional()
+    .describe('Only these products: up to 200 ids joined by commas'),
+});
+export type ProductFilter = z.infer<typeof productFilter>;
+
+export const catalogueRoutes = {
+  listCategories: route({
+    method: 'GET',
+    path: '/categories',
+    roles: ['manager', 'customer'],
+    summary: 'List categories, each before its subcategories. A customer gets those with products on sale',
+    query: pageQuery.extend({
+      q: searchField,
+      parentId: idField.optional().describe('Only its direct subcategories; `top` for those without a parent'),
+      archived: flagQuery.optional(),
+    }),
+    response: pageOf(categorySchema),
+  }),
+  createCategory: route({
+    method: 'POST',
+    path: '/categories',
+    roles: ['manager'],
+    summary: 'Add a category',
+    body: categoryInput,
+    response: categorySchema,
+  }),
+  updateCategory: route({
+    method: 'PUT',
+    path: '/categories/:id',
+    roles: ['manager'],
+    summary: 'Rename, move, archive or restore a category',
+    params: idParams,
+    body: categoryInput.extend({archived: z.boolean()}).partial(),
+    response: categorySchema,
+  }),
+  listProducts: route({
+    method: 'GET',
+    path: '/products',
+    roles: ['manager'],
+    summary: 'List products by name, with their stock',
+    query: productFilter.extend({archived: flagQuery.optional()}),
+    response: pageOf(productSchema),
+  }),
+  getProduct: route({
+    method: 'GET',
+    path: '/products/:id',
+    roles: ['manager'],
+    summary: 'Read a product with its codes and stock figures',
+    params: idParams,
+    response: productDetailSchema,
+  }),
+  createProduct: route({
+    method: 'POST',
+    path: '/products',
+    roles: ['manager'],
+    summary: 'Add a product',
+    body: productInput,
+    response: productDetailSchema,
+  }),
+  updateProduct: route({
+    method: 'PUT',
+    path: '/products/:id',
+    roles: ['manager'],
+    summary: 'Change, archive or restore a product',
+    params: idParams,
+    body: productInput.omit({barcode: true}).extend({archived: z.boolean()}).partial(),
+    response: productDetailSchema,
+  }),
+  addBarcode: route({
+    method: 'POST',
+    path: '/products/:id/barcodes',
+    roles: ['manager'],
+    summary: 'Give a product another code, with the quantity that one scan of it counts',
+    params: idParams,
+    body: barcodeInput,
+    response: productDetailSchema,
+  }),
+  removeBarcode: route({
+    method: 'DELETE',
+    path: '/products/:id/barcodes/:barcodeId',
+    roles: ['manager'],
+    summary: 'Take a code off a product',
+    params: idParams.extend({barcodeId: idField}),
+    response: okResponse,
+  }),
+  listCatalogue: route({
+    method: 'GET',
+    path: '/catalogue',
+    roles: ['customer'],
+    summary: "List the products on sale by name, at the customer's own prices",
+    query: productFilter,
+    response: pageOf(catalogueItemSchema),
+  }),
+};

@@ -1,0 +1,120 @@
+import {z} from 'zod';
+import {productFilter} from './catalogue';
+import {
+  amountField,
+  flagQuery,
+  idField,
+  idParams,
+  nameField,
+  okResponse,
+  pageOf,
+  pageQuery,
+  priceField,
+  searchField,
+  textField,
+} from './fields';
+import {route} from './route';
+
+export const PARTY_KINDS = ['customer', 'supplier'] as const;
+export type PartyKind = (typeof PARTY_KINDS)[number];
+
+const partySchema = z.object({
+  id: z.string(),
+  code: z.string(),
+  kind: z.enum(PARTY_KINDS),
+  name: z.string(),
+  address: z.string(),
+  phone: z.string(),
+  creditLimit: z.string().nullable(),
+  paymentTermsDays: z.number().nullable().describe("Null follows the business's terms"),
+  archivedAt: z.string().nullable(),
+});
+export type Party = z.infer<typeof partySchema>;
+
+const partyProductSchema = z.object({
+  id: z.string(),
+  sku: z.string(),
+  name: z.string(),
+  unit: z.string(),
+  salePrice: z.string(),
+  ownPrice: z.string().nullable().describe("The customer's own price, or the supplier's price in effect today"),
+  price: z.string().nullable().describe('What an order placed now would use; null if the supplier has no price'),
+  stockOnHand: z.string(),
+});
+export type PartyProduct = z.infer<typeof partyProductSchema>;
+
+export const partyInput = z.object({
+  code: nameField(40),
+  kind: z.enum(PARTY_KINDS, 'customer_or_supplier'),
+  name: nameField(),
+  address: textField(500),
+  phone: textField(40).optional(),
+  creditLimit: amountField.nullish(),
+  paymentTermsDays: z.int('terms_days').min(0, 'terms_days').max(365, 'terms_days').nullish(),
+});
+
+export const customerPriceInput = z.object({price: priceField});
+
+const priceParams = idParams.extend({productId: idField});
+
+export const partyRoutes = {
+  listParties: route({
+    method: 'GET',
+    path: '/parties',
+    roles: ['manager'],
+    summary: 'List customers and suppliers by name',
+    query: pageQuery.extend({kind: z.enum(PARTY_KINDS).optional(), q: searchField, archived: flagQuery.optional()}),
+    response: pageOf(partySchema),
+  }),
+  getParty: route({
+    method: 'GET',
+    path: '/parties/:id',
+    roles: ['manager'],
+    summary: 'Read a customer or supplier',
+    params: idParams,
+    response: partySchema,
+  }),
+  createParty: route({
+    method: 'POST',
+    path: '/parties',
+    roles: ['manager'],
+    summary: 'Add a customer or supplier',
+    body: partyInput,
+    response: partySchema,
+  }),
+  updateParty: route({
+    method: 'PUT',
+    path: '/parties/:id',
+    roles: ['manager'],
+    summary: 'Change, archive or restore a customer or supplier',
+    params: idParams,
+    body: partyInput.omit({kind: true}).extend({archived: z.boolean()}).partial(),
+    response: partySchema,
+  }),
+  listPartyProducts: route({
+    method: 'GET',
+    path: '/parties/:id/products',
+    roles: ['manager'],
+    summary: 'List the products on sale at the prices of one customer or supplier',
+    params: idParams,
+    query: productFilter.extend({ownPrice: flagQuery.optional().describe('Only those with, or without, an own price')}),
+    response: pageOf(partyProductSchema),
+  }),
+  setCustomerPrice: route({
+    method: 'PUT',
+    path: '/parties/:id/prices/:productId',
+    roles: ['manager'],
+    summary: "Set a customer's own price for a product",
+    params: priceParams,
+    body: customerPriceInput,
+    response: z.object({partyId: z.string(), productId: z.string(), price: z.string()}),
+  }),
+  removeCustomerPrice: route({
+    method: 'DELETE',
+    path: '/parties/:id/prices/:productId',
+    roles: ['manager'],
+    summary: 'Put a customer back on the sale price of a product',
+    params: priceParams,
+    response: okResponse,
+  }),
+};
