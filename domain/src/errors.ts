@@ -55,6 +55,10 @@ export const errors = {
   wrong_outcome: [400, 'Close a remainder; restock, write off or reject a return'],
 
   // Billing and documents
+  not_a_customer: [400, 'Choose a customer'],
+  already_reversed: [409, 'This payment was already reversed'],
+  no_labels: [404, 'There are no products to label'],
+  too_many_labels: [400, 'At most {{limit}} labels at a time. Choose one category'],
 
   // Production and reports
 } as const satisfies Record<string, readonly [number, string]>;

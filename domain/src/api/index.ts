@@ -1,4 +1,6 @@
+import {billingRoutes} from './billing';
 import {deliveryRoutes} from './delivery';
+import {documentRoutes} from './documents';
 import {orderRoutes} from './orders';
 import {outstandingRoutes} from './outstanding';
 import {catalogueRoutes} from './catalogue';
@@ -7,7 +9,9 @@ import {priceListRoutes} from './priceList';
 import {stockRoutes} from './stock';
 import {scanningRoutes} from './scanning';
 
+export * from './billing';
 export * from './delivery';
+export * from './documents';
 export * from './fields';
 export * from './orderRecords';
 export * from './orders';
@@ -22,6 +26,8 @@ export * from './scanning';
 export const routes = {
   ...orderRoutes,
   ...deliveryRoutes,
+  ...billingRoutes,
+  ...documentRoutes,
   ...outstandingRoutes,
   ...catalogueRoutes,
   ...partyRoutes,
