@@ -1,0 +1,41 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Overlays} from './components/common/Sheet';
+import {SignInScreen} from './features/account/screens/SignInScreen';
+import type {Notifier} from './services/notifier/Notifier';
+import {createSocketNotifier} from './services/notifier/socketNotifier';
+import {persister, queryClient} from './services/queryClient';
+import {SignedIn} from './SignedIn';
+import {restoreSession, SignedInUser, useSession} from './store/session';
+import {themedStyles} from './theme';
+
+const socketNotifier = createSocketNotifier();
+
+export function App({notifier = socketNotifier}: {notifier?: Notifier}) {
+  const styles = useStyles();
+  const {restored, user} = useSession();
+  useEffect(() => {
+    restoreSession().then(persister.persisterGc);
+  }, []);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          {restored && !user && <SignInScreen />}
+          {user && (
+            <SignedInUser key={user.id} value={user}>
+              <SignedIn notifier={notifier} />
+            </SignedInUser>
+          )}
+          <Overlays />
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  root: {flex: 1, backgroundColor: colors.page},
+}));

@@ -1,0 +1,91 @@
+import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
+import type {ReactElement, Ref} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useStrings} from '../../i18n';
+import {common} from '../../i18n/common';
+import {errorText} from '../../i18n/errorText';
+import type {ApiError} from '../../services/ApiError';
+import {space} from '../../theme';
+import {Banner, Divider} from '../ui';
+import {EmptyState, ErrorState, LoadingState, type EmptyStateProps} from './States';
+import {usePullToRefresh} from './usePullToRefresh';
+
+/** What `usePagedQuery` gives. A list held in memory needs only `items`. */
+export interface ListSource<Item> {
+  items: readonly Item[] | undefined;
+  error?: ApiError | null;
+  refetch?: () => unknown;
+  hasNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+  isFetchingNextPage?: boolean;
+}
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'getItemType' | 'keyExtractor'> {
+  source: ListSource<Item>;
+  /** Rows are recycled: keep what is typed in them in the screen's state. */
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  empty: EmptyStateProps;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  /** Cards are spaced apart, rows are ruled, and flush rows also bring their own side padding. */
+  look?: 'cards' | 'rows' | 'flush';
+  listRef?: Ref<FlashListRef<Item>>;
+}
+
+const idOf = (item: unknown, index: number) => (item as {id?: string}).id ?? String(index);
+const Gap = () => <View style={styles.gap} />;
+// Otherwise a new first row is added above the visible area.
+const SHOW_NEW_ROWS = {disabled: true};
+
+export function PagedList<Item>({
+  source,
+  renderItem,
+  empty,
+  header,
+  footer,
+  look = 'cards',
+  listRef,
+  ...list
+}: PagedListProps<Item>) {
+  const t = useStrings(common);
+  const {items, error} = source;
+  const retry = () => source.refetch?.();
+  const waiting = error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
+  return (
+    <View style={styles.list}>
+      {items && error && error.code !== 'offline' && (
+        <Banner flush kind="warning" text={errorText(error)} action={{label: t('retry'), onPress: retry}} />
+      )}
+      <FlashList
+        keyExtractor={idOf}
+        {...list}
+        ref={listRef}
+        data={items}
+        renderItem={({item, index}) => renderItem(item, index)}
+        ItemSeparatorComponent={look === 'cards' ? Gap : Divider}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={look === 'cards' && styles.header}
+        ListEmptyComponent={items ? <EmptyState {...empty} /> : waiting}
+        ListFooterComponent={source.isFetchingNextPage ? <LoadingState /> : footer}
+        onEndReached={() => source.hasNextPage && !source.isFetchingNextPage && source.fetchNextPage?.()}
+        onEndReachedThreshold={1}
+        refreshControl={usePullToRefresh(source.refetch)}
+        maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles[look]}
+      />
+    </View>
+  );
+}
+
+// Lets the last row scroll clear of a floating button.
+const END_ROOM = 88;
+
+const styles = StyleSheet.create({
+  list: {flex: 1},
+  gap: {height: space.md},
+  header: {paddingBottom: space.md},
+  cards: {paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: END_ROOM},
+  rows: {paddingHorizontal: space.lg, paddingBottom: END_ROOM},
+  flush: {paddingBottom: space.lg},
+});

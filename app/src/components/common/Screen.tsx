@@ -1,0 +1,81 @@
+import {createContext, use, useEffect, type ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAppNavigation} from '../../navigation/routes';
+import {CONTENT_WIDTH, space, themedStyles} from '../../theme';
+import {Button, Column, type ButtonProps} from '../ui';
+import {ConnectionBanner} from './ConnectionBanner';
+import {BackHeader, TopBar, type HeaderProps} from './Headers';
+import {usePullToRefresh} from './usePullToRefresh';
+
+/** Where a screen stands, which decides its header. Each navigator sets it. */
+export const Placement = createContext<'tab' | 'drawer' | 'pushed'>('pushed');
+
+interface ScreenBodyProps {
+  children?: ReactNode;
+  /** Pads, spaces and scrolls the children. Leave it out around a `PagedList`. */
+  scroll?: boolean;
+  onRefresh?: () => unknown;
+  /** Totals and the next action, pinned at the foot. */
+  footer?: ReactNode;
+  floatingAction?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+  /** Uses a desk's whole width. */
+  wide?: boolean;
+}
+
+/** A screen without its header, also for use as one pane of a desk layout. */
+export function ScreenBody({children, scroll, onRefresh, footer, floatingAction, wide}: ScreenBodyProps) {
+  const styles = useStyles();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const {bottom} = useSafeAreaInsets();
+  const homeBar = {paddingBottom: use(Placement) === 'tab' ? 0 : bottom};
+  const width = !wide && styles.readable;
+  return (
+    <View style={[styles.fill, !footer && homeBar]}>
+      <View style={[styles.fill, !scroll && width]}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.content, width, floatingAction && styles.clearOfButton]}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {floatingAction && <Button variant="floating" icon="add" {...floatingAction} style={styles.floating} />}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, homeBar]}>
+          <Column gap="sm" style={[styles.footerContent, width]}>
+            {footer}
+          </Column>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+export function Screen({title, subtitle, headerRight, ...body}: HeaderProps & ScreenBodyProps) {
+  const navigation = useAppNavigation();
+  const Header = use(Placement) === 'pushed' ? BackHeader : TopBar;
+  useEffect(() => navigation.setOptions({title}), [navigation, title]);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={useStyles().page}>
+      <Header title={title} subtitle={subtitle} headerRight={headerRight} />
+      <ConnectionBanner />
+      <ScreenBody {...body} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  page: {flex: 1, backgroundColor: colors.page},
+  fill: {flex: 1},
+  readable: {width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center'},
+  content: {flexGrow: 1, gap: space.md, padding: space.lg, paddingBottom: 32},
+  clearOfButton: {paddingBottom: 88},
+  floating: {position: 'absolute', right: space.lg, bottom: space.lg},
+  footer: {backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider},
+  footerContent: {paddingHorizontal: space.lg, paddingVertical: space.md},
+}));

@@ -1,0 +1,82 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStrings} from '../../i18n';
+import {common} from '../../i18n/common';
+import {radius, space, themedStyles, useIsDesk} from '../../theme';
+import {Column, IconButton, Row, Text} from '../ui';
+
+export interface SheetFrameProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Pinned under the content. */
+  footer?: ReactNode;
+  /** A tall sheet whose content brings its own scrolling and padding, such as a list. */
+  fill?: boolean;
+  overlay?: ReactNode;
+}
+
+export function SheetFrame({title, onClose, children, footer, fill, overlay}: SheetFrameProps) {
+  const t = useStrings(common);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isDesk = useIsDesk();
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={animation}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, isDesk && styles.centred, {paddingTop: insets.top + space.xl}]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, fill && styles.fill, isDesk && styles.dialog, {paddingBottom: insets.bottom}]}>
+          <Row style={styles.header}>
+            <Text grow role="heading" size="title" weight="bold">
+              {title}
+            </Text>
+            <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
+          </Row>
+          {fill ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer ? (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+      {overlay}
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  backdrop: {flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.backdrop},
+  centred: {justifyContent: 'center'},
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.bar,
+    borderTopRightRadius: radius.bar,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  dialog: {borderRadius: radius.bar},
+  fill: {height: 640},
+  header: {paddingLeft: space.lg, padding: space.sm},
+  content: {gap: space.md, padding: space.lg, paddingTop: 0},
+  footer: {padding: space.lg, paddingTop: space.xs},
+}));

@@ -1,0 +1,37 @@
+import {View} from 'react-native';
+import {fontSize, space, useColors, useIsDark} from '../../theme';
+import type {DateFieldProps} from './DateField';
+import {Field, useControlStyles} from './Field';
+
+export function DateField({value, onChange, onBlur, min, max, ...labels}: DateFieldProps) {
+  const styles = useControlStyles();
+  const look = {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: `0 ${space.md}px`,
+    border: 0,
+    borderRadius: 'inherit',
+    background: 'none',
+    font: `${fontSize.body}px system-ui, sans-serif`,
+    color: useColors().text,
+    colorScheme: useIsDark() ? 'dark' : 'light',
+  };
+  return (
+    <Field {...labels}>
+      <View style={[styles.box, Boolean(labels.error) && styles.invalid]}>
+        <input
+          type="date"
+          aria-label={labels.label}
+          aria-invalid={Boolean(labels.error)}
+          value={value}
+          min={min}
+          max={max}
+          onChange={event => onChange(event.target.value)}
+          onBlur={onBlur}
+          style={look}
+        />
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,35 @@
+import {StyleSheet, TextInput, View} from 'react-native';
+import {useStrings} from '../../i18n';
+import {common} from '../../i18n/common';
+import {space, useColors} from '../../theme';
+import {Icon, IconButton} from '../ui';
+import {useControlStyles, type FieldBinding} from './Field';
+
+/** Brings its own margins, to stand above a list. */
+export function SearchField({value, onChange, label}: FieldBinding<string> & {label?: string}) {
+  const t = useStrings(common);
+  const control = useControlStyles();
+  return (
+    <View style={[control.box, styles.box]}>
+      <Icon name="search" tone="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label={label ?? t('search')}
+        placeholder={label ?? t('search')}
+        placeholderTextColor={useColors().muted}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={200}
+        value={value}
+        onChangeText={text => onChange(text)}
+        style={control.input}
+      />
+      {value ? <IconButton icon="close" tone="muted" label={t('clearSearch')} onPress={() => onChange('')} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {minHeight: 0, marginHorizontal: space.lg, marginTop: space.sm, paddingLeft: space.md},
+});

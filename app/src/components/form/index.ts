@@ -1,0 +1,10 @@
+export * from './CheckField';
+export * from './DateField';
+export {Field, FieldError, SelectField, type FieldBinding} from './Field';
+export * from './NumberField';
+export * from './PickerSheet';
+export * from './SearchField';
+export * from './Stepper';
+export * from './TextField';
+export * from './useForm';
+export * from './useLeaveGuard';

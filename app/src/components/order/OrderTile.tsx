@@ -1,0 +1,79 @@
+import {isFollowUp, isLate, stageOf, type OrderSummary} from '@wdm/domain';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {useStrings} from '../../i18n';
+import {common} from '../../i18n/common';
+import {useUser} from '../../store/session';
+import {useFormat} from '../../store/settings';
+import {Card, Column, CountBubble, Divider, Row, Text} from '../ui';
+import {StatusPill} from './StatusPill';
+
+interface OrderTileProps {
+  order: OrderSummary;
+  onPress: () => void;
+  /** Replaces the status pill, as with "pending sync". */
+  pill?: ReactNode;
+  /** Remarks under the party's name. */
+  children?: ReactNode;
+  actions?: ReactNode;
+  selected?: boolean;
+}
+
+export function OrderTile({order, pill, children, ...card}: OrderTileProps) {
+  const t = useStrings(common);
+  const format = useFormat();
+  const ownOrder = useUser().partyId === order.partyId;
+  const late = isLate(order, format.today());
+  const moreLines = order.lineCount - order.previewLines.length;
+  const followUp = isFollowUp(order) && order.parentOrderCode;
+  return (
+    <Card {...card} testID={`order-${order.code}`}>
+      <Row>
+        <Column grow gap="none">
+          <Text size="caption" tone="muted" weight="medium" style={styles.caption}>
+            {followUp ? t('remainderOf', {code: order.parentOrderCode}) : t(`orderType.${order.type}`)}
+          </Text>
+          <Text weight="bold">{order.code}</Text>
+        </Column>
+        {pill ?? <StatusPill order={order} />}
+      </Row>
+      <Row>
+        {!ownOrder && (
+          <Text grow size="small" weight="medium" numberOfLines={2}>
+            {order.partyName}
+          </Text>
+        )}
+        <Text size="small" tone={late ? 'danger' : 'muted'} weight={late ? 'medium' : 'regular'}>
+          {stageOf(order)
+            ? format.due(order.dueDate)
+            : format.dateTime(order.deliveredAt ?? order.checkedAt ?? order.createdAt)}
+        </Text>
+      </Row>
+      {children}
+      <Divider />
+      {order.previewLines.map((line, index) => (
+        <Row key={index}>
+          <CountBubble count={format.qty(line.qty)} />
+          <Text grow size="small" numberOfLines={1}>
+            {line.name}
+          </Text>
+          <Text size="small" weight="medium">
+            {format.money(line.amount)}
+          </Text>
+        </Row>
+      ))}
+      {order.lineCount > 1 && (
+        <Row>
+          <Text grow size="small" tone="muted">
+            {moreLines > 0 ? t('moreLines', {count: moreLines}) : t('total')}
+          </Text>
+          <Text weight="bold">{format.money(order.total)}</Text>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {textTransform: 'uppercase', letterSpacing: 0.3},
+});

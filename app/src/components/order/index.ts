@@ -1,0 +1,2 @@
+export * from './OrderTile';
+export * from './StatusPill';

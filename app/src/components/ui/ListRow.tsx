@@ -1,0 +1,69 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../theme';
+import {Icon, type IconName} from './Icon';
+import {Column, Row} from './Layout';
+import {Text, type Tone} from './Text';
+import {Touchable} from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  tone?: Tone;
+  /** Shown at the right. Not a button, if the row has `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+/** A row of a sheet, a menu or a card. */
+export function ListRow({title, subtitle, icon, tone, trailing, onPress}: ListRowProps) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone={tone ?? 'muted'} />}
+      <Column grow gap="none">
+        <Text tone={tone}>{title}</Text>
+        {subtitle ? (
+          <Text size="small" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** A label and its value, as in totals and details. */
+export function ValueRow({label, value, strong, tone}: {label: string; value: string; strong?: boolean; tone?: Tone}) {
+  return (
+    <Row gap="md" align="baseline" justify="space-between">
+      <Text
+        size={strong ? 'body' : 'small'}
+        weight={strong ? 'bold' : 'regular'}
+        tone={strong ? 'text' : 'muted'}
+        style={styles.shrink}>
+        {label}
+      </Text>
+      <Text
+        size={strong ? 'title' : 'small'}
+        weight={strong ? 'bold' : 'medium'}
+        tone={tone}
+        align="right"
+        style={styles.shrink}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm},
+  shrink: {flexShrink: 1},
+});

@@ -1,0 +1,46 @@
+import {View} from 'react-native';
+import {radius, space, themedStyles} from '../../theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+/** `color` is one of the theme's fills or status colours, on which white text reads. */
+export function Pill({label, icon, color}: {label: string; icon: IconName; color: string}) {
+  return (
+    <View style={[useStyles().pill, {backgroundColor: color}]}>
+      <Icon name={icon} size={14} tone="onFill" />
+      <Text size="caption" weight="medium" tone="onFill">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function CountBubble({count}: {count: string}) {
+  return (
+    <View style={useStyles().bubble}>
+      <Text size="caption" weight="bold" tone="actionText">
+        {count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radius.round,
+  },
+  bubble: {
+    minWidth: 28,
+    minHeight: 28,
+    paddingHorizontal: 6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.bubble,
+  },
+}));

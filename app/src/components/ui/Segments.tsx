@@ -1,0 +1,48 @@
+import {View} from 'react-native';
+import {space, themedStyles, TOUCH_TARGET} from '../../theme';
+import {choiceText, type Choice} from './Chips';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface SegmentsProps<Value> {
+  options: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+// RNEUI's Tab marks its whole row as one accessible element, which hides each segment from VoiceOver.
+export function Segments<Value>({options, value, onChange}: SegmentsProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.row}>
+      {options.map(option => {
+        const active = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={active}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, active && styles.active]}>
+            <Text align="center" tone={active ? 'actionText' : 'muted'} weight={active ? 'medium' : 'regular'}>
+              {choiceText(option)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: {flexDirection: 'row', backgroundColor: colors.surface},
+  segment: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 2,
+    borderColor: colors.surface,
+  },
+  active: {borderColor: colors.actionText},
+}));

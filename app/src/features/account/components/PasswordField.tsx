@@ -1,0 +1,27 @@
+import {useState} from 'react';
+import {TextField, type TextFieldProps} from '../../../components/form';
+import {IconButton} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {strings} from '../strings';
+
+export function PasswordField(props: TextFieldProps) {
+  const t = useStrings(strings);
+  const [shown, setShown] = useState(false);
+  return (
+    <TextField
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="current-password"
+      {...props}
+      secureTextEntry={!shown}
+      trailing={
+        <IconButton
+          icon={shown ? 'visibility-off' : 'visibility'}
+          tone="muted"
+          label={t(shown ? 'hidePassword' : 'showPassword')}
+          onPress={() => setShown(!shown)}
+        />
+      }
+    />
+  );
+}

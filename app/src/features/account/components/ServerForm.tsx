@@ -1,0 +1,43 @@
+import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
+import {TextField} from '../../../components/form';
+import {Button} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {chooseServer, useSession} from '../../../store/session';
+import {checkServer} from '../serverAddress';
+import {strings} from '../strings';
+
+export function ServerForm({onDone}: {onDone: () => void}) {
+  const t = useStrings(strings);
+  const shared = useStrings(common);
+  const current = useSession(session => session.serverUrl);
+  const [address, setAddress] = useState(current);
+  const check = useMutation({
+    mutationFn: checkServer,
+    onSuccess: async result => {
+      if ('problem' in result) return;
+      await chooseServer(result.url);
+      onDone();
+    },
+  });
+  const connect = () => check.mutate(address);
+  return (
+    <>
+      <TextField
+        large
+        label={t('server.title')}
+        hint={t('server.hint')}
+        error={check.data && 'problem' in check.data ? t(`server.${check.data.problem}`) : undefined}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={address}
+        onChange={setAddress}
+        onSubmitEditing={connect}
+      />
+      <Button large label={t('server.connect')} busy={check.isPending} onPress={connect} />
+      {current ? <Button variant="plain" label={shared('cancel')} onPress={onDone} /> : null}
+    </>
+  );
+}

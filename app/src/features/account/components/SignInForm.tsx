@@ -1,0 +1,64 @@
+import {loginBody} from '@wdm/domain';
+import {useRef, useState} from 'react';
+import type {TextInput} from 'react-native';
+import {TextField, useForm} from '../../../components/form';
+import {Banner, Button, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {errorText} from '../../../i18n/errorText';
+import {callApi} from '../../../services/api';
+import {startSession, useSession} from '../../../store/session';
+import {strings} from '../strings';
+import {PasswordField} from './PasswordField';
+
+export function SignInForm() {
+  const t = useStrings(strings);
+  const expired = useSession(session => session.expired);
+  const passwordInput = useRef<TextInput>(null);
+  const [failure, setFailure] = useState<unknown>(null);
+  const [forgot, setForgot] = useState(false);
+  const form = useForm({
+    schema: loginBody,
+    initialValues: {identifier: '', password: ''},
+    onSubmit: body => {
+      setFailure(null);
+      return callApi('login', {body})
+        .then(({accessToken, user}) => startSession(accessToken, user))
+        .catch(setFailure);
+    },
+  });
+  return (
+    <>
+      {failure ? (
+        <Banner kind="danger" text={errorText(failure)} />
+      ) : (
+        expired && <Banner kind="info" text={t('expired')} />
+      )}
+      <TextField
+        large
+        label={t('identifier')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="username"
+        inputMode="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+        {...form.field('identifier')}
+      />
+      <PasswordField
+        large
+        ref={passwordInput}
+        label={t('password')}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+      <Button large label={t('signIn')} busy={form.isSubmitting} onPress={form.submit} />
+      <Button variant="plain" label={t('forgot')} aria-expanded={forgot} onPress={() => setForgot(!forgot)} />
+      {forgot && (
+        <Text role="alert" size="small" align="center">
+          {t('forgotAnswer')}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {Screen} from '../../../components/common';
+import {Field} from '../../../components/form';
+import {Button, Card, Divider, ValueRow} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useApiMutation} from '../../../services/queries';
+import {updateUser, useUser} from '../../../store/session';
+import {useSettings} from '../../../store/settings';
+import {ChangePasswordSheet} from '../components/ChangePasswordSheet';
+import {LanguageChips} from '../components/LanguageChips';
+import {UserSummary} from '../components/UserSummary';
+import {confirmSignOut} from '../signOut';
+import {strings} from '../strings';
+
+export function ProfileScreen() {
+  const t = useStrings(strings);
+  const user = useUser();
+  const warehouse = useSettings().name;
+  const company = user.partyName ?? warehouse;
+  const [changingPassword, setChangingPassword] = useState(false);
+  const update = useApiMutation('updateMe', {onSuccess: updateUser});
+  return (
+    <Screen scroll title={t('profile')}>
+      <Card>
+        <UserSummary />
+        <Divider />
+        {company ? <ValueRow label={t('company')} value={company} /> : null}
+        <ValueRow label={t('username')} value={user.username} />
+        {user.email ? <ValueRow label={t('email')} value={user.email} /> : null}
+      </Card>
+      <Card>
+        <Field label={t('language')}>
+          <LanguageChips onChange={locale => update.mutate({body: {locale}})} />
+        </Field>
+      </Card>
+      <Button variant="outline" icon="lock" label={t('changePassword')} onPress={() => setChangingPassword(true)} />
+      <Button variant="dangerOutline" icon="logout" label={t('signOut')} onPress={confirmSignOut} />
+      {changingPassword && <ChangePasswordSheet onClose={() => setChangingPassword(false)} />}
+    </Screen>
+  );
+}

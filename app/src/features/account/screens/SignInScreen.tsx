@@ -1,0 +1,70 @@
+import {StatusBar} from 'expo-status-bar';
+import {useState} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {Button, Column, Icon, Text} from '../../../components/ui';
+import {setLocale, useStrings} from '../../../i18n';
+import {canChangeServer} from '../../../platform/network';
+import {useSession} from '../../../store/session';
+import {space, themedStyles} from '../../../theme';
+import {LanguageChips} from '../components/LanguageChips';
+import {ServerForm} from '../components/ServerForm';
+import {SignInForm} from '../components/SignInForm';
+import {readServerAddress} from '../serverAddress';
+import {strings} from '../strings';
+
+export function SignInScreen() {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const serverUrl = useSession(session => session.serverUrl);
+  const [changingServer, setChangingServer] = useState(false);
+  const askForServer = canChangeServer && (changingServer || 'problem' in readServerAddress(serverUrl));
+  return (
+    <SafeAreaView style={styles.page}>
+      <StatusBar style="auto" />
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Column gap="xs" align="center">
+            <View style={styles.mark}>
+              <Icon name="inventory-2" size={36} tone="onFill" />
+            </View>
+            <Text role="heading" size="display" weight="bold" tone="brandText">
+              {t('appName')}
+            </Text>
+            <Text tone="muted" align="center">
+              {t('tagline')}
+            </Text>
+          </Column>
+          <Column gap="lg">
+            {askForServer ? <ServerForm onDone={() => setChangingServer(false)} /> : <SignInForm />}
+          </Column>
+          <Column gap="none" align="center">
+            <LanguageChips onChange={setLocale} />
+            {canChangeServer && !askForServer && (
+              <Button
+                variant="plain"
+                icon="dns"
+                label={t('server.current', {host: serverUrl.replace('https://', '')})}
+                onPress={() => setChangingServer(true)}
+              />
+            )}
+          </Column>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  page: {flex: 1, backgroundColor: colors.page},
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: space.xl,
+    padding: space.xl,
+  },
+  mark: {padding: 18, marginBottom: space.sm, borderRadius: 20, backgroundColor: colors.brandFill},
+}));

@@ -1,0 +1,121 @@
+import type {Role} from '@wdm/domain';
+import type {ComponentType} from 'react';
+import type {IconName} from '../components/ui';
+import {defineStrings} from '../i18n';
+import type {DrawerParams, StackParams, TabParams} from './routes';
+
+type MenuName = keyof TabParams | Exclude<keyof DrawerParams, 'Tabs'>;
+
+export interface MenuEntry {
+  name: MenuName;
+  path: string;
+  icon: IconName;
+  raised?: boolean;
+}
+
+/** A screen of the tab bar or the drawer. `useBadge` gives the count on its tab. */
+export type MenuScreens = {[Name in MenuName]?: {component: ComponentType; useBadge?: () => number}};
+
+export type PushedScreens = {
+  [Name in Exclude<keyof StackParams, 'Home'>]?: {component: ComponentType; path: string; roles: readonly Role[]};
+};
+
+/** A role's first tab is its home. */
+export const tabsByRole: Record<Role, MenuEntry[]> = {
+  manager: [
+    {name: 'Orders', path: 'orders', icon: 'receipt-long'},
+    {name: 'Outstanding', path: 'outstanding', icon: 'pending-actions'},
+    {name: 'Scan', path: 'scan', icon: 'qr-code-scanner', raised: true},
+    {name: 'Production', path: 'production', icon: 'precision-manufacturing'},
+    {name: 'Reports', path: 'reports', icon: 'bar-chart'},
+  ],
+  driver: [
+    {name: 'Deliveries', path: 'deliveries', icon: 'local-shipping'},
+    {name: 'Returns', path: 'returns', icon: 'assignment-return'},
+    {name: 'Sync', path: 'sync', icon: 'sync'},
+  ],
+  customer: [
+    {name: 'Catalogue', path: 'catalogue', icon: 'storefront'},
+    {name: 'Cart', path: 'cart', icon: 'shopping-cart'},
+    {name: 'MyOrders', path: 'orders', icon: 'receipt-long'},
+    {name: 'Debt', path: 'debt', icon: 'account-balance-wallet'},
+    {name: 'Documents', path: 'documents', icon: 'description'},
+  ],
+  supplier: [
+    {name: 'OrdersToMe', path: 'orders', icon: 'receipt-long'},
+    {name: 'PriceList', path: 'prices', icon: 'sell'},
+    {name: 'DeliveryHistory', path: 'history', icon: 'history'},
+  ],
+};
+
+const profile: MenuEntry = {name: 'Profile', path: 'profile', icon: 'account-circle'};
+
+export const drawerByRole: Record<Role, MenuEntry[]> = {
+  manager: [
+    {name: 'Products', path: 'products', icon: 'inventory-2'},
+    {name: 'Categories', path: 'categories', icon: 'category'},
+    {name: 'Customers', path: 'customers', icon: 'storefront'},
+    {name: 'Suppliers', path: 'suppliers', icon: 'factory'},
+    {name: 'Payments', path: 'payments', icon: 'payments'},
+    {name: 'Settings', path: 'settings', icon: 'settings'},
+    profile,
+  ],
+  driver: [profile],
+  customer: [profile],
+  supplier: [profile],
+};
+
+export const menuStrings = defineStrings('menu', {
+  en: {
+    Tabs: 'Home',
+    Orders: 'Orders',
+    Outstanding: 'Outstanding',
+    Scan: 'Scan',
+    Production: 'Production',
+    Reports: 'Reports',
+    Deliveries: 'My deliveries',
+    Returns: 'Returns',
+    Sync: 'Sync',
+    Catalogue: 'Catalogue',
+    Cart: 'Cart',
+    MyOrders: 'My orders',
+    Debt: 'Debt',
+    Documents: 'Documents',
+    OrdersToMe: 'Orders to me',
+    PriceList: 'Price list',
+    DeliveryHistory: 'Delivery history',
+    Products: 'Products',
+    Categories: 'Categories',
+    Customers: 'Customers',
+    Suppliers: 'Suppliers',
+    Payments: 'Payments',
+    Settings: 'Settings',
+    Profile: 'Profile',
+  },
+  vi: {
+    Tabs: 'Trang chính',
+    Orders: 'Đơn hàng',
+    Outstanding: 'Tồn đọng',
+    Scan: 'Quét mã',
+    Production: 'Sản xuất',
+    Reports: 'Báo cáo',
+    Deliveries: 'Đơn giao',
+    Returns: 'Trả hàng',
+    Sync: 'Đồng bộ',
+    Catalogue: 'Sản phẩm',
+    Cart: 'Giỏ hàng',
+    MyOrders: 'Đơn hàng',
+    Debt: 'Công nợ',
+    Documents: 'Chứng từ',
+    OrdersToMe: 'Đơn đặt hàng',
+    PriceList: 'Bảng giá',
+    DeliveryHistory: 'Lịch sử giao',
+    Products: 'Sản phẩm',
+    Categories: 'Danh mục',
+    Customers: 'Khách hàng',
+    Suppliers: 'Nhà cung cấp',
+    Payments: 'Thanh toán',
+    Settings: 'Cài đặt',
+    Profile: 'Hồ sơ',
+  },
+});

@@ -1,0 +1,85 @@
+import {
+  createNavigationContainerRef,
+  useNavigation,
+  useRoute,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {StackNavigationProp} from '@react-navigation/stack';
+import type {Role} from '@wdm/domain';
+
+export type TabParams = {
+  Orders: undefined;
+  Outstanding: undefined;
+  Scan: undefined;
+  Production: undefined;
+  Reports: undefined;
+
+  Deliveries: undefined;
+  Returns: undefined;
+  Sync: undefined;
+
+  Catalogue: undefined;
+  Cart: undefined;
+  MyOrders: undefined;
+  Debt: undefined;
+  Documents: undefined;
+
+  OrdersToMe: undefined;
+  PriceList: undefined;
+  DeliveryHistory: undefined;
+};
+
+export type DrawerParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Products: undefined;
+  Categories: undefined;
+  Customers: undefined;
+  Suppliers: undefined;
+  Payments: undefined;
+  Settings: undefined;
+  Profile: undefined;
+};
+
+/** Params are text, since each stands in the address of the web app. */
+export type StackParams = {
+  Home: NavigatorScreenParams<DrawerParams> | undefined;
+  Notifications: undefined;
+
+  // Orders
+  Order: {orderId: string};
+
+  // Scanning
+  OrderCheck: {orderId: string};
+  Product: {productId: string};
+
+  // Deliveries and returns
+  Delivery: {orderId: string};
+  ReturnForm: {orderId: string};
+
+  // Products, parties and prices
+
+  // Billing
+
+  // Production and reports
+};
+
+type AllParams = TabParams & DrawerParams & StackParams;
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+export const useAppNavigation = () => useNavigation<StackNavigationProp<StackParams>>();
+
+export const useParams = <Name extends keyof AllParams>() => useRoute().params as AllParams[Name];
+
+/** Closes any pushed screens on the way. */
+export function showTab<Name extends keyof TabParams>(screen: Name, params?: TabParams[Name]) {
+  navigationRef.navigate('Home', {screen: 'Tabs', params: {screen, params} as DrawerParams['Tabs']}, {pop: true});
+}
+
+export function showDrawerScreen(screen: keyof DrawerParams) {
+  navigationRef.navigate('Home', {screen}, {pop: true});
+}
+
+export function showOrder(orderId: string, role: Role) {
+  navigationRef.navigate(role === 'driver' ? 'Delivery' : 'Order', {orderId});
+}

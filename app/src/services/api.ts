@@ -1,0 +1,66 @@
+import {routes, type RouteDefinition, type RouteInput, type RouteResponse} from '@wdm/domain';
+import axios, {type AxiosError} from 'axios';
+import {setOnline} from '../store/connection';
+import {expireSession, useSession} from '../store/session';
+import {ApiError} from './ApiError';
+
+type Routes = typeof routes;
+export type RouteName = keyof Routes;
+type OptionalQuery<Input> = Input extends {query: infer Query}
+  ? object extends Query
+    ? Omit<Input, 'query'> & {query?: Query}
+    : Input
+  : Input;
+export type ApiInput<Name extends RouteName> = OptionalQuery<RouteInput<Routes[Name]>>;
+export type ApiResponse<Name extends RouteName> = RouteResponse<Routes[Name]>;
+
+const TIMEOUT_MS = 20_000;
+
+/** Signs each request, and rejects only with `ApiError`. Screens go through `callApi` and the hooks. */
+export const http = axios.create({timeout: TIMEOUT_MS});
+
+const bearer = (token: string | null) => `Bearer ${token}`;
+
+http.interceptors.request.use(request => {
+  const {serverUrl, token} = useSession.getState();
+  request.baseURL = serverUrl;
+  if (token) request.headers.Authorization = bearer(token);
+  return request;
+});
+
+http.interceptors.response.use(
+  response => {
+    setOnline(true);
+    return response;
+  },
+  ({response, config, message}: AxiosError<Partial<ApiError> | undefined>) => {
+    setOnline(response !== undefined);
+    if (!response) throw new ApiError('offline', null, message);
+    const {status, data} = response;
+    // A late refusal of an earlier token must not sign out whoever has signed in since.
+    if (status === 401 && config?.headers.Authorization === bearer(useSession.getState().token)) expireSession();
+    throw new ApiError(data?.code ?? 'unexpected', status, data?.message ?? message, data?.params);
+  },
+);
+
+interface RequestParts {
+  params?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+export function requestFor<Name extends RouteName>(name: Name, input: ApiInput<Name>) {
+  const {method, path}: RouteDefinition = routes[name];
+  const {params, query, body} = input as RequestParts;
+  const url = path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params?.[key] ?? ''));
+  return {method, url, params: query, data: method === 'GET' || method === 'DELETE' ? body : (body ?? {})};
+}
+
+export async function callApi<Name extends RouteName>(
+  name: Name,
+  input: ApiInput<Name>,
+  {idempotencyKey}: {idempotencyKey?: string} = {},
+): Promise<ApiResponse<Name>> {
+  const response = await http.request({...requestFor(name, input), headers: {'Idempotency-Key': idempotencyKey}});
+  return response.data;
+}

@@ -1,0 +1,50 @@
+import type {RealtimeEvents} from '@wdm/domain';
+import {io, type Socket} from 'socket.io-client';
+import {useConnection} from '../../store/connection';
+import {useSession} from '../../store/session';
+import {messageChannel, type Notifier} from './Notifier';
+
+type ServerEvents = {[Event in keyof RealtimeEvents]: (payload: RealtimeEvents[Event]) => void};
+
+const REFUSED_RETRY_MS = 5000;
+
+export function createSocketNotifier(): Notifier {
+  const {emit, onMessage} = messageChannel();
+  let close: (() => void) | undefined;
+
+  // The token, not the id, tells the server whose events to send.
+  function register() {
+    const {serverUrl, token} = useSession.getState();
+    const socket: Socket<ServerEvents> = io(serverUrl, {
+      transports: ['websocket'],
+      auth: {token},
+      forceNew: true,
+      reconnectionDelayMax: 30_000,
+    });
+    let retry: ReturnType<typeof setTimeout> | undefined;
+
+    socket.on('connect', () => emit({event: 'resync'}));
+    socket.on('notification.created', notification => emit({event: 'notification.created', notification}));
+    socket.on('order.status_changed', ({orderId}) => emit({event: 'order.status_changed', orderId}));
+    socket.on('order.changed', ({orderId}) => emit({event: 'order.changed', orderId}));
+
+    // socket.io retries by itself unless the server said no. A refetch then shows whether the token has ended.
+    const onRefused = () => {
+      emit({event: 'resync'});
+      retry = setTimeout(() => socket.connect(), REFUSED_RETRY_MS);
+    };
+    socket.on('connect_error', () => !socket.active && onRefused());
+    socket.on('disconnect', reason => reason === 'io server disconnect' && onRefused());
+
+    // Back online, do not sit out the backoff, or trust a socket that died unnoticed.
+    const stopWatching = useConnection.subscribe(({online}) => online && socket.disconnect().connect());
+
+    close = () => {
+      clearTimeout(retry);
+      stopWatching();
+      socket.disconnect();
+    };
+  }
+
+  return {register, onMessage, unregister: () => close?.()};
+}

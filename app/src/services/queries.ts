@@ -1,0 +1,84 @@
+import {keepPreviousData, useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
+import type {Page} from '@wdm/domain';
+import {randomUUID} from 'expo-crypto';
+import {useMemo, useRef} from 'react';
+import {toast} from '../components/common/toast';
+import {errorText} from '../i18n/errorText';
+import {useSession} from '../store/session';
+import {callApi, type ApiInput, type ApiResponse, type RouteName} from './api';
+import type {ApiError} from './ApiError';
+import {refreshQueries} from './queryClient';
+
+export type PagedRouteName = {[Name in RouteName]: ApiResponse<Name> extends Page<unknown> ? Name : never}[RouteName];
+export type ItemOf<Name extends RouteName> = ApiResponse<Name> extends Page<infer Item> ? Item : never;
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Keeps the last answer on screen while a new search or filter loads. */
+  keepPrevious?: boolean;
+}
+
+/** The user's id is part of each key, so that nobody is shown another's cached answer. */
+export const apiQuery = <Name extends RouteName>(name: Name, input: ApiInput<Name>) => ({
+  queryKey: [name, input, useSession.getState().user?.id],
+  queryFn: () => callApi(name, input),
+});
+
+export function useApiQuery<Name extends RouteName>(name: Name, input: ApiInput<Name>, options: ReadOptions = {}) {
+  return useQuery<ApiResponse<Name>>({
+    ...apiQuery(name, input),
+    enabled: options.enabled,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/** The pages loaded so far, joined as `items`. `PagedList` takes the whole result. */
+export function usePagedQuery<Name extends PagedRouteName>(
+  name: Name,
+  input: ApiInput<Name>,
+  options: ReadOptions = {},
+) {
+  const filters = (input as {query?: object}).query;
+  const query = useInfiniteQuery({
+    queryKey: [...apiQuery(name, input).queryKey, 'pages'],
+    queryFn: async ({pageParam}) =>
+      (await callApi(name, {...input, query: {...filters, cursor: pageParam ?? undefined}})) as Page<ItemOf<Name>>,
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    enabled: options.enabled,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  });
+  const items = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
+  const {error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchingNextPage} = query;
+  return {items, error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchingNextPage};
+}
+
+interface WriteOptions<Name extends RouteName> {
+  onSuccess?: (response: ApiResponse<Name>, input: ApiInput<Name>) => void;
+  /** Replaces the toast that otherwise shows a failure. */
+  onError?: (error: ApiError) => void;
+}
+
+/** A write, after which every list refreshes. Sending the same again after a lost answer does nothing twice. */
+export function useApiMutation<Name extends RouteName>(name: Name, options: WriteOptions<Name> = {}) {
+  const attempt = useRef<{content: string; idempotencyKey: string}>(null);
+  return useMutation({
+    mutationFn: async (input: ApiInput<Name>) => {
+      const content = JSON.stringify(input);
+      if (attempt.current?.content !== content) attempt.current = {content, idempotencyKey: randomUUID()};
+      const response = await callApi(name, input, attempt.current);
+      attempt.current = null;
+      return response;
+    },
+    onSuccess: (response, input) => {
+      options.onSuccess?.(response, input);
+      refreshQueries();
+    },
+    onError: error => {
+      // A conflict means that what is on screen is out of date.
+      if (error.status === 409) refreshQueries();
+      if (options.onError) options.onError(error);
+      else toast.error(errorText(error));
+    },
+  });
+}

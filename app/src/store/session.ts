@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type {User} from '@wdm/domain';
+import {createContext, use} from 'react';
+import {create} from 'zustand';
+import {setLocale} from '../i18n';
+import {builtInServerUrl} from '../platform/network';
+import {tokenStorage} from '../platform/token';
+import {forgetCachedData, queryClient} from '../services/queryClient';
+
+const USER_KEY = 'session.user';
+const SERVER_KEY = 'session.server';
+
+interface Session {
+  restored: boolean;
+  serverUrl: string;
+  token: string | null;
+  user: User | null;
+  /** The server ended the last sign-in, which the sign-in screen explains. */
+  expired: boolean;
+}
+
+export const useSession = create<Session>(() => ({
+  restored: false,
+  serverUrl: builtInServerUrl,
+  token: null,
+  user: null,
+  expired: false,
+}));
+
+export const SignedInUser = createContext<User | null>(null);
+
+/** For screens behind sign-in. It comes from a context, so it stays set until they have unmounted. */
+export const useUser = () => use(SignedInUser) as User;
+
+async function lastUser(): Promise<User | null> {
+  return JSON.parse((await AsyncStorage.getItem(USER_KEY)) ?? 'null');
+}
+
+export async function restoreSession() {
+  const [token, user, server] = await Promise.all([tokenStorage.read(), lastUser(), AsyncStorage.getItem(SERVER_KEY)]);
+  if (user) await setLocale(user.locale);
+  // The iOS keychain outlives an uninstall, so a token counts only beside its user.
+  const signedIn = token && user ? {token, user} : {};
+  useSession.setState({restored: true, serverUrl: server ?? builtInServerUrl, ...signedIn});
+}
+
+async function remember(user: User) {
+  await Promise.all([AsyncStorage.setItem(USER_KEY, JSON.stringify(user)), setLocale(user.locale)]);
+}
+
+const accessOf = (user: User | null) => [user?.id, user?.role, user?.partyId].join();
+
+export async function startSession(token: string, user: User) {
+  if (accessOf(await lastUser()) !== accessOf(user)) await forgetCachedData();
+  await remember(user);
+  await tokenStorage.write(token);
+  useSession.setState({token, user, expired: false});
+}
+
+export async function updateUser(user: User) {
+  if (useSession.getState().user?.id !== user.id) return;
+  useSession.setState({user});
+  await remember(user);
+}
+
+/** Cached lists stay on disk, for the same user to find after signing in again. */
+export async function expireSession() {
+  useSession.setState({token: null, user: null, expired: true});
+  queryClient.clear();
+  await tokenStorage.clear();
+}
+
+export async function endSession() {
+  useSession.setState({token: null, user: null, expired: false});
+  await Promise.all([tokenStorage.clear(), forgetCachedData(), AsyncStorage.removeItem(USER_KEY)]);
+}
+
+export async function chooseServer(serverUrl: string) {
+  await AsyncStorage.setItem(SERVER_KEY, serverUrl);
+  useSession.setState({serverUrl});
+}

@@ -1,0 +1,75 @@
+import {currencyDecimals, dayIn, daysBetween, type Day, type Locale} from '@wdm/domain';
+import {common} from '../i18n/common';
+
+const MARKS = {en: {group: ',', point: '.'}, vi: {group: '.', point: ','}};
+const INTL_LOCALES = {en: 'en-GB', vi: 'vi-VN'};
+const SYMBOLS: Record<string, string> = {
+  USD: '$',
+  EUR: '€',
+  GBP: '£',
+  VND: '₫',
+  JPY: '¥',
+  INR: '₹',
+  KRW: '₩',
+  THB: '฿',
+};
+
+/** Works on the digits: Hermes' `Intl.NumberFormat` would pass an exact decimal through a float. */
+export function localNumber(decimal: string, locale: Locale, minDecimals = 0): string {
+  const [whole = '', fraction = ''] = decimal.split('.');
+  const decimals = fraction.replace(/0+$/, '').padEnd(minDecimals, '0');
+  const {group, point} = MARKS[locale];
+  return whole.replace(/\B(?=(\d{3})+$)/g, group) + (decimals && point + decimals);
+}
+
+interface Business {
+  currency: string;
+  timeZone: string;
+}
+
+export function createFormat(locale: Locale, {currency, timeZone}: Business) {
+  const dates = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(INTL_LOCALES[locale], options);
+  const nearDay = dates({weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC'});
+  const fullDay = dates({day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC'});
+  const clock = dates({hour: '2-digit', minute: '2-digit', hour12: false, timeZone});
+
+  const today = () => dayIn(new Date(), timeZone);
+  const date = (value: Day) => fullDay.format(new Date(value));
+  const day = (value: Day) =>
+    value.slice(0, 4) === today().slice(0, 4) ? nearDay.format(new Date(value)) : date(value);
+  const time = (at: string) => clock.format(new Date(at));
+
+  function relativeDay(value: Day): string {
+    const name = (['yesterday', 'today', 'tomorrow'] as const)[daysBetween(today(), value) + 1];
+    return name ? common.t(name) : day(value);
+  }
+
+  function due(value: Day): string {
+    const days = daysBetween(today(), value);
+    if (days < 0) return common.t('daysLate', {count: -days});
+    return days > 1 ? common.t('dueOn', {day: day(value)}) : common.t(days === 0 ? 'dueToday' : 'dueTomorrow');
+  }
+
+  /** An amount or a unit price. */
+  function money(decimal: string): string {
+    const sign = decimal.startsWith('-') ? '−' : '';
+    const digits = localNumber(decimal.replace('-', ''), locale, currencyDecimals(currency));
+    const symbol = SYMBOLS[currency];
+    return symbol && locale === 'en' ? sign + symbol + digits : `${sign}${digits}\u00a0${symbol ?? currency}`;
+  }
+
+  return {
+    today,
+    date,
+    day,
+    relativeDay,
+    due,
+    time,
+    money,
+    dateTime: (at: string) => `${relativeDay(dayIn(new Date(at), timeZone))}, ${time(at)}`,
+    qty: (decimal: string, unit?: string) => localNumber(decimal, locale) + (unit ? `\u00a0${unit}` : ''),
+    percent: (rate: number) => `${localNumber((rate * 100).toFixed(1), locale)}%`,
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;
