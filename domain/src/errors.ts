@@ -15,6 +15,9 @@ export const errors = {
   total_too_large: [400, 'A total must be below 1,000,000,000,000'],
 
   // Accounts and settings
+  too_many_attempts: [429, 'Too many wrong passwords. Try again in {{minutes}} min'],
+  wrong_password: [400, 'Your current password is not right'],
+  currency_fixed: [409, 'The currency cannot change once an order or a payment exists'],
 
   // Catalogue and stock
   no_such_product: [400, 'That product does not exist'],
@@ -83,6 +86,11 @@ export const fieldErrors = {
   no_lines: 'Add at least one line',
   too_many_lines: 'At most 2,000 lines',
   note_too_long: 'At most 2,000 characters',
+  password_too_short: 'At least 10 characters',
+  not_a_currency: 'Enter a three-letter currency code, such as USD',
+  not_a_time_zone: 'Enter a time zone, such as Asia/Ho_Chi_Minh',
+  not_a_time: 'Enter a time as HH:mm',
+  no_delivery_days: 'Choose at least one day',
 } as const;
 
 export type ErrorCode = keyof typeof errors;

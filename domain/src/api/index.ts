@@ -1,3 +1,6 @@
+import {accountRoutes} from './accounts';
+import {notificationRoutes} from './notifications';
+import {settingsRoutes} from './settings';
 import {billingRoutes} from './billing';
 import {deliveryRoutes} from './delivery';
 import {documentRoutes} from './documents';
@@ -12,7 +15,9 @@ import {scanningRoutes} from './scanning';
 export * from './billing';
 export * from './delivery';
 export * from './documents';
+export * from './accounts';
 export * from './fields';
+export * from './notifications';
 export * from './orderRecords';
 export * from './orders';
 export * from './outstanding';
@@ -21,9 +26,13 @@ export * from './parties';
 export * from './priceList';
 export * from './stock';
 export * from './route';
+export * from './settings';
 export * from './scanning';
 
 export const routes = {
+  ...accountRoutes,
+  ...settingsRoutes,
+  ...notificationRoutes,
   ...orderRoutes,
   ...deliveryRoutes,
   ...billingRoutes,

@@ -1,0 +1,71 @@
+import {z} from 'zod';
+import {LOCALES, ROLES} from '../roles';
+import {nameField, okResponse} from './fields';
+import {route} from './route';
+
+export const MIN_PASSWORD_LENGTH = 10;
+const MAX_PASSWORD_LENGTH = 1000;
+
+const passwordField = z.string('required').min(1, 'required').max(MAX_PASSWORD_LENGTH, 'too_long');
+export const newPasswordField = passwordField.min(MIN_PASSWORD_LENGTH, 'password_too_short');
+
+export const userSchema = z.object({
+  id: z.string(),
+  username: z.string(),
+  email: z.string().nullable(),
+  displayName: z.string(),
+  role: z.enum(ROLES),
+  partyId: z.string().nullable(),
+  partyName: z.string().nullable(),
+  active: z.boolean(),
+  locale: z.enum(LOCALES),
+});
+export type User = z.output<typeof userSchema>;
+
+export const loginBody = z.object({identifier: nameField(254), password: passwordField});
+export const changePasswordBody = z.object({currentPassword: passwordField, newPassword: newPasswordField});
+
+/** Lets the app tell this server from any other that answers at an address. */
+export const SERVICE_NAME = 'warehouse-delivery-management';
+
+export const accountRoutes = {
+  health: route({
+    method: 'GET',
+    path: '/health',
+    roles: 'anyone',
+    summary: 'Answer once the server and its database are ready',
+    response: okResponse.extend({service: z.literal(SERVICE_NAME)}),
+  }),
+  login: route({
+    method: 'POST',
+    path: '/auth/login',
+    roles: 'anyone',
+    summary: 'Sign in with an email or a username',
+    body: loginBody,
+    response: z.object({accessToken: z.string(), user: userSchema}),
+  }),
+  logout: route({
+    method: 'POST',
+    path: '/auth/logout',
+    roles: ROLES,
+    summary: 'End this sign-in',
+    response: okResponse,
+  }),
+  changePassword: route({
+    method: 'POST',
+    path: '/auth/password',
+    roles: ROLES,
+    summary: 'Change your password, which ends your other sign-ins',
+    body: changePasswordBody,
+    response: okResponse,
+  }),
+  getMe: route({method: 'GET', path: '/me', roles: ROLES, summary: 'Read your own account', response: userSchema}),
+  updateMe: route({
+    method: 'PUT',
+    path: '/me',
+    roles: ROLES,
+    summary: 'Choose your language',
+    body: z.object({locale: z.enum(LOCALES, 'invalid')}),
+    response: userSchema,
+  }),
+};
