@@ -1,0 +1,37 @@
+import fs from 'node:fs';
+import {readStoreConfig, type StoreConfig} from '../config';
+import {quietRuntime, runWrite, type Context, type Runtime} from '../context';
+import {migrate} from '../db/migrate';
+import {openStore, type Store} from '../db/store';
+
+const OWNER_ONLY = 0o700;
+
+/** Opens and migrates the configured store, creating it on first use. */
+export async function openData({dataDir, location}: StoreConfig = readStoreConfig()): Promise<Store> {
+  if (location.kind === 'sqlite') {
+    fs.mkdirSync(dataDir, {recursive: true, mode: OWNER_ONLY});
+    fs.chmodSync(dataDir, OWNER_ONLY);
+  }
+  const store = await openStore(location);
+  try {
+    await migrate(store.db);
+    return store;
+  } catch (error) {
+    await store.db.destroy();
+    throw error;
+  }
+}
+
+/** Keeps the store open for the length of one command. */
+export async function withData<Result>(command: (runtime: Runtime) => Promise<Result>): Promise<Result> {
+  const store = await openData();
+  try {
+    return await command(quietRuntime(store));
+  } finally {
+    await store.db.destroy();
+  }
+}
+
+/** Runs one use case as the administrator, in one transaction. */
+export const administer = <Result>(useCase: (ctx: Context<null>) => Promise<Result>): Promise<Result> =>
+  withData(runtime => runWrite(runtime, {user: null}, useCase));

@@ -1,0 +1,27 @@
+import {Command} from 'commander';
+import {addAccountCommands} from './userCommands';
+
+// The database, its journal and every backup are readable by their owner only.
+process.umask(0o077);
+
+// Each command loads its code when it runs, so that none pays for the others.
+const program = new Command('wdm').description('Run and administer Warehouse Delivery Management').showHelpAfterError();
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .action(async () => (await import('./serve')).serve());
+
+addAccountCommands(program);
+
+program
+  .command('audit')
+  .description('check stock, orders and money; exits 0 only if all is consistent')
+  .action(async () => (await import('./audit')).audit());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(process.env.WDM_LOG_LEVEL === 'debug' || !(error instanceof Error) ? error : `error: ${error.message}`);
+  process.exitCode = 1;
+}

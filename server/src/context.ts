@@ -1,0 +1,95 @@
+import {dayIn, type Day, type Locale, type RealtimeEvents, type Role, type Settings} from '@wdm/domain';
+import {isDeadlock, type Db} from './db/dialect';
+import type {Store, StoreLocation} from './db/store';
+import {readSettings} from './modules/settings/readSettings';
+
+export interface Actor {
+  id: string;
+  displayName: string;
+  role: Role;
+  partyId: string | null;
+  locale: Locale;
+}
+
+export interface Audience {
+  managers?: boolean;
+  partyId?: string | null;
+  userIds?: readonly (string | null)[];
+}
+
+export type Emission = {
+  [Event in keyof RealtimeEvents]: {to: Audience; event: Event; payload: RealtimeEvents[Event]};
+}[keyof RealtimeEvents];
+
+/** All that a use case may touch. */
+export interface Context<User = Actor> {
+  db: Db;
+  location: StoreLocation;
+  now: Date;
+  /** In the business's time zone. */
+  today: Day;
+  settings: Settings;
+  user: User;
+  idempotencyKey: string | null;
+  /** Sends an event once the transaction has committed. */
+  emit(emission: Emission): void;
+}
+
+/** For work that the console does too, where nobody is signed in. */
+export type AnyContext = Context<Actor | null>;
+
+export interface Runtime {
+  store: Store;
+  clock(): Date;
+  publish(emission: Emission): void;
+}
+
+/** A runtime that tells no socket, for the console. */
+export const quietRuntime = (store: Store, clock = () => new Date()): Runtime => ({store, clock, publish() {}});
+
+export interface Caller<User> {
+  user: User;
+  /** Defaults to the runtime's clock. */
+  now?: Date;
+  idempotencyKey?: string;
+}
+
+type UseCase<User, Result> = (ctx: Context<User>) => Promise<Result>;
+
+const MAX_ATTEMPTS = 5;
+
+async function createContext<User>(runtime: Runtime, caller: Caller<User>, db: Db, emit: Context['emit']) {
+  const settings = await readSettings(db);
+  const now = caller.now ?? runtime.clock();
+  return {
+    db,
+    location: runtime.store.location,
+    now,
+    today: dayIn(now, settings.timeZone),
+    settings,
+    user: caller.user,
+    idempotencyKey: caller.idempotencyKey ?? null,
+    emit,
+  } satisfies Context<User>;
+}
+
+/** Runs a use case that only reads, without a transaction. */
+export async function runRead<User, Result>(runtime: Runtime, caller: Caller<User>, useCase: UseCase<User, Result>) {
+  return useCase(await createContext(runtime, caller, runtime.store.db, runtime.publish));
+}
+
+/** Runs a use case in one transaction, again after a deadlock, and then publishes its events. */
+export async function runWrite<User, Result>(runtime: Runtime, caller: Caller<User>, useCase: UseCase<User, Result>) {
+  for (let attempt = 1; ; attempt++) {
+    const emissions: Emission[] = [];
+    try {
+      const result = await runtime.store.db
+        .transaction()
+        .execute(async db => useCase(await createContext(runtime, caller, db, emission => emissions.push(emission))));
+      for (const emission of emissions) runtime.publish(emission);
+      return result;
+    } catch (error) {
+      if (!isDeadlock(error) || attempt === MAX_ATTEMPTS) throw error;
+    }
+  }
+}

@@ -1,0 +1,8 @@
+import type {Migration} from 'kysely';
+
+/** Run in the order of their names. A released migration never changes. */
+export const migrations: Record<string, Migration> = {
+  '0001_accounts': await import('./0001_accounts'),
+
+  '0006_notifications': await import('./0006_notifications'),
+};

@@ -1,0 +1,54 @@
+import Database from 'better-sqlite3';
+import {CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, type DatabaseConnection} from 'kysely';
+import {LRUCache} from 'lru-cache';
+
+const BUSY_TIMEOUT_MS = 30_000;
+
+function connect(file: string, readonly: boolean) {
+  const database = new Database(file, {readonly, timeout: BUSY_TIMEOUT_MS});
+  if (!readonly) database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  database.defaultSafeIntegers();
+  const statements = new LRUCache<string, Database.Statement<unknown[]>>({
+    max: 1000,
+    maxSize: 2_000_000,
+    sizeCalculation: (_, text) => text.length,
+    memoMethod: text => database.prepare(text),
+  });
+  return {prepare: (text: string) => statements.memo(text), close: () => database.close()};
+}
+
+class ImmediateDriver extends SqliteDriver {
+  // A plain `begin` fails with SQLITE_BUSY when another process writes between our first read and first write.
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class TransactionalDdlAdapter extends SqliteAdapter {
+  // Makes a migration all or nothing, and keeps two processes from running it at once.
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export class EmbeddedDialect extends SqliteDialect {
+  readonly #config;
+  readonly #readOnly;
+
+  constructor(file: string, readOnly: boolean) {
+    const config = {database: connect(file, readOnly)};
+    super(config);
+    this.#config = config;
+    this.#readOnly = readOnly;
+  }
+
+  override createDriver() {
+    return this.#readOnly ? new SqliteDriver(this.#config) : new ImmediateDriver(this.#config);
+  }
+
+  override createAdapter() {
+    return new TransactionalDdlAdapter();
+  }
+}

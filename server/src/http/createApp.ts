@@ -1,0 +1,43 @@
+import rateLimit from '@fastify/rate-limit';
+import {DomainError, MAX_BODY_BYTES, routes, type RouteName} from '@wdm/domain';
+import Fastify, {LogController, type FastifyInstance} from 'fastify';
+import type {HttpConfig} from '../config';
+import type {Runtime} from '../context';
+import {handlers} from '../modules/handlers';
+import {guardRoutes} from './access';
+import {acceptBodies} from './bodies';
+import {answerError} from './errors';
+import {sendSecurityHeaders} from './securityHeaders';
+import {serveRoute, type AnyHandler} from './serveRoute';
+import {serveWebApp} from './webApp';
+
+export async function createApp(runtime: Runtime, config: HttpConfig): Promise<FastifyInstance> {
+  const app: FastifyInstance = Fastify({
+    ...(config.tls && {https: config.tls}),
+    trustProxy: config.tlsProxy ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 120_000,
+    logger: {level: config.logLevel},
+    logController: new LogController({disableRequestLogging: true}),
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => Promise.reject(new DomainError('not_found')));
+
+  await sendSecurityHeaders(app, Boolean(config.tls ?? config.tlsProxy));
+  guardRoutes(app, runtime);
+  await app.register(rateLimit, {
+    hook: 'preParsing',
+    max: config.rateLimit,
+    timeWindow: 60_000,
+    keyGenerator: request => request.session?.user.id ?? request.ip,
+    errorResponseBuilder: () => new DomainError('too_fast'),
+  });
+  await acceptBodies(app);
+
+  for (const [name, handler] of Object.entries(handlers)) {
+    serveRoute(app, runtime, routes[name as RouteName], handler as AnyHandler);
+  }
+  await serveWebApp(app, config.webDir);
+  return app;
+}

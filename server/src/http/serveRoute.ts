@@ -1,0 +1,68 @@
+import {DomainError, type RouteDefinition} from '@wdm/domain';
+import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
+import {z} from 'zod';
+import {runRead, runWrite, type Context, type Runtime} from '../context';
+import type {Session} from '../modules/accounts/sessions';
+import {readMultipart} from './bodies';
+import type {Call, FileResponse} from './handlers';
+import {idempotencyHeader, oncePerKey} from './idempotency';
+
+type Input = Awaited<ReturnType<typeof readInput>>;
+
+/** A handler with its route's types forgotten; `Handlers` checks them where it is written. */
+export type AnyHandler =
+  | ((ctx: Context, input: Input) => Promise<unknown>)
+  | {direct(call: Call<Session | null>, input: Input): Promise<unknown>};
+
+async function readInput(route: RouteDefinition, request: FastifyRequest) {
+  if (!route.multipart && request.isMultipart()) {
+    throw new DomainError('invalid_input', {detail: 'send the body as application/json'});
+  }
+  const {body, image} =
+    route.multipart && route.body instanceof z.ZodObject
+      ? await readMultipart(request, route.body)
+      : {body: request.body ?? {}, image: undefined};
+  // An id that could never exist is as missing as any other.
+  const params = route.params?.safeParse(request.params);
+  if (params?.error) throw new DomainError('not_found');
+  return {params: params?.data, query: route.query?.parse(request.query), body: route.body?.parse(body), image};
+}
+
+function sendFile(reply: FastifyReply, {fileName, contentType, bytes}: FileResponse) {
+  const safeName = fileName.replace(/[^\w.-]/g, '_');
+  return reply.type(contentType).header('content-disposition', `attachment; filename="${safeName}"`).send(bytes);
+}
+
+export function serveRoute(app: FastifyInstance, runtime: Runtime, route: RouteDefinition, handler: AnyHandler): void {
+  const encode = (result: unknown) => (result instanceof DomainError ? result : JSON.stringify(result));
+
+  async function run(request: FastifyRequest): Promise<unknown> {
+    const input = await readInput(route, request);
+    const {session} = request;
+    if ('direct' in handler) return encode(await handler.direct({runtime, address: request.ip, session}, input));
+    if (!session) throw new DomainError('not_signed_in');
+
+    const {user} = session;
+    if (route.response === 'file') return runRead(runtime, {user}, ctx => handler(ctx, input));
+    if (route.method === 'GET') return encode(await runRead(runtime, {user}, ctx => handler(ctx, input)));
+
+    const idempotencyKey = idempotencyHeader.parse(request.headers)['idempotency-key'];
+    const content = {route: `${route.method} ${route.path}`, ...input};
+    return runWrite(runtime, {user, idempotencyKey}, ctx =>
+      oncePerKey(ctx, content, async () => encode(await handler(ctx, input))),
+    );
+  }
+
+  app.route({
+    method: route.method,
+    url: route.path,
+    config: {roles: route.roles},
+    async handler(request, reply) {
+      const result = await run(request);
+      if (result instanceof DomainError) throw result;
+      reply.header('cache-control', 'no-store');
+      if (route.response === 'file') return sendFile(reply, result as FileResponse);
+      return reply.type('application/json; charset=utf-8').send(result);
+    },
+  });
+}

@@ -1,0 +1,45 @@
+import type {Locale, User} from '@wdm/domain';
+import type {Audience, Context} from '../../context';
+import type {Db} from '../../db';
+import type {UserTable} from './tables';
+
+export const normaliseIdentifier = (identifier: string): string => identifier.trim().normalize('NFKC').toLowerCase();
+
+export function findUser(db: Db, identifier: string): Promise<UserTable | undefined> {
+  const name = normaliseIdentifier(identifier);
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where(name.includes('@') ? 'email' : 'username', '=', name)
+    .executeTakeFirst();
+}
+
+export async function readUser(db: Db, id: string): Promise<User> {
+  const {disabledAt, ...user} = await db
+    .selectFrom('users')
+    .select(['users.id', 'username', 'email', 'displayName', 'role', 'partyId', 'locale', 'disabledAt'])
+    .where('users.id', '=', id)
+    .executeTakeFirstOrThrow();
+  return {...user, partyName: null, active: disabledAt === null};
+}
+
+export async function chooseLanguage({db, user}: Context, locale: Locale): Promise<User> {
+  await db.updateTable('users').set({locale}).where('id', '=', user.id).execute();
+  return readUser(db, user.id);
+}
+
+export function activeUsersIn(db: Db, {managers, partyId, userIds = []}: Audience) {
+  const ids = userIds.filter(id => id !== null);
+  return db
+    .selectFrom('users')
+    .select(['id', 'locale'])
+    .where('disabledAt', 'is', null)
+    .where(eb =>
+      eb.or([
+        ...(managers ? [eb('role', '=', 'manager')] : []),
+        ...(partyId ? [eb('partyId', '=', partyId)] : []),
+        ...(ids.length > 0 ? [eb('id', 'in', ids)] : []),
+      ]),
+    )
+    .execute();
+}

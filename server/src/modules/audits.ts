@@ -1,0 +1,10 @@
+import type {Db} from '../db';
+
+/** Each returns the problems that it finds in the books, in words for the administrator. */
+const audits: ((db: Db) => Promise<string[]>)[] = [];
+
+export async function auditBooks(db: Db): Promise<string[]> {
+  const problems = [];
+  for (const audit of audits) problems.push(await audit(db));
+  return problems.flat();
+}

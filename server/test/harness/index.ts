@@ -1,0 +1,3 @@
+export {ApiError, createApi, send, type Api} from './client';
+export {startTestServer, type TestServer, type TestServerOptions, type TestUser} from './testServer';
+export {emptyLocation, onPostgres} from './testStore';

@@ -1,0 +1,25 @@
+import {defineConfig} from 'vitest/config';
+import {findPostgres} from './server/test/harness/postgresCluster.ts';
+
+const server = {include: ['server/test/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000};
+
+const postgres = {
+  ...server,
+  name: 'postgres',
+  env: {TEST_DATABASE: 'postgres'},
+  globalSetup: 'server/test/harness/postgresSetup.ts',
+};
+
+// CI always tests both databases. Elsewhere PostgreSQL is tested where it is installed.
+const testsPostgres = Boolean(process.env.CI ?? findPostgres());
+if (!testsPostgres) console.warn('PostgreSQL is not installed, so the server is tested on SQLite only.');
+
+export default defineConfig({
+  test: {
+    projects: [
+      {test: {name: 'domain', include: ['domain/**/*.test.ts']}},
+      {test: {...server, name: 'sqlite'}},
+      ...(testsPostgres ? [{test: postgres}] : []),
+    ],
+  },
+});
