@@ -64,6 +64,13 @@ export const errors = {
   too_many_labels: [400, 'At most {{limit}} labels at a time. Choose one category'],
 
   // Production and reports
+  production_not_draft: [409, 'This production order has already started'],
+  production_not_started: [409, 'Start this production order before finishing it'],
+  production_finished: [409, 'This production order is finished and cannot be changed'],
+  production_product_fixed: [409, 'The product cannot change once production has started'],
+  material_repeated: [400, '{{product}} is listed twice among the materials'],
+  material_is_output: [400, 'A product cannot be a material of itself'],
+  range_reversed: [400, 'The end date is before the start date'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 /** What can be wrong with one field. A schema's issue carries one of these codes as its message. */

@@ -3,6 +3,8 @@ export * from './calendar';
 export * from './decimal';
 export * from './errors';
 export * from './money';
+export * from './production';
+export * from './reportRange';
 export * from './roles';
 export * from './scanning/barcode';
 export * from './scanning/gs1';

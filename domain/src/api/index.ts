@@ -10,6 +10,8 @@ import {catalogueRoutes} from './catalogue';
 import {partyRoutes} from './parties';
 import {priceListRoutes} from './priceList';
 import {stockRoutes} from './stock';
+import {productionRoutes} from './production';
+import {reportRoutes} from './reports';
 import {scanningRoutes} from './scanning';
 
 export * from './billing';
@@ -25,6 +27,8 @@ export * from './catalogue';
 export * from './parties';
 export * from './priceList';
 export * from './stock';
+export * from './production';
+export * from './reports';
 export * from './route';
 export * from './settings';
 export * from './scanning';
@@ -43,6 +47,8 @@ export const routes = {
   ...priceListRoutes,
   ...stockRoutes,
   ...scanningRoutes,
+  ...productionRoutes,
+  ...reportRoutes,
 };
 
 export type Routes = typeof routes;
