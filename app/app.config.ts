@@ -3,7 +3,8 @@ import type {ExpoConfig} from 'expo/config';
 const BRAND = '#340E5C';
 const APP_ID = process.env.WDM_APP_ID ?? 'com.example.warehouse';
 const CAMERA_USE = 'The camera reads barcodes and QR codes. No picture is kept.';
-const LOCATION_USE = 'Your position is recorded when you accept, start and hand over a delivery, and only while the app is open.';
+const LOCATION_USE =
+  'Your position is recorded when you accept, start and hand over a delivery, and only while the app is open.';
 
 const config: ExpoConfig = {
   name: 'Warehouse',

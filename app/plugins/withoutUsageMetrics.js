@@ -14,6 +14,9 @@ module.exports = config =>
       removal('backends.TransportBackendDiscovery'),
       removal('scheduling.jobscheduling.JobInfoSchedulerService'),
     ];
-    application.receiver = [...others(application.receiver), removal('scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver')];
+    application.receiver = [
+      ...others(application.receiver),
+      removal('scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver'),
+    ];
     return mod;
   });
