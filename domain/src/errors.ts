@@ -34,7 +34,6 @@ export const errors = {
 
   // Scanning
   code_not_recognised: [404, 'Code not recognised'],
-  label_qty_unusable: [400, 'The quantity on this label of {{product}} cannot be counted. Type it instead'],
 
   // Orders and deliveries
   order_not_found: [404, 'Order not found'],

@@ -7,6 +7,9 @@ import {ProfileScreen} from '../features/account/screens/ProfileScreen';
 // Orders
 
 // Scanning
+import {OrderCheckScreen} from '../features/scanning/screens/OrderCheckScreen';
+import {ScannerScreen} from '../features/scanning/screens/ScannerScreen';
+import {ProductScreen} from '../features/stock/screens/ProductScreen';
 
 // Deliveries and returns
 
@@ -21,6 +24,7 @@ export const menuScreens: MenuScreens = {
   // Orders
 
   // Scanning
+  Scan: {component: ScannerScreen},
 
   // Deliveries and returns
 
@@ -36,6 +40,8 @@ export const pushedScreens: PushedScreens = {
   // Orders
 
   // Scanning
+  OrderCheck: {component: OrderCheckScreen, path: 'orders/:orderId/check', roles: ['manager']},
+  Product: {component: ProductScreen, path: 'stock/:productId', roles: ['manager']},
 
   // Deliveries and returns
 

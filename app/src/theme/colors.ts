@@ -7,6 +7,9 @@ const fills = {
   neutralFill: '#6B7280',
   /** Text and icons on `brand`, `action` and every fill. */
   onFill: '#FFFFFF',
+  /** Behind the camera's picture, and the frame drawn over it. */
+  viewfinder: '#211F2B',
+  viewfinderFrame: '#4ADE9B',
   backdrop: 'rgba(10, 6, 22, 0.55)',
   shadow: 'rgba(17, 24, 39, 0.08)',
 };

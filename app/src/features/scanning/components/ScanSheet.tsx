@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+import {Sheet} from '../../../components/common';
+import {useStrings} from '../../../i18n';
+import {useScanFeedback} from '../../../platform/scanFeedback';
+import {strings} from '../strings';
+import {ScanView} from './ScanView';
+
+interface ScanSheetProps {
+  visible?: boolean;
+  onClose: () => void;
+  /** Gets each code as it was read. Answer false for one that was of no use, and it sounds wrong. */
+  onCode: (code: string) => unknown;
+  footer?: ReactNode;
+}
+
+/** Scans codes for a form. It stays open until its owner closes it. */
+export function ScanSheet({onCode, ...sheet}: ScanSheetProps) {
+  const t = useStrings(strings);
+  return (
+    <Sheet fill title={t('sheetTitle')} {...sheet}>
+      <SheetScanner onCode={onCode} />
+    </Sheet>
+  );
+}
+
+function SheetScanner({onCode}: Pick<ScanSheetProps, 'onCode'>) {
+  const t = useStrings(strings);
+  const signal = useScanFeedback();
+  return (
+    <ScanView
+      hint={t('hint.goods')}
+      onCode={async code => signal((await onCode(code)) === false ? 'wrong' : 'counted')}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import type {StockMovement} from '@wdm/domain';
+import {useState} from 'react';
+import {Loaded, PagedList, Screen} from '../../../components/common';
+import {Button, IconButton, ListRow, Row, Text, type IconName} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useAppNavigation, useParams} from '../../../navigation/routes';
+import {useApiQuery, usePagedQuery} from '../../../services/queries';
+import {refreshQueries} from '../../../services/queryClient';
+import {useFormat} from '../../../store/settings';
+import {AdjustmentSheet, ShelfCountSheet} from '../components/StockSheets';
+import {StockSummary} from '../components/StockSummary';
+import {signedQty} from '../signedQty';
+import {strings} from '../strings';
+
+export function ProductScreen() {
+  const t = useStrings(strings);
+  const navigation = useAppNavigation();
+  const {productId} = useParams<'Product'>();
+  const query = useApiQuery('getProduct', {params: {id: productId}});
+  const movements = usePagedQuery('listStockMovements', {query: {productId}});
+  const [sheet, setSheet] = useState<'count' | 'adjust' | null>(null);
+  const close = () => setSheet(null);
+  const edit = () => navigation.navigate('ProductForm', {productId});
+
+  const actions = (
+    <Row align="stretch">
+      <Button large grow variant="outline" label={t('product.adjust')} onPress={() => setSheet('adjust')} />
+      <Button large grow label={t('product.countShelf')} onPress={() => setSheet('count')} />
+    </Row>
+  );
+  return (
+    <Screen
+      title={query.data?.name ?? t('product.title')}
+      subtitle={query.data && `${query.data.sku} · ${query.data.categoryName}`}
+      headerRight={query.data && <IconButton icon="edit" label={t('product.edit')} onPress={edit} />}
+      footer={query.data && actions}>
+      <Loaded query={query}>
+        {product => (
+          <>
+            <PagedList
+              look="rows"
+              source={{...movements, refetch: refreshQueries}}
+              header={<StockSummary product={product} />}
+              renderItem={movement => <MovementRow movement={movement} />}
+              empty={{icon: 'swap-vert', title: t('product.noMovements'), hint: t('product.noMovementsHint')}}
+            />
+            {sheet === 'count' && <ShelfCountSheet product={product} onClose={close} />}
+            {sheet === 'adjust' && <AdjustmentSheet product={product} onClose={close} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const ICONS: Record<StockMovement['kind'], IconName> = {
+  receipt: 'move-to-inbox',
+  delivery: 'local-shipping',
+  restock: 'assignment-return',
+  production_output: 'precision-manufacturing',
+  production_use: 'precision-manufacturing',
+  adjustment: 'tune',
+};
+
+function MovementRow({movement}: {movement: StockMovement}) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const {kind, qty, orderId, orderCode, partyName, reason, userName, at} = movement;
+  return (
+    <ListRow
+      icon={ICONS[kind]}
+      title={[t(`movement.${kind}`), orderCode].filter(Boolean).join(' · ')}
+      subtitle={[format.dateTime(at), partyName ?? userName, reason].filter(Boolean).join(' · ')}
+      trailing={
+        <Text weight="bold" tone={qty.startsWith('-') ? 'text' : 'success'}>
+          {signedQty(format, qty)}
+        </Text>
+      }
+      onPress={orderId ? () => navigation.push('Order', {orderId}) : undefined}
+    />
+  );
+}

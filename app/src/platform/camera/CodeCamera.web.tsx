@@ -1,0 +1,45 @@
+import {CameraView} from 'expo-camera';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {trackSightings} from './sightings';
+import type {CodeCameraProps} from './types';
+
+const LOOK_MS = 130;
+const MISSES_UNTIL_GONE = 4;
+
+/**
+ * expo-camera shows the picture, but the frames are read here. Its own browser loop reports a code only every
+ * 600 ms and says nothing of empty frames, which makes a quick second showing look like the first.
+ */
+export function CodeCamera({torch, onCode, onFailure}: CodeCameraProps) {
+  const frame = useRef<View & HTMLElement>(null);
+  const report = useEffectEvent(onCode);
+  const fail = useEffectEvent(onFailure);
+
+  useEffect(() => {
+    let stopped = false;
+    async function watch() {
+      const decoder = await (await import('./browserDecoder')).startDecoder();
+      const sightings = trackSightings(MISSES_UNTIL_GONE);
+      while (!stopped) {
+        const video = frame.current?.querySelector('video');
+        if (video && !document.hidden && video.readyState >= video.HAVE_CURRENT_DATA) {
+          const found = await decoder.detect(video);
+          sightings.nextLook();
+          for (const {rawValue} of found) if (!stopped && sightings.isNew(rawValue)) report(rawValue);
+        }
+        await new Promise(resolve => setTimeout(resolve, LOOK_MS));
+      }
+    }
+    watch().catch(() => stopped || fail());
+    return () => {
+      stopped = true;
+    };
+  }, []);
+
+  return (
+    <View ref={frame} style={StyleSheet.absoluteFill} aria-hidden>
+      <CameraView style={StyleSheet.absoluteFill} facing="back" enableTorch={torch} onMountError={onFailure} />
+    </View>
+  );
+}
