@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {Sheet} from '../../../components/common';
 import {useStrings} from '../../../i18n';
-import {useScanFeedback} from '../../../platform/scanFeedback';
+import {useScanFeedback} from '../useScanFeedback';
 import {strings} from '../strings';
 import {ScanView} from './ScanView';
 

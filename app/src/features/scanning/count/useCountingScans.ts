@@ -11,7 +11,7 @@ import {useMemo, useState} from 'react';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
 import {useAppNavigation} from '../../../navigation/routes';
-import {useScanFeedback} from '../../../platform/scanFeedback';
+import {useScanFeedback} from '../useScanFeedback';
 import {callApi} from '../../../services/api';
 import {ApiError} from '../../../services/ApiError';
 import {refreshQueries} from '../../../services/queryClient';

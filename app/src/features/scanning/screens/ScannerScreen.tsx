@@ -6,7 +6,7 @@ import {Banner} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
 import {useAppNavigation} from '../../../navigation/routes';
-import {useScanFeedback} from '../../../platform/scanFeedback';
+import {useScanFeedback} from '../useScanFeedback';
 import {callApi} from '../../../services/api';
 import {ApiError} from '../../../services/ApiError';
 import {AttachCodeSheet} from '../components/AttachCodeSheet';
