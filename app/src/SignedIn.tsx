@@ -2,12 +2,14 @@ import {useEffect} from 'react';
 import {Loaded, toast} from './components/common';
 import {answerQuestion} from './components/common/confirm';
 import {useLiveUpdates} from './features/notifications/useLiveUpdates';
+import {useNewOrderAlert} from './features/notifications/useNewOrderAlert';
 import {RoleNavigator} from './navigation/RoleNavigator';
 import {forgetAddress} from './platform/address';
+import {callApi} from './services/api';
 import {watchConnection} from './services/connection';
 import type {Notifier} from './services/notifier/Notifier';
 import {useApiQuery} from './services/queries';
-import {useSession} from './store/session';
+import {updateUser, useSession} from './store/session';
 import {SettingsProvider} from './store/settings';
 
 function leaveNoTrace() {
@@ -20,7 +22,12 @@ export function SignedIn({notifier}: {notifier: Notifier}) {
   const serverUrl = useSession(session => session.serverUrl);
   useEffect(() => watchConnection(serverUrl), [serverUrl]);
   useEffect(() => leaveNoTrace, []);
+  useNewOrderAlert(notifier);
   useLiveUpdates(notifier);
+  // The name or the language may have changed on another device.
+  useEffect(() => {
+    callApi('getMe', {}).then(updateUser, () => undefined);
+  }, []);
   return (
     <Loaded query={useApiQuery('getSettings', {})}>
       {settings => (

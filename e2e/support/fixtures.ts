@@ -14,7 +14,6 @@ interface Fixtures {
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to .* failed/;
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   server: async ({}, provide) => {
     const server = await startTestServer();
     await provide(server);

@@ -1,4 +1,11 @@
-import {CachesDirectoryPath, DocumentDirectoryPath, exists, moveFile, unlink, writeFile} from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  exists,
+  moveFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import {fromByteArray} from 'base64-js';
 import Share from 'react-native-share';
 import type {SaveAndShare} from './files.types';

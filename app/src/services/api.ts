@@ -1,11 +1,17 @@
-import {routes, type RouteDefinition, type RouteInput, type RouteResponse} from '@wdm/domain';
+import {
+  routes,
+  type RouteDefinition,
+  type RouteInput,
+  type RouteName,
+  type RouteResponse,
+  type Routes,
+} from '@wdm/domain';
 import axios, {type AxiosError} from 'axios';
 import {setOnline} from '../store/connection';
 import {expireSession, useSession} from '../store/session';
 import {ApiError} from './ApiError';
 
-type Routes = typeof routes;
-export type RouteName = keyof Routes;
+export type {RouteName};
 type OptionalQuery<Input> = Input extends {query: infer Query}
   ? object extends Query
     ? Omit<Input, 'query'> & {query?: Query}

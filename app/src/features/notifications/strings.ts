@@ -7,6 +7,7 @@ export const strings = defineStrings('notifications', {
     emptyHint: 'New orders and status changes will appear here.',
     readAll: 'Mark all as read',
     unread: 'Unread',
+    newDelivery: 'A new delivery is waiting for you',
   },
   vi: {
     title: 'Thông báo',
@@ -14,5 +15,6 @@ export const strings = defineStrings('notifications', {
     emptyHint: 'Đơn mới và thay đổi trạng thái sẽ hiện ở đây.',
     readAll: 'Đánh dấu tất cả đã đọc',
     unread: 'Chưa đọc',
+    newDelivery: 'Bạn có đơn giao mới',
   },
 });

@@ -2,7 +2,8 @@ import type {Notification} from '@wdm/domain';
 
 export type NotifierMessage =
   | {event: 'notification.created'; notification: Notification}
-  | {event: 'order.status_changed' | 'order.changed'; orderId: string}
+  | {event: 'order.status_changed'; orderId: string; status: string}
+  | {event: 'order.changed'; orderId: string}
   /** Anything may have been missed, as after a reconnection. */
   | {event: 'resync'};
 

@@ -1,16 +1,16 @@
-import {loginBody} from '@wdm/domain';
+import {loginBody, type Locale} from '@wdm/domain';
 import {useRef, useState} from 'react';
 import type {TextInput} from 'react-native';
 import {TextField, useForm} from '../../../components/form';
 import {Banner, Button, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
-import {callApi} from '../../../services/api';
-import {startSession, useSession} from '../../../store/session';
+import {useSession} from '../../../store/session';
+import {signIn} from '../signIn';
 import {strings} from '../strings';
 import {PasswordField} from './PasswordField';
 
-export function SignInForm() {
+export function SignInForm({chosenLocale}: {chosenLocale?: Locale}) {
   const t = useStrings(strings);
   const expired = useSession(session => session.expired);
   const passwordInput = useRef<TextInput>(null);
@@ -21,9 +21,7 @@ export function SignInForm() {
     initialValues: {identifier: '', password: ''},
     onSubmit: body => {
       setFailure(null);
-      return callApi('login', {body})
-        .then(({accessToken, user}) => startSession(accessToken, user))
-        .catch(setFailure);
+      return signIn(body, chosenLocale).catch(setFailure);
     },
   });
   return (

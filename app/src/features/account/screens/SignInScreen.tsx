@@ -1,3 +1,4 @@
+import type {Locale} from '@wdm/domain';
 import {StatusBar} from 'expo-status-bar';
 import {useState} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
@@ -18,6 +19,7 @@ export function SignInScreen() {
   const styles = useStyles();
   const serverUrl = useSession(session => session.serverUrl);
   const [changingServer, setChangingServer] = useState(false);
+  const [chosenLocale, setChosenLocale] = useState<Locale>();
   const askForServer = canChangeServer && (changingServer || 'problem' in readServerAddress(serverUrl));
   return (
     <SafeAreaView style={styles.page}>
@@ -36,10 +38,19 @@ export function SignInScreen() {
             </Text>
           </Column>
           <Column gap="lg">
-            {askForServer ? <ServerForm onDone={() => setChangingServer(false)} /> : <SignInForm />}
+            {askForServer ? (
+              <ServerForm onDone={() => setChangingServer(false)} />
+            ) : (
+              <SignInForm chosenLocale={chosenLocale} />
+            )}
           </Column>
           <Column gap="none" align="center">
-            <LanguageChips onChange={setLocale} />
+            <LanguageChips
+              onChange={locale => {
+                setChosenLocale(locale);
+                setLocale(locale);
+              }}
+            />
             {canChangeServer && !askForServer && (
               <Button
                 variant="plain"

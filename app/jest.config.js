@@ -1,0 +1,38 @@
+const TRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  '@dr.pogodin',
+  'lottie',
+  'gifted-charts',
+];
+
+const project = platform => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['src', 'test'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {presets: ['babel-preset-expo'], caller: {name: 'metro', bundler: 'metro', platform}},
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSPILED.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/nativeModules.js'],
+  // The Node build, because the app talks to a real server and Jest has no XMLHttpRequest.
+  moduleNameMapper: {'^axios$': require.resolve('axios')},
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: './test/startServer.js',
+  testTimeout: 120_000,
+};

@@ -1,0 +1,21 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createAudioPlayer} from 'expo-audio';
+import {press, renderApp, server} from '../../../test/renderApp';
+
+test('a new order chimes, and its alert opens the order', async () => {
+  const notifier = await renderApp(server.manager);
+  await screen.findByRole('tab', {name: 'Orders'});
+  expect(notifier.registeredUser()).toBe(server.manager.user.id);
+
+  const notification = {kind: 'order_placed', title: 'A new order', orderId: server.order.id};
+  await act(async () => notifier.send({event: 'notification.created', notification}));
+  expect(createAudioPlayer().play).toHaveBeenCalledTimes(1);
+  fireEvent.press(await screen.findByText('A new order'));
+  await screen.findByRole('heading', {name: new RegExp(server.order.code)});
+});
+
+test('the bell lists what happened while the app was closed', async () => {
+  await renderApp(server.driver);
+  await press(/Notifications, \d+ unread/);
+  await screen.findByRole('button', {name: new RegExp(`${server.order.code}.*Unread`)});
+});

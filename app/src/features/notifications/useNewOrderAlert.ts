@@ -1,0 +1,34 @@
+import type {Role} from '@wdm/domain';
+import {useEffect} from 'react';
+import {toast} from '../../components/common';
+import {showOrder} from '../../navigation/routes';
+import {loadSound} from '../../platform/sound';
+import type {Notifier, NotifierMessage} from '../../services/notifier/Notifier';
+import {useUser} from '../../store/session';
+import {strings} from './strings';
+
+const chime = loadSound(require('../../assets/sounds/chime.wav'));
+
+function newWork(message: NotifierMessage, role: Role): {title: string; orderId: string | null} | null {
+  if (message.event === 'notification.created' && message.notification.kind === 'order_placed')
+    return message.notification;
+  if (message.event === 'order.status_changed' && message.status === 'assigned' && role === 'driver') {
+    return {title: strings.t('newDelivery'), orderId: message.orderId};
+  }
+  return null;
+}
+
+/** Only new work interrupts. Everything else just counts on the bell. */
+export function useNewOrderAlert(notifier: Notifier) {
+  const {role} = useUser();
+  useEffect(
+    () =>
+      notifier.onMessage(message => {
+        const work = newWork(message, role);
+        if (!work) return;
+        chime();
+        toast.info(work.title, () => work.orderId && showOrder(work.orderId, role));
+      }),
+    [notifier, role],
+  );
+}

@@ -1,0 +1,71 @@
+import {fixupConfigRules} from '@eslint/compat';
+import reactNative from '@react-native/eslint-config/flat';
+import {defineConfig, globalIgnores} from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const forbid = (message, ...group) => ({group, message});
+const imports = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]});
+const noServer = forbid('Only the server imports the server.', '@wdm/server', '**/server/src/**');
+const noApp = forbid('Only the app imports the app.', '@wdm/app', '**/app/src/**');
+const domainByName = forbid('Import @wdm/domain.', '**/domain/src/**');
+const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/test/**'];
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    'app/android',
+    'app/ios',
+    'data',
+    'data-demo',
+    'test-results',
+    'playwright-report',
+  ]),
+  {files: ['**/*.{ts,mts}'], ignores: ['app/**'], extends: [typescript.configs.recommended]},
+  {
+    files: ['app/**/*.{ts,tsx}'],
+    extends: [fixupConfigRules(reactNative)],
+    rules: {
+      curly: 'off',
+      'no-void': 'off',
+      'react/react-in-jsx-scope': 'off',
+      'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
+    },
+  },
+  {
+    files: ['**/*.{ts,mts,tsx}'],
+    ignores: ['app/**/*.mts'],
+    rules: {'@typescript-eslint/no-unused-vars': ['error', {argsIgnorePattern: '^_', ignoreRestSiblings: true}]},
+  },
+
+  // Imports point one way: app → domain ← server.
+  {
+    files: ['domain/src/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      ...imports(noServer, noApp, forbid('The domain does no I/O.', 'node:*', 'react', 'react-native')),
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'NewExpression[callee.name="Date"][arguments.length=0]',
+          'MemberExpression[object.name="Date"][property.name="now"]',
+        ].map(selector => ({selector, message: 'The domain has no clock: take the time as an argument.'})),
+      ],
+    },
+  },
+  {files: ['server/src/**/*.ts'], rules: imports(noApp, domainByName)},
+  {files: ['app/src/**/*.{ts,tsx}'], rules: imports(noServer, domainByName)},
+  {
+    files: ['app/src/{components,i18n,platform,services,store,theme,utils}/**/*.{ts,tsx}'],
+    rules: imports(noServer, domainByName, forbid('Shared parts know no feature.', '**/features/**')),
+  },
+  {
+    files: ['app/src/{components,features,navigation}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {selector: 'Literal[value=/^(#[0-9a-f]{6}|rgba?\\(.*)$/i]', message: 'Colours come from the theme.'},
+      ],
+    },
+  },
+);
