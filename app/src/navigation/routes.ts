@@ -54,7 +54,11 @@ export type StackParams = {
 
   // Deliveries and returns
   Delivery: {orderId: string};
-  ReturnForm: {orderId: string};
+  Reconcile: {orderId: string};
+  Signature: {orderId: string};
+  Delivered: {orderId: string};
+  /** With `entryId`, corrects a return that the server refused. */
+  ReturnForm: {orderId: string; entryId?: string};
 
   // Products, parties and prices
 

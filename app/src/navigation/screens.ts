@@ -12,6 +12,16 @@ import {ScannerScreen} from '../features/scanning/screens/ScannerScreen';
 import {ProductScreen} from '../features/stock/screens/ProductScreen';
 
 // Deliveries and returns
+import {DeliveredScreen} from '../features/deliveries/screens/DeliveredScreen';
+import {DeliveriesScreen} from '../features/deliveries/screens/DeliveriesScreen';
+import {DeliveryScreen} from '../features/deliveries/screens/DeliveryScreen';
+import {ReconcileScreen} from '../features/deliveries/screens/ReconcileScreen';
+import {SignatureScreen} from '../features/deliveries/screens/SignatureScreen';
+import {ReturnFormScreen} from '../features/returns/screens/ReturnFormScreen';
+import {ReturnsScreen} from '../features/returns/screens/ReturnsScreen';
+import {SyncTask} from '../features/sync/components/SyncTask';
+import {SyncScreen} from '../features/sync/screens/SyncScreen';
+import {useUnsentCount} from '../store/queue';
 
 // Products, parties and prices
 
@@ -27,6 +37,9 @@ export const menuScreens: MenuScreens = {
   Scan: {component: ScannerScreen},
 
   // Deliveries and returns
+  Deliveries: {component: DeliveriesScreen},
+  Returns: {component: ReturnsScreen},
+  Sync: {component: SyncScreen, useBadge: useUnsentCount},
 
   // Products, parties and prices
 
@@ -44,6 +57,11 @@ export const pushedScreens: PushedScreens = {
   Product: {component: ProductScreen, path: 'stock/:productId', roles: ['manager']},
 
   // Deliveries and returns
+  Delivery: {component: DeliveryScreen, path: 'deliveries/:orderId', roles: ['driver']},
+  Reconcile: {component: ReconcileScreen, path: 'deliveries/:orderId/reconcile', roles: ['driver']},
+  Signature: {component: SignatureScreen, path: 'deliveries/:orderId/signature', roles: ['driver']},
+  Delivered: {component: DeliveredScreen, path: 'deliveries/:orderId/done', roles: ['driver']},
+  ReturnForm: {component: ReturnFormScreen, path: 'orders/:orderId/return', roles: ['driver', 'manager']},
 
   // Products, parties and prices
 
@@ -57,4 +75,5 @@ export const backgroundTasks: ComponentType[] = [
   // Scanning
 
   // Deliveries and returns
+  SyncTask,
 ];

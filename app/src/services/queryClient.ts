@@ -9,17 +9,18 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const PREFIX = 'cache';
+/** What is stored under it goes at sign-out. */
+export const CACHE_PREFIX = 'cache';
 const MAX_AGE_MS = 14 * 24 * 3600_000;
 
-const cacheKeys = async () => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(PREFIX));
+const cacheKeys = async () => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(CACHE_PREFIX));
 
 // Every pause in typing is a query of its own, and none is worth the disk.
 const isSearch = (key: QueryKey) => Boolean((key[1] as {query?: {q?: string}} | undefined)?.query?.q);
 
 /** One storage key for each query: Android cannot read a value above about 2 MB. */
 export const persister = experimental_createQueryPersister({
-  prefix: PREFIX,
+  prefix: CACHE_PREFIX,
   maxAge: MAX_AGE_MS,
   refetchOnRestore: 'always',
   filters: {predicate: query => !isSearch(query.queryKey)},

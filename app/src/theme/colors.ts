@@ -68,3 +68,6 @@ export const statusColors = {
   delivered: '#047857',
   cancelled: '#BE123C',
 };
+
+/** The same in both modes, since a signature is printed on the delivery note. */
+export const signatureColors = {paper: '#FFFFFF', ink: '#111827'};

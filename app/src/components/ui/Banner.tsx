@@ -41,11 +41,21 @@ export function Banner({kind, text, icon = KINDS[kind].icon, action, flush}: Ban
 }
 
 /** One line of coloured text with its icon, such as "12 short". */
-export function Remark({text, icon, tone}: {text: string; icon: IconName; tone: Tone}) {
+export function Remark({
+  text,
+  icon,
+  tone,
+  numberOfLines,
+}: {
+  text: string;
+  icon: IconName;
+  tone: Tone;
+  numberOfLines?: number;
+}) {
   return (
     <Row gap="xs">
       <Icon name={icon} size={16} tone={tone} />
-      <Text size="small" weight="medium" tone={tone} style={useStyles().remark}>
+      <Text size="small" weight="medium" tone={tone} numberOfLines={numberOfLines} style={useStyles().remark}>
         {text}
       </Text>
     </Row>

@@ -1,14 +1,16 @@
 import {confirm} from '../../components/common';
 import {http, requestFor} from '../../services/api';
-import {endSession, useSession} from '../../store/session';
+import {unsentCount} from '../../store/queue';
+import {endSession} from '../../store/session';
 import {strings} from './strings';
 
 const LOGOUT_TIMEOUT_MS = 3000;
 
 export async function confirmSignOut() {
+  const unsent = unsentCount();
   const confirmed = await confirm({
     title: strings.t('signOutQuestion'),
-    message: strings.t(useSession.getState().user?.role === 'driver' ? 'signOutHintDriver' : 'signOutHint'),
+    message: unsent > 0 ? strings.t('signOutUnsent', {count: unsent}) : strings.t('signOutHint'),
     confirmLabel: strings.t('signOut'),
     danger: true,
   });

@@ -15,7 +15,10 @@ export const strings = defineStrings('account', {
     signOut: 'Sign out',
     signOutQuestion: 'Sign out?',
     signOutHint: 'You will need your password to sign in again.',
-    signOutHintDriver: 'Deliveries that are waiting to sync stay on this phone. They are sent when you sign in again.',
+    signOutUnsent_one:
+      '1 entry has not reached the warehouse. It stays on this phone, and is sent only when you sign in here again.',
+    signOutUnsent_other:
+      '{{count}} entries have not reached the warehouse. They stay on this phone, and are sent only when you sign in here again.',
     profile: 'Profile',
     username: 'Username',
     email: 'Email',
@@ -51,7 +54,8 @@ export const strings = defineStrings('account', {
     signOut: 'Đăng xuất',
     signOutQuestion: 'Đăng xuất?',
     signOutHint: 'Bạn sẽ cần mật khẩu để đăng nhập lại.',
-    signOutHintDriver: 'Các đơn đang chờ đồng bộ vẫn được lưu trên máy này và sẽ được gửi khi bạn đăng nhập lại.',
+    signOutUnsent_other:
+      '{{count}} mục chưa gửi về kho. Chúng vẫn được lưu trên máy này và chỉ được gửi khi bạn đăng nhập lại tại đây.',
     profile: 'Hồ sơ',
     username: 'Tên đăng nhập',
     email: 'Email',

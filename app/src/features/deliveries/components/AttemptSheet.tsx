@@ -1,0 +1,46 @@
+import {routes, type Order} from '@wdm/domain';
+import {Sheet, toast} from '../../../components/common';
+import {TextField, useForm} from '../../../components/form';
+import {Button, Chips, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useFormat} from '../../../store/settings';
+import {useRecordWork} from '../../sync/useRecordWork';
+import {strings} from '../strings';
+import {useNextDeliveryDay} from '../useNextDeliveryDay';
+
+const USUAL_REASONS = ['closed', 'nobody', 'address', 'time'] as const;
+
+export function AttemptSheet({order, onClose}: {order: Order; onClose: () => void}) {
+  const t = useStrings(strings);
+  const record = useRecordWork();
+  const nextDay = useNextDeliveryDay();
+  const day = useFormat().day(nextDay > order.dueDate ? nextDay : order.dueDate);
+  const form = useForm({
+    schema: routes.recordAttempt.body,
+    initialValues: {reason: ''},
+    onSubmit: async ({reason}) => {
+      if (!(await record(order, {kind: 'attempt', body: {reason, at: new Date().toISOString()}}))) return;
+      toast.success(t('attempt.moved', {code: order.code, day}));
+      onClose();
+    },
+  });
+  const reason = form.field('reason');
+  const usual = USUAL_REASONS.map(key => t(`attempt.${key}`));
+  return (
+    <Sheet
+      title={t('attempt.title')}
+      onClose={onClose}
+      dirty={form.dirty && !usual.includes(reason.value)}
+      footer={<Button large label={t('attempt.confirm', {day})} busy={form.isSubmitting} onPress={form.submit} />}>
+      <Text tone="muted">{t('attempt.hint', {day})}</Text>
+      <Chips
+        wrap
+        label={t('attempt.usual')}
+        options={usual.map(label => ({label, value: label}))}
+        value={reason.value}
+        onChange={reason.onChange}
+      />
+      <TextField label={t('attempt.reason')} {...reason} />
+    </Sheet>
+  );
+}

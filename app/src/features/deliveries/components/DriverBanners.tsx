@@ -1,0 +1,32 @@
+import {Banner} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {openLocationSettings} from '../../../platform/position';
+import {useKeepingFailed} from '../deliveriesQuery';
+import {useLocationProblem} from '../findPlace';
+import {strings} from '../strings';
+
+export function DriverBanners() {
+  const t = useStrings(strings);
+  const words = useStrings(common);
+  const problem = useLocationProblem();
+  const settings = problem === 'denied' ? openLocationSettings : null;
+  function act() {
+    useLocationProblem.setState(null, true);
+    settings?.();
+  }
+  return (
+    <>
+      {useKeepingFailed() && <Banner flush kind="danger" icon="sd-card-alert" text={t('notKept')} />}
+      {problem && (
+        <Banner
+          flush
+          kind="warning"
+          icon="location-off"
+          text={t(`location.${problem}`)}
+          action={{label: settings ? t('location.settings') : words('close'), onPress: act}}
+        />
+      )}
+    </>
+  );
+}

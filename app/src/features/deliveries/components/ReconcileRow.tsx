@@ -1,0 +1,53 @@
+import {formatQty, parseQty, SHORTFALL_REASONS, type OrderLine} from '@wdm/domain';
+import {FieldError} from '../../../components/form';
+import {Chips, Remark} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {fieldErrorText} from '../../../i18n/errorText';
+import type {LineCount} from '../reconcileDraft';
+import {strings} from '../strings';
+import {RemainderRemark, useOrderedText} from './GoodsRow';
+import {QuantityRow} from './QuantityRow';
+
+export const shortOf = (line: OrderLine, count: LineCount) => parseQty(line.qtyOrdered) - parseQty(count.qtyDelivered);
+
+interface ReconcileRowProps {
+  line: OrderLine;
+  count: LineCount;
+  remainderDay: string;
+  onChange: (count: LineCount) => void;
+  onValidChange: (valid: boolean) => void;
+}
+
+export function ReconcileRow({line, count, remainderDay, onChange, onValidChange}: ReconcileRowProps) {
+  const t = useStrings(strings);
+  const short = shortOf(line, count);
+  const aboveLoad = line.qtyCounted !== null && parseQty(count.qtyDelivered) > parseQty(line.qtyCounted);
+  return (
+    <QuantityRow
+      line={line}
+      caption={useOrderedText(line)}
+      inputLabel={t('deliveredQty', {name: line.name})}
+      value={count.qtyDelivered}
+      invalid={short < 0n}
+      onChange={qtyDelivered => onChange({...count, qtyDelivered})}
+      onValidChange={onValidChange}>
+      {short < 0n ? (
+        <FieldError error={fieldErrorText('over_delivery')} />
+      ) : (
+        aboveLoad && <Remark icon="info" tone="muted" text={t('moreThanLoaded')} />
+      )}
+      {short > 0n && (
+        <>
+          <RemainderRemark qty={formatQty(short)} day={remainderDay} />
+          <Chips
+            wrap
+            label={t('whyShort', {name: line.name})}
+            options={SHORTFALL_REASONS.map(value => ({value, label: t(`reason.${value}`)}))}
+            value={count.reason}
+            onChange={reason => onChange({...count, reason: reason === count.reason ? null : reason})}
+          />
+        </>
+      )}
+    </QuantityRow>
+  );
+}

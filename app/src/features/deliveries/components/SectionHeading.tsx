@@ -1,0 +1,9 @@
+import {Text, type Tone} from '../../../components/ui';
+
+export function SectionHeading({title, count, tone = 'muted'}: {title: string; count: number; tone?: Tone}) {
+  return (
+    <Text role="heading" size="small" weight="bold" tone={tone}>
+      {title} · {count}
+    </Text>
+  );
+}

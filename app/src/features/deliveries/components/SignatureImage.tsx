@@ -1,0 +1,22 @@
+import {Image, StyleSheet} from 'react-native';
+import {Row, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {radius} from '../../../theme';
+import {signatureColors} from '../../../theme/colors';
+import {strings} from '../strings';
+
+export function SignatureImage({uri, signerName}: {uri: string | undefined; signerName: string}) {
+  const t = useStrings(strings);
+  return (
+    <Row gap="md">
+      <Text grow size="small" weight="medium">
+        {t('signedBy', {name: signerName})}
+      </Text>
+      {uri && <Image source={{uri}} aria-label={t('signature')} resizeMode="contain" style={styles.image} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: {width: 96, height: 64, borderRadius: radius.control, backgroundColor: signatureColors.paper},
+});

@@ -1,0 +1,101 @@
+import {
+  Button,
+  Card,
+  Column,
+  CountBubble,
+  Divider,
+  Icon,
+  Remark,
+  Row,
+  Text,
+  type IconName,
+} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {useAppNavigation} from '../../../navigation/routes';
+import {isWithManager, movesGoods, signatureOf, timeOf, type Entry} from '../../../services/queue/entries';
+import {useFormat} from '../../../store/settings';
+import {pngUri} from '../../../utils/png';
+import {SignatureImage} from '../../deliveries/components/SignatureImage';
+import {queue, stored} from '../queue';
+import {refusalText} from '../refusalText';
+import {strings} from '../strings';
+import {SyncPill} from './SyncPill';
+
+export const ENTRY_ICONS: Record<Entry['kind'], IconName> = {
+  accept: 'how-to-reg',
+  start: 'local-shipping',
+  attempt: 'event-busy',
+  delivery: 'draw',
+  return: 'assignment-return',
+};
+
+const SHOWN_LINES = 4;
+
+function RefusalActions({entry}: {entry: Entry}) {
+  const t = useStrings(strings);
+  const navigation = useAppNavigation();
+  const {id, orderId} = entry;
+  const dismiss = () => stored(queue.dismiss(entry));
+  if (isWithManager(entry)) return <Button variant="outline" label={t('understood')} onPress={dismiss} />;
+  const correct = () =>
+    entry.kind === 'return'
+      ? navigation.navigate('ReturnForm', {orderId, entryId: id})
+      : navigation.navigate('Reconcile', {orderId});
+  return (
+    <>
+      <Row>
+        <Button grow variant="outline" label={t('sendAgain')} onPress={() => stored(queue.sendAgain(id))} />
+        {movesGoods(entry) && <Button grow label={t('correct')} onPress={correct} />}
+      </Row>
+      {!entry.setAside && (
+        <Button variant="plain" label={t(signatureOf(entry) ? 'setAside' : 'remove')} onPress={dismiss} />
+      )}
+    </>
+  );
+}
+
+export function EntryCard({entry}: {entry: Entry}) {
+  const t = useStrings(strings);
+  const words = useStrings(common);
+  const format = useFormat();
+  const signature = signatureOf(entry);
+  const moreLines = entry.goods.length - SHOWN_LINES;
+  return (
+    <Card testID={`entry-${entry.kind}-${entry.orderCode}`}>
+      <Row>
+        <Icon name={ENTRY_ICONS[entry.kind]} tone="actionText" />
+        <Column grow gap="none">
+          <Text weight="bold">{t(`kind.${entry.kind}`)}</Text>
+          <Text size="caption" tone="muted">
+            {format.dateTime(timeOf(entry))}
+          </Text>
+        </Column>
+        <SyncPill entry={entry} />
+      </Row>
+      <Text size="small" weight="medium">
+        {entry.orderCode} · {entry.partyName}
+      </Text>
+      {entry.refusal && (
+        <Remark icon="error" tone={isWithManager(entry) ? 'warning' : 'danger'} text={refusalText(entry.refusal)} />
+      )}
+      {entry.kind === 'attempt' && <Text size="small">{entry.body.reason}</Text>}
+      {entry.goods.length > 0 && <Divider />}
+      {entry.goods.slice(0, SHOWN_LINES).map((line, index) => (
+        <Row key={index}>
+          <CountBubble count={format.qty(line.qty)} />
+          <Text grow size="small">
+            {line.name}
+          </Text>
+        </Row>
+      ))}
+      {moreLines > 0 && (
+        <Text size="small" tone="muted">
+          {words('moreLines', {count: moreLines})}
+        </Text>
+      )}
+      {signature && <SignatureImage uri={pngUri(signature.image)} signerName={signature.signerName} />}
+      {entry.refusal && <RefusalActions entry={entry} />}
+    </Card>
+  );
+}

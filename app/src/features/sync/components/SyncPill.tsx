@@ -1,0 +1,13 @@
+import {Pill} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {isWaiting, isWithManager, type Entry} from '../../../services/queue/entries';
+import {useColors} from '../../../theme';
+import {strings} from '../strings';
+
+export function SyncPill({entry}: {entry: Entry}) {
+  const t = useStrings(strings);
+  const colors = useColors();
+  if (isWaiting(entry)) return <Pill icon="cloud-upload" label={t('pendingSync')} color={colors.warningFill} />;
+  if (isWithManager(entry)) return <Pill icon="rule" label={t('withManager')} color={colors.neutralFill} />;
+  return <Pill icon="error" label={t('refused')} color={colors.dangerFill} />;
+}

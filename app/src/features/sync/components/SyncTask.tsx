@@ -1,0 +1,29 @@
+import {useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {keepAppForOfflineStart} from '../../../platform/offlineStart';
+import {useUser} from '../../../store/session';
+import {deliveriesQuery, restoreDeliveries} from '../../deliveries/deliveriesQuery';
+import {queue, stored} from '../queue';
+import {useAutoSend} from '../useAutoSend';
+import {HandOverSheet} from './HandOverSheet';
+
+function DriverSync() {
+  const {id} = useUser();
+  useAutoSend();
+  // Observed here, the day's orders are fetched ahead on every screen.
+  useQuery(deliveriesQuery(id));
+  useEffect(() => {
+    stored(restoreDeliveries(id));
+    keepAppForOfflineStart();
+  }, [id]);
+  return null;
+}
+
+export function SyncTask() {
+  const {role} = useUser();
+  useEffect(() => {
+    stored(queue.load());
+  }, []);
+  if (role === 'driver') return <DriverSync />;
+  return role === 'manager' ? <HandOverSheet /> : null;
+}

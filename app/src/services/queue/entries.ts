@@ -1,0 +1,63 @@
+import type {ErrorParams, ReturnInput, SignedDeliveryInput, VisitInput} from '@wdm/domain';
+
+export interface Place {
+  lat: number;
+  lng: number;
+}
+
+/** What a driver did. Each body is sent as it stands, so it keeps its original time. */
+export type Work =
+  | {kind: 'accept' | 'start'; body: VisitInput & {at: string}}
+  | {kind: 'attempt'; body: {at: string; reason: string}}
+  | {kind: 'delivery'; body: SignedDeliveryInput; /** A PNG in base64. */ image: string}
+  | {kind: 'return'; body: Omit<ReturnInput, 'entryId'> & {at: string}};
+
+/** Enough to show an entry after its order has left the phone. */
+export type Draft = Work & {
+  userId: string;
+  userName: string;
+  orderId: string;
+  orderCode: string;
+  partyName: string;
+  goods: {name: string; unit: string; qty: string}[];
+};
+
+export interface Refusal {
+  status: number;
+  code: string;
+  message: string;
+  params: ErrorParams;
+}
+
+/** Stored as JSON. Entries outlive an update of the app, so a field may be added but never changed. */
+export type Entry = Draft & {
+  /** Also the idempotency key. */
+  id: string;
+  /** The place in the queue. A phone's clock can jump, so it is counted. */
+  position: number;
+  refusal?: Refusal;
+  /** The driver has seen the refusal and can do nothing about it. */
+  setAside?: true;
+};
+
+export type EntryOf<Kind extends Entry['kind']> = Entry & {kind: Kind};
+
+export const isWaiting = (entry: Entry) => !entry.refusal;
+export const needsAttention = (entry: Entry) => Boolean(entry.refusal) && !entry.setAside;
+
+/** The server refused it, but keeps a copy for the manager to review. */
+export const isWithManager = (entry: Entry) => entry.refusal?.code === 'delivery_conflict';
+
+export const movesGoods = (entry: Entry): entry is EntryOf<'delivery' | 'return'> =>
+  entry.kind === 'delivery' || entry.kind === 'return';
+
+/** Work that the books would miss if its driver never signed in again. */
+export const canHandOver = (entry: Entry): entry is EntryOf<'delivery' | 'return'> =>
+  entry.kind === 'delivery' ? !isWithManager(entry) : entry.kind === 'return' && isWaiting(entry);
+
+export const timeOf = (work: Work) => (work.kind === 'delivery' ? work.body.signedAt : work.body.at);
+
+export function signatureOf(work: Work): {signerName: string; image: string} | undefined {
+  if (work.kind === 'delivery') return {signerName: work.body.signerName, image: work.image};
+  return work.kind === 'return' ? work.body.signature : undefined;
+}
