@@ -8,8 +8,8 @@ import type {StackNavigationProp} from '@react-navigation/stack';
 import type {Role} from '@wdm/domain';
 
 export type TabParams = {
-  Orders: undefined;
-  Outstanding: undefined;
+  Orders: {type?: string; filter?: string; order?: string} | undefined;
+  Outstanding: {list?: string; filter?: string; order?: string} | undefined;
   Scan: undefined;
   Production: undefined;
   Reports: undefined;
@@ -47,6 +47,15 @@ export type StackParams = {
 
   // Orders
   Order: {orderId: string};
+  /** Starts empty, or from a party, from a low product's proposal, or from an order. */
+  OrderForm: {
+    type?: 'sales' | 'purchase';
+    partyId?: string;
+    productId?: string;
+    orderId?: string;
+    mode?: 'edit' | 'amend' | 'repeat';
+  };
+  Submissions: undefined;
 
   // Scanning
   OrderCheck: {orderId: string};

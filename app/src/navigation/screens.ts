@@ -5,6 +5,12 @@ import type {MenuScreens, PushedScreens} from './entries';
 import {NotificationsScreen} from '../features/notifications/screens/NotificationsScreen';
 import {ProfileScreen} from '../features/account/screens/ProfileScreen';
 // Orders
+import {OrderFormScreen} from '../features/orders/screens/OrderFormScreen';
+import {OrderScreen} from '../features/orders/screens/OrderScreen';
+import {OrdersScreen} from '../features/orders/screens/OrdersScreen';
+import {OutstandingScreen} from '../features/outstanding/screens/OutstandingScreen';
+import {SubmissionsScreen} from '../features/outstanding/screens/SubmissionsScreen';
+import {useOutstandingBadge} from '../features/outstanding/useOutstandingCounts';
 
 // Scanning
 import {OrderCheckScreen} from '../features/scanning/screens/OrderCheckScreen';
@@ -32,6 +38,8 @@ import {useUnsentCount} from '../store/queue';
 export const menuScreens: MenuScreens = {
   Profile: {component: ProfileScreen},
   // Orders
+  Orders: {component: OrdersScreen},
+  Outstanding: {component: OutstandingScreen, useBadge: useOutstandingBadge},
 
   // Scanning
   Scan: {component: ScannerScreen},
@@ -51,6 +59,9 @@ export const menuScreens: MenuScreens = {
 export const pushedScreens: PushedScreens = {
   Notifications: {component: NotificationsScreen, path: 'notifications', roles: ROLES},
   // Orders
+  Order: {component: OrderScreen, path: 'orders/:orderId', roles: ['manager', 'customer', 'supplier']},
+  OrderForm: {component: OrderFormScreen, path: 'order-form', roles: ['manager']},
+  Submissions: {component: SubmissionsScreen, path: 'submissions', roles: ['manager']},
 
   // Scanning
   OrderCheck: {component: OrderCheckScreen, path: 'orders/:orderId/check', roles: ['manager']},

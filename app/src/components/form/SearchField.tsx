@@ -6,7 +6,12 @@ import {Icon, IconButton} from '../ui';
 import {useControlStyles, type FieldBinding} from './Field';
 
 /** Brings its own margins, to stand above a list. */
-export function SearchField({value, onChange, label}: FieldBinding<string> & {label?: string}) {
+export function SearchField({
+  value,
+  onChange,
+  label,
+  autoFocus,
+}: FieldBinding<string> & {label?: string; autoFocus?: boolean}) {
   const t = useStrings(common);
   const control = useControlStyles();
   return (
@@ -17,6 +22,7 @@ export function SearchField({value, onChange, label}: FieldBinding<string> & {la
         aria-label={label ?? t('search')}
         placeholder={label ?? t('search')}
         placeholderTextColor={useColors().muted}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

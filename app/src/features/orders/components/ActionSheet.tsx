@@ -1,0 +1,32 @@
+import {Sheet} from '../../../components/common';
+import {Column, ListRow, type IconName} from '../../../components/ui';
+
+export interface SheetAction {
+  label: string;
+  icon: IconName;
+  hint?: string;
+  danger?: boolean;
+  onPress: () => void;
+}
+
+export function ActionSheet({title, actions, onClose}: {title: string; actions: SheetAction[]; onClose: () => void}) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Column gap="none">
+        {actions.map(({label, icon, hint, danger, onPress}) => (
+          <ListRow
+            key={label}
+            title={label}
+            subtitle={hint}
+            icon={icon}
+            tone={danger ? 'danger' : undefined}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,112 @@
+import {daysBetween, formatQty, parseQty, type Order, type OrderLine} from '@wdm/domain';
+import {Column, CountBubble, Remark, Row, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useFormat} from '../../../store/settings';
+import {radius, space, themedStyles} from '../../../theme';
+import {strings} from './strings';
+
+interface LineProps {
+  order: Order;
+  line: OrderLine;
+}
+
+export function LineRow({order, line}: LineProps) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const styles = useStyles();
+  const price = t(line.priceOverridden ? 'agreedPrice' : 'price', {
+    price: format.money(line.unitPrice),
+    unit: line.unit,
+  });
+  return (
+    <Column gap="sm" style={styles.line}>
+      <Row align="flex-start">
+        <CountBubble count={format.qty(line.qtyOrdered)} />
+        <Column grow gap="none">
+          <Text>{line.name}</Text>
+          <Text size="small" tone="muted">
+            {line.sku} · {price}
+          </Text>
+        </Column>
+        <Text weight="medium">{format.money(line.amount)}</Text>
+      </Row>
+      <Quantities line={line} />
+      {line.reason ? <Remark icon="assignment-return" tone="muted" text={line.reason} /> : null}
+      <StockRemark line={line} />
+      <RemainderRemark order={order} line={line} />
+    </Column>
+  );
+}
+
+function Quantities({line}: Pick<LineProps, 'line'>) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const styles = useStyles();
+  if (line.qtyCounted === null && line.qtyDelivered === null) return null;
+  return (
+    <Row style={styles.quantities}>
+      {(['qtyOrdered', 'qtyCounted', 'qtyDelivered'] as const).map(field => {
+        const qty = line[field];
+        if (qty === null) return null;
+        const differs = parseQty(qty) !== parseQty(line.qtyOrdered);
+        return (
+          <Column key={field} accessible grow gap="none" align="center">
+            <Text size="caption" tone="muted">
+              {t(field)}
+            </Text>
+            <Text weight="bold" tone={differs ? 'warning' : 'text'}>
+              {format.qty(qty)}
+            </Text>
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+function StockRemark({line: {stockOnHand, stockAvailable, qtyOrdered, unit}}: Pick<LineProps, 'line'>) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  if (stockOnHand === undefined || stockAvailable === undefined || parseQty(stockAvailable) >= 0n) return null;
+  const onHand = parseQty(stockOnHand);
+  const shortage = onHand < parseQty(qtyOrdered) ? 'stock.short' : 'stock.contested';
+  return (
+    <Remark
+      icon="warning"
+      tone="warning"
+      text={t(onHand > 0n ? shortage : 'stock.none', {qty: format.qty(stockOnHand, unit)})}
+    />
+  );
+}
+
+const REMAINDER_LOOKS = {
+  coming: {icon: 'update', tone: 'warning'},
+  delivered: {icon: 'check-circle', tone: 'success'},
+  closed: {icon: 'block', tone: 'muted'},
+} as const;
+
+function RemainderRemark({order, line}: LineProps) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const {remainder} = line;
+  if (!remainder) return null;
+  const ordered = parseQty(line.qtyOrdered);
+  // Follow-ups may have brought more since this order was signed for.
+  const arrived = formatQty(ordered - parseQty(remainder.qty));
+  const days = remainder.dueDate ? daysBetween(format.today(), remainder.dueDate) : -1;
+  const when = days < 0 ? 'soon' : ((['today', 'tomorrow'] as const)[days] ?? 'on');
+  const text = t(`remainder.${remainder.state}`, {
+    progress: t(order.type === 'purchase' ? 'remainder.received' : 'remainder.signedFor', {
+      arrived: format.qty(arrived),
+      ordered: format.qty(line.qtyOrdered),
+    }),
+    qty: format.qty(remainder.qty),
+    when: t(`when.${when}`, {day: remainder.dueDate && format.day(remainder.dueDate)}),
+  });
+  return <Remark {...REMAINDER_LOOKS[remainder.state]} text={text} />;
+}
+
+const useStyles = themedStyles(colors => ({
+  line: {paddingVertical: space.md},
+  quantities: {paddingVertical: space.xs, borderRadius: radius.control, backgroundColor: colors.bubble},
+}));

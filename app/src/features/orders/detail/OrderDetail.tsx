@@ -1,0 +1,77 @@
+import {stageOf, type Order} from '@wdm/domain';
+import {useState} from 'react';
+import {ScreenBody} from '../../../components/common';
+import {Banner, Button, IconButton, Row} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {ActionSheet} from '../components/ActionSheet';
+import {DriverSheet} from '../components/DriverSheet';
+import {DueDateSheet} from '../components/DueDateSheet';
+import {SignatureView} from '../components/SignatureView';
+import {LinkedOrders} from './LinkedOrders';
+import {OrderFacts} from './OrderFacts';
+import {OrderLines} from './OrderLines';
+import {Section} from './Section';
+import {StopSheet} from './StopSheet';
+import {strings} from './strings';
+import {Timeline} from './Timeline';
+import {useOrderActions, type OrderSheet} from './useOrderActions';
+
+interface OrderDetailProps {
+  order: Order;
+  onRefresh: () => unknown;
+  onOpenOrder: (orderId: string) => void;
+}
+
+/** One view for manager, customer and supplier: the server leaves out what a role may not see. */
+export function OrderDetail({order, onRefresh, onOpenOrder}: OrderDetailProps) {
+  const t = useStrings(strings);
+  const [sheet, setSheet] = useState<OrderSheet | 'more' | null>(null);
+  const close = () => setSheet(null);
+  const {next, others, busy} = useOrderActions(order, setSheet);
+  const signatures = [...(order.signature ? [order.signature] : []), ...(order.otherSignatures ?? [])];
+  const isOpen = stageOf(order) !== null;
+
+  const footer = next && (
+    <Row>
+      <Button
+        large
+        grow
+        variant={next.danger ? 'dangerOutline' : 'primary'}
+        icon={next.icon}
+        label={next.label}
+        busy={busy}
+        onPress={next.onPress}
+      />
+      {others.length > 0 && <IconButton icon="more-vert" label={t('more')} onPress={() => setSheet('more')} />}
+    </Row>
+  );
+
+  return (
+    <ScreenBody scroll onRefresh={onRefresh} footer={footer}>
+      {isOpen && order.overCreditLimit && <Banner kind="danger" icon="credit-card-off" text={t('overLimit')} />}
+      {isOpen && order.shortOfStock && <Banner kind="warning" text={t('shortOfStock')} />}
+      <OrderFacts order={order} onChange={setSheet} />
+      <OrderLines order={order} />
+      <LinkedOrders order={order} onOpen={onOpenOrder} />
+      {signatures.length > 0 && (
+        <Section title={t('signature')}>
+          {signatures.map(signature => (
+            <SignatureView key={signature.id} signature={signature} />
+          ))}
+        </Section>
+      )}
+      <Timeline order={order} />
+
+      {sheet === 'more' && <ActionSheet title={order.code} actions={others} onClose={close} />}
+      {sheet === 'date' && <DueDateSheet order={order} onClose={close} />}
+      {sheet === 'stop' && <StopSheet order={order} onClose={close} />}
+      {sheet === 'driver' && (
+        <DriverSheet
+          orders={[order.checkedAt ? order : {...order, driverId: order.plannedDriverId ?? null}]}
+          planning={!order.checkedAt}
+          onClose={close}
+        />
+      )}
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,67 @@
+import {canDo, isFollowUp, isLate, stageOf, type Order} from '@wdm/domain';
+import {Linking} from 'react-native';
+import {StatusPill} from '../../../components/order';
+import {Card, Column, Icon, ListRow, Row, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {useUser} from '../../../store/session';
+import {useFormat} from '../../../store/settings';
+import {strings} from './strings';
+import type {OrderSheet} from './useOrderActions';
+
+export function OrderFacts({order, onChange}: {order: Order; onChange: (sheet: OrderSheet) => void}) {
+  const t = useStrings(strings);
+  const tc = useStrings(common);
+  const format = useFormat();
+  const {role} = useUser();
+  const isOpen = stageOf(order) !== null;
+  const phone = role === 'manager' && order.partyPhone;
+  const plannedName = order.checkedAt ? null : order.events.find(event => event.kind === 'driver_planned')?.driverName;
+  const driverName = order.driverName ?? plannedName;
+  const changes = (sheet: OrderSheet, allowed: boolean) =>
+    allowed ? {onPress: () => onChange(sheet), trailing: <Icon name="edit" size={20} tone="actionText" />} : {};
+
+  return (
+    <Card>
+      <Row>
+        <Column grow gap="none">
+          <Text size="caption" tone="muted" weight="medium">
+            {isFollowUp(order) ? tc('remainderOf', {code: order.parentOrderCode}) : tc(`orderType.${order.type}`)}
+          </Text>
+          <Text size="title" weight="bold">
+            {order.code}
+          </Text>
+        </Column>
+        <StatusPill order={order} />
+      </Row>
+      <Column gap="none">
+        <ListRow
+          icon={order.type === 'purchase' ? 'factory' : 'storefront'}
+          title={order.partyName}
+          subtitle={[order.partyAddress, phone].filter(Boolean).join('\n')}
+          {...(phone && {
+            trailing: <Icon name="call" size={20} tone="actionText" />,
+            onPress: () => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`),
+          })}
+        />
+        {order.type !== 'return' && (
+          <ListRow
+            icon="event"
+            title={isOpen ? format.due(order.dueDate) : tc('dueOn', {day: format.day(order.dueDate)})}
+            tone={isLate(order, format.today()) ? 'danger' : undefined}
+            {...changes('date', canDo('reschedule', order, role))}
+          />
+        )}
+        {driverName ? (
+          <ListRow
+            icon="local-shipping"
+            title={driverName}
+            subtitle={t(order.driverName ? 'driver' : 'plannedDriver')}
+            {...changes('driver', canDo('assign', order, role) || canDo('planDriver', order, role))}
+          />
+        ) : null}
+        {order.note ? <ListRow icon="sticky-note-2" title={order.note} /> : null}
+      </Column>
+    </Card>
+  );
+}

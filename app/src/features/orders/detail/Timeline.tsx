@@ -1,0 +1,83 @@
+import type {Order, OrderEvent, OrderEventKind} from '@wdm/domain';
+import {View} from 'react-native';
+import {statusIcons, statusKey} from '../../../components/order';
+import {Column, Icon, Row, Text, type IconName} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {useFormat} from '../../../store/settings';
+import {radius, space, statusColors, themedStyles} from '../../../theme';
+import {Section} from './Section';
+import {strings} from './strings';
+
+const ICONS: Record<Exclude<OrderEventKind, 'status'>, IconName> = {
+  date_changed: 'event',
+  driver_changed: 'swap-horiz',
+  driver_planned: 'person',
+  driver_accepted: 'how-to-reg',
+  lines_changed: 'edit',
+  credit_approved: 'credit-score',
+  attempt_failed: 'report',
+  stopped: 'block',
+  resumed: 'play-arrow',
+  signature_filed: 'draw',
+};
+
+/** About a metre. */
+const COORDINATE_DECIMALS = 5;
+
+export function Timeline({order}: {order: Order}) {
+  const t = useStrings(strings);
+  return (
+    <Section title={t('timeline')}>
+      <View role="list">
+        {order.events.map((event, index) => (
+          <Step key={event.id} order={order} event={event} oldest={index === order.events.length - 1} />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+function Step({order, event, oldest}: {order: Order; event: OrderEvent; oldest: boolean}) {
+  const t = useStrings(strings);
+  const tc = useStrings(common);
+  const format = useFormat();
+  const styles = useStyles();
+  const {kind, status, driverName, dueDate, lat, lng} = event;
+  const isStatus = kind === 'status';
+
+  function title() {
+    if (!isStatus) return t(`event.${kind}`, {name: driverName, day: dueDate && format.day(dueDate)});
+    if (status === 'assigned' && driverName) return t('event.assigned', {name: driverName});
+    return tc(statusKey({type: order.type, status}));
+  }
+
+  return (
+    <Row role="listitem" gap="md" align="stretch">
+      <Column gap="none" align="center">
+        <View style={[styles.dot, isStatus && {backgroundColor: statusColors[status]}]}>
+          <Icon name={isStatus ? statusIcons[status] : ICONS[kind]} size={16} tone={isStatus ? 'onFill' : 'muted'} />
+        </View>
+        {!oldest && <View style={styles.rail} />}
+      </Column>
+      <Column grow gap="none" style={!oldest && styles.spaced}>
+        <Text weight="medium">{title()}</Text>
+        <Text size="small" tone="muted">
+          {[format.dateTime(event.at), event.byName].filter(Boolean).join(' · ')}
+        </Text>
+        {event.reason ? <Text size="small">{event.reason}</Text> : null}
+        {typeof lat === 'number' && typeof lng === 'number' && (
+          <Text selectable size="small" tone="muted">
+            {t('position', {lat: lat.toFixed(COORDINATE_DECIMALS), lng: lng.toFixed(COORDINATE_DECIMALS)})}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  dot: {padding: 6, borderRadius: radius.round, backgroundColor: colors.bubble},
+  rail: {flex: 1, width: 2, backgroundColor: colors.divider},
+  spaced: {paddingBottom: space.lg},
+}));

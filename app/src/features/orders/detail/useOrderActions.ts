@@ -1,0 +1,71 @@
+import {isFollowUp, type Order} from '@wdm/domain';
+import {confirm, toast} from '../../../components/common';
+import {useStrings} from '../../../i18n';
+import {showTab, useAppNavigation} from '../../../navigation/routes';
+import {useApiMutation} from '../../../services/queries';
+import {useUser} from '../../../store/session';
+import type {SheetAction} from '../components/ActionSheet';
+import {strings as listStrings} from '../strings';
+import {availableActions, type ActionName} from './orderActions';
+import {strings} from './strings';
+
+export type OrderSheet = 'driver' | 'date' | 'stop';
+
+export function useOrderActions(order: Order, openSheet: (sheet: OrderSheet) => void) {
+  const t = useStrings(strings);
+  const tl = useStrings(listStrings);
+  const navigation = useAppNavigation();
+  const {role} = useUser();
+  const {id: orderId, code, revision} = order;
+  const type = order.type === 'purchase' ? 'purchase' : 'sales';
+  const step = {params: {id: orderId}, body: {revision}};
+  const place = useApiMutation('placeDraft', {onSuccess: () => toast.success(t('done.placed', {code}))});
+  const cancel = useApiMutation('cancelOrder', {onSuccess: () => toast.success(t('done.cancelled', {code}))});
+  const acknowledge = useApiMutation('acknowledgeOrder', {
+    onSuccess: () => toast.success(t('done.acknowledged', {code})),
+  });
+
+  async function askToCancel() {
+    const confirmed = await confirm({
+      title: t('cancel.title', {code}),
+      message: t(isFollowUp(order) ? 'closesRemainder' : 'cancel.message'),
+      confirmLabel: t('action.cancel'),
+      cancelLabel: t('cancel.keep'),
+      danger: true,
+    });
+    if (confirmed) cancel.mutate(step);
+  }
+
+  const openForm = (mode: 'edit' | 'amend' | 'repeat') => () => navigation.push('OrderForm', {orderId, mode});
+
+  const actions: Record<ActionName, Omit<SheetAction, 'label'>> = {
+    place: {icon: 'send', onPress: () => place.mutate(step)},
+    approveCredit: {
+      icon: 'credit-score',
+      onPress: () => acknowledge.mutate({...step, body: {revision, approveOverLimit: true}}),
+    },
+    check: {icon: 'qr-code-scanner', onPress: () => navigation.navigate('OrderCheck', {orderId})},
+    approve: {icon: 'thumb-up', onPress: () => acknowledge.mutate(step)},
+    acknowledge: {icon: 'thumb-up', onPress: () => acknowledge.mutate(step)},
+    assign: {icon: 'local-shipping', onPress: () => openSheet('driver')},
+    reassign: {icon: 'local-shipping', onPress: () => openSheet('driver')},
+    resolve: {icon: 'pending-actions', onPress: () => showTab('Outstanding', {list: 'returns'})},
+    edit: {icon: 'edit', onPress: openForm('edit')},
+    amend: {icon: 'edit', onPress: openForm('amend')},
+    reschedule: {icon: 'event', onPress: () => openSheet('date')},
+    repeat: {icon: 'replay', onPress: openForm('repeat')},
+    return: {icon: 'assignment-return', onPress: () => navigation.navigate('ReturnForm', {orderId})},
+    stop: {icon: 'block', danger: true, onPress: () => openSheet('stop')},
+    cancel: {icon: 'cancel', danger: true, onPress: askToCancel},
+  };
+
+  const offered = availableActions(order, role).map(name => ({
+    ...actions[name],
+    label: name === 'check' ? tl(`check.${type}`) : t(`action.${name}`),
+  }));
+  return {
+    next: offered.at(0),
+    others: offered.slice(1),
+    busy: place.isPending || cancel.isPending || acknowledge.isPending,
+  };
+}

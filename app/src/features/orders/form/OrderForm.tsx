@@ -1,0 +1,100 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {PagedList, ScreenBody} from '../../../components/common';
+import {DateField, FieldError, TextField} from '../../../components/form';
+import {Banner, Button, Column, Row, ValueRow} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {useFormat, useSettings} from '../../../store/settings';
+import {space} from '../../../theme';
+import {FormHeader} from './FormHeader';
+import {FormLineRow} from './FormLineRow';
+import {priceOf, totalOf, withLine, type FormLine} from './formValues';
+import type {FormStart} from './loadValues';
+import {PriceSheet} from './PriceSheet';
+import {strings} from './strings';
+import {useOrderForm} from './useOrderForm';
+
+export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () => void}) {
+  const t = useStrings(strings);
+  const tc = useStrings(common);
+  const format = useFormat();
+  const {currency} = useSettings();
+  const state = useOrderForm(start);
+  const {form, amending, changeLines, send} = state;
+  const {lines} = form.values;
+  const [pricing, setPricing] = useState<FormLine | null>(null);
+  const [mistypedId, setMistypedId] = useState<string | null>(null);
+  const save = (line: FormLine) => changeLines(current => withLine(current, line));
+
+  const mistyped = lines.find(line => line.id === mistypedId);
+  const unpriced = form.submitCount > 0 && lines.find(line => priceOf(line) === null);
+  const buttonState = {disabled: Boolean(mistyped), busy: form.isSubmitting};
+
+  const footer = (
+    <>
+      <FieldError error={form.errorOf('lines') ?? form.errorOf('dueDate') ?? form.errorOf('note')} />
+      {mistyped && <FieldError error={t('checkQuantity', {name: mistyped.name})} />}
+      {unpriced && <FieldError error={t('needsPrice', {name: unpriced.name})} />}
+      <ValueRow strong label={tc('total')} value={format.money(totalOf(lines, currency))} />
+      <Row align="stretch">
+        {!amending && (
+          <Button
+            large
+            grow
+            variant="outline"
+            label={t('saveDraft')}
+            disabled={buttonState.disabled || buttonState.busy}
+            onPress={() => send({draft: true})}
+          />
+        )}
+        <Button
+          large
+          grow
+          label={t(amending ? 'saveLines' : 'place')}
+          {...buttonState}
+          onPress={() => send({draft: false})}
+        />
+      </Row>
+    </>
+  );
+
+  const details = (
+    <Column style={styles.details}>
+      <DateField label={t('dueDate')} hint={t('dueDateHint')} min={format.today()} {...form.field('dueDate')} />
+      <TextField multiline label={tc('note')} hint={t(`noteHint.${start.type}`)} {...form.field('note')} />
+    </Column>
+  );
+
+  return (
+    <ScreenBody footer={footer}>
+      {state.outdated && (
+        <Banner flush kind="warning" text={t('outdated')} action={{label: t('restart'), onPress: onRestart}} />
+      )}
+      <PagedList
+        look="flush"
+        source={{items: lines}}
+        header={<FormHeader state={state} />}
+        footer={amending || lines.length === 0 ? null : details}
+        empty={{
+          icon: 'add-shopping-cart',
+          title: t('noLines'),
+          hint: t(form.values.partyId ? 'noLinesHint' : `chooseFirst.${start.type}`),
+        }}
+        renderItem={line => (
+          <FormLineRow
+            line={line}
+            onChange={save}
+            onValidChange={valid => setMistypedId(id => (valid ? (id === line.id ? null : id) : line.id))}
+            onEditPrice={() => setPricing(line)}
+          />
+        )}
+      />
+      {pricing && <PriceSheet line={pricing} onSave={save} onClose={() => setPricing(null)} />}
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {padding: space.lg},
+});

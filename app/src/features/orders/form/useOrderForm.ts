@@ -1,0 +1,88 @@
+import {idField, routes, type Order} from '@wdm/domain';
+import {useRef} from 'react';
+import {toast} from '../../../components/common';
+import {useForm, useLeaveGuard} from '../../../components/form';
+import {useStrings} from '../../../i18n';
+import {errorText} from '../../../i18n/errorText';
+import {useAppNavigation} from '../../../navigation/routes';
+import type {ApiError} from '../../../services/ApiError';
+import {useApiMutation} from '../../../services/queries';
+import {toLineInput, type FormLine} from './formValues';
+import {repriced, type FormStart} from './loadValues';
+import {strings} from './strings';
+
+const schema = routes.createOrder.body.extend({partyId: idField});
+
+export function useOrderForm({type, values: initialValues, order}: FormStart) {
+  const t = useStrings(strings);
+  const navigation = useAppNavigation();
+  const amending = order !== undefined && order.status !== 'draft';
+  const asDraft = useRef(false);
+  const showError = (error: unknown) => toast.error(errorText(error));
+
+  const outcome = {
+    onSuccess: (saved: Order) => {
+      release();
+      if (order) navigation.goBack();
+      else navigation.replace('Order', {orderId: saved.id});
+      const placed = amending ? 'amended' : 'placed';
+      toast.success(t(`done.${saved.status === 'draft' ? 'draft' : placed}`, {code: saved.code}));
+    },
+    onError: (error: ApiError) => {
+      showError(error);
+      if (error.code === 'price_changed') reprice(form.values.partyId).catch(showError);
+    },
+  };
+  const create = useApiMutation('createOrder', outcome);
+  const editDraft = useApiMutation('editDraft', outcome);
+  const amend = useApiMutation('amendOrder', outcome);
+
+  const form = useForm({
+    schema,
+    initialValues,
+    toInput: ({partyId, dueDate, note, lines}) => ({
+      partyId,
+      note,
+      dueDate: dueDate || undefined,
+      lines: lines.map(toLineInput),
+    }),
+    onSubmit: ({partyId, ...content}) => {
+      const draft = asDraft.current;
+      if (!order) return create.mutateAsync({body: {...content, type, partyId, draft}});
+      const {id, revision} = order;
+      if (amending) return amend.mutateAsync({params: {id}, body: {lines: content.lines, revision}});
+      return editDraft.mutateAsync({params: {id}, body: {...content, draft, revision}});
+    },
+  });
+  const release = useLeaveGuard(form.dirty);
+
+  // Scans are answered out of step with rendering, so each change starts from the latest lines.
+  const changeLines = (change: (lines: FormLine[]) => FormLine[]) =>
+    form.setValues(values => ({...values, lines: change(values.lines)}));
+
+  async function reprice(partyId: string) {
+    const frozenIds = new Set(amending ? order.lines.map(line => line.productId) : []);
+    const open = form.values.lines.filter(line => !frozenIds.has(line.productId));
+    const prices = new Map((await repriced(open, partyId)).map(line => [line.id, {listPrice: line.listPrice}]));
+    await changeLines(lines => lines.map(line => ({...line, ...prices.get(line.id)})));
+  }
+
+  async function chooseParty({id, name}: {id: string; name: string}) {
+    try {
+      await reprice(id);
+      await form.setValues(values => ({...values, partyId: id, partyName: name}));
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  function send({draft}: {draft: boolean}) {
+    asDraft.current = draft;
+    form.submit();
+  }
+
+  const outdated = (amend.error ?? editDraft.error)?.code === 'order_changed';
+  return {form, type, order, amending, outdated, changeLines, chooseParty, send};
+}
+
+export type OrderFormState = ReturnType<typeof useOrderForm>;

@@ -1,0 +1,99 @@
+import {parseQty, type Outstanding} from '@wdm/domain';
+import {StyleSheet} from 'react-native';
+import {statusKey} from '../../../components/order';
+import {Button, Column, IconButton, Pill, Remark, Row, Text, Touchable} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {useFormat} from '../../../store/settings';
+import {TOUCH_TARGET, useColors} from '../../../theme';
+import {useOrderDesk} from '../../orders/components/OrderDesk';
+import {followUpOf, type FollowUp} from '../followUp';
+import type {Group} from '../groupBy';
+import {strings} from '../strings';
+import {useFollowUpActions, type FollowUpSheet} from './FollowUpSheets';
+import {OutstandingRow} from './OutstandingRow';
+
+interface OrderGroupProps {
+  rows: Group<Outstanding>['items'];
+  onResolve: (row: Outstanding) => void;
+  onSheet: (sheet: FollowUpSheet) => void;
+}
+
+/** What one order left outstanding. Its remainders share one follow-up, and so one next step. */
+export function OrderGroup({rows, onResolve, onSheet}: OrderGroupProps) {
+  const t = useStrings(strings);
+  const tc = useStrings(common);
+  const format = useFormat();
+  const desk = useOrderDesk();
+  const actionsFor = useFollowUpActions(onSheet);
+  const [first] = rows;
+  const followUp = followUpOf(first);
+  const alone = rows.length === 1;
+  const canLoad = first.partyKind === 'supplier' || rows.some(row => parseQty(row.stockOnHand) > 0n);
+  const actions = followUp && actionsFor(followUp);
+  const next = actions && (followUp.can('check') && canLoad ? actions.check : actions.date);
+
+  const resolveButton = (row: Outstanding) =>
+    !row.resolved && (
+      <Button
+        grow={alone}
+        variant={alone ? 'outline' : 'plain'}
+        label={t('resolved')}
+        aria-label={`${t('resolved')}: ${row.name}`}
+        onPress={() => onResolve(row)}
+      />
+    );
+
+  return (
+    <Column gap="sm">
+      <Row>
+        <Touchable onPress={() => desk.open(followUp?.id ?? first.orderId)} style={styles.order}>
+          <Text size="small" weight="medium" tone="actionText">
+            {followUp
+              ? [followUp.code, tc(statusKey(followUp)), followUp.driverName].filter(Boolean).join(' · ')
+              : first.orderCode}
+          </Text>
+          <Text size="caption" tone="muted">
+            {followUp && `${tc('remainderOf', {code: first.orderCode})} · `}
+            {format.dateTime(first.createdAt)}
+          </Text>
+        </Touchable>
+        {followUp && <DuePill followUp={followUp} />}
+      </Row>
+      {rows.map(row => (
+        <OutstandingRow key={row.id} row={row} trailing={!alone && resolveButton(row)} />
+      ))}
+      {followUp && followUp.failedAttempts > 0 && (
+        <Remark icon="report" tone="danger" text={t('attempts', {count: followUp.failedAttempts})} />
+      )}
+      {!first.resolved && (alone || next) && (
+        <Row align="stretch">
+          {alone && resolveButton(first)}
+          {next && <Button grow label={next.label} onPress={next.onPress} />}
+          {followUp && (
+            <IconButton
+              icon="more-vert"
+              label={t('more', {code: followUp.code})}
+              onPress={() => onSheet({kind: 'more', followUp})}
+              style={styles.more}
+            />
+          )}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+function DuePill({followUp: {dueDate}}: {followUp: FollowUp}) {
+  const format = useFormat();
+  const colors = useColors();
+  const today = format.today();
+  const label = format.due(dueDate);
+  if (dueDate < today) return <Pill label={label} icon="error" color={colors.dangerFill} />;
+  return <Pill label={label} icon="update" color={dueDate === today ? colors.warningFill : colors.neutralFill} />;
+}
+
+const styles = StyleSheet.create({
+  order: {flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center'},
+  more: {marginLeft: -8, marginRight: -14},
+});

@@ -1,0 +1,66 @@
+import {formatQty, parseQty, SHORTFALL_REASONS, type Outstanding} from '@wdm/domain';
+import type {ReactNode} from 'react';
+import {Column, CountBubble, Remark, Row, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {useFormat} from '../../../store/settings';
+import {strings} from '../strings';
+
+export function OutstandingRow({row, trailing}: {row: Outstanding; trailing?: ReactNode}) {
+  const t = useStrings(strings);
+  const tc = useStrings(common);
+  const format = useFormat();
+
+  function story() {
+    if (row.kind === 'returned') return [format.qty(row.qty, row.unit), row.reason];
+    const reason = SHORTFALL_REASONS.find(code => code === row.reason);
+    return [
+      row.shortfallNumber > 1 && t('shortfallNumber', {count: row.shortfallNumber}),
+      t(`progress.${row.partyKind}`, {
+        arrived: format.qty(formatQty(parseQty(row.qtyFirstOrdered) - parseQty(row.qty))),
+        ordered: format.qty(row.qtyFirstOrdered),
+      }),
+      reason && tc(`shortfall.${reason}`),
+    ];
+  }
+
+  return (
+    <Row align="flex-start">
+      <CountBubble count={format.qty(row.qty)} />
+      <Column grow gap="none">
+        <Text>{row.name}</Text>
+        <Text size="small" tone="muted">
+          {story().filter(Boolean).join(' · ')}
+        </Text>
+        <Standing row={row} />
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+/** How the row ended, or else whether the goods are there to send. */
+function Standing({row}: {row: Outstanding}) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const {outcome, resolvedAt, nextPurchase} = row;
+  if (outcome && resolvedAt) {
+    const text = [t(`outcome.${outcome}`), format.dateTime(resolvedAt), row.resolutionReason]
+      .filter(Boolean)
+      .join(' · ');
+    const arrived = outcome === 'delivered' || outcome === 'restock';
+    return <Remark icon={arrived ? 'check-circle' : 'info'} tone={arrived ? 'success' : 'muted'} text={text} />;
+  }
+  if (row.kind === 'returned' || row.partyKind === 'supplier') return null;
+  const onHand = parseQty(row.stockOnHand);
+  if (onHand >= parseQty(row.qty)) return <Remark icon="check-circle" tone="success" text={t('stock.enough')} />;
+  const stock = t(onHand > 0n ? 'stock.some' : 'stock.none', {qty: format.qty(row.stockOnHand)});
+  const coming = nextPurchase
+    ? t('stock.coming', {
+        qty: format.qty(nextPurchase.qty),
+        code: nextPurchase.code,
+        day: format.day(nextPurchase.dueDate),
+      })
+    : t('stock.notOrdered');
+  return <Remark icon="schedule" tone="warning" text={`${stock} · ${coming}`} />;
+}

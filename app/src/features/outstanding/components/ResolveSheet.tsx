@@ -1,0 +1,61 @@
+import {reasonField, routes, type Outstanding} from '@wdm/domain';
+import {Sheet, toast} from '../../../components/common';
+import {Field, TextField, useForm} from '../../../components/form';
+import {Button, Chips, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useApiMutation} from '../../../services/queries';
+import {useFormat} from '../../../store/settings';
+import {closeOnConflict} from '../../orders/components/closeOnConflict';
+import {strings} from '../strings';
+
+const RETURN_OUTCOMES = ['restock', 'write_off', 'reject'] as const;
+type Outcome = 'closed' | (typeof RETURN_OUTCOMES)[number];
+
+const returnSchema = routes.resolveOutstanding.body;
+// Goods that were promised are not dropped without saying why.
+const remainderSchema = returnSchema.extend({reason: reasonField});
+
+export function ResolveSheet({row, onClose}: {row: Outstanding; onClose: () => void}) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const isReturn = row.kind === 'returned';
+  const resolve = useApiMutation('resolveOutstanding', {
+    onSuccess: (_, {body}) => {
+      onClose();
+      toast.success(`${row.name}: ${t(`outcome.${body.outcome}`)}`);
+    },
+    onError: closeOnConflict(onClose),
+  });
+  const form = useForm({
+    schema: isReturn ? returnSchema : remainderSchema,
+    initialValues: {outcome: (isReturn ? 'restock' : 'closed') as Outcome, reason: ''},
+    toInput: ({outcome, reason}) => ({outcome, reason: reason.trim() || undefined}),
+    onSubmit: body => resolve.mutateAsync({params: {id: row.id}, body}),
+  });
+  const {outcome, reason} = form.values;
+
+  return (
+    <Sheet
+      title={`${format.qty(row.qty, row.unit)} · ${row.name}`}
+      dirty={reason !== ''}
+      onClose={onClose}
+      footer={<Button large label={t(`resolve.confirm.${outcome}`)} busy={form.isSubmitting} onPress={form.submit} />}>
+      {isReturn && (
+        <Field label={t('resolve.question')}>
+          <Chips
+            wrap
+            label={t('resolve.question')}
+            options={RETURN_OUTCOMES.map(value => ({value, label: t(`resolve.choice.${value}`)}))}
+            {...form.field('outcome')}
+          />
+        </Field>
+      )}
+      <Text tone="muted">{t(`resolve.effect.${outcome}`)}</Text>
+      <TextField
+        multiline
+        label={t(isReturn ? 'resolve.optionalReason' : 'resolve.reason')}
+        {...form.field('reason')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import type {Submission} from '@wdm/domain';
+import {confirm, toast} from '../../../components/common';
+import {Button, Card, Divider, Icon, ListRow, Remark, Text, ValueRow} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useAppNavigation} from '../../../navigation/routes';
+import {useApiMutation} from '../../../services/queries';
+import {useFormat} from '../../../store/settings';
+import {SignatureView} from '../../orders/components/SignatureView';
+import {strings} from '../strings';
+
+export function SubmissionCard({submission}: {submission: Submission}) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const {id, orderId, outcome, alreadyDelivered} = submission;
+  const review = useApiMutation('reviewSubmission', {
+    onSuccess: (_, {body}) => toast.success(`${submission.orderCode}: ${t(`review.outcome.${body.outcome}`)}`),
+  });
+
+  async function dismiss() {
+    const question = {title: t('review.dismissTitle'), message: t('review.dismissMessage')};
+    if (await confirm({...question, confirmLabel: t('review.dismiss'), danger: true})) {
+      review.mutate({params: {id}, body: {outcome: 'dismissed'}});
+    }
+  }
+
+  const actions = (
+    <>
+      <Button grow variant="outline" label={t('review.dismiss')} disabled={review.isPending} onPress={dismiss} />
+      <Button
+        grow
+        label={t('review.accept')}
+        busy={review.isPending}
+        onPress={() => review.mutate({params: {id}, body: {outcome: 'accepted'}})}
+      />
+    </>
+  );
+
+  return (
+    <Card actions={outcome ? null : actions}>
+      <ListRow
+        title={`${submission.orderCode} · ${submission.partyName}`}
+        subtitle={t('review.deliveredBy', {name: submission.driverName})}
+        trailing={<Icon name="chevron-right" tone="muted" />}
+        onPress={() => navigation.navigate('Order', {orderId})}
+      />
+      <Remark icon="warning" tone="warning" text={t(`review.cause.${submission.cause}`)} />
+      <Divider />
+      {submission.lines.map(line => (
+        <ValueRow
+          key={line.lineId}
+          label={line.name}
+          value={t('progress.customer', {arrived: format.qty(line.qtyDelivered), ordered: format.qty(line.qtyOrdered)})}
+        />
+      ))}
+      <Divider />
+      <SignatureView signature={submission.signature} />
+      <Divider />
+      <Text size="small" weight="medium">
+        {outcome ? t(`review.outcome.${outcome}`) : t(alreadyDelivered ? 'review.filesOnly' : 'review.delivers')}
+      </Text>
+    </Card>
+  );
+}

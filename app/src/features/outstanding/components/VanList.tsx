@@ -1,0 +1,70 @@
+import type {VanItem} from '@wdm/domain';
+import {Fragment, useMemo} from 'react';
+import {confirm, PagedList, toast} from '../../../components/common';
+import {Button, Card, Divider, ListRow, Row, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useApiMutation, usePagedQuery} from '../../../services/queries';
+import {useFormat} from '../../../store/settings';
+import {useOrderDesk} from '../../orders/components/OrderDesk';
+import {groupBy} from '../groupBy';
+import {strings} from '../strings';
+
+/** Goods that were loaded and not delivered, van by van. */
+export function VanList() {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const desk = useOrderDesk();
+  const goods = usePagedQuery('listVanItems', {});
+  const vans = useMemo(() => goods.items && groupBy(goods.items, item => item.driverId ?? 'dock'), [goods.items]);
+  const settle = useApiMutation('settleVanItem', {
+    onSuccess: (_, {body}) => toast.success(t(`van.done.${body.outcome}`)),
+  });
+  const goodsOf = (item: VanItem) => `${format.qty(item.qty, item.unit)} · ${item.name}`;
+
+  async function markLost(item: VanItem) {
+    const question = {title: t('van.lostTitle'), message: t('van.lostMessage', {goods: goodsOf(item)})};
+    if (await confirm({...question, confirmLabel: t('van.lostConfirm'), danger: true})) {
+      settle.mutate({params: {id: item.id}, body: {outcome: 'lost'}});
+    }
+  }
+
+  return (
+    <PagedList
+      source={{...goods, items: vans}}
+      empty={{icon: 'local-shipping', title: t('empty.vanItems'), hint: t('empty.vanItemsHint')}}
+      renderItem={({items}) => (
+        <Card>
+          <Text role="heading" aria-level={2} weight="bold">
+            {items[0].driverName ? t('van.of', {name: items[0].driverName}) : t('van.dock')}
+          </Text>
+          {items.map(item => (
+            <Fragment key={item.id}>
+              <Divider />
+              <ListRow
+                title={goodsOf(item)}
+                subtitle={`${item.orderCode} · ${format.dateTime(item.createdAt)}`}
+                onPress={() => desk.open(item.orderId)}
+              />
+              <Row align="stretch">
+                <Button
+                  grow
+                  variant="outline"
+                  label={t('van.lost')}
+                  aria-label={`${t('van.lost')}: ${item.name}`}
+                  onPress={() => markLost(item)}
+                />
+                <Button
+                  grow
+                  label={t('van.shelved')}
+                  aria-label={`${t('van.shelved')}: ${item.name}`}
+                  busy={settle.isPending && settle.variables.params.id === item.id}
+                  onPress={() => settle.mutate({params: {id: item.id}, body: {outcome: 'shelved'}})}
+                />
+              </Row>
+            </Fragment>
+          ))}
+        </Card>
+      )}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import {canDo, type OrderAction, type Outstanding} from '@wdm/domain';
+
+/** The follow-up of an open remainder, as an order that the steps table can judge. */
+export function followUpOf({resolved, followUp, followUpOrderId, orderId, partyKind}: Outstanding) {
+  if (resolved || !followUp || !followUpOrderId) return null;
+  const type = partyKind === 'supplier' ? ('purchase' as const) : ('sales' as const);
+  const state = {type, status: followUp.status, parentOrderId: orderId, stoppedAt: null, acceptedAt: null};
+  return {
+    ...followUp,
+    ...state,
+    id: followUpOrderId,
+    can: (action: OrderAction) => canDo(action, state, 'manager'),
+  };
+}
+
+export type FollowUp = NonNullable<ReturnType<typeof followUpOf>>;

@@ -1,0 +1,51 @@
+import {Screen} from '../../../components/common';
+import {Banner, Segments} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useAppNavigation, useParams} from '../../../navigation/routes';
+import {OrderDesk, useSetParams} from '../../orders/components/OrderDesk';
+import {useSearchBar} from '../../orders/components/useSearchBar';
+import {OutstandingList} from '../components/OutstandingList';
+import {VanList} from '../components/VanList';
+import {strings} from '../strings';
+import {useOutstandingCounts} from '../useOutstandingCounts';
+
+const LISTS = ['remainders', 'returns', 'vanItems'] as const;
+
+export function OutstandingScreen() {
+  const t = useStrings(strings);
+  const navigation = useAppNavigation();
+  const setParams = useSetParams();
+  const params = useParams<'Outstanding'>();
+  const counts = useOutstandingCounts();
+  const search = useSearchBar(t('search'));
+  const list = LISTS.find(name => name === params?.list) ?? 'remainders';
+
+  return (
+    <Screen wide title={t('title')} headerRight={list !== 'vanItems' && search.button}>
+      {counts && counts.submissions > 0 && (
+        <Banner
+          flush
+          kind="warning"
+          icon="draw"
+          text={t('review.waiting', {count: counts.submissions})}
+          action={{label: t('review.open'), onPress: () => navigation.navigate('Submissions')}}
+        />
+      )}
+      <OrderDesk>
+        <Segments
+          options={LISTS.map(name => ({value: name, label: t(`list.${name}`), count: counts?.[name] || undefined}))}
+          value={list}
+          onChange={next => setParams({list: next, filter: undefined})}
+        />
+        {list === 'vanItems' ? (
+          <VanList />
+        ) : (
+          <>
+            {search.field}
+            <OutstandingList key={list} list={list} q={search.q} />
+          </>
+        )}
+      </OrderDesk>
+    </Screen>
+  );
+}
