@@ -1,9 +1,9 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Overlays} from './components/common/Sheet';
 import {SignInScreen} from './features/account/screens/SignInScreen';
+import {GestureRoot} from './platform/GestureRoot';
 import type {Notifier} from './services/notifier/Notifier';
 import {createSocketNotifier} from './services/notifier/socketNotifier';
 import {persister, queryClient} from './services/queryClient';
@@ -20,7 +20,7 @@ export function App({notifier = socketNotifier}: {notifier?: Notifier}) {
     restoreSession().then(persister.persisterGc);
   }, []);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           {restored && !user && <SignInScreen />}
@@ -32,7 +32,7 @@ export function App({notifier = socketNotifier}: {notifier?: Notifier}) {
           <Overlays />
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -4,7 +4,7 @@ import {answerQuestion} from './components/common/confirm';
 import {useLiveUpdates} from './features/notifications/useLiveUpdates';
 import {useNewOrderAlert} from './features/notifications/useNewOrderAlert';
 import {RoleNavigator} from './navigation/RoleNavigator';
-import {forgetAddress} from './platform/address';
+import {forgetAddress} from './platform/page';
 import {callApi} from './services/api';
 import {watchConnection} from './services/connection';
 import type {Notifier} from './services/notifier/Notifier';

@@ -2,9 +2,11 @@ import {LOCALES, type Locale} from '@wdm/domain';
 import {getLocales} from 'expo-localization';
 import i18next from 'i18next';
 import {initReactI18next, useTranslation} from 'react-i18next';
+import {setPageLanguage} from '../platform/page';
 
 const deviceLocale = LOCALES.find(locale => locale === getLocales()[0].languageCode) ?? 'en';
 
+i18next.on('languageChanged', setPageLanguage);
 i18next.use(initReactI18next).init({
   lng: deviceLocale,
   fallbackLng: 'en',

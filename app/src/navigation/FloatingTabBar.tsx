@@ -80,6 +80,7 @@ const useStyles = themedStyles(colors => ({
   raised: {
     width: 58,
     height: 58,
+    marginTop: -20,
     marginBottom: 3,
     alignItems: 'center',
     justifyContent: 'center',

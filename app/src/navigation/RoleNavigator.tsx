@@ -1,11 +1,12 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createDrawerNavigator} from '@react-navigation/drawer';
-import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {DarkTheme, DefaultTheme, NavigationContainer, useNavigationState} from '@react-navigation/native';
 import {CardStyleInterpolators, createStackNavigator} from '@react-navigation/stack';
-import {useMemo} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {Platform, StyleSheet} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useReducedMotion} from '../platform/motion';
 import {Placement} from '../components/common/Screen';
+import {InSight} from '../services/queries';
 import {useUser} from '../store/session';
 import {useColors, useIsDark} from '../theme';
 import {DrawerMenu} from './DrawerMenu';
@@ -24,6 +25,11 @@ const FADE = {animation: 'timing', config: {duration: 200}} as const;
 /** A browser changes pages at once. */
 const useStill = () => useReducedMotion() || Platform.OS === 'web';
 
+function TabContent({name, children}: {name: string; children: ReactNode}) {
+  const selected = useNavigationState(state => state.routes[state.index]?.name === name);
+  return <InSight value={selected}>{children}</InSight>;
+}
+
 function Tabs() {
   const {tabs} = screensOf(useUser().role);
   const still = useStill();
@@ -31,6 +37,7 @@ function Tabs() {
   return (
     <Placement value="tab">
       <Tab.Navigator
+        screenLayout={({route, children}) => <TabContent name={route.name}>{children}</TabContent>}
         tabBar={props => <FloatingTabBar {...props} tabs={tabs} />}
         screenOptions={{headerShown: false, ...(!still && {animation: 'fade', transitionSpec: FADE})}}>
         {tabs.map(({name, component}) => (

@@ -1,6 +1,6 @@
 import LottieView from 'lottie-react-native';
 import {StyleSheet} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useReducedMotion} from './motion';
 import success from '../assets/success.json';
 
 export function SuccessMark() {

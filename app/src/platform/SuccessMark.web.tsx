@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {Animated} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useReducedMotion} from './motion';
 import {Icon} from '../components/ui';
 import {radius, space, themedStyles} from '../theme';
 

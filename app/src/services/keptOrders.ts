@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {Order} from '@wdm/domain';
-import {CACHE_PREFIX} from './queryClient';
+import {CACHE_PREFIX} from './cacheStorage';
 
 // A driver's orders on disk, one to a key: Android cannot read a value above about 2 MB.
 const prefixOf = (driverId: string) => `${CACHE_PREFIX}.deliveries.${driverId}.`;

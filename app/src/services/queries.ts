@@ -1,7 +1,7 @@
 import {keepPreviousData, useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
 import type {Page} from '@wdm/domain';
 import {randomUUID} from 'expo-crypto';
-import {useMemo, useRef} from 'react';
+import {createContext, use, useMemo, useRef} from 'react';
 import {toast} from '../components/common/toast';
 import {errorText} from '../i18n/errorText';
 import {useSession} from '../store/session';
@@ -11,6 +11,9 @@ import {refreshQueries} from './queryClient';
 
 export type PagedRouteName = {[Name in RouteName]: ApiResponse<Name> extends Page<unknown> ? Name : never}[RouteName];
 export type ItemOf<Name extends RouteName> = ApiResponse<Name> extends Page<infer Item> ? Item : never;
+
+/** False within a tab that is out of sight. Its lists then refresh on return, not on every event. */
+export const InSight = createContext(true);
 
 interface ReadOptions {
   enabled?: boolean;
@@ -28,6 +31,7 @@ export function useApiQuery<Name extends RouteName>(name: Name, input: ApiInput<
   return useQuery<ApiResponse<Name>>({
     ...apiQuery(name, input),
     enabled: options.enabled,
+    subscribed: use(InSight),
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
 }
@@ -46,6 +50,7 @@ export function usePagedQuery<Name extends PagedRouteName>(
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     enabled: options.enabled,
+    subscribed: use(InSight),
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
   const items = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);

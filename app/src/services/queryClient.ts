@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {experimental_createQueryPersister} from '@tanstack/query-persist-client-core';
 import {QueryClient, type QueryKey} from '@tanstack/react-query';
 import type {ApiError} from './ApiError';
+import {CACHE_PREFIX, cacheStorage} from './cacheStorage';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -9,41 +9,49 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** What is stored under it goes at sign-out. */
-export const CACHE_PREFIX = 'cache';
-const MAX_AGE_MS = 14 * 24 * 3600_000;
-
-const cacheKeys = async () => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(CACHE_PREFIX));
+const DAY_MS = 24 * 3600_000;
+const PAGES_ON_DISK = 4;
 
 // Every pause in typing is a query of its own, and none is worth the disk.
 const isSearch = (key: QueryKey) => Boolean((key[1] as {query?: {q?: string}} | undefined)?.query?.q);
 
-/** One storage key for each query: Android cannot read a value above about 2 MB. */
+const firstPages = (name: string, value: unknown) =>
+  (name === 'pages' || name === 'pageParams') && Array.isArray(value) ? value.slice(0, PAGES_ON_DISK) : value;
+
 export const persister = experimental_createQueryPersister({
+  storage: cacheStorage,
   prefix: CACHE_PREFIX,
-  maxAge: MAX_AGE_MS,
+  maxAge: 14 * DAY_MS,
   refetchOnRestore: 'always',
   filters: {predicate: query => !isSearch(query.queryKey)},
-  storage: {
-    getItem: key => AsyncStorage.getItem(key),
-    setItem: (key, value) => AsyncStorage.setItem(key, value),
-    removeItem: key => AsyncStorage.removeItem(key),
-    entries: async () => (await AsyncStorage.multiGet(await cacheKeys())).map(([key, value]) => [key, value ?? '']),
-  },
+  serialize: query => JSON.stringify(query, firstPages),
 });
 
 // With `always`, a request made offline fails at once, instead of waiting unseen.
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: {networkMode: 'always', retry: false, refetchOnReconnect: true, persister: persister.persisterFn},
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      refetchOnReconnect: true,
+      gcTime: DAY_MS,
+      persister: persister.persisterFn,
+    },
     mutations: {networkMode: 'always'},
   },
 });
 
 /** Refetches what is on screen, and marks the rest stale. */
-export const refreshQueries = () => queryClient.invalidateQueries();
+export async function refreshQueries() {
+  // A first load in flight is joined, not restarted, and its answer may be from before the change.
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({fetchStatus: 'fetching', predicate: query => query.state.data === undefined});
+  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({predicate: query => firstLoads.includes(query)});
+}
 
 export async function forgetCachedData() {
   queryClient.clear();
-  await AsyncStorage.multiRemove(await cacheKeys());
+  await cacheStorage.clear();
 }

@@ -37,7 +37,9 @@ async function lastUser(): Promise<User | null> {
 }
 
 export async function restoreSession() {
-  const [token, user, server] = await Promise.all([tokenStorage.read(), lastUser(), AsyncStorage.getItem(SERVER_KEY)]);
+  // A keystore that cannot be read, as after a restored backup, only means signing in again.
+  const storedToken = tokenStorage.read().catch(() => null);
+  const [token, user, server] = await Promise.all([storedToken, lastUser(), AsyncStorage.getItem(SERVER_KEY)]);
   if (user) await setLocale(user.locale);
   // The iOS keychain outlives an uninstall, so a token counts only beside its user.
   const signedIn = token && user ? {token, user} : {};

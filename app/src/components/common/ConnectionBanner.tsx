@@ -1,9 +1,10 @@
 import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useStrings} from '../../i18n';
 import {common} from '../../i18n/common';
 import {useConnection, useOnline} from '../../store/connection';
 import {useUser} from '../../store/session';
-import {Banner} from '../ui';
+import {Banner, SlideIn} from '../ui';
 
 const BACK_ONLINE_MS = 2000;
 
@@ -20,7 +21,20 @@ export function ConnectionBanner() {
     return () => clearTimeout(timer);
   }, [justBack]);
 
-  if (!online)
-    return <Banner flush kind="danger" icon="wifi-off" text={t(role === 'driver' ? 'offlineDriver' : 'offline')} />;
-  return justBack ? <Banner flush kind="success" icon="wifi" text={t('backOnline')} /> : null;
+  if (online && !justBack) return null;
+  return (
+    <View style={styles.clip}>
+      <SlideIn from={-40}>
+        {online ? (
+          <Banner flush kind="success" icon="wifi" text={t('backOnline')} />
+        ) : (
+          <Banner flush kind="danger" icon="wifi-off" text={t(role === 'driver' ? 'offlineDriver' : 'offline')} />
+        )}
+      </SlideIn>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  clip: {overflow: 'hidden'},
+});

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useReducedMotion} from '../../platform/motion';
 import {useStrings} from '../../i18n';
 import {common} from '../../i18n/common';
 import {radius, space, themedStyles, useIsDesk} from '../../theme';
-import {Column, IconButton, Row, Text} from '../ui';
+import {Column, IconButton, Row, SlideIn, Text} from '../ui';
 
 export interface SheetFrameProps {
   title: string;
@@ -36,7 +36,9 @@ export function SheetFrame({title, onClose, children, footer, fill, overlay}: Sh
         behavior="padding"
         style={[styles.backdrop, isDesk && styles.centred, {paddingTop: insets.top + space.xl}]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, fill && styles.fill, isDesk && styles.dialog, {paddingBottom: insets.bottom}]}>
+        <SlideIn
+          from={120}
+          style={[styles.sheet, fill && styles.fill, isDesk && styles.dialog, {paddingBottom: insets.bottom}]}>
           <Row style={styles.header}>
             <Text grow role="heading" size="title" weight="bold">
               {title}
@@ -55,7 +57,7 @@ export function SheetFrame({title, onClose, children, footer, fill, overlay}: Sh
               {footer}
             </Column>
           ) : null}
-        </View>
+        </SlideIn>
       </KeyboardAvoidingView>
       {overlay}
     </Modal>

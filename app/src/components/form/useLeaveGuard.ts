@@ -1,5 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {useAppNavigation} from '../../navigation/routes';
+import {warnBeforeUnload} from '../../platform/page';
 import {confirmDiscard} from '../common';
 
 /** Asks before the screen closes while `dirty`. After a save, call the returned `release` and then navigate. */
@@ -7,6 +8,7 @@ export function useLeaveGuard(dirty: boolean): () => void {
   const navigation = useAppNavigation();
   const released = useRef(false);
 
+  useEffect(() => (dirty ? warnBeforeUnload() : undefined), [dirty]);
   useEffect(() => {
     if (!dirty) return;
     released.current = false;

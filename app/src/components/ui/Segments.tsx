@@ -10,7 +10,7 @@ interface SegmentsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-// RNEUI's Tab marks its whole row as one accessible element, which hides each segment from VoiceOver.
+// Not RNEUI's Tab: it hides each segment from VoiceOver, and any RNEUI import adds 130 kB of icon tables.
 export function Segments<Value>({options, value, onChange}: SegmentsProps<Value>) {
   const styles = useStyles();
   return (

@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {Animated, Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useReducedMotion} from '../../platform/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 

@@ -8,5 +8,6 @@ export * from './Layout';
 export * from './ListRow';
 export * from './Pill';
 export * from './Segments';
+export * from './SlideIn';
 export * from './Text';
 export * from './Touchable';

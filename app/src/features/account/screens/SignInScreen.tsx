@@ -1,9 +1,9 @@
 import type {Locale} from '@wdm/domain';
 import {StatusBar} from 'expo-status-bar';
 import {useState} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {Image, KeyboardAvoidingView, ScrollView} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {Button, Column, Icon, Text} from '../../../components/ui';
+import {Button, Column, Text} from '../../../components/ui';
 import {setLocale, useStrings} from '../../../i18n';
 import {canChangeServer} from '../../../platform/network';
 import {useSession} from '../../../store/session';
@@ -27,9 +27,7 @@ export function SignInScreen() {
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Column gap="xs" align="center">
-            <View style={styles.mark}>
-              <Icon name="inventory-2" size={36} tone="onFill" />
-            </View>
+            <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.mark} />
             <Text role="heading" size="display" weight="bold" tone="brandText">
               {t('appName')}
             </Text>
@@ -77,5 +75,5 @@ const useStyles = themedStyles(colors => ({
     gap: space.xl,
     padding: space.xl,
   },
-  mark: {padding: 18, marginBottom: space.sm, borderRadius: 20, backgroundColor: colors.brandFill},
+  mark: {width: 80, height: 80, marginBottom: space.sm, borderRadius: 20},
 }));

@@ -1,2 +1,0 @@
-/** A phone has no address bar to clear. */
-export function forgetAddress() {}

@@ -1,0 +1,9 @@
+// These concern the browser's page around the app. A phone has none.
+
+export function forgetAddress() {}
+
+export function setPageLanguage(_locale: string) {}
+
+export function warnBeforeUnload(): () => void {
+  return () => {};
+}
