@@ -19,6 +19,7 @@ export default defineConfig({
     projects: [
       {test: {name: 'domain', include: ['domain/**/*.test.ts']}},
       {test: {...server, name: 'sqlite'}},
+      {test: {...server, name: 'simulation', include: ['simulation/*.test.ts']}},
       ...(testsPostgres ? [{test: postgres}] : []),
     ],
   },

@@ -1,4 +1,5 @@
-export {expect} from '@playwright/test';
+export * from './driver';
 export * from './fixtures';
 export * from './screen';
 export * from './seed';
+export {expect} from '@playwright/test';

@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import {auditBooks} from '../server/src/modules/audits';
+import type {Phone} from './phone';
+import {allPages, signatureImageOf, thousandths, type World} from './world';
+
+const cents = (amount: string) => Math.round(Number(amount) * 100);
+const sameItems = (actual: string[], expected: string[], what: string) =>
+  assert.deepEqual(actual.sort(), expected.sort(), `The server and the model differ on ${what}`);
+
+/** Stock, debt and remainders. These agree at any moment, whatever is still on the phones. */
+export async function compareBooks({warehouse, model}: World) {
+  const manager = warehouse.manager();
+  const products = await allPages(query => manager.listProducts({query}));
+  sameItems(
+    products.map(({id, stockOnHand}) => `${id} ${thousandths(stockOnHand)}`),
+    [...model.stock].map(([id, qty]) => `${id} ${qty}`),
+    'stock',
+  );
+  for (const partyId of warehouse.partyIds) {
+    const {total, credit} = await manager.getDebt({query: {partyId, limit: 1}});
+    assert.equal(cents(total) - cents(credit), model.balanceOf(partyId), 'The server and the model differ on debt');
+  }
+  const open = {resolved: 'false', kind: 'remainder_next_day'} as const;
+  const remainders = await allPages(paging => manager.listOutstanding({query: {...paging, ...open}}));
+  sameItems(
+    remainders.map(item => `${item.followUpOrderId} ${item.productId} ${thousandths(item.qty)}`),
+    model.openRemainders().map(({order, productId, qty}) => `${order.id} ${productId} ${qty}`),
+    'remainders',
+  );
+}
+
+/** Once the phones have sent everything: all that a driver was told was saved has arrived, and only once. */
+export async function compareRecords({warehouse, model, signings, handbacks}: World, phones: Phone[]) {
+  const manager = warehouse.manager();
+  for (const tag of phones.flatMap(phone => [...phone.promised])) {
+    const signing = signings.get(tag);
+    assert.ok(!signing || signing.booked || signing.review, `The signed delivery ${tag} was lost`);
+    const handback = handbacks.get(tag);
+    assert.ok(!handback || handback.arrived, `The return ${tag} was lost`);
+  }
+
+  const reviewed = await allPages(paging => manager.listSubmissions({query: {...paging, reviewed: 'true'}}));
+  sameItems(
+    reviewed.map(({signature}) => signature.signerName),
+    [...signings.values()].filter(signing => signing.review).map(signing => signing.tag),
+    'conflicts',
+  );
+  const returns = await allPages(paging => manager.listOutstanding({query: {...paging, kind: 'returned'}}));
+  sameItems(
+    returns.map(item => String(item.reason)),
+    [...handbacks.values()].filter(handback => handback.booked).map(handback => handback.tag),
+    'returns',
+  );
+
+  for (const {id, signing} of model.orders) {
+    const {signature} = await manager.getOrder({params: {id}});
+    assert.equal(signature?.signerName, signing?.tag, 'The server and the model differ on who signed');
+    if (!signature || !signing) continue;
+    assert.equal(Date.parse(signature.signedAt), signing.signedAt, 'A signature lost its time');
+    const {uri} = await manager.getSignatureImage({params: {id: signature.id}});
+    assert.ok(uri.endsWith(signatureImageOf(signing.tag)), 'Two signatures were crossed');
+  }
+  assert.deepEqual(await auditBooks(warehouse.db()), []);
+}

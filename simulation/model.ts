@@ -1,0 +1,171 @@
+// What the books should say, worked out from the business rules alone. It shares no code with the product.
+// Quantities are whole thousandths, prices ten-thousandths, amounts cents and times milliseconds.
+const DAY = 86_400_000;
+export const UTC_OFFSET = 7 * 3_600_000;
+
+/** One line of a first order, through all its follow-ups and returns. */
+interface Chain {
+  partyId: string;
+  productId: string;
+  price: number;
+  delivered: number;
+  returned: number;
+  credited: number;
+}
+
+export interface ModelOrder {
+  id: string;
+  state: 'open' | 'stopped' | 'delivered';
+  driverId: string | null;
+  /** Counts the changes that make a driver's copy out of date. */
+  version: number;
+  placedAt: number;
+  /** Set on a follow-up. */
+  promisedDay?: string;
+  lines: {chain: Chain; qty: number; removed?: true}[];
+  signing?: Signing;
+  followUp?: ModelOrder;
+}
+
+/** A customer's signature. `tag` is the signer's name, which is unique. */
+export interface Signing {
+  tag: string;
+  order: ModelOrder;
+  driverId: string;
+  version: number;
+  signedAt: number;
+  quantities: Map<string, number>;
+  receivedAt?: number;
+  booked?: true;
+  review?: 'waiting' | 'done';
+}
+
+/** Goods handed back. `tag` is the reason given, which is unique. */
+export interface Handback {
+  tag: string;
+  order: ModelOrder;
+  driverId: string;
+  productId: string;
+  qty: number;
+  arrived?: true;
+  booked?: true;
+}
+
+const cents = (qty: number, price: number) => Math.floor((qty * price + 50_000) / 100_000);
+const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
+const dayNumber = (time: number) => Math.floor((time + UTC_OFFSET) / DAY);
+
+/** The vans rest on Sundays. */
+function remainderDay({signedAt, receivedAt = 0, order}: Signing, now: number): string {
+  const believable = signedAt <= receivedAt && signedAt >= order.placedAt - DAY;
+  const day = Math.max(dayNumber(believable ? signedAt : receivedAt) + 1, dayNumber(now));
+  return new Date((new Date(day * DAY).getUTCDay() === 0 ? day + 1 : day) * DAY).toISOString().slice(0, 10);
+}
+
+const chainOf = ({order, productId}: Handback) => order.lines.find(line => line.chain.productId === productId)!.chain;
+
+export class Model {
+  readonly orders: ModelOrder[] = [];
+  readonly stock = new Map<string, number>();
+  private readonly chains: Chain[] = [];
+  private readonly paid = new Map<string, number>();
+
+  place(id: string, partyId: string, lines: {productId: string; qty: number; price: number}[], now: number) {
+    const chained = lines.map(({qty, ...goods}) => ({
+      qty,
+      chain: {...goods, partyId, delivered: 0, returned: 0, credited: 0},
+    }));
+    this.chains.push(...chained.map(line => line.chain));
+    this.orders.push({id, state: 'open', driverId: null, version: 0, placedAt: now, lines: chained});
+  }
+
+  assign(order: ModelOrder, driverId: string) {
+    order.driverId = driverId;
+    order.version++;
+  }
+
+  stop(order: ModelOrder) {
+    order.state = 'stopped';
+    order.version++;
+  }
+
+  closeRemainder(order: ModelOrder, productId: string) {
+    order.lines.find(line => line.chain.productId === productId)!.removed = true;
+    order.version++;
+    if (order.lines.every(line => line.removed)) order.state = 'stopped';
+  }
+
+  /** The same signing may arrive any number of times. */
+  signingArrives(signing: Signing, now: number, sentBy: 'driver' | 'manager') {
+    if (signing.review || (signing.booked && sentBy === 'driver')) return;
+    const {order} = signing;
+    signing.receivedAt ??= now;
+    const current = order.state === 'open' && order.driverId === signing.driverId && order.version === signing.version;
+    if (current && sentBy === 'driver') this.book(signing, now);
+    else signing.review = 'waiting';
+  }
+
+  review(signing: Signing, accepted: boolean, now: number) {
+    signing.review = 'done';
+    if (accepted && signing.order.state !== 'delivered') this.book(signing, now);
+  }
+
+  private book(signing: Signing, now: number) {
+    const {order, driverId} = signing;
+    signing.booked = true;
+    Object.assign(order, {state: 'delivered', driverId, signing});
+    const short = order.lines.flatMap(({chain, qty}) => {
+      const delivered = signing.quantities.get(chain.productId);
+      if (delivered === undefined) return [];
+      chain.delivered += delivered;
+      this.move(chain.productId, -delivered);
+      return delivered < qty ? [{chain, qty: qty - delivered}] : [];
+    });
+    if (short.length === 0) return;
+    const promisedDay = remainderDay(signing, now);
+    // Its id is the server's to give.
+    order.followUp = {id: '', state: 'open', driverId: null, version: 0, placedAt: now, promisedDay, lines: short};
+    this.orders.push(order.followUp);
+  }
+
+  handbackArrives(handback: Handback, sentBy: 'driver' | 'manager') {
+    const {order, qty} = handback;
+    const chain = chainOf(handback);
+    handback.arrived = true;
+    const allowed = order.state === 'delivered' && (sentBy === 'manager' || order.driverId === handback.driverId);
+    const onTheOrder = order.signing?.quantities.has(handback.productId);
+    if (handback.booked || !allowed || !onTheOrder || chain.returned + qty > chain.delivered) return;
+    handback.booked = true;
+    chain.returned += qty;
+  }
+
+  resolveHandback(handback: Handback, outcome: 'restock' | 'write_off' | 'reject') {
+    const chain = chainOf(handback);
+    if (outcome === 'reject') chain.returned -= handback.qty;
+    else chain.credited += handback.qty;
+    if (outcome === 'restock') this.move(chain.productId, handback.qty);
+  }
+
+  move(productId: string, qty: number) {
+    this.stock.set(productId, (this.stock.get(productId) ?? 0) + qty);
+  }
+
+  pay(partyId: string, amount: number) {
+    this.paid.set(partyId, (this.paid.get(partyId) ?? 0) + amount);
+  }
+
+  /** Negative when the customer is in credit. */
+  balanceOf(partyId: string): number {
+    const theirs = this.chains.filter(chain => chain.partyId === partyId);
+    const billed = theirs.map(({delivered, credited, price}) => cents(delivered, price) - cents(credited, price));
+    return total(billed) - (this.paid.get(partyId) ?? 0);
+  }
+
+  openRemainders() {
+    return this.orders
+      .filter(order => order.promisedDay && order.state === 'open')
+      .flatMap(order =>
+        order.lines.filter(line => !line.removed).map(({chain, qty}) => ({order, productId: chain.productId, qty})),
+      );
+  }
+}

@@ -1,0 +1,146 @@
+import {canDo, type Order, type User} from '@wdm/domain';
+import {createQueue} from '../app/src/services/queue/createQueue';
+import {draftOf} from '../app/src/services/queue/drafts';
+import {isWaiting, needsAttention, type Work} from '../app/src/services/queue/entries';
+import {withPendingWork} from '../app/src/services/queue/withPendingWork';
+import {createApi} from '../server/test/harness';
+import type {Transport} from './network';
+import {memoryStorage} from './wire';
+import {allPages, decimal, signatureImageOf, thousandths, type World} from './world';
+
+const HOUR = 3_600_000;
+const CLOCK_ERRORS = [-30 * 24 * HOUR, -9 * HOUR, 20 * HOUR, 400 * 24 * HOUR];
+
+class Killed extends Error {}
+
+export type Phone = ReturnType<typeof createPhone>;
+
+/** A driver with the app's real queue, on a phone that can die at any write. */
+export function createPhone(
+  world: World,
+  driver: {user: User; token: string},
+  transportFor: (token: string) => Transport,
+) {
+  const {dice, warehouse} = world;
+  const {user} = driver;
+  const disk = new Map<string, string>();
+  const storage = memoryStorage(disk);
+  /** The tags of all that the app told the driver was saved. */
+  const promised = new Set<string>();
+  let kept = new Map<string, Order>();
+  let token = driver.token;
+  let clockError = 0;
+
+  async function mortal(write: () => Promise<void>) {
+    if (world.happens('phone died before a write', 0.02)) throw new Killed();
+    await write();
+    if (world.happens('phone died after a write', 0.02)) throw new Killed();
+  }
+
+  const boot = () =>
+    createQueue({
+      storage: {
+        ...storage,
+        setItem: (key, value) => mortal(() => storage.setItem(key, value)),
+        removeItem: key => mortal(() => storage.removeItem(key)),
+      },
+      transport: request => transportFor(token)(request),
+      signedInUserId: () => user.id,
+      newId: () => `entry-${world.count('entries')}`,
+      onSent: async (entry, order) => void (entry.kind !== 'return' && kept.set(order.id, order)),
+    });
+  let queue = boot();
+
+  async function surviving(use: () => Promise<unknown>) {
+    try {
+      await use();
+    } catch (error) {
+      if (!(error instanceof Killed)) throw error;
+      queue = boot();
+      await queue.load();
+    }
+  }
+
+  const time = () => warehouse.now() + clockError;
+  const stamp = () => new Date(time()).toISOString();
+
+  function sign(order: Order, tag: string): Work {
+    const lines = order.lines.map(line => {
+      const ordered = thousandths(line.qtyOrdered);
+      return {line, qty: dice.pick([ordered, ordered, ordered, dice.between(0, ordered), 0])};
+    });
+    world.signings.set(tag, {
+      tag,
+      order: world.orderOf(order.id),
+      driverId: user.id,
+      version: world.versionOf(order),
+      signedAt: time(),
+      quantities: new Map(lines.map(({line, qty}) => [line.productId, qty])),
+    });
+    const body = {
+      signerName: tag,
+      signedAt: stamp(),
+      revision: order.revision,
+      lines: lines.map(({line, qty}) => ({lineId: line.id, qtyDelivered: decimal(qty)})),
+    };
+    return {kind: 'delivery', body, image: signatureImageOf(tag)};
+  }
+
+  function takeBack(order: Order, tag: string): Work | undefined {
+    const {id, productId, qtyReturnable = '0'} = dice.pick(order.lines);
+    if (thousandths(qtyReturnable) === 0) return undefined;
+    const qty = dice.between(1, thousandths(qtyReturnable));
+    world.handbacks.set(tag, {tag, order: world.orderOf(order.id), driverId: user.id, productId, qty});
+    return {kind: 'return', body: {at: stamp(), lines: [{lineId: id, qty: decimal(qty), reason: tag}]}};
+  }
+
+  function nextWork(order: Order, tag: string): Work | undefined {
+    const step = (['accept', 'start'] as const).find(action => canDo(action, order, 'driver'));
+    if (step && dice.chance(0.4)) return {kind: step, body: {at: stamp()}};
+    if (canDo('deliver', order, 'driver')) {
+      if (world.happens('could not deliver', 0.08)) return {kind: 'attempt', body: {at: stamp(), reason: 'Closed'}};
+      return dice.chance(0.6) ? sign(order, tag) : undefined;
+    }
+    return canDo('return', order, 'driver') && dice.chance(0.08) ? takeBack(order, tag) : undefined;
+  }
+
+  return {
+    promised,
+    entries: () => queue.entries(),
+    hasWaiting: () => queue.entries().some(isWaiting),
+
+    async work() {
+      if (world.happens('phone clock went wrong', 0.06)) clockError = dice.pick(CLOCK_ERRORS);
+      else if (dice.chance(0.4)) clockError = 0;
+      for (const copy of kept.values()) {
+        const order = withPendingWork(copy, queue.entries(), warehouse.settings);
+        const tag = `Visit ${world.count('visits')}`;
+        const work = nextWork(order, tag);
+        if (work) await surviving(() => queue.add(draftOf(work, order, user)).then(() => promised.add(tag)));
+      }
+    },
+
+    async sync() {
+      await surviving(() => queue.send());
+      for (const entry of queue.entries().filter(needsAttention)) {
+        await surviving(() =>
+          world.happens('sent again by hand', 0.4) ? queue.sendAgain(entry.id) : queue.dismiss(entry),
+        );
+      }
+    },
+
+    async refresh() {
+      const api = createApi(warehouse.url(), driver.token);
+      const open = await allPages(query => api.listDeliveries({query}));
+      const delivered = await api.listDeliveries({query: {delivered: 'true', limit: 3}});
+      kept = new Map([...open, ...delivered.items].map(order => [order.id, order]));
+      for (const order of kept.values()) world.versionOf(order);
+    },
+
+    async handToManager() {
+      token = warehouse.managerToken;
+      await surviving(() => queue.handOver());
+      token = driver.token;
+    },
+  };
+}

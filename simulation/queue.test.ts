@@ -1,0 +1,124 @@
+import {expect, test} from 'vitest';
+import {createQueue} from '../app/src/services/queue/createQueue';
+import {memoryStorage} from './wire';
+
+const about = orderId => ({
+  userId: 'dana',
+  userName: 'Dana',
+  orderId,
+  orderCode: orderId,
+  partyName: 'Café',
+  goods: [],
+});
+const accept = orderId => ({...about(orderId), kind: 'accept', body: {at: '2027-01-06T10:00:00Z'}});
+const signed = orderId => ({
+  ...about(orderId),
+  kind: 'delivery',
+  image: `image of ${orderId}`,
+  body: {signerName: 'Lan', signedAt: '2027-01-06T10:05:00Z', lines: [{lineId: 'line', qtyDelivered: '12'}]},
+});
+const failure = (status, code = 'any') => ({failure: {status, code, message: code, params: {}}});
+
+async function phoneWith(drafts, answer = _request => undefined, disk = new Map()) {
+  const phone = {sent: [], told: [], userId: 'dana', disk, storage: memoryStorage(disk), answer};
+  let serial = disk.size;
+  const queue = createQueue({
+    storage: phone.storage,
+    transport: async request => {
+      phone.sent.push(request);
+      return phone.answer(request) ?? {response: {}};
+    },
+    signedInUserId: () => phone.userId,
+    newId: () => `key${++serial}`,
+    onRefused: (_, refusal) => phone.told.push(refusal.code),
+  });
+  await queue.load();
+  for (const draft of drafts) await queue.add(draft);
+  return Object.assign(phone, {queue, keysSent: () => phone.sent.map(request => request.idempotencyKey)});
+}
+
+test('entries are sent in the order they were made, also after a restart', async () => {
+  const before = await phoneWith([accept('A'), signed('B'), signed('A')]);
+  const after = await phoneWith([], undefined, new Map([...before.disk].reverse()));
+  await Promise.all([after.queue.send(), after.queue.send()]);
+  expect(after.keysSent()).toEqual(['key1', 'key2', 'key3']);
+  expect(after.disk.size).toBe(0);
+});
+
+test.each([null, 401, 408, 429, 500, 503])('an entry that meets %s is tried again without limit', async status => {
+  const phone = await phoneWith([signed('A')], () => failure(status));
+  for (let round = 0; round < 200; round++) await phone.queue.send();
+  expect(phone.keysSent()).toEqual(Array(200).fill('key1'));
+  expect(phone.told).toEqual([]);
+});
+
+test('a 4xx that is not from our server refuses nothing', async () => {
+  const phone = await phoneWith([accept('A')], () => failure(403, 'unexpected'));
+  await phone.queue.send();
+  expect([phone.disk.size, phone.told]).toEqual([1, []]);
+});
+
+test('an order that fails holds back its own later entries and no others', async () => {
+  const phone = await phoneWith([accept('A'), signed('A'), signed('B')], ({params}) =>
+    params.id === 'A' ? failure(500) : undefined,
+  );
+  await phone.queue.send();
+  expect(phone.keysSent()).toEqual(['key1', 'key3']);
+});
+
+test('a refused Accept is reported and does not hold up the signature behind it', async () => {
+  const phone = await phoneWith([accept('A'), signed('A')], ({route}) =>
+    route === 'acceptDelivery' ? failure(409, 'order_changed') : undefined,
+  );
+  await phone.queue.send();
+  expect([phone.keysSent(), phone.told, phone.disk.size]).toEqual([['key1', 'key2'], ['order_changed'], 0]);
+});
+
+test('a refused delivery keeps its signature, even when dismissed, until it is corrected', async () => {
+  const phone = await phoneWith([signed('A')], () => failure(400, 'over_delivery'));
+  await phone.queue.send();
+  await phone.queue.dismiss(phone.queue.entries()[0]);
+  await phone.queue.send();
+  expect([phone.keysSent(), phone.told]).toEqual([['key1'], ['over_delivery']]);
+  expect(JSON.parse(phone.disk.get('queue.key1'))).toMatchObject({image: 'image of A', setAside: true});
+
+  const correction = signed('A');
+  correction.body.lines[0].qtyDelivered = '10';
+  phone.answer = () => undefined;
+  await phone.queue.sendAgain('key1', correction);
+  await phone.queue.send();
+  expect(phone.sent[1]).toMatchObject({image: 'image of A', body: correction.body});
+  expect(phone.disk.size).toBe(0);
+});
+
+test("one user's entries are never sent as another's", async () => {
+  const phone = await phoneWith([signed('A'), signed('B')], () => void (phone.userId = 'minh'));
+  await phone.queue.send();
+  await phone.queue.send();
+  expect(phone.keysSent()).toEqual(['key1']);
+});
+
+test('an entry that could not be written is reported and never shown as waiting', async () => {
+  const phone = await phoneWith([]);
+  phone.storage.setItem = () => Promise.reject(new Error('disk full'));
+  await expect(phone.queue.add(signed('A'))).rejects.toThrow('disk full');
+  await phone.queue.send();
+  expect([phone.queue.entries(), phone.sent]).toEqual([[], []]);
+});
+
+test('a damaged entry stays on disk and costs no other', async () => {
+  const phone = await phoneWith([signed('A')], undefined, new Map([['queue.torn', '{"id":"to']]));
+  await phone.queue.send();
+  expect([phone.keysSent(), [...phone.disk.keys()]]).toEqual([['key2'], ['queue.torn']]);
+});
+
+test('an entry is on disk before its place is known, and is sent once, with it', async () => {
+  const phone = await phoneWith([]);
+  let found;
+  await phone.queue.add(signed('A'), new Promise(resolve => (found = resolve)));
+  const sending = phone.queue.send();
+  expect(phone.disk.size).toBe(1);
+  found({lat: 10.77, lng: 106.7});
+  await sending;
+  expect(phone.sent).toMatchObject([{body: {lat: 10.77, lng: 106.7}}]);
+});

@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import {compareBooks, compareRecords} from './compare';
+import {createDice} from './dice';
+import {createNetwork, type Transport} from './network';
+import {doPaperwork, loadFollowUps, meddle, takeOrder} from './office';
+import {createPhone} from './phone';
+import {OPENING_STOCK, openWarehouse, type Warehouse} from './warehouse';
+import {World} from './world';
+
+const HOUR = 3_600_000;
+/** 06:30 on a Thursday at the warehouse, which is still Wednesday in UTC. */
+const FIRST_MORNING = Date.parse('2027-01-06T23:30:00Z');
+const ROUNDS_A_DAY = 4;
+
+export interface Run {
+  seed: number;
+  /** The run ends on the evening of the day on which this many orders have been delivered. */
+  deliveries: number;
+  ordersADay: number;
+  /** Faults planted on purpose, to show that the run would notice. */
+  spoilTransport?: (transport: Transport) => Transport;
+  spoilServer?: (warehouse: Warehouse) => Promise<unknown>;
+}
+
+async function play(world: World, {deliveries, ordersADay, spoilTransport = transport => transport}: Run) {
+  const {warehouse, model} = world;
+  const network = createNetwork(world);
+  const transportFor = (token: string) => spoilTransport(request => network.send(token, request));
+  const phones = warehouse.drivers.map(driver => createPhone(world, driver, transportFor));
+  const delivered = () => model.orders.filter(order => order.state === 'delivered').length;
+  for (const {id} of warehouse.products) model.move(id, OPENING_STOCK * 1000);
+
+  for (let morning = FIRST_MORNING; delivered() < deliveries; morning += 24 * HOUR) {
+    world.count('days');
+    warehouse.setClock(morning);
+    await loadFollowUps(world);
+    for (let taken = 0; taken < ordersADay; taken++) await takeOrder(world);
+    const inRange = phones.filter(() => !world.happens('whole day without signal', 0.15));
+    for (const phone of phones) await phone.refresh();
+
+    for (let round = 1; round <= ROUNDS_A_DAY; round++) {
+      warehouse.setClock(morning + round * 4.5 * HOUR);
+      for (const phone of phones) await phone.work();
+      await meddle(world);
+      if (world.happens('server restarted', 0.04)) await warehouse.restart();
+      for (const phone of inRange) {
+        if (world.dice.chance(0.7)) await phone.sync();
+        if (world.dice.chance(0.25)) await phone.refresh();
+      }
+      if (world.dice.chance(0.3)) await network.deliverStragglers();
+    }
+
+    for (const phone of phones) {
+      if (phone.hasWaiting() && world.happens('manager sent for a driver', 0.08)) await phone.handToManager();
+    }
+    await doPaperwork(world);
+    await compareBooks(world);
+  }
+
+  world.calm = true;
+  for (const phone of phones) await phone.sync();
+  assert.ok(!phones.some(phone => phone.hasWaiting()), 'A queue is stuck although the network is well');
+  await network.deliverStragglers();
+  await doPaperwork(world);
+  await compareBooks(world);
+  await compareRecords(world, phones);
+  return {...world.tally, deliveries: delivered()};
+}
+
+/** Plays a business's days with the app's queue against the server. Rejects at the first difference from the model. */
+export async function simulate(run: Run): Promise<Record<string, number>> {
+  const warehouse = await openWarehouse(FIRST_MORNING);
+  try {
+    await run.spoilServer?.(warehouse);
+    return await play(new World(warehouse, createDice(run.seed)), run);
+  } finally {
+    await warehouse.close();
+  }
+}

@@ -1,0 +1,34 @@
+import {sql} from 'kysely';
+import {randomUUID} from 'node:crypto';
+import {expect, test} from 'vitest';
+import {simulate} from './simulate';
+
+const SEEDS = Array.from({length: 50}, (_, index) => index + 1);
+const size = {deliveries: 12, ordersADay: 4};
+const longer = {...size, seed: 1, deliveries: 40};
+
+test.each(SEEDS)('nothing is lost or doubled on a bad network (seed %i)', async seed => {
+  const tally = await simulate({seed, ...size});
+  expect(tally['answer lost'] + tally['request lost']).toBeGreaterThan(0);
+});
+
+test('the simulation notices a queue that makes a new key for each try', async () => {
+  const spoilTransport = send => request => send({...request, idempotencyKey: randomUUID()});
+  await expect(simulate({...longer, spoilTransport})).rejects.toThrow('is up for review, and should not be');
+});
+
+test('the simulation notices a queue that gives up on a busy server', async () => {
+  const spoilTransport = send => async request => {
+    const answer = await send(request);
+    const busy = answer.failure?.status >= 408 && answer.failure.code === 'unexpected';
+    return busy ? {failure: {...answer.failure, status: 409, code: 'delivery_conflict'}} : answer;
+  };
+  await expect(simulate({...longer, spoilTransport})).rejects.toThrow('was lost');
+});
+
+test('the simulation notices a server that is a thousandth out on a remainder', async () => {
+  const spoilServer = warehouse =>
+    sql`create trigger fault after insert on outstanding when new.kind = 'remainder_next_day'
+        begin update outstanding set qty = qty + 1 where id = new.id; end`.execute(warehouse.db());
+  await expect(simulate({...longer, spoilServer})).rejects.toThrow('differ on remainders');
+});

@@ -1,0 +1,66 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import {readHttpConfig} from '../server/src/config';
+import {openStore} from '../server/src/db/store';
+import {startServer} from '../server/src/startServer';
+import {createApi, startTestServer} from '../server/test/harness';
+
+export type Warehouse = Awaited<ReturnType<typeof openWarehouse>>;
+
+export const OPENING_STOCK = 500;
+// Prices that leave half cents, so that rounding by parts would show.
+const PRICES = ['28.05', '0.3333', '12.5', '7.995'];
+
+/** The real server on a database file, with three drivers, three customers and a clock that the caller moves. */
+export async function openWarehouse(start: number) {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'wdm-simulation-'));
+  const location = {kind: 'sqlite', file: path.join(folder, 'books.db')} as const;
+  const first = await startTestServer({location, now: new Date(start)});
+  const {manager} = first;
+
+  await manager.updateSettings({body: {timeZone: 'Asia/Ho_Chi_Minh', deliveryDays: [1, 2, 3, 4, 5, 6]}});
+  const category = await manager.createCategory({body: {name: 'Groceries'}});
+  const products = [];
+  for (const [index, salePrice] of PRICES.entries()) {
+    const fields = {sku: `P${index}`, name: `Product ${index}`, unit: 'kg', categoryId: category.id, salePrice};
+    const {id} = await manager.createProduct({body: fields});
+    await manager.adjustStock({body: {productId: id, qty: String(OPENING_STOCK), reason: 'Opening stock'}});
+    products.push({id, salePrice});
+  }
+  const drivers = [first.driver, await first.addUser('driver'), await first.addUser('driver')];
+  const customers = [first.customer, await first.addUser('customer'), await first.addUser('customer')];
+
+  let running = {url: first.url, db: first.db, close: first.close};
+  let now = start;
+  return {
+    products,
+    drivers: drivers.map(({user, token}) => ({user, token})),
+    partyIds: customers.map(({user}) => String(user.partyId)),
+    managerToken: manager.token,
+    settings: await manager.getSettings(),
+    url: () => running.url,
+    db: () => running.db,
+    manager: () => createApi(running.url, manager.token),
+    now: () => now,
+
+    setClock(time: number) {
+      now = time;
+      first.setClock(new Date(time));
+    },
+
+    /** Nothing but the database file is carried over. */
+    async restart() {
+      await running.close();
+      const store = await openStore(location);
+      const config = readHttpConfig({WDM_PORT: '0', WDM_LOG_LEVEL: 'error', WDM_RATE_LIMIT: '1000000'});
+      const {url, close} = await startServer(store, config, () => new Date(now));
+      running = {url, db: store.db, close: () => close().then(() => store.db.destroy())};
+    },
+
+    async close() {
+      await running.close();
+      fs.rmSync(folder, {recursive: true});
+    },
+  };
+}
