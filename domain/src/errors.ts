@@ -23,14 +23,13 @@ export const errors = {
   no_such_product: [400, 'That product does not exist'],
   no_such_category: [400, 'Choose a category that is not archived'],
   category_exists: [409, 'There is already a category named {{name}} here'],
+  category_archived: [409, 'An archived category here is named {{name}}. Restore that one'],
   category_loop: [400, 'A category cannot be inside itself'],
   category_in_use: [409, 'Move or archive its products and subcategories first'],
   sku_taken: [409, 'This SKU already belongs to {{product}}'],
   barcode_taken: [409, 'This code already belongs to {{product}}'],
   party_code_taken: [409, 'This code already belongs to {{party}}'],
-  not_a_customer: [400, 'Only a customer has own prices. A supplier keeps its price list'],
   price_date_taken: [409, 'This product already has a price from that date. Edit that one'],
-  stock_too_large: [409, 'Stock must stay below 1,000,000,000,000'],
 
   // Scanning
   code_not_recognised: [404, 'Code not recognised'],

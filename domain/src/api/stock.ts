@@ -24,6 +24,7 @@ const stockMovementSchema = z.object({
   reason: z.string().nullable(),
   userName: z.string().nullable(),
   at: z.string(),
+  day: z.string().describe("The day of `at` in the business's time zone"),
 });
 export type StockMovement = z.infer<typeof stockMovementSchema>;
 

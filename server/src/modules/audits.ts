@@ -1,7 +1,8 @@
 import type {Db} from '../db';
+import {auditStock} from './stock/audit';
 
 /** Each returns the problems that it finds in the books, in words for the administrator. */
-const audits: ((db: Db) => Promise<string[]>)[] = [];
+const audits: ((db: Db) => Promise<string[]>)[] = [auditStock];
 
 export async function auditBooks(db: Db): Promise<string[]> {
   const problems = [];

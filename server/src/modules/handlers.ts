@@ -1,11 +1,15 @@
 import type {Routes} from '@wdm/domain';
 import type {Handlers} from '../http/handlers';
 import {accountHandlers} from './accounts/routes';
+import {catalogueHandlers} from './catalogue/routes';
 import {notificationHandlers} from './notifications/routes';
 import {settingsHandlers} from './settings/routes';
+import {stockHandlers} from './stock/routes';
 
 export const handlers: Partial<Handlers<Routes>> = {
   ...accountHandlers,
   ...settingsHandlers,
+  ...catalogueHandlers,
+  ...stockHandlers,
   ...notificationHandlers,
 };

@@ -3,6 +3,9 @@ import type {Migration} from 'kysely';
 /** Run in the order of their names. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
   '0001_accounts': await import('./0001_accounts'),
+  '0002_catalogue': await import('./0002_catalogue'),
+  '0003_orders': await import('./0003_orders'),
+  '0004_stock': await import('./0004_stock'),
 
   '0006_notifications': await import('./0006_notifications'),
 };

@@ -61,11 +61,13 @@ export interface PriceListRow {
   effectiveFrom: string;
 }
 
-export interface CatalogueTables {
-  categories: CategoryRow;
-  products: ProductRow;
-  product_barcodes: BarcodeRow;
-  parties: PartyRow;
-  customer_prices: CustomerPriceRow;
-  price_list_items: PriceListRow;
+declare module '../../db/tables' {
+  interface Tables {
+    categories: CategoryRow;
+    products: ProductRow;
+    product_barcodes: BarcodeRow;
+    parties: PartyRow;
+    customer_prices: CustomerPriceRow;
+    price_list_items: PriceListRow;
+  }
 }

@@ -64,9 +64,11 @@ export interface VanItemRow {
   outcome: 'shelved' | 'lost' | 'reloaded' | 'void' | null;
 }
 
-export interface DeliveryTables {
-  signatures: SignatureRow;
-  outstanding: OutstandingRow;
-  submissions: SubmissionRow;
-  van_items: VanItemRow;
+declare module '../../db/tables' {
+  interface Tables {
+    signatures: SignatureRow;
+    outstanding: OutstandingRow;
+    submissions: SubmissionRow;
+    van_items: VanItemRow;
+  }
 }

@@ -5,14 +5,38 @@ export const en = {
   shortfall: {title: 'Shortfall on {{code}}', body: '{{party}}: the remainder is due on {{day, day}}.'},
   attempt_failed: {title: 'Could not deliver {{code}}', body: '{{party}}: the next attempt is on {{day, day}}.'},
   return_created: {title: 'New return {{code}}', body: '{{party}} is returning goods.'},
+  remainder_coming: {
+    title: 'The rest of {{code}} is coming',
+    body: '{{product}}: {{delivered, number}} of {{ordered, number}} delivered, {{remainder, number}} coming on {{day, day}}.',
+    body_several:
+      '{{product}}: {{delivered, number}} of {{ordered, number}} delivered, {{remainder, number}} coming on {{day, day}}. Other lines that follow with it: {{others}}.',
+  },
+  lines_changed: {title: '{{code}} was changed', body: 'The lines of the order for {{party}} have changed.'},
+  date_changed: {title: '{{code}} has a new date', body: '{{party}}: now due on {{day, day}}.'},
+  order_stopped: {title: '{{code}} was stopped', body: 'The order for {{party}} will not go ahead.'},
+  driver_released: {title: '{{code}} went to another driver', body: 'You no longer need to deliver it.'},
+  delivery_to_review: {title: 'Signed delivery to review', body: '{{code}} for {{party}} waits in Outstanding.'},
+  stock_arrived: {title: '{{product}} is in stock', body: '{{party}} is waiting for {{qty, number}} on {{code}}.'},
 };
 
 export const vi: typeof en = {
   order_placed: {title: 'Đơn hàng mới {{code}}', body: 'Đã đặt một đơn hàng cho {{party}}.'},
   status_changed: {title: '{{code}}: {{status, status}}', body: 'Đơn hàng của {{party}}'},
-  shortfall: {title: 'Đơn {{code}} giao thiếu', body: '{{party}}: phần còn lại sẽ giao ngày {{day, day}}.'},
-  attempt_failed: {title: 'Không giao được đơn {{code}}', body: '{{party}}: sẽ giao lại ngày {{day, day}}.'},
+  shortfall: {title: 'Đơn {{code}} giao thiếu', body: '{{party}}: phần còn lại sẽ giao vào {{day, day}}.'},
+  attempt_failed: {title: 'Không giao được đơn {{code}}', body: '{{party}}: sẽ giao lại vào {{day, day}}.'},
   return_created: {title: 'Đơn trả hàng mới {{code}}', body: '{{party}} trả lại hàng.'},
+  remainder_coming: {
+    title: 'Phần còn lại của đơn {{code}} sắp giao',
+    body: '{{product}}: đã giao {{delivered, number}} trên {{ordered, number}}, còn {{remainder, number}} sẽ giao vào {{day, day}}.',
+    body_several:
+      '{{product}}: đã giao {{delivered, number}} trên {{ordered, number}}, còn {{remainder, number}} sẽ giao vào {{day, day}}, cùng {{others}} mặt hàng khác.',
+  },
+  lines_changed: {title: 'Đơn {{code}} đã thay đổi', body: 'Các mặt hàng trong đơn của {{party}} đã thay đổi.'},
+  date_changed: {title: 'Đơn {{code}} có ngày giao mới', body: '{{party}}: sẽ giao vào {{day, day}}.'},
+  order_stopped: {title: 'Đơn {{code}} đã dừng', body: 'Đơn hàng của {{party}} sẽ không được thực hiện tiếp.'},
+  driver_released: {title: 'Đơn {{code}} đã chuyển cho tài xế khác', body: 'Bạn không cần giao đơn này nữa.'},
+  delivery_to_review: {title: 'Đơn đã ký cần xem xét', body: 'Đơn {{code}} của {{party}} đang chờ trong mục tồn đọng.'},
+  stock_arrived: {title: '{{product}} đã có hàng', body: '{{party}} đang chờ {{qty, number}} trong đơn {{code}}.'},
 };
 
 export const statusEn = {

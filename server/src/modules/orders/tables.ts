@@ -86,8 +86,10 @@ export interface OrderEventRow {
   reason: string | null;
 }
 
-export interface OrderTables {
-  orders: OrderRow;
-  order_lines: OrderLineRow;
-  order_events: OrderEventRow;
+declare module '../../db/tables' {
+  interface Tables {
+    orders: OrderRow;
+    order_lines: OrderLineRow;
+    order_events: OrderEventRow;
+  }
 }

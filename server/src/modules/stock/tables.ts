@@ -26,7 +26,9 @@ export interface StockLevelRow {
   onHand: bigint;
 }
 
-export interface StockTables {
-  stock_movements: StockMovementRow;
-  stock_levels: StockLevelRow;
+declare module '../../db/tables' {
+  interface Tables {
+    stock_movements: StockMovementRow;
+    stock_levels: StockLevelRow;
+  }
 }

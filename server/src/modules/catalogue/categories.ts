@@ -1,0 +1,78 @@
+import {DomainError, searchText, type catalogueRoutes, type Category, type RouteRequest} from '@wdm/domain';
+import type {AnyContext, Context} from '../../context';
+import {newId, toPage, type Db} from '../../db';
+import {isWithin, readCategoryTree, type CategoryNode} from './categoryTree';
+import {archivedAtAfter, lockCatalogue} from './changes';
+import {codeKey} from './listing';
+import type {CategoryRow} from './tables';
+
+type Request<Name extends keyof typeof catalogueRoutes> = RouteRequest<(typeof catalogueRoutes)[Name]>;
+
+async function readCategories(db: Db): Promise<Category[]> {
+  const tree = await readCategoryTree(db);
+  const counts = await db
+    .selectFrom('products')
+    .select(eb => ['categoryId', eb.fn.countAll<bigint>().as('count')])
+    .where('archivedAt', 'is', null)
+    .groupBy('categoryId')
+    .execute();
+  const own = new Map(counts.map(row => [row.categoryId, Number(row.count)]));
+  const totals = new Map<string, number>();
+  for (const node of tree) {
+    for (const {id} of node.lineage) totals.set(id, (totals.get(id) ?? 0) + (own.get(node.id) ?? 0));
+  }
+  return tree.map(({lineage, ...row}) => ({
+    ...row,
+    path: lineage.map(above => above.name).join(' / '),
+    productCount: totals.get(row.id) ?? 0,
+  }));
+}
+
+async function getCategory(db: Db, id: string): Promise<Category> {
+  const category = (await readCategories(db)).find(candidate => candidate.id === id);
+  if (!category) throw new DomainError('not_found');
+  return category;
+}
+
+export async function listCategories({db, user}: Context, query: Request<'listCategories'>['query']) {
+  const all = await readCategories(db);
+  const words = searchText(query.q ?? '').split(' ');
+  const matching = all
+    .slice(all.findIndex(category => category.id === query.cursor) + 1)
+    .filter(category => (category.archivedAt !== null) === (query.archived === 'true'))
+    .filter(category => user.role === 'manager' || category.productCount > 0)
+    .filter(category => !query.parentId || (category.parentId ?? 'top') === query.parentId)
+    .filter(category => words.every(word => searchText(category.path).includes(word)));
+  return toPage(matching, query.limit, category => category.id);
+}
+
+function assertPlaceIsFree(tree: CategoryNode[], {id, name, parentId, archivedAt}: CategoryRow): void {
+  const parent = tree.find(node => node.id === parentId);
+  if (parentId && (!parent || (parent.archivedAt && !archivedAt))) throw new DomainError('no_such_category');
+  if (parent && isWithin(parent, id)) throw new DomainError('category_loop');
+  const siblings = tree.filter(node => node.parentId === parentId && node.id !== id);
+  const twin = siblings.find(node => codeKey(node.name) === codeKey(name));
+  if (twin) throw new DomainError(twin.archivedAt ? 'category_archived' : 'category_exists', {name: twin.name});
+}
+
+export async function createCategory({db}: AnyContext, input: Request<'createCategory'>['body']): Promise<Category> {
+  await lockCatalogue(db);
+  const row = {id: newId(), name: input.name, parentId: input.parentId ?? null, archivedAt: null};
+  assertPlaceIsFree(await readCategoryTree(db), row);
+  await db.insertInto('categories').values(row).execute();
+  return getCategory(db, row.id);
+}
+
+export async function updateCategory({db, now}: AnyContext, id: string, changes: Request<'updateCategory'>['body']) {
+  await lockCatalogue(db);
+  const current = await getCategory(db, id);
+  const tree = await readCategoryTree(db);
+  const {name = current.name, parentId = current.parentId, archived} = changes;
+  const row = {id, name, parentId, archivedAt: archivedAtAfter(current, archived, now)};
+  assertPlaceIsFree(tree, row);
+  if (archived && (current.productCount > 0 || tree.some(node => node.parentId === id && !node.archivedAt))) {
+    throw new DomainError('category_in_use');
+  }
+  await db.updateTable('categories').set({name, parentId, archivedAt: row.archivedAt}).where('id', '=', id).execute();
+  return getCategory(db, id);
+}

@@ -1,0 +1,92 @@
+import {formatPrice, formatQty, type CatalogueItem, type Page, type PartyKind, type ProductFilter} from '@wdm/domain';
+import {expressionBuilder} from 'kysely';
+import type {AnyContext, Context} from '../../context';
+import type {Tables} from '../../db';
+import {mapPage, pageInOrder} from './listing';
+import {getParty} from './parties';
+import {BY_NAME, matchingProducts, productName, selectProducts, withStock} from './productQueries';
+
+interface PricedFor {
+  id: string;
+  kind: PartyKind;
+}
+
+export interface PricedProduct {
+  sku: string;
+  name: string;
+  unit: string;
+  price: bigint | null;
+  archived: boolean;
+}
+
+/** For each row of `products`: a customer's own price, or a supplier's price in effect on `day`. */
+export function ownPriceOf(party: PricedFor, day: string) {
+  const eb = expressionBuilder<Tables, 'products'>();
+  const query =
+    party.kind === 'customer'
+      ? eb
+          .selectFrom('customer_prices')
+          .select('price')
+          .where('partyId', '=', party.id)
+          .whereRef('productId', '=', 'products.id')
+      : eb
+          .selectFrom('price_list_items')
+          .select('unitPrice as price')
+          .where('supplierId', '=', party.id)
+          .whereRef('productId', '=', 'products.id')
+          .where('effectiveFrom', '<=', day)
+          .orderBy('effectiveFrom', 'desc')
+          .limit(1);
+  return eb.parens(query.$asScalar()).$castTo<bigint | null>();
+}
+
+const priceFor = ({kind}: PricedFor, row: {ownPrice: bigint | null; salePrice: bigint}) =>
+  row.ownPrice ?? (kind === 'customer' ? row.salePrice : null);
+
+/** What an order placed today would pay for each product. Unknown ids are left out. */
+export async function pricedProducts(
+  {db, today}: AnyContext,
+  party: PricedFor,
+  productIds: readonly string[],
+): Promise<Map<string, PricedProduct>> {
+  if (productIds.length === 0) return new Map();
+  const rows = await selectProducts(db)
+    .select(['archivedAt', ownPriceOf(party, today).as('ownPrice')])
+    .where('products.id', 'in', productIds)
+    .execute();
+  return new Map(
+    rows.map(row => [
+      row.id,
+      {sku: row.sku, name: row.name, unit: row.unit, price: priceFor(party, row), archived: row.archivedAt !== null},
+    ]),
+  );
+}
+
+export async function listCatalogue(ctx: Context, filter: ProductFilter): Promise<Page<CatalogueItem>> {
+  const {query} = await matchingProducts(ctx.db, filter);
+  const ownPrice = ownPriceOf({id: ctx.user.partyId ?? '', kind: 'customer'}, ctx.today);
+  return mapPage(await pageInOrder(query.select(ownPrice.as('ownPrice')), filter, BY_NAME), row => ({
+    ...productName(row),
+    categoryId: row.categoryId,
+    price: formatPrice(row.ownPrice ?? row.salePrice, ctx.settings.currency),
+  }));
+}
+
+export async function listPartyProducts(ctx: Context, partyId: string, filter: ProductFilter & {ownPrice?: string}) {
+  const party = await getParty(ctx, partyId);
+  const ownPrice = ownPriceOf(party, ctx.today);
+  const {query} = await matchingProducts(ctx.db, filter);
+  const priced = withStock(query)
+    .select(ownPrice.as('ownPrice'))
+    .$if(filter.ownPrice !== undefined, some =>
+      some.where(ownPrice, filter.ownPrice === 'true' ? 'is not' : 'is', null),
+    );
+  const format = (price: bigint | null) => (price === null ? null : formatPrice(price, ctx.settings.currency));
+  return mapPage(await pageInOrder(priced, filter, BY_NAME), row => ({
+    ...productName(row),
+    salePrice: formatPrice(row.salePrice, ctx.settings.currency),
+    ownPrice: format(row.ownPrice),
+    price: format(priceFor(party, row)),
+    stockOnHand: formatQty(row.onHand ?? 0n),
+  }));
+}

@@ -1,0 +1,104 @@
+import {DomainError, formatPrice, formatQty, type Product, type ProductDetail, type ProductFilter} from '@wdm/domain';
+import type {AnyContext} from '../../context';
+import type {Db} from '../../db';
+import {pendingQuantities} from '../orders/pending';
+import {findByCode, ONE_UNIT} from './barcodes';
+import {categoryIdsUnder} from './categoryTree';
+import {mapPage, matchesWords, pageInOrder} from './listing';
+
+export const BY_NAME = ['products.search', 'products.id'] as const;
+
+export const selectProducts = (db: Db) =>
+  db
+    .selectFrom('products')
+    .select(['products.id', 'products.sku', 'products.name', 'products.unit', 'products.search'])
+    .select(['products.categoryId', 'products.salePrice']);
+
+type ProductQuery = ReturnType<typeof selectProducts>;
+
+/** Wrapped, because a query builder cannot be the value of a promise. */
+export async function matchingProducts(db: Db, filter: Omit<ProductFilter, 'limit'> & {archived?: string}) {
+  let query = selectProducts(db).where('products.archivedAt', filter.archived === 'true' ? 'is not' : 'is', null);
+  if (filter.ids) query = query.where('products.id', 'in', filter.ids.split(','));
+  if (filter.categoryId) query = query.where('categoryId', 'in', await categoryIdsUnder(db, filter.categoryId));
+  if (filter.q) {
+    const byWords = matchesWords('products.search', filter.q);
+    const byCode = await findByCode(db, filter.q);
+    query = query.where(eb => (byCode ? eb.or([byWords, eb('products.id', '=', byCode.productId)]) : byWords));
+  }
+  return {query};
+}
+
+export const withStock = (query: ProductQuery) =>
+  query.leftJoin('stock_levels', 'stock_levels.productId', 'products.id').select('onHand');
+
+const forManager = (query: ProductQuery) =>
+  withStock(query).select(eb => [
+    'lowStockLevel',
+    'products.archivedAt',
+    eb
+      .selectFrom('product_barcodes')
+      .select('code')
+      .whereRef('product_barcodes.productId', '=', 'products.id')
+      .where('packQty', '=', ONE_UNIT)
+      .orderBy('product_barcodes.id')
+      .limit(1)
+      .as('barcode'),
+  ]);
+
+type ManagerRow = Awaited<ReturnType<ReturnType<typeof forManager>['execute']>>[number];
+
+export const productName = ({id, sku, name, unit}: Pick<ManagerRow, 'id' | 'sku' | 'name' | 'unit'>) => ({
+  id,
+  sku,
+  name,
+  unit,
+});
+
+const toProduct = (row: ManagerRow, currency: string): Product => ({
+  ...productName(row),
+  categoryId: row.categoryId,
+  barcode: row.barcode,
+  salePrice: formatPrice(row.salePrice, currency),
+  stockOnHand: formatQty(row.onHand ?? 0n),
+  lowStockLevel: formatQty(row.lowStockLevel),
+  archivedAt: row.archivedAt,
+});
+
+export async function listProducts({db, settings}: AnyContext, filter: ProductFilter & {archived?: string}) {
+  const {query} = await matchingProducts(db, filter);
+  return mapPage(await pageInOrder(forManager(query), filter, BY_NAME), row => toProduct(row, settings.currency));
+}
+
+export async function getProduct({db, settings}: AnyContext, id: string): Promise<ProductDetail> {
+  const row = await forManager(selectProducts(db))
+    .innerJoin('categories', 'categories.id', 'products.categoryId')
+    .select('categories.name as categoryName')
+    .where('products.id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw new DomainError('not_found');
+  const barcodes = await db
+    .selectFrom('product_barcodes')
+    .selectAll()
+    .where('productId', '=', id)
+    .orderBy('id')
+    .execute();
+  const {reserved = 0n, loaded = 0n, incoming = 0n} = (await pendingQuantities(db, [id])).get(id) ?? {};
+  const onHand = row.onHand ?? 0n;
+  return {
+    ...toProduct(row, settings.currency),
+    categoryName: row.categoryName,
+    barcodes: barcodes.map(barcode => ({id: barcode.id, code: barcode.code, packQty: formatQty(barcode.packQty)})),
+    reserved: formatQty(reserved),
+    available: formatQty(onHand - reserved),
+    loaded: formatQty(loaded),
+    onShelf: formatQty(onHand - loaded),
+    incoming: formatQty(incoming),
+  };
+}
+
+/** For a product named in a request's body. */
+export async function assertProductExists(db: Db, id: string): Promise<void> {
+  const product = await db.selectFrom('products').select('id').where('id', '=', id).executeTakeFirst();
+  if (!product) throw new DomainError('no_such_product');
+}

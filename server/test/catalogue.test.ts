@@ -1,0 +1,97 @@
+import {afterAll, expect, test} from 'vitest';
+import {startTestServer} from './harness';
+import {catalogueOf} from './harness/catalogue';
+
+const server = await startTestServer();
+afterAll(server.close);
+const {manager, customer} = server;
+const {category, addProduct} = await catalogueOf(server);
+const names = (page: {items: {name: string}[]}) => page.items.map(item => item.name);
+
+test('a SKU belongs to one product, in any case', async () => {
+  await addProduct({sku: 'Rice-5', name: 'Rice'});
+  await expect(addProduct({sku: 'RICE-5'})).rejects.toMatchObject({status: 409, params: {product: 'Rice'}});
+});
+
+test('of two products added at once with one barcode, one is refused', async () => {
+  const results = await Promise.allSettled([1, 2].map(() => addProduct({barcode: '4006381333931'})));
+  expect(results.flatMap(result => (result.status === 'rejected' ? [result.reason.code] : []))).toEqual([
+    'barcode_taken',
+  ]);
+});
+
+test('every spelling of a barcode is one code, and is free again once removed', async () => {
+  const oats = await addProduct({barcode: '884912129741'});
+  expect(oats.barcode).toBe('884912129741');
+  for (const barcode of ['0884912129741', '00884912129741']) {
+    await expect(addProduct({barcode})).rejects.toMatchObject({code: 'barcode_taken'});
+    expect((await manager.listProducts({query: {q: barcode}})).items).toMatchObject([{id: oats.id}]);
+  }
+  await manager.removeBarcode({params: {id: oats.id, barcodeId: oats.barcodes[0].id}});
+  expect((await addProduct({barcode: '0884912129741'})).barcode).toBe('0884912129741');
+});
+
+test("one product's SKU cannot be another's barcode", async () => {
+  await addProduct({sku: 'SHELF-1', barcode: 'BIN-7'});
+  await expect(addProduct({barcode: 'SHELF-1'})).rejects.toMatchObject({code: 'barcode_taken'});
+  await expect(addProduct({sku: 'BIN-7'})).rejects.toMatchObject({code: 'sku_taken'});
+});
+
+test('search ignores case, accents and word order, and takes % and _ as text', async () => {
+  for (const name of ['Đậu phộng rang', 'Łosoś 100% wędzony', 'Juice 1000']) await addProduct({name});
+  const find = async (q: string) => names(await manager.listProducts({query: {q}}));
+  expect(await find('RANG dau')).toEqual(['Đậu phộng rang']);
+  expect(await find('losos')).toEqual(['Łosoś 100% wędzony']);
+  expect(await find('100%')).toEqual(['Łosoś 100% wędzony']);
+  expect(await find('_')).toEqual([]);
+});
+
+test('paging by name gives every product once, however long or alike the names', async () => {
+  const {id: categoryId} = await manager.createCategory({body: {name: 'Paged'}});
+  const added = ['Apple', 'Apple', 'banana', 'Cherry', 'ﷺ'.repeat(200), 'ﷺ'.repeat(200)];
+  for (const name of [...added].reverse()) await addProduct({name, categoryId});
+  const seen = [];
+  let cursor;
+  do {
+    const page = await customer.listCatalogue({query: {categoryId, limit: 1, cursor}});
+    seen.push(...names(page));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  expect(seen).toEqual(added);
+});
+
+test("a category lists its subcategories' products, and a customer sees no empty one", async () => {
+  const food = await manager.createCategory({body: {name: 'Food'}});
+  const tea = await manager.createCategory({body: {name: 'Tea', parentId: food.id}});
+  await manager.createCategory({body: {name: 'Empty', parentId: food.id}});
+  await addProduct({name: 'Sencha', categoryId: tea.id});
+  expect(names(await customer.listCatalogue({query: {categoryId: food.id}}))).toEqual(['Sencha']);
+  const query = {parentId: food.id};
+  expect((await customer.listCategories({query})).items).toMatchObject([{path: 'Food / Tea', productCount: 1}]);
+  expect(names(await manager.listCategories({query}))).toEqual(['Empty', 'Tea']);
+
+  const change = (body: object) => manager.updateCategory({params: {id: food.id}, body});
+  await expect(change({parentId: tea.id})).rejects.toMatchObject({code: 'category_loop'});
+  await expect(change({archived: true})).rejects.toMatchObject({code: 'category_in_use'});
+  await expect(change({name: category.name.toUpperCase()})).rejects.toMatchObject({code: 'category_exists'});
+});
+
+test('an archived product leaves the catalogue, keeps its details and can come back', async () => {
+  const {id} = await addProduct({name: 'Seasonal', lowStockLevel: '2.5'});
+  const listed = async () => names(await customer.listCatalogue({query: {ids: id}}));
+  await manager.updateProduct({params: {id}, body: {archived: true}});
+  expect(await listed()).toEqual([]);
+  expect((await manager.listProducts({query: {archived: 'true'}})).items).toMatchObject([{id, lowStockLevel: '2.5'}]);
+  await manager.updateProduct({params: {id}, body: {archived: false}});
+  expect(await listed()).toEqual(['Seasonal']);
+});
+
+test('a company keeps what a change leaves out, and its code is its own', async () => {
+  const body = {code: 'Cafe', kind: 'customer', name: 'Café', address: '', creditLimit: '500.5', paymentTermsDays: 7};
+  const {id} = await manager.createParty({body});
+  const change = (changes: object) => manager.updateParty({params: {id}, body: changes});
+  expect(await change({phone: '555 0101'})).toMatchObject({creditLimit: '500.50', paymentTermsDays: 7});
+  expect(await change({creditLimit: null})).toMatchObject({creditLimit: null, phone: '555 0101'});
+  await expect(change({creditLimit: '1.005'})).rejects.toMatchObject({code: 'amount_decimals'});
+  await expect(manager.createParty({body: {...body, code: 'CAFE'}})).rejects.toMatchObject({code: 'party_code_taken'});
+});
