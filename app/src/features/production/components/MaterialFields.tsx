@@ -1,0 +1,72 @@
+import {QTY_DECIMALS} from '@wdm/domain';
+import {useState} from 'react';
+import {NumberField} from '../../../components/form';
+import {Button, Card, Column, IconButton, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import type {MaterialLine} from '../materialLines';
+import {strings} from '../strings';
+import {ProductSheet} from './ProductSheet';
+
+interface MaterialFieldsProps {
+  title: string;
+  hint?: string;
+  /** The product being made, which cannot be its own material. */
+  outputId: string | undefined;
+  lines: MaterialLine[];
+  onChange: (lines: MaterialLine[]) => void;
+  errorOf: (name: string) => string | undefined;
+  isRemovable?: (line: MaterialLine) => boolean;
+}
+
+export function MaterialFields({title, hint, outputId, lines, onChange, errorOf, isRemovable}: MaterialFieldsProps) {
+  const t = useStrings(strings);
+  const [picking, setPicking] = useState(false);
+  const type = (typed: MaterialLine, qty: string) =>
+    onChange(lines.map(line => (line === typed ? {...line, qty, base: undefined} : line)));
+  return (
+    <Card>
+      <Text role="heading" weight="bold">
+        {title}
+      </Text>
+      {hint && (
+        <Text size="small" tone="muted">
+          {hint}
+        </Text>
+      )}
+      <Column>
+        {lines.map((line, index) => (
+          <NumberField
+            key={line.productId}
+            label={line.name}
+            suffix={line.unit}
+            decimals={QTY_DECIMALS}
+            selectTextOnFocus
+            autoFocus={line.qty === ''}
+            value={line.qty}
+            onChange={qty => type(line, qty)}
+            error={errorOf(`materials.${index}.qty`)}
+            trailing={
+              (isRemovable?.(line) ?? true) && (
+                <IconButton
+                  icon="close"
+                  tone="muted"
+                  label={t('removeMaterial', {name: line.name})}
+                  onPress={() => onChange(lines.filter(other => other !== line))}
+                />
+              )
+            }
+          />
+        ))}
+        <Button variant="outline" icon="add" label={t('addMaterial')} onPress={() => setPicking(true)} />
+      </Column>
+      {picking && (
+        <ProductSheet
+          title={t('addMaterial')}
+          except={[outputId, ...lines.map(line => line.productId)]}
+          onPick={product => onChange([...lines, {...product, qty: ''}])}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import type {ProductionStatus, ProductionSummary} from '@wdm/domain';
+import {Card, Column, Divider, Icon, Pill, Remark, Row, Text, type IconName} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useFormat} from '../../../store/settings';
+import {statusColors} from '../../../theme';
+import {strings} from '../strings';
+
+const PILLS: Record<ProductionStatus, {icon: IconName; color: string}> = {
+  draft: {icon: 'edit-note', color: statusColors.draft},
+  in_progress: {icon: 'precision-manufacturing', color: statusColors.in_transit},
+  done: {icon: 'check-circle', color: statusColors.delivered},
+};
+
+export function RunCard({run, onPress}: {run: ProductionSummary; onPress?: () => void}) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const planned = format.qty(run.plannedQty, run.unit);
+  const when = run.finishedDay ? t('finishedOn', {day: format.day(run.finishedDay)}) : format.due(run.dueDate);
+  return (
+    <Card onPress={onPress}>
+      <Row align="flex-start">
+        <Column grow gap="none">
+          <Text size="caption" tone="muted">
+            {run.code}
+          </Text>
+          <Text weight="bold">{run.name}</Text>
+        </Column>
+        <Pill {...PILLS[run.status]} label={t(`status.${run.status}`)} />
+      </Row>
+      <Row wrap justify="space-between">
+        <Text size="small" weight="medium">
+          {run.producedQty === null
+            ? t('planned', {qty: planned})
+            : t('madeOfPlanned', {made: format.qty(run.producedQty), planned})}
+        </Text>
+        {run.overdue ? (
+          <Remark icon="error" tone="danger" text={when} />
+        ) : (
+          <Text size="small" tone="muted">
+            {when}
+          </Text>
+        )}
+      </Row>
+      <Divider />
+      <Row gap="xs">
+        <Icon name="person" size={16} tone="muted" />
+        <Text grow size="small" tone="muted">
+          {run.managerName}
+        </Text>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,87 @@
+import type {ProductionMaterial, ProductionOrder} from '@wdm/domain';
+import {Button, Card, Column, ListRow, Remark, Row, Text, ValueRow} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useAppNavigation} from '../../../navigation/routes';
+import {useFormat} from '../../../store/settings';
+import {strings} from '../strings';
+import {RunCard} from './RunCard';
+
+const EVENT_ICONS = {created: 'edit-note', edited: 'edit', started: 'play-arrow', finished: 'check-circle'} as const;
+
+export const isShort = (material: ProductionMaterial) => material.shortQty !== '0';
+
+function MaterialRow({material}: {material: ProductionMaterial}) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const {productId, name, unit, qty, usedQty, available, shortQty} = material;
+  return (
+    <Column gap="none">
+      <ListRow
+        title={name}
+        subtitle={
+          usedQty === null ? t('available', {qty: format.qty(available, unit)}) : t('planned', {qty: format.qty(qty, unit)})
+        }
+        trailing={<Text weight="bold">{format.qty(usedQty ?? qty, unit)}</Text>}
+        onPress={() => navigation.push('Product', {productId})}
+      />
+      {isShort(material) && (
+        <Row wrap justify="space-between">
+          <Remark icon="warning" tone="warning" text={t('short', {qty: format.qty(shortQty, unit)})} />
+          <Button
+            variant="plain"
+            icon="add-shopping-cart"
+            label={t('buy')}
+            aria-label={t('buyProduct', {name})}
+            onPress={() => navigation.navigate('OrderForm', {type: 'purchase', productId})}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+export function RunDetails({order}: {order: ProductionOrder}) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const heading = (text: string) => (
+    <Text role="heading" weight="bold">
+      {text}
+    </Text>
+  );
+  return (
+    <>
+      <RunCard run={order} />
+      {order.notes !== '' && (
+        <Card>
+          {heading(t('notes'))}
+          <Text>{order.notes}</Text>
+        </Card>
+      )}
+      {order.materials.length > 0 && (
+        <Card>
+          {heading(t(order.status === 'done' ? 'materialsUsed' : 'materials'))}
+          <Column gap="none">
+            {order.materials.map(material => (
+              <MaterialRow key={material.productId} material={material} />
+            ))}
+          </Column>
+        </Card>
+      )}
+      <Card>
+        {heading(t('history'))}
+        <ValueRow label={t('dueDate')} value={format.date(order.dueDate)} />
+        <Column gap="none">
+          {order.events.map(({id, kind, userName, at}) => (
+            <ListRow
+              key={id}
+              icon={EVENT_ICONS[kind]}
+              title={t(`event.${kind}`)}
+              subtitle={`${format.dateTime(at)} · ${userName}`}
+            />
+          ))}
+        </Column>
+      </Card>
+    </>
+  );
+}

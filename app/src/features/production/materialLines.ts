@@ -1,0 +1,28 @@
+import {
+  formatQty,
+  parseQty,
+  positiveQtyField,
+  scaleMaterial,
+  type ProductionMaterial,
+} from '@wdm/domain';
+
+export type NamedProduct = Pick<ProductionMaterial, 'productId' | 'name' | 'unit'>;
+
+export interface MaterialLine extends NamedProduct {
+  qty: string;
+  /** The proportion that the line follows, until someone types its quantity. */
+  base?: {qty: string; output: string};
+}
+
+export const inProportionTo = (output: string, materials: (NamedProduct & {qty: string})[]): MaterialLine[] =>
+  materials.map(({productId, name, unit, qty}) => ({productId, name, unit, qty, base: {qty, output}}));
+
+/** Leaves the lines as they are while `output` is still being typed. */
+export function scaledTo(output: string, lines: MaterialLine[]): MaterialLine[] {
+  if (!positiveQtyField.safeParse(output).success) return lines;
+  return lines.map(line => {
+    if (!line.base) return line;
+    const qty = scaleMaterial(parseQty(line.base.qty), parseQty(line.base.output), parseQty(output));
+    return {...line, qty: formatQty(qty)};
+  });
+}

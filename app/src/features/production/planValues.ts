@@ -1,0 +1,53 @@
+import type {Day, LastProductionRun} from '@wdm/domain';
+import {callApi} from '../../services/api';
+import {inProportionTo, scaledTo, type MaterialLine, type NamedProduct} from './materialLines';
+
+export interface PlanValues {
+  product: NamedProduct | null;
+  plannedQty: string;
+  dueDate: Day;
+  managerName: string;
+  notes: string;
+  materials: MaterialLine[];
+  /** The code of the run that the materials were proposed from. */
+  proposedFrom: string | null;
+}
+
+export async function lastRunOf(productId: string): Promise<LastProductionRun | null> {
+  return (await callApi('productionSuggestions', {query: {productId}})).lastRun;
+}
+
+/** Proposes the last run's materials, and its quantity if none is given. Materials that were typed stay. */
+export function withLastRun(values: PlanValues, lastRun: LastProductionRun | null): PlanValues {
+  const typed = values.materials.filter(line => !line.base && line.productId !== values.product?.productId);
+  const isTyped = new Set(typed.map(line => line.productId));
+  const proposed = lastRun ? inProportionTo(lastRun.producedQty, lastRun.materials) : [];
+  const plannedQty = values.plannedQty || (lastRun?.producedQty ?? '');
+  return {
+    ...values,
+    plannedQty,
+    materials: scaledTo(plannedQty, [...proposed.filter(line => !isTyped.has(line.productId)), ...typed]),
+    proposedFrom: lastRun && proposed.length > 0 ? lastRun.code : null,
+  };
+}
+
+async function storedPlan(id: string): Promise<PlanValues> {
+  const order = await callApi('getProductionOrder', {params: {id}});
+  const {productId, name, unit, plannedQty, dueDate, managerName, notes} = order;
+  const materials = inProportionTo(plannedQty, order.materials);
+  return {product: {productId, name, unit}, plannedQty, dueDate, managerName, notes, materials, proposedFrom: null};
+}
+
+/** From a stored order, from a product that is running low, or empty. */
+export async function loadPlan(from: {runId?: string; productId?: string}, dueDate: Day): Promise<PlanValues> {
+  if (from.runId) return storedPlan(from.runId);
+  const empty = {product: null, plannedQty: '', dueDate, managerName: '', notes: '', materials: [], proposedFrom: null};
+  const {productId} = from;
+  if (!productId) return empty;
+  const [{name, unit}, proposals, lastRun] = await Promise.all([
+    callApi('getProduct', {params: {id: productId}}),
+    callApi('listStockProposals', {query: {productId}}),
+    lastRunOf(productId),
+  ]);
+  return withLastRun({...empty, product: {productId, name, unit}, plannedQty: proposals.items[0]?.qty ?? ''}, lastRun);
+}

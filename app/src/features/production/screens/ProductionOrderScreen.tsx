@@ -1,0 +1,98 @@
+import {productionAllows, type ProductionOrder} from '@wdm/domain';
+import {useState} from 'react';
+import {confirm, Loaded, Screen, toast} from '../../../components/common';
+import {Button, IconButton, Remark} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {useAppNavigation, useParams} from '../../../navigation/routes';
+import {useApiMutation, useApiQuery} from '../../../services/queries';
+import {useFormat} from '../../../store/settings';
+import {useDownload} from '../../documents/useDownload';
+import {ActionSheet, type SheetAction} from '../../orders/components/ActionSheet';
+import {isShort, RunDetails} from '../components/RunDetails';
+import {strings} from '../strings';
+
+function StartButton({order}: {order: ProductionOrder}) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const start = useApiMutation('startProductionOrder');
+  const short = order.materials.filter(isShort);
+  const warning = t('shortages', {count: short.length});
+
+  async function askAndStart() {
+    const message = short
+      .slice(0, 10)
+      .map(({name, shortQty, unit}) => `${name}: ${t('short', {qty: format.qty(shortQty, unit)})}`)
+      .join('\n');
+    if (short.length > 0 && !(await confirm({title: warning, message, confirmLabel: t('startAnyway')}))) return;
+    start.mutate({params: {id: order.id}});
+  }
+  return (
+    <>
+      {short.length > 0 && <Remark icon="warning" tone="warning" text={warning} />}
+      <Button large icon="play-arrow" label={t('start')} busy={start.isPending} onPress={askAndStart} />
+    </>
+  );
+}
+
+function RunMenu({order}: {order: ProductionOrder}) {
+  const t = useStrings(strings);
+  const shared = useStrings(common);
+  const navigation = useAppNavigation();
+  const [open, setOpen] = useState(false);
+  const {id, code, status} = order;
+  const slip = useDownload();
+  const remove = useApiMutation('deleteProductionOrder', {
+    onSuccess: () => {
+      toast.success(t('deleted', {code}));
+      navigation.goBack();
+    },
+  });
+
+  async function askAndDelete() {
+    const question = {title: t('deleteTitle', {code}), message: t('deleteMessage'), confirmLabel: shared('delete')};
+    if (await confirm({...question, danger: true})) remove.mutate({params: {id}});
+  }
+
+  const actions: SheetAction[] = [
+    {label: t('slip'), icon: 'print', onPress: () => slip.download('productionSlip', {params: {id}})},
+  ];
+  if (productionAllows(status, 'edit')) {
+    actions.unshift({label: shared('edit'), icon: 'edit', onPress: () => navigation.navigate('ProductionForm', {runId: id})});
+  }
+  if (productionAllows(status, 'delete')) {
+    actions.push({label: t('deleteDraft'), icon: 'delete', danger: true, onPress: askAndDelete});
+  }
+  return (
+    <>
+      <IconButton icon="more-vert" label={t('more')} onPress={() => setOpen(true)} />
+      {open && <ActionSheet title={code} actions={actions} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+export function ProductionOrderScreen() {
+  const t = useStrings(strings);
+  const navigation = useAppNavigation();
+  const {runId} = useParams<'ProductionOrder'>();
+  const query = useApiQuery('getProductionOrder', {params: {id: runId}});
+  const order = query.error?.status === 404 ? undefined : query.data;
+
+  function nextAction(shown: ProductionOrder) {
+    if (productionAllows(shown.status, 'start')) return <StartButton order={shown} />;
+    if (!productionAllows(shown.status, 'complete')) return null;
+    return <Button large icon="check" label={t('finish')} onPress={() => navigation.navigate('FinishProduction', {runId})} />;
+  }
+
+  return (
+    <Screen
+      scroll
+      title={t('order')}
+      subtitle={order && `${order.code} · ${t(`status.${order.status}`)}`}
+      headerRight={order && <RunMenu order={order} />}
+      footer={order && nextAction(order)}
+      onRefresh={query.refetch}>
+      <Loaded query={query}>{loaded => <RunDetails order={loaded} />}</Loaded>
+    </Screen>
+  );
+}

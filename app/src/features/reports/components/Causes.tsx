@@ -1,0 +1,57 @@
+import {SHORTFALL_REASONS, type CauseKind, type CauseRow, type DayRange} from '@wdm/domain';
+import {useIsFocused} from '@react-navigation/native';
+import {Button, Card, Column, ListRow, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {useAppNavigation} from '../../../navigation/routes';
+import {useApiQuery} from '../../../services/queries';
+import {useFormat} from '../../../store/settings';
+import {strings} from '../strings';
+
+const TOP_CAUSES = 3;
+
+interface CausesProps {
+  of: CauseKind;
+  range: DayRange;
+}
+
+export function CauseLine({of, range, row: {cause, lines, value}}: CausesProps & {row: CauseRow}) {
+  const t = useStrings(strings);
+  const shared = useStrings(common);
+  const navigation = useAppNavigation();
+  const known = SHORTFALL_REASONS.find(reason => reason === cause);
+  const name = known ? shared(`shortfall.${known}`) : cause || t('noCause');
+  return (
+    <ListRow
+      title={name}
+      subtitle={t('lines', {count: lines})}
+      trailing={<Text weight="bold">{useFormat().money(value)}</Text>}
+      onPress={() => navigation.navigate('ReportRecords', {figure: of, ...range, cause, name})}
+    />
+  );
+}
+
+export function TopCauses({of, range}: CausesProps) {
+  const t = useStrings(strings);
+  const navigation = useAppNavigation();
+  const {data} = useApiQuery('reportCauses', {query: {...range, of, limit: TOP_CAUSES}}, {enabled: useIsFocused()});
+  if (!data?.items.length) return null;
+  return (
+    <Card>
+      <Text role="heading" weight="bold">
+        {t(`table.${of}`)}
+      </Text>
+      <Column gap="none">
+        {data.items.map(row => (
+          <CauseLine key={row.cause} of={of} range={range} row={row} />
+        ))}
+        <Button
+          variant="plain"
+          label={t('showAll')}
+          aria-label={`${t('showAll')}: ${t(`table.${of}`)}`}
+          onPress={() => navigation.navigate('ReportBreakdown', {table: of, ...range})}
+        />
+      </Column>
+    </Card>
+  );
+}

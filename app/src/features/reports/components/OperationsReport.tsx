@@ -1,0 +1,127 @@
+import {useIsFocused} from '@react-navigation/native';
+import {BREAKDOWNS, CAUSE_KINDS, type DayRange, type ReportInterval, type ReportSummary, type StockFlag} from '@wdm/domain';
+import {useState} from 'react';
+import {EmptyState, Loaded, ScreenBody} from '../../../components/common';
+import {Card, Column, FigureCard, Icon, ListRow, Row, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useAppNavigation} from '../../../navigation/routes';
+import {useApiQuery} from '../../../services/queries';
+import {refreshQueries} from '../../../services/queryClient';
+import type {FigureName} from '../figures';
+import {figureStrings} from '../figureStrings';
+import {strings} from '../strings';
+import {useFigureText} from '../useFigureText';
+import {TopCauses} from './Causes';
+import {VolumeCard} from './VolumeCard';
+
+const ICONS = {driver: 'local-shipping', customer: 'storefront', supplier: 'factory', product: 'inventory-2'} as const;
+
+interface OperationsReportProps {
+  range: DayRange;
+  onShowStock: (flag: StockFlag) => void;
+}
+
+function Figure({name, summary}: {name: FigureName; summary: ReportSummary}) {
+  const t = useStrings(figureStrings);
+  const text = useFigureText();
+  const navigation = useAppNavigation();
+  const {from, to} = summary;
+  const change = text.change(name, summary, summary.previous);
+  return (
+    <FigureCard
+      label={t(`name.${name}`)}
+      value={text.value(name, summary)}
+      note={change.text}
+      noteTone={change.tone}
+      onPress={() =>
+        name === 'production'
+          ? navigation.navigate('ReportBreakdown', {table: name, from, to})
+          : navigation.navigate('ReportRecords', {figure: name, from, to})
+      }
+    />
+  );
+}
+
+function LowStock({summary, onShowStock}: {summary: ReportSummary} & Pick<OperationsReportProps, 'onShowStock'>) {
+  const t = useStrings(strings);
+  const {lowStockCount: low, negativeStockCount: negative} = summary;
+  return (
+    <FigureCard
+      label={t('lowStock')}
+      value={String(low)}
+      note={negative > 0 ? t('belowZero', {count: negative}) : t('products', {count: low})}
+      noteTone={negative > 0 ? 'danger' : low > 0 ? 'warning' : 'muted'}
+      onPress={() => onShowStock(low === 0 && negative > 0 ? 'negative' : 'low')}
+    />
+  );
+}
+
+function Breakdowns({range}: {range: DayRange}) {
+  const t = useStrings(strings);
+  const navigation = useAppNavigation();
+  return (
+    <Card>
+      <Text role="heading" weight="bold">
+        {t('breakdowns')}
+      </Text>
+      <Column gap="none">
+        {BREAKDOWNS.map(table => (
+          <ListRow
+            key={table}
+            icon={ICONS[table]}
+            title={t(`table.${table}`)}
+            trailing={<Icon name="chevron-right" tone="muted" />}
+            onPress={() => navigation.navigate('ReportBreakdown', {table, ...range})}
+          />
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+export function OperationsReport({range, onShowStock}: OperationsReportProps) {
+  const t = useStrings(strings);
+  const text = useFigureText();
+  const [interval, setInterval] = useState<ReportInterval>();
+  // Every change to an order refreshes what is on screen, and a report that nobody sees is not worth the work.
+  const query = useApiQuery('reportSummary', {query: {...range, interval}}, {enabled: useIsFocused(), keepPrevious: true});
+
+  function report(summary: ReportSummary) {
+    const figure = (name: FigureName) => <Figure key={name} name={name} summary={summary} />;
+    const lowStock = <LowStock summary={summary} onShowStock={onShowStock} />;
+    if (!summary.hasData) {
+      return (
+        <>
+          {summary.lowStockCount + summary.negativeStockCount > 0 && <Row>{lowStock}</Row>}
+          <EmptyState icon="bar-chart" title={t('noData')} hint={t('noDataHint')} />
+        </>
+      );
+    }
+    return (
+      <>
+        <Text size="caption" tone="muted" align="center">
+          {t('against', {range: text.period(summary), previous: text.period(summary.previous)})}
+        </Text>
+        <Row gap="md">{[figure('onTime'), figure('fill')]}</Row>
+        <Row gap="md">
+          {figure('returnRate')}
+          {lowStock}
+        </Row>
+        <VolumeCard summary={summary} onInterval={setInterval} />
+        <Row gap="md">{[figure('inbound'), figure('outbound')]}</Row>
+        <Row gap="md">{[figure('toCheck'), figure('toDeliver')]}</Row>
+        <Row gap="md">{[figure('onTimeInFull'), figure('production')]}</Row>
+        <Breakdowns range={range} />
+        {CAUSE_KINDS.map(of => (
+          <TopCauses key={of} of={of} range={range} />
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <ScreenBody scroll onRefresh={refreshQueries}>
+      <Loaded query={query}>{report}</Loaded>
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,107 @@
+import {useIsFocused} from '@react-navigation/native';
+import {STOCK_FLAGS, type Category, type DayRange, type StockFlag} from '@wdm/domain';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {PagedList, Sheet} from '../../../components/common';
+import {PickerSheet, SearchField} from '../../../components/form';
+import {Button, Chips, Column, IconButton, Row, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {usePagedQuery} from '../../../services/queries';
+import {space} from '../../../theme';
+import {useDebounced} from '../../../utils/useDebounced';
+import {stockStrings} from '../stockStrings';
+import {strings} from '../strings';
+import {useFigureText} from '../useFigureText';
+import {StockCard} from './StockCard';
+
+type ChosenCategory = Pick<Category, 'id' | 'path'>;
+
+export function useStockFilter() {
+  const [search, setSearch] = useState('');
+  const [flag, setFlag] = useState<StockFlag>();
+  const [category, setCategory] = useState<ChosenCategory>();
+  const query = {q: useDebounced(search.trim()) || undefined, flag, categoryId: category?.id || undefined};
+  return {query, search, setSearch, setFlag, category, setCategory};
+}
+
+type StockFilter = ReturnType<typeof useStockFilter>;
+
+function CategoryButton({filter}: {filter: StockFilter}) {
+  const t = useStrings(stockStrings);
+  const [open, setOpen] = useState(false);
+  const categories = usePagedQuery('listCategories', {query: {}}, {enabled: open});
+  const all = {id: '', path: t('allCategories')};
+  const chosen = filter.category?.id ? filter.category : all;
+  return (
+    <>
+      <Button variant="plain" icon="filter-list" label={chosen.path} onPress={() => setOpen(true)} style={styles.category} />
+      <PickerSheet<ChosenCategory>
+        visible={open}
+        title={t('category')}
+        source={{...categories, items: categories.items && [all, ...categories.items]}}
+        describe={({id, path}) => ({title: path, selected: id === chosen.id})}
+        onPick={category => {
+          filter.setCategory(category);
+          setOpen(false);
+        }}
+        onClose={() => setOpen(false)}
+        empty={{icon: 'category', title: t('allCategories')}}
+      />
+    </>
+  );
+}
+
+function Filters({range, filter}: {range: DayRange; filter: StockFilter}) {
+  const t = useStrings(stockStrings);
+  const how = useStrings(strings)('how');
+  const [explaining, setExplaining] = useState(false);
+  return (
+    <Column gap="none" style={styles.filters}>
+      <SearchField label={t('search')} value={filter.search} onChange={filter.setSearch} />
+      <Chips
+        label={t('filter')}
+        options={[undefined, ...STOCK_FLAGS].map(value => ({value, label: t(value ?? 'allProducts')}))}
+        value={filter.query.flag}
+        onChange={filter.setFlag}
+      />
+      <Row justify="space-between" style={styles.inset}>
+        <CategoryButton filter={filter} />
+        <IconButton icon="help-outline" tone="muted" label={how} onPress={() => setExplaining(true)} />
+      </Row>
+      <Text size="caption" tone="muted" align="center">
+        {useFigureText().period(range)}
+      </Text>
+      <Sheet visible={explaining} title={how} onClose={() => setExplaining(false)}>
+        <Text>{t('how')}</Text>
+      </Sheet>
+    </Column>
+  );
+}
+
+export function StockReport({range, filter}: {range: DayRange; filter: StockFilter}) {
+  const t = useStrings(stockStrings);
+  const shared = useStrings(common);
+  const {query} = filter;
+  const rows = usePagedQuery('reportStock', {query: {...range, ...query}}, {enabled: useIsFocused(), keepPrevious: true});
+  return (
+    <PagedList
+      source={rows}
+      keyExtractor={row => row.productId}
+      header={<Filters range={range} filter={filter} />}
+      renderItem={row => <StockCard row={row} range={range} />}
+      empty={
+        query.q
+          ? {icon: 'search-off', title: shared('noMatches'), hint: shared('noMatchesHint')}
+          : {icon: 'inventory-2', title: t(`empty.${query.flag ?? 'all'}`), hint: t('empty.hint')}
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The search field and the chips bring their own margins.
+  filters: {marginHorizontal: -space.lg, marginTop: -space.lg},
+  inset: {paddingHorizontal: space.sm},
+  category: {flexShrink: 1},
+});

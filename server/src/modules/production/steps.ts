@@ -1,0 +1,134 @@
+import {
+  DomainError,
+  parseQty,
+  productionAllows,
+  type ProductionEventKind,
+  type ProductionPlan,
+  type ProductionResult,
+  type ProductionStep,
+} from '@wdm/domain';
+import type {Context} from '../../context';
+import {lockRows, newId, nextSerial, type Db} from '../../db';
+import {searchColumn} from '../catalogue/listing';
+import {moveStock} from '../stock/ledger';
+import {assertMaterialsValid, readMaterials, replaceMaterials} from './materials';
+import type {ProductionOrderRow} from './tables';
+
+const REFUSALS = {
+  draft: 'production_not_started',
+  in_progress: 'production_not_draft',
+  done: 'production_finished',
+} as const;
+
+async function lockFor(db: Db, id: string, step: ProductionStep): Promise<ProductionOrderRow> {
+  const order = await db
+    .selectFrom('production_orders')
+    .selectAll()
+    .where('id', '=', id)
+    .$call(lockRows(db))
+    .executeTakeFirst();
+  if (!order) throw new DomainError('not_found');
+  if (!productionAllows(order.status, step)) throw new DomainError(REFUSALS[order.status]);
+  return order;
+}
+
+const change = (db: Db, id: string, fields: Partial<ProductionOrderRow>) =>
+  db.updateTable('production_orders').set(fields).where('id', '=', id).execute();
+
+const record = ({db, user, now}: Context, productionOrderId: string, kind: ProductionEventKind) =>
+  db
+    .insertInto('production_events')
+    .values({id: newId(), productionOrderId, kind, userId: user.id, at: now.toISOString()})
+    .execute();
+
+async function assertCanBeMade(db: Db, productId: string): Promise<void> {
+  const product = await db
+    .selectFrom('products')
+    .select(['name', 'archivedAt'])
+    .where('id', '=', productId)
+    .executeTakeFirst();
+  if (!product) throw new DomainError('unknown_product');
+  if (product.archivedAt !== null) throw new DomainError('product_unavailable', {product: product.name});
+}
+
+const planFields = (code: string, {productId, plannedQty, dueDate, managerName, notes = ''}: ProductionPlan) => ({
+  productId,
+  plannedQty: parseQty(plannedQty),
+  dueDate,
+  managerName,
+  notes,
+  search: searchColumn(code, managerName),
+});
+
+async function planMaterials(db: Db, id: string, {productId, materials}: ProductionPlan): Promise<void> {
+  const planned =
+    materials?.map(material => ({productId: material.productId, qty: parseQty(material.qty), usedQty: null})) ??
+    (await readMaterials(db, id));
+  await assertMaterialsValid(db, productId, planned);
+  await replaceMaterials(db, id, planned);
+}
+
+/** Gives the new order's id. */
+export async function createProductionOrder(ctx: Context, plan: ProductionPlan): Promise<string> {
+  const {db} = ctx;
+  await assertCanBeMade(db, plan.productId);
+  const id = newId();
+  const code = `MO-${String(await nextSerial(db, 'production_order')).padStart(4, '0')}`;
+  await db
+    .insertInto('production_orders')
+    .values({id, code, status: 'draft', ...planFields(code, plan)})
+    .execute();
+  await planMaterials(db, id, plan);
+  await record(ctx, id, 'created');
+  return id;
+}
+
+export async function updateProductionOrder(ctx: Context, id: string, plan: ProductionPlan): Promise<void> {
+  const order = await lockFor(ctx.db, id, 'edit');
+  if (plan.productId !== order.productId) {
+    if (order.status !== 'draft') throw new DomainError('production_product_fixed');
+    await assertCanBeMade(ctx.db, plan.productId);
+  }
+  await change(ctx.db, id, planFields(order.code, {...plan, notes: plan.notes ?? order.notes}));
+  await planMaterials(ctx.db, id, plan);
+  await record(ctx, id, 'edited');
+}
+
+export async function deleteProductionOrder({db}: Context, id: string): Promise<void> {
+  await lockFor(db, id, 'delete');
+  await replaceMaterials(db, id, []);
+  await db.deleteFrom('production_events').where('productionOrderId', '=', id).execute();
+  await db.deleteFrom('production_orders').where('id', '=', id).execute();
+}
+
+/** A shortage of materials is shown, but as with sales it refuses nothing. */
+export async function startProductionOrder(ctx: Context, id: string): Promise<void> {
+  await lockFor(ctx.db, id, 'start');
+  await change(ctx.db, id, {status: 'in_progress'});
+  await record(ctx, id, 'started');
+}
+
+export async function completeProductionOrder(ctx: Context, id: string, result: ProductionResult): Promise<void> {
+  const {db} = ctx;
+  const order = await lockFor(db, id, 'complete');
+  const reported = result.materials ?? [];
+  await assertMaterialsValid(db, order.productId, reported);
+
+  const planned = await readMaterials(db, id);
+  const used = new Map(planned.map(({productId, qty}) => [productId, {productId, qty, usedQty: qty}]));
+  for (const {productId, qty} of reported) {
+    used.set(productId, {productId, qty: used.get(productId)?.qty ?? 0n, usedQty: parseQty(qty)});
+  }
+  const materials = [...used.values()];
+  const producedQty = parseQty(result.producedQty);
+
+  await replaceMaterials(db, id, materials);
+  await change(db, id, {status: 'done', producedQty, finishedAt: ctx.now.toISOString(), finishedDay: ctx.today});
+  await record(ctx, id, 'finished');
+  await moveStock(ctx, [
+    ...materials.map(
+      ({productId, usedQty}) => ({productId, kind: 'production_use', qty: -usedQty, productionOrderId: id}) as const,
+    ),
+    {productId: order.productId, kind: 'production_output', qty: producedQty, productionOrderId: id},
+  ]);
+}

@@ -1,0 +1,31 @@
+import {currencyDecimals} from '@wdm/domain';
+import type {ReportContext} from '../scope';
+import {wordIn, type Word} from './strings';
+
+/** A number keeps its exact digits, with the spreadsheet format that shows them. Any string is text. */
+export type Cell = string | {digits: string; format?: string} | null;
+
+export interface Sheet {
+  name: string;
+  titles: string[];
+  rows: Cell[][];
+}
+
+export type Columns<Row> = Partial<Record<Word, (row: Row) => Cell>>;
+
+export const plain = (value: string | number | null): Cell => (value === null ? null : {digits: String(value)});
+
+export const percent = (rate: number | null): Cell => (rate === null ? null : {digits: rate.toFixed(4), format: '0.0%'});
+
+export const hours = (seconds: number | null): Cell => plain(seconds === null ? null : (seconds / 3600).toFixed(1));
+
+export function money({currency}: ReportContext, amount: string): Cell {
+  const decimals = '0'.repeat(currencyDecimals(currency));
+  return {digits: amount, format: `#,##0${decimals && `.${decimals}`}`};
+}
+
+export const sheetOf = <Row>({locale}: ReportContext, name: Word, rows: Row[], columns: Columns<Row>): Sheet => ({
+  name: wordIn(locale, name),
+  titles: Object.keys(columns).map(title => wordIn(locale, title as Word)),
+  rows: rows.map(row => Object.values(columns).map(cellOf => cellOf(row))),
+});
