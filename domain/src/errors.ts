@@ -29,6 +29,7 @@ export const errors = {
   sku_taken: [409, 'This SKU already belongs to {{product}}'],
   barcode_taken: [409, 'This code already belongs to {{product}}'],
   party_code_taken: [409, 'This code already belongs to {{party}}'],
+  not_a_customer: [400, 'Choose a customer'],
   price_date_taken: [409, 'This product already has a price from that date. Edit that one'],
 
   // Scanning
@@ -44,8 +45,11 @@ export const errors = {
   no_supplier_price: [409, '{{product}} has no price from this supplier. Enter one'],
   price_changed: [409, 'The price of {{product}} is now {{price}}'],
   wrong_party: [400, 'Choose a customer for a sales order, or a supplier for a purchase'],
+  party_archived: [409, 'This company is archived'],
   not_a_driver: [400, 'Choose an active driver'],
   date_in_past: [400, 'The due date cannot be in the past'],
+  date_too_soon: [400, 'The earliest delivery is on {{earliest}}'],
+  line_too_large: [400, 'The quantity of {{product}} must be below 1,000,000,000'],
   not_a_delivery_day: [400, 'There are no deliveries on that day'],
   lines_mismatch: [400, 'Give every line of the order exactly once'],
   over_delivery: [400, 'Delivered exceeds ordered'],
@@ -56,7 +60,6 @@ export const errors = {
   wrong_outcome: [400, 'Close a remainder; restock, write off or reject a return'],
 
   // Billing and documents
-  not_a_customer: [400, 'Choose a customer'],
   already_reversed: [409, 'This payment was already reversed'],
   no_labels: [404, 'There are no products to label'],
   too_many_labels: [400, 'At most {{limit}} labels at a time. Choose one category'],

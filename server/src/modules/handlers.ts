@@ -2,7 +2,9 @@ import type {Routes} from '@wdm/domain';
 import type {Handlers} from '../http/handlers';
 import {accountHandlers} from './accounts/routes';
 import {catalogueHandlers} from './catalogue/routes';
+import {deliveryHandlers} from './delivery/routes';
 import {notificationHandlers} from './notifications/routes';
+import {orderHandlers} from './orders/routes';
 import {settingsHandlers} from './settings/routes';
 import {stockHandlers} from './stock/routes';
 
@@ -12,4 +14,6 @@ export const handlers: Partial<Handlers<Routes>> = {
   ...catalogueHandlers,
   ...stockHandlers,
   ...notificationHandlers,
+  ...orderHandlers,
+  ...deliveryHandlers,
 };

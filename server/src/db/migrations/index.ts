@@ -7,5 +7,6 @@ export const migrations: Record<string, Migration> = {
   '0003_orders': await import('./0003_orders'),
   '0004_stock': await import('./0004_stock'),
 
+  '0003_orders': await import('./0003_orders'),
   '0006_notifications': await import('./0006_notifications'),
 };

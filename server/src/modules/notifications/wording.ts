@@ -15,7 +15,7 @@ void i18n.init({
 });
 i18n.services.formatter?.add('status', (status: string, lng) => i18n.t(status, {lng, ns: 'status'}));
 i18n.services.formatter?.addCached('day', lng => {
-  const format = new Intl.DateTimeFormat(lng, {day: 'numeric', month: 'long', timeZone: 'UTC'});
+  const format = new Intl.DateTimeFormat(lng, {weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC'});
   return (day: string) => format.format(new Date(day));
 });
 

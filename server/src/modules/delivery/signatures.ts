@@ -1,0 +1,92 @@
+import {bookedTime, DomainError, type BookedTime, type Signature} from '@wdm/domain';
+import type {Context} from '../../context';
+import {newId, type Db} from '../../db';
+import {visibleTo} from '../orders/access';
+import type {OrderRow} from '../orders/tables';
+import {checkedSignatureImage} from './signatureImage';
+import type {SignatureRow} from './tables';
+
+export type SignatureFacts = Omit<SignatureRow, 'image'>;
+
+export const SIGNATURE_FACTS = [
+  'id',
+  'orderId',
+  'signerName',
+  'signedAt',
+  'receivedAt',
+  'clockFlaggedAt',
+  'filedAt',
+] as const;
+
+export const reportedTime = (order: OrderRow, claimedAt: string | undefined, receivedAt: Date): BookedTime =>
+  bookedTime(new Date(claimedAt ?? receivedAt), receivedAt, new Date(order.placedAt ?? order.createdAt));
+
+export interface Signing {
+  signerName: string;
+  signedAt: string;
+  image: Buffer | undefined;
+}
+
+export async function storeSignature(
+  ctx: Context,
+  order: OrderRow,
+  {signerName, signedAt, image}: Signing,
+  state: 'filed' | 'for_review',
+): Promise<SignatureFacts> {
+  const receivedAt = ctx.now.toISOString();
+  const facts = {
+    id: newId(),
+    orderId: order.id,
+    signerName,
+    signedAt,
+    receivedAt,
+    clockFlaggedAt: reportedTime(order, signedAt, ctx.now).flagged ? receivedAt : null,
+    filedAt: state === 'filed' ? receivedAt : null,
+  };
+  await ctx.db
+    .insertInto('signatures')
+    .values({...facts, image: checkedSignatureImage(image)})
+    .execute();
+  return facts;
+}
+
+export async function filedSignatures(db: Db, orderIds: string[]): Promise<SignatureFacts[]> {
+  if (orderIds.length === 0) return [];
+  return db
+    .selectFrom('signatures')
+    .select(SIGNATURE_FACTS)
+    .where('orderId', 'in', orderIds)
+    .where('filedAt', 'is not', null)
+    .execute();
+}
+
+export const toSignature = (row: Omit<SignatureFacts, 'orderId' | 'filedAt'>): Signature => ({
+  id: row.id,
+  signerName: row.signerName,
+  signedAt: row.signedAt,
+  receivedAt: row.receivedAt,
+  clockFlagged: row.clockFlaggedAt !== null,
+});
+
+/** The manager may see any signature; others only the one on an order of theirs. */
+export async function signatureImage({db, user}: Context, id: string): Promise<{uri: string}> {
+  const signature = await db
+    .selectFrom('signatures')
+    .select('image')
+    .where('id', '=', id)
+    .$if(user.role !== 'manager', query =>
+      query.where(({exists}) =>
+        exists(
+          db
+            .selectFrom('orders')
+            .select('id')
+            .where('id', '=', db.selectFrom('signatures').select('orderId').where('id', '=', id))
+            .where('signatureId', '=', id)
+            .where(visibleTo(user)),
+        ),
+      ),
+    )
+    .executeTakeFirst();
+  if (!signature) throw new DomainError('not_found');
+  return {uri: `data:image/png;base64,${signature.image.toString('base64')}`};
+}

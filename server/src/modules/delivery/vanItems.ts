@@ -1,0 +1,94 @@
+import {DomainError, formatQty, type Page, type VanItem} from '@wdm/domain';
+import type {Context} from '../../context';
+import {inBatches, newId, pageById, type PageRequest} from '../../db';
+import {lockChain, readOrder} from '../orders/access';
+import type {OrderLineRow, OrderRow} from '../orders/tables';
+import {moveStock} from '../stock/ledger';
+import type {VanItemRow} from './tables';
+
+/** Lists what was loaded for these lines and not handed over. */
+export async function expectBack(ctx: Context, order: OrderRow, lines: readonly OrderLineRow[]): Promise<void> {
+  if (order.type !== 'sales') return;
+  const rows = lines
+    .map(line => ({line, qty: (line.qtyCounted ?? 0n) - (line.qtyDelivered ?? 0n)}))
+    .filter(({qty}) => qty > 0n)
+    .map(({line, qty}) => ({
+      id: newId(),
+      orderId: order.id,
+      orderLineId: line.id,
+      rootLineId: line.rootLineId,
+      productId: line.productId,
+      driverId: order.driverId,
+      qty,
+      createdAt: ctx.now.toISOString(),
+    }));
+  await inBatches(rows, batch => ctx.db.insertInto('van_items').values(batch).execute());
+}
+
+const update = (ctx: Context, id: string, changes: Partial<VanItemRow>) =>
+  ctx.db.updateTable('van_items').set(changes).where('id', '=', id).execute();
+
+const settle = (ctx: Context, id: string, outcome: VanItemRow['outcome']) =>
+  update(ctx, id, {outcome, settledAt: ctx.now.toISOString()});
+
+/** What is counted onto a follow-up is no longer to come back. Damaged goods are replaced, so they still are. */
+export async function markReloaded(ctx: Context, followUp: OrderRow, lines: readonly OrderLineRow[]): Promise<void> {
+  const counted = new Map<string | null, bigint | null>(lines.map(line => [line.id, line.qtyCounted]));
+  const items = await ctx.db
+    .selectFrom('outstanding')
+    .innerJoin('van_items', 'van_items.orderLineId', 'outstanding.orderLineId')
+    .select(['van_items.id', 'van_items.qty', 'van_items.settledAt', 'followUpLineId', 'reason'])
+    .where('followUpOrderId', '=', followUp.id)
+    .execute();
+  for (const item of items) {
+    const reloaded = counted.get(item.followUpLineId) ?? 0n;
+    if (item.settledAt !== null || item.reason === 'damaged') continue;
+    if (reloaded >= item.qty) await settle(ctx, item.id, 'reloaded');
+    else await update(ctx, item.id, {qty: item.qty - reloaded});
+  }
+}
+
+const lossOf = (item: VanItemRow, qty: bigint, reason: string) =>
+  ({kind: 'adjustment', productId: item.productId, orderId: item.orderId, qty, reason}) as const;
+
+/** A signature shows that these lines did reach the customer, so what was written off as lost is put back first. */
+export async function voidVanItems(ctx: Context, order: OrderRow, lines: readonly OrderLineRow[]): Promise<void> {
+  const items: VanItemRow[] = [];
+  await inBatches(lines, async batch => {
+    const lineIds = batch.map(line => line.id);
+    items.push(...(await ctx.db.selectFrom('van_items').selectAll().where('orderLineId', 'in', lineIds).execute()));
+  });
+  for (const item of items) await settle(ctx, item.id, 'void');
+  const lost = items.filter(item => item.outcome === 'lost');
+  await moveStock(
+    ctx,
+    lost.map(item => lossOf(item, item.qty, `Not lost: signed for on ${order.code}`)),
+  );
+}
+
+export async function settleVanItem(ctx: Context, id: string, outcome: 'shelved' | 'lost'): Promise<void> {
+  const read = () => ctx.db.selectFrom('van_items').selectAll().where('id', '=', id).executeTakeFirst();
+  const seen = await read();
+  if (!seen) throw new DomainError('not_found');
+  await lockChain(ctx.db, seen.orderId);
+  const item = await read();
+  if (item?.settledAt !== null) throw new DomainError('already_resolved');
+  await settle(ctx, id, outcome);
+  ctx.emit({to: {managers: true}, event: 'order.changed', payload: {orderId: item.orderId}});
+  if (outcome === 'shelved') return;
+  const {code} = await readOrder(ctx.db, item.orderId);
+  await moveStock(ctx, [lossOf(item, -item.qty, `Lost from ${code}`)]);
+}
+
+export async function listVanItems({db}: Context, request: PageRequest): Promise<Page<VanItem>> {
+  const query = db
+    .selectFrom('van_items as item')
+    .innerJoin('orders', 'orders.id', 'item.orderId')
+    .innerJoin('order_lines as line', 'line.id', 'item.orderLineId')
+    .leftJoin('users', 'users.id', 'item.driverId')
+    .select(['item.id', 'item.orderId', 'item.productId', 'item.qty', 'item.driverId', 'item.createdAt'])
+    .select(['orders.code as orderCode', 'line.name', 'line.unit', 'users.displayName as driverName'])
+    .where('item.settledAt', 'is', null);
+  const page = await pageById(query, request, 'item.id');
+  return {...page, items: page.items.map(item => ({...item, qty: formatQty(item.qty)}))};
+}

@@ -1,0 +1,56 @@
+import {DomainError, type Day, type OrderLineInput} from '@wdm/domain';
+import type {Context} from '../../context';
+import {fileReceiptSlip} from '../documents/slips';
+import {lockForStep} from './access';
+import {notifyAbout, partyAndDriver} from './announce';
+import {changeOrder, nextRevision, pendingOf} from './changeOrder';
+import {creditHold, readParty} from './credit';
+import {liveLines, newLine, placeLines, saveLines, summariseLines} from './lines';
+import {dueDateProblem} from './placeOrder';
+import {lineKey, priceLines} from './pricing';
+import type {OrderRow} from './tables';
+
+export async function amendOrder(ctx: Context, id: string, input: {lines: OrderLineInput[]; revision?: number}) {
+  const before = await lockForStep(ctx, id, 'amend', input.revision);
+  const party = await readParty(ctx.db, before.partyId);
+  if (!party) throw new DomainError('wrong_party');
+  const current = await liveLines(ctx.db, id);
+  const unmatched = new Map(current.map(line => [lineKey(line), line]));
+
+  const wanted = (await priceLines(ctx, party, input.lines, current)).map(content => {
+    const fresh = newLine(ctx, content);
+    const kept = unmatched.get(lineKey(content));
+    unmatched.delete(lineKey(content));
+    return kept ? {...kept, qtyOrdered: fresh.qtyOrdered, amount: fresh.amount} : fresh;
+  });
+  const removed = [...unmatched.values()].map(line => ({...line, removedAt: ctx.now.toISOString()}));
+  const summary = summariseLines(ctx, wanted);
+  const lines = placeLines([...wanted, ...removed], id, pendingOf(before));
+  await saveLines(ctx.db, lines, ['qtyOrdered', 'amount', 'position', 'pending', 'removedAt']);
+
+  // An approval covers the total that was approved, and a smaller order may now fit.
+  const extra = summary.total - before.total;
+  const needsCreditCheck = extra > 0n || before.creditHeldAt !== null;
+  const creditHeldAt = needsCreditCheck ? await creditHold(ctx, party, extra) : null;
+  const order = await changeOrder(ctx, before, {...summary, ...nextRevision(before), creditHeldAt}, [
+    {kind: 'lines_changed'},
+  ]);
+  if (order.type === 'purchase') await fileReceiptSlip(ctx, order);
+  await notifyAbout(ctx, order, partyAndDriver(order), 'lines_changed');
+  return order;
+}
+
+export async function moveDueDate(ctx: Context, before: OrderRow, dueDate: Day): Promise<OrderRow> {
+  if (dueDate === before.dueDate) return before;
+  const order = await changeOrder(ctx, before, {dueDate}, [{kind: 'date_changed', dueDate}]);
+  await notifyAbout(ctx, order, partyAndDriver(order), 'date_changed', {day: dueDate});
+  return order;
+}
+
+export async function rescheduleOrder(ctx: Context, id: string, {dueDate, fromDate}: {dueDate: Day; fromDate?: Day}) {
+  const order = await lockForStep(ctx, id, 'reschedule');
+  if (fromDate !== undefined && fromDate !== order.dueDate) throw new DomainError('order_changed');
+  const problem = dueDateProblem(ctx, dueDate);
+  if (problem) throw problem;
+  return moveDueDate(ctx, order, dueDate);
+}

@@ -1,0 +1,39 @@
+import {inBatches, type Db} from '../../db';
+
+export interface ChainTotals {
+  delivered: bigint;
+  /** Taken back and not rejected. */
+  returned: bigint;
+  /** The part of `returned` that has its credit note. */
+  credited: bigint;
+}
+
+type ChainLine = {rootLineId: string};
+
+/** Adds up each line's first order, follow-ups and returns. */
+export async function chainTotals(db: Db, lines: readonly ChainLine[]): Promise<(line: ChainLine) => ChainTotals> {
+  const chains = new Map<string, ChainTotals>();
+  const totalsOf = ({rootLineId}: ChainLine): ChainTotals => {
+    const totals = chains.get(rootLineId) ?? {delivered: 0n, returned: 0n, credited: 0n};
+    chains.set(rootLineId, totals);
+    return totals;
+  };
+  await inBatches([...new Set(lines.map(line => line.rootLineId))], async rootLineIds => {
+    const rows = await db
+      .selectFrom('order_lines')
+      .select(['rootLineId', 'qtyDelivered', 'qtyOrdered', 'qtyCounted', 'reason'])
+      .where('rootLineId', 'in', rootLineIds)
+      .execute();
+    for (const row of rows) {
+      const totals = totalsOf(row);
+      // Only a returned line has a reason. Resolving it counts all of it, or none when it is rejected.
+      if (row.reason === null) {
+        totals.delivered += row.qtyDelivered ?? 0n;
+      } else {
+        totals.returned += row.qtyCounted ?? row.qtyOrdered;
+        totals.credited += row.qtyCounted ?? 0n;
+      }
+    }
+  });
+  return totalsOf;
+}

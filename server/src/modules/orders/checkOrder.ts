@@ -1,0 +1,99 @@
+import {
+  abs,
+  assertAmountFits,
+  isFollowUp,
+  lineAmount,
+  pairWithEntries,
+  parseQty,
+  partAmount,
+  sum,
+  type orderRoutes,
+  type RouteRequest,
+} from '@wdm/domain';
+import type {Context} from '../../context';
+import {carryShortfall, settleFollowUp} from '../delivery/remainders';
+import {markReloaded} from '../delivery/vanItems';
+import {moveStock} from '../stock/ledger';
+import {lockForStep} from './access';
+import {giveToDriver, isActiveDriver} from './assignOrder';
+import {changeOrder} from './changeOrder';
+import {releaseCreditHold} from './credit';
+import {liveLines, saveLines} from './lines';
+import type {OrderLineRow, OrderRow} from './tables';
+
+type CheckInput = RouteRequest<typeof orderRoutes.checkOrder>['body'];
+type CountedLine = OrderLineRow & {qtyCounted: bigint};
+
+export function discrepancyOf(line: OrderLineRow, currency: string) {
+  const difference = (line.qtyCounted ?? line.qtyOrdered) - line.qtyOrdered;
+  return {difference, amount: lineAmount(abs(difference), line.unitPrice, currency)};
+}
+
+export async function acknowledgeOrder(
+  ctx: Context,
+  id: string,
+  input: {approveOverLimit?: boolean; revision?: number},
+) {
+  const placed = await lockForStep(ctx, id, 'acknowledge', input.revision);
+  const approved = await releaseCreditHold(ctx, placed, input.approveOverLimit);
+  return changeOrder(ctx, approved, {status: 'acknowledged'}, [{kind: 'status'}]);
+}
+
+function markChecked(ctx: Context, order: OrderRow, lines: CountedLine[], changes: Partial<OrderRow> = {}) {
+  const {currency} = ctx.settings;
+  const discrepancyTotal = sum(lines.map(line => discrepancyOf(line, currency).amount));
+  assertAmountFits(discrepancyTotal, currency);
+  const checked = {status: 'checked', checkedAt: ctx.now.toISOString(), discrepancyTotal} as const;
+  return changeOrder(ctx, order, {...checked, ...changes}, [{kind: 'status'}]);
+}
+
+async function load(ctx: Context, before: OrderRow, lines: CountedLine[]): Promise<OrderRow> {
+  await saveLines(ctx.db, lines, ['qtyCounted']);
+  const order = await markChecked(ctx, before, lines);
+  if (!isFollowUp(order)) return order;
+  await markReloaded(ctx, order, lines);
+  const driverId = order.plannedDriverId;
+  return driverId !== null && (await isActiveDriver(ctx.db, driverId)) ? giveToDriver(ctx, order, driverId) : order;
+}
+
+async function receive(ctx: Context, before: OrderRow, counted: CountedLine[], expectRest: boolean): Promise<OrderRow> {
+  const lines = counted.map(line => ({
+    ...line,
+    qtyDelivered: line.qtyCounted,
+    deliveredAmount: partAmount(line.qtyBefore, line.qtyCounted, line.unitPrice, ctx.settings.currency),
+  }));
+  const short = lines.filter(line => line.qtyDelivered < line.qtyOrdered);
+  const order = await markChecked(ctx, before, lines, {
+    deliveredTotal: sum(lines.map(line => line.deliveredAmount)),
+    deliveredAt: ctx.now.toISOString(),
+    deliveredDay: ctx.today,
+    shortLines: BigInt(short.length),
+  });
+  await saveLines(ctx.db, lines, ['qtyCounted', 'qtyDelivered', 'deliveredAmount']);
+  const earlierShortfalls = await settleFollowUp(ctx, order, lines, expectRest ? 'carried' : 'closed');
+  if (expectRest) await carryShortfall(ctx, order, short, {at: ctx.now, earlierShortfalls});
+  await moveStock(
+    ctx,
+    lines
+      .filter(line => line.qtyDelivered > 0n)
+      .map(({productId, qtyDelivered, deliveredAmount}) => ({
+        productId,
+        kind: 'receipt',
+        qty: qtyDelivered,
+        value: deliveredAmount,
+        orderId: order.id,
+        partyId: order.partyId,
+      })),
+  );
+  return order;
+}
+
+export async function checkOrder(ctx: Context, id: string, input: CheckInput): Promise<OrderRow> {
+  const unchecked = await lockForStep(ctx, id, 'check', input.revision);
+  const lines = pairWithEntries(await liveLines(ctx.db, id), input.lines).map(([line, entry]) => ({
+    ...line,
+    qtyCounted: parseQty(entry.qtyCounted),
+  }));
+  const order = await releaseCreditHold(ctx, unchecked, input.approveOverLimit);
+  return order.type === 'purchase' ? receive(ctx, order, lines, input.expectRest) : load(ctx, order, lines);
+}

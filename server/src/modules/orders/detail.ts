@@ -1,0 +1,123 @@
+import {formatAmount, formatQty, type Order, type OrderEvent} from '@wdm/domain';
+import type {InferResult} from 'kysely';
+import type {Context} from '../../context';
+import type {Db} from '../../db';
+import {filedSignatures, toSignature} from '../delivery/signatures';
+import {visibleTo} from './access';
+import {discrepancyOf} from './checkOrder';
+import {lineViewer} from './lineView';
+import {isLive} from './lines';
+import {seesReceipts, summaryQuery, toSummary} from './summary';
+
+export const detailQuery = (db: Db) =>
+  summaryQuery(db).select([
+    'orders.stage',
+    'orders.note',
+    'orders.qrToken',
+    'orders.signatureId',
+    'orders.deliveredTotal',
+    'orders.plannedDriverId',
+    'parties.address as partyAddress',
+    'parties.phone as partyPhone',
+  ]);
+
+export type DetailRow = InferResult<ReturnType<typeof detailQuery>>[number];
+
+/** A lookup from a key to its rows, in their order. */
+function groupedBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string | null): (key: string) => Row[] {
+  const groups = new Map<string | null, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(keyOf(row));
+    if (group) group.push(row);
+    else groups.set(keyOf(row), [row]);
+  }
+  return key => groups.get(key) ?? [];
+}
+
+async function visibleEvents({db, user}: Context, ids: string[]): Promise<(OrderEvent & {orderId: string})[]> {
+  const events = db
+    .selectFrom('order_events as event')
+    .select(['event.id', 'event.orderId', 'event.kind', 'event.status', 'event.at', 'event.dueDate'])
+    .where('event.orderId', 'in', ids)
+    .orderBy('event.id', 'desc');
+  if (user.role !== 'manager') return events.where('event.kind', 'in', ['status', 'date_changed']).execute();
+  return events
+    .innerJoin('users as author', 'author.id', 'event.userId')
+    .leftJoin('users as driver', 'driver.id', 'event.driverId')
+    .select(['event.lat', 'event.lng', 'event.reason', 'event.driverId'])
+    .select(['author.displayName as byName', 'driver.displayName as driverName'])
+    .execute();
+}
+
+async function linkedOrders({db, user}: Context, ids: string[]) {
+  if (ids.length === 0) return [];
+  return db
+    .selectFrom('orders')
+    .select(['id', 'parentOrderId', 'code', 'type', 'status', 'dueDate', 'stoppedAt'])
+    .where('parentOrderId', 'in', ids)
+    .where(visibleTo(user))
+    .execute();
+}
+
+/** Whole orders as the user may see them, in the same few queries for one or for a page. */
+export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[]> {
+  if (rows.length === 0) return [];
+  const {currency} = ctx.settings;
+  const idsWhere = (test: (row: DetailRow) => unknown) => rows.filter(test).map(row => row.id);
+  const ids = idsWhere(() => true);
+  const lines = await ctx.db
+    .selectFrom('order_lines')
+    .selectAll()
+    .where('orderId', 'in', ids)
+    .orderBy('position')
+    .execute();
+  const linesOf = groupedBy(lines, line => line.orderId);
+  const viewLine = await lineViewer(ctx, rows, linesOf);
+  const eventsOf = groupedBy(await visibleEvents(ctx, ids), event => event.orderId);
+  const linksOf = groupedBy(
+    await linkedOrders(
+      ctx,
+      idsWhere(row => row.deliveredAt),
+    ),
+    link => link.parentOrderId,
+  );
+  const signaturesOf = groupedBy(
+    await filedSignatures(
+      ctx.db,
+      idsWhere(row => row.signatureId),
+    ),
+    each => each.orderId,
+  );
+
+  return rows.map(row => {
+    const live = linesOf(row.id).filter(isLive);
+    const signatures = signaturesOf(row.id).map(toSignature);
+    const order: Order = {
+      ...toSummary(ctx, row),
+      note: row.note,
+      partyAddress: row.partyAddress ?? '',
+      partyPhone: row.partyPhone || null,
+      lines: live.map(line => viewLine(line, row)),
+      events: eventsOf(row.id),
+      signature: signatures.find(signature => signature.id === row.signatureId) ?? null,
+      invoicedTotal:
+        row.type === 'sales' && row.deliveredTotal !== null ? formatAmount(row.deliveredTotal, currency) : null,
+      linkedOrders: linksOf(row.id),
+    };
+    if (seesReceipts(ctx) && row.type !== 'return') {
+      order.qrToken = row.qrToken;
+      order.discrepancies = live.flatMap(line => {
+        const {difference, amount} = discrepancyOf(line, currency);
+        if (difference === 0n) return [];
+        return {lineId: line.id, difference: formatQty(difference), amount: formatAmount(amount, currency)};
+      });
+    }
+    if (ctx.user.role === 'manager') {
+      order.removedLines = linesOf(row.id).flatMap(line => (isLive(line) ? [] : viewLine(line, row)));
+      order.otherSignatures = signatures.filter(signature => signature.id !== row.signatureId);
+      order.plannedDriverId = row.plannedDriverId;
+      order.shortOfStock = order.lines.some(line => line.stockAvailable?.startsWith('-'));
+    }
+    return order;
+  });
+}

@@ -1,0 +1,83 @@
+import {assertAmountFits, formatAmount, formatQty, lineAmount, sum, type OrderSummary} from '@wdm/domain';
+import type {Context} from '../../context';
+import {inBatches, newId, type Db} from '../../db';
+import type {OrderLineRow, OrderRow} from './tables';
+
+export type LineContent = Pick<OrderLineRow, 'productId' | 'sku' | 'name' | 'unit' | 'qtyOrdered' | 'unitPrice'> &
+  Partial<Pick<OrderLineRow, 'rootLineId' | 'qtyBefore' | 'amount' | 'reason' | 'priceOverriddenAt'>>;
+
+/** A line that is not yet on an order. */
+export type LooseLine = Omit<OrderLineRow, 'orderId' | 'position' | 'pending'>;
+
+export function newLine({settings}: Context, content: LineContent): LooseLine {
+  const id = newId();
+  return {
+    id,
+    rootLineId: id,
+    qtyCounted: null,
+    qtyDelivered: null,
+    qtyBefore: 0n,
+    amount: lineAmount(content.qtyOrdered, content.unitPrice, settings.currency),
+    deliveredAmount: null,
+    reason: null,
+    priceOverriddenAt: null,
+    removedAt: null,
+    ...content,
+  };
+}
+
+/** What a follow-up's or a return's line takes over from the line it comes from. */
+export const goodsOf = ({productId, sku, name, unit, unitPrice, rootLineId}: OrderLineRow) => ({
+  productId,
+  sku,
+  name,
+  unit,
+  unitPrice,
+  rootLineId,
+});
+
+export const isLive = (line: Pick<OrderLineRow, 'removedAt'>): boolean => line.removedAt === null;
+
+/** Removed lines too. */
+export const allLines = (db: Db, orderId: string): Promise<OrderLineRow[]> =>
+  db.selectFrom('order_lines').selectAll().where('orderId', '=', orderId).orderBy('position').execute();
+
+export const liveLines = async (db: Db, orderId: string): Promise<OrderLineRow[]> =>
+  (await allLines(db, orderId)).filter(isLive);
+
+type LineSummary = Pick<OrderRow, 'total' | 'lineCount' | 'previewLines'>;
+
+export function summariseLines({settings: {currency}}: Context, lines: readonly LooseLine[]): LineSummary {
+  const live = lines.filter(isLive);
+  const total = sum(live.map(line => line.amount));
+  assertAmountFits(total, currency);
+  const preview: OrderSummary['previewLines'] = live.slice(0, 2).map(({name, unit, qtyOrdered, amount}) => ({
+    name,
+    unit,
+    qty: formatQty(qtyOrdered),
+    amount: formatAmount(amount, currency),
+  }));
+  return {total, lineCount: BigInt(live.length), previewLines: JSON.stringify(preview)};
+}
+
+export const placeLines = (lines: readonly LooseLine[], orderId: string, pending: OrderLineRow['pending']) =>
+  lines.map((line, index): OrderLineRow => {
+    return {...line, orderId, position: BigInt(index), pending: isLive(line) ? pending : null};
+  });
+
+export const insertLines = (db: Db, lines: readonly OrderLineRow[]): Promise<void> =>
+  inBatches(lines, batch => db.insertInto('order_lines').values(batch).execute());
+
+/** Writes the named columns of lines, and inserts those that are new, in one statement for each batch. */
+export const saveLines = (db: Db, lines: readonly OrderLineRow[], columns: readonly (keyof OrderLineRow)[]) =>
+  inBatches(lines, batch =>
+    db
+      .insertInto('order_lines')
+      .values(batch)
+      .onConflict(conflict =>
+        conflict
+          .column('id')
+          .doUpdateSet(eb => Object.fromEntries(columns.map(column => [column, eb.ref(`excluded.${column}`)]))),
+      )
+      .execute(),
+  );
