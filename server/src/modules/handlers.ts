@@ -5,6 +5,7 @@ import {catalogueHandlers} from './catalogue/routes';
 import {deliveryHandlers} from './delivery/routes';
 import {notificationHandlers} from './notifications/routes';
 import {orderHandlers} from './orders/routes';
+import {scanningHandlers} from './scanning/routes';
 import {settingsHandlers} from './settings/routes';
 import {stockHandlers} from './stock/routes';
 
@@ -13,6 +14,7 @@ export const handlers: Partial<Handlers<Routes>> = {
   ...settingsHandlers,
   ...catalogueHandlers,
   ...stockHandlers,
+  ...scanningHandlers,
   ...notificationHandlers,
   ...orderHandlers,
   ...deliveryHandlers,
