@@ -1,6 +1,7 @@
 import {dayIn, type Day, type Locale, type RealtimeEvents, type Role, type Settings} from '@wdm/domain';
 import {isDeadlock, type Db} from './db/dialect';
-import type {Store, StoreLocation} from './db/store';
+import type {Store} from './db/store';
+import type {ReportThread} from './modules/reports/thread';
 import {readSettings} from './modules/settings/readSettings';
 
 export interface Actor {
@@ -24,7 +25,7 @@ export type Emission = {
 /** All that a use case may touch. */
 export interface Context<User = Actor> {
   db: Db;
-  location: StoreLocation;
+  reportThread: ReportThread | undefined;
   now: Date;
   /** In the business's time zone. */
   today: Day;
@@ -42,6 +43,8 @@ export interface Runtime {
   store: Store;
   clock(): Date;
   publish(emission: Emission): void;
+  /** Without one, reports run in place: no second connection can reach a store in memory. */
+  reportThread?: ReportThread;
 }
 
 /** A runtime that tells no socket, for the console. */
@@ -63,7 +66,7 @@ async function createContext<User>(runtime: Runtime, caller: Caller<User>, db: D
   const now = caller.now ?? runtime.clock();
   return {
     db,
-    location: runtime.store.location,
+    reportThread: runtime.reportThread,
     now,
     today: dayIn(now, settings.timeZone),
     settings,

@@ -5,7 +5,8 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {StackNavigationProp} from '@react-navigation/stack';
-import type {Role} from '@wdm/domain';
+import type {Breakdown, CauseKind, DayRange, Role} from '@wdm/domain';
+import type {FigureName, RecordScope} from '../features/reports/figures';
 
 export type TabParams = {
   Orders: {type?: string; filter?: string; order?: string} | undefined;
@@ -74,6 +75,13 @@ export type StackParams = {
   // Billing
 
   // Production and reports
+  ProductionOrder: {runId: string};
+  ProductionForm: {runId?: string; productId?: string} | undefined;
+  FinishProduction: {runId: string};
+  ReportRecords: RecordScope & {figure: FigureName};
+  ReportBreakdown: DayRange & {table: Breakdown | CauseKind | 'production'};
+  FinishedRuns: DayRange & {productId: string};
+  StockMovements: DayRange & {productId: string};
 };
 
 type AllParams = TabParams & DrawerParams & StackParams;

@@ -1,7 +1,7 @@
 import {keepPreviousData, useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
 import type {Page} from '@wdm/domain';
 import {randomUUID} from 'expo-crypto';
-import {createContext, use, useMemo, useRef} from 'react';
+import {createContext, use, useId, useMemo, useRef} from 'react';
 import {toast} from '../components/common/toast';
 import {errorText} from '../i18n/errorText';
 import {useSession} from '../store/session';
@@ -57,6 +57,10 @@ export function usePagedQuery<Name extends PagedRouteName>(
   const {error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchingNextPage} = query;
   return {items, error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchingNextPage};
 }
+
+/** Reads once for each visit and never from the cache: a form starts from fresh data, which must not change under it. */
+export const useFormStart = <Start>(load: () => Promise<Start>) =>
+  useQuery({queryKey: ['formStart', useId()], queryFn: load, staleTime: 'static', gcTime: 0, persister: undefined});
 
 interface WriteOptions<Name extends RouteName> {
   onSuccess?: (response: ApiResponse<Name>, input: ApiInput<Name>) => void;

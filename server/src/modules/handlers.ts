@@ -6,6 +6,7 @@ import {deliveryHandlers} from './delivery/routes';
 import {notificationHandlers} from './notifications/routes';
 import {orderHandlers} from './orders/routes';
 import {scanningHandlers} from './scanning/routes';
+import {reportHandlers} from './reports/routes';
 import {settingsHandlers} from './settings/routes';
 import {stockHandlers} from './stock/routes';
 
@@ -18,4 +19,5 @@ export const handlers: Partial<Handlers<Routes>> = {
   ...notificationHandlers,
   ...orderHandlers,
   ...deliveryHandlers,
+  ...reportHandlers,
 };

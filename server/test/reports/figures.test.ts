@@ -50,7 +50,9 @@ async function checkSummary(manager: TestUser, history: History, range: DayRange
   const listed = await allPages(page => manager.reportProduction({query: {...range, ...page}}));
   expect(listed.sort((a, b) => (a.productId < b.productId ? -1 : 1))).toMatchObject(products);
   expect(summary.productionRuns).toBe(total(products, row => row.runs));
-  expect(Number(summary.productionYield) * summary.productionRuns).toBeCloseTo(total(products, row => row.yield * row.runs));
+  expect(Number(summary.productionYield) * summary.productionRuns).toBeCloseTo(
+    total(products, row => row.yield * row.runs),
+  );
 
   const stock = history.productIds.map(productId => stockOf(history, range, productId));
   expect(await allPages(page => manager.reportStock({query: {...range, ...page}}))).toMatchObject(stock);

@@ -20,7 +20,11 @@ const visit = fc.record({
   checkAfter: minutes(1),
   signAfter: minutes(1),
   driver: pick(2),
-  percents: fc.oneof(fc.constant([100, 100, 100]), fc.constant([0, 0, 0]), perProduct(fc.constantFrom(0, 40, 100, 130))),
+  percents: fc.oneof(
+    fc.constant([100, 100, 100]),
+    fc.constant([0, 0, 0]),
+    perProduct(fc.constantFrom(0, 40, 100, 130)),
+  ),
   reason: fc.constantFrom(null, 'out_of_stock' as const, 'damaged' as const),
 });
 
@@ -29,10 +33,13 @@ export const orderScript = fc.record({
   party: pick(2),
   placedAfter: minutes(8),
   promisedIn: fc.nat(2),
-  lines: fc.uniqueArray(fc.record({product: pick(PRODUCTS), qty: thousandths, cents: fc.integer({min: 1, max: 5000})}), {
-    minLength: 1,
-    selector: line => line.product,
-  }),
+  lines: fc.uniqueArray(
+    fc.record({product: pick(PRODUCTS), qty: thousandths, cents: fc.integer({min: 1, max: 5000})}),
+    {
+      minLength: 1,
+      selector: line => line.product,
+    },
+  ),
   fate: fc.oneof(
     {weight: 2, arbitrary: fc.constant('deliver')},
     {weight: 1, arbitrary: fc.constantFrom('draft', 'cancel', 'wait', 'customer_wish', 'other')},
@@ -130,9 +137,13 @@ export async function openHistory(server: TestServer, timeZone: string) {
       });
 
       moveClock(now + checkAfter);
-      await manager.checkOrder({params, body: {lines: parts.map(({lineId, qty}) => ({lineId, qtyCounted: qtyText(qty)}))}});
+      await manager.checkOrder({
+        params,
+        body: {lines: parts.map(({lineId, qty}) => ({lineId, qtyCounted: qtyText(qty)}))},
+      });
       if (type === 'sales') {
-        if ((await manager.getOrder({params})).driverId !== driverId) await manager.assignOrder({params, body: {driverId}});
+        if ((await manager.getOrder({params})).driverId !== driverId)
+          await manager.assignOrder({params, body: {driverId}});
         moveClock(now + signAfter);
         const lines = parts.map(({lineId, qty}) => ({lineId, qtyDelivered: qtyText(qty), reason}));
         const body = {signerName: 'Anh', signedAt: new Date(now).toISOString(), lines};

@@ -64,20 +64,32 @@ export const deliveredOf = (history: History, range: DayRange) =>
 export function timesOf(history: History, range: DayRange) {
   const orders = deliveredOf(history, range);
   const mean = (field: 'secondsToCheck' | 'secondsToDeliver') =>
-    rate(total(orders, order => order[field]!), orders.length);
-  return {ordersDelivered: orders.length, secondsToCheck: mean('secondsToCheck'), secondsToDeliver: mean('secondsToDeliver')};
+    rate(
+      total(orders, order => order[field]!),
+      orders.length,
+    );
+  return {
+    ordersDelivered: orders.length,
+    secondsToCheck: mean('secondsToCheck'),
+    secondsToDeliver: mean('secondsToDeliver'),
+  };
 }
 
 export const productionOf = (history: History, range: DayRange) =>
   history.productIds.flatMap(productId => {
     const runs = entriesOf(history, 'made', range, {productId});
     const [planned, made] = [total(runs, run => run.planned!), total(runs, run => run.qty)];
-    return runs.length ? {productId, runs: runs.length, plannedQty: qty(planned), producedQty: qty(made), yield: made / planned} : [];
+    return runs.length
+      ? {productId, runs: runs.length, plannedQty: qty(planned), producedQty: qty(made), yield: made / planned}
+      : [];
   });
 
 export function stockOf(history: History, range: DayRange, productId: string) {
   const add = (kinds: Entry['kind'][], days: DayRange) =>
-    total(kinds.flatMap(kind => entriesOf(history, kind, days, {productId})), entry => entry.qty);
+    total(
+      kinds.flatMap(kind => entriesOf(history, kind, days, {productId})),
+      entry => entry.qty,
+    );
   const gained = (days: DayRange) => add(['receipt', 'restock', 'made'], days);
   const lost = (days: DayRange) => add(['delivery', 'used'], days);
   const levelOn = (to: string) => gained({from: '', to}) - lost({from: '', to});

@@ -1,10 +1,4 @@
-import {
-  formatQty,
-  parseQty,
-  positiveQtyField,
-  scaleMaterial,
-  type ProductionMaterial,
-} from '@wdm/domain';
+import {formatQty, parseQty, positiveQtyField, scaleMaterial, type ProductionMaterial} from '@wdm/domain';
 
 export type NamedProduct = Pick<ProductionMaterial, 'productId' | 'name' | 'unit'>;
 

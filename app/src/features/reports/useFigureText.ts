@@ -34,7 +34,8 @@ export function useFigureText() {
     const {shape, better} = figures[name];
     const [current, earlier] = [valueOf(name, now), valueOf(name, before)];
     if (current === null) return {text: t('nothingToMeasure'), tone: 'muted'};
-    if (earlier === null || (shape === 'money' && Number(earlier) === 0)) return {text: t('nothingBefore'), tone: 'muted'};
+    if (earlier === null || (shape === 'money' && Number(earlier) === 0))
+      return {text: t('nothingBefore'), tone: 'muted'};
 
     const difference = Number(current) - Number(earlier);
     const size = Math.abs(shape === 'money' ? difference / Number(earlier) : difference);
@@ -50,7 +51,8 @@ export function useFigureText() {
     return {text: `${rose ? '▲' : '▼'} ${amount}`, tone: better ? (improved ? 'success' : 'danger') : 'muted'};
   }
 
-  const period = ({from, to}: DayRange) => (from === to ? format.date(from) : `${format.date(from)} – ${format.date(to)}`);
+  const period = ({from, to}: DayRange) =>
+    from === to ? format.date(from) : `${format.date(from)} – ${format.date(to)}`;
 
   return {value, change, duration, period};
 }

@@ -9,4 +9,6 @@ export const migrations: Record<string, Migration> = {
 
   '0003_orders': await import('./0003_orders'),
   '0006_notifications': await import('./0006_notifications'),
+  '0007_production': await import('./0007_production'),
+  '0008_reports': await import('./0008_reports'),
 };

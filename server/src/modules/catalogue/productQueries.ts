@@ -32,7 +32,7 @@ export async function matchingProducts(db: Db, filter: Omit<ProductFilter, 'limi
 export const withStock = (query: ProductQuery) =>
   query.leftJoin('stock_levels', 'stock_levels.productId', 'products.id').select('onHand');
 
-const forManager = (query: ProductQuery) =>
+export const forManager = (query: ProductQuery) =>
   withStock(query).select(eb => [
     'lowStockLevel',
     'products.archivedAt',

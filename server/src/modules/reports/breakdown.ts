@@ -13,8 +13,10 @@ const FLOWS: Record<Breakdown, FlowRequest> = {
 type Named = {id: string; name: string; unit?: string};
 
 function readNames(db: Db, by: Breakdown, ids: string[]): Promise<Named[]> {
-  if (by === 'driver') return db.selectFrom('users').select(['id', 'displayName as name']).where('id', 'in', ids).execute();
-  if (by === 'product') return db.selectFrom('products').select(['id', 'name', 'unit']).where('id', 'in', ids).execute();
+  if (by === 'driver')
+    return db.selectFrom('users').select(['id', 'displayName as name']).where('id', 'in', ids).execute();
+  if (by === 'product')
+    return db.selectFrom('products').select(['id', 'name', 'unit']).where('id', 'in', ids).execute();
   return db.selectFrom('parties').select(['id', 'name']).where('id', 'in', ids).execute();
 }
 

@@ -16,4 +16,5 @@ export function pageOfRanked<Row>(rows: Row[], {limit, cursor}: PageRequest): Pa
   return {items: rows.slice(start, end), nextCursor: end < rows.length ? String(end) : null};
 }
 
-export const ratio = (part: bigint, whole: bigint): number | null => (whole === 0n ? null : Number(part) / Number(whole));
+export const ratio = (part: bigint, whole: bigint): number | null =>
+  whole === 0n ? null : Number(part) / Number(whole);

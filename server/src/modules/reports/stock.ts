@@ -55,7 +55,8 @@ async function matchingProducts(db: Db, {from, q, categoryId, flag}: StockFilter
 
 /** Works back from stock on hand, so nothing before the range is read. */
 async function movedSince(db: Db, productIds: string[], {from, to}: DayRange) {
-  const total = (condition: RawBuilder<unknown>) => sql<bigint>`sum(case when day <= ${to} and ${condition} then qty else 0 end)`;
+  const total = (condition: RawBuilder<unknown>) =>
+    sql<bigint>`sum(case when day <= ${to} and ${condition} then qty else 0 end)`;
   const rows = await db
     .selectFrom('stock_movements')
     .select(({fn}) => [

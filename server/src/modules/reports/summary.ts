@@ -48,7 +48,11 @@ async function volumeOver({db, currency}: ReportContext, range: DayRange, interv
       formatAmount(sum(days.filter(({key}) => key >= from && key <= to).map(day => day.value)), currency);
   }
   const [inbound, outbound] = [await valueOf('receipt'), await valueOf('delivery')];
-  return splitRange(range, interval).map(part => ({...part, inboundValue: inbound(part), outboundValue: outbound(part)}));
+  return splitRange(range, interval).map(part => ({
+    ...part,
+    inboundValue: inbound(part),
+    outboundValue: outbound(part),
+  }));
 }
 
 export async function summarise(

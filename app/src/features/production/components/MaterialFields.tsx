@@ -1,8 +1,9 @@
 import {QTY_DECIMALS} from '@wdm/domain';
 import {useState} from 'react';
 import {NumberField} from '../../../components/form';
-import {Button, Card, Column, IconButton, Text} from '../../../components/ui';
+import {Button, Column, IconButton, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {Section} from '../../orders/detail/Section';
 import type {MaterialLine} from '../materialLines';
 import {strings} from '../strings';
 import {ProductSheet} from './ProductSheet';
@@ -24,10 +25,7 @@ export function MaterialFields({title, hint, outputId, lines, onChange, errorOf,
   const type = (typed: MaterialLine, qty: string) =>
     onChange(lines.map(line => (line === typed ? {...line, qty, base: undefined} : line)));
   return (
-    <Card>
-      <Text role="heading" weight="bold">
-        {title}
-      </Text>
+    <Section title={title}>
       {hint && (
         <Text size="small" tone="muted">
           {hint}
@@ -67,6 +65,6 @@ export function MaterialFields({title, hint, outputId, lines, onChange, errorOf,
           onClose={() => setPicking(false)}
         />
       )}
-    </Card>
+    </Section>
   );
 }

@@ -25,7 +25,11 @@ export function ProductSheet({title, except = [], onPick, onClose}: ProductSheet
       title={title}
       source={{...products, items: products.items?.filter(({id}) => !except.includes(id))}}
       search={{value: search, onChange: setSearch}}
-      describe={({name, sku, stockOnHand, unit}) => ({title: name, subtitle: sku, value: format.qty(stockOnHand, unit)})}
+      describe={({name, sku, stockOnHand, unit}) => ({
+        title: name,
+        subtitle: sku,
+        value: format.qty(stockOnHand, unit),
+      })}
       onPick={({id, name, unit}) => {
         onClose();
         onPick({productId: id, name, unit});

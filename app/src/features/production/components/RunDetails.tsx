@@ -1,8 +1,9 @@
 import type {ProductionMaterial, ProductionOrder} from '@wdm/domain';
-import {Button, Card, Column, ListRow, Remark, Row, Text, ValueRow} from '../../../components/ui';
+import {Button, Column, ListRow, Remark, Row, Text, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
+import {Section} from '../../orders/detail/Section';
 import {strings} from '../strings';
 import {RunCard} from './RunCard';
 
@@ -20,7 +21,9 @@ function MaterialRow({material}: {material: ProductionMaterial}) {
       <ListRow
         title={name}
         subtitle={
-          usedQty === null ? t('available', {qty: format.qty(available, unit)}) : t('planned', {qty: format.qty(qty, unit)})
+          usedQty === null
+            ? t('available', {qty: format.qty(available, unit)})
+            : t('planned', {qty: format.qty(qty, unit)})
         }
         trailing={<Text weight="bold">{format.qty(usedQty ?? qty, unit)}</Text>}
         onPress={() => navigation.push('Product', {productId})}
@@ -44,32 +47,24 @@ function MaterialRow({material}: {material: ProductionMaterial}) {
 export function RunDetails({order}: {order: ProductionOrder}) {
   const t = useStrings(strings);
   const format = useFormat();
-  const heading = (text: string) => (
-    <Text role="heading" weight="bold">
-      {text}
-    </Text>
-  );
   return (
     <>
       <RunCard run={order} />
       {order.notes !== '' && (
-        <Card>
-          {heading(t('notes'))}
+        <Section title={t('notes')}>
           <Text>{order.notes}</Text>
-        </Card>
+        </Section>
       )}
       {order.materials.length > 0 && (
-        <Card>
-          {heading(t(order.status === 'done' ? 'materialsUsed' : 'materials'))}
+        <Section title={t(order.status === 'done' ? 'materialsUsed' : 'materials')}>
           <Column gap="none">
             {order.materials.map(material => (
               <MaterialRow key={material.productId} material={material} />
             ))}
           </Column>
-        </Card>
+        </Section>
       )}
-      <Card>
-        {heading(t('history'))}
+      <Section title={t('history')}>
         <ValueRow label={t('dueDate')} value={format.date(order.dueDate)} />
         <Column gap="none">
           {order.events.map(({id, kind, userName, at}) => (
@@ -81,7 +76,7 @@ export function RunDetails({order}: {order: ProductionOrder}) {
             />
           ))}
         </Column>
-      </Card>
+      </Section>
     </>
   );
 }

@@ -20,7 +20,12 @@ function FinishForm({order}: {order: ProductionOrder}) {
   const navigation = useAppNavigation();
   const complete = useApiMutation('completeProductionOrder');
   const planned = format.qty(order.plannedQty, order.unit);
-  const materials: MaterialLine[] = order.materials.map(({productId, name, unit, qty}) => ({productId, name, unit, qty}));
+  const materials: MaterialLine[] = order.materials.map(({productId, name, unit, qty}) => ({
+    productId,
+    name,
+    unit,
+    qty,
+  }));
 
   const form = useForm({
     schema: productionResultSchema,

@@ -58,7 +58,11 @@ function RunMenu({order}: {order: ProductionOrder}) {
     {label: t('slip'), icon: 'print', onPress: () => slip.download('productionSlip', {params: {id}})},
   ];
   if (productionAllows(status, 'edit')) {
-    actions.unshift({label: shared('edit'), icon: 'edit', onPress: () => navigation.navigate('ProductionForm', {runId: id})});
+    actions.unshift({
+      label: shared('edit'),
+      icon: 'edit',
+      onPress: () => navigation.navigate('ProductionForm', {runId: id}),
+    });
   }
   if (productionAllows(status, 'delete')) {
     actions.push({label: t('deleteDraft'), icon: 'delete', danger: true, onPress: askAndDelete});
@@ -81,7 +85,9 @@ export function ProductionOrderScreen() {
   function nextAction(shown: ProductionOrder) {
     if (productionAllows(shown.status, 'start')) return <StartButton order={shown} />;
     if (!productionAllows(shown.status, 'complete')) return null;
-    return <Button large icon="check" label={t('finish')} onPress={() => navigation.navigate('FinishProduction', {runId})} />;
+    return (
+      <Button large icon="check" label={t('finish')} onPress={() => navigation.navigate('FinishProduction', {runId})} />
+    );
   }
 
   return (

@@ -41,7 +41,9 @@ export function ProductionScreen() {
       )}
       <PagedList
         source={{...runs, refetch: refreshQueries}}
-        renderItem={run => <RunCard run={run} onPress={() => navigation.navigate('ProductionOrder', {runId: run.id})} />}
+        renderItem={run => (
+          <RunCard run={run} onPress={() => navigation.navigate('ProductionOrder', {runId: run.id})} />
+        )}
         empty={
           search.q
             ? {icon: 'search-off', title: shared('noMatches'), hint: shared('noMatchesHint')}

@@ -1,11 +1,11 @@
 import {SHORTFALL_REASONS, type CauseKind, type CauseRow, type DayRange} from '@wdm/domain';
-import {useIsFocused} from '@react-navigation/native';
-import {Button, Card, Column, ListRow, Text} from '../../../components/ui';
+import {Button, Column, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
+import {Section} from '../../orders/detail/Section';
 import {strings} from '../strings';
 
 const TOP_CAUSES = 3;
@@ -34,13 +34,10 @@ export function CauseLine({of, range, row: {cause, lines, value}}: CausesProps &
 export function TopCauses({of, range}: CausesProps) {
   const t = useStrings(strings);
   const navigation = useAppNavigation();
-  const {data} = useApiQuery('reportCauses', {query: {...range, of, limit: TOP_CAUSES}}, {enabled: useIsFocused()});
+  const {data} = useApiQuery('reportCauses', {query: {...range, of, limit: TOP_CAUSES}});
   if (!data?.items.length) return null;
   return (
-    <Card>
-      <Text role="heading" weight="bold">
-        {t(`table.${of}`)}
-      </Text>
+    <Section title={t(`table.${of}`)}>
       <Column gap="none">
         {data.items.map(row => (
           <CauseLine key={row.cause} of={of} range={range} row={row} />
@@ -52,6 +49,6 @@ export function TopCauses({of, range}: CausesProps) {
           onPress={() => navigation.navigate('ReportBreakdown', {table: of, ...range})}
         />
       </Column>
-    </Card>
+    </Section>
   );
 }

@@ -1,12 +1,19 @@
-import {useIsFocused} from '@react-navigation/native';
-import {BREAKDOWNS, CAUSE_KINDS, type DayRange, type ReportInterval, type ReportSummary, type StockFlag} from '@wdm/domain';
+import {
+  BREAKDOWNS,
+  CAUSE_KINDS,
+  type DayRange,
+  type ReportInterval,
+  type ReportSummary,
+  type StockFlag,
+} from '@wdm/domain';
 import {useState} from 'react';
 import {EmptyState, Loaded, ScreenBody} from '../../../components/common';
-import {Card, Column, FigureCard, Icon, ListRow, Row, Text} from '../../../components/ui';
+import {Column, FigureCard, Icon, ListRow, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
 import {refreshQueries} from '../../../services/queryClient';
+import {Section} from '../../orders/detail/Section';
 import type {FigureName} from '../figures';
 import {figureStrings} from '../figureStrings';
 import {strings} from '../strings';
@@ -60,10 +67,7 @@ function Breakdowns({range}: {range: DayRange}) {
   const t = useStrings(strings);
   const navigation = useAppNavigation();
   return (
-    <Card>
-      <Text role="heading" weight="bold">
-        {t('breakdowns')}
-      </Text>
+    <Section title={t('breakdowns')}>
       <Column gap="none">
         {BREAKDOWNS.map(table => (
           <ListRow
@@ -75,7 +79,7 @@ function Breakdowns({range}: {range: DayRange}) {
           />
         ))}
       </Column>
-    </Card>
+    </Section>
   );
 }
 
@@ -83,8 +87,7 @@ export function OperationsReport({range, onShowStock}: OperationsReportProps) {
   const t = useStrings(strings);
   const text = useFigureText();
   const [interval, setInterval] = useState<ReportInterval>();
-  // Every change to an order refreshes what is on screen, and a report that nobody sees is not worth the work.
-  const query = useApiQuery('reportSummary', {query: {...range, interval}}, {enabled: useIsFocused(), keepPrevious: true});
+  const query = useApiQuery('reportSummary', {query: {...range, interval}}, {keepPrevious: true});
 
   function report(summary: ReportSummary) {
     const figure = (name: FigureName) => <Figure key={name} name={name} summary={summary} />;

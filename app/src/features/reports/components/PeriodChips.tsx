@@ -18,7 +18,15 @@ export const useRange = (period: Period): DayRange => {
 
 const rangeSchema = z.object({from: dayField, to: dayField});
 
-function RangeSheet({range, onChange, onClose}: {range: DayRange; onChange: (range: DayRange) => void; onClose: () => void}) {
+function RangeSheet({
+  range,
+  onChange,
+  onClose,
+}: {
+  range: DayRange;
+  onChange: (range: DayRange) => void;
+  onClose: () => void;
+}) {
   const t = useStrings(strings);
   const form = useForm({
     schema: rangeSchema,

@@ -13,8 +13,14 @@ export function RecordCard({record}: {record: ReportRecord}) {
   const navigation = useAppNavigation();
   const {orderId, code, partyName, day, value, due, times} = record;
   const facts = due
-    ? [t('promised', {day: format.day(day)}), due.deliveredDay ? t('arrived', {day: format.day(due.deliveredDay)}) : t('notDelivered')]
-    : [format.day(day), times && t('times', {check: duration(times.secondsToCheck), deliver: duration(times.secondsToDeliver)})];
+    ? [
+        t('promised', {day: format.day(day)}),
+        due.deliveredDay ? t('arrived', {day: format.day(due.deliveredDay)}) : t('notDelivered'),
+      ]
+    : [
+        format.day(day),
+        times && t('times', {check: duration(times.secondsToCheck), deliver: duration(times.secondsToDeliver)}),
+      ];
   return (
     <Card onPress={() => navigation.push('Order', {orderId})}>
       <Row align="flex-start">

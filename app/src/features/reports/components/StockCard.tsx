@@ -18,7 +18,12 @@ export function StockCard({row, range}: {row: StockReportRow; range: DayRange}) 
   const navigation = useAppNavigation();
   const {productId, name, unit, low, negative} = row;
   const stat = (figure: (typeof OVER_PERIOD | typeof NOW)[number]) => (
-    <Stat key={figure} label={t(figure)} value={format.qty(row[figure])} tone={row[figure].startsWith('-') ? 'danger' : undefined} />
+    <Stat
+      key={figure}
+      label={t(figure)}
+      value={format.qty(row[figure])}
+      tone={row[figure].startsWith('-') ? 'danger' : undefined}
+    />
   );
   const facts = [
     row.sku,

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {STOCK_FLAGS, type Category, type DayRange, type StockFlag} from '@wdm/domain';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -35,7 +34,13 @@ function CategoryButton({filter}: {filter: StockFilter}) {
   const chosen = filter.category?.id ? filter.category : all;
   return (
     <>
-      <Button variant="plain" icon="filter-list" label={chosen.path} onPress={() => setOpen(true)} style={styles.category} />
+      <Button
+        variant="plain"
+        icon="filter-list"
+        label={chosen.path}
+        onPress={() => setOpen(true)}
+        style={styles.category}
+      />
       <PickerSheet<ChosenCategory>
         visible={open}
         title={t('category')}
@@ -83,7 +88,7 @@ export function StockReport({range, filter}: {range: DayRange; filter: StockFilt
   const t = useStrings(stockStrings);
   const shared = useStrings(common);
   const {query} = filter;
-  const rows = usePagedQuery('reportStock', {query: {...range, ...query}}, {enabled: useIsFocused(), keepPrevious: true});
+  const rows = usePagedQuery('reportStock', {query: {...range, ...query}}, {keepPrevious: true});
   return (
     <PagedList
       source={rows}

@@ -21,7 +21,10 @@ const LEGEND = [
 
 function AxisLabels({summary: {volume, interval}, width}: {summary: ReportSummary; width: number}) {
   const isWeek = interval === 'day' && volume.length <= 7;
-  const fields = interval === 'month' ? ({month: 'numeric', year: '2-digit'} as const) : ({day: 'numeric', month: 'numeric'} as const);
+  const fields =
+    interval === 'month'
+      ? ({month: 'numeric', year: '2-digit'} as const)
+      : ({day: 'numeric', month: 'numeric'} as const);
   const days = new Intl.DateTimeFormat(useLocale() === 'vi' ? 'vi-VN' : 'en-GB', {
     ...(isWeek ? {weekday: 'short'} : fields),
     timeZone: 'UTC',
@@ -73,12 +76,23 @@ function VolumeSheet({volume, onClose}: {volume: ReportSummary['volume']; onClos
   );
   return (
     <Sheet fill title={t('volume')} onClose={onClose}>
-      <PagedList look="rows" source={{items: volume}} renderItem={renderItem} empty={{icon: 'bar-chart', title: t('noData')}} />
+      <PagedList
+        look="rows"
+        source={{items: volume}}
+        renderItem={renderItem}
+        empty={{icon: 'bar-chart', title: t('noData')}}
+      />
     </Sheet>
   );
 }
 
-export function VolumeCard({summary, onInterval}: {summary: ReportSummary; onInterval: (interval: ReportInterval) => void}) {
+export function VolumeCard({
+  summary,
+  onInterval,
+}: {
+  summary: ReportSummary;
+  onInterval: (interval: ReportInterval) => void;
+}) {
   const t = useStrings(strings);
   const format = useFormat();
   const [width, setWidth] = useState(0);

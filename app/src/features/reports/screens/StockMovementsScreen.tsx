@@ -18,7 +18,14 @@ export function StockMovementsScreen() {
     <Screen
       title={product?.name ?? reports('stock')}
       subtitle={useFigureText().period({from, to})}
-      footer={<Button large variant="outline" label={t('openProduct')} onPress={() => navigation.push('Product', {productId})} />}>
+      footer={
+        <Button
+          large
+          variant="outline"
+          label={t('openProduct')}
+          onPress={() => navigation.push('Product', {productId})}
+        />
+      }>
       <PagedList
         look="rows"
         source={usePagedQuery('listStockMovements', {query: {productId, from, to}})}

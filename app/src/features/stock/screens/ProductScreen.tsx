@@ -1,15 +1,13 @@
-import type {StockMovement} from '@wdm/domain';
 import {useState} from 'react';
 import {Loaded, PagedList, Screen} from '../../../components/common';
-import {Button, IconButton, ListRow, Row, Text, type IconName} from '../../../components/ui';
+import {Button, IconButton, Row} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useApiQuery, usePagedQuery} from '../../../services/queries';
 import {refreshQueries} from '../../../services/queryClient';
-import {useFormat} from '../../../store/settings';
+import {MovementRow} from '../components/MovementRow';
 import {AdjustmentSheet, ShelfCountSheet} from '../components/StockSheets';
 import {StockSummary} from '../components/StockSummary';
-import {signedQty} from '../signedQty';
 import {strings} from '../strings';
 
 export function ProductScreen() {
@@ -50,34 +48,5 @@ export function ProductScreen() {
         )}
       </Loaded>
     </Screen>
-  );
-}
-
-const ICONS: Record<StockMovement['kind'], IconName> = {
-  receipt: 'move-to-inbox',
-  delivery: 'local-shipping',
-  restock: 'assignment-return',
-  production_output: 'precision-manufacturing',
-  production_use: 'precision-manufacturing',
-  adjustment: 'tune',
-};
-
-function MovementRow({movement}: {movement: StockMovement}) {
-  const t = useStrings(strings);
-  const format = useFormat();
-  const navigation = useAppNavigation();
-  const {kind, qty, orderId, orderCode, partyName, reason, userName, at} = movement;
-  return (
-    <ListRow
-      icon={ICONS[kind]}
-      title={[t(`movement.${kind}`), orderCode].filter(Boolean).join(' · ')}
-      subtitle={[format.dateTime(at), partyName ?? userName, reason].filter(Boolean).join(' · ')}
-      trailing={
-        <Text weight="bold" tone={qty.startsWith('-') ? 'text' : 'success'}>
-          {signedQty(format, qty)}
-        </Text>
-      }
-      onPress={orderId ? () => navigation.push('Order', {orderId}) : undefined}
-    />
   );
 }

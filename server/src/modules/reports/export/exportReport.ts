@@ -43,6 +43,7 @@ export async function exportReport(ctx: ReportContext, request: Request): Promis
   return {
     fileName: `${table}-${from}-${to}.${format}`,
     contentType: CONTENT_TYPES[format],
-    bytes: format === 'csv' ? toCsv(await sheetFor(ctx, request, table)) : await toXlsx(await workbookFor(ctx, request)),
+    bytes:
+      format === 'csv' ? toCsv(await sheetFor(ctx, request, table)) : await toXlsx(await workbookFor(ctx, request)),
   };
 }

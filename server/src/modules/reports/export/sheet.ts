@@ -15,7 +15,8 @@ export type Columns<Row> = Partial<Record<Word, (row: Row) => Cell>>;
 
 export const plain = (value: string | number | null): Cell => (value === null ? null : {digits: String(value)});
 
-export const percent = (rate: number | null): Cell => (rate === null ? null : {digits: rate.toFixed(4), format: '0.0%'});
+export const percent = (rate: number | null): Cell =>
+  rate === null ? null : {digits: rate.toFixed(4), format: '0.0%'};
 
 export const hours = (seconds: number | null): Cell => plain(seconds === null ? null : (seconds / 3600).toFixed(1));
 

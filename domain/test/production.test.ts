@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {formatQty, parseQty} from './decimal';
-import {materialShortage, scaleMaterial} from './production';
+import {formatQty, parseQty} from '../src/decimal';
+import {materialShortage, scaleMaterial} from '../src/production';
 
 const scaled = (qty: string, base: string, output: string) =>
   formatQty(scaleMaterial(parseQty(qty), parseQty(base), parseQty(output)));

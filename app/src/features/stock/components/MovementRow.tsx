@@ -1,0 +1,42 @@
+import type {StockMovement} from '@wdm/domain';
+import {ListRow, Text, type IconName} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useAppNavigation} from '../../../navigation/routes';
+import {useFormat} from '../../../store/settings';
+import {signedQty} from '../signedQty';
+import {strings} from '../strings';
+
+const ICONS: Record<StockMovement['kind'], IconName> = {
+  receipt: 'move-to-inbox',
+  delivery: 'local-shipping',
+  restock: 'assignment-return',
+  production_output: 'precision-manufacturing',
+  production_use: 'precision-manufacturing',
+  adjustment: 'tune',
+};
+
+export function MovementRow({movement}: {movement: StockMovement}) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const {kind, qty, productionOrderId: runId, orderId, orderCode, partyName, reason, userName, at} = movement;
+
+  function openSource() {
+    if (orderId) return () => navigation.push('Order', {orderId});
+    return runId ? () => navigation.push('ProductionOrder', {runId}) : undefined;
+  }
+
+  return (
+    <ListRow
+      icon={ICONS[kind]}
+      title={[t(`movement.${kind}`), orderCode].filter(Boolean).join(' · ')}
+      subtitle={[format.dateTime(at), partyName ?? userName, reason].filter(Boolean).join(' · ')}
+      trailing={
+        <Text weight="bold" tone={qty.startsWith('-') ? 'text' : 'success'}>
+          {signedQty(format, qty)}
+        </Text>
+      }
+      onPress={openSource()}
+    />
+  );
+}
