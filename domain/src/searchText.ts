@@ -20,3 +20,6 @@ export const searchText = (text: string): string =>
     .replace(/[đłøħıßæœς]/g, letter => PLAIN_LETTERS[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim();
+
+/** SKUs and company codes are the same in any case. */
+export const codeKey = (code: string): string => code.normalize('NFC').toLowerCase();

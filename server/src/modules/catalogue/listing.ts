@@ -7,8 +7,7 @@ const MAX_SEARCH_LENGTH = 400;
 
 export const searchColumn = (...parts: string[]): string => searchText(parts.join(' ')).slice(0, MAX_SEARCH_LENGTH);
 
-/** SKUs and company codes are the same in any case. */
-export const codeKey = (code: string): string => code.normalize('NFC').toLowerCase();
+export {codeKey} from '@wdm/domain';
 
 /** True where a search column holds every word of `q`, in any order. */
 export function matchesWords(column: string, q = '') {

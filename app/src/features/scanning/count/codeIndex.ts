@@ -1,4 +1,4 @@
-import {parseQty, searchText, type GoodsCode, type OrderLine, type ProductCode} from '@wdm/domain';
+import {parseQty, codeKey, type GoodsCode, type OrderLine, type ProductCode} from '@wdm/domain';
 
 const ONE = parseQty('1');
 
@@ -6,10 +6,10 @@ const ONE = parseQty('1');
 export function indexCodes(lines: readonly OrderLine[], codes: readonly ProductCode[]) {
   const products = new Map(lines.map(line => [line.productId, line]));
   const byBarcode = new Map(codes.map(code => [code.key, code]));
-  const bySku = new Map(lines.map(line => [searchText(line.sku), line]));
+  const bySku = new Map(lines.map(line => [codeKey(line.sku), line]));
   return (code: GoodsCode): {line: OrderLine; packQty: bigint} | undefined => {
     const barcode = code.keys.map(key => byBarcode.get(key)).find(Boolean);
-    const line = barcode ? products.get(barcode.productId) : bySku.get(searchText(code.text));
+    const line = barcode ? products.get(barcode.productId) : bySku.get(codeKey(code.text));
     return line && {line, packQty: barcode ? parseQty(barcode.packQty) : ONE};
   };
 }
