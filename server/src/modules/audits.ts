@@ -1,8 +1,9 @@
 import type {Db} from '../db';
+import {auditOrders} from './orders/audit';
 import {auditStock} from './stock/audit';
 
 /** Each returns the problems that it finds in the books, in words for the administrator. */
-const audits: ((db: Db) => Promise<string[]>)[] = [auditStock];
+const audits: ((db: Db) => Promise<string[]>)[] = [auditOrders, auditStock];
 
 export async function auditBooks(db: Db): Promise<string[]> {
   const problems = [];

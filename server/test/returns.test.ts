@@ -1,0 +1,53 @@
+import {expect} from 'vitest';
+import {at, signaturePng} from './harness/shop';
+import {shopTest as test} from './harness/shopTest';
+
+const giveBack = (user, order, qty, fields = {}) =>
+  user.createReturn({...at(order), body: {lines: [{lineId: order.lines[0].id, qty, reason: 'Wrong size'}], ...fields}});
+
+async function resolveOpen(server, shop, outcome) {
+  const item = (await shop.open(server.customer)).find(each => each.kind === 'returned');
+  await server.manager.resolveOutstanding({...at(item), body: {outcome}});
+}
+
+test('a return is capped at delivered less returned, and a rejection frees the cap', async ({server, shop}) => {
+  const rice = await shop.product('5', '20');
+  const order = await shop.deliver(await shop.order(server.customer, [[rice, '8']]));
+  const first = await giveBack(server.driver, order, '5');
+  await expect(giveBack(server.driver, order, '4')).rejects.toThrow(`Only 3 of ${rice.name} can be returned`);
+  await resolveOpen(server, shop, 'reject');
+  expect((await shop.read(first)).status).toBe('cancelled');
+
+  const second = await giveBack(server.manager, order, '8');
+  await resolveOpen(server, shop, 'write_off');
+  expect([(await shop.read(second)).status, await shop.debt(server.customer), await shop.stock(rice)]).toEqual([
+    'checked',
+    '0.00',
+    '12',
+  ]);
+});
+
+test('two halves are credited so that they add up to the whole, over the whole chain', async ({server, shop}) => {
+  const beef = await shop.product('28.05');
+  const order = await shop.deliver(await shop.order(server.customer, [[beef, '2.5']]), ['0.5']);
+  await shop.deliver(await shop.followUp(order));
+  const debts = [];
+  for (let half = 0; half < 2; half++) {
+    await giveBack(server.driver, order, '1.25');
+    await resolveOpen(server, shop, 'restock');
+    debts.push(await shop.debt(server.customer));
+  }
+  expect([...debts, await shop.stock(beef)]).toEqual(['35.07', '0.00', '0']);
+});
+
+test('one entry makes one return whoever sends it, and keeps its signature', async ({server, shop}) => {
+  const order = await shop.deliver(await shop.order(server.customer, [[await shop.product(), '8']]));
+  const image = signaturePng().toString('base64');
+  const fields = {entryId: 'entry-1', signature: {signerName: 'Kitchen', image}};
+  const first = await giveBack(server.driver, order, '2', fields);
+  expect((await giveBack(server.manager, order, '2', fields)).id).toBe(first.id);
+  expect((await server.customer.getSignatureImage(at(first.signature))).uri).toBe(`data:image/png;base64,${image}`);
+  await expect((await server.addUser('customer')).getSignatureImage(at(first.signature))).rejects.toMatchObject({
+    status: 404,
+  });
+});
