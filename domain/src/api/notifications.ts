@@ -24,6 +24,7 @@ export interface RealtimeEvents {
   'notification.created': Notification;
   'order.status_changed': {orderId: string; status: string};
   'order.changed': {orderId: string};
+  'balance.changed': {partyId: string};
 }
 
 export const notificationRoutes = {

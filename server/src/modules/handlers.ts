@@ -3,6 +3,8 @@ import type {Handlers} from '../http/handlers';
 import {accountHandlers} from './accounts/routes';
 import {catalogueHandlers} from './catalogue/routes';
 import {deliveryHandlers} from './delivery/routes';
+import {billingHandlers} from './billing/routes';
+import {documentHandlers} from './documents/routes';
 import {notificationHandlers} from './notifications/routes';
 import {orderHandlers} from './orders/routes';
 import {scanningHandlers} from './scanning/routes';
@@ -20,4 +22,6 @@ export const handlers: Partial<Handlers<Routes>> = {
   ...orderHandlers,
   ...deliveryHandlers,
   ...reportHandlers,
+  ...billingHandlers,
+  ...documentHandlers,
 };

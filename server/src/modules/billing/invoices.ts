@@ -1,0 +1,48 @@
+import {formatAmount, type Invoice, type Page} from '@wdm/domain';
+import type {Context} from '../../context';
+import {pageById, toPage, type Db, type PageRequest} from '../../db';
+import {readableParty} from './customers';
+import {unpaidInvoices} from './ledger';
+import type {InvoiceRow} from './tables';
+
+export function toInvoice({settings: {currency}, today}: Context, row: InvoiceRow): Invoice {
+  const {id, number, partyId, orderId, orderCode, issuedAt, dueDate} = row;
+  return {
+    id,
+    kind: orderId ? 'invoice' : 'opening_balance',
+    number,
+    partyId,
+    orderId,
+    orderCode,
+    total: formatAmount(row.total, currency),
+    paid: formatAmount(row.paid, currency),
+    unpaid: formatAmount(row.total - row.paid, currency),
+    issuedAt,
+    dueDate,
+    overdue: row.paid < row.total && dueDate < today,
+    pdfKey: row.documentId,
+  };
+}
+
+function pageUnpaid(db: Db, partyId: string | undefined, {limit, cursor}: PageRequest) {
+  let query = unpaidInvoices(db).selectAll();
+  if (partyId) query = query.where('partyId', '=', partyId);
+  if (cursor) query = query.where('seniority', '>', cursor);
+  return query
+    .orderBy('seniority')
+    .limit(limit + 1)
+    .execute()
+    .then(rows => toPage(rows, limit, row => row.seniority));
+}
+
+export async function listInvoices(
+  ctx: Context,
+  query: PageRequest & {partyId?: string; unpaid?: 'true' | 'false'},
+): Promise<Page<Invoice>> {
+  const partyId = readableParty(ctx, query.partyId);
+  const all = ctx.db.selectFrom('invoices').selectAll();
+  const page = await (query.unpaid === 'true'
+    ? pageUnpaid(ctx.db, partyId, query)
+    : pageById(partyId ? all.where('partyId', '=', partyId) : all, query));
+  return {...page, items: page.items.map(row => toInvoice(ctx, row))};
+}

@@ -1,0 +1,99 @@
+import {addDays, dayIn, sum} from '@wdm/domain';
+import type {Context} from '../../context';
+import {newId, type Db} from '../../db';
+import {fileDocument, readAddressee, toPricedLine, type DocumentOrder} from '../documents/filing';
+import {changeBalance, insertCredit, settle} from './ledger';
+
+export interface BilledLine {
+  sku: string;
+  name: string;
+  unit: string;
+  qty: bigint;
+  unitPrice: bigint;
+  amount: bigint;
+}
+
+export const NUMBER_PREFIXES = {invoice: 'INV', creditNote: 'CN'} as const;
+
+/** A counter row, unlike a sequence, leaves no gap after a rollback. It stays locked until commit, so take it late. */
+async function nextNumber(db: Db, prefix: string): Promise<string> {
+  const {value} = await db
+    .insertInto('billing_counters')
+    .values({prefix, value: 1n})
+    .onConflict(conflict => conflict.column('prefix').doUpdateSet(eb => ({value: eb('billing_counters.value', '+', 1n)})))
+    .returning('value')
+    .executeTakeFirstOrThrow();
+  return `${prefix}-${String(value).padStart(6, '0')}`;
+}
+
+function bill(allLines: readonly BilledLine[], currency: string) {
+  const billed = allLines.filter(line => line.qty > 0n);
+  const lines = billed.map(line => toPricedLine(line, currency));
+  return {lines, total: sum(billed.map(line => line.amount))};
+}
+
+/** Lines of quantity 0 are left out, and with nothing delivered there is no invoice. */
+export async function issueInvoice(
+  ctx: Context,
+  {order, issuedAt, ...input}: {order: DocumentOrder; lines: readonly BilledLine[]; issuedAt: Date},
+): Promise<void> {
+  const {db, settings} = ctx;
+  const {lines, total} = bill(input.lines, settings.currency);
+  if (lines.length === 0) return;
+  const {party, paymentTermsDays} = await readAddressee(db, order.partyId);
+  const dueDate = addDays(dayIn(issuedAt, settings.timeZone), Number(paymentTermsDays ?? settings.paymentTermsDays));
+
+  const balance = await changeBalance(db, order.partyId, {debt: total});
+  const number = await nextNumber(db, NUMBER_PREFIXES.invoice);
+  const content = {kind: 'invoice', lines, dueDate} as const;
+  const documentId = await fileDocument(ctx, {order, party, number, total, issuedAt, content});
+  const id = newId();
+  await db
+    .insertInto('invoices')
+    .values({
+      id,
+      number,
+      partyId: order.partyId,
+      orderId: order.id,
+      orderCode: order.code,
+      documentId,
+      total,
+      paid: 0n,
+      issuedAt: issuedAt.toISOString(),
+      dueDate,
+      seniority: issuedAt.toISOString() + id,
+    })
+    .execute();
+  await settle(db, balance);
+}
+
+/** `order` is the return; `invoicedOrderId` is the delivery whose invoice is credited first. */
+export async function issueCreditNote(
+  ctx: Context,
+  {order, invoicedOrderId, ...input}: {order: DocumentOrder; invoicedOrderId: string; lines: readonly BilledLine[]},
+): Promise<void> {
+  const {db, now} = ctx;
+  const {lines, total} = bill(input.lines, ctx.settings.currency);
+  const {party} = await readAddressee(db, order.partyId);
+  const invoice = await db
+    .selectFrom('invoices')
+    .select(['id', 'number'])
+    .where('orderId', '=', invoicedOrderId)
+    .executeTakeFirst();
+
+  const balance = await changeBalance(db, order.partyId, {credit: total});
+  const number = await nextNumber(db, NUMBER_PREFIXES.creditNote);
+  const content = {kind: 'credit_note', lines, invoiceNumber: invoice?.number ?? null} as const;
+  await fileDocument(ctx, {order, party, number, total, issuedAt: now, content});
+  await insertCredit(db, {
+    kind: 'credit_note',
+    number,
+    orderId: order.id,
+    partyId: order.partyId,
+    amount: total,
+    note: '',
+    at: now.toISOString(),
+    createdBy: ctx.user.id,
+  });
+  await settle(db, balance, invoice?.id);
+}

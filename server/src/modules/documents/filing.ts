@@ -1,0 +1,102 @@
+import {formatAmount, formatPrice, formatQty, type Day, type DocumentKind} from '@wdm/domain';
+import type {Context} from '../../context';
+import {newId, type Db} from '../../db';
+import type {Addressee, Content, Goods, Snapshot} from './snapshot';
+
+export interface DocumentOrder {
+  id: string;
+  code: string;
+  partyId: string;
+}
+
+export interface Draft<Kind = Content['kind']> {
+  order: DocumentOrder;
+  party: Addressee;
+  /** Defaults to the order's code. */
+  number?: string;
+  total?: bigint;
+  driverId?: string | null;
+  issuedAt: Date;
+  content: Content & {kind: Kind};
+}
+
+export async function readAddressee(db: Db, partyId: string) {
+  const {paymentTermsDays, ...party} = await db
+    .selectFrom('parties')
+    .select(['code', 'name', 'address', 'phone', 'paymentTermsDays'])
+    .where('id', '=', partyId)
+    .executeTakeFirstOrThrow();
+  return {party, paymentTermsDays};
+}
+
+export function takeSnapshot({settings}: Context, {order, party, number, total, issuedAt, content}: Draft): Snapshot {
+  const {name, address, currency, timeZone} = settings;
+  return {
+    business: {name, address, currency, timeZone},
+    party,
+    number: number ?? order.code,
+    orderCode: order.code,
+    issuedAt: issuedAt.toISOString(),
+    total: total === undefined ? null : formatAmount(total, currency),
+    content,
+  };
+}
+
+/** Returns the document's id. Its PDF is drawn from the snapshot whenever someone asks. */
+export async function fileDocument(ctx: Context, draft: Draft<DocumentKind>): Promise<string> {
+  const snapshot = takeSnapshot(ctx, draft);
+  const id = newId();
+  await ctx.db
+    .insertInto('documents')
+    .values({
+      id,
+      kind: draft.content.kind,
+      number: snapshot.number,
+      orderId: draft.order.id,
+      orderCode: draft.order.code,
+      partyId: draft.order.partyId,
+      driverId: draft.driverId ?? null,
+      total: draft.total ?? null,
+      issuedAt: snapshot.issuedAt,
+      snapshot: JSON.stringify(snapshot),
+    })
+    .execute();
+  return id;
+}
+
+export interface SignedDelivery {
+  order: DocumentOrder & {driverId: string | null};
+  signatureId: string;
+  signerName: string;
+  signedAt: Date;
+  lines: readonly (Goods & {qtyOrdered: bigint; qtyDelivered: bigint})[];
+  remainderDueDate: Day | null;
+}
+
+export async function fileDeliveryNote(ctx: Context, delivery: SignedDelivery): Promise<void> {
+  const {order, signatureId, signerName, remainderDueDate} = delivery;
+  const {party} = await readAddressee(ctx.db, order.partyId);
+  const lines = delivery.lines.map(({sku, name, unit, qtyOrdered, qtyDelivered}) => ({
+    sku,
+    name,
+    unit,
+    qtyOrdered: formatQty(qtyOrdered),
+    qtyDelivered: formatQty(qtyDelivered),
+  }));
+  await fileDocument(ctx, {
+    order,
+    party,
+    driverId: order.driverId,
+    issuedAt: delivery.signedAt,
+    content: {kind: 'delivery_note', lines, signatureId, signerName, remainderDueDate},
+  });
+}
+
+export const toPricedLine = (line: Goods & {qty: bigint; unitPrice: bigint; amount: bigint}, currency: string) => ({
+  sku: line.sku,
+  name: line.name,
+  unit: line.unit,
+  qty: formatQty(line.qty),
+  unitPrice: formatPrice(line.unitPrice, currency),
+  amount: formatAmount(line.amount, currency),
+});

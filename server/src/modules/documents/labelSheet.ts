@@ -1,0 +1,32 @@
+import {DomainError, formatQty, MAX_LABELS, parseQty, toGtin} from '@wdm/domain';
+import type {Context} from '../../context';
+import type {FileResponse} from '../../http/handlers';
+import {pdfFile} from './download';
+
+/** One label for each of a product's codes. A product without any gets its SKU, which scans as well. */
+export async function getLabelSheet(
+  {db, user, now}: Context,
+  {productId, categoryId, copies}: {productId?: string; categoryId?: string; copies: number},
+): Promise<FileResponse> {
+  let query = db
+    .selectFrom('products')
+    .leftJoin('product_barcodes', 'product_barcodes.productId', 'products.id')
+    .select(['name', 'sku', 'unit', 'code', 'packQty']);
+  query = productId ? query.where('products.id', '=', productId) : query.where('archivedAt', 'is', null);
+  if (categoryId) query = query.where('categoryId', '=', categoryId);
+  const rows = await query
+    .orderBy('search')
+    .orderBy('packQty')
+    .limit(MAX_LABELS + 1)
+    .execute();
+  if (rows.length === 0) throw new DomainError('no_labels');
+  if (rows.length * copies > MAX_LABELS) throw new DomainError('too_many_labels', {limit: MAX_LABELS});
+
+  const labels = rows.flatMap(({name, sku, unit, code, packQty}) => {
+    const gtin = code && toGtin(code);
+    const pack = packQty === null || packQty === parseQty('1') ? unit : `${formatQty(packQty)} × ${unit}`;
+    return Array(copies).fill({name, detail: `${sku} · ${pack}`, code: gtin || (code ?? sku), isGtin: Boolean(gtin)});
+  });
+  const {renderLabels} = await import('./pdf/labels');
+  return pdfFile('labels.pdf', await renderLabels(labels, user.locale, now));
+}

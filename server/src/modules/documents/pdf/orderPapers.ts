@@ -1,0 +1,118 @@
+import {dayIn, formatQty, orderQrText, parseQty, type Locale} from '@wdm/domain';
+import type {DeliveryContent, Goods, PricedLine, SlipContent, Snapshot} from '../snapshot';
+import {paperFormats, type PaperFormats} from './formats';
+import {renderPaper, type Paper} from './paper';
+import {wordsIn, type Words} from './strings';
+import type {Table} from './table';
+
+interface Sheet extends Snapshot {
+  t: Words;
+  format: PaperFormats;
+}
+
+type Body = Pick<Paper, 'facts' | 'tables' | 'qr' | 'total' | 'notes' | 'signature'>;
+
+/** SKU, product and unit, followed by one numeric column for each entry of `figures`. */
+function goodsTable<Line extends Goods>(
+  {t}: Sheet,
+  lines: Line[],
+  figures: [title: Parameters<Words>[0], cell: (line: Line) => string][],
+): Table {
+  return {
+    columns: [
+      {title: t('sku'), width: 84},
+      {title: t('product')},
+      {title: t('unit'), width: 48},
+      ...figures.map(([title]) => ({title: t(title), width: title === 'amount' ? 76 : 62, numeric: true})),
+    ],
+    rows: lines.map(line => [line.sku, line.name, line.unit, ...figures.map(([, cell]) => cell(line))]),
+  };
+}
+
+function priced(sheet: Sheet, lines: PricedLine[], totalLabel: 'total' | 'totalCredited') {
+  const {t, format, total} = sheet;
+  const table = goodsTable(sheet, lines, [
+    ['qty', line => format.qty(line.qty)],
+    ['unitPrice', line => format.price(line.unitPrice)],
+    ['amount', line => format.price(line.amount)],
+  ]);
+  return {tables: [table], total: total === null ? undefined : {label: t(totalLabel), value: format.money(total)}};
+}
+
+function deliveryNote(sheet: Sheet, content: DeliveryContent, image?: Buffer): Body {
+  const {t, format} = sheet;
+  const remainder = ({qtyOrdered, qtyDelivered}: DeliveryContent['lines'][number]) =>
+    qtyOrdered === qtyDelivered ? '' : format.qty(formatQty(parseQty(qtyOrdered) - parseQty(qtyDelivered)));
+  const table = goodsTable(sheet, content.lines, [
+    ['ordered', line => format.qty(line.qtyOrdered)],
+    ['delivered', line => format.qty(line.qtyDelivered)],
+    ['remainder', remainder],
+  ]);
+  const due = content.remainderDueDate;
+  return {
+    facts: [],
+    tables: [table],
+    notes: due ? [{label: t('remainder'), value: t('remainderDue', {day: format.day(due)})}] : [],
+    signature: {image, caption: t('signedBy', {name: content.signerName, time: format.time(sheet.issuedAt)})},
+  };
+}
+
+function slip(sheet: Sheet, content: SlipContent): Body {
+  const {t, format} = sheet;
+  const table = goodsTable(sheet, content.lines, [
+    ['ordered', line => format.qty(line.qty)],
+    ['counted', () => ''],
+  ]);
+  return {
+    facts: [{label: t('deliveryDue'), value: format.day(content.dueDate)}],
+    qr: orderQrText(content.qrToken),
+    tables: [table],
+    notes: [{label: t('note'), value: content.note}],
+    signature: {caption: t('checkedBy')},
+  };
+}
+
+function bodyOf(sheet: Sheet, signatureImage?: Buffer): Body {
+  const {t, format, content, orderCode} = sheet;
+  switch (content.kind) {
+    case 'invoice': {
+      const facts = [
+        {label: t('order'), value: orderCode},
+        {label: t('paymentDue'), value: format.day(content.dueDate)},
+      ];
+      return {facts, ...priced(sheet, content.lines, 'total')};
+    }
+    case 'credit_note': {
+      const facts = [{label: t('return'), value: orderCode}];
+      if (content.invoiceNumber) facts.push({label: t('invoice'), value: content.invoiceNumber});
+      return {facts, ...priced(sheet, content.lines, 'totalCredited')};
+    }
+    case 'delivery_note':
+      return deliveryNote(sheet, content, signatureImage);
+    case 'receipt_slip':
+      return {...slip(sheet, content), ...priced(sheet, content.lines, 'total')};
+    case 'picking_slip':
+      return slip(sheet, content);
+  }
+}
+
+export function renderSnapshot(snapshot: Snapshot, locale: Locale, signatureImage?: Buffer): Promise<Buffer> {
+  const {business, party, number, content} = snapshot;
+  const [t, format] = [wordsIn(locale), paperFormats(locale, business)];
+  const body = bodyOf({...snapshot, t, format}, signatureImage);
+  const createdAt = new Date(snapshot.issuedAt);
+  return renderPaper({
+    ...body,
+    locale,
+    createdAt,
+    business,
+    title: t(content.kind),
+    number,
+    subject: {
+      label: `${t(content.kind === 'receipt_slip' ? 'supplier' : 'customer')} ${party.code}`,
+      name: party.name,
+      details: [party.address, party.phone].filter(Boolean).join('\n'),
+    },
+    facts: [{label: t('date'), value: format.day(dayIn(createdAt, business.timeZone))}, ...body.facts],
+  });
+}

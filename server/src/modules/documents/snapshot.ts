@@ -1,0 +1,54 @@
+import type {Day} from '@wdm/domain';
+
+// Issued documents keep these shapes for good: add optional fields, and change none. Numbers are decimal strings.
+
+export interface Goods {
+  sku: string;
+  name: string;
+  unit: string;
+}
+
+export interface PricedLine extends Goods {
+  qty: string;
+  unitPrice: string;
+  amount: string;
+}
+
+export interface Addressee {
+  code: string;
+  name: string;
+  address: string;
+  phone: string;
+}
+
+export interface SlipContent {
+  lines: PricedLine[];
+  dueDate: Day;
+  note: string;
+  qrToken: string;
+}
+
+export interface DeliveryContent {
+  lines: (Goods & {qtyOrdered: string; qtyDelivered: string})[];
+  signatureId: string;
+  signerName: string;
+  remainderDueDate: Day | null;
+}
+
+export type Content =
+  | {kind: 'invoice'; lines: PricedLine[]; dueDate: Day}
+  | {kind: 'credit_note'; lines: PricedLine[]; invoiceNumber: string | null}
+  | ({kind: 'delivery_note'} & DeliveryContent)
+  | ({kind: 'receipt_slip'} & SlipContent)
+  | ({kind: 'picking_slip'} & SlipContent);
+
+/** All that a document shows, as it was when issued. */
+export interface Snapshot {
+  business: {name: string; address: string; currency: string; timeZone: string};
+  party: Addressee;
+  number: string;
+  orderCode: string;
+  issuedAt: string;
+  total: string | null;
+  content: Content;
+}
