@@ -1,9 +1,10 @@
 import type {Db} from '../db';
+import {auditBilling} from './billing/audit';
 import {auditOrders} from './orders/audit';
 import {auditStock} from './stock/audit';
 
 /** Each returns the problems that it finds in the books, in words for the administrator. */
-const audits: ((db: Db) => Promise<string[]>)[] = [auditOrders, auditStock];
+const audits: ((db: Db) => Promise<string[]>)[] = [auditOrders, auditStock, auditBilling];
 
 export async function auditBooks(db: Db): Promise<string[]> {
   const problems = [];

@@ -6,8 +6,6 @@ export const migrations: Record<string, Migration> = {
   '0002_catalogue': await import('./0002_catalogue'),
   '0003_orders': await import('./0003_orders'),
   '0004_stock': await import('./0004_stock'),
-
-  '0003_orders': await import('./0003_orders'),
   '0005_billing': await import('./0005_billing'),
   '0006_notifications': await import('./0006_notifications'),
   '0007_production': await import('./0007_production'),

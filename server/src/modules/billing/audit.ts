@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {Db} from '../../db';
+import {brokenRules} from '../auditRules';
 import {NUMBER_PREFIXES} from './issue';
 
 const numbering = (table: string, prefix: string) => sql<{name: string}>`
@@ -9,7 +10,6 @@ const numbering = (table: string, prefix: string) => sql<{name: string}>`
   ) as numbers
   where issued <> highest or issued <> coalesce((select value from billing_counters where prefix = ${prefix}), 0)`;
 
-/** Each query names the records that break one rule. */
 const RULES = {
   'Invoice numbers have a gap': numbering('invoices', NUMBER_PREFIXES.invoice),
   'Credit note numbers have a gap': numbering('credits', NUMBER_PREFIXES.creditNote),
@@ -31,11 +31,4 @@ const RULES = {
     where invoices."orderId" is not null and (documents.id is null or documents.total <> invoices.total)`,
 };
 
-export async function auditBilling(db: Db): Promise<string[]> {
-  const problems = [];
-  for (const [problem, query] of Object.entries(RULES)) {
-    const {rows} = await query.execute(db);
-    problems.push(rows.map(row => `${problem}: ${row.name}`));
-  }
-  return problems.flat();
-}
+export const auditBilling = (db: Db): Promise<string[]> => brokenRules(db, RULES);
