@@ -50,7 +50,6 @@ export const common = defineStrings('common', {
     },
     role: {manager: 'Warehouse manager', supplier: 'Supplier', driver: 'Driver', customer: 'Customer'},
     orderType: {sales: 'Sales order', purchase: 'Purchase order', return: 'Return'},
-    shortfall: {out_of_stock: 'Out of stock', damaged: 'Damaged', refused: 'Refused'},
     remainderOf: 'Remainder of {{code}}',
     moreLines_one: '+{{count}} more line',
     moreLines_other: '+{{count}} more lines',
@@ -117,7 +116,6 @@ export const common = defineStrings('common', {
     },
     role: {manager: 'Quản lý kho', supplier: 'Nhà cung cấp', driver: 'Tài xế', customer: 'Khách hàng'},
     orderType: {sales: 'Đơn bán', purchase: 'Đơn mua', return: 'Đơn trả hàng'},
-    shortfall: {out_of_stock: 'Hết hàng', damaged: 'Hư hỏng', refused: 'Khách không nhận'},
     remainderOf: 'Phần còn lại của {{code}}',
     moreLines_other: '+{{count}} dòng nữa',
     status: {

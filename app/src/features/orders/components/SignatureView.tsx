@@ -6,7 +6,7 @@ import {errorText} from '../../../i18n/errorText';
 import {useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {radius} from '../../../theme';
-import {lightColors} from '../../../theme/colors';
+import {signatureColors} from '../../../theme/colors';
 import {strings} from '../strings';
 
 export function SignatureView({signature}: {signature: Signature}) {
@@ -42,6 +42,5 @@ export function SignatureView({signature}: {signature: Signature}) {
 }
 
 const styles = StyleSheet.create({
-  // Dark ink needs light paper in both modes.
-  ink: {height: 140, borderRadius: radius.control, backgroundColor: lightColors.surface},
+  ink: {height: 140, borderRadius: radius.control, backgroundColor: signatureColors.paper},
 });

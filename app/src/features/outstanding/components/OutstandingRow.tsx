@@ -2,13 +2,13 @@ import {formatQty, parseQty, SHORTFALL_REASONS, type Outstanding} from '@wdm/dom
 import type {ReactNode} from 'react';
 import {Column, CountBubble, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useFormat} from '../../../store/settings';
+import {strings as deliveryStrings} from '../../deliveries/strings';
 import {strings} from '../strings';
 
 export function OutstandingRow({row, trailing}: {row: Outstanding; trailing?: ReactNode}) {
   const t = useStrings(strings);
-  const tc = useStrings(common);
+  const td = useStrings(deliveryStrings);
   const format = useFormat();
 
   function story() {
@@ -20,7 +20,7 @@ export function OutstandingRow({row, trailing}: {row: Outstanding; trailing?: Re
         arrived: format.qty(formatQty(parseQty(row.qtyFirstOrdered) - parseQty(row.qty))),
         ordered: format.qty(row.qtyFirstOrdered),
       }),
-      reason && tc(`shortfall.${reason}`),
+      reason && td(`reason.${reason}`),
     ];
   }
 
