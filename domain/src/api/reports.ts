@@ -48,7 +48,8 @@ const flowFigures = z.object({
 });
 
 const periodFigures = flowFigures.extend({
-  ...range,
+  from: text,
+  to: text,
   ordersDelivered: count,
   secondsToCheck: count.nullable().describe('Mean time from placed to checked'),
   secondsToDeliver: count.nullable().describe('Mean time from checked to delivered'),

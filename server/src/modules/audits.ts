@@ -1,10 +1,11 @@
 import type {Db} from '../db';
 import {auditBilling} from './billing/audit';
 import {auditOrders} from './orders/audit';
+import {auditProduction} from './production/audit';
 import {auditStock} from './stock/audit';
 
 /** Each returns the problems that it finds in the books, in words for the administrator. */
-const audits: ((db: Db) => Promise<string[]>)[] = [auditOrders, auditStock, auditBilling];
+const audits: ((db: Db) => Promise<string[]>)[] = [auditOrders, auditStock, auditBilling, auditProduction];
 
 export async function auditBooks(db: Db): Promise<string[]> {
   const problems = [];

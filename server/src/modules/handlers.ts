@@ -7,6 +7,7 @@ import {billingHandlers} from './billing/routes';
 import {documentHandlers} from './documents/routes';
 import {notificationHandlers} from './notifications/routes';
 import {orderHandlers} from './orders/routes';
+import {productionHandlers} from './production/routes';
 import {scanningHandlers} from './scanning/routes';
 import {reportHandlers} from './reports/routes';
 import {settingsHandlers} from './settings/routes';
@@ -21,6 +22,7 @@ export const handlers: Partial<Handlers<Routes>> = {
   ...notificationHandlers,
   ...orderHandlers,
   ...deliveryHandlers,
+  ...productionHandlers,
   ...reportHandlers,
   ...billingHandlers,
   ...documentHandlers,

@@ -1,10 +1,10 @@
 import {sql} from 'kysely';
 import type {Db} from '../../db';
+import {brokenRules, type AuditRules} from '../auditRules';
 
-/** A finished run's movements are exactly what it made and used, and an unfinished run has none. */
-export async function auditProduction(db: Db): Promise<string[]> {
-  const {rows} = await sql<{code: string; sku: string}>`
-    select code, sku
+const RULES: AuditRules = {
+  "A production order's stock movements differ from what it made and used": sql`
+    select distinct code as name
     from (
       select id as run, "productId" as product, "producedQty" as qty from production_orders where status = 'done'
       union all
@@ -14,9 +14,8 @@ export async function auditProduction(db: Db): Promise<string[]> {
       where kind in ('production_output', 'production_use')
     ) as entries
     join production_orders on production_orders.id = run
-    join products on products.id = product
-    group by code, sku
-    having sum(qty) <> 0
-    order by code, sku`.execute(db);
-  return rows.map(({code, sku}) => `Production order ${code}: the stock moved for ${sku} is not what it made or used`);
-}
+    group by code, product
+    having sum(qty) <> 0`,
+};
+
+export const auditProduction = (db: Db): Promise<string[]> => brokenRules(db, RULES);

@@ -1,5 +1,4 @@
-import type {Locale} from '@wdm/domain';
-import {createInstance} from 'i18next';
+import {defineWords} from '../../../defineWords';
 
 export const en = {
   invoice: 'Invoice',
@@ -31,6 +30,13 @@ export const en = {
   remainderDue: 'The remainder is due on {{day}}. It is invoiced only when delivered.',
   signedBy: 'Signed by {{name}}, {{time}}',
   checkedBy: 'Checked by',
+  production_slip: 'Production order',
+  materials: 'Materials',
+  planned: 'Planned',
+  made: 'Made',
+  used: 'Used',
+  dueDate: 'Due date',
+  manager: 'Manager',
 };
 
 export const vi: typeof en = {
@@ -63,16 +69,15 @@ export const vi: typeof en = {
   remainderDue: 'Phần còn lại sẽ giao ngày {{day}} và chỉ tính tiền khi đã giao.',
   signedBy: 'Người ký nhận: {{name}}, {{time}}',
   checkedBy: 'Người kiểm hàng',
+  production_slip: 'Lệnh sản xuất',
+  materials: 'Nguyên liệu',
+  planned: 'Kế hoạch',
+  made: 'Thực tế',
+  used: 'Đã dùng',
+  dueDate: 'Hạn hoàn thành',
+  manager: 'Người phụ trách',
 };
 
-const i18n = createInstance();
-void i18n.init({
-  initAsync: false,
-  resources: {en: {translation: en}, vi: {translation: vi}},
-  interpolation: {escapeValue: false},
-});
-
-export const wordsIn = (lng: Locale) => (key: keyof typeof en, params?: Record<string, string>) =>
-  i18n.t(key, {replace: params, lng});
+export const wordsIn = defineWords({en, vi});
 
 export type Words = ReturnType<typeof wordsIn>;

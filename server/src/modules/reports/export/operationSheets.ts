@@ -13,7 +13,7 @@ import {plannedAgainstMade} from '../production';
 import type {ReportContext} from '../scope';
 import {summarise} from '../summary';
 import {hours, money, percent, plain, sheetOf, type Columns, type Sheet} from './sheet';
-import {wordIn} from './strings';
+import {wordsIn} from './strings';
 
 const PERIOD: Columns<DayRange> = {from: row => row.from, to: row => row.to};
 
@@ -57,7 +57,7 @@ export async function summarySheets(ctx: ReportContext, {from, to}: DayRange): P
 }
 
 export async function breakdownSheet(ctx: ReportContext, range: DayRange, by: Breakdown): Promise<Sheet> {
-  const name = (row: BreakdownRow) => row.name || wordIn(ctx.locale, 'noDriver');
+  const name = (row: BreakdownRow) => row.name || wordsIn(ctx.locale)('noDriver');
   const columns: Record<Breakdown, Columns<BreakdownRow>> = {
     driver: {driver: name, ...outbound(ctx)},
     customer: {customer: name, ...outbound(ctx)},
@@ -78,7 +78,7 @@ export const causeSheet = async (ctx: ReportContext, range: DayRange, of: CauseK
   sheetOf(ctx, of, await rankCauses(ctx, range, of), {
     cause: ({cause}) => {
       const word = cause === '' ? 'noCause' : SHORTFALL_REASONS.find(reason => reason === cause);
-      return word ? wordIn(ctx.locale, word) : cause;
+      return word ? wordsIn(ctx.locale)(word) : cause;
     },
     lines: row => plain(row.lines),
     value: row => money(ctx, row.value),

@@ -1,6 +1,6 @@
 import {currencyDecimals} from '@wdm/domain';
 import type {ReportContext} from '../scope';
-import {wordIn, type Word} from './strings';
+import {wordsIn, type Word} from './strings';
 
 /** A number keeps its exact digits, with the spreadsheet format that shows them. Any string is text. */
 export type Cell = string | {digits: string; format?: string} | null;
@@ -26,7 +26,7 @@ export function money({currency}: ReportContext, amount: string): Cell {
 }
 
 export const sheetOf = <Row>({locale}: ReportContext, name: Word, rows: Row[], columns: Columns<Row>): Sheet => ({
-  name: wordIn(locale, name),
-  titles: Object.keys(columns).map(title => wordIn(locale, title as Word)),
+  name: wordsIn(locale)(name),
+  titles: Object.keys(columns).map(title => wordsIn(locale)(title as Word)),
   rows: rows.map(row => Object.values(columns).map(cellOf => cellOf(row))),
 });

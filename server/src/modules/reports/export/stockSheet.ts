@@ -4,7 +4,7 @@ import {forManager, selectProducts} from '../../catalogue/productQueries';
 import type {ReportContext} from '../scope';
 import {reportStock, type StockFilter} from '../stock';
 import {plain, sheetOf, type Sheet} from './sheet';
-import {wordIn} from './strings';
+import {wordsIn} from './strings';
 
 const PAGE_ROWS = 2000;
 
@@ -48,6 +48,6 @@ export async function stockSheet(ctx: ReportContext, filter: StockFilter): Promi
     incoming: row => plain(row.incoming),
     lowStockLevel: row => plain(row.lowStockLevel),
     daysOfCover: row => plain(row.daysOfCover),
-    flag: row => (row.negative || row.low ? wordIn(ctx.locale, row.negative ? 'negative' : 'low') : null),
+    flag: row => (row.negative || row.low ? wordsIn(ctx.locale)(row.negative ? 'negative' : 'low') : null),
   });
 }

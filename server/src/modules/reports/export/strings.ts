@@ -1,5 +1,4 @@
-import type {Locale} from '@wdm/domain';
-import {createInstance} from 'i18next';
+import {defineWords} from '../../../defineWords';
 
 const en = {
   operations: 'Summary',
@@ -110,12 +109,9 @@ const vi: typeof en = {
   noCause: 'Không ghi lý do',
   out_of_stock: 'Hết hàng',
   damaged: 'Hư hỏng',
-  refused: 'Từ chối nhận',
+  refused: 'Khách không nhận',
 };
 
 export type Word = keyof typeof en;
 
-const i18n = createInstance();
-void i18n.init({initAsync: false, resources: {en: {translation: en}, vi: {translation: vi}}});
-
-export const wordIn = (lng: Locale, word: Word): string => i18n.t(word, {lng});
+export const wordsIn = defineWords({en, vi});
