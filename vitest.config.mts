@@ -16,6 +16,7 @@ if (!testsPostgres) console.warn('PostgreSQL is not installed, so the server is 
 
 export default defineConfig({
   test: {
+    globalSetup: 'server/test/harness/buildSetup.ts',
     projects: [
       {test: {name: 'domain', include: ['domain/**/*.test.ts']}},
       {test: {...server, name: 'sqlite'}},

@@ -47,7 +47,7 @@ export function readStoreConfig(env: Env = process.env): StoreConfig {
 export interface HttpConfig {
   host: string;
   port: number;
-  /** Requests a minute for each signed-in user, and for each address before sign-in. */
+  /** Requests a minute for each signed-in user. */
   rateLimit: number;
   tls?: {cert: Buffer; key: Buffer};
   /** The addresses of the proxies that end TLS. Only their forwarded headers are believed. */

@@ -22,7 +22,15 @@ export const userSchema = z.object({
 });
 export type User = z.output<typeof userSchema>;
 
-export const loginBody = z.object({identifier: nameField(254), password: passwordField});
+export const loginBody = z.object({
+  identifier: nameField(254),
+  password: passwordField,
+  deviceKey: z
+    .string()
+    .regex(/^[\w-]{43}$/, 'invalid')
+    .optional()
+    .describe("From this device's last sign-in. With it, a stranger's wrong guesses never make this device wait"),
+});
 export const changePasswordBody = z.object({currentPassword: passwordField, newPassword: newPasswordField});
 
 /** Lets the app tell this server from any other that answers at an address. */
@@ -42,7 +50,7 @@ export const accountRoutes = {
     roles: 'anyone',
     summary: 'Sign in with an email or a username',
     body: loginBody,
-    response: z.object({accessToken: z.string(), user: userSchema}),
+    response: z.object({accessToken: z.string(), deviceKey: z.string(), user: userSchema}),
   }),
   logout: route({
     method: 'POST',

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import {readStoreConfig, type StoreConfig} from '../config';
-import {quietRuntime, runWrite, type Context, type Runtime} from '../context';
+import {quietRuntime, runRead, runWrite, type Context, type Runtime} from '../context';
 import {migrate} from '../db/migrate';
 import {openStore, type Store} from '../db/store';
 
@@ -35,3 +35,7 @@ export async function withData<Result>(command: (runtime: Runtime) => Promise<Re
 /** Runs one use case as the administrator, in one transaction. */
 export const administer = <Result>(useCase: (ctx: Context<null>) => Promise<Result>): Promise<Result> =>
   withData(runtime => runWrite(runtime, {user: null}, useCase));
+
+/** Runs one use case that only reads. */
+export const inspect = <Result>(useCase: (ctx: Context<null>) => Promise<Result>): Promise<Result> =>
+  withData(runtime => runRead(runtime, {user: null}, useCase));

@@ -1,5 +1,5 @@
 import {Command} from 'commander';
-import {addAccountCommands} from './userCommands';
+import {addAccountCommands} from './accountCommands';
 
 // The database, its journal and every backup are readable by their owner only.
 process.umask(0o077);
@@ -22,6 +22,6 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(process.env.WDM_LOG_LEVEL === 'debug' || !(error instanceof Error) ? error : `error: ${error.message}`);
+  console.error((await import('./failure')).describeFailure(error));
   process.exitCode = 1;
 }

@@ -1,4 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import {DomainError, MAX_BODY_BYTES, routes, type RouteName} from '@wdm/domain';
 import Fastify, {LogController, type FastifyInstance} from 'fastify';
 import type {HttpConfig} from '../config';
@@ -7,9 +7,13 @@ import {handlers} from '../modules/handlers';
 import {guardRoutes} from './access';
 import {acceptBodies} from './bodies';
 import {answerError} from './errors';
+import {admitOnlyProxies} from './proxies';
 import {sendSecurityHeaders} from './securityHeaders';
 import {serveRoute, type AnyHandler} from './serveRoute';
 import {serveWebApp} from './webApp';
+
+// Everyone in the warehouse signs in and probes /health from one address.
+const MIN_ADDRESS_LIMIT = 1200;
 
 export async function createApp(runtime: Runtime, config: HttpConfig): Promise<FastifyInstance> {
   const app: FastifyInstance = Fastify({
@@ -21,6 +25,7 @@ export async function createApp(runtime: Runtime, config: HttpConfig): Promise<F
     logController: new LogController({disableRequestLogging: true}),
     frameworkErrors: answerError,
   });
+  if (config.tlsProxy && !config.tls) admitOnlyProxies(app.server, config.tlsProxy);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(new DomainError('not_found')));
 
@@ -28,9 +33,9 @@ export async function createApp(runtime: Runtime, config: HttpConfig): Promise<F
   guardRoutes(app, runtime);
   await app.register(rateLimit, {
     hook: 'preParsing',
-    max: config.rateLimit,
+    max: request => (request.session ? config.rateLimit : Math.max(config.rateLimit, MIN_ADDRESS_LIMIT)),
     timeWindow: 60_000,
-    keyGenerator: request => request.session?.user.id ?? request.ip,
+    keyGenerator: request => request.session?.user.id ?? normalizeIP(request.ip),
     errorResponseBuilder: () => new DomainError('too_fast'),
   });
   await acceptBodies(app);

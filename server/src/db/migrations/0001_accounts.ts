@@ -43,18 +43,19 @@ async function createAccounts(db: MigrationDb): Promise<void> {
 
   await db.schema
     .createTable('sign_in_failures')
-    .addColumn('subject', text, primaryKey)
+    .addColumn('account', text, required)
+    .addColumn('source', text, required)
     .addColumn('count', integer, required)
     .addColumn('lastAt', text, required)
+    .addPrimaryKeyConstraint('sign_in_failures_key', ['account', 'source'])
     .execute();
   await db.schema.createIndex('sign_in_failures_by_time').on('sign_in_failures').column('lastAt').execute();
 
   await db.schema
-    .createTable('known_addresses')
+    .createTable('known_devices')
     .addColumn('userId', text, requiredReference('users'))
-    .addColumn('network', text, required)
-    .addColumn('lastAt', text, required)
-    .addPrimaryKeyConstraint('known_addresses_key', ['userId', 'network'])
+    .addColumn('keyHash', text, required)
+    .addPrimaryKeyConstraint('known_devices_key', ['userId', 'keyHash'])
     .execute();
 }
 

@@ -31,6 +31,7 @@ export interface AccountEventTable {
     | 'changed'
     | 'disabled'
     | 'enabled'
+    | 'unlocked'
     | 'password_reset'
     | 'password_changed'
     | 'signed_in'
@@ -48,7 +49,7 @@ declare module '../../db/tables' {
     users: UserTable;
     sessions: SessionTable;
     account_events: AccountEventTable;
-    sign_in_failures: {subject: string; count: bigint; lastAt: string};
-    known_addresses: {userId: string; network: string; lastAt: string};
+    sign_in_failures: {account: string; source: string; count: bigint; lastAt: string};
+    known_devices: {userId: string; keyHash: string};
   }
 }

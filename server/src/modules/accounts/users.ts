@@ -14,13 +14,16 @@ export function findUser(db: Db, identifier: string): Promise<UserTable | undefi
     .executeTakeFirst();
 }
 
-export async function readUser(db: Db, id: string): Promise<User> {
-  const {disabledAt, ...user} = await db
+export const selectUsers = (db: Db) =>
+  db
     .selectFrom('users')
+    .leftJoin('parties', 'parties.id', 'users.partyId')
     .select(['users.id', 'username', 'email', 'displayName', 'role', 'partyId', 'locale', 'disabledAt'])
-    .where('users.id', '=', id)
-    .executeTakeFirstOrThrow();
-  return {...user, partyName: null, active: disabledAt === null};
+    .select('parties.name as partyName');
+
+export async function readUser(db: Db, id: string): Promise<User> {
+  const {disabledAt, ...user} = await selectUsers(db).where('users.id', '=', id).executeTakeFirstOrThrow();
+  return {...user, active: disabledAt === null};
 }
 
 export async function chooseLanguage({db, user}: Context, locale: Locale): Promise<User> {

@@ -1,6 +1,6 @@
 import {DomainError, MAX_UNREAD_COUNT, type Notification, type Page} from '@wdm/domain';
 import type {Context} from '../../context';
-import {pageById, type PageRequest} from '../../db';
+import {pageById, type Db, type PageRequest} from '../../db';
 import {wordNotification} from './wording';
 
 const ownNotifications = ({db, user}: Context) => db.selectFrom('notifications').where('userId', '=', user.id);
@@ -34,4 +34,8 @@ export async function markAllRead({db, user, now}: Context): Promise<void> {
     .where('userId', '=', user.id)
     .where('readAt', 'is', null)
     .execute();
+}
+
+export async function clearInbox(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('notifications').where('userId', '=', userId).execute();
 }
