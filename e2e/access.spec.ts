@@ -1,3 +1,4 @@
+import {setActive} from '../server/src/modules/accounts/administration';
 import {
   addProduct,
   button,
@@ -81,7 +82,7 @@ test('an account disabled mid-use returns to sign-in untouched, and cannot sign 
   const {user, password} = server.supplier;
   const page = await openAs(server.supplier);
   await expect(heading(page, 'Orders to me')).toBeVisible();
-  await server.run(ctx => disableUser(ctx, user.username));
+  await server.run(ctx => setActive(ctx, user.username, false));
   await expect(shown(page, 'Your sign-in has ended')).toBeVisible({timeout: 20_000});
   expect(await storedText(page)).not.toContain(server.supplier.token);
   await signIn(page, user.username, password);

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../../platform/motion';
 import {useStrings} from '../../i18n';
@@ -23,7 +23,8 @@ export function SheetFrame({title, onClose, children, footer, fill, overlay}: Sh
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
-  const animation = useReducedMotion() ? 'none' : 'fade';
+  // iOS drops a modal that opens while another is still fading out.
+  const animation = useReducedMotion() || Platform.OS === 'ios' ? 'none' : 'fade';
   return (
     <Modal
       transparent
