@@ -85,6 +85,7 @@ export const fieldErrors = {
   not_positive: 'Must be greater than 0',
   qty_decimals: 'At most 3 decimals',
   price_decimals: 'At most 4 decimals',
+  currency_decimals: 'More decimals than this currency has',
   qty_too_large: 'Must be below 1,000,000,000',
   amount_too_large: 'Must be below 1,000,000,000,000',
   not_a_date: 'Enter a date between 2000 and 2199 as YYYY-MM-DD',

@@ -75,6 +75,7 @@ export const fieldErrorsVi: Partial<Record<FieldErrorCode, string>> = {
   not_positive: 'Phải lớn hơn 0',
   qty_decimals: 'Tối đa 3 chữ số thập phân',
   price_decimals: 'Tối đa 4 chữ số thập phân',
+  currency_decimals: 'Nhiều chữ số thập phân hơn mức của loại tiền này',
   qty_too_large: 'Phải nhỏ hơn 1.000.000.000',
   amount_too_large: 'Phải nhỏ hơn 1.000.000.000.000',
   not_a_date: 'Nhập một ngày từ năm 2000 đến 2199',

@@ -73,6 +73,7 @@ export type StackParams = {
   // Products, parties and prices
 
   // Billing
+  CustomerAccount: {partyId: string};
 
   // Production and reports
   ProductionOrder: {runId: string};

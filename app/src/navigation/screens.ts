@@ -32,6 +32,16 @@ import {useUnsentCount} from '../store/queue';
 // Products, parties and prices
 
 // Ordering and billing
+import {CustomerAccountScreen} from '../features/billing/screens/CustomerAccountScreen';
+import {DebtScreen} from '../features/billing/screens/DebtScreen';
+import {PaymentsScreen} from '../features/billing/screens/PaymentsScreen';
+import {DocumentsScreen} from '../features/documents/screens/DocumentsScreen';
+import {CartScreen} from '../features/shop/screens/CartScreen';
+import {CatalogueScreen} from '../features/shop/screens/CatalogueScreen';
+import {MyOrdersScreen} from '../features/shop/screens/MyOrdersScreen';
+import {DeliveryHistoryScreen} from '../features/supplier/screens/DeliveryHistoryScreen';
+import {OrdersToMeScreen, useNewOrderCount} from '../features/supplier/screens/OrdersToMeScreen';
+import {useCartSize} from '../store/cart';
 
 // Production and reports
 
@@ -52,6 +62,14 @@ export const menuScreens: MenuScreens = {
   // Products, parties and prices
 
   // Ordering and billing
+  Catalogue: {component: CatalogueScreen},
+  Cart: {component: CartScreen, useBadge: useCartSize},
+  MyOrders: {component: MyOrdersScreen},
+  Debt: {component: DebtScreen},
+  Documents: {component: DocumentsScreen},
+  OrdersToMe: {component: OrdersToMeScreen, useBadge: useNewOrderCount},
+  DeliveryHistory: {component: DeliveryHistoryScreen},
+  Payments: {component: PaymentsScreen},
 
   // Production and reports
 };
@@ -77,6 +95,7 @@ export const pushedScreens: PushedScreens = {
   // Products, parties and prices
 
   // Ordering and billing
+  CustomerAccount: {component: CustomerAccountScreen, path: 'payments/:partyId', roles: ['manager']},
 
   // Production and reports
 };

@@ -62,7 +62,15 @@ export function usePagedQuery<Name extends PagedRouteName>(
 export const useFormStart = <Start>(load: () => Promise<Start>) =>
   useQuery({queryKey: ['formStart', useId()], queryFn: load, staleTime: 'static', gcTime: 0, persister: undefined});
 
+/** A write that was sent and has not succeeded yet. */
+export interface Attempt {
+  content: string;
+  idempotencyKey: string;
+}
+
 interface WriteOptions<Name extends RouteName> {
+  /** Where the attempt is kept, if it must outlive the screen. */
+  attempt?: {current: Attempt | null};
   onSuccess?: (response: ApiResponse<Name>, input: ApiInput<Name>) => void;
   /** Replaces the toast that otherwise shows a failure. */
   onError?: (error: ApiError) => void;
@@ -70,7 +78,8 @@ interface WriteOptions<Name extends RouteName> {
 
 /** A write, after which every list refreshes. Sending the same again after a lost answer does nothing twice. */
 export function useApiMutation<Name extends RouteName>(name: Name, options: WriteOptions<Name> = {}) {
-  const attempt = useRef<{content: string; idempotencyKey: string}>(null);
+  const ownAttempt = useRef<Attempt>(null);
+  const {attempt = ownAttempt} = options;
   return useMutation({
     mutationFn: async (input: ApiInput<Name>) => {
       const content = JSON.stringify(input);

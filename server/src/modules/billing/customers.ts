@@ -3,7 +3,11 @@ import type {Context} from '../../context';
 import type {Db} from '../../db';
 
 export async function requireCustomer(db: Db, partyId: string) {
-  const party = await db.selectFrom('parties').select(['kind', 'code', 'name']).where('id', '=', partyId).executeTakeFirst();
+  const party = await db
+    .selectFrom('parties')
+    .select(['kind', 'code', 'name'])
+    .where('id', '=', partyId)
+    .executeTakeFirst();
   if (!party) throw new DomainError('not_found');
   if (party.kind !== 'customer') throw new DomainError('not_a_customer');
   return party;

@@ -1,7 +1,8 @@
-import {DomainError, formatAmount, searchText, type CustomerBalance, type Debt, type Page} from '@wdm/domain';
+import {DomainError, formatAmount, type CustomerBalance, type Debt, type Page} from '@wdm/domain';
 import {sql} from 'kysely';
 import type {Context} from '../../context';
 import {toPage, type Db, type PageRequest} from '../../db';
+import {matchesWords} from '../catalogue/listing';
 import {readableParty, requireCustomer} from './customers';
 import {listInvoices, toInvoice} from './invoices';
 import {unpaidInvoices} from './ledger';
@@ -58,7 +59,7 @@ export async function listBalances(
     .select(['id', 'code', 'name', debt.as('debt'), credit.as('credit'), overdue.as('overdue')])
     .where('kind', '=', 'customer')
     .where(eb => eb.or([eb('archivedAt', 'is', null), eb(debt, '>', 0n), eb(credit, '>', 0n)]));
-  if (q) query = query.where(sql<boolean>`search like ${`%${searchText(q).replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`);
+  if (q) query = query.where(matchesWords('search', q));
   if (cursor) {
     const [, lastDebt, lastId] = BALANCE_CURSOR.exec(cursor) ?? [];
     if (!lastDebt || !lastId) throw new DomainError('invalid_input', {detail: 'cursor'});
@@ -72,5 +73,8 @@ export async function listBalances(
     .limit(limit + 1)
     .execute();
   const page = toPage(rows, limit, row => `${row.debt}:${row.id}`);
-  return {...page, items: page.items.map(row => ({partyId: row.id, code: row.code, name: row.name, ...figures(ctx, row)}))};
+  return {
+    ...page,
+    items: page.items.map(row => ({partyId: row.id, code: row.code, name: row.name, ...figures(ctx, row)})),
+  };
 }

@@ -20,7 +20,9 @@ async function nextNumber(db: Db, prefix: string): Promise<string> {
   const {value} = await db
     .insertInto('billing_counters')
     .values({prefix, value: 1n})
-    .onConflict(conflict => conflict.column('prefix').doUpdateSet(eb => ({value: eb('billing_counters.value', '+', 1n)})))
+    .onConflict(conflict =>
+      conflict.column('prefix').doUpdateSet(eb => ({value: eb('billing_counters.value', '+', 1n)})),
+    )
     .returning('value')
     .executeTakeFirstOrThrow();
   return `${prefix}-${String(value).padStart(6, '0')}`;

@@ -52,7 +52,10 @@ export async function settle(db: Db, {partyId, debt, credit}: BalanceRow, firstI
     const invoice = preferred ?? (await oldest.executeTakeFirstOrThrow());
     const source = await oldestCredit.executeTakeFirstOrThrow();
     const amount = min(invoice.total - invoice.paid, source.unapplied);
-    await db.insertInto('allocations').values({id: newId(), creditId: source.id, invoiceId: invoice.id, amount}).execute();
+    await db
+      .insertInto('allocations')
+      .values({id: newId(), creditId: source.id, invoiceId: invoice.id, amount})
+      .execute();
     await transfer(db, source.id, invoice.id, amount);
     left -= amount;
   }

@@ -1,6 +1,7 @@
 import {DomainError, formatQty, MAX_LABELS, parseQty, toGtin} from '@wdm/domain';
 import type {Context} from '../../context';
 import type {FileResponse} from '../../http/handlers';
+import {categoryIdsUnder} from '../catalogue/categoryTree';
 import {pdfFile} from './download';
 
 /** One label for each of a product's codes. A product without any gets its SKU, which scans as well. */
@@ -13,7 +14,7 @@ export async function getLabelSheet(
     .leftJoin('product_barcodes', 'product_barcodes.productId', 'products.id')
     .select(['name', 'sku', 'unit', 'code', 'packQty']);
   query = productId ? query.where('products.id', '=', productId) : query.where('archivedAt', 'is', null);
-  if (categoryId) query = query.where('categoryId', '=', categoryId);
+  if (categoryId) query = query.where('categoryId', 'in', await categoryIdsUnder(db, categoryId));
   const rows = await query
     .orderBy('search')
     .orderBy('packQty')

@@ -15,7 +15,16 @@ export async function listDocuments(
   ctx: Context,
   request: PageRequest & {orderId?: string; kind?: DocumentKind},
 ): Promise<Page<IssuedDocument>> {
-  let query = readableDocuments(ctx).select(['id', 'kind', 'number', 'orderId', 'orderCode', 'partyId', 'total', 'issuedAt']);
+  let query = readableDocuments(ctx).select([
+    'id',
+    'kind',
+    'number',
+    'orderId',
+    'orderCode',
+    'partyId',
+    'total',
+    'issuedAt',
+  ]);
   if (request.orderId) query = query.where('orderId', '=', request.orderId);
   if (request.kind) query = query.where('kind', '=', request.kind);
   const page = await pageById(query, request);

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {ScreenBody} from '../../../components/common';
 import {Banner, Button, IconButton, Row} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {OrderDocuments} from '../../documents/components/OrderDocuments';
 import {ActionSheet} from '../components/ActionSheet';
 import {DriverSheet} from '../components/DriverSheet';
 import {DueDateSheet} from '../components/DueDateSheet';
@@ -60,6 +61,7 @@ export function OrderDetail({order, onRefresh, onOpenOrder}: OrderDetailProps) {
           ))}
         </Section>
       )}
+      <OrderDocuments order={order} />
       <Timeline order={order} />
 
       {sheet === 'more' && <ActionSheet title={order.code} actions={others} onClose={close} />}

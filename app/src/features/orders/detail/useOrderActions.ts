@@ -4,6 +4,7 @@ import {useStrings} from '../../../i18n';
 import {showTab, useAppNavigation} from '../../../navigation/routes';
 import {useApiMutation} from '../../../services/queries';
 import {useUser} from '../../../store/session';
+import {openInCart} from '../../shop/openInCart';
 import type {SheetAction} from '../components/ActionSheet';
 import {strings as listStrings} from '../strings';
 import {availableActions, type ActionName} from './orderActions';
@@ -36,7 +37,8 @@ export function useOrderActions(order: Order, openSheet: (sheet: OrderSheet) => 
     if (confirmed) cancel.mutate(step);
   }
 
-  const openForm = (mode: 'edit' | 'amend' | 'repeat') => () => navigation.push('OrderForm', {orderId, mode});
+  const openForm = (mode: 'edit' | 'amend' | 'repeat') => () =>
+    role === 'customer' ? openInCart(order) : navigation.push('OrderForm', {orderId, mode});
 
   const actions: Record<ActionName, Omit<SheetAction, 'label'>> = {
     place: {icon: 'send', onPress: () => place.mutate(step)},

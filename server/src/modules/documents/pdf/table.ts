@@ -32,7 +32,8 @@ function placeColumns(columns: Column[]) {
 /** Repeats the column titles on each page, never splits a row, and returns where the table ends. */
 export async function drawTable(canvas: Canvas, table: Table, top: number): Promise<number> {
   const columns = placeColumns(table.columns);
-  const titlesHeight = Math.max(...columns.map(({title, width}) => heightOf(canvas, title, width, TITLE))) + 2 * PADDING;
+  const titlesHeight =
+    Math.max(...columns.map(({title, width}) => heightOf(canvas, title, width, TITLE))) + 2 * PADDING;
 
   const drawTitles = (y: number) => {
     canvas.rect(PAGE.left, y, CONTENT_WIDTH, titlesHeight).fill(INK.band);

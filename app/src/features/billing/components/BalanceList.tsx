@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {PagedList} from '../../../components/common';
+import {SearchField} from '../../../components/form';
+import {Card, Row, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {showDrawerScreen, useAppNavigation} from '../../../navigation/routes';
+import {usePagedQuery} from '../../../services/queries';
+import {refreshQueries} from '../../../services/queryClient';
+import {useFormat} from '../../../store/settings';
+import {useDebounced} from '../../../utils/useDebounced';
+import {strings} from '../strings';
+import {BalanceCard, BalanceRemarks} from './BalanceCard';
+import {useDebt} from './Statement';
+
+export function BalanceList() {
+  const t = useStrings(strings);
+  const tc = useStrings(common);
+  const {money} = useFormat();
+  const navigation = useAppNavigation();
+  const [search, setSearch] = useState('');
+  const q = useDebounced(search.trim()) || undefined;
+  const balances = usePagedQuery('listBalances', {query: {q}}, {keepPrevious: true});
+  const everyone = useDebt();
+  const addCustomers = {label: t('addCustomers'), onPress: () => showDrawerScreen('Customers')};
+  return (
+    <>
+      <SearchField label={t('searchCustomers')} value={search} onChange={setSearch} />
+      <PagedList
+        source={{...balances, refetch: refreshQueries}}
+        keyExtractor={balance => balance.partyId}
+        header={everyone && !q ? <BalanceCard label={t('owedByAll')} balance={everyone} /> : null}
+        renderItem={balance => (
+          <Card onPress={() => navigation.navigate('CustomerAccount', {partyId: balance.partyId})}>
+            <Row gap="md">
+              <Text grow weight="medium" numberOfLines={2}>
+                {balance.name}
+              </Text>
+              <Text weight="bold">{money(balance.total)}</Text>
+            </Row>
+            <BalanceRemarks balance={balance} />
+          </Card>
+        )}
+        empty={
+          q
+            ? {icon: 'search-off', title: tc('noMatches'), hint: tc('noMatchesHint')}
+            : {icon: 'storefront', title: t('noCustomers'), action: addCustomers}
+        }
+      />
+    </>
+  );
+}

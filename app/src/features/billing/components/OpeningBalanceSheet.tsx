@@ -1,0 +1,39 @@
+import {openingBalanceInput, type Invoice} from '@wdm/domain';
+import {Sheet} from '../../../components/common';
+import {DateField, useForm} from '../../../components/form';
+import {Button} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {useApiMutation} from '../../../services/queries';
+import {useFormat, useSettings} from '../../../store/settings';
+import {inCurrency} from '../amounts';
+import {strings} from '../strings';
+import {AmountField} from './AmountField';
+
+interface OpeningBalanceSheetProps {
+  partyId: string;
+  current: Invoice | null;
+  onClose: () => void;
+}
+
+export function OpeningBalanceSheet({partyId, current, onClose}: OpeningBalanceSheetProps) {
+  const t = useStrings(strings);
+  const saveLabel = useStrings(common)('save');
+  const {today} = useFormat();
+  const save = useApiMutation('setOpeningBalance', {onSuccess: onClose});
+  const form = useForm({
+    schema: inCurrency(openingBalanceInput, useSettings().currency),
+    initialValues: {amount: current?.total ?? '', dueDate: current?.dueDate ?? today()},
+    onSubmit: body => save.mutateAsync({params: {id: partyId}, body}),
+  });
+  return (
+    <Sheet
+      title={t('openingBalance')}
+      dirty={form.dirty}
+      onClose={onClose}
+      footer={<Button large label={saveLabel} busy={form.isSubmitting} onPress={form.submit} />}>
+      <AmountField hint={t('openingHint')} {...form.field('amount')} />
+      <DateField label={t('dueDate')} {...form.field('dueDate')} />
+    </Sheet>
+  );
+}

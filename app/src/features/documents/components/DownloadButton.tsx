@@ -1,0 +1,40 @@
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {IconButton} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import type {ApiInput} from '../../../services/api';
+import {useDownload, type FileRouteName} from '../../../services/downloads';
+import {TOUCH_TARGET, useColors} from '../../../theme';
+import {strings} from '../strings';
+
+interface DownloadButtonProps<Name extends FileRouteName> {
+  /** What is downloaded, for screen readers. */
+  name: string;
+  route: Name;
+  input: ApiInput<Name>;
+}
+
+/** Keyed by name, so that a spinner never follows a recycled row to another document. */
+export const DownloadButton = <Name extends FileRouteName>(props: DownloadButtonProps<Name>) => (
+  <Download key={props.name} {...props} />
+);
+
+function Download<Name extends FileRouteName>({name, route, input}: DownloadButtonProps<Name>) {
+  const t = useStrings(strings);
+  const loading = useStrings(common)('loading');
+  const {actionText} = useColors();
+  const download = useDownload(route);
+  if (download.isPending) return <ActivityIndicator aria-label={loading} color={actionText} style={styles.spinner} />;
+  return (
+    <IconButton
+      icon="download"
+      tone="actionText"
+      label={t('downloadNamed', {name})}
+      onPress={() => download.mutate(input)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: {width: TOUCH_TARGET, height: TOUCH_TARGET},
+});

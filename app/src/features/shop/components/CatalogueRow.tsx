@@ -1,0 +1,30 @@
+import {MAX_LINES, type CatalogueItem} from '@wdm/domain';
+import {toast} from '../../../components/common';
+import {Stepper} from '../../../components/form';
+import {Card, Column, Row, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {setCartQty, useCart} from '../../../store/cart';
+import {useFormat} from '../../../store/settings';
+import {strings} from '../strings';
+
+export function CatalogueRow({product}: {product: CatalogueItem}) {
+  const t = useStrings(strings);
+  const {money} = useFormat();
+  const {lines} = useCart();
+  const line = lines.find(({id}) => id === product.id);
+  const change = (qty: string) =>
+    !line && lines.length >= MAX_LINES ? toast.error(t('cartFull')) : setCartQty(product, qty);
+  return (
+    <Card>
+      <Row gap="md">
+        <Column grow gap="none">
+          <Text weight="medium">{product.name}</Text>
+          <Text size="small" tone="muted">
+            {t('perUnit', {price: money(product.price), unit: product.unit})}
+          </Text>
+        </Column>
+        <Stepper name={product.name} value={line?.qty ?? '0'} onChange={change} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import type {Category} from '@wdm/domain';
+import {Card, Column, Icon, Row, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {strings} from '../strings';
+
+export function CategoryRow({category, onOpen}: {category: Category; onOpen: (category: Category) => void}) {
+  const t = useStrings(strings);
+  return (
+    <Card onPress={() => onOpen(category)}>
+      <Row gap="md">
+        <Column grow gap="none">
+          <Text weight="medium">{category.name}</Text>
+          <Text size="small" tone="muted">
+            {t('products', {count: category.productCount})}
+          </Text>
+        </Column>
+        <Icon name="chevron-right" tone="muted" />
+      </Row>
+    </Card>
+  );
+}

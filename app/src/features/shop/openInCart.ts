@@ -1,0 +1,28 @@
+import {formatQty, parseQty, type Order} from '@wdm/domain';
+import {confirm} from '../../components/common';
+import {showTab} from '../../navigation/routes';
+import {changeCart, currentCart, EMPTY_CART, type CartLine} from '../../store/cart';
+import {strings} from './strings';
+
+/** A draft opens for editing. Any other order is copied, to be ordered again. */
+export async function openInCart(order: Order) {
+  const {id, code, revision, note} = order;
+  const cart = currentCart();
+  if (cart.draft?.id === id && order.status === 'draft' && cart.draft.revision === revision) return showTab('Cart');
+  const question = {
+    title: strings.t('replaceQuestion'),
+    message: strings.t('replaceHint', {code}),
+    confirmLabel: strings.t('replace'),
+  };
+  if (cart.lines.length > 0 && !(await confirm(question))) return;
+
+  // An order can hold one product twice, at two prices.
+  const lines = new Map<string, CartLine>();
+  for (const {productId, name, unit, unitPrice, qtyOrdered} of order.lines) {
+    const qty = formatQty(parseQty(qtyOrdered) + parseQty(lines.get(productId)?.qty ?? '0'));
+    lines.set(productId, {id: productId, name, unit, price: unitPrice, qty});
+  }
+  const editing = order.status === 'draft' && {note, draft: {id, code, revision}};
+  changeCart({...EMPTY_CART, lines: [...lines.values()], ...editing});
+  showTab('Cart');
+}

@@ -1,0 +1,92 @@
+import {defaultDueDate, MAX_NOTE_LENGTH} from '@wdm/domain';
+import {useState} from 'react';
+import {confirm, PagedList, Screen, toast} from '../../../components/common';
+import {TextField} from '../../../components/form';
+import {Banner, Button, Column, Remark, Row, ValueRow} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {common} from '../../../i18n/common';
+import {showTab} from '../../../navigation/routes';
+import {changeCart, EMPTY_CART, useCart} from '../../../store/cart';
+import {useFormat, useSettings} from '../../../store/settings';
+import {space, themedStyles} from '../../../theme';
+import {CartRow} from '../components/CartRow';
+import {strings} from '../strings';
+import {useCheckout} from '../useCheckout';
+import {usePricedCart} from '../usePricedCart';
+
+export function CartScreen() {
+  const t = useStrings(strings);
+  const tc = useStrings(common);
+  const styles = useStyles();
+  const format = useFormat();
+  const dueDate = defaultDueDate(new Date(), useSettings());
+  const cart = useCart();
+  const {lines, total, refetch} = usePricedCart(cart.lines);
+  const {send, busy} = useCheckout(cart, lines);
+  const [mistyped, setMistyped] = useState<Record<string, boolean>>({});
+  const blocked = lines.some(line => !line.available);
+
+  function checkOut(asDraft: boolean) {
+    const unclear = lines.find(line => mistyped[line.id]);
+    if (unclear) toast.error(t('checkQuantity', {name: unclear.name}));
+    else send(asDraft);
+  }
+
+  async function askToClear() {
+    if (await confirm({title: t('clearQuestion'), confirmLabel: t('clear'), danger: true})) changeCart(EMPTY_CART);
+  }
+
+  const afterLines = (
+    <Column style={styles.afterLines}>
+      <TextField
+        multiline
+        label={t('note')}
+        maxLength={MAX_NOTE_LENGTH}
+        value={cart.note}
+        onChange={note => changeCart({note})}
+      />
+      <Remark icon="local-shipping" tone="muted" text={t('delivery', {day: format.relativeDay(dueDate)})} />
+      <Row align="stretch">
+        <Button
+          grow
+          variant="outline"
+          label={t('saveDraft')}
+          disabled={blocked || busy}
+          onPress={() => checkOut(true)}
+        />
+        <Button grow variant="dangerOutline" label={t('clear')} onPress={askToClear} />
+      </Row>
+    </Column>
+  );
+  const footer = (
+    <>
+      <ValueRow strong label={tc('total')} value={format.money(total)} />
+      <Button large icon="send" label={t('place')} disabled={blocked} busy={busy} onPress={() => checkOut(false)} />
+    </>
+  );
+
+  return (
+    <Screen title={t('cart')} footer={lines.length > 0 && footer}>
+      {cart.draft && <Banner flush kind="info" text={t('editingDraft', {code: cart.draft.code})} />}
+      {blocked && <Banner flush kind="danger" text={t('removeUnavailable')} />}
+      {!blocked && lines.some(line => line.priceChanged) && <Banner flush kind="warning" text={t('pricesChanged')} />}
+      <PagedList
+        source={{items: lines, refetch}}
+        renderItem={line => (
+          <CartRow line={line} onValidChange={valid => setMistyped(current => ({...current, [line.id]: !valid}))} />
+        )}
+        footer={lines.length > 0 ? afterLines : null}
+        empty={{
+          icon: 'shopping-cart',
+          title: t('emptyCart'),
+          hint: t('emptyCartHint'),
+          action: {label: t('browse'), onPress: () => showTab('Catalogue')},
+        }}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  afterLines: {paddingTop: space.lg},
+}));
