@@ -71,6 +71,11 @@ export type StackParams = {
   ReturnForm: {orderId: string; entryId?: string};
 
   // Products, parties and prices
+  /** Without `productId`, a new product, which may start from a scanned code. */
+  ProductForm: {productId?: string; barcode?: string} | undefined;
+  PartyForm: {kind: PartyKind; partyId?: string} | undefined;
+  PartyPrices: {partyId: string};
+  PriceForm: {priceId?: string} | undefined;
 
   // Billing
   CustomerAccount: {partyId: string};

@@ -30,6 +30,15 @@ import {SyncScreen} from '../features/sync/screens/SyncScreen';
 import {useUnsentCount} from '../store/queue';
 
 // Products, parties and prices
+import {CustomersScreen, SuppliersScreen} from '../features/parties/screens/PartiesScreen';
+import {PartyFormScreen} from '../features/parties/screens/PartyFormScreen';
+import {PartyPricesScreen} from '../features/parties/screens/PartyPricesScreen';
+import {PriceFormScreen} from '../features/priceList/screens/PriceFormScreen';
+import {PriceListScreen} from '../features/priceList/screens/PriceListScreen';
+import {CategoriesScreen} from '../features/products/screens/CategoriesScreen';
+import {ProductFormScreen} from '../features/products/screens/ProductFormScreen';
+import {ProductsScreen} from '../features/products/screens/ProductsScreen';
+import {SettingsScreen} from '../features/settings/screens/SettingsScreen';
 
 // Ordering and billing
 import {CustomerAccountScreen} from '../features/billing/screens/CustomerAccountScreen';
@@ -60,6 +69,12 @@ export const menuScreens: MenuScreens = {
   Sync: {component: SyncScreen, useBadge: useUnsentCount},
 
   // Products, parties and prices
+  Products: {component: ProductsScreen},
+  Categories: {component: CategoriesScreen},
+  Customers: {component: CustomersScreen},
+  Suppliers: {component: SuppliersScreen},
+  Settings: {component: SettingsScreen},
+  PriceList: {component: PriceListScreen},
 
   // Ordering and billing
   Catalogue: {component: CatalogueScreen},
@@ -93,6 +108,10 @@ export const pushedScreens: PushedScreens = {
   ReturnForm: {component: ReturnFormScreen, path: 'orders/:orderId/return', roles: ['driver', 'manager']},
 
   // Products, parties and prices
+  ProductForm: {component: ProductFormScreen, path: 'product-form', roles: ['manager']},
+  PartyForm: {component: PartyFormScreen, path: 'company-form', roles: ['manager']},
+  PartyPrices: {component: PartyPricesScreen, path: 'companies/:partyId/prices', roles: ['manager']},
+  PriceForm: {component: PriceFormScreen, path: 'price-form', roles: ['supplier']},
 
   // Ordering and billing
   CustomerAccount: {component: CustomerAccountScreen, path: 'payments/:partyId', roles: ['manager']},

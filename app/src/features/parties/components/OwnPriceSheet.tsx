@@ -1,0 +1,52 @@
+import {customerPriceInput, PRICE_DECIMALS, type PartyProduct} from '@wdm/domain';
+import {Sheet} from '../../../components/common';
+import {NumberField} from '../../../components/form';
+import {Button} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useApiMutation} from '../../../services/queries';
+import {useFormat, useSettings} from '../../../store/settings';
+import {SaveButton} from '../../records/SaveButton';
+import {QUIET, useRecordForm} from '../../records/useRecordForm';
+import {strings} from '../strings';
+
+interface OwnPriceSheetProps {
+  partyId: string;
+  product: PartyProduct;
+  onClose: () => void;
+}
+
+export function OwnPriceSheet({partyId, product, onClose}: OwnPriceSheetProps) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const {currency} = useSettings();
+  const params = {id: partyId, productId: product.id};
+  const set = useApiMutation('setCustomerPrice', QUIET);
+  const remove = useApiMutation('removeCustomerPrice', {onSuccess: onClose});
+  const form = useRecordForm({
+    schema: customerPriceInput,
+    initialValues: {price: product.ownPrice ?? ''},
+    save: body => set.mutateAsync({params, body}),
+    onSaved: onClose,
+  });
+  return (
+    <Sheet title={product.name} dirty={form.dirty} onClose={onClose} footer={<SaveButton form={form} />}>
+      <NumberField
+        autoFocus
+        label={t('pricePer', {unit: product.unit})}
+        hint={t('salePrice', {price: format.money(product.salePrice)})}
+        suffix={currency}
+        decimals={PRICE_DECIMALS}
+        onSubmitEditing={form.submit}
+        {...form.field('price')}
+      />
+      {product.ownPrice !== null && (
+        <Button
+          variant="outline"
+          label={t('useSalePrice')}
+          busy={remove.isPending}
+          onPress={() => remove.mutate({params})}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,110 @@
+import {currencyDecimals, partyInput, type Party, type PartyKind} from '@wdm/domain';
+import {Screen} from '../../../components/common';
+import {NumberField, TextField, useLeaveGuard} from '../../../components/form';
+import {Card, Icon, ListRow} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useAppNavigation, useParams} from '../../../navigation/routes';
+import {useApiMutation, useApiQuery} from '../../../services/queries';
+import {useSettings} from '../../../store/settings';
+import {ArchiveButton} from '../../records/ArchiveButton';
+import {EditScreen} from '../../records/EditScreen';
+import {SaveButton} from '../../records/SaveButton';
+import {QUIET, useRecordForm} from '../../records/useRecordForm';
+import {strings} from '../strings';
+
+export function PartyFormScreen() {
+  const t = useStrings(strings);
+  const params = useParams<'PartyForm'>();
+  const partyId = params?.partyId ?? '';
+  const kind = params?.kind === 'supplier' ? 'supplier' : 'customer';
+  const query = useApiQuery('getParty', {params: {id: partyId}}, {enabled: partyId !== ''});
+  return (
+    <EditScreen title={t(`${kind}.edit`)} isNew={!partyId} query={query}>
+      {party => <PartyForm party={party} kind={party?.kind ?? kind} />}
+    </EditScreen>
+  );
+}
+
+function PartyForm({party, kind}: {party?: Party; kind: PartyKind}) {
+  const t = useStrings(strings);
+  const {currency, paymentTermsDays} = useSettings();
+  const navigation = useAppNavigation();
+  const create = useApiMutation('createParty', QUIET);
+  const update = useApiMutation('updateParty', QUIET);
+  const form = useRecordForm({
+    schema: partyInput,
+    initialValues: {
+      name: party?.name ?? '',
+      code: party?.code ?? '',
+      address: party?.address ?? '',
+      phone: party?.phone ?? '',
+      paymentTermsDays: String(party?.paymentTermsDays ?? ''),
+      creditLimit: party?.creditLimit ?? '',
+    },
+    toInput: values => ({
+      ...values,
+      kind,
+      paymentTermsDays: values.paymentTermsDays ? Number(values.paymentTermsDays) : null,
+      creditLimit: values.creditLimit || null,
+    }),
+    save: body => (party ? update.mutateAsync({params: {id: party.id}, body}) : create.mutateAsync({body})),
+    refusals: {party_code_taken: 'code', amount_decimals: 'creditLimit'},
+    onSaved: () => {
+      release();
+      navigation.goBack();
+    },
+  });
+  const release = useLeaveGuard(form.dirty);
+
+  return (
+    <Screen scroll title={t(`${kind}.${party ? 'edit' : 'new'}`)} footer={<SaveButton form={form} />}>
+      {party && (
+        <Card onPress={() => navigation.navigate('PartyPrices', {partyId: party.id})}>
+          <ListRow
+            icon="sell"
+            title={t(`${kind}.prices`)}
+            subtitle={t(`${kind}.pricesHint`)}
+            trailing={<Icon name="chevron-right" tone="muted" />}
+          />
+        </Card>
+      )}
+      <TextField label={t('name')} autoCapitalize="words" {...form.field('name')} />
+      <TextField
+        label={t('code')}
+        hint={t('codeHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.field('code')}
+      />
+      <TextField label={t('address')} multiline {...form.field('address')} />
+      <TextField label={t('phone')} keyboardType="phone-pad" {...form.field('phone')} />
+      {kind === 'customer' && (
+        <>
+          <NumberField
+            label={t('terms')}
+            hint={t('termsHint', {days: paymentTermsDays})}
+            suffix={t('days')}
+            decimals={0}
+            {...form.field('paymentTermsDays')}
+          />
+          <NumberField
+            label={t('creditLimit')}
+            hint={t('creditLimitHint')}
+            suffix={currency}
+            decimals={currencyDecimals(currency)}
+            {...form.field('creditLimit')}
+          />
+        </>
+      )}
+      {party && (
+        <ArchiveButton
+          route="updateParty"
+          record={party}
+          consequence={t('archiveParty')}
+          dirty={form.dirty}
+          onDone={navigation.goBack}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import {barcodeInput, type ProductDetail} from '@wdm/domain';
+import {useState} from 'react';
+import {confirm, Sheet} from '../../../components/common';
+import {NumberField} from '../../../components/form';
+import {Button, Card, IconButton, ListRow, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useApiMutation} from '../../../services/queries';
+import {useFormat} from '../../../store/settings';
+import {SaveButton} from '../../records/SaveButton';
+import {QUIET, useRecordForm} from '../../records/useRecordForm';
+import {strings} from '../strings';
+import {BarcodeField} from './BarcodeField';
+
+export function BarcodesCard({product}: {product: ProductDetail}) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const [adding, setAdding] = useState(false);
+  const removal = useApiMutation('removeBarcode');
+
+  async function remove(barcodeId: string, code: string) {
+    const question = {title: t('removeBarcode', {code}), message: t('removeBarcodeMessage'), confirmLabel: t('remove')};
+    if (await confirm({...question, danger: true})) removal.mutate({params: {id: product.id, barcodeId}});
+  }
+
+  return (
+    <Card>
+      <Text role="heading" aria-level={2} weight="bold">
+        {t('barcodes')}
+      </Text>
+      {product.barcodes.length === 0 && <Text tone="muted">{t('noBarcodes')}</Text>}
+      {product.barcodes.map(({id, code, packQty}) => (
+        <ListRow
+          key={id}
+          title={code}
+          subtitle={t('counts', {qty: format.qty(packQty, product.unit)})}
+          trailing={
+            <IconButton icon="delete-outline" label={t('removeBarcode', {code})} onPress={() => remove(id, code)} />
+          }
+        />
+      ))}
+      <Button variant="outline" icon="add" label={t('addBarcode')} onPress={() => setAdding(true)} />
+      {adding && <BarcodeSheet product={product} onClose={() => setAdding(false)} />}
+    </Card>
+  );
+}
+
+function BarcodeSheet({product, onClose}: {product: ProductDetail; onClose: () => void}) {
+  const t = useStrings(strings);
+  const add = useApiMutation('addBarcode', QUIET);
+  const form = useRecordForm({
+    schema: barcodeInput,
+    initialValues: {code: '', packQty: '1'},
+    save: body => add.mutateAsync({params: {id: product.id}, body}),
+    refusals: {barcode_taken: 'code'},
+    onSaved: onClose,
+  });
+  return (
+    <Sheet title={t('addBarcode')} dirty={form.dirty} onClose={onClose} footer={<SaveButton form={form} />}>
+      <BarcodeField label={t('barcode')} {...form.field('code')} />
+      <NumberField label={t('packQty')} hint={t('packQtyHint')} suffix={product.unit} {...form.field('packQty')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,106 @@
+import {settingsSchema, type Settings} from '@wdm/domain';
+import {getCalendars} from 'expo-localization';
+import {useEffect, useEffectEvent} from 'react';
+import {Screen} from '../../../components/common';
+import {NumberField, TextField, useLeaveGuard} from '../../../components/form';
+import {Button, Remark} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {useApiMutation} from '../../../services/queries';
+import {useSettings} from '../../../store/settings';
+import {SaveButton} from '../../records/SaveButton';
+import {QUIET, useRecordForm} from '../../records/useRecordForm';
+import {WeekdaysField} from '../components/WeekdaysField';
+import {strings} from '../strings';
+
+const toValues = (settings: Settings) => ({
+  ...settings,
+  cutOffTime: settings.cutOffTime ?? '',
+  paymentTermsDays: String(settings.paymentTermsDays),
+});
+
+/** Takes 9:30, 9.30, 9h30 and 0930 alike. */
+const toClockTime = (typed: string) =>
+  typed
+    .trim()
+    .replace(/^(\d{1,2})[:.h]?(\d\d)$/, (_, hour: string, minute: string) => `${hour.padStart(2, '0')}:${minute}`);
+
+export function SettingsScreen() {
+  const t = useStrings(strings);
+  const settings = useSettings();
+  const update = useApiMutation('updateSettings', QUIET);
+  const form = useRecordForm({
+    schema: settingsSchema,
+    initialValues: toValues(settings),
+    toInput: values => ({
+      ...values,
+      currency: values.currency.trim().toUpperCase(),
+      cutOffTime: toClockTime(values.cutOffTime) || null,
+      paymentTermsDays: values.paymentTermsDays ? Number(values.paymentTermsDays) : undefined,
+    }),
+    save: body => update.mutateAsync({body}),
+    refusals: {currency_fixed: 'currency', amount_decimals: 'currency'},
+    onSaved: show,
+  });
+  useLeaveGuard(form.dirty);
+
+  function show(saved: Settings): void {
+    form.resetForm({values: toValues(saved)});
+  }
+
+  // This screen stays mounted behind the others, and another manager may change the settings meanwhile.
+  const follow = useEffectEvent((latest: Settings) => form.dirty || show(latest));
+  useEffect(() => {
+    follow(settings);
+  }, [settings]);
+
+  const deviceZone = getCalendars()[0].timeZone;
+  const footer = (
+    <>
+      {form.dirty && form.isValid && <Remark icon="edit" tone="muted" text={t('unsaved')} />}
+      <SaveButton form={form} />
+    </>
+  );
+  return (
+    <Screen scroll title={t('title')} footer={footer}>
+      <TextField label={t('name')} hint={t('nameHint')} autoCapitalize="words" {...form.field('name')} />
+      <TextField label={t('address')} multiline {...form.field('address')} />
+      <TextField
+        label={t('currency')}
+        hint={t('currencyHint')}
+        maxLength={3}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.field('currency')}
+      />
+      <TextField
+        label={t('timeZone')}
+        hint={t('timeZoneHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.field('timeZone')}
+      />
+      {deviceZone && deviceZone !== form.values.timeZone ? (
+        <Button
+          variant="outline"
+          icon="public"
+          label={t('useDeviceZone', {zone: deviceZone})}
+          onPress={() => form.setFieldValue('timeZone', deviceZone)}
+        />
+      ) : null}
+      <WeekdaysField label={t('deliveryDays')} {...form.field('deliveryDays')} />
+      <TextField
+        label={t('cutOffTime')}
+        hint={t('cutOffHint')}
+        keyboardType="numbers-and-punctuation"
+        {...form.field('cutOffTime')}
+      />
+      <NumberField
+        label={t('terms')}
+        hint={t('termsHint')}
+        suffix={t('days')}
+        decimals={0}
+        {...form.field('paymentTermsDays')}
+      />
+    </Screen>
+  );
+}
