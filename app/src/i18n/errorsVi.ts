@@ -28,7 +28,6 @@ export const errorsVi: Partial<Record<ErrorCode, string>> = {
   party_code_taken: 'Mã này đã thuộc về {{party}}',
   not_a_customer: 'Hãy chọn một khách hàng',
   price_date_taken: 'Sản phẩm này đã có giá từ ngày đó. Hãy sửa dòng giá ấy',
-  stock_too_large: 'Tồn kho phải nhỏ hơn 1.000.000.000.000',
 
   code_not_recognised: 'Không nhận ra mã',
 

@@ -5,7 +5,7 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {StackNavigationProp} from '@react-navigation/stack';
-import type {Breakdown, CauseKind, DayRange, Role} from '@wdm/domain';
+import type {PartyKind, Breakdown, CauseKind, DayRange, Role} from '@wdm/domain';
 import type {FigureName, RecordScope} from '../features/reports/figures';
 
 export type TabParams = {

@@ -7,7 +7,8 @@ const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
 export function WeekdaysField({label, value, onChange, error}: FieldBinding<number[]> & {label: string}) {
   const t = useStrings(strings);
-  const toggle = (day: number) => onChange(value.includes(day) ? value.filter(other => other !== day) : [...value, day].sort());
+  const toggle = (day: number) =>
+    onChange(value.includes(day) ? value.filter(other => other !== day) : [...value, day].sort());
   return (
     <Field label={label} error={error}>
       <Row wrap gap="xs" role="group" aria-label={label}>
