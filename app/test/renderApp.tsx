@@ -13,6 +13,11 @@ configure({asyncUtilTimeout: 20_000});
 queryClient.setQueryDefaults([], {gcTime: Infinity});
 queryClient.setMutationDefaults([], {gcTime: Infinity});
 
+// The server answers in its own time, which no `act` can wrap. Tests wait with `findBy`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   cleanup();
   await endSession();
