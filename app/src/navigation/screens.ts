@@ -53,6 +53,15 @@ import {OrdersToMeScreen, useNewOrderCount} from '../features/supplier/screens/O
 import {useCartSize} from '../store/cart';
 
 // Production and reports
+import {FinishProductionScreen} from '../features/production/screens/FinishProductionScreen';
+import {ProductionFormScreen} from '../features/production/screens/ProductionFormScreen';
+import {ProductionOrderScreen} from '../features/production/screens/ProductionOrderScreen';
+import {ProductionScreen, useOverdueRuns} from '../features/production/screens/ProductionScreen';
+import {FinishedRunsScreen} from '../features/reports/screens/FinishedRunsScreen';
+import {ReportBreakdownScreen} from '../features/reports/screens/ReportBreakdownScreen';
+import {ReportRecordsScreen} from '../features/reports/screens/ReportRecordsScreen';
+import {ReportsScreen} from '../features/reports/screens/ReportsScreen';
+import {StockMovementsScreen} from '../features/reports/screens/StockMovementsScreen';
 
 export const menuScreens: MenuScreens = {
   Profile: {component: ProfileScreen},
@@ -87,6 +96,8 @@ export const menuScreens: MenuScreens = {
   Payments: {component: PaymentsScreen},
 
   // Production and reports
+  Production: {component: ProductionScreen, useBadge: useOverdueRuns},
+  Reports: {component: ReportsScreen},
 };
 
 export const pushedScreens: PushedScreens = {
@@ -117,6 +128,13 @@ export const pushedScreens: PushedScreens = {
   CustomerAccount: {component: CustomerAccountScreen, path: 'payments/:partyId', roles: ['manager']},
 
   // Production and reports
+  ProductionOrder: {component: ProductionOrderScreen, path: 'production/:runId', roles: ['manager']},
+  ProductionForm: {component: ProductionFormScreen, path: 'production-form', roles: ['manager']},
+  FinishProduction: {component: FinishProductionScreen, path: 'production/:runId/finish', roles: ['manager']},
+  ReportRecords: {component: ReportRecordsScreen, path: 'reports/figures/:figure/:from/:to', roles: ['manager']},
+  ReportBreakdown: {component: ReportBreakdownScreen, path: 'reports/breakdowns/:table/:from/:to', roles: ['manager']},
+  FinishedRuns: {component: FinishedRunsScreen, path: 'reports/runs/:productId/:from/:to', roles: ['manager']},
+  StockMovements: {component: StockMovementsScreen, path: 'reports/stock/:productId/:from/:to', roles: ['manager']},
 };
 
 /** Mounted once for as long as somebody is signed in, whatever the screen. */

@@ -5,9 +5,9 @@ import {Button, IconButton, Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
+import {useDownload} from '../../../services/downloads';
 import {useApiMutation, useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
-import {useDownload} from '../../documents/useDownload';
 import {ActionSheet, type SheetAction} from '../../orders/components/ActionSheet';
 import {isShort, RunDetails} from '../components/RunDetails';
 import {strings} from '../strings';
@@ -41,7 +41,7 @@ function RunMenu({order}: {order: ProductionOrder}) {
   const navigation = useAppNavigation();
   const [open, setOpen] = useState(false);
   const {id, code, status} = order;
-  const slip = useDownload();
+  const slip = useDownload('productionSlip');
   const remove = useApiMutation('deleteProductionOrder', {
     onSuccess: () => {
       toast.success(t('deleted', {code}));
@@ -54,9 +54,7 @@ function RunMenu({order}: {order: ProductionOrder}) {
     if (await confirm({...question, danger: true})) remove.mutate({params: {id}});
   }
 
-  const actions: SheetAction[] = [
-    {label: t('slip'), icon: 'print', onPress: () => slip.download('productionSlip', {params: {id}})},
-  ];
+  const actions: SheetAction[] = [{label: t('slip'), icon: 'print', onPress: () => slip.mutate({params: {id}})}];
   if (productionAllows(status, 'edit')) {
     actions.unshift({
       label: shared('edit'),

@@ -1,10 +1,10 @@
 import {SHORTFALL_REASONS, type CauseKind, type CauseRow, type DayRange} from '@wdm/domain';
 import {Button, Column, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
+import {strings as deliveryStrings} from '../../deliveries/strings';
 import {Section} from '../../orders/detail/Section';
 import {strings} from '../strings';
 
@@ -17,10 +17,10 @@ interface CausesProps {
 
 export function CauseLine({of, range, row: {cause, lines, value}}: CausesProps & {row: CauseRow}) {
   const t = useStrings(strings);
-  const shared = useStrings(common);
+  const deliveries = useStrings(deliveryStrings);
   const navigation = useAppNavigation();
   const known = SHORTFALL_REASONS.find(reason => reason === cause);
-  const name = known ? shared(`shortfall.${known}`) : cause || t('noCause');
+  const name = known ? deliveries(`reason.${known}`) : cause || t('noCause');
   return (
     <ListRow
       title={name}

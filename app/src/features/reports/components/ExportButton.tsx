@@ -2,7 +2,7 @@ import {EXPORT_FORMATS, type reportRoutes, type RouteInput} from '@wdm/domain';
 import {useState} from 'react';
 import {IconButton, type Tone} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {useDownload} from '../../documents/useDownload';
+import {useDownload} from '../../../services/downloads';
 import {ActionSheet} from '../../orders/components/ActionSheet';
 import {strings} from '../strings';
 
@@ -14,12 +14,12 @@ const OPERATIONS_HINTS = {xlsx: 'wholeWorkbook', csv: 'figuresOnly'} as const;
 export function ExportButton({query, tone}: {query: ExportQuery; tone?: Tone}) {
   const t = useStrings(strings);
   const [open, setOpen] = useState(false);
-  const {download, busy} = useDownload();
+  const {mutate: download, isPending: busy} = useDownload('exportReport');
   const actions = EXPORT_FORMATS.map(format => ({
     label: t(`format.${format}`),
     icon: ICONS[format],
     hint: query.table === 'operations' ? t(OPERATIONS_HINTS[format]) : undefined,
-    onPress: () => download('exportReport', {query: {...query, format}}),
+    onPress: () => download({query: {...query, format}}),
   }));
   return (
     <>

@@ -53,7 +53,7 @@ export function PeriodChips({period, onChange}: {period: Period; onChange: (peri
   const choices = [first, second, third, 'custom', ...others] as const;
   return (
     <>
-      <Chips
+      <Chips<ReportPreset | 'custom'>
         label={t('period')}
         options={choices.map(value => ({value, label: t(`preset.${value}`)}))}
         value={typeof period === 'string' ? period : 'custom'}
