@@ -1,4 +1,5 @@
 import {Command} from 'commander';
+import {addImportCommands} from './importCommands';
 import {addAccountCommands} from './accountCommands';
 
 // The database, its journal and every backup are readable by their owner only.
@@ -13,6 +14,7 @@ program
   .action(async () => (await import('./serve')).serve());
 
 addAccountCommands(program);
+addImportCommands(program);
 
 program
   .command('audit')
