@@ -50,7 +50,8 @@ export async function completeDelivery(
   const short = lines.filter(line => line.qtyShort > 0n);
   const handedOver = lines.filter(line => line.qtyDelivered > 0n);
 
-  await saveLines(ctx.db, lines, ['qtyDelivered', 'deliveredAmount']);
+  const rows = lines.map(({qtyShort: _short, shortfallReason: _reason, ...row}) => row);
+  await saveLines(ctx.db, rows, ['qtyDelivered', 'deliveredAmount']);
   const order = await changeOrder(
     ctx,
     before,
