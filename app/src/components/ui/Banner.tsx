@@ -18,15 +18,16 @@ interface BannerProps {
   action?: {label: string; onPress: () => void};
   /** Square corners, to run from edge to edge. */
   flush?: boolean;
+  maxLines?: number;
 }
 
-export function Banner({kind, text, icon = KINDS[kind].icon, action, flush}: BannerProps) {
+export function Banner({kind, text, icon = KINDS[kind].icon, action, flush, maxLines}: BannerProps) {
   const styles = useStyles();
   const backgroundColor = useColors()[KINDS[kind].fill];
   return (
     <Row role="alert" style={[styles.banner, !flush && styles.rounded, {backgroundColor}]}>
       <Icon name={icon} size={18} tone="onFill" />
-      <Text grow size="small" weight="medium" tone="onFill" style={styles.text}>
+      <Text grow size="small" weight="medium" tone="onFill" numberOfLines={maxLines} style={styles.text}>
         {text}
       </Text>
       {action && (

@@ -157,7 +157,7 @@ export const strings = defineStrings('scanning', {
       wrongGoods: 'Không có trong đơn này: {{name}}',
       scanAgain: 'Mã mới của {{name}}. Hãy quét lại',
       unusableLabel: 'Không tính được số lượng trên nhãn này. Hãy nhập cho {{name}}',
-      setAll: 'Đặt tất cả như dự kiến',
+      setAll: 'Tất cả đều đủ',
       startAgain: 'Xóa hết số đã đếm',
       allSet: {
         expected: 'Đã đặt tất cả như dự kiến',

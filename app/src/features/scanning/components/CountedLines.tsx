@@ -3,7 +3,7 @@ import {memo, useEffect, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {PagedList} from '../../../components/common';
 import {Stepper} from '../../../components/form';
-import {Chip, Divider, Row, Text} from '../../../components/ui';
+import {Chip, Divider, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {radius, space, themedStyles} from '../../../theme';
 import type {Tally} from '../count/Tally';
@@ -20,7 +20,7 @@ interface CountedLinesProps {
  * The line scanned last leaves the list and stands above it. It is always in view, in the same place,
  * and a scan never scrolls or redraws the list.
  */
-export const CountedLines = memo(function CountedLines({lines, tally}: CountedLinesProps) {
+export const CountedLines = memo(function CountedLines({lines, tally, note}: CountedLinesProps & {note: string}) {
   const t = useStrings(strings);
   // Sorted when asked, not as counts change: a row must not move from under a finger.
   const [sorted, setSorted] = useState<{lines: readonly OrderLine[]; of: Tally} | null>(null);
@@ -36,12 +36,21 @@ export const CountedLines = memo(function CountedLines({lines, tally}: CountedLi
         key={String(isSorted)}
         look="flush"
         source={{items: isSorted ? sorted.lines : lines}}
+        header={note ? <Note text={note} /> : null}
         renderItem={line => <ListedLine line={line} tally={tally} />}
         empty={{icon: 'inventory', title: t('check.noLines')}}
       />
     </>
   );
 });
+
+function Note({text}: {text: string}) {
+  return (
+    <View style={useStyles().note}>
+      <Remark icon="sticky-note-2" tone="text" text={text} />
+    </View>
+  );
+}
 
 interface ProgressProps {
   tally: Tally;
@@ -111,6 +120,7 @@ function CountField({line, tally, highlighted}: {line: OrderLine; tally: Tally; 
 
 const useStyles = themedStyles(colors => ({
   progress: {paddingHorizontal: space.lg, paddingBottom: space.sm, backgroundColor: colors.surface},
+  note: {paddingHorizontal: space.lg, paddingVertical: space.sm},
   progressWords: {minHeight: 40},
   track: {height: 6, borderRadius: radius.round, backgroundColor: colors.divider, overflow: 'hidden'},
   bar: {height: 6, borderRadius: radius.round, backgroundColor: colors.success},

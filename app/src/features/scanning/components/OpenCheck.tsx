@@ -66,10 +66,10 @@ export function OpenCheck({order, tally, codes, onReloadCodes}: OpenCheckProps) 
         active={useIsFocused()}
         paused={sheet !== null || confirm.busy}
         hint={t('hint.goods')}
-        notice={notice && <Banner {...notice} />}
+        notice={notice && <Banner {...notice} maxLines={2} />}
         onCode={scan}
       />
-      <CountedLines lines={order.lines} tally={tally} />
+      <CountedLines lines={order.lines} note={order.note} tally={tally} />
 
       <Sheet visible={sheet === 'menu'} title={order.code} onClose={close}>
         <ListRow icon="done-all" title={t('check.setAll')} onPress={closeAnd(() => setAll('expected'))} />

@@ -17,6 +17,7 @@ export function useConfirmCheck(order: Order, tally: Tally) {
       forgetSavedCounts(user.id, id);
       const outcome = type === 'purchase' ? 'received' : driver ? 'assigned' : 'loaded';
       toast.success(strings.t(`confirm.${outcome}`, {code, driver}));
+      if (!navigation.isFocused()) return;
       // A load without a driver goes on to its order, where assigning is the next action.
       if (stageOf(checked) === 'to_assign') navigation.popTo('Order', {orderId: id});
       else navigation.goBack();

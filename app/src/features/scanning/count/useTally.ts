@@ -9,7 +9,10 @@ import {Tally} from './Tally';
 const warnNotKept = () => toast.error(strings.t('check.notKept'));
 
 /** The order's count, picked up where it was left. Null until the device has been read. */
-export function useTally({id, lines}: Order): Tally | null {
+export function useTally(order: Order): Tally | null {
+  // Lines also carry live stock figures. Only a new revision may interrupt a count.
+  const [{id, lines, revision}, setCountedOrder] = useState(order);
+  if (revision !== order.revision) setCountedOrder(order);
   const userId = useUser().id;
   const [saved, setSaved] = useState<SavedCounts | null>(null);
   useEffect(() => {

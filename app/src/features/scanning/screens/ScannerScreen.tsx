@@ -42,12 +42,18 @@ export function ScannerScreen() {
     }
   }
 
+  function attach() {
+    toast.clear();
+    setAttaching(unknown);
+  }
+
   const offer = unknown && (
     <Banner
       kind="info"
       icon="qr-code"
-      text={unknown.text.slice(0, SHOWN_LENGTH)}
-      action={{label: t('attach.offer'), onPress: () => setAttaching(unknown)}}
+      text={unknown.text}
+      maxLines={2}
+      action={{label: t('attach.offer'), onPress: attach}}
     />
   );
   return (
@@ -71,5 +77,3 @@ export function ScannerScreen() {
     </Screen>
   );
 }
-
-const SHOWN_LENGTH = 40;

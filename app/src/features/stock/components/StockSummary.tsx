@@ -33,7 +33,11 @@ export function StockSummary({product}: {product: ProductDetail}) {
         <Divider />
         <ValueRow label={t('product.price')} value={format.money(product.salePrice)} />
         {product.barcodes.map(({id, code, packQty}) => (
-          <ValueRow key={id} label={t('product.codeOf', {qty: qty(packQty)})} value={code} />
+          <ValueRow
+            key={id}
+            label={packQty === '1' ? t('product.code') : t('product.codeOf', {qty: qty(packQty)})}
+            value={code}
+          />
         ))}
       </Card>
       <Text role="heading" weight="bold">

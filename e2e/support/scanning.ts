@@ -1,0 +1,25 @@
+import {expect, type Page} from '@playwright/test';
+import type {TestServer} from '../../server/test/harness';
+import {field, shown} from './screen';
+
+export const counted = (page: Page, name: string) => field(page, `Counted ${name}`);
+
+/** What a keyboard-style scanner sends. */
+export async function scanWithHardware(page: Page, code: string) {
+  await page.keyboard.type(code);
+  await page.keyboard.press('Enter');
+}
+
+export const expectCounting = (page: Page) => expect(shown(page, /^\d+ of \d+ lines? match/)).toBeVisible();
+
+/** An acknowledged purchase from the server's supplier, at 2.00 a unit. */
+export async function orderFromSupplier({manager, supplier}: TestServer, lines: [{id: string}, string][]) {
+  const {id} = await manager.createOrder({
+    body: {
+      type: 'purchase',
+      partyId: supplier.user.partyId!,
+      lines: lines.map(([product, qty]) => ({productId: product.id, qty, unitPrice: '2.00'})),
+    },
+  });
+  return manager.acknowledgeOrder({params: {id}, body: {}});
+}
