@@ -58,6 +58,18 @@ test.concurrent.for([
   check(await closed).toBe('io server disconnect');
 });
 
+test('disabling a driver names their open deliveries', async () => {
+  const {manager, customer} = server;
+  const driver = await server.addUser('driver');
+  const {id: categoryId} = await manager.createCategory({body: {name: 'Goods'}});
+  const product = await manager.createProduct({body: {sku: 'A', name: 'A', categoryId, unit: 'kg', salePrice: '1'}});
+  const {id, code, lines, dueDate} = await customer.createOrder({body: {lines: [{productId: product.id, qty: '1'}]}});
+  await manager.checkOrder({params: {id}, body: {lines: [{lineId: lines[0].id, qtyCounted: '1'}]}});
+  await manager.assignOrder({params: {id}, body: {driverId: driver.user.id}});
+  const {stdout} = await wdm(['user', 'disable', driver.user.username]);
+  expect(stdout).toContain(`${code}  due ${dueDate}  ${customer.user.partyName}`);
+});
+
 test('enabling an account lets it sign in, and does not revive its old token', async () => {
   const driver = await server.addUser('driver');
   await json('user', 'disable', driver.user.email);

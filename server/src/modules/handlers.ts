@@ -13,7 +13,7 @@ import {reportHandlers} from './reports/routes';
 import {settingsHandlers} from './settings/routes';
 import {stockHandlers} from './stock/routes';
 
-export const handlers: Partial<Handlers<Routes>> = {
+export const handlers: Handlers<Routes> = {
   ...accountHandlers,
   ...settingsHandlers,
   ...catalogueHandlers,
