@@ -34,6 +34,7 @@ export const deliveriesQuery = (driverId: string) =>
     persister: undefined,
     // Socket events and the queue refresh it. Opening a screen need not download the day again.
     staleTime: 60_000,
+    refetchOnReconnect: 'always',
     queryFn: async ({signal}) => {
       const orders = await fetchDeliveries();
       if (signal.aborted) return orders;

@@ -46,6 +46,8 @@ export const strings = defineStrings('deliveries', {
     nothingDelivered: 'Nothing delivered. All of it comes {{day}}.',
     linesShort_one: '1 line short. The rest comes {{day}}.',
     linesShort_other: '{{count}} lines short. The rest comes {{day}}.',
+    wasShort_one: '1 line was short',
+    wasShort_other: '{{count}} lines were short',
     submit: 'Submit delivery',
     done: {
       sent: 'Delivered',
@@ -118,6 +120,7 @@ export const strings = defineStrings('deliveries', {
     allDelivered: 'Đã giao đủ',
     nothingDelivered: 'Chưa giao được gì. Toàn bộ sẽ giao {{day}}.',
     linesShort_other: 'Thiếu {{count}} dòng. Phần còn lại giao {{day}}.',
+    wasShort_other: 'Đã giao thiếu {{count}} dòng',
     submit: 'Xác nhận giao hàng',
     done: {
       sent: 'Đã giao',

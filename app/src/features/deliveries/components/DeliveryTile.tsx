@@ -4,6 +4,7 @@ import {Remark} from '../../../components/ui';
 import {useAppNavigation} from '../../../navigation/routes';
 import {SyncPill} from '../../sync/components/SyncPill';
 import {SyncRemark, usePendingDelivery} from '../../sync/components/SyncRemark';
+import {DeliveredOutcome} from './Outcome';
 import {NextStepButton, ReconcileButton} from './StepButtons';
 
 export function DeliveryTile({order}: {order: Order}) {
@@ -25,6 +26,7 @@ export function DeliveryTile({order}: {order: Order}) {
       }>
       {open && order.partyAddress ? <Remark icon="place" tone="muted" text={order.partyAddress} /> : null}
       {open && order.note ? <Remark icon="sticky-note-2" tone="text" text={order.note} numberOfLines={2} /> : null}
+      {order.deliveredAt && order.hasShortfall && <DeliveredOutcome order={order} />}
       <SyncRemark orderId={order.id} />
     </OrderTile>
   );

@@ -6,7 +6,7 @@ import {useKeepingFailed} from '../deliveriesQuery';
 import {useLocationProblem} from '../findPlace';
 import {strings} from '../strings';
 
-export function DriverBanners() {
+export function DriverBanners({flush = true}: {flush?: boolean}) {
   const t = useStrings(strings);
   const words = useStrings(common);
   const problem = useLocationProblem();
@@ -17,10 +17,10 @@ export function DriverBanners() {
   }
   return (
     <>
-      {useKeepingFailed() && <Banner flush kind="danger" icon="sd-card-alert" text={t('notKept')} />}
+      {useKeepingFailed() && <Banner flush={flush} kind="danger" icon="sd-card-alert" text={t('notKept')} />}
       {problem && (
         <Banner
-          flush
+          flush={flush}
           kind="warning"
           icon="location-off"
           text={t(`location.${problem}`)}

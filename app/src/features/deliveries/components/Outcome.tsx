@@ -1,5 +1,5 @@
-import {parseQty, type OrderLine} from '@wdm/domain';
-import {Remark} from '../../../components/ui';
+import {parseQty, type Order, type OrderLine} from '@wdm/domain';
+import {Remark, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {strings} from '../strings';
@@ -7,15 +7,29 @@ import {strings} from '../strings';
 interface OutcomeProps {
   lines: OrderLine[];
   qtyOf: (line: OrderLine) => string;
-  remainderDay: string;
+  /** Null once nothing more is to come. */
+  remainderDay: string | null;
 }
 
 /** A delivery in one sentence. */
 export function Outcome({lines, qtyOf, remainderDay}: OutcomeProps) {
   const t = useStrings(strings);
-  const day = useFormat().day(remainderDay);
+  const format = useFormat();
   const count = lines.filter(line => parseQty(qtyOf(line)) < parseQty(line.qtyOrdered)).length;
   if (count === 0) return <Remark icon="check-circle" tone="success" text={t('allDelivered')} />;
-  const nothing = lines.every(line => parseQty(qtyOf(line)) === 0n);
-  return <Remark icon="update" tone="warning" text={t(nothing ? 'nothingDelivered' : 'linesShort', {count, day})} />;
+  if (!remainderDay) return <Remark icon="info" tone="muted" text={t('wasShort', {count})} />;
+  const key = lines.every(line => parseQty(qtyOf(line)) === 0n) ? 'nothingDelivered' : 'linesShort';
+  return <Remark icon="update" tone="warning" text={t(key, {count, day: format.day(remainderDay)})} />;
+}
+
+export function DeliveredOutcome({order: {lines, invoicedTotal}, strong}: {order: Order; strong?: boolean}) {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const coming = lines.find(line => line.remainder?.state === 'coming')?.remainder;
+  return (
+    <>
+      <Outcome lines={lines} qtyOf={line => line.qtyDelivered ?? '0'} remainderDay={coming?.dueDate ?? null} />
+      <ValueRow strong={strong} label={t('invoiced')} value={format.money(invoicedTotal ?? '0')} />
+    </>
+  );
 }

@@ -1,31 +1,24 @@
-import type {OrderLine} from '@wdm/domain';
 import {Screen} from '../../../components/common';
-import {Button, Card, Column, Icon, Text, ValueRow} from '../../../components/ui';
+import {Button, Card, Column, Icon, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showTab, useParams} from '../../../navigation/routes';
 import {SuccessMark} from '../../../platform/SuccessMark';
-import {useFormat} from '../../../store/settings';
 import {SyncPill} from '../../sync/components/SyncPill';
 import {useEntriesOf, usePendingDelivery} from '../../sync/components/SyncRemark';
 import {refusalText} from '../../sync/refusalText';
 import {DriverBanners} from '../components/DriverBanners';
 import {subtitleOf} from '../components/OrderScreen';
-import {Outcome} from '../components/Outcome';
+import {DeliveredOutcome} from '../components/Outcome';
 import {strings} from '../strings';
 import {useDeliveries} from '../useDeliveries';
-import {useNextDeliveryDay} from '../useNextDeliveryDay';
-
-const deliveredQty = (line: OrderLine) => line.qtyDelivered ?? '0';
 
 /** The proof that the work is kept. It follows the entry from the phone to the warehouse. */
 export function DeliveredScreen() {
   const t = useStrings(strings);
-  const format = useFormat();
   const {orderId} = useParams<'Delivered'>();
   const order = useDeliveries().data?.find(kept => kept.id === orderId);
   const pending = usePendingDelivery(orderId);
   const refused = useEntriesOf(orderId).find(entry => entry.kind === 'delivery' && entry.refusal);
-  const nextDay = useNextDeliveryDay();
   const refusal = !pending && !order?.deliveredAt ? refused?.refusal : undefined;
   const state = pending ? 'kept' : 'sent';
   const footer = (
@@ -50,15 +43,10 @@ export function DeliveredScreen() {
       )}
       {order?.deliveredAt && (
         <Card>
-          <Outcome
-            lines={order.lines}
-            qtyOf={deliveredQty}
-            remainderDay={order.lines.find(line => line.remainder)?.remainder?.dueDate ?? nextDay}
-          />
-          <ValueRow strong label={t('invoiced')} value={format.money(order.invoicedTotal ?? '0')} />
+          <DeliveredOutcome strong order={order} />
         </Card>
       )}
-      <DriverBanners />
+      <DriverBanners flush={false} />
     </Screen>
   );
 }

@@ -2,7 +2,8 @@ import {PagedList, Screen} from '../../../components/common';
 import {useStrings} from '../../../i18n';
 import {isWaiting} from '../../../services/queue/entries';
 import {useMyEntries} from '../../../store/queue';
-import {useFormat, useSettings} from '../../../store/settings';
+import {useSettings} from '../../../store/settings';
+import {useToday} from '../../../utils/useToday';
 import {DeliveryTile} from '../components/DeliveryTile';
 import {DriverBanners} from '../components/DriverBanners';
 import {SectionHeading} from '../components/SectionHeading';
@@ -12,7 +13,7 @@ import {useDeliveries} from '../useDeliveries';
 
 export function DeliveriesScreen() {
   const t = useStrings(strings);
-  const today = useFormat().today();
+  const today = useToday();
   const {timeZone} = useSettings();
   const {data, error, refetch} = useDeliveries();
   const waiting = useMyEntries().filter(isWaiting);

@@ -1,9 +1,9 @@
 import {formatAmount, type Order, type OrderLine} from '@wdm/domain';
 import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Screen} from '../../../components/common';
 import {useForm, useLeaveGuard} from '../../../components/form';
-import {Button, ValueRow} from '../../../components/ui';
+import {Button, Column, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {signatureOf} from '../../../services/queue/entries';
@@ -58,18 +58,18 @@ function SignatureForm({order, counts}: {order: Order; counts: Counts}) {
   useEffect(() => navigation.setOptions({gestureEnabled: false}), [navigation]);
 
   const invoiced = formatAmount(reconcileOrder(order, qtyOf, currency).invoiceTotal, currency);
-  const footer = (
-    <>
-      <Outcome lines={order.lines} qtyOf={qtyOf} remainderDay={useNextDeliveryDay()} />
-      <ValueRow strong label={t('invoicedToday')} value={format.money(invoiced)} />
-      <Button large icon="check" label={t('submit')} busy={form.isSubmitting} onPress={form.submit} />
-    </>
-  );
+  const remainderDay = useNextDeliveryDay();
+  const footer = <Button large icon="check" label={t('submit')} busy={form.isSubmitting} onPress={form.submit} />;
   return (
     <Screen title={t('signature')} subtitle={subtitleOf(order)} footer={footer}>
-      <View style={styles.still}>
+      {/* The summary comes last: with large text or a keyboard it gives way, and the pad does not. */}
+      <Column grow gap="sm" justify="space-between" style={styles.still}>
         <SignatureFields name={form.field('signerName')} image={form.field('image')} />
-      </View>
+        <Column gap="xs">
+          <Outcome lines={order.lines} qtyOf={qtyOf} remainderDay={remainderDay} />
+          <ValueRow strong label={t('invoicedToday')} value={format.money(invoiced)} />
+        </Column>
+      </Column>
     </Screen>
   );
 }
@@ -88,5 +88,5 @@ export function SignatureScreen() {
 }
 
 const styles = StyleSheet.create({
-  still: {flex: 1, overflow: 'hidden', paddingHorizontal: space.lg, paddingTop: space.md},
+  still: {overflow: 'hidden', paddingHorizontal: space.lg, paddingVertical: space.md},
 });

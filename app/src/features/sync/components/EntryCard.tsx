@@ -1,3 +1,4 @@
+import {confirm} from '../../../components/common';
 import {
   Button,
   Card,
@@ -36,8 +37,12 @@ function RefusalActions({entry}: {entry: Entry}) {
   const t = useStrings(strings);
   const navigation = useAppNavigation();
   const {id, orderId} = entry;
+  const signed = Boolean(signatureOf(entry));
   const dismiss = () => stored(queue.dismiss(entry));
   if (isWithManager(entry)) return <Button variant="outline" label={t('understood')} onPress={dismiss} />;
+  const remove = async () =>
+    (await confirm({title: t('removeQuestion'), message: t('removeHint'), confirmLabel: t('remove'), danger: true})) &&
+    dismiss();
   const correct = () =>
     entry.kind === 'return'
       ? navigation.navigate('ReturnForm', {orderId, entryId: id})
@@ -49,7 +54,7 @@ function RefusalActions({entry}: {entry: Entry}) {
         {movesGoods(entry) && <Button grow label={t('correct')} onPress={correct} />}
       </Row>
       {!entry.setAside && (
-        <Button variant="plain" label={t(signatureOf(entry) ? 'setAside' : 'remove')} onPress={dismiss} />
+        <Button variant="plain" label={t(signed ? 'setAside' : 'remove')} onPress={signed ? dismiss : remove} />
       )}
     </>
   );

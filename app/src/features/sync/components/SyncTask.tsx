@@ -1,5 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {AppState} from 'react-native';
 import {keepAppForOfflineStart} from '../../../platform/offlineStart';
 import {useUser} from '../../../store/session';
 import {deliveriesQuery, restoreDeliveries} from '../../deliveries/deliveriesQuery';
@@ -23,6 +24,9 @@ export function SyncTask() {
   const {role} = useUser();
   useEffect(() => {
     stored(queue.load());
+    // Another tab of the browser may have added or sent entries meanwhile.
+    const appState = AppState.addEventListener('change', state => state === 'active' && stored(queue.load()));
+    return () => appState.remove();
   }, []);
   if (role === 'driver') return <DriverSync />;
   return role === 'manager' ? <HandOverSheet /> : null;
