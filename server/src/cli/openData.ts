@@ -23,8 +23,11 @@ export async function openData({dataDir, location}: StoreConfig = readStoreConfi
 }
 
 /** Keeps the store open for the length of one command. */
-export async function withData<Result>(command: (runtime: Runtime) => Promise<Result>): Promise<Result> {
-  const store = await openData();
+export async function withData<Result>(
+  command: (runtime: Runtime) => Promise<Result>,
+  config?: StoreConfig,
+): Promise<Result> {
+  const store = await openData(config);
   try {
     return await command(quietRuntime(store));
   } finally {

@@ -5,8 +5,9 @@ import {withData} from './openData';
 
 const stopSignal = () => new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve));
 
-export async function serve(): Promise<void> {
+export async function serve({demo}: {demo?: boolean} = {}): Promise<void> {
   const config = readHttpConfig();
+  const storeConfig = demo ? await (await import('./demo')).openDemo() : undefined;
   await withData(async ({store}) => {
     const server = await startServer(store, config);
     const reportThread = new ReportThread(new URL('./reportWorker.js', import.meta.url), store.location);
@@ -15,5 +16,5 @@ export async function serve(): Promise<void> {
     await stopSignal();
     await server.close();
     await reportThread.close();
-  });
+  }, storeConfig);
 }

@@ -11,7 +11,8 @@ const program = new Command('wdm').description('Run and administer Warehouse Del
 program
   .command('serve')
   .description('serve the API and the web app')
-  .action(async () => (await import('./serve')).serve());
+  .option('--demo', 'serve a made-up wholesaler from a data folder of its own, and print a sign-in for each role')
+  .action(async options => (await import('./serve')).serve(options));
 
 addAccountCommands(program);
 addImportCommands(program);

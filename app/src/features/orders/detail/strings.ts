@@ -37,7 +37,6 @@ export const strings = defineStrings('orderDetail', {
     earlierOrder: 'The order it came from',
     followUp: 'Brings the remainder',
     signature: 'Signature',
-    pickingSlip: 'Picking slip',
     timeline: 'Timeline',
     position: 'At {{lat}}, {{lng}}',
     event: {
@@ -115,7 +114,6 @@ export const strings = defineStrings('orderDetail', {
     earlierOrder: 'Đơn gốc',
     followUp: 'Giao phần còn lại',
     signature: 'Chữ ký',
-    pickingSlip: 'Phiếu soạn hàng',
     timeline: 'Diễn biến',
     position: 'Tại {{lat}}, {{lng}}',
     event: {
