@@ -94,9 +94,9 @@ test('a file that cannot be read safely is refused with the cause', async () => 
     [HEADER, 'no rows'],
     ['sku,name,category,unit\nA,Tea,Food,kg', 'no column named price'],
     ['sku,name,category,unit,price,Price\nA,Tea,Food,kg,1,2', 'two columns are named price'],
-    ['sku,name,category,unit,price\nA,Tea,Food,kg,1,50', 'Row 2: more cells'],
-    [`${HEADER}A,Tea,Food,kg,1,,\nB,"Tea,Food,kg,1,,`, 'Row 3: a quotation mark'],
-    [HEADER + 'A\n'.repeat(100_001), 'limit of 100,000 rows'],
+    ['\nsku,name,category,unit,price\n\n,,,,\nA,Tea,Food,kg,1,50', 'Row 5: more cells'],
+    [`${HEADER}A,Tea,Food,kg,1,,\n\nB,"Tea,Food,kg,1,,`, 'Row 4: a quotation mark'],
+    [HEADER + 'A,,,,,,\n'.repeat(100_001), 'limit of 100,000 rows'],
     [Buffer.alloc(21 * 2 ** 20, 'a'), 'limit of 20 MB'],
     [zipSync({'notes.txt': Buffer.from('tea')}), 'not an .xlsx'],
   ];

@@ -22,7 +22,7 @@ export class CellChecker<Name extends string> {
   }
 
   text(name: Name, schema: z.ZodType<string | null | undefined>) {
-    return this.#column(name, schema, cell => ({value: cellText(cell).replace(/\s+/g, ' ')}));
+    return this.#column(name, schema, cell => ({value: cellText(cell).replace(/[\s\p{Cc}]+/gu, ' ')}));
   }
 
   code(name: Name, schema: z.ZodType<string | null | undefined>) {

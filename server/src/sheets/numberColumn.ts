@@ -42,6 +42,7 @@ export function numberReader(column: readonly Cell[], stated: DecimalMark | unde
     if (cell instanceof Date) return {problem: 'The spreadsheet made this a date. Format the column as numbers'};
     if (typeof cell !== 'string') return {value: cellText(cell)};
     const text = withoutSymbol(cell, symbols);
+    if (/\dE[-+]?\d/i.test(text)) return {problem: 'This notation may hide digits. Format the column as plain numbers'};
     const marks = columnMark ? [columnMark] : DECIMAL_MARKS;
     const [value, other] = new Set(marks.flatMap(mark => readAs(mark, text) ?? []));
     if (value === undefined) return {problem: `Not a number${stated ? ` with a decimal ${stated}` : ''}`};

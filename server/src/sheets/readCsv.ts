@@ -1,32 +1,50 @@
 import {isUtf8} from 'node:buffer';
-import {CsvError, parse} from 'csv-parse/sync';
+import {CsvError, parse, type Options} from 'csv-parse/sync';
 import {findHeader, TITLE_ROWS, type Columns, type Grid} from './header';
-import {SheetError} from './SheetError';
+import {MAX_ROWS, SheetError, tooManyRows} from './SheetError';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
-const parseRows = (bytes: Buffer, delimiter: string, to: number, lenient = false): string[][] =>
-  parse(bytes, {
-    bom: true,
-    delimiter,
-    to,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-    skip_records_with_error: lenient,
-  });
+const AS_PEOPLE_SAVE_IT: Options = {
+  bom: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+};
 
 /** The separator is the one that makes the expected header appear. */
-export function readCsv(bytes: Buffer, columns: Columns, maxRows: number): Grid {
+function findSeparator(bytes: Buffer, columns: Columns): string {
+  const readings = SEPARATORS.map(delimiter => ({
+    delimiter,
+    grid: parse(bytes, {...AS_PEOPLE_SAVE_IT, delimiter, to: TITLE_ROWS, skip_records_with_error: true}),
+  }));
+  return findHeader(readings, columns).reading.delimiter;
+}
+
+/** Empty rows are holes in the grid, so that the others keep their numbers. */
+export function readCsv(bytes: Buffer, columns: Columns): Grid {
   if (!isUtf8(bytes) || bytes.includes(0)) {
     throw new SheetError('The file is not UTF-8 text or an .xlsx workbook. Save it as "CSV UTF-8" or .xlsx');
   }
-  const readings = SEPARATORS.map(separator => ({separator, grid: parseRows(bytes, separator, TITLE_ROWS, true)}));
+  const grid: Grid = [];
+  let filled = 0;
   try {
-    return parseRows(bytes, findHeader(readings, columns).reading.separator, maxRows);
+    parse(bytes, {
+      ...AS_PEOPLE_SAVE_IT,
+      delimiter: findSeparator(bytes, columns),
+      skip_empty_lines: true,
+      on_record(cells, {records, empty_lines}) {
+        if (cells.every(cell => cell === '')) return null;
+        if (++filled > MAX_ROWS + TITLE_ROWS) throw tooManyRows();
+        grid[records + empty_lines - 1] = cells;
+        return null;
+      },
+    });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new SheetError(`Row ${Number(error.records) + 1}: a quotation mark is opened and not properly closed`);
+    const row = Number(error.records) + Number(error.empty_lines) + 1;
+    throw new SheetError(`Row ${row}: a quotation mark is opened and not properly closed`);
   }
+  return grid;
 }

@@ -2,12 +2,9 @@ import {readFile, stat} from 'node:fs/promises';
 import {cellText, findHeader, isHeading, type Cell, type Columns, type Grid} from './header';
 import {readCsv} from './readCsv';
 import {readWorkbook} from './readWorkbook';
-import {SheetError} from './SheetError';
+import {MAX_ROWS, SheetError, tooManyRows} from './SheetError';
 
 const MAX_MB = 20;
-const MAX_ROWS = 100_000;
-/** A spreadsheet's own limit, which a file padded with empty rows can reach. */
-const MAX_GRID_ROWS = 2 ** 20;
 
 export interface SheetRow<Name extends string> {
   /** As a spreadsheet numbers it. */
@@ -35,12 +32,8 @@ async function readGrid(file: string, columns: Columns): Promise<Grid> {
   if (found.size > MAX_MB * 2 ** 20) throw new SheetError(`The file is larger than the limit of ${MAX_MB} MB`);
   const bytes = await readFile(file);
   const isZip = bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
-  const grid = isZip ? await readWorkbook(bytes, columns) : readCsv(bytes, columns, MAX_GRID_ROWS + 1);
-  if (grid.length > MAX_GRID_ROWS) throw tooManyRows();
-  return grid;
+  return isZip ? readWorkbook(bytes, columns) : readCsv(bytes, columns);
 }
-
-const tooManyRows = () => new SheetError(`The file has more than the limit of ${MAX_ROWS.toLocaleString('en')} rows`);
 
 /** Reads a CSV or XLSX file into rows of named cells, past any title rows and empty rows. */
 export async function readSheet<Name extends string>(file: string, columns: Columns<Name>): Promise<Sheet<Name>> {
