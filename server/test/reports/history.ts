@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type {TestServer} from '../harness';
-import {signatureImage} from '../harness/SIGNATURE';
+import {signaturePng} from '../harness/shop';
 
 export const START = Date.parse('2026-03-25T00:00:00Z');
 export const PRODUCTS = 3;
@@ -133,7 +133,7 @@ export async function openHistory(server: TestServer, timeZone: string) {
         const owed = line.ordered - line.handed;
         const qty = Math.floor((owed * Math.min(percents[product]!, type === 'sales' ? 100 : 130)) / 100);
         const value = worth(line.handed + qty, cents) - worth(line.handed, cents);
-        return {lineId, productId, line, owed, qty, value, rest: line.value - worth(line.handed + qty, cents)};
+        return {lineId, productId, line, owed, qty, value, rest: worth(owed - qty, cents)};
       });
 
       moveClock(now + checkAfter);
@@ -147,7 +147,7 @@ export async function openHistory(server: TestServer, timeZone: string) {
         moveClock(now + signAfter);
         const lines = parts.map(({lineId, qty}) => ({lineId, qtyDelivered: qtyText(qty), reason}));
         const body = {signerName: 'Anh', signedAt: new Date(now).toISOString(), lines};
-        await drivers[driver]!.signDelivery({params, body, image: signatureImage()});
+        await drivers[driver]!.signDelivery({params, body, image: signaturePng()});
       }
 
       for (const {productId, line, owed, qty, value, rest} of parts) {
