@@ -85,7 +85,11 @@ export function PlanForm({title, initialValues, runId}: PlanFormProps) {
       <TextField {...form.field('notes')} label={t('notes')} multiline />
       <MaterialFields
         title={t('materials')}
-        hint={proposedFrom ? t('materialsScaled', {code: proposedFrom}) : t('materialsOptional')}
+        hint={
+          proposedFrom
+            ? t('materialsScaled', {code: proposedFrom})
+            : t(materials.some(line => line.base) ? 'materialsFollow' : 'materialsOptional')
+        }
         outputId={product?.productId}
         lines={materials}
         onChange={form.field('materials').onChange}

@@ -1,4 +1,4 @@
-import type {ProductionMaterial, ProductionOrder} from '@wdm/domain';
+import {parseQty, type ProductionMaterial, type ProductionOrder} from '@wdm/domain';
 import {Button, Column, ListRow, Remark, Row, Text, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
@@ -16,15 +16,12 @@ function MaterialRow({material}: {material: ProductionMaterial}) {
   const format = useFormat();
   const navigation = useAppNavigation();
   const {productId, name, unit, qty, usedQty, available, shortQty} = material;
+  const inStock = parseQty(available) > 0n ? t('available', {qty: format.qty(available, unit)}) : t('noneAvailable');
   return (
     <Column gap="none">
       <ListRow
         title={name}
-        subtitle={
-          usedQty === null
-            ? t('available', {qty: format.qty(available, unit)})
-            : t('planned', {qty: format.qty(qty, unit)})
-        }
+        subtitle={usedQty === null ? inStock : t('planned', {qty: format.qty(qty, unit)})}
         trailing={<Text weight="bold">{format.qty(usedQty ?? qty, unit)}</Text>}
         onPress={() => navigation.push('Product', {productId})}
       />

@@ -4,7 +4,8 @@ import {NumberField, useForm, useLeaveGuard} from '../../../components/form';
 import {Button, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
-import {useApiMutation, useApiQuery} from '../../../services/queries';
+import {callApi} from '../../../services/api';
+import {useApiMutation, useFormStart} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {MaterialFields} from '../components/MaterialFields';
 import type {MaterialLine} from '../materialLines';
@@ -74,7 +75,8 @@ function FinishForm({order}: {order: ProductionOrder}) {
 
 export function FinishProductionScreen() {
   const t = useStrings(strings);
-  const query = useApiQuery('getProductionOrder', {params: {id: useParams<'FinishProduction'>().runId}});
+  const {runId} = useParams<'FinishProduction'>();
+  const query = useFormStart(() => callApi('getProductionOrder', {params: {id: runId}}));
   if (query.data) return <FinishForm order={query.data} />;
   return (
     <Screen title={t('finish')}>

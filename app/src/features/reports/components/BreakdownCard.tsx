@@ -1,5 +1,5 @@
 import type {Breakdown, BreakdownRow, DayRange} from '@wdm/domain';
-import {Card, Column, Row, Text} from '../../../components/ui';
+import {Card, Column, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
@@ -7,7 +7,7 @@ import type {FigureName} from '../figures';
 import {figureStrings} from '../figureStrings';
 import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
-import {Stat} from './Stat';
+import {Stats} from './Stats';
 
 const SALES: FigureName[] = ['outbound', 'onTime', 'fill', 'returnRate'];
 
@@ -38,16 +38,13 @@ export function BreakdownCard({by, range, row}: {by: Breakdown; range: DayRange;
             : `${t('in')} ${format.qty(row.inboundQty, row.unit)} · ${t('out')} ${format.qty(row.outboundQty, row.unit)}`}
         </Text>
       </Column>
-      <Row wrap>
-        {shown.map(figure => (
-          <Stat
-            key={figure}
-            label={words(`name.${figure}`)}
-            value={text.value(figure, row)}
-            onPress={() => navigation.navigate('ReportRecords', {figure, ...range, [filter]: row.id, name})}
-          />
-        ))}
-      </Row>
+      <Stats
+        stats={shown.map(figure => ({
+          label: words(`name.${figure}`),
+          value: text.value(figure, row),
+          onPress: () => navigation.navigate('ReportRecords', {figure, ...range, [filter]: row.id, name}),
+        }))}
+      />
     </Card>
   );
 }

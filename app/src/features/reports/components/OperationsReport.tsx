@@ -1,6 +1,7 @@
 import {
   BREAKDOWNS,
   CAUSE_KINDS,
+  daysInRange,
   type DayRange,
   type ReportInterval,
   type ReportSummary,
@@ -103,7 +104,7 @@ export function OperationsReport({range, onShowStock}: OperationsReportProps) {
     return (
       <>
         <Text size="caption" tone="muted" align="center">
-          {t('against', {range: text.period(summary), previous: text.period(summary.previous)})}
+          {t('against', {range: text.period(summary), count: daysInRange(summary)})}
         </Text>
         <Row gap="md">{[figure('onTime'), figure('fill')]}</Row>
         <Row gap="md">

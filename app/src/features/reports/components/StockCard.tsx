@@ -6,7 +6,7 @@ import {useFormat} from '../../../store/settings';
 import {useColors} from '../../../theme';
 import {stockStrings} from '../stockStrings';
 import {ABSENT} from '../useFigureText';
-import {Stat} from './Stat';
+import {Stats} from './Stats';
 
 const OVER_PERIOD = ['opening', 'in', 'out', 'closing'] as const;
 const NOW = ['onHand', 'reserved', 'available'] as const;
@@ -17,14 +17,12 @@ export function StockCard({row, range}: {row: StockReportRow; range: DayRange}) 
   const colors = useColors();
   const navigation = useAppNavigation();
   const {productId, name, unit, low, negative} = row;
-  const stat = (figure: (typeof OVER_PERIOD | typeof NOW)[number]) => (
-    <Stat
-      key={figure}
-      label={t(figure)}
-      value={format.qty(row[figure])}
-      tone={row[figure].startsWith('-') ? 'danger' : undefined}
-    />
-  );
+  const stat = (figure: (typeof OVER_PERIOD | typeof NOW)[number]) => ({
+    label: t(figure),
+    value: format.qty(row[figure]),
+    tone: row[figure].startsWith('-') ? ('danger' as const) : undefined,
+  });
+  const cover = {label: t('cover'), value: row.daysOfCover === null ? ABSENT : format.qty(String(row.daysOfCover))};
   const facts = [
     row.sku,
     unit,
@@ -60,12 +58,9 @@ export function StockCard({row, range}: {row: StockReportRow; range: DayRange}) 
         {negative && <Pill icon="error" color={colors.dangerFill} label={t('negative')} />}
         {low && !negative && <Pill icon="warning" color={colors.warningFill} label={t('low')} />}
       </Row>
-      <Row wrap>{OVER_PERIOD.map(stat)}</Row>
+      <Stats stats={OVER_PERIOD.map(stat)} />
       <Divider />
-      <Row wrap>
-        {NOW.map(stat)}
-        <Stat label={t('cover')} value={row.daysOfCover === null ? ABSENT : format.qty(String(row.daysOfCover))} />
-      </Row>
+      <Stats stats={[...NOW.map(stat), cover]} />
     </Card>
   );
 }

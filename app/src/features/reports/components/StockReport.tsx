@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {PagedList, Sheet} from '../../../components/common';
 import {PickerSheet, SearchField} from '../../../components/form';
-import {Button, Chips, Column, IconButton, Row, Text} from '../../../components/ui';
+import {Chips, Column, IconButton, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
 import {usePagedQuery} from '../../../services/queries';
@@ -34,10 +34,10 @@ function CategoryButton({filter}: {filter: StockFilter}) {
   const chosen = filter.category?.id ? filter.category : all;
   return (
     <>
-      <Button
-        variant="plain"
+      <IconButton
         icon="filter-list"
-        label={chosen.path}
+        tone="actionText"
+        label={`${t('category')}: ${chosen.path}`}
         onPress={() => setOpen(true)}
         style={styles.category}
       />
@@ -60,23 +60,28 @@ function CategoryButton({filter}: {filter: StockFilter}) {
 function Filters({range, filter}: {range: DayRange; filter: StockFilter}) {
   const t = useStrings(stockStrings);
   const how = useStrings(strings)('how');
+  const text = useFigureText();
   const [explaining, setExplaining] = useState(false);
   return (
     <Column gap="none" style={styles.filters}>
-      <SearchField label={t('search')} value={filter.search} onChange={filter.setSearch} />
+      <Row gap="none">
+        <Column grow>
+          <SearchField label={t('search')} value={filter.search} onChange={filter.setSearch} />
+        </Column>
+        <CategoryButton filter={filter} />
+      </Row>
       <Chips
         label={t('filter')}
         options={[undefined, ...STOCK_FLAGS].map(value => ({value, label: t(value ?? 'allProducts')}))}
         value={filter.query.flag}
         onChange={filter.setFlag}
       />
-      <Row justify="space-between" style={styles.inset}>
-        <CategoryButton filter={filter} />
+      <Row style={styles.caption}>
+        <Text grow size="small" tone="muted">
+          {[filter.query.categoryId && filter.category?.path, text.period(range)].filter(Boolean).join(' · ')}
+        </Text>
         <IconButton icon="help-outline" tone="muted" label={how} onPress={() => setExplaining(true)} />
       </Row>
-      <Text size="caption" tone="muted" align="center">
-        {useFigureText().period(range)}
-      </Text>
       <Sheet visible={explaining} title={how} onClose={() => setExplaining(false)}>
         <Text>{t('how')}</Text>
       </Sheet>
@@ -106,7 +111,7 @@ export function StockReport({range, filter}: {range: DayRange; filter: StockFilt
 
 const styles = StyleSheet.create({
   // The search field and the chips bring their own margins.
-  filters: {marginHorizontal: -space.lg, marginTop: -space.lg},
-  inset: {paddingHorizontal: space.sm},
-  category: {flexShrink: 1},
+  filters: {marginHorizontal: -space.lg, marginTop: -space.lg, marginBottom: -space.md},
+  caption: {paddingLeft: space.lg, paddingRight: space.sm},
+  category: {marginTop: space.sm, marginLeft: -space.sm, marginRight: space.sm},
 });

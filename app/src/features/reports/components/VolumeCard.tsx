@@ -2,13 +2,13 @@ import {intervalsFor, type ReportInterval, type ReportSummary} from '@wdm/domain
 import {lazy, Suspense, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PagedList, Sheet} from '../../../components/common';
-import {Card, Chips, Icon, Row, Text, Touchable} from '../../../components/ui';
+import {Card, Chips, Column, Icon, Row, Text, Touchable} from '../../../components/ui';
 import {useLocale, useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
-import {Stat} from './Stat';
+import {Stats} from './Stats';
 
 const VolumeBars = lazy(() => import('./VolumeBars'));
 
@@ -57,21 +57,22 @@ function VolumeSheet({volume, onClose}: {volume: ReportSummary['volume']; onClos
   const text = useFigureText();
   const navigation = useAppNavigation();
   const renderItem = (part: (typeof volume)[number]) => (
-    <Row wrap>
+    <Row>
       <Text size="small" style={styles.period}>
         {text.period(part)}
       </Text>
-      {LEGEND.map(({word, figure}) => (
-        <Stat
-          key={figure}
-          label={t(word)}
-          value={text.value(figure, part)}
-          onPress={() => {
-            onClose();
-            navigation.navigate('ReportRecords', {figure, from: part.from, to: part.to});
-          }}
+      <Column grow>
+        <Stats
+          stats={LEGEND.map(({word, figure}) => ({
+            label: t(word),
+            value: text.value(figure, part),
+            onPress: () => {
+              onClose();
+              navigation.navigate('ReportRecords', {figure, from: part.from, to: part.to});
+            },
+          }))}
         />
-      ))}
+      </Column>
     </Row>
   );
   return (
@@ -142,5 +143,5 @@ const styles = StyleSheet.create({
   bars: {height: CHART_HEIGHT + 4, overflow: 'hidden', pointerEvents: 'none'},
   axis: {height: 18},
   label: {position: 'absolute', width: LABEL_WIDTH},
-  period: {width: '36%'},
+  period: {width: '30%'},
 });
