@@ -1,0 +1,71 @@
+import {addProduct, button, expect, expectAccessible, field, openFromMenu, sheet, shown, test} from './support';
+
+test('a manager adds a first product with its category and a case code, then archives it', async ({server, openAs}) => {
+  const page = await openAs(server.manager, 'products');
+  await button(page, 'New product').click();
+  await field(page, 'Name').fill('Coconut milk');
+  await field(page, 'SKU').fill('CM-400');
+  await button(page, 'Category: Choose').click();
+  await sheet(page).getByRole('searchbox').fill('Tins');
+  await button(sheet(page), 'Add “Tins” as a new category').click();
+  await expect(button(page, 'Category: Tins')).toBeVisible();
+  await field(page, 'Unit').fill('can');
+  await field(page, 'Sale price').fill('1,8');
+  await field(page, 'Barcode (optional)').fill('884912129741');
+  await button(page, 'Save').click();
+
+  await button(page, 'Edit product').click();
+  await button(page, 'Add barcode').click();
+  await field(sheet(page), 'Barcode').fill('0884912129741');
+  await button(sheet(page), 'Save').click();
+  await expect(shown(sheet(page), 'This code already belongs to Coconut milk')).toBeVisible();
+  await field(sheet(page), 'Barcode').fill('10884912129748');
+  await field(sheet(page), 'One scan counts').fill('12');
+  await button(sheet(page), 'Save').click();
+  await expect(shown(page, 'One scan counts 12 can')).toBeVisible();
+  await expectAccessible(page);
+  expect((await server.customer.listCatalogue()).items).toMatchObject([{name: 'Coconut milk', price: '1.80'}]);
+
+  await button(page, 'Archive').click();
+  await button(sheet(page), 'Archive').click();
+  await expect(shown(page, 'No products yet')).toBeVisible();
+  await page.getByRole('radio', {name: 'Archived'}).click();
+  await expect(button(page, /Coconut milk/)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a manager sets up the business, a subcategory and a customer with an own price', async ({server, openAs}) => {
+  await addProduct(server, {name: 'Jasmine rice'});
+  const page = await openAs(server.manager, 'settings');
+  await field(page, 'Business name').fill('Delta Wholesale');
+  await page.getByRole('checkbox', {name: 'Sun'}).click();
+  await field(page, 'Order cut-off time (optional)').fill('9.30');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Order cut-off time (optional)')).toHaveValue('09:30');
+  expect(await server.manager.getSettings()).toMatchObject({name: 'Delta Wholesale', deliveryDays: [1, 2, 3, 4, 5, 6]});
+  await expectAccessible(page);
+
+  await openFromMenu(page, 'Categories');
+  await button(page, 'New category').click();
+  await field(sheet(page), 'Name').fill('Rice');
+  await button(page, /^Inside/).click();
+  await button(sheet(page), 'Groceries').click();
+  await button(page, 'Save').click();
+  await expect(button(page, /Groceries \/ Rice/)).toBeVisible();
+
+  await openFromMenu(page, 'Customers');
+  await button(page, 'New customer').click();
+  await field(page, 'Name').fill('Harbour Café');
+  await field(page, 'Code').fill('HARBOUR');
+  await field(page, 'Credit limit (optional)').fill('1,500');
+  await button(page, 'Save').click();
+  await button(page, /Harbour Café/).click();
+  await expectAccessible(page);
+  await button(page, /Own prices/).click();
+  await button(page, 'Add price').click();
+  await button(sheet(page), /Jasmine rice/).click();
+  await field(page, 'Price per bag').fill('11');
+  await button(sheet(page), 'Save').click();
+  await expect(button(page, /Jasmine rice.*\$11\.00/)).toBeVisible();
+  expect((await server.manager.listParties({query: {q: 'harbour'}})).items).toMatchObject([{creditLimit: '1500.00'}]);
+});
