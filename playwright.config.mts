@@ -1,9 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import fs from 'node:fs';
-
-const installedBrowser = [process.env.CHROMIUM_PATH, '/usr/bin/chromium', '/usr/bin/google-chrome'].find(
-  file => file && fs.existsSync(file),
-);
+import {installedBrowser} from './scripts/browser.mjs';
 
 export default defineConfig({
   testDir: 'e2e',

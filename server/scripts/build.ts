@@ -1,6 +1,7 @@
 import {build} from 'esbuild';
 import fs from 'node:fs';
 import {fileURLToPath} from 'node:url';
+import manifest from '../../package.json';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 
@@ -14,16 +15,8 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // Native code, and libraries that read their own files or are seldom loaded. Bundling the rest speeds up the start.
-  external: [
-    'better-sqlite3',
-    '@node-rs/argon2',
-    'pg-native',
-    'pdfkit',
-    'bwip-js',
-    'read-excel-file',
-    'write-excel-file',
-  ],
+  // The package's own dependencies are native code, or read their own files. Bundling the rest speeds up the start.
+  external: [...Object.keys(manifest.dependencies), 'pg-native'],
   // Bundled CommonJS libraries still call `require` for Node's own modules.
   banner: {
     js: "import {createRequire as bundleRequire} from 'node:module'; const require = bundleRequire(import.meta.url);",

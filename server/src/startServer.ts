@@ -1,3 +1,4 @@
+import type {FastifyBaseLogger} from 'fastify';
 import type {HttpConfig} from './config';
 import {quietRuntime, type Runtime} from './context';
 import type {Store} from './db/store';
@@ -7,6 +8,7 @@ import {attachRealtime} from './realtime/realtime';
 export interface RunningServer {
   url: string;
   runtime: Runtime;
+  log: FastifyBaseLogger;
   /** Finishes the requests under way. The store stays open. */
   close(): Promise<void>;
 }
@@ -17,7 +19,7 @@ export async function startServer(store: Store, config: HttpConfig, clock?: () =
   runtime.publish = await attachRealtime(app, runtime);
   try {
     const url = await app.listen({host: config.host, port: config.port});
-    return {url, runtime, close: () => app.close()};
+    return {url, runtime, log: app.log, close: () => app.close()};
   } catch (error) {
     await app.close();
     throw error;

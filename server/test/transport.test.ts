@@ -1,4 +1,4 @@
-import {execFileSync} from 'node:child_process';
+import {execFileSync, spawn, spawnSync} from 'node:child_process';
 import {once} from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
@@ -8,9 +8,15 @@ import path from 'node:path';
 import {afterAll, expect, onTestFinished, test} from 'vitest';
 import {readHttpConfig} from '../src/config';
 import {listen, startTestServer} from './harness';
+import {freePort} from './harness/postgresCluster';
 
 const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'wdm-transport-'));
 afterAll(() => fs.rmSync(dir, {recursive: true}));
+
+const request = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 1 -subj /CN=test';
+const output = '-addext subjectAltName=IP:127.0.0.1 -keyout privkey.pem -out fullchain.pem';
+execFileSync('openssl', `${request} ${output}`.split(' '), {cwd: dir, stdio: 'pipe'});
+const ca = fs.readFileSync(path.join(dir, 'fullchain.pem'), 'utf8');
 
 async function serve(env: Record<string, string> = {}) {
   const server = await startTestServer({env});
@@ -27,6 +33,19 @@ async function lastSignInAddress(server, forwardedFor: string) {
   return (await server.db.selectFrom('sessions').select('address').orderBy('id', 'desc').executeTakeFirst()).address;
 }
 
+async function expectEncrypted(server, url: string) {
+  const {token, user} = server.driver;
+
+  const headers = {authorization: `Bearer ${token}`};
+  const [response] = await once(https.get(`${url}/me`, {ca, headers}), 'response');
+  expect(response.headers['strict-transport-security']).toContain('max-age=31536000');
+  expect(JSON.parse((await response.toArray()).join(''))).toEqual(user);
+
+  const {events} = await listen(url, token, {ca});
+  server.runtime.publish({to: {userIds: [user.id]}, event: 'order.changed', payload: {orderId: 'A'}});
+  await expect.poll(() => events).toEqual([{event: 'order.changed', payload: {orderId: 'A'}}]);
+}
+
 test('beyond loopback the server needs a certificate or a declared proxy', () => {
   for (const WDM_HOST of ['0.0.0.0', '::', '192.0.2.7', '127.0.0.1.example.test']) {
     expect(() => readHttpConfig({WDM_HOST})).toThrow('needs encryption');
@@ -38,22 +57,11 @@ test('beyond loopback the server needs a certificate or a declared proxy', () =>
 });
 
 test('with a certificate, the API and the socket are encrypted and plain HTTP gets no answer', async () => {
-  const request = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 1 -subj /CN=test';
-  const output = '-addext subjectAltName=IP:127.0.0.1 -keyout key.pem -out cert.pem';
-  execFileSync('openssl', `${request} ${output}`.split(' '), {cwd: dir, stdio: 'pipe'});
-  const ca = fs.readFileSync(path.join(dir, 'cert.pem'), 'utf8');
-  const server = await serve({WDM_TLS_CERT: path.join(dir, 'cert.pem'), WDM_TLS_KEY: path.join(dir, 'key.pem')});
-  const {token, user} = server.driver;
-
-  const headers = {authorization: `Bearer ${token}`};
-  const [response] = await once(https.get(`${server.url}/me`, {ca, headers}), 'response');
-  expect(response.headers['strict-transport-security']).toContain('max-age=31536000');
-  expect(JSON.parse((await response.toArray()).join(''))).toEqual(user);
-
-  const {events} = await listen(server.url, token, {ca});
-  server.runtime.publish({to: {userIds: [user.id]}, event: 'order.changed', payload: {orderId: 'A'}});
-  await expect.poll(() => events).toEqual([{event: 'order.changed', payload: {orderId: 'A'}}]);
-
+  const server = await serve({
+    WDM_TLS_CERT: path.join(dir, 'fullchain.pem'),
+    WDM_TLS_KEY: path.join(dir, 'privkey.pem'),
+  });
+  await expectEncrypted(server, server.url);
   await expect(fetch(`${server.url.replace('https', 'http')}/health`)).rejects.toThrow('fetch failed');
 });
 
@@ -95,3 +103,27 @@ test('the web app is served with a policy that names no other host, and only fro
     expect([400, 404]).toContain((await fetch(`${url}/app/${escape}`)).status);
   }
 });
+
+test.runIf(process.env.CI ?? spawnSync('nginx', ['-v']).status === 0)(
+  'the nginx recipe carries the API and the socket',
+  async () => {
+    const server = await serve({WDM_TLS_PROXY: '127.0.0.1'});
+    const address = `127.0.0.1:${await freePort()}`;
+    const recipe = fs
+      .readFileSync(new URL('../../deploy/nginx.conf', import.meta.url), 'utf8')
+      .replace('listen 443', `listen ${address}`)
+      .replaceAll('/etc/ssl/wdm', dir)
+      .replace('http://127.0.0.1:4000', server.url);
+    const scratch = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi']
+      .map(use => `${use}_temp_path ${use};`)
+      .join('');
+    fs.writeFileSync(
+      path.join(dir, 'nginx.conf'),
+      `daemon off; pid pid; events {} http { access_log off; ${scratch}\n${recipe} }`,
+    );
+    const nginx = spawn('nginx', ['-p', dir, '-c', 'nginx.conf', '-e', 'stderr'], {stdio: 'inherit'});
+    onTestFinished(() => Promise.all([once(nginx, 'exit'), nginx.kill()]));
+    await expect.poll(() => fs.existsSync(path.join(dir, 'pid')), {timeout: 10_000}).toBe(true);
+    await expectEncrypted(server, `https://${address}`);
+  },
+);

@@ -1,4 +1,5 @@
 import {Command} from 'commander';
+import {version} from '../../../package.json';
 import {addImportCommands} from './importCommands';
 import {addAccountCommands} from './accountCommands';
 
@@ -6,11 +7,15 @@ import {addAccountCommands} from './accountCommands';
 process.umask(0o077);
 
 // Each command loads its code when it runs, so that none pays for the others.
-const program = new Command('wdm').description('Run and administer Warehouse Delivery Management').showHelpAfterError();
+const program = new Command('wdm')
+  .description('Run and administer Warehouse Delivery Management')
+  .version(version)
+  .showHelpAfterError();
 
 program
   .command('serve')
   .description('serve the API and the web app')
+  .option('--first-manager', 'if there is no account yet, create a manager and print its password')
   .option('--demo', 'serve a made-up wholesaler from a data folder of its own, and print a sign-in for each role')
   .action(async options => (await import('./serve')).serve(options));
 
@@ -21,6 +26,28 @@ program
   .command('audit')
   .description('check stock, orders and money; exits 0 only if all is consistent')
   .action(async () => (await import('./audit')).audit());
+
+const upkeep = () => import('./upkeep');
+
+program
+  .command('backup <file>')
+  .description('write all data to one new file; the server may be running')
+  .action(async file => (await upkeep()).backupTo(file));
+
+program
+  .command('restore <file>')
+  .description('fill an empty store, embedded or PostgreSQL, from a backup')
+  .action(async file => (await upkeep()).restoreFrom(file));
+
+program
+  .command('maintain')
+  .description("make today's backup and prune old keys and read notifications; the server runs it every hour")
+  .action(async () => (await upkeep()).maintain());
+
+program
+  .command('openapi')
+  .description('print the API reference as OpenAPI 3.1')
+  .action(async () => console.log(JSON.stringify((await import('../http/openApi')).openApi(version), null, 2)));
 
 try {
   await program.parseAsync();

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import type {MigrationDb} from './columns';
 import {isPostgres, type Db} from './dialect';
+import type {Tables} from './tables';
 
 const sequenceName = (name: string) => `serial_${name}`;
 
@@ -20,4 +21,22 @@ export async function nextSerial(db: Db, name: string): Promise<bigint> {
         .where('name', '=', name)
         .returning('value');
   return (await query.executeTakeFirstOrThrow()).value;
+}
+
+/** Where each serial stands, on either database. */
+export async function readSerials(db: Db): Promise<Tables['serials'][]> {
+  const rows = await db.selectFrom('serials').selectAll().execute();
+  if (!isPostgres(db)) return rows;
+  for (const row of rows) {
+    const last = sql<bigint>`coalesce(pg_sequence_last_value(${sequenceName(row.name)}), 0)`.as('value');
+    row.value = (await db.selectNoFrom(last).executeTakeFirstOrThrow()).value;
+  }
+  return rows;
+}
+
+export async function writeSerials(db: Db, serials: readonly Tables['serials'][]): Promise<void> {
+  for (const {name, value} of serials) {
+    await db.updateTable('serials').set({value}).where('name', '=', name).execute();
+    if (isPostgres(db)) await sql`select setval(${sequenceName(name)}, ${value + 1n}, false)`.execute(db);
+  }
 }

@@ -23,3 +23,24 @@ export async function openStore(location: StoreLocation, {readOnly = false} = {}
   const {EmbeddedDialect} = await import('./sqlite');
   return {db: new Kysely({dialect: new EmbeddedDialect(location.file, readOnly)}), location};
 }
+
+export async function withStore<Result>(
+  location: StoreLocation,
+  options: {readOnly?: boolean},
+  work: (store: Store) => Promise<Result>,
+): Promise<Result> {
+  const store = await openStore(location, options);
+  try {
+    return await work(store);
+  } finally {
+    await store.db.destroy();
+  }
+}
+
+/** Reads one moment of a store, so that a running server is neither held up nor caught halfway through an order. */
+export const readSnapshot = <Result>(location: StoreLocation, read: (db: Db) => Promise<Result>): Promise<Result> =>
+  withStore(location, {readOnly: true}, ({db}) =>
+    (location.kind === 'postgres' ? db.transaction().setIsolationLevel('repeatable read') : db.transaction()).execute(
+      read,
+    ),
+  );

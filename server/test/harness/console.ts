@@ -3,14 +3,15 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
+import type {StoreLocation} from '../../src/db/store';
 import {emptyLocation} from './testStore';
 
 export const WDM = fileURLToPath(new URL('../../bin/wdm.js', import.meta.url));
 
 /** An empty store that several processes can open, and the built console pointed at it. */
-export async function createConsole() {
+export async function createConsole(store?: StoreLocation) {
   const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'wdm-test-'));
-  const location = await emptyLocation(path.join(dir, 'wdm.sqlite'));
+  const location = store ?? (await emptyLocation(path.join(dir, 'wdm.sqlite')));
   const env = {...process.env, WDM_DATA_DIR: dir, WDM_DATABASE_URL: location.kind === 'postgres' ? location.url : ''};
 
   const wdm = (args: string[], options: {input?: string; env?: Record<string, string>} = {}) =>

@@ -94,4 +94,5 @@ export async function up(db: MigrationDb): Promise<void> {
     .addColumn('response', text, required)
     .addPrimaryKeyConstraint('idempotency_keys_key', ['userId', 'key'])
     .execute();
+  await db.schema.createIndex('idempotency_keys_by_age').on('idempotency_keys').column('createdAt').execute();
 }

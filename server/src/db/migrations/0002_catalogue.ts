@@ -1,4 +1,4 @@
-import {columnTypes, primaryKey, references, required, requiredReference, type MigrationDb} from '../columns';
+import {columnTypes, primaryKey, required, requiredReference, type MigrationDb} from '../columns';
 
 async function createProducts(db: MigrationDb): Promise<void> {
   const {text, integer} = columnTypes(db);
@@ -6,7 +6,7 @@ async function createProducts(db: MigrationDb): Promise<void> {
     .createTable('categories')
     .addColumn('id', text, primaryKey)
     .addColumn('name', text, required)
-    .addColumn('parentId', text, references('categories'))
+    .addColumn('parentId', text)
     .addColumn('archivedAt', text)
     .execute();
 

@@ -21,6 +21,12 @@ export async function up(db: MigrationDb): Promise<void> {
     .columns(['userId', 'readAt'])
     .where(sql.ref('readAt'), 'is', null)
     .execute();
+  await db.schema
+    .createIndex('notifications_read')
+    .on('notifications')
+    .column('readAt')
+    .where(sql.ref('readAt'), 'is not', null)
+    .execute();
 
   // Where servers leave each other the events that are too large for NOTIFY.
   if (isPostgres(db)) {

@@ -1,0 +1,4 @@
+import {build, markInstalled} from './project.mjs';
+
+if (['ci', 'install'].includes(process.env.npm_command)) markInstalled();
+build();
