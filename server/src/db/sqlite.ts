@@ -16,7 +16,11 @@ function connect(file: string, readonly: boolean) {
     sizeCalculation: (_, text) => text.length,
     memoMethod: text => database.prepare(text),
   });
-  return {prepare: (text: string) => statements.memo(text), close: () => database.close()};
+  return {
+    // SQLite rolls back by itself on a full disk. A second rollback would fail, and hide that cause.
+    prepare: (text: string) => statements.memo(text === 'rollback' && !database.inTransaction ? 'select 1' : text),
+    close: () => database.close(),
+  };
 }
 
 class ImmediateDriver extends SqliteDriver {

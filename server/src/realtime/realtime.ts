@@ -1,3 +1,4 @@
+import {createAdapter} from '@socket.io/postgres-adapter';
 import type {FastifyInstance} from 'fastify';
 import {Server, type DefaultEventsMap} from 'socket.io';
 import type {Audience, Emission, Runtime} from '../context';
@@ -53,7 +54,6 @@ export async function attachRealtime(app: FastifyInstance, runtime: Runtime): Pr
     maxHttpBufferSize: 4096,
   });
   if (runtime.store.pool) {
-    const {createAdapter} = await import('@socket.io/postgres-adapter');
     io.adapter(createAdapter(runtime.store.pool, {errorHandler: error => app.log.error(error, 'could not relay')}));
   }
   admitSignedIn(io, app, runtime);
