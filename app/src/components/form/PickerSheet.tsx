@@ -13,7 +13,7 @@ interface PickerSheetProps<Item> {
   onPick: (item: Item) => void;
   onClose: () => void;
   /** The owner filters `source` by this text. */
-  search?: FieldBinding<string>;
+  search?: FieldBinding<string> & {label?: string};
   empty: EmptyStateProps;
 }
 

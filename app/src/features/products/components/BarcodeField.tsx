@@ -1,9 +1,12 @@
+import {readCode} from '@wdm/domain';
 import {useState} from 'react';
 import {TextField, type FieldBinding} from '../../../components/form';
 import {IconButton} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {ScanSheet} from '../../scanning/components/ScanSheet';
 import {strings} from '../strings';
+
+const GTIN_LENGTH = 14;
 
 export function BarcodeField(field: FieldBinding<string> & {label: string}) {
   const t = useStrings(strings);
@@ -15,8 +18,11 @@ export function BarcodeField(field: FieldBinding<string> & {label: string}) {
       <ScanSheet
         visible={scanning}
         onClose={() => setScanning(false)}
-        onCode={code => {
-          field.onChange(code);
+        onCode={raw => {
+          const code = readCode(raw);
+          if (code.kind !== 'goods') return false;
+          // A GS1 label also carries a batch or a weight, and only its GTIN names the product.
+          field.onChange(code.text.length > GTIN_LENGTH ? code.keys[0] : code.text);
           setScanning(false);
         }}
       />

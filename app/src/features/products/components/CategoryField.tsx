@@ -53,7 +53,7 @@ function CategoryPicker({asParent, onPick, ...sheet}: CategoryPickerProps) {
   return (
     <PickerSheet
       {...sheet}
-      search={field}
+      search={{...field, label: asParent ? undefined : t('findOrAdd')}}
       source={{...categories, items: categories.items && withExtraChoice(categories.items)}}
       describe={category => ({title: category.path})}
       empty={{icon: 'category', title: t('noCategories'), hint: t('typeCategory')}}

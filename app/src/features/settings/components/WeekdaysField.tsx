@@ -1,5 +1,6 @@
-import {Field, type FieldBinding} from '../../../components/form';
-import {Chip, Row} from '../../../components/ui';
+import {StyleSheet, View} from 'react-native';
+import {CheckField, Field, type FieldBinding} from '../../../components/form';
+import {Row} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {strings} from '../strings';
 
@@ -11,17 +12,19 @@ export function WeekdaysField({label, value, onChange, error}: FieldBinding<numb
     onChange(value.includes(day) ? value.filter(other => other !== day) : [...value, day].sort());
   return (
     <Field label={label} error={error}>
-      <Row wrap gap="xs" role="group" aria-label={label}>
+      <Row wrap gap="none" role="group" aria-label={label}>
         {WEEKDAYS.map((day, index) => (
-          <Chip
-            key={day}
-            role="checkbox"
-            label={t(`weekday.${day}`)}
-            selected={value.includes(index + 1)}
-            onPress={() => toggle(index + 1)}
-          />
+          <View key={day} style={styles.day}>
+            <CheckField
+              label={t(`weekday.${day}`)}
+              value={value.includes(index + 1)}
+              onChange={() => toggle(index + 1)}
+            />
+          </View>
         ))}
       </Row>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({day: {width: '25%', minWidth: 80}});
