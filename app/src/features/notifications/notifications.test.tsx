@@ -17,5 +17,7 @@ test('a new order chimes, and its alert opens the order', async () => {
 test('the bell lists what happened while the app was closed', async () => {
   await renderApp(server.driver);
   await press(/Notifications, \d+ unread/);
-  await screen.findByRole('button', {name: new RegExp(`${server.order.code}.*Unread`)});
+  await screen.findAllByLabelText('Unread');
+  await press(new RegExp(server.order.code));
+  await screen.findByRole('button', {name: 'Reconcile and deliver'});
 });
