@@ -69,7 +69,8 @@ test('a forgotten password is for the administrator', async ({page}) => {
 });
 
 test('signing in offline says so, and keeps what was typed', async ({page, context, server}) => {
-  await page.goto('', {waitUntil: 'networkidle'});
+  await page.goto('');
+  await expect(button(page, 'Sign in')).toBeVisible();
   await context.setOffline(true);
   await signIn(page, server.manager.user.username, server.manager.password);
   await expect(page.getByRole('alert')).toContainText('offline, try again');

@@ -1,5 +1,8 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import {QueryClientProvider} from '@tanstack/react-query';
+import {useFonts} from 'expo-font';
 import {useEffect} from 'react';
+import {View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Overlays} from './components/common/Sheet';
 import {SignInScreen} from './features/account/screens/SignInScreen';
@@ -19,11 +22,13 @@ export function App({notifier = socketNotifier}: {notifier?: Notifier}) {
   useEffect(() => {
     restoreSession().then(persister.persisterGc);
   }, []);
+  const [iconsLoaded, iconsFailed] = useFonts(MaterialIcons.font);
+  if (!restored || !(iconsLoaded || iconsFailed)) return <View style={styles.root} />;
   return (
     <GestureRoot style={styles.root}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          {restored && !user && <SignInScreen />}
+          {!user && <SignInScreen />}
           {user && (
             <SignedInUser key={user.id} value={user}>
               <SignedIn notifier={notifier} />

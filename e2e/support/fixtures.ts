@@ -31,7 +31,7 @@ export const test = base.extend<Fixtures>({
       context.on('console', message => {
         if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) problems.push(message.text());
       });
-      context.on('weberror', failure => problems.push(String(failure.error().stack)));
+      context.on('weberror', failure => problems.push(`${failure.error()} ${failure.error().stack}`));
       context.on('request', request => checkHost(request.url()));
       context.on('response', response => {
         const missingFile = response.status() === 404 && response.url().startsWith(`${server.url}/app/`);

@@ -12,7 +12,7 @@ const strings = defineStrings('errors', {
     unexpected: 'Something went wrong. Try again',
   },
   vi: {
-    ...(errorsVi as Record<ErrorCode, string>),
+    ...errorsVi,
     offline: 'mất kết nối, hãy thử lại',
     unexpected: 'Đã xảy ra lỗi. Hãy thử lại',
   },
@@ -20,7 +20,7 @@ const strings = defineStrings('errors', {
 
 const fieldStrings = defineStrings('fieldErrors', {
   en: fieldErrors,
-  vi: fieldErrorsVi as Record<FieldErrorCode, string>,
+  vi: fieldErrorsVi,
 });
 
 /** Any failure, worded for the user. */

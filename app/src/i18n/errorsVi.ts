@@ -1,6 +1,6 @@
 import type {ErrorCode, FieldErrorCode} from '@wdm/domain';
 
-export const errorsVi: Partial<Record<ErrorCode, string>> = {
+export const errorsVi: Record<ErrorCode, string> = {
   invalid_input: 'Dữ liệu không hợp lệ: {{detail}}',
   not_signed_in: 'Hãy đăng nhập để tiếp tục',
   wrong_credentials: 'sai thông tin đăng nhập',
@@ -23,6 +23,8 @@ export const errorsVi: Partial<Record<ErrorCode, string>> = {
   category_exists: 'Ở đây đã có danh mục tên {{name}}',
   category_loop: 'Danh mục không thể nằm trong chính nó',
   category_in_use: 'Hãy chuyển hoặc lưu trữ các sản phẩm và danh mục con trước',
+  category_archived: 'Ở đây có một danh mục đã lưu trữ tên {{name}}. Hãy khôi phục danh mục đó',
+  party_archived: 'Công ty này đã được lưu trữ',
   sku_taken: 'Mã SKU này đã thuộc về {{product}}',
   barcode_taken: 'Mã này đã thuộc về {{product}}',
   party_code_taken: 'Mã này đã thuộc về {{party}}',
@@ -42,6 +44,8 @@ export const errorsVi: Partial<Record<ErrorCode, string>> = {
   wrong_party: 'Chọn khách hàng cho đơn bán, hoặc nhà cung cấp cho đơn mua',
   not_a_driver: 'Hãy chọn một tài xế đang hoạt động',
   date_in_past: 'Ngày giao không được ở quá khứ',
+  date_too_soon: 'Ngày giao sớm nhất là {{earliest}}',
+  line_too_large: 'Số lượng {{product}} phải nhỏ hơn 1.000.000.000',
   not_a_delivery_day: 'Ngày đó không giao hàng',
   lines_mismatch: 'Mỗi dòng của đơn phải có đúng một lần',
   over_delivery: 'Số lượng giao vượt số lượng đặt',
@@ -64,7 +68,7 @@ export const errorsVi: Partial<Record<ErrorCode, string>> = {
   range_reversed: 'Ngày kết thúc ở trước ngày bắt đầu',
 };
 
-export const fieldErrorsVi: Partial<Record<FieldErrorCode, string>> = {
+export const fieldErrorsVi: Record<FieldErrorCode, string> = {
   required: 'Bắt buộc',
   invalid: 'Không hợp lệ',
   too_long: 'Quá dài',

@@ -1,5 +1,5 @@
 import {formatQty, max, parseQty, qtyField, toTypedNumber} from '@wdm/domain';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {TextInput, View} from 'react-native';
 import {useLocale, useStrings} from '../../i18n';
 import {common} from '../../i18n/common';
@@ -25,6 +25,7 @@ interface StepperProps {
 }
 
 const ONE = parseQty('1');
+const problemOf = (qty: string) => qtyField.safeParse(qty).error?.issues[0]?.message;
 
 /** Keyed by name, so that half-typed text never follows a recycled row to another product. */
 export const Stepper = (props: StepperProps) => <Counter key={props.name} {...props} />;
@@ -33,22 +34,33 @@ function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action'
   const t = useStrings(common);
   const styles = useStyles();
   const locale = useLocale();
-  // A lone 0 is held back until the field is left: it may be the start of 0.5, and the owner may drop the line.
-  const [held, setHeld] = useState<string | null>(null);
-  const problemOf = (qty: string) => qtyField.safeParse(qty).error?.issues[0]?.message;
+  const beforeTyping = useRef(value);
+  // Typing that the owner has not been given. It lapses when the owner's value moves, as on a scan.
+  const [holding, setHolding] = useState<{qty: string; over: string} | null>(null);
+  const held = holding?.over === value ? holding.qty : null;
+  if (holding && held === null) setHolding(null);
 
   function settle(qty: string) {
-    setHeld(null);
-    onValidChange?.(true);
+    setHolding(null);
     onChange(qty);
   }
 
   const typing = useTypedNumber(held ?? value, qty => {
-    const valid = !problemOf(qty);
-    if (valid && (alwaysOpen || qty !== '0')) return settle(qty);
-    setHeld(qty);
-    onValidChange?.(valid);
+    // A lone 0 waits until the field is left: it may be the start of 0.5, and the owner may drop the line.
+    if (!problemOf(qty) && (alwaysOpen || qty !== '0')) return settle(qty);
+    // On the way to an unclear 1,500 the owner was given 1.5, which nobody meant.
+    setHolding({qty, over: beforeTyping.current});
+    if (value !== beforeTyping.current) onChange(beforeTyping.current);
   });
+
+  const invalid = held !== null && problemOf(held) !== undefined;
+  const report = useEffectEvent((valid: boolean) => onValidChange?.(valid));
+  useEffect(() => {
+    if (!invalid) return;
+    report(false);
+    return () => report(true);
+  }, [invalid]);
+
   const step = (by: bigint) => settle(formatQty(max(0n, parseQty(value) + by)));
   const problem = held ? problemOf(held) : undefined;
   const width = Math.max(TOUCH_TARGET, typing.text.length * 10 + 8);
@@ -76,6 +88,7 @@ function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action'
           maxFontSizeMultiplier={1.2}
           value={typing.text}
           onChangeText={typing.type}
+          onFocus={() => (beforeTyping.current = value)}
           onBlur={() => (held === '' || held === '0') && settle('0')}
           style={[styles.input, {width}]}
         />

@@ -48,3 +48,13 @@ test('a stepper refuses a fourth decimal instead of rounding it', () => {
   expect(onValidChange).toHaveBeenLastCalledWith(false);
   expect(onChange).not.toHaveBeenCalled();
 });
+
+test('unclear typing that is scrolled away leaves the quantity as it was, and frees the submit button', () => {
+  const onValidChange = jest.fn();
+  const onChange = hold(Stepper, '2', {name: 'Limes', onValidChange});
+  for (const text of ['1', '1,5', '1,500']) fireEvent.changeText(screen.getByLabelText('Quantity of Limes'), text);
+  expect(screen.getByText('Which number do you mean?')).toBeOnTheScreen();
+  screen.unmount();
+  expect(onChange).toHaveBeenLastCalledWith('2');
+  expect(onValidChange.mock.calls).toEqual([[false], [true]]);
+});

@@ -7,7 +7,7 @@ import type {Notifier, NotifierMessage} from '../../services/notifier/Notifier';
 import {useUser} from '../../store/session';
 import {strings} from './strings';
 
-const chime = loadSound(require('../../assets/sounds/chime.wav'));
+let chime: (() => void) | undefined;
 
 function newWork(message: NotifierMessage, role: Role): {title: string; orderId: string | null} | null {
   if (message.event === 'notification.created' && message.notification.kind === 'order_placed')
@@ -26,6 +26,7 @@ export function useNewOrderAlert(notifier: Notifier) {
       notifier.onMessage(message => {
         const work = newWork(message, role);
         if (!work) return;
+        chime ??= loadSound(require('../../assets/sounds/chime.wav'));
         chime();
         toast.info(work.title, () => work.orderId && showOrder(work.orderId, role));
       }),
