@@ -38,7 +38,11 @@ jest.mock('expo-audio', () => {
 });
 
 jest.mock('expo-crypto', () => ({randomUUID: require('node:crypto').randomUUID}));
-jest.mock('expo-localization', () => ({getLocales: () => [{languageCode: 'en'}]}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{languageCode: 'en'}],
+  getCalendars: () => [{timeZone: 'UTC'}],
+}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import axios from 'axios';
 import {createAudioPlayer} from 'expo-audio';
 import {press, renderApp, server} from '../../../test/renderApp';
 
@@ -15,9 +16,14 @@ test('a new order chimes, and its alert opens the order', async () => {
 });
 
 test('the bell lists what happened while the app was closed', async () => {
-  await renderApp(server.driver);
+  const {data: order} = await axios.post(
+    `${server.url}/orders`,
+    {lines: [{productId: server.product.id, qty: '1'}]},
+    {headers: {Authorization: `Bearer ${server.customer.token}`}},
+  );
+  await renderApp(server.manager);
   await press(/Notifications, \d+ unread/);
   await screen.findAllByLabelText('Unread');
-  await press(new RegExp(server.order.code));
-  await screen.findByRole('button', {name: 'Reconcile and deliver'});
+  await press(new RegExp(`New order ${order.code}`));
+  await screen.findByRole('heading', {name: order.code});
 });
