@@ -1,8 +1,11 @@
 import type {Canvas} from './canvas';
 
 // Codes are drawn as shapes, so they stay sharp at any print size. The encoder is large and most papers need none.
-const encode = async (symbology: string, text: string) =>
-  (await import('bwip-js/node')).default.raw(symbology, text, {})[0];
+async function encode(symbology: string, text: string) {
+  // Not the named export `raw`: that one is a symbology.
+  const {default: bwip} = await import('bwip-js/node');
+  return bwip.raw(symbology, text, {})[0];
+}
 
 export async function drawQr(canvas: Canvas, text: string, x: number, y: number, size: number): Promise<void> {
   const symbol = await encode('qrcode', text);

@@ -89,7 +89,7 @@ function numberPages(canvas: Canvas, heading: string): void {
   for (let page = 0; page < count; page++) {
     canvas.switchToPage(page);
     writeUnbroken(canvas, heading, PAGE.left, PAGE.bottom + 14, 400, CAPTION);
-    writeUnbroken(canvas, `${page + 1} / ${count}`, PAGE.right - 80, PAGE.bottom + 14, 80, {
+    writeUnbroken(canvas, `${page + 1}/${count}`, PAGE.right - 80, PAGE.bottom + 14, 80, {
       ...CAPTION,
       align: 'right',
     });
