@@ -93,6 +93,7 @@ export const fieldErrors = {
   terms_days: 'Enter a whole number of days from 0 to 365',
   customer_or_supplier: 'Must be customer or supplier',
   no_lines: 'Add at least one line',
+  too_many_copies: 'At most 2,400',
   too_many_lines: 'At most 2,000 lines',
   note_too_long: 'At most 2,000 characters',
   password_too_short: 'At least 10 characters',

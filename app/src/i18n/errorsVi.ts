@@ -86,6 +86,7 @@ export const fieldErrorsVi: Record<FieldErrorCode, string> = {
   terms_days: 'Nhập số ngày nguyên từ 0 đến 365',
   customer_or_supplier: 'Phải là khách hàng hoặc nhà cung cấp',
   no_lines: 'Hãy thêm ít nhất một dòng',
+  too_many_copies: 'Tối đa 2.400',
   too_many_lines: 'Tối đa 2.000 dòng',
   note_too_long: 'Tối đa 2.000 ký tự',
   password_too_short: 'Ít nhất 10 ký tự',

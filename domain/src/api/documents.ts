@@ -54,7 +54,12 @@ export const documentRoutes = {
     query: z.object({
       productId: idField.optional(),
       categoryId: idField.optional(),
-      copies: z.coerce.number<number>().int().min(1).max(MAX_LABELS).default(1),
+      copies: z.coerce
+        .number<number>('not_a_number')
+        .int('invalid')
+        .min(1, 'not_positive')
+        .max(MAX_LABELS, 'too_many_copies')
+        .default(1),
     }),
     response: 'file',
   }),

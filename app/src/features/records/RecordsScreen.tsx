@@ -18,6 +18,7 @@ interface RecordsScreenProps<Name extends RecordRoute> {
   renderItem: (item: ItemOf<Name>) => ReactElement;
   empty: EmptyStateProps;
   add: {label: string; onPress: () => void};
+  headerRight?: ReactNode;
   children?: ReactNode;
 }
 
@@ -34,7 +35,7 @@ export function RecordsScreen<Name extends RecordRoute>(props: RecordsScreenProp
     {value: true, label: t('archived')},
   ];
   return (
-    <Screen title={props.title} floatingAction={props.add}>
+    <Screen title={props.title} headerRight={props.headerRight} floatingAction={props.add}>
       <SearchField label={props.searchLabel} {...search.field} />
       <Chips label={t('show')} options={views} value={archived} onChange={setArchived} />
       <PagedList

@@ -1,31 +1,27 @@
-import {useState} from 'react';
 import {PagedList} from '../../../components/common';
 import {SearchField} from '../../../components/form';
 import {Card, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {showDrawerScreen, useAppNavigation} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
 import {refreshQueries} from '../../../services/queryClient';
 import {useFormat} from '../../../store/settings';
-import {useDebounced} from '../../../utils/useDebounced';
+import {useSearch} from '../../records/useSearch';
 import {strings} from '../strings';
 import {BalanceCard, BalanceRemarks} from './BalanceCard';
 import {useDebt} from './Statement';
 
 export function BalanceList() {
   const t = useStrings(strings);
-  const tc = useStrings(common);
   const {money} = useFormat();
   const navigation = useAppNavigation();
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim()) || undefined;
+  const {q, field, noMatches} = useSearch();
   const balances = usePagedQuery('listBalances', {query: {q}}, {keepPrevious: true});
   const everyone = useDebt();
   const addCustomers = {label: t('addCustomers'), onPress: () => showDrawerScreen('Customers')};
   return (
     <>
-      <SearchField label={t('searchCustomers')} value={search} onChange={setSearch} />
+      <SearchField label={t('searchCustomers')} {...field} />
       <PagedList
         source={{...balances, refetch: refreshQueries}}
         keyExtractor={balance => balance.partyId}
@@ -41,11 +37,7 @@ export function BalanceList() {
             <BalanceRemarks balance={balance} />
           </Card>
         )}
-        empty={
-          q
-            ? {icon: 'search-off', title: tc('noMatches'), hint: tc('noMatchesHint')}
-            : {icon: 'storefront', title: t('noCustomers'), action: addCustomers}
-        }
+        empty={noMatches ?? {icon: 'storefront', title: t('noCustomers'), action: addCustomers}}
       />
     </>
   );

@@ -3,6 +3,7 @@ import {Column, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
+import {LabelsButton} from '../../documents/components/LabelsButton';
 import {RecordsScreen} from '../../records/RecordsScreen';
 import {strings} from '../strings';
 
@@ -12,6 +13,7 @@ export function ProductsScreen() {
   return (
     <RecordsScreen
       title={t('products')}
+      headerRight={<LabelsButton />}
       route="listProducts"
       searchLabel={t('searchProducts')}
       renderItem={product => <ProductRow product={product} />}

@@ -1,12 +1,10 @@
-import {useState} from 'react';
 import {PagedList, Screen} from '../../../components/common';
 import {SearchField} from '../../../components/form';
 import {Column, IconButton, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {usePagedQuery} from '../../../services/queries';
 import {space, themedStyles} from '../../../theme';
-import {useDebounced} from '../../../utils/useDebounced';
+import {useSearch} from '../../records/useSearch';
 import {CatalogueRow} from '../components/CatalogueRow';
 import {CategoryRow} from '../components/CategoryRow';
 import {strings} from '../strings';
@@ -14,11 +12,9 @@ import {useCategoryTrail} from '../useCategoryTrail';
 
 export function CatalogueScreen() {
   const t = useStrings(strings);
-  const tc = useStrings(common);
   const styles = useStyles();
   const {category, parent, open, up} = useCategoryTrail();
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim());
+  const {q, field, noMatches} = useSearch();
   const showsProducts = Boolean(q || category);
   const categories = usePagedQuery('listCategories', {query: {parentId: category?.id ?? 'top', limit: 200}});
   const products = usePagedQuery(
@@ -26,14 +22,12 @@ export function CatalogueScreen() {
     {query: q ? {q} : {categoryId: category?.id}},
     {enabled: showsProducts, keepPrevious: Boolean(q)},
   );
-  const empty = q
-    ? ({icon: 'search-off', title: tc('noMatches'), hint: tc('noMatchesHint')} as const)
-    : ({icon: 'storefront', title: t('noProducts'), hint: t('noProductsHint')} as const);
+  const empty = noMatches ?? ({icon: 'storefront', title: t('noProducts'), hint: t('noProductsHint')} as const);
   const subcategories = (!q && categories.items) || [];
 
   return (
     <Screen title={t('catalogue')}>
-      <SearchField label={t('searchProducts')} value={search} onChange={setSearch} />
+      <SearchField label={t('searchProducts')} {...field} />
       {category && !q ? (
         <Row gap="none" style={styles.trail}>
           <IconButton icon="chevron-left" label={t('backTo', {name: parent?.name ?? t('catalogue')})} onPress={up} />

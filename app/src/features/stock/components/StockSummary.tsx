@@ -4,6 +4,7 @@ import {Banner, Card, Column, Divider, FigureCard, Row, Text, ValueRow} from '..
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {space} from '../../../theme';
+import {LabelsButton} from '../../documents/components/LabelsButton';
 import {strings} from '../strings';
 
 function stockWarning({stockOnHand, lowStockLevel}: ProductDetail) {
@@ -39,6 +40,7 @@ export function StockSummary({product}: {product: ProductDetail}) {
             value={code}
           />
         ))}
+        <LabelsButton productId={product.id} />
       </Card>
       <Text role="heading" weight="bold">
         {t('product.movements')}
