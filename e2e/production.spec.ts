@@ -55,6 +55,9 @@ test('a run scales the last one, shows its shortage, and moves what was really m
   await page.getByRole('radio', {name: 'Lan'}).click();
   await button(page, 'Save draft').click();
 
+  await button(page, 'Buy Red chilli').click();
+  await expect(field(page, 'Quantity of Red chilli')).toHaveValue('3');
+  await button(page, 'Back').click();
   await button(page, 'Start production').click();
   await expect(sheet(page)).toContainText('Red chilli: 3 kg short');
   await button(sheet(page), 'Start anyway').click();

@@ -53,6 +53,7 @@ export type StackParams = {
     type?: 'sales' | 'purchase';
     partyId?: string;
     productId?: string;
+    qty?: string;
     orderId?: string;
     mode?: 'edit' | 'amend' | 'repeat';
   };

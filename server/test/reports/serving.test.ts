@@ -1,22 +1,19 @@
 import {parse} from 'csv-parse/sync';
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import readExcelFile, {readSheet} from 'read-excel-file/node';
 import {afterAll, expect, test} from 'vitest';
 import {ReportThread} from '../../src/modules/reports/thread';
-import {emptyLocation, startTestServer} from '../harness';
+import {startTestServer} from '../harness';
 import {catalogueOf} from '../harness/catalogue';
+import {createConsole} from '../harness/console';
 
-const folder = mkdtempSync(path.join(tmpdir(), 'wdm-reports-'));
-const location = await emptyLocation(path.join(folder, 'wdm.sqlite'));
+const {location, remove} = await createConsole();
 const server = await startTestServer({now: '2027-03-10T09:00:00Z', location});
-const thread = new ReportThread(new URL('./sourceWorker.mjs', import.meta.url), location);
+const thread = new ReportThread(new URL('../../dist/reportWorker.js', import.meta.url), location);
 server.runtime.reportThread = thread;
 afterAll(async () => {
   await thread.close();
   await server.close();
-  rmSync(folder, {recursive: true});
+  remove();
 });
 
 const {manager} = server;

@@ -81,12 +81,13 @@ export function dueOrders(
     and (o."deliveredDay" is not null or o."promisedDate" < ${today})`;
 
   if (byProduct) {
+    // Grouped by the id alone, SQLite would walk through every order ever placed to save itself a sort.
     return sql`
       select ${order}, line."productId", sum(line.amount) as value, sum(${LINE_FILLED}) as "filledValue",
         min(case when line."qtyDelivered" >= line."qtyOrdered" then 1 else 0 end) as "inFull"
       from orders as o cross join order_lines as line
       where ${isDue} and ${LINE_OF_ORDER}
-      group by o.id, line."productId"`;
+      group by o."promisedDate", o.id, line."productId"`;
   }
   const filled =
     type === 'sales'

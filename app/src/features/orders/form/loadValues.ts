@@ -60,16 +60,22 @@ async function startFromOrder(orderId: string, mode: FormParams['mode'], today: 
   return {type, order, values: {partyId, partyName, dueDate, note, lines: priced}};
 }
 
-async function startFromLowStock(productId: string): Promise<FormValues> {
+async function startFromLowStock(productId: string, qty?: string): Promise<FormValues> {
   const [proposal] = (await callApi('listStockProposals', {query: {productId}})).items;
-  if (!proposal) return emptyValues;
+  if (!proposal) {
+    const {name, unit} = await callApi('getProduct', {params: {id: productId}});
+    return {...emptyValues, lines: [newLine({productId, name, unit, listPrice: null}, qty ?? '1')]};
+  }
   const {id: partyId = '', name: partyName = ''} = proposal.supplier ?? {};
-  return {...emptyValues, partyId, partyName, lines: [proposedLine(proposal)]};
+  return {...emptyValues, partyId, partyName, lines: [proposedLine({...proposal, qty: qty ?? proposal.qty})]};
 }
 
-export async function loadStart({type, orderId, mode, partyId, productId}: FormParams, today: Day): Promise<FormStart> {
+export async function loadStart(
+  {type, orderId, mode, partyId, productId, qty}: FormParams,
+  today: Day,
+): Promise<FormStart> {
   if (orderId) return startFromOrder(orderId, mode, today);
-  if (productId) return {type: 'purchase', values: await startFromLowStock(productId)};
+  if (productId) return {type: 'purchase', values: await startFromLowStock(productId, qty)};
   if (!partyId) return {type: type === 'purchase' ? type : 'sales', values: emptyValues};
   const party = await callApi('getParty', {params: {id: partyId}});
   return {

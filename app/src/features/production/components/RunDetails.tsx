@@ -33,7 +33,7 @@ function MaterialRow({material}: {material: ProductionMaterial}) {
             icon="add-shopping-cart"
             label={t('buy')}
             aria-label={t('buyProduct', {name})}
-            onPress={() => navigation.navigate('OrderForm', {type: 'purchase', productId})}
+            onPress={() => navigation.navigate('OrderForm', {type: 'purchase', productId, qty: shortQty})}
           />
         </Row>
       )}

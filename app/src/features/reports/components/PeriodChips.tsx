@@ -5,14 +5,14 @@ import {Sheet} from '../../../components/common';
 import {DateField, useForm} from '../../../components/form';
 import {Button, Chips} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {useFormat} from '../../../store/settings';
+import {useToday} from '../../../utils/useToday';
 import {strings} from '../strings';
 
 /** A preset is kept by name, so that it moves on at midnight. */
 export type Period = ReportPreset | DayRange;
 
 export const useRange = (period: Period): DayRange => {
-  const today = useFormat().today();
+  const today = useToday();
   return typeof period === 'string' ? presetRange(period, today) : period;
 };
 

@@ -1,4 +1,5 @@
 import type {ReportSummary} from '@wdm/domain';
+import {View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts/dist/BarChart';
 import {useColors} from '../../../theme';
 
@@ -22,27 +23,29 @@ export default function VolumeBars({volume, width, height}: VolumeBarsProps) {
     {value: Number(outboundValue), frontColor: colors.actionText, spacing: outer},
   ]);
   return (
-    <BarChart
-      data={bars}
-      width={width}
-      height={height}
-      maxValue={Math.max(...bars.map(bar => bar.value)) || 1}
-      noOfSections={2}
-      barWidth={barWidth}
-      barBorderTopLeftRadius={barWidth / 4}
-      barBorderTopRightRadius={barWidth / 4}
-      initialSpacing={outer / 2}
-      endSpacing={0}
-      hideYAxisText
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      yAxisExtraHeight={0}
-      xAxisLabelsHeight={0}
-      xAxisColor={colors.border}
-      rulesColor={colors.divider}
-      rulesType="solid"
-      disableScroll
-      disablePress
-    />
+    <View testID="volume-bars">
+      <BarChart
+        data={bars}
+        width={width}
+        height={height}
+        maxValue={Math.max(...bars.map(bar => bar.value)) || 1}
+        noOfSections={2}
+        barWidth={barWidth}
+        barBorderTopLeftRadius={barWidth / 4}
+        barBorderTopRightRadius={barWidth / 4}
+        initialSpacing={outer / 2}
+        endSpacing={0}
+        hideYAxisText
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        yAxisExtraHeight={0}
+        xAxisLabelsHeight={0}
+        xAxisColor={colors.border}
+        rulesColor={colors.divider}
+        rulesType="solid"
+        disableScroll
+        disablePress
+      />
+    </View>
   );
 }

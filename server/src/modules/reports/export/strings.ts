@@ -109,7 +109,7 @@ const vi: typeof en = {
   noCause: 'Không ghi lý do',
   out_of_stock: 'Hết hàng',
   damaged: 'Hư hỏng',
-  refused: 'Khách không nhận',
+  refused: 'Khách từ chối',
 };
 
 export type Word = keyof typeof en;
