@@ -7,6 +7,7 @@ import {errorText} from '../../i18n/errorText';
 import type {ApiError} from '../../services/ApiError';
 import {space} from '../../theme';
 import {Banner, Divider} from '../ui';
+import {ListCell} from './ListCell';
 import {EmptyState, ErrorState, LoadingState, type EmptyStateProps} from './States';
 import {usePullToRefresh} from './usePullToRefresh';
 
@@ -62,6 +63,7 @@ export function PagedList<Item>({
         ref={listRef}
         data={items}
         renderItem={({item, index}) => renderItem(item, index)}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={look === 'cards' ? Gap : Divider}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={look === 'cards' && styles.header}
