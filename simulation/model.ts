@@ -97,12 +97,14 @@ export class Model {
 
   /** The same signing may arrive any number of times. */
   signingArrives(signing: Signing, now: number, sentBy: 'driver' | 'manager') {
-    if (signing.review || (signing.booked && sentBy === 'driver')) return;
+    if (signing.booked && sentBy === 'driver') return;
     const {order} = signing;
-    signing.receivedAt ??= now;
     const current = order.state === 'open' && order.driverId === signing.driverId && order.version === signing.version;
-    if (current && sentBy === 'driver') this.book(signing, now);
-    else signing.review = 'waiting';
+    // The driver's own request can arrive after the manager sent it for them. It is then an ordinary delivery.
+    const books = current && sentBy === 'driver';
+    if (books || !signing.review) signing.receivedAt = now;
+    if (books) this.book(signing, now);
+    else signing.review ??= 'waiting';
   }
 
   review(signing: Signing, accepted: boolean, now: number) {

@@ -121,7 +121,7 @@ export function createPhone(
     },
 
     async sync() {
-      await surviving(() => queue.send());
+      for (let tries = dice.between(1, 20); tries > 0; tries--) await surviving(() => queue.send());
       for (const entry of queue.entries().filter(needsAttention)) {
         await surviving(() =>
           world.happens('sent again by hand', 0.4) ? queue.sendAgain(entry.id) : queue.dismiss(entry),
