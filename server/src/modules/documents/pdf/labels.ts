@@ -29,11 +29,11 @@ function barsFor({code, isGtin}: Label) {
 async function drawLabel(canvas: Canvas, label: Label, x: number, y: number): Promise<void> {
   const bars = barsFor(label);
   const centred = {size: 8, align: 'center'} as const;
-  write(canvas, label.name, x, y + 9, INNER, {...centred, bold: true, maxHeight: 24});
-  if (bars) await drawBars(canvas, bars, {x, y: y + 35, width: INNER, height: 38});
-  else await drawQr(canvas, label.code, x + (INNER - 38) / 2, y + 35, 38);
-  writeUnbroken(canvas, bars?.text ?? label.code, x, y + 75, INNER, centred);
-  writeUnbroken(canvas, label.detail, x, y + 85, INNER, {...centred, color: INK.muted});
+  write(canvas, label.name, x, y + 11, INNER, {...centred, bold: true, maxHeight: 24});
+  if (bars) await drawBars(canvas, bars, {x, y: y + 36, width: INNER, height: 36});
+  else await drawQr(canvas, label.code, x + (INNER - 36) / 2, y + 36, 36);
+  writeUnbroken(canvas, bars?.text ?? label.code, x, y + 73, INNER, centred);
+  writeUnbroken(canvas, label.detail, x, y + 83, INNER, {...centred, color: INK.muted});
 }
 
 export const renderLabels = (labels: Label[], locale: Locale, createdAt: Date) =>
