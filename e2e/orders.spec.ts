@@ -37,6 +37,11 @@ test('the manager finds orders by list and by name, and assigns several at once'
   await expect(orderTile(page, waiting.code)).toBeVisible();
   await button(page, 'Search').click();
 
+  await chip(page, 'Status…').click();
+  await button(sheet(page), 'Checked').click();
+  await expect(orderTile(page, loaded[0].code)).toBeVisible();
+  await expect(orderTile(page, waiting.code)).toBeHidden();
+
   await chip(page, 'To assign').click();
   await page.getByRole('checkbox', {name: 'Select all'}).click();
   await expectAccessible(page);
@@ -132,7 +137,7 @@ test('an order over the credit limit is approved, moved to another day and stopp
   ]);
   const page = await openAs(manager, `orders/${order.id}`);
 
-  await expect(shown(page, /Only 3\sbag in stock/)).toBeVisible();
+  await expect(shown(page, 'Only 3 in stock')).toBeVisible();
   await button(page, 'Approve over the limit').click();
   await expect(shown(page, 'Approved over the credit limit')).toBeVisible();
   await button(page, 'Due tomorrow').click();
@@ -176,4 +181,29 @@ test('a desk shows list and order side by side, at an address that can be bookma
   await expect(orderTile(page, order.code)).toBeInViewport();
   await expect(heading(page, 'Timeline')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('changed lines keep their prices, and never overwrite a change made meanwhile', async ({server, openAs}) => {
+  const {manager} = server;
+  const rice = await addProduct(server, {name: RICE});
+  const order = await placeOrder(server, [{productId: rice.id, qty: '1'}]);
+  await manager.updateProduct({...paramsOf(rice), body: {salePrice: '20'}});
+  const page = await openAs(manager, `orders/${order.id}`);
+
+  await chooseAction(page, 'Change lines');
+  await button(page, `More ${RICE}`).click();
+  await manager.amendOrder({...paramsOf(order), body: {lines: [{productId: rice.id, qty: '5'}]}});
+  await button(page, 'Save changes').click();
+  await button(page, 'Start again').click();
+  await expect(field(page, `Quantity of ${RICE}`)).toHaveValue('5');
+
+  await field(page, `Quantity of ${RICE}`).fill('0');
+  await page.keyboard.press('Tab');
+  await expect(shown(page, 'No products yet')).toBeVisible();
+  await button(page, 'Add products').click();
+  await button(sheet(page), `Add ${RICE}`).click();
+  await button(sheet(page), 'Done').click();
+  await button(page, 'Save changes').click();
+  await expect(button(page, 'Check and load')).toBeVisible();
+  expect(await manager.getOrder(paramsOf(order))).toMatchObject({total: '12.50', revision: order.revision + 2});
 });

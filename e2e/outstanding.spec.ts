@@ -54,6 +54,9 @@ test('an overdue remainder badges the tab, and can be given a driver and a day, 
   await expect(page.getByRole('tab', {name: 'Outstanding, 1'})).toBeVisible();
   await expect(shown(page, '2 days late')).toBeVisible();
   await expect(shown(page, 'None in stock · none on order')).toBeVisible();
+  await chooseAction(page, `Buy ${RICE}`);
+  await expect(field(page, `Quantity of ${RICE}`)).toHaveValue('2');
+  await button(page, 'Back').click();
   await chooseAction(page, 'Change driver');
   await button(sheet(page), /^Rosa/).click();
   await expect(shown(page, /Placed · Rosa/)).toBeVisible();

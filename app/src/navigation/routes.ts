@@ -48,7 +48,7 @@ export type StackParams = {
 
   // Orders
   Order: {orderId: string};
-  /** Starts empty, or from a party, from a low product's proposal, or from an order. */
+  /** Starts empty, or from a party, from a product to buy, or from an order. */
   OrderForm: {
     type?: 'sales' | 'purchase';
     partyId?: string;

@@ -1,5 +1,5 @@
 import {ScrollView, View} from 'react-native';
-import {radius, space, themedStyles, TOUCH_TARGET} from '../../theme';
+import {radius, space, themedStyles, TOUCH_TARGET, useIsDesk} from '../../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -43,8 +43,10 @@ interface ChipsProps<Value> {
 
 export function Chips<Value>({label, options, value, onChange, wrap}: ChipsProps<Value>) {
   const styles = useStyles();
+  // A mouse cannot drag chips sideways.
+  const wraps = useIsDesk() || wrap;
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, wrap ? styles.wrap : styles.inset]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, wraps && styles.wrap, !wrap && styles.inset]}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
@@ -55,7 +57,7 @@ export function Chips<Value>({label, options, value, onChange, wrap}: ChipsProps
       ))}
     </View>
   );
-  if (wrap) return group;
+  if (wraps) return group;
   return (
     <ScrollView
       horizontal

@@ -5,6 +5,7 @@ export const strings = defineStrings('orders', {
     title: 'Orders',
     segment: {sales: 'Outgoing', purchase: 'Incoming'},
     filter: 'Filter',
+    status: 'Status',
     view: {
       to_check: 'To check',
       to_assign: 'To assign',
@@ -53,6 +54,7 @@ export const strings = defineStrings('orders', {
     title: 'Đơn hàng',
     segment: {sales: 'Đơn xuất', purchase: 'Đơn nhập'},
     filter: 'Bộ lọc',
+    status: 'Trạng thái',
     view: {
       to_check: 'Cần kiểm',
       to_assign: 'Cần phân công',

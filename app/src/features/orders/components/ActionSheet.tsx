@@ -4,7 +4,6 @@ import {Column, ListRow, type IconName} from '../../../components/ui';
 export interface SheetAction {
   label: string;
   icon: IconName;
-  hint?: string;
   danger?: boolean;
   onPress: () => void;
 }
@@ -13,11 +12,10 @@ export function ActionSheet({title, actions, onClose}: {title: string; actions: 
   return (
     <Sheet title={title} onClose={onClose}>
       <Column gap="none">
-        {actions.map(({label, icon, hint, danger, onPress}) => (
+        {actions.map(({label, icon, danger, onPress}) => (
           <ListRow
             key={label}
             title={label}
-            subtitle={hint}
             icon={icon}
             tone={danger ? 'danger' : undefined}
             onPress={() => {

@@ -1,10 +1,12 @@
-import {statusKey} from '../../../components/order';
-import {Chips, type Choice} from '../../../components/ui';
+import {useState} from 'react';
+import {statusIcons, statusKey} from '../../../components/order';
+import {Chips, type Choice, type IconName} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
 import {useApiQuery} from '../../../services/queries';
 import {statusFilters, workingLists, type Direction, type OrderFilter} from '../orderFilters';
 import {strings} from '../strings';
+import {ActionSheet} from './ActionSheet';
 
 interface OrderFilterChipsProps {
   type: Direction;
@@ -12,15 +14,42 @@ interface OrderFilterChipsProps {
   onChange: (filter: OrderFilter) => void;
 }
 
-export function OrderFilterChips({type, ...chips}: OrderFilterChipsProps) {
+/** The working lists are chips. The many statuses share the last chip, which opens a sheet. */
+export function OrderFilterChips({type, value, onChange}: OrderFilterChipsProps) {
   const t = useStrings(strings);
   const tc = useStrings(common);
+  const [choosing, setChoosing] = useState(false);
   const counts = useApiQuery('countOrders', {query: {type}}).data;
-  const options: Choice<OrderFilter>[] = [
+  const statuses: (Choice<OrderFilter> & {icon: IconName})[] = [
+    ...statusFilters[type].map(status => ({
+      value: status,
+      label: tc(statusKey({type, status})),
+      icon: statusIcons[status],
+    })),
+    ...(type === 'sales' ? [{value: 'returns', label: t('view.returns'), icon: 'assignment-return'} as const] : []),
+  ];
+  const chosenStatus = statuses.find(status => status.value === value);
+  const options: Choice<OrderFilter | 'status'>[] = [
     {value: 'all', label: tc('all')},
     ...workingLists[type].map(view => ({value: view, label: t(`view.${view}`), count: counts?.[view]})),
-    ...statusFilters[type].map(status => ({value: status, label: tc(statusKey({type, status}))})),
+    {value: 'status', label: chosenStatus ? `${t('status')}: ${chosenStatus.label}` : `${t('status')}…`},
   ];
-  if (type === 'sales') options.push({value: 'returns', label: t('view.returns')});
-  return <Chips key={type} label={t('filter')} options={options} {...chips} />;
+  return (
+    <>
+      <Chips<OrderFilter | 'status'>
+        key={type}
+        label={t('filter')}
+        options={options}
+        value={chosenStatus ? 'status' : value}
+        onChange={next => (next === 'status' ? setChoosing(true) : onChange(next))}
+      />
+      {choosing && (
+        <ActionSheet
+          title={t('status')}
+          actions={statuses.map(status => ({...status, onPress: () => onChange(status.value)}))}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -64,7 +64,7 @@ function Quantities({line}: Pick<LineProps, 'line'>) {
   );
 }
 
-function StockRemark({line: {stockOnHand, stockAvailable, qtyOrdered, unit}}: Pick<LineProps, 'line'>) {
+function StockRemark({line: {stockOnHand, stockAvailable, qtyOrdered}}: Pick<LineProps, 'line'>) {
   const t = useStrings(strings);
   const format = useFormat();
   if (stockOnHand === undefined || stockAvailable === undefined || parseQty(stockAvailable) >= 0n) return null;
@@ -74,7 +74,7 @@ function StockRemark({line: {stockOnHand, stockAvailable, qtyOrdered, unit}}: Pi
     <Remark
       icon="warning"
       tone="warning"
-      text={t(onHand > 0n ? shortage : 'stock.none', {qty: format.qty(stockOnHand, unit)})}
+      text={t(onHand > 0n ? shortage : 'stock.none', {qty: format.qty(stockOnHand)})}
     />
   );
 }

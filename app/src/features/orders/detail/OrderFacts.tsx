@@ -6,6 +6,7 @@ import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
 import {useUser} from '../../../store/session';
 import {useFormat} from '../../../store/settings';
+import {useIsDesk} from '../../../theme';
 import {strings} from './strings';
 import type {OrderSheet} from './useOrderActions';
 
@@ -14,6 +15,8 @@ export function OrderFacts({order, onChange}: {order: Order; onChange: (sheet: O
   const tc = useStrings(common);
   const format = useFormat();
   const {role} = useUser();
+  // On a phone the header has the code.
+  const isDesk = useIsDesk();
   const isOpen = stageOf(order) !== null;
   const phone = role === 'manager' && order.partyPhone;
   const plannedName = order.checkedAt ? null : order.events.find(event => event.kind === 'driver_planned')?.driverName;
@@ -25,12 +28,14 @@ export function OrderFacts({order, onChange}: {order: Order; onChange: (sheet: O
     <Card>
       <Row>
         <Column grow gap="none">
-          <Text size="caption" tone="muted" weight="medium">
+          <Text size="small" tone="muted" weight="medium">
             {isFollowUp(order) ? tc('remainderOf', {code: order.parentOrderCode}) : tc(`orderType.${order.type}`)}
           </Text>
-          <Text size="title" weight="bold">
-            {order.code}
-          </Text>
+          {isDesk && (
+            <Text size="title" weight="bold">
+              {order.code}
+            </Text>
+          )}
         </Column>
         <StatusPill order={order} />
       </Row>

@@ -2,7 +2,8 @@ import {isFollowUp, type Order} from '@wdm/domain';
 import {confirm, toast} from '../../../components/common';
 import {useStrings} from '../../../i18n';
 import {showTab, useAppNavigation} from '../../../navigation/routes';
-import {useApiMutation} from '../../../services/queries';
+import {apiQuery, useApiMutation} from '../../../services/queries';
+import {queryClient} from '../../../services/queryClient';
 import {useUser} from '../../../store/session';
 import {openInCart} from '../../shop/openInCart';
 import type {SheetAction} from '../components/ActionSheet';
@@ -20,11 +21,16 @@ export function useOrderActions(order: Order, openSheet: (sheet: OrderSheet) => 
   const {id: orderId, code, revision} = order;
   const type = order.type === 'purchase' ? 'purchase' : 'sales';
   const step = {params: {id: orderId}, body: {revision}};
-  const place = useApiMutation('placeDraft', {onSuccess: () => toast.success(t('done.placed', {code}))});
-  const cancel = useApiMutation('cancelOrder', {onSuccess: () => toast.success(t('done.cancelled', {code}))});
-  const acknowledge = useApiMutation('acknowledgeOrder', {
-    onSuccess: () => toast.success(t('done.acknowledged', {code})),
+  // The answer is shown at once, so that the step just taken cannot be tapped again while the refresh is on its way.
+  const announce = (done: 'placed' | 'cancelled' | 'acknowledged') => ({
+    onSuccess: (changed: Order) => {
+      queryClient.setQueryData(apiQuery('getOrder', {params: step.params}).queryKey, changed);
+      toast.success(t(`done.${done}`, {code}));
+    },
   });
+  const place = useApiMutation('placeDraft', announce('placed'));
+  const cancel = useApiMutation('cancelOrder', announce('cancelled'));
+  const acknowledge = useApiMutation('acknowledgeOrder', announce('acknowledged'));
 
   async function askToCancel() {
     const confirmed = await confirm({

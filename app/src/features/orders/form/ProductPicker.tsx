@@ -43,8 +43,8 @@ export function ProductPicker({
         <Column grow gap="none">
           <Text>{product.name}</Text>
           <Text size="small" tone="muted">
-            {product.price === null ? t('noPrice') : format.money(product.price)} ·{' '}
-            {t('inStock', {qty: format.qty(product.stockOnHand, product.unit)})}
+            {product.price === null ? t('noPrice') : `${format.money(product.price)} / ${product.unit}`} ·{' '}
+            {t('inStock', {qty: format.qty(product.stockOnHand)})}
           </Text>
         </Column>
         <Stepper

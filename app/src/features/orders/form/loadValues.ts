@@ -1,4 +1,13 @@
-import type {Day, Order, PartyProduct, StockProposal} from '@wdm/domain';
+import {
+  formatQty,
+  parseQty,
+  positiveQtyField,
+  type Day,
+  type Order,
+  type OrderLine,
+  type PartyProduct,
+  type StockProposal,
+} from '@wdm/domain';
 import type {StackParams} from '../../../navigation/routes';
 import {callApi} from '../../../services/api';
 import {emptyValues, newLine, type FormLine, type FormValues, type LineProduct} from './formValues';
@@ -44,27 +53,37 @@ export async function repriced(lines: FormLine[], partyId: string): Promise<Form
   return lines.map(line => ({...line, listPrice: products.get(line.productId)?.price ?? null}));
 }
 
+/** When lines are changed, each product keeps the price of its first line. */
+export const frozenPrices = ({lines}: Order) =>
+  new Map([...lines].reverse().map(line => [line.productId, line.unitPrice]));
+
 async function startFromOrder(orderId: string, mode: FormParams['mode'], today: Day): Promise<FormStart> {
   const order = await callApi('getOrder', {params: {id: orderId}});
   const {partyId, partyName, note} = order;
   const dueDate = order.dueDate < today ? '' : order.dueDate;
   const type = order.type === 'purchase' ? 'purchase' : 'sales';
   const changing = mode === 'edit' || mode === 'amend';
+  const frozen = frozenPrices(order);
+  const hasOwnPrice = (line: OrderLine) =>
+    line.priceOverridden || (mode === 'amend' && line.unitPrice !== frozen.get(line.productId));
   const lines = order.lines.map(line => ({
     ...newLine({...line, listPrice: line.unitPrice}, line.qtyOrdered),
     id: line.id,
-    unitPrice: changing && line.priceOverridden ? line.unitPrice : null,
+    unitPrice: changing && hasOwnPrice(line) ? line.unitPrice : null,
   }));
   if (!changing) return {type, values: {...emptyValues, partyId, partyName, lines: await repriced(lines, partyId)}};
   const priced = mode === 'amend' ? lines : await repriced(lines, partyId);
   return {type, order, values: {partyId, partyName, dueDate, note, lines: priced}};
 }
 
-async function startFromLowStock(productId: string, qty?: string): Promise<FormValues> {
+/** A product that is not low gets no proposal, so it starts from what open orders still lack. */
+async function startFromProduct(productId: string, qty?: string): Promise<FormValues> {
   const [proposal] = (await callApi('listStockProposals', {query: {productId}})).items;
   if (!proposal) {
-    const {name, unit} = await callApi('getProduct', {params: {id: productId}});
-    return {...emptyValues, lines: [newLine({productId, name, unit, listPrice: null}, qty ?? '1')]};
+    const product = await callApi('getProduct', {params: {id: productId}});
+    const missing = -parseQty(product.available) - parseQty(product.incoming);
+    const needed = missing > 0n ? formatQty(missing) : '1';
+    return {...emptyValues, lines: [newLine({...product, productId, listPrice: null}, qty ?? needed)]};
   }
   const {id: partyId = '', name: partyName = ''} = proposal.supplier ?? {};
   return {...emptyValues, partyId, partyName, lines: [proposedLine({...proposal, qty: qty ?? proposal.qty})]};
@@ -75,7 +94,8 @@ export async function loadStart(
   today: Day,
 ): Promise<FormStart> {
   if (orderId) return startFromOrder(orderId, mode, today);
-  if (productId) return {type: 'purchase', values: await startFromLowStock(productId, qty)};
+  if (productId)
+    return {type: 'purchase', values: await startFromProduct(productId, positiveQtyField.safeParse(qty).data)};
   if (!partyId) return {type: type === 'purchase' ? type : 'sales', values: emptyValues};
   const party = await callApi('getParty', {params: {id: partyId}});
   return {

@@ -8,7 +8,7 @@ import {useAppNavigation} from '../../../navigation/routes';
 import type {ApiError} from '../../../services/ApiError';
 import {useApiMutation} from '../../../services/queries';
 import {toLineInput, type FormLine} from './formValues';
-import {repriced, type FormStart} from './loadValues';
+import {frozenPrices, repriced, type FormStart} from './loadValues';
 import {strings} from './strings';
 
 const schema = routes.createOrder.body.extend({partyId: idField});
@@ -57,13 +57,16 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
   const release = useLeaveGuard(form.dirty);
 
   // Scans are answered out of step with rendering, so each change starts from the latest lines.
-  const changeLines = (change: (lines: FormLine[]) => FormLine[]) =>
-    form.setValues(values => ({...values, lines: change(values.lines)}));
+  function changeLines(change: (lines: FormLine[]) => FormLine[]) {
+    const frozen = amending ? frozenPrices(order) : undefined;
+    const priced = (line: FormLine) => ({...line, listPrice: frozen?.get(line.productId) ?? line.listPrice});
+    return form.setValues(values => ({...values, lines: change(values.lines).map(priced)}));
+  }
 
   async function reprice(partyId: string) {
-    const frozenIds = new Set(amending ? order.lines.map(line => line.productId) : []);
-    const open = form.values.lines.filter(line => !frozenIds.has(line.productId));
-    const prices = new Map((await repriced(open, partyId)).map(line => [line.id, {listPrice: line.listPrice}]));
+    const prices = new Map(
+      (await repriced(form.values.lines, partyId)).map(line => [line.id, {listPrice: line.listPrice}]),
+    );
     await changeLines(lines => lines.map(line => ({...line, ...prices.get(line.id)})));
   }
 

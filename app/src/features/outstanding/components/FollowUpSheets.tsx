@@ -1,3 +1,4 @@
+import type {Outstanding} from '@wdm/domain';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {ActionSheet, type SheetAction} from '../../orders/components/ActionSheet';
@@ -11,6 +12,8 @@ import {strings} from '../strings';
 export interface FollowUpSheet {
   kind: 'more' | 'date' | 'driver';
   followUp: FollowUp;
+  /** The remainders that stock does not cover. */
+  lacking?: Outstanding[];
 }
 
 export function useFollowUpActions(onSheet: (sheet: FollowUpSheet) => void) {
@@ -34,8 +37,11 @@ export function useFollowUpActions(onSheet: (sheet: FollowUpSheet) => void) {
 export function FollowUpSheets({
   kind,
   followUp,
+  lacking = [],
   onSheet,
 }: FollowUpSheet & {onSheet: (sheet: FollowUpSheet | null) => void}) {
+  const t = useStrings(strings);
+  const navigation = useAppNavigation();
   const {check, date, driver, open, openParent} = useFollowUpActions(onSheet)(followUp);
   const close = () => onSheet(null);
   const planning = followUp.can('planDriver');
@@ -47,6 +53,11 @@ export function FollowUpSheets({
     ...(followUp.can('check') ? [check] : []),
     date,
     ...(planning || followUp.can('assign') ? [driver] : []),
+    ...lacking.map(({name, productId}): SheetAction => ({
+      label: t('buy', {name}),
+      icon: 'add-shopping-cart',
+      onPress: () => navigation.navigate('OrderForm', {type: 'purchase', productId}),
+    })),
     open,
     openParent,
   ];

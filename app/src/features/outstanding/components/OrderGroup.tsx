@@ -30,6 +30,7 @@ export function OrderGroup({rows, onResolve, onSheet}: OrderGroupProps) {
   const followUp = followUpOf(first);
   const alone = rows.length === 1;
   const canLoad = first.partyKind === 'supplier' || rows.some(row => parseQty(row.stockOnHand) > 0n);
+  const lacking = rows.filter(row => row.partyKind === 'customer' && parseQty(row.stockOnHand) < parseQty(row.qty));
   const actions = followUp && actionsFor(followUp);
   const next = actions && (followUp.can('check') && canLoad ? actions.check : actions.date);
 
@@ -74,7 +75,7 @@ export function OrderGroup({rows, onResolve, onSheet}: OrderGroupProps) {
             <IconButton
               icon="more-vert"
               label={t('more', {code: followUp.code})}
-              onPress={() => onSheet({kind: 'more', followUp})}
+              onPress={() => onSheet({kind: 'more', followUp, lacking})}
               style={styles.more}
             />
           )}
