@@ -44,6 +44,6 @@ export function OrderDesk({children}: {children: ReactNode}) {
 
 const useStyles = themedStyles(colors => ({
   desk: {flex: 1, flexDirection: 'row'},
-  list: {width: '40%', maxWidth: 560, borderRightWidth: 1, borderColor: colors.divider},
+  list: {width: '46%', maxWidth: 620, borderRightWidth: 1, borderColor: colors.divider},
   pane: {flex: 1},
 }));

@@ -4,6 +4,7 @@ import {StatusPill} from '../../../components/order';
 import {Card, Column, Icon, ListRow, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
+import {useApiQuery} from '../../../services/queries';
 import {useUser} from '../../../store/session';
 import {useFormat} from '../../../store/settings';
 import {useIsDesk} from '../../../theme';
@@ -19,8 +20,9 @@ export function OrderFacts({order, onChange}: {order: Order; onChange: (sheet: O
   const isDesk = useIsDesk();
   const isOpen = stageOf(order) !== null;
   const phone = role === 'manager' && order.partyPhone;
-  const plannedName = order.checkedAt ? null : order.events.find(event => event.kind === 'driver_planned')?.driverName;
-  const driverName = order.driverName ?? plannedName;
+  const planned = canDo('planDriver', order, role);
+  const drivers = useApiQuery('listDrivers', {}, {enabled: planned}).data?.items;
+  const driverName = planned ? drivers?.find(({id}) => id === order.plannedDriverId)?.displayName : order.driverName;
   const changes = (sheet: OrderSheet, allowed: boolean) =>
     allowed ? {onPress: () => onChange(sheet), trailing: <Icon name="edit" size={20} tone="actionText" />} : {};
 
@@ -61,8 +63,8 @@ export function OrderFacts({order, onChange}: {order: Order; onChange: (sheet: O
           <ListRow
             icon="local-shipping"
             title={driverName}
-            subtitle={t(order.driverName ? 'driver' : 'plannedDriver')}
-            {...changes('driver', canDo('assign', order, role) || canDo('planDriver', order, role))}
+            subtitle={t(planned ? 'plannedDriver' : 'driver')}
+            {...changes('driver', planned || canDo('assign', order, role))}
           />
         ) : null}
         {order.note ? <ListRow icon="sticky-note-2" title={order.note} /> : null}

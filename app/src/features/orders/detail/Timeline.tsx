@@ -68,7 +68,7 @@ function Step({order, event, oldest}: {order: Order; event: OrderEvent; oldest: 
         {event.reason ? <Text size="small">{event.reason}</Text> : null}
         {typeof lat === 'number' && typeof lng === 'number' && (
           <Text selectable size="small" tone="muted">
-            {t('position', {lat: lat.toFixed(COORDINATE_DECIMALS), lng: lng.toFixed(COORDINATE_DECIMALS)})}
+            {t('position', {latitude: lat.toFixed(COORDINATE_DECIMALS), longitude: lng.toFixed(COORDINATE_DECIMALS)})}
           </Text>
         )}
       </Column>

@@ -38,7 +38,7 @@ export const strings = defineStrings('orderDetail', {
     followUp: 'Brings the remainder',
     signature: 'Signature',
     timeline: 'Timeline',
-    position: 'At {{lat}}, {{lng}}',
+    position: 'At {{latitude}}, {{longitude}}',
     event: {
       assigned: 'Assigned to {{name}}',
       date_changed: 'Moved to {{day}}',
@@ -115,7 +115,7 @@ export const strings = defineStrings('orderDetail', {
     followUp: 'Giao phần còn lại',
     signature: 'Chữ ký',
     timeline: 'Diễn biến',
-    position: 'Tại {{lat}}, {{lng}}',
+    position: 'Tại {{latitude}}, {{longitude}}',
     event: {
       assigned: 'Phân công cho {{name}}',
       date_changed: 'Chuyển sang {{day}}',
