@@ -9,7 +9,8 @@ import {startServer} from '../src/startServer';
 import {createApi} from './harness/client';
 import {emptyLocation} from './harness/testStore';
 
-test(
+// The demo always runs on SQLite.
+test.skipIf(process.env.TEST_DATABASE === 'postgres')(
   'the demo has sound books, work waiting at every step, and new passwords at each start',
   {timeout: 180_000},
   async () => {

@@ -20,16 +20,18 @@ export function LineRow({order, line}: LineProps) {
   });
   return (
     <Column gap="sm" style={styles.line}>
-      <Row align="flex-start">
-        <CountBubble count={format.qty(line.qtyOrdered)} />
-        <Column grow gap="none">
-          <Text>{line.name}</Text>
-          <Text size="small" tone="muted">
+      <Column gap="xs">
+        <Row>
+          <CountBubble count={format.qty(line.qtyOrdered)} />
+          <Text grow>{line.name}</Text>
+        </Row>
+        <Row align="baseline">
+          <Text grow size="small" tone="muted">
             {line.sku} · {price}
           </Text>
-        </Column>
-        <Text weight="medium">{format.money(line.amount)}</Text>
-      </Row>
+          <Text weight="medium">{format.money(line.amount)}</Text>
+        </Row>
+      </Column>
       <Quantities line={line} />
       {line.reason ? <Remark icon="assignment-return" tone="muted" text={line.reason} /> : null}
       <StockRemark line={line} />

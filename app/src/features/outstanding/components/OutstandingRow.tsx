@@ -25,17 +25,21 @@ export function OutstandingRow({row, trailing}: {row: Outstanding; trailing?: Re
   }
 
   return (
-    <Row align="flex-start">
-      <CountBubble count={format.qty(row.qty)} />
-      <Column grow gap="none">
-        <Text>{row.name}</Text>
-        <Text size="small" tone="muted">
-          {story().filter(Boolean).join(' · ')}
-        </Text>
-        <Standing row={row} />
-      </Column>
-      {trailing}
-    </Row>
+    <Column gap="xs">
+      <Row>
+        <CountBubble count={format.qty(row.qty)} />
+        <Text grow>{row.name}</Text>
+      </Row>
+      <Row>
+        <Column grow gap="none">
+          <Text size="small" tone="muted">
+            {story().filter(Boolean).join(' · ')}
+          </Text>
+          <Standing row={row} />
+        </Column>
+        {trailing}
+      </Row>
+    </Column>
   );
 }
 
