@@ -1,5 +1,6 @@
 import {dayIn, type Day, type Locale, type RealtimeEvents, type Role, type Settings} from '@wdm/domain';
-import {isDeadlock, type Db} from './db/dialect';
+import type {Db} from './db/dialect';
+import {transact} from './db/transact';
 import type {Store} from './db/store';
 import type {ReportThread} from './modules/reports/thread';
 import {readSettings} from './modules/settings/readSettings';
@@ -59,8 +60,6 @@ export interface Caller<User> {
 
 type UseCase<User, Result> = (ctx: Context<User>) => Promise<Result>;
 
-const MAX_ATTEMPTS = 5;
-
 async function createContext<User>(runtime: Runtime, caller: Caller<User>, db: Db, emit: Context['emit']) {
   const settings = await readSettings(db);
   const now = caller.now ?? runtime.clock();
@@ -81,18 +80,13 @@ export async function runRead<User, Result>(runtime: Runtime, caller: Caller<Use
   return useCase(await createContext(runtime, caller, runtime.store.db, runtime.publish));
 }
 
-/** Runs a use case in one transaction, again after a deadlock, and then publishes its events. */
+/** Runs a use case in one transaction, and then publishes its events. */
 export async function runWrite<User, Result>(runtime: Runtime, caller: Caller<User>, useCase: UseCase<User, Result>) {
-  for (let attempt = 1; ; attempt++) {
-    const emissions: Emission[] = [];
-    try {
-      const result = await runtime.store.db
-        .transaction()
-        .execute(async db => useCase(await createContext(runtime, caller, db, emission => emissions.push(emission))));
-      for (const emission of emissions) runtime.publish(emission);
-      return result;
-    } catch (error) {
-      if (!isDeadlock(error) || attempt === MAX_ATTEMPTS) throw error;
-    }
-  }
+  const {result, emissions} = await transact(runtime.store.db, async db => {
+    const emitted: Emission[] = [];
+    const ctx = await createContext(runtime, caller, db, emission => emitted.push(emission));
+    return {result: await useCase(ctx), emissions: emitted};
+  });
+  for (const emission of emissions) runtime.publish(emission);
+  return result;
 }

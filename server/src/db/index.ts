@@ -2,6 +2,8 @@ export {columnTypes, primaryKey, references, required, requiredReference, type M
 export {isPostgres, isUniqueViolation, type Db} from './dialect';
 export {newId} from './ids';
 export {inBatches} from './inBatches';
+export {insertRows} from './insertRows';
+export {prepared, type Slots} from './prepared';
 export {lockName, lockRows} from './locks';
 export {pageById, toPage, type PageRequest} from './paging';
 export {createSerial, nextSerial} from './serials';

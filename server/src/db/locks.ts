@@ -1,5 +1,6 @@
 import {sql, type SelectQueryBuilder} from 'kysely';
 import {isPostgres, type Db} from './dialect';
+import {prepared, type Slots} from './prepared';
 
 // A SQLite write transaction already excludes every other writer, so these only act on PostgreSQL.
 
@@ -9,7 +10,11 @@ export const lockRows =
   <Schema, Table extends keyof Schema, Row>(query: SelectQueryBuilder<Schema, Table, Row>) =>
     isPostgres(db) ? query.forNoKeyUpdate() : query;
 
+const advisoryLock = prepared((db, name: Slots<string>) =>
+  db.selectNoFrom(sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`.as('locked')),
+);
+
 /** Holds a name until the transaction ends, for what has no row to lock yet. */
 export async function lockName(db: Db, name: string): Promise<void> {
-  if (isPostgres(db)) await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);
+  if (isPostgres(db)) await advisoryLock(db, name);
 }

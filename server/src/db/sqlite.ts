@@ -9,6 +9,9 @@ function connect(file: string, readonly: boolean) {
   if (!readonly) database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Each write has a savepoint, whose undo log would otherwise go to a temporary file.
+  if (!readonly) database.pragma('temp_store = MEMORY');
+  database.pragma('wal_autocheckpoint = 4000');
   database.defaultSafeIntegers();
   const statements = new LRUCache<string, Database.Statement<unknown[]>>({
     max: 1000,

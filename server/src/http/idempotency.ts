@@ -2,7 +2,7 @@ import {DomainError} from '@wdm/domain';
 import {createHash} from 'node:crypto';
 import {z} from 'zod';
 import type {Context} from '../context';
-import {lockName} from '../db';
+import {insertRows, lockName, prepared, type Slots} from '../db';
 
 export const idempotencyHeader = z.object({
   'idempotency-key': z.string().min(1, 'required').max(255, 'too_long').optional(),
@@ -23,6 +23,14 @@ const fingerprintOf = ({user}: Context, {image, ...parts}: Content) =>
     .update(image ?? '')
     .digest('base64url');
 
+const firstAnswer = prepared((db, {userId, key}: Slots<{userId: string; key: string}>) =>
+  db
+    .selectFrom('idempotency_keys')
+    .select(['fingerprint', 'response'])
+    .where('userId', '=', userId)
+    .where('key', '=', key),
+);
+
 /** Runs `write` at most once for the context's key, in its transaction, and gives the same JSON to every repeat. */
 export async function oncePerKey(
   ctx: Context,
@@ -34,20 +42,14 @@ export async function oncePerKey(
 
   const fingerprint = fingerprintOf(ctx, content);
   await lockName(db, `idempotency:${user.id}:${key}`);
-  const first = await db
-    .selectFrom('idempotency_keys')
-    .select(['fingerprint', 'response'])
-    .where('userId', '=', user.id)
-    .where('key', '=', key)
-    .executeTakeFirst();
+  const [first] = await firstAnswer(db, {userId: user.id, key});
   if (first) return first.fingerprint === fingerprint ? first.response : new DomainError('idempotency_mismatch');
 
   const response = await write();
   if (typeof response === 'string') {
-    await db
-      .insertInto('idempotency_keys')
-      .values({userId: user.id, key, fingerprint, response, createdAt: ctx.now.toISOString()})
-      .execute();
+    await insertRows(db, 'idempotency_keys', [
+      {userId: user.id, key, fingerprint, response, createdAt: ctx.now.toISOString()},
+    ]);
   }
   return response;
 }

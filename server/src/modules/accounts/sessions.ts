@@ -1,5 +1,5 @@
 import type {Actor, AnyContext} from '../../context';
-import {newId, type Db} from '../../db';
+import {newId, prepared, type Db, type Slots} from '../../db';
 import {digest, generateToken} from './secrets';
 
 const HOUR_MS = 3_600_000;
@@ -12,12 +12,20 @@ export interface Session {
   user: Actor;
 }
 
-export const liveSessions = (db: Db, now: Date) =>
+const usedSince = (db: Db, since: string | Slots<string>) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .where('sessions.lastUsedAt', '>', before(now, IDLE_LIMIT_MS))
+    .where('sessions.lastUsedAt', '>', since)
     .where('users.disabledAt', 'is', null);
+
+export const liveSessions = (db: Db, now: Date) => usedSince(db, before(now, IDLE_LIMIT_MS));
+
+const sessionByToken = prepared((db, {since, tokenHash}: Slots<{since: string; tokenHash: string}>) =>
+  usedSince(db, since)
+    .select(['sessions.id as sessionId', 'lastUsedAt', 'users.id', 'displayName', 'role', 'partyId', 'locale'])
+    .where('tokenHash', '=', tokenHash),
+);
 
 /** Returns the token, of which only a hash is kept. */
 export async function openSession({db, now}: AnyContext, userId: string, address: string): Promise<string> {
@@ -37,10 +45,7 @@ export async function openSession({db, now}: AnyContext, userId: string, address
 
 /** Finds the token's sign-in and keeps it from expiring. */
 export async function resumeSession(db: Db, token: string, now: Date): Promise<Session | null> {
-  const row = await liveSessions(db, now)
-    .select(['sessions.id as sessionId', 'lastUsedAt', 'users.id', 'displayName', 'role', 'partyId', 'locale'])
-    .where('tokenHash', '=', digest(token))
-    .executeTakeFirst();
+  const [row] = await sessionByToken(db, {since: before(now, IDLE_LIMIT_MS), tokenHash: digest(token)});
   if (!row) return null;
   const {sessionId, lastUsedAt, ...user} = row;
   // Once an hour at most, so that reads stay reads.

@@ -1,6 +1,6 @@
 import type {Locale, User} from '@wdm/domain';
 import type {Audience, Context} from '../../context';
-import type {Db} from '../../db';
+import {prepared, type Db, type Slots} from '../../db';
 import type {UserTable} from './tables';
 
 export const normaliseIdentifier = (identifier: string): string => identifier.trim().normalize('NFKC').toLowerCase();
@@ -31,9 +31,8 @@ export async function chooseLanguage({db, user}: Context, locale: Locale): Promi
   return readUser(db, user.id);
 }
 
-export function activeUsersIn(db: Db, {managers, partyId, userIds = []}: Audience) {
-  const ids = userIds.filter(id => id !== null);
-  return db
+export const activeUsersIn = prepared((db, {managers, partyId, userIds = []}: Slots<Audience>) =>
+  db
     .selectFrom('users')
     .select(['id', 'locale'])
     .where('disabledAt', 'is', null)
@@ -41,8 +40,7 @@ export function activeUsersIn(db: Db, {managers, partyId, userIds = []}: Audienc
       eb.or([
         ...(managers ? [eb('role', '=', 'manager')] : []),
         ...(partyId ? [eb('partyId', '=', partyId)] : []),
-        ...(ids.length > 0 ? [eb('id', 'in', ids)] : []),
+        ...userIds.flatMap(id => (id ? eb('id', '=', id) : [])),
       ]),
-    )
-    .execute();
-}
+    ),
+);

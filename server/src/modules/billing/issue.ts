@@ -1,6 +1,6 @@
 import {addDays, dayIn, sum} from '@wdm/domain';
 import type {Context} from '../../context';
-import {newId, type Db} from '../../db';
+import {insertRows, newId, type Db} from '../../db';
 import {fileDocument, readAddressee, toPricedLine, type DocumentOrder} from '../documents/filing';
 import {changeBalance, insertCredit, settle} from './ledger';
 
@@ -50,9 +50,8 @@ export async function issueInvoice(
   const content = {kind: 'invoice', lines, dueDate} as const;
   const documentId = await fileDocument(ctx, {order, party, number, total, issuedAt, content});
   const id = newId();
-  await db
-    .insertInto('invoices')
-    .values({
+  await insertRows(db, 'invoices', [
+    {
       id,
       number,
       partyId: order.partyId,
@@ -64,8 +63,8 @@ export async function issueInvoice(
       issuedAt: issuedAt.toISOString(),
       dueDate,
       seniority: issuedAt.toISOString() + id,
-    })
-    .execute();
+    },
+  ]);
   await settle(db, balance);
 }
 

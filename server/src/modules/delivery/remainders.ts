@@ -1,6 +1,6 @@
 import {dayAfterVisit, dayIn, isFollowUp, type OutstandingOutcome} from '@wdm/domain';
 import type {Context} from '../../context';
-import {inBatches, newId} from '../../db';
+import {inBatches, insertRows, newId} from '../../db';
 import {notifyAbout} from '../orders/announce';
 import {insertOrder} from '../orders/insertOrder';
 import {goodsOf, newLine, type LooseLine} from '../orders/lines';
@@ -37,7 +37,7 @@ export async function insertOutstanding(
     createdAt: at.toISOString(),
     ...content,
   }));
-  await inBatches(rows, batch => ctx.db.insertInto('outstanding').values(batch).execute());
+  await insertRows(ctx.db, 'outstanding', rows);
 }
 
 /** Resolves the remainders that a follow-up carried. Returns how many shortfalls its chain has had. */

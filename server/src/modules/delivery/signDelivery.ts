@@ -1,7 +1,7 @@
 import {canDo, DomainError, type SignedDeliveryInput, type Submission} from '@wdm/domain';
 import type {Context} from '../../context';
 import {newId} from '../../db';
-import {everDrove, isStale, lockOrder} from '../orders/access';
+import {isStale, lockOrder} from '../orders/access';
 import {notifyAbout} from '../orders/announce';
 import {allLines, isLive, liveLines} from '../orders/lines';
 import type {OrderLineRow, OrderRow} from '../orders/tables';
@@ -72,7 +72,7 @@ export async function submitForDriver(
   id: string,
   {driverId, ...input}: SignedDelivery & {driverId: string},
 ) {
-  const order = await lockOrder(ctx, id, everDrove(driverId));
+  const order = await lockOrder(ctx, id, {driverId, partyId: ''});
   if (order.type !== 'sales') throw new DomainError('order_changed');
   await keepForReview(ctx, order, driverId, input, conflictWith(order, driverId, input.revision) ?? 'sent_by_manager');
 }

@@ -1,6 +1,6 @@
 import {bookedTime, DomainError, type BookedTime, type Signature} from '@wdm/domain';
 import type {Context} from '../../context';
-import {newId, type Db} from '../../db';
+import {insertRows, newId, type Db} from '../../db';
 import {visibleTo} from '../orders/access';
 import type {OrderRow} from '../orders/tables';
 import {checkedSignatureImage} from './signatureImage';
@@ -43,10 +43,7 @@ export async function storeSignature(
     clockFlaggedAt: reportedTime(order, signedAt, ctx.now).flagged ? receivedAt : null,
     filedAt: state === 'filed' ? receivedAt : null,
   };
-  await ctx.db
-    .insertInto('signatures')
-    .values({...facts, image: checkedSignatureImage(image)})
-    .execute();
+  await insertRows(ctx.db, 'signatures', [{...facts, image: checkedSignatureImage(image)}]);
   return facts;
 }
 

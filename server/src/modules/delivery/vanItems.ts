@@ -1,6 +1,6 @@
 import {DomainError, formatQty, type Page, type VanItem} from '@wdm/domain';
 import type {Context} from '../../context';
-import {inBatches, newId, pageById, type PageRequest} from '../../db';
+import {inBatches, insertRows, newId, pageById, type PageRequest} from '../../db';
 import {lockChain, readOrder} from '../orders/access';
 import type {OrderLineRow, OrderRow} from '../orders/tables';
 import {moveStock} from '../stock/ledger';
@@ -22,7 +22,7 @@ export async function expectBack(ctx: Context, order: OrderRow, lines: readonly 
       qty,
       createdAt: ctx.now.toISOString(),
     }));
-  await inBatches(rows, batch => ctx.db.insertInto('van_items').values(batch).execute());
+  await insertRows(ctx.db, 'van_items', rows);
 }
 
 const update = (ctx: Context, id: string, changes: Partial<VanItemRow>) =>

@@ -1,6 +1,6 @@
 import {formatAmount, formatPrice, formatQty, type Day, type DocumentKind} from '@wdm/domain';
 import type {Context} from '../../context';
-import {newId, type Db} from '../../db';
+import {insertRows, newId, type Db} from '../../db';
 import type {Addressee, Content, Goods, Snapshot} from './snapshot';
 
 export interface DocumentOrder {
@@ -46,9 +46,8 @@ export function takeSnapshot({settings}: Context, {order, party, number, total, 
 export async function fileDocument(ctx: Context, draft: Draft<DocumentKind>): Promise<string> {
   const snapshot = takeSnapshot(ctx, draft);
   const id = newId();
-  await ctx.db
-    .insertInto('documents')
-    .values({
+  await insertRows(ctx.db, 'documents', [
+    {
       id,
       kind: draft.content.kind,
       number: snapshot.number,
@@ -59,8 +58,8 @@ export async function fileDocument(ctx: Context, draft: Draft<DocumentKind>): Pr
       total: draft.total ?? null,
       issuedAt: snapshot.issuedAt,
       snapshot: JSON.stringify(snapshot),
-    })
-    .execute();
+    },
+  ]);
   return id;
 }
 

@@ -1,5 +1,5 @@
 import type {AnyContext, Audience} from '../../context';
-import {inBatches, newId} from '../../db';
+import {insertRows, newId} from '../../db';
 import {activeUsersIn} from '../accounts/users';
 import {wordNotification, type NotificationKind} from './wording';
 
@@ -22,5 +22,5 @@ export async function notify(ctx: AnyContext, {to, kind, params, orderId}: Notic
     });
     return row;
   });
-  await inBatches(rows, batch => ctx.db.insertInto('notifications').values(batch).execute());
+  await insertRows(ctx.db, 'notifications', rows);
 }

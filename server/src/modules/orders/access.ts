@@ -1,56 +1,66 @@
 import {canDo, DomainError, orderSteps, type OrderAction} from '@wdm/domain';
 import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {Actor, Context} from '../../context';
-import {isPostgres, lockRows, type Db, type Tables} from '../../db';
+import {isPostgres, lockRows, prepared, type Db, type Slots, type Tables} from '../../db';
 import type {OrderRow} from './tables';
 
+export interface Scope {
+  /** Null for a manager. */
+  partyId: string | null;
+  driverId: string | null;
+}
+
+export const scopeOf = ({role, id, partyId}: Actor): Scope => ({
+  partyId: role === 'manager' ? null : (partyId ?? ''),
+  driverId: role === 'driver' ? id : null,
+});
+
 /** The one statement of who may see an order. */
-export const visibleTo =
-  (user: Actor) =>
+export const within =
+  ({partyId, driverId}: Scope | Slots<Scope>) =>
   (eb: ExpressionBuilder<Tables, 'orders'>): Expression<SqlBool> => {
-    if (user.role === 'driver') return eb('orders.driverId', '=', user.id);
+    if (driverId !== null) return eb('orders.driverId', '=', driverId);
     const notTheirDraft = eb.or([
       eb('orders.draftSide', 'is', null),
-      eb('orders.draftSide', '=', user.role === 'manager' ? 'manager' : 'customer'),
+      eb('orders.draftSide', '=', partyId === null ? 'manager' : 'customer'),
     ]);
-    if (user.role === 'manager') return notTheirDraft;
-    return eb.and([eb('orders.partyId', '=', user.partyId ?? ''), notTheirDraft]);
+    return partyId === null ? notTheirDraft : eb.and([eb('orders.partyId', '=', partyId), notTheirDraft]);
   };
 
-/** Whoever changes an order first holds the first order of its chain, as follow-ups and returns share its quantities. */
-export async function lockChain(db: Db, orderId: string): Promise<void> {
-  if (!isPostgres(db)) return;
-  await db
+export const visibleTo = (user: Actor) => within(scopeOf(user));
+
+const lockRoot = prepared((db, orderId: Slots<string>) =>
+  db
     .selectFrom('orders')
     .select('id')
     .where('id', '=', eb => eb.selectFrom('orders').select('rootOrderId').where('id', '=', orderId))
-    .$call(lockRows(db))
-    .execute();
+    .$call(lockRows(db)),
+);
+
+/** Whoever changes an order first holds the first order of its chain, as follow-ups and returns share its quantities. */
+export async function lockChain(db: Db, orderId: string): Promise<void> {
+  if (isPostgres(db)) await lockRoot(db, orderId);
 }
 
 export const readOrder = (db: Db, id: string): Promise<OrderRow> =>
   db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
-export const everDrove = (driverId: string) => (eb: ExpressionBuilder<Tables, 'orders'>) =>
-  eb.or([
-    eb('orders.driverId', '=', driverId),
-    eb.exists(
-      eb
-        .selectFrom('order_events')
-        .select('order_events.id')
-        .whereRef('order_events.orderId', '=', 'orders.id')
-        .where('order_events.driverId', '=', driverId),
-    ),
-  ]);
+const reachableOrder = prepared((db, {id, scope}: Slots<{id: string; scope: Scope}>) => {
+  const {driverId} = scope;
+  const order = db.selectFrom('orders').selectAll().where('id', '=', id);
+  if (driverId === null) return order.where(within(scope));
+  const everAssigned = db
+    .selectFrom('order_events')
+    .select('id')
+    .where('orderId', '=', id)
+    .where('driverId', '=', driverId);
+  return order.where(eb => eb.exists(everAssigned));
+});
 
 /** Locks an order of the user's. For a driver that includes those since given to another. */
-export async function lockOrder(
-  {db, user}: Context,
-  id: string,
-  isReachable = user.role === 'driver' ? everDrove(user.id) : visibleTo(user),
-): Promise<OrderRow> {
+export async function lockOrder({db, user}: Context, id: string, scope = scopeOf(user)): Promise<OrderRow> {
   await lockChain(db, id);
-  const order = await db.selectFrom('orders').selectAll().where('id', '=', id).where(isReachable).executeTakeFirst();
+  const [order] = await reachableOrder(db, {id, scope});
   if (!order) throw new DomainError('order_not_found');
   return order;
 }

@@ -1,8 +1,11 @@
 import type {Audience, Context} from '../../context';
+import {prepared, type Slots} from '../../db';
 import {notify, type Notice} from '../notifications/notify';
 import type {OrderRow} from './tables';
 
 export const partyAndDriver = (order: OrderRow): Audience => ({partyId: order.partyId, userIds: [order.driverId]});
+
+const partyName = prepared((db, id: Slots<string>) => db.selectFrom('parties').select('name').where('id', '=', id));
 
 export async function notifyAbout(
   ctx: Context,
@@ -11,12 +14,8 @@ export async function notifyAbout(
   kind: Notice['kind'],
   params: Notice['params'] = {},
 ): Promise<void> {
-  const party = await ctx.db
-    .selectFrom('parties')
-    .select('name')
-    .where('id', '=', order.partyId)
-    .executeTakeFirstOrThrow();
-  await notify(ctx, {to, kind, params: {code: order.code, party: party.name, ...params}, orderId: order.id});
+  const [party] = await partyName(ctx.db, order.partyId);
+  await notify(ctx, {to, kind, params: {code: order.code, party: party?.name ?? '', ...params}, orderId: order.id});
 }
 
 function readersOf(order: OrderRow, formerDriverId: string | null): Audience {

@@ -1,12 +1,12 @@
 import {formatAmount, formatQty, type Order, type OrderEvent} from '@wdm/domain';
 import type {InferResult} from 'kysely';
 import type {Context} from '../../context';
-import type {Db} from '../../db';
+import {prepared, type Db, type Slots} from '../../db';
 import {filedSignatures, toSignature} from '../delivery/signatures';
-import {visibleTo} from './access';
+import {scopeOf, within, type Scope} from './access';
 import {discrepancyOf} from './checkOrder';
 import {lineViewer} from './lineView';
-import {isLive} from './lines';
+import {isLive, linesOfOrders} from './lines';
 import {seesReceipts, summaryQuery, toSummary} from './summary';
 
 export const detailQuery = (db: Db) =>
@@ -34,30 +34,38 @@ function groupedBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string | null
   return key => groups.get(key) ?? [];
 }
 
-async function visibleEvents({db, user}: Context, ids: string[]): Promise<(OrderEvent & {orderId: string})[]> {
-  const events = db
+const eventsOfOrders = (db: Db, ids: Slots<string[]>) =>
+  db
     .selectFrom('order_events as event')
     .select(['event.id', 'event.orderId', 'event.kind', 'event.status', 'event.at', 'event.dueDate'])
     .where('event.orderId', 'in', ids)
     .orderBy('event.id', 'desc');
-  if (user.role !== 'manager') return events.where('event.kind', 'in', ['status', 'date_changed']).execute();
-  return events
+
+const publicEvents = prepared((db, ids: Slots<string[]>) =>
+  eventsOfOrders(db, ids).where('event.kind', 'in', ['status', 'date_changed']),
+);
+
+const allEvents = prepared((db, ids: Slots<string[]>) =>
+  eventsOfOrders(db, ids)
     .innerJoin('users as author', 'author.id', 'event.userId')
     .leftJoin('users as driver', 'driver.id', 'event.driverId')
     .select(['event.lat', 'event.lng', 'event.reason', 'event.driverId'])
-    .select(['author.displayName as byName', 'driver.displayName as driverName'])
-    .execute();
-}
+    .select(['author.displayName as byName', 'driver.displayName as driverName']),
+);
 
-async function linkedOrders({db, user}: Context, ids: string[]) {
-  if (ids.length === 0) return [];
-  return db
+const visibleEvents = ({db, user}: Context, ids: string[]): Promise<(OrderEvent & {orderId: string})[]> =>
+  (user.role === 'manager' ? allEvents : publicEvents)(db, ids);
+
+const childrenInScope = prepared((db, {ids, scope}: Slots<{ids: string[]; scope: Scope}>) =>
+  db
     .selectFrom('orders')
     .select(['id', 'parentOrderId', 'code', 'type', 'status', 'dueDate', 'stoppedAt'])
     .where('parentOrderId', 'in', ids)
-    .where(visibleTo(user))
-    .execute();
-}
+    .where(within(scope)),
+);
+
+const linkedOrders = async ({db, user}: Context, ids: string[]) =>
+  ids.length === 0 ? [] : childrenInScope(db, {ids, scope: scopeOf(user)});
 
 /** Whole orders as the user may see them, in the same few queries for one or for a page. */
 export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[]> {
@@ -65,12 +73,7 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
   const {currency} = ctx.settings;
   const idsWhere = (test: (row: DetailRow) => unknown) => rows.filter(test).map(row => row.id);
   const ids = idsWhere(() => true);
-  const lines = await ctx.db
-    .selectFrom('order_lines')
-    .selectAll()
-    .where('orderId', 'in', ids)
-    .orderBy('position')
-    .execute();
+  const lines = await linesOfOrders(ctx.db, ids);
   const linesOf = groupedBy(lines, line => line.orderId);
   const viewLine = await lineViewer(ctx, rows, linesOf);
   const eventsOf = groupedBy(await visibleEvents(ctx, ids), event => event.orderId);

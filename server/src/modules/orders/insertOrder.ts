@@ -1,11 +1,11 @@
 import {stageOf, type OrderType} from '@wdm/domain';
 import {randomUUID} from 'node:crypto';
 import type {Context} from '../../context';
-import {newId, nextSerial} from '../../db';
+import {insertRows, newId, nextSerial} from '../../db';
 import {fileReceiptSlip} from '../documents/slips';
 import {announceOrder} from './announce';
 import {pendingOf, recordEvents} from './changeOrder';
-import {insertLines, placeLines, summariseLines, type LooseLine} from './lines';
+import {placeLines, summariseLines, type LooseLine} from './lines';
 import type {OrderRow} from './tables';
 
 export const CODE_PREFIXES: Record<OrderType, string> = {sales: 'SO', purchase: 'PO', return: 'RT'};
@@ -52,8 +52,8 @@ export async function insertOrder(ctx: Context, fields: NewOrder, lines: readonl
     ...fields,
   };
   order.stage = stageOf(order);
-  await ctx.db.insertInto('orders').values(order).execute();
-  await insertLines(ctx.db, placeLines(lines, id, pendingOf(order)));
+  await insertRows(ctx.db, 'orders', [order]);
+  await insertRows(ctx.db, 'order_lines', placeLines(lines, id, pendingOf(order)));
   await recordEvents(ctx, order, [{kind: 'status'}]);
   await announceOrder(ctx, order, null);
   if (order.type === 'purchase' && order.status === 'placed') await fileReceiptSlip(ctx, order);

@@ -1,6 +1,6 @@
 import {formatAmount, formatPrice, formatQty, type OrderLine} from '@wdm/domain';
 import type {Context} from '../../context';
-import {inBatches, type Db} from '../../db';
+import {inBatches, prepared, type Db, type Slots} from '../../db';
 import {chainTotals} from './chain';
 import type {DetailRow} from './detail';
 import {pendingQuantities} from './pending';
@@ -36,15 +36,15 @@ async function latestRemainders(db: Db, lines: OrderLineRow[]) {
   return latest;
 }
 
+const stockLevels = prepared((db, productIds: Slots<string[]>) =>
+  db.selectFrom('stock_levels').select(['productId', 'onHand']).where('productId', 'in', productIds),
+);
+
 async function stockFigures(db: Db, productIds: string[]) {
   const pending = await pendingQuantities(db, productIds);
   const onHand = new Map<string, bigint>();
   await inBatches(productIds, async batch => {
-    const levels = await db
-      .selectFrom('stock_levels')
-      .select(['productId', 'onHand'])
-      .where('productId', 'in', batch)
-      .execute();
+    const levels = await stockLevels(db, batch);
     for (const level of levels) onHand.set(level.productId, level.onHand);
   });
   return (productId: string) => {

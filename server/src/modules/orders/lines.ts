@@ -1,6 +1,6 @@
 import {assertAmountFits, formatAmount, formatQty, lineAmount, sum, type OrderSummary} from '@wdm/domain';
 import type {Context} from '../../context';
-import {inBatches, newId, type Db} from '../../db';
+import {insertRows, newId, prepared, type Db, type Slots} from '../../db';
 import type {OrderLineRow, OrderRow} from './tables';
 
 export type LineContent = Pick<OrderLineRow, 'productId' | 'sku' | 'name' | 'unit' | 'qtyOrdered' | 'unitPrice'> &
@@ -39,8 +39,11 @@ export const goodsOf = ({productId, sku, name, unit, unitPrice, rootLineId}: Ord
 export const isLive = (line: Pick<OrderLineRow, 'removedAt'>): boolean => line.removedAt === null;
 
 /** Removed lines too. */
-export const allLines = (db: Db, orderId: string): Promise<OrderLineRow[]> =>
-  db.selectFrom('order_lines').selectAll().where('orderId', '=', orderId).orderBy('position').execute();
+export const linesOfOrders = prepared((db, orderIds: Slots<string[]>) =>
+  db.selectFrom('order_lines').selectAll().where('orderId', 'in', orderIds).orderBy('position'),
+);
+
+export const allLines = (db: Db, orderId: string): Promise<OrderLineRow[]> => linesOfOrders(db, [orderId]);
 
 export const liveLines = async (db: Db, orderId: string): Promise<OrderLineRow[]> =>
   (await allLines(db, orderId)).filter(isLive);
@@ -65,19 +68,6 @@ export const placeLines = (lines: readonly LooseLine[], orderId: string, pending
     return {...line, orderId, position: BigInt(index), pending: isLive(line) ? pending : null};
   });
 
-export const insertLines = (db: Db, lines: readonly OrderLineRow[]): Promise<void> =>
-  inBatches(lines, batch => db.insertInto('order_lines').values(batch).execute());
-
-/** Writes the named columns of lines, and inserts those that are new, in one statement for each batch. */
+/** Writes the named columns of lines, and inserts those that are new. */
 export const saveLines = (db: Db, lines: readonly OrderLineRow[], columns: readonly (keyof OrderLineRow)[]) =>
-  inBatches(lines, batch =>
-    db
-      .insertInto('order_lines')
-      .values(batch)
-      .onConflict(conflict =>
-        conflict
-          .column('id')
-          .doUpdateSet(eb => Object.fromEntries(columns.map(column => [column, eb.ref(`excluded.${column}`)]))),
-      )
-      .execute(),
-  );
+  insertRows(db, 'order_lines', lines, columns);

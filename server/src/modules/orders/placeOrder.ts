@@ -8,12 +8,13 @@ import {
   type OrderContentInput,
 } from '@wdm/domain';
 import type {Context} from '../../context';
+import {insertRows} from '../../db';
 import {fileReceiptSlip} from '../documents/slips';
 import {lockForStep} from './access';
 import {changeOrder, nextRevision} from './changeOrder';
 import {creditHold, readParty, type OrderParty} from './credit';
 import {insertOrder} from './insertOrder';
-import {insertLines, liveLines, newLine, placeLines, summariseLines} from './lines';
+import {liveLines, newLine, placeLines, summariseLines} from './lines';
 import {priceLines} from './pricing';
 import type {OrderRow} from './tables';
 
@@ -70,7 +71,7 @@ export async function createOrder(ctx: Context, input: OrderHeader & OrderConten
 async function rewriteDraft(ctx: Context, draft: OrderRow, content: OrderContentInput): Promise<OrderRow> {
   const {lines, fields} = await workOutContent(ctx, await orderingParty(ctx, draft), content);
   await ctx.db.deleteFrom('order_lines').where('orderId', '=', draft.id).execute();
-  await insertLines(ctx.db, placeLines(lines, draft.id, null));
+  await insertRows(ctx.db, 'order_lines', placeLines(lines, draft.id, null));
   const order = await changeOrder(ctx, draft, {...fields, ...nextRevision(draft)}, [
     {kind: content.draft ? 'lines_changed' : 'status'},
   ]);

@@ -10,9 +10,9 @@ import {
 } from '@wdm/domain';
 import {sql, type SqlBool} from 'kysely';
 import type {Context} from '../../context';
-import {pageById, toPage, type PageRequest} from '../../db';
+import {pageById, prepared, toPage, type PageRequest, type Slots} from '../../db';
 import {matchesWords} from '../catalogue/listing';
-import {visibleTo} from './access';
+import {scopeOf, visibleTo, within, type Scope} from './access';
 import {detailQuery, toDetails} from './detail';
 import {CODE_PREFIXES} from './insertOrder';
 import {summaryQuery, toSummary} from './summary';
@@ -92,8 +92,12 @@ export async function countOrders({db, today}: Context, type: 'sales' | 'purchas
   return counts;
 }
 
+const orderInScope = prepared((db, {id, scope}: Slots<{id: string; scope: Scope}>) =>
+  detailQuery(db).where('orders.id', '=', id).where(within(scope)),
+);
+
 export async function getOrder(ctx: Context, id: string): Promise<Order> {
-  const rows = await detailQuery(ctx.db).where('orders.id', '=', id).where(visibleTo(ctx.user)).execute();
+  const rows = await orderInScope(ctx.db, {id, scope: scopeOf(ctx.user)});
   const [order] = await toDetails(ctx, rows);
   if (!order) throw new DomainError('order_not_found');
   return order;

@@ -1,5 +1,5 @@
 import {DomainError, formatQty, materialShortage, type ProductionMaterial} from '@wdm/domain';
-import {inBatches, type Db} from '../../db';
+import {insertRows, type Db} from '../../db';
 import {pendingQuantities} from '../orders/pending';
 import type {ProductionMaterialRow, ProductionOrderRow} from './tables';
 
@@ -24,7 +24,7 @@ export async function replaceMaterials(db: Db, productionOrderId: string, materi
     qty,
     usedQty,
   }));
-  await inBatches(rows, batch => db.insertInto('production_materials').values(batch).execute());
+  await insertRows(db, 'production_materials', rows);
 }
 
 export async function assertMaterialsValid(db: Db, outputId: string, materials: readonly {productId: string}[]) {

@@ -1,6 +1,6 @@
 import {dayIn, type MovementKind} from '@wdm/domain';
 import type {AnyContext} from '../../context';
-import {inBatches, newId, type Db} from '../../db';
+import {inBatches, insertRows, newId, type Db} from '../../db';
 import {announceStockArrived} from '../delivery/stockArrivals';
 
 export interface Movement {
@@ -67,7 +67,7 @@ export async function moveStock(ctx: AnyContext, movements: readonly Movement[])
       day: movement.at ? dayIn(at, ctx.settings.timeZone) : ctx.today,
     };
   });
-  await inBatches(rows, batch => ctx.db.insertInto('stock_movements').values(batch).execute());
+  await insertRows(ctx.db, 'stock_movements', rows);
 
   const arrived = [...changes].flatMap(([productId, qty]) => (qty > 0n ? [productId] : []));
   await announceStockArrived(ctx, arrived);

@@ -1,6 +1,6 @@
 import {barcodeKey, formatQty, nameField, parseQty, productInput, qtyField} from '@wdm/domain';
 import type {AnyContext} from '../../../context';
-import {inBatches, newId} from '../../../db';
+import {insertRows, inBatches, newId} from '../../../db';
 import type {CellChecker} from '../../../sheets/CellChecker';
 import {currencySymbols} from '../../../sheets/numberColumn';
 import type {SheetRow} from '../../../sheets/readSheet';
@@ -114,7 +114,7 @@ async function saveChanges(ctx: AnyContext, changes: Change[]): Promise<void> {
   const barcodes = changes.flatMap(change => change.barcode ?? []);
   const movements = changes.flatMap(change => change.movement ?? []);
   await upsertById(ctx.db, 'products', products);
-  await inBatches(barcodes, batch => ctx.db.insertInto('product_barcodes').values(batch).execute());
+  await insertRows(ctx.db, 'product_barcodes', barcodes);
   await moveStock(ctx, movements);
 }
 
@@ -126,7 +126,7 @@ export const productImporter: Importer<Name, Change> = {
     return {
       changes,
       notes: newCategories.map(category => `New category: ${category.name}`),
-      prepare: () => inBatches(newCategories, batch => ctx.db.insertInto('categories').values(batch).execute()),
+      prepare: () => insertRows(ctx.db, 'categories', newCategories),
       save: batch => saveChanges(ctx, batch),
     };
   },
