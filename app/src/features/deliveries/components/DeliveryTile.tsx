@@ -27,7 +27,7 @@ export function DeliveryTile({order}: {order: Order}) {
       {open && order.partyAddress ? <Remark icon="place" tone="muted" text={order.partyAddress} /> : null}
       {open && order.note ? <Remark icon="sticky-note-2" tone="text" text={order.note} numberOfLines={2} /> : null}
       {order.deliveredAt && order.hasShortfall && <DeliveredOutcome order={order} />}
-      <SyncRemark orderId={order.id} />
+      <SyncRemark order={order} />
     </OrderTile>
   );
 }

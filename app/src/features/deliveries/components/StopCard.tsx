@@ -49,7 +49,7 @@ export function StopCard({order}: {order: Order}) {
         <Remark icon="update" tone="muted" text={words('remainderOf', {code: order.parentOrderCode})} />
       )}
       {sameStop > 0 && <Remark icon="layers" tone="actionText" text={t('sameStop', {count: sameStop})} />}
-      <SyncRemark orderId={order.id} />
+      <SyncRemark order={order} />
       {phone ? <Button variant="outline" icon="call" label={t('call', {phone})} onPress={call} /> : null}
       {(unsent || order.signature) && <Divider />}
       {unsent ? (

@@ -1,3 +1,4 @@
+import type {Order} from '@wdm/domain';
 import {Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {isWaiting, isWithManager, needsAttention} from '../../../services/queue/entries';
@@ -11,10 +12,11 @@ export const usePendingDelivery = (orderId: string) =>
   useEntriesOf(orderId).find(entry => entry.kind === 'delivery' && isWaiting(entry));
 
 /** What else of an order is still on the phone. */
-export function SyncRemark({orderId}: {orderId: string}) {
+export function SyncRemark({order}: {order: Order}) {
   const t = useStrings(strings);
-  const entries = useEntriesOf(orderId);
-  const hasPill = Boolean(usePendingDelivery(orderId));
+  // Once the order is delivered, the review is over.
+  const entries = useEntriesOf(order.id).filter(entry => !(order.deliveredAt && isWithManager(entry)));
+  const hasPill = Boolean(usePendingDelivery(order.id));
   if (entries.some(isWithManager)) return <Remark icon="rule" tone="warning" text={t('withManagerHint')} />;
   if (entries.some(needsAttention)) return <Remark icon="error" tone="danger" text={t('seeSync')} />;
   if (hasPill || !entries.some(isWaiting)) return null;
