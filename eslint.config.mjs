@@ -1,6 +1,8 @@
 import {fixupConfigRules} from '@eslint/compat';
+import javascript from '@eslint/js';
 import reactNative from '@react-native/eslint-config/flat';
 import {defineConfig, globalIgnores} from 'eslint/config';
+import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const forbid = (message, ...group) => ({group, message});
@@ -21,6 +23,8 @@ export default defineConfig(
     'test-results',
     'playwright-report',
   ]),
+  {files: ['**/*.{js,mjs}'], extends: [javascript.configs.recommended], languageOptions: {globals: globals.node}},
+  {files: ['app/test/*.js'], languageOptions: {globals: globals.jest}},
   {files: ['**/*.{ts,mts}'], ignores: ['app/**'], extends: [typescript.configs.recommended]},
   {
     files: ['app/**/*.{ts,tsx}'],

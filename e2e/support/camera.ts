@@ -37,7 +37,6 @@ function frameOf(picture?: Buffer): Buffer {
 /** Tests whose browser has a camera. It plays the scenes given to `film` from the moment that a page opens it. */
 export const test = base.extend<{film: (scenes: Scene[]) => Promise<void>}, {filmFile: string}>({
   filmFile: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'wdm-camera-'));
       await provide(path.join(folder, 'film.y4m'));

@@ -13,7 +13,7 @@ const HOUR = 3600;
 export function useFigureText() {
   const t = useStrings(strings);
   const format = useFormat();
-  const rounded = (value: number) => format.qty(value.toFixed(1));
+  const rounded = (exact: number) => format.qty(exact.toFixed(1));
 
   function duration(seconds: number): string {
     if (seconds < HOUR) return t('minutes', {value: Math.round(seconds / 60)});

@@ -7,7 +7,8 @@ import {readSettings} from './readSettings';
 /** Amounts are stored in the currency's minor unit, so any in the books would silently change value. */
 async function changeCurrency(db: Db, from: string, to: string): Promise<void> {
   for (const table of ['orders', 'balances'] as const) {
-    if (await db.selectFrom(table).select('partyId').limit(1).executeTakeFirst()) throw new DomainError('currency_fixed');
+    if (await db.selectFrom(table).select('partyId').limit(1).executeTakeFirst())
+      throw new DomainError('currency_fixed');
   }
   await restateCreditLimits(db, from, to);
 }

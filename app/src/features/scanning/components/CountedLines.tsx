@@ -20,7 +20,7 @@ interface CountedLinesProps {
  * The line scanned last leaves the list and stands above it. It is always in view, in the same place,
  * and a scan never scrolls or redraws the list.
  */
-export const CountedLines = memo(function CountedLines({lines, tally, note}: CountedLinesProps & {note: string}) {
+export const CountedLines = memo(function Lines({lines, tally, note}: CountedLinesProps & {note: string}) {
   const t = useStrings(strings);
   // Sorted when asked, not as counts change: a row must not move from under a finger.
   const [sorted, setSorted] = useState<{lines: readonly OrderLine[]; of: Tally} | null>(null);

@@ -23,11 +23,12 @@ export function Viewfinder({running, compact, hint, notice, onTypeInstead, onCod
   const t = useStrings(strings);
   const styles = useStyles();
   const [torch, setTorch] = useState(false);
-  const height = Math.max(COMPACT_MIN_HEIGHT, useWindowDimensions().height * COMPACT_SHARE);
+  const openHeight = Math.max(COMPACT_MIN_HEIGHT, useWindowDimensions().height * COMPACT_SHARE);
   // The lines need the room while a count is typed, and a camera that cannot be seen must not count.
   const folded = useKeyboardOpen() && compact;
+  const height = folded ? 0 : openHeight;
   return (
-    <View style={[styles.view, compact ? {height: folded ? 0 : height} : styles.fill]}>
+    <View style={[styles.view, compact ? {height} : styles.fill]}>
       {running && <CodeCamera torch={torch} onCode={code => folded || onCode(code)} onFailure={onFailure} />}
       <View style={[styles.aim, compact && styles.compactAim]}>
         <View style={[styles.frame, compact ? styles.fill : styles.square]} />

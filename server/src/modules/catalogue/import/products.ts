@@ -1,6 +1,6 @@
 import {barcodeKey, formatQty, nameField, parseQty, productInput, qtyField} from '@wdm/domain';
 import type {AnyContext} from '../../../context';
-import {insertRows, inBatches, newId} from '../../../db';
+import {insertRows, newId} from '../../../db';
 import type {CellChecker} from '../../../sheets/CellChecker';
 import {currencySymbols} from '../../../sheets/numberColumn';
 import type {SheetRow} from '../../../sheets/readSheet';
