@@ -39,10 +39,10 @@ test('a figure says how it is worked out and opens the orders behind it', async 
   await button(page, /^Fill rate/).click();
   await expect(shown(page, '$200.00 of $250.00')).toBeVisible();
   await expect(heading(page, 'How it is worked out')).toBeVisible();
-  await expect(shown(page, short.code)).toBeVisible();
-  await expect(shown(page, full.code)).toBeHidden();
+  await expect(button(page, new RegExp(`^${short.code}`))).toBeVisible();
+  await expect(button(page, new RegExp(`^${full.code}`))).toBeHidden();
   await page.getByRole('radio', {name: 'All orders due'}).click();
-  await expect(shown(page, full.code)).toBeVisible();
+  await expect(button(page, new RegExp(`^${full.code}`))).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Back').click();
 
@@ -50,7 +50,7 @@ test('a figure says how it is worked out and opens the orders behind it', async 
   await expect(heading(page, server.driver.user.displayName)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Outbound $200.00').click();
-  await shown(page, short.code).click();
+  await button(page, new RegExp(`^${short.code}`)).click();
   await expect(page).toHaveURL(new RegExp(`orders/${short.id}`));
 });
 
