@@ -4,8 +4,9 @@ import {DarkTheme, DefaultTheme, NavigationContainer, useNavigationState} from '
 import {CardStyleInterpolators, createStackNavigator} from '@react-navigation/stack';
 import {useMemo, type ReactNode} from 'react';
 import {Platform, StyleSheet} from 'react-native';
-import {useReducedMotion} from '../platform/motion';
 import {Placement} from '../components/common/Screen';
+import {SyncTask} from '../features/sync/components/SyncTask';
+import {useReducedMotion} from '../platform/motion';
 import {InSight} from '../services/queries';
 import {useUser} from '../store/session';
 import {useColors, useIsDark} from '../theme';
@@ -13,7 +14,6 @@ import {DrawerMenu} from './DrawerMenu';
 import {FloatingTabBar} from './FloatingTabBar';
 import {linkingFor, screensOf} from './roleScreens';
 import {navigationRef} from './routes';
-import {backgroundTasks} from './screens';
 
 const Stack = createStackNavigator();
 const Drawer = createDrawerNavigator();
@@ -33,7 +33,6 @@ function TabContent({name, children}: {name: string; children: ReactNode}) {
 function Tabs() {
   const {tabs} = screensOf(useUser().role);
   const still = useStill();
-  if (tabs.length === 0) return null;
   return (
     <Placement value="tab">
       <Tab.Navigator
@@ -92,9 +91,7 @@ export function RoleNavigator() {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
-      {backgroundTasks.map((Task, index) => (
-        <Task key={index} />
-      ))}
+      <SyncTask />
     </NavigationContainer>
   );
 }

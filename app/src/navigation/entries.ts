@@ -14,11 +14,12 @@ export interface MenuEntry {
 }
 
 /** A screen of the tab bar or the drawer. `useBadge` gives the count on its tab. */
-export type MenuScreens = {[Name in MenuName]?: {component: ComponentType; useBadge?: () => number}};
+export type MenuScreens = Record<MenuName, {component: ComponentType; useBadge?: () => number}>;
 
-export type PushedScreens = {
-  [Name in Exclude<keyof StackParams, 'Home'>]?: {component: ComponentType; path: string; roles: readonly Role[]};
-};
+export type PushedScreens = Record<
+  Exclude<keyof StackParams, 'Home'>,
+  {component: ComponentType; path: string; roles: readonly Role[]}
+>;
 
 /** A role's first tab is its home. */
 export const tabsByRole: Record<Role, MenuEntry[]> = {

@@ -5,11 +5,7 @@ import {drawerByRole, tabsByRole, type MenuEntry} from './entries';
 import type {StackParams} from './routes';
 import {menuScreens, pushedScreens} from './screens';
 
-const withScreens = (entries: MenuEntry[]) =>
-  entries.flatMap(entry => {
-    const screen = menuScreens[entry.name];
-    return screen ? [{...entry, ...screen}] : [];
-  });
+const withScreens = (entries: MenuEntry[]) => entries.map(entry => ({...entry, ...menuScreens[entry.name]}));
 
 export type MenuScreen = ReturnType<typeof withScreens>[number];
 

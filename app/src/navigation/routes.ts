@@ -13,7 +13,8 @@ export type TabParams = {
   Outstanding: {list?: string; filter?: string; order?: string} | undefined;
   Scan: undefined;
   Production: undefined;
-  Reports: undefined;
+  /** `period` names a preset. Otherwise `from` and `to` hold the days. */
+  Reports: {table?: string; period?: string; from?: string; to?: string} | undefined;
 
   Deliveries: undefined;
   Returns: undefined;
@@ -98,6 +99,9 @@ export const navigationRef = createNavigationContainerRef<StackParams>();
 export const useAppNavigation = () => useNavigation<StackNavigationProp<StackParams>>();
 
 export const useParams = <Name extends keyof AllParams>() => useRoute().params as AllParams[Name];
+
+/** Changes what the current screen's address holds, so that a filter or an open order can be bookmarked. */
+export const useSetParams = () => useNavigation<{setParams(params: object): void}>().setParams;
 
 /** Closes any pushed screens on the way. */
 export function showTab<Name extends keyof TabParams>(screen: Name, params?: TabParams[Name]) {

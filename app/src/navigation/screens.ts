@@ -1,83 +1,65 @@
 import {ROLES} from '@wdm/domain';
-import type {ComponentType} from 'react';
-import type {MenuScreens, PushedScreens} from './entries';
-// Accounts
-import {NotificationsScreen} from '../features/notifications/screens/NotificationsScreen';
 import {ProfileScreen} from '../features/account/screens/ProfileScreen';
-// Orders
+import {CustomerAccountScreen} from '../features/billing/screens/CustomerAccountScreen';
+import {DebtScreen} from '../features/billing/screens/DebtScreen';
+import {PaymentsScreen} from '../features/billing/screens/PaymentsScreen';
+import {DeliveredScreen} from '../features/deliveries/screens/DeliveredScreen';
+import {DeliveriesScreen} from '../features/deliveries/screens/DeliveriesScreen';
+import {DeliveryScreen} from '../features/deliveries/screens/DeliveryScreen';
+import {ReconcileScreen} from '../features/deliveries/screens/ReconcileScreen';
+import {SignatureScreen} from '../features/deliveries/screens/SignatureScreen';
+import {DocumentsScreen} from '../features/documents/screens/DocumentsScreen';
+import {NotificationsScreen} from '../features/notifications/screens/NotificationsScreen';
 import {OrderFormScreen} from '../features/orders/screens/OrderFormScreen';
 import {OrderScreen} from '../features/orders/screens/OrderScreen';
 import {OrdersScreen} from '../features/orders/screens/OrdersScreen';
 import {OutstandingScreen} from '../features/outstanding/screens/OutstandingScreen';
 import {SubmissionsScreen} from '../features/outstanding/screens/SubmissionsScreen';
 import {useOutstandingBadge} from '../features/outstanding/useOutstandingCounts';
-
-// Scanning
-import {OrderCheckScreen} from '../features/scanning/screens/OrderCheckScreen';
-import {ScannerScreen} from '../features/scanning/screens/ScannerScreen';
-import {ProductScreen} from '../features/stock/screens/ProductScreen';
-
-// Deliveries and returns
-import {DeliveredScreen} from '../features/deliveries/screens/DeliveredScreen';
-import {DeliveriesScreen} from '../features/deliveries/screens/DeliveriesScreen';
-import {DeliveryScreen} from '../features/deliveries/screens/DeliveryScreen';
-import {ReconcileScreen} from '../features/deliveries/screens/ReconcileScreen';
-import {SignatureScreen} from '../features/deliveries/screens/SignatureScreen';
-import {ReturnFormScreen} from '../features/returns/screens/ReturnFormScreen';
-import {ReturnsScreen} from '../features/returns/screens/ReturnsScreen';
-import {SyncTask} from '../features/sync/components/SyncTask';
-import {SyncScreen} from '../features/sync/screens/SyncScreen';
-import {useUnsentCount} from '../store/queue';
-
-// Products, parties and prices
 import {CustomersScreen, SuppliersScreen} from '../features/parties/screens/PartiesScreen';
 import {PartyFormScreen} from '../features/parties/screens/PartyFormScreen';
 import {PartyPricesScreen} from '../features/parties/screens/PartyPricesScreen';
 import {PriceFormScreen} from '../features/priceList/screens/PriceFormScreen';
 import {PriceListScreen} from '../features/priceList/screens/PriceListScreen';
-import {CategoriesScreen} from '../features/products/screens/CategoriesScreen';
-import {ProductFormScreen} from '../features/products/screens/ProductFormScreen';
-import {ProductsScreen} from '../features/products/screens/ProductsScreen';
-import {SettingsScreen} from '../features/settings/screens/SettingsScreen';
-
-// Ordering and billing
-import {CustomerAccountScreen} from '../features/billing/screens/CustomerAccountScreen';
-import {DebtScreen} from '../features/billing/screens/DebtScreen';
-import {PaymentsScreen} from '../features/billing/screens/PaymentsScreen';
-import {DocumentsScreen} from '../features/documents/screens/DocumentsScreen';
-import {CartScreen} from '../features/shop/screens/CartScreen';
-import {CatalogueScreen} from '../features/shop/screens/CatalogueScreen';
-import {MyOrdersScreen} from '../features/shop/screens/MyOrdersScreen';
-import {DeliveryHistoryScreen} from '../features/supplier/screens/DeliveryHistoryScreen';
-import {OrdersToMeScreen, useNewOrderCount} from '../features/supplier/screens/OrdersToMeScreen';
-import {useCartSize} from '../store/cart';
-
-// Production and reports
 import {FinishProductionScreen} from '../features/production/screens/FinishProductionScreen';
 import {ProductionFormScreen} from '../features/production/screens/ProductionFormScreen';
 import {ProductionOrderScreen} from '../features/production/screens/ProductionOrderScreen';
 import {ProductionScreen, useOverdueRuns} from '../features/production/screens/ProductionScreen';
+import {CategoriesScreen} from '../features/products/screens/CategoriesScreen';
+import {ProductFormScreen} from '../features/products/screens/ProductFormScreen';
+import {ProductsScreen} from '../features/products/screens/ProductsScreen';
 import {FinishedRunsScreen} from '../features/reports/screens/FinishedRunsScreen';
 import {ReportBreakdownScreen} from '../features/reports/screens/ReportBreakdownScreen';
 import {ReportRecordsScreen} from '../features/reports/screens/ReportRecordsScreen';
 import {ReportsScreen} from '../features/reports/screens/ReportsScreen';
 import {StockMovementsScreen} from '../features/reports/screens/StockMovementsScreen';
+import {ReturnFormScreen} from '../features/returns/screens/ReturnFormScreen';
+import {ReturnsScreen} from '../features/returns/screens/ReturnsScreen';
+import {OrderCheckScreen} from '../features/scanning/screens/OrderCheckScreen';
+import {ScannerScreen} from '../features/scanning/screens/ScannerScreen';
+import {SettingsScreen} from '../features/settings/screens/SettingsScreen';
+import {CartScreen} from '../features/shop/screens/CartScreen';
+import {CatalogueScreen} from '../features/shop/screens/CatalogueScreen';
+import {MyOrdersScreen} from '../features/shop/screens/MyOrdersScreen';
+import {ProductScreen} from '../features/stock/screens/ProductScreen';
+import {DeliveryHistoryScreen} from '../features/supplier/screens/DeliveryHistoryScreen';
+import {OrdersToMeScreen, useNewOrderCount} from '../features/supplier/screens/OrdersToMeScreen';
+import {SyncScreen} from '../features/sync/screens/SyncScreen';
+import {useCartSize} from '../store/cart';
+import {useUnsentCount} from '../store/queue';
+import type {MenuScreens, PushedScreens} from './entries';
 
 export const menuScreens: MenuScreens = {
   Profile: {component: ProfileScreen},
-  // Orders
   Orders: {component: OrdersScreen},
   Outstanding: {component: OutstandingScreen, useBadge: useOutstandingBadge},
 
-  // Scanning
   Scan: {component: ScannerScreen},
 
-  // Deliveries and returns
   Deliveries: {component: DeliveriesScreen},
   Returns: {component: ReturnsScreen},
   Sync: {component: SyncScreen, useBadge: useUnsentCount},
 
-  // Products, parties and prices
   Products: {component: ProductsScreen},
   Categories: {component: CategoriesScreen},
   Customers: {component: CustomersScreen},
@@ -85,7 +67,6 @@ export const menuScreens: MenuScreens = {
   Settings: {component: SettingsScreen},
   PriceList: {component: PriceListScreen},
 
-  // Ordering and billing
   Catalogue: {component: CatalogueScreen},
   Cart: {component: CartScreen, useBadge: useCartSize},
   MyOrders: {component: MyOrdersScreen},
@@ -95,39 +76,32 @@ export const menuScreens: MenuScreens = {
   DeliveryHistory: {component: DeliveryHistoryScreen},
   Payments: {component: PaymentsScreen},
 
-  // Production and reports
   Production: {component: ProductionScreen, useBadge: useOverdueRuns},
   Reports: {component: ReportsScreen},
 };
 
 export const pushedScreens: PushedScreens = {
   Notifications: {component: NotificationsScreen, path: 'notifications', roles: ROLES},
-  // Orders
   Order: {component: OrderScreen, path: 'orders/:orderId', roles: ['manager', 'customer', 'supplier']},
   OrderForm: {component: OrderFormScreen, path: 'order-form', roles: ['manager']},
   Submissions: {component: SubmissionsScreen, path: 'submissions', roles: ['manager']},
 
-  // Scanning
   OrderCheck: {component: OrderCheckScreen, path: 'orders/:orderId/check', roles: ['manager']},
   Product: {component: ProductScreen, path: 'stock/:productId', roles: ['manager']},
 
-  // Deliveries and returns
   Delivery: {component: DeliveryScreen, path: 'deliveries/:orderId', roles: ['driver']},
   Reconcile: {component: ReconcileScreen, path: 'deliveries/:orderId/reconcile', roles: ['driver']},
   Signature: {component: SignatureScreen, path: 'deliveries/:orderId/signature', roles: ['driver']},
   Delivered: {component: DeliveredScreen, path: 'deliveries/:orderId/done', roles: ['driver']},
   ReturnForm: {component: ReturnFormScreen, path: 'orders/:orderId/return', roles: ['driver', 'manager']},
 
-  // Products, parties and prices
   ProductForm: {component: ProductFormScreen, path: 'product-form', roles: ['manager']},
   PartyForm: {component: PartyFormScreen, path: 'company-form', roles: ['manager']},
   PartyPrices: {component: PartyPricesScreen, path: 'companies/:partyId/prices', roles: ['manager']},
   PriceForm: {component: PriceFormScreen, path: 'price-form', roles: ['supplier']},
 
-  // Ordering and billing
   CustomerAccount: {component: CustomerAccountScreen, path: 'payments/:partyId', roles: ['manager']},
 
-  // Production and reports
   ProductionOrder: {component: ProductionOrderScreen, path: 'production/:runId', roles: ['manager']},
   ProductionForm: {component: ProductionFormScreen, path: 'production-form', roles: ['manager']},
   FinishProduction: {component: FinishProductionScreen, path: 'production/:runId/finish', roles: ['manager']},
@@ -136,11 +110,3 @@ export const pushedScreens: PushedScreens = {
   FinishedRuns: {component: FinishedRunsScreen, path: 'reports/runs/:productId/:from/:to', roles: ['manager']},
   StockMovements: {component: StockMovementsScreen, path: 'reports/stock/:productId/:from/:to', roles: ['manager']},
 };
-
-/** Mounted once for as long as somebody is signed in, whatever the screen. */
-export const backgroundTasks: ComponentType[] = [
-  // Scanning
-
-  // Deliveries and returns
-  SyncTask,
-];

@@ -1,2 +1,3 @@
+export * from './callPhone';
 export * from './OrderTile';
 export * from './StatusPill';

@@ -31,6 +31,8 @@ export const strings = defineStrings('outstanding', {
     openShortOrder: 'Open the order that was short',
     shortfallNumber: 'Short {{count}} times',
     progress: {customer: '{{arrived}} of {{ordered}} delivered', supplier: '{{arrived}} of {{ordered}} received'},
+    waiting_one: 'Waiting {{count}} day',
+    waiting_other: 'Waiting {{count}} days',
     attempts_one: '{{count}} failed attempt',
     attempts_other: '{{count}} failed attempts',
     stock: {
@@ -131,6 +133,7 @@ export const strings = defineStrings('outstanding', {
     openShortOrder: 'Mở đơn bị thiếu',
     shortfallNumber: 'Thiếu lần {{count}}',
     progress: {customer: 'Đã giao {{arrived}}/{{ordered}}', supplier: 'Đã nhận {{arrived}}/{{ordered}}'},
+    waiting_other: 'Đã chờ {{count}} ngày',
     attempts_other: '{{count}} lần không giao được',
     stock: {
       enough: 'Đã có hàng',

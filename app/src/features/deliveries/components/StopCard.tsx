@@ -1,7 +1,5 @@
 import {isFollowUp, isLate, stageOf, type Order} from '@wdm/domain';
-import {Linking} from 'react-native';
-import {toast} from '../../../components/common';
-import {StatusPill} from '../../../components/order';
+import {callPhone, StatusPill} from '../../../components/order';
 import {Button, Card, Divider, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
@@ -31,7 +29,6 @@ export function StopCard({order}: {order: Order}) {
     other => other.id !== order.id && other.partyId === order.partyId && stageOf(other) && other.dueDate <= today,
   ).length;
   const {partyPhone: phone} = order;
-  const call = () => Linking.openURL(`tel:${phone?.replace(/[^\d+]/g, '')}`).catch(() => toast.error(t('cannotCall')));
   return (
     <Card>
       <Row>
@@ -50,7 +47,9 @@ export function StopCard({order}: {order: Order}) {
       )}
       {sameStop > 0 && <Remark icon="layers" tone="actionText" text={t('sameStop', {count: sameStop})} />}
       <SyncRemark order={order} />
-      {phone ? <Button variant="outline" icon="call" label={t('call', {phone})} onPress={call} /> : null}
+      {phone ? (
+        <Button variant="outline" icon="call" label={t('call', {phone})} onPress={() => callPhone(phone)} />
+      ) : null}
       {(unsent || order.signature) && <Divider />}
       {unsent ? (
         <SignatureImage uri={pngUri(unsent.image)} signerName={unsent.signerName} />

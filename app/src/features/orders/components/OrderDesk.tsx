@@ -1,15 +1,12 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useRoute} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {EmptyState} from '../../../components/common';
 import {useStrings} from '../../../i18n';
-import {useAppNavigation} from '../../../navigation/routes';
+import {useAppNavigation, useSetParams} from '../../../navigation/routes';
 import {themedStyles, useIsDesk} from '../../../theme';
 import {OrderPane} from '../detail/OrderPane';
 import {strings} from '../strings';
-
-/** Changes what the current screen's address holds, so that a filter or an open order can be bookmarked. */
-export const useSetParams = () => useNavigation<{setParams(params: object): void}>().setParams;
 
 /** On a desk an order opens beside the list. On a phone it is a screen of its own. */
 export function useOrderDesk() {

@@ -1,6 +1,5 @@
 import {canDo, isFollowUp, isLate, stageOf, type Order} from '@wdm/domain';
-import {Linking} from 'react-native';
-import {StatusPill} from '../../../components/order';
+import {callPhone, StatusPill} from '../../../components/order';
 import {Card, Column, Icon, ListRow, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
@@ -48,7 +47,7 @@ export function OrderFacts({order, onChange}: {order: Order; onChange: (sheet: O
           subtitle={[order.partyAddress, phone].filter(Boolean).join('\n')}
           {...(phone && {
             trailing: <Icon name="call" size={20} tone="actionText" />,
-            onPress: () => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`),
+            onPress: () => callPhone(phone),
           })}
         />
         {order.type !== 'return' && (

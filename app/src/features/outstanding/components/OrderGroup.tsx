@@ -1,10 +1,10 @@
-import {parseQty, type Outstanding} from '@wdm/domain';
+import {dayIn, daysBetween, parseQty, type Outstanding} from '@wdm/domain';
 import {StyleSheet} from 'react-native';
 import {statusKey} from '../../../components/order';
 import {Button, Column, IconButton, Pill, Remark, Row, Text, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
-import {useFormat} from '../../../store/settings';
+import {useFormat, useSettings} from '../../../store/settings';
 import {TOUCH_TARGET, useColors} from '../../../theme';
 import {useOrderDesk} from '../../orders/components/OrderDesk';
 import {followUpOf, type FollowUp} from '../followUp';
@@ -28,6 +28,7 @@ export function OrderGroup({rows, onResolve, onSheet}: OrderGroupProps) {
   const actionsFor = useFollowUpActions(onSheet);
   const [first] = rows;
   const followUp = followUpOf(first);
+  const age = daysBetween(dayIn(new Date(first.createdAt), useSettings().timeZone), format.today());
   const alone = rows.length === 1;
   const canLoad = first.partyKind === 'supplier' || rows.some(row => parseQty(row.stockOnHand) > 0n);
   const lacking = rows.filter(row => row.partyKind === 'customer' && parseQty(row.stockOnHand) < parseQty(row.qty));
@@ -56,7 +57,7 @@ export function OrderGroup({rows, onResolve, onSheet}: OrderGroupProps) {
           </Text>
           <Text size="caption" tone="muted">
             {followUp && `${tc('remainderOf', {code: first.orderCode})} · `}
-            {format.dateTime(first.createdAt)}
+            {age > 0 && !first.resolved ? t('waiting', {count: age}) : format.dateTime(first.createdAt)}
           </Text>
         </Touchable>
         {followUp && <DuePill followUp={followUp} />}

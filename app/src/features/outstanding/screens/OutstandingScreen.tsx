@@ -1,8 +1,8 @@
 import {Screen} from '../../../components/common';
 import {Banner, Segments} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {useAppNavigation, useParams} from '../../../navigation/routes';
-import {OrderDesk, useSetParams} from '../../orders/components/OrderDesk';
+import {useAppNavigation, useParams, useSetParams} from '../../../navigation/routes';
+import {OrderDesk} from '../../orders/components/OrderDesk';
 import {useSearchBar} from '../../orders/components/useSearchBar';
 import {OutstandingList} from '../components/OutstandingList';
 import {VanList} from '../components/VanList';

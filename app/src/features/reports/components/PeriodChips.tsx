@@ -5,18 +5,20 @@ import {Sheet} from '../../../components/common';
 import {DateField, useForm} from '../../../components/form';
 import {Button, Chips} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {useParams, useSetParams} from '../../../navigation/routes';
 import {useToday} from '../../../utils/useToday';
 import {strings} from '../strings';
 
-/** A preset is kept by name, so that it moves on at midnight. */
-export type Period = ReportPreset | DayRange;
-
-export const useRange = (period: Period): DayRange => {
-  const today = useToday();
-  return typeof period === 'string' ? presetRange(period, today) : period;
-};
-
 const rangeSchema = z.object({from: dayField, to: dayField});
+
+/** The address holds a preset by name, so that it moves on at midnight. */
+export function usePeriod(): {choice: ReportPreset | 'custom'; range: DayRange} {
+  const today = useToday();
+  const params = useParams<'Reports'>();
+  const custom = rangeSchema.safeParse(params).data;
+  const preset = REPORT_PRESETS.find(name => name === params?.period) ?? 'week';
+  return custom ? {choice: 'custom', range: custom} : {choice: preset, range: presetRange(preset, today)};
+}
 
 function RangeSheet({
   range,
@@ -44,9 +46,10 @@ function RangeSheet({
   );
 }
 
-export function PeriodChips({period, onChange}: {period: Period; onChange: (period: Period) => void}) {
+export function PeriodChips() {
   const t = useStrings(strings);
-  const range = useRange(period);
+  const {choice, range} = usePeriod();
+  const setParams = useSetParams();
   const [choosing, setChoosing] = useState(false);
   const [first, second, third, ...others] = REPORT_PRESETS;
   // "Custom" stands where a phone shows it without scrolling.
@@ -56,10 +59,18 @@ export function PeriodChips({period, onChange}: {period: Period; onChange: (peri
       <Chips<ReportPreset | 'custom'>
         label={t('period')}
         options={choices.map(value => ({value, label: t(`preset.${value}`)}))}
-        value={typeof period === 'string' ? period : 'custom'}
-        onChange={value => (value === 'custom' ? setChoosing(true) : onChange(value))}
+        value={choice}
+        onChange={period =>
+          period === 'custom' ? setChoosing(true) : setParams({period, from: undefined, to: undefined})
+        }
       />
-      {choosing && <RangeSheet range={range} onChange={onChange} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <RangeSheet
+          range={range}
+          onChange={days => setParams({period: undefined, ...days})}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </>
   );
 }
