@@ -4,7 +4,7 @@ const TRANSPORT = 'com.google.android.datatransport.runtime';
 const removal = name => ({$: {'android:name': `${TRANSPORT}.${name}`, 'tools:node': 'remove'}});
 const others = (entries = []) => entries.filter(entry => !entry.$['android:name'].startsWith(TRANSPORT));
 
-/** ML Kit, which reads barcodes on Android, uploads usage metrics to Google through these components. */
+/** On Android, ML Kit (barcodes) and the WebView (signatures) would each upload usage metrics to Google. */
 module.exports = config =>
   withAndroidManifest(config, mod => {
     AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
@@ -18,5 +18,10 @@ module.exports = config =>
       ...others(application.receiver),
       removal('scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver'),
     ];
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'android.webkit.WebView.MetricsOptOut',
+      'true',
+    );
     return mod;
   });

@@ -14,12 +14,17 @@ const ANDROID_ALLOWED = [
   'MODIFY_AUDIO_SETTINGS',
   'VIBRATE',
 ].map(name => `android.permission.${name}`);
-const IOS_ALLOWED = ['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription'];
+const IOS_ALLOWED = [
+  'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+];
 
 type Entry = {$: Record<string, string | undefined>};
 const removed = (entry: Entry) => entry.$['tools:node'] === 'remove';
 const names = (entries: Entry[]) => entries.map(entry => entry.$['android:name']);
 
+const readText = (file: string) => fs.readFileSync(path.join(APP_DIR, file), 'utf8');
 const readManifest = async (file: string) =>
   (await XML.readXMLAsync({path: file})) as AndroidConfig.Manifest.AndroidManifest;
 
@@ -51,13 +56,24 @@ async function checkAndroid() {
     3,
     "ML Kit's metrics stay off",
   );
+  assert.equal(
+    AndroidConfig.Manifest.getMainApplicationMetaDataValue(own, 'android.webkit.WebView.MetricsOptOut'),
+    'true',
+  );
   assert.equal(application.$['android:allowBackup'], 'false');
   assert.notEqual(application.$['android:usesCleartextTraffic'], 'true');
+
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(own).$;
+  assert.equal(activity['android:screenOrientation'], 'portrait');
+  assert.match(activity['android:configChanges'] ?? '', /\bnavigation\b/);
+  assert.match(readText('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=\d{3}$/m);
 }
 
 function checkIos() {
-  const plist = fs.readFileSync(path.join(APP_DIR, 'ios/Warehouse/Info.plist'), 'utf8');
+  const plist = readText('ios/Warehouse/Info.plist');
   assert.deepEqual(plist.match(/\w+UsageDescription/g)?.sort(), IOS_ALLOWED);
+  const translated = readText('ios/Warehouse/Supporting/vi.lproj/InfoPlist.strings');
+  assert.deepEqual(translated.match(/\w+UsageDescription/g)?.sort(), IOS_ALLOWED);
   assert.doesNotMatch(plist, /UIBackgroundModes/);
   assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
 }

@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 export const CACHE_PREFIX = 'cache';
 const QUERY_PREFIX = `${CACHE_PREFIX}-`;
 
-// Android gives an app 6 MB of this storage and a browser 5, and a driver's unsent signatures need their share.
+// A browser gives an app 5 MB of this storage, and a driver's unsent signatures need their share.
 const MAX_TOTAL_CHARS = 1_500_000;
 // Android cannot read back a value above about 2 MB.
 const MAX_ENTRY_CHARS = 600_000;
