@@ -10,6 +10,8 @@ import {fromByteArray} from 'base64-js';
 import Share from 'react-native-share';
 import type {SaveAndShare} from './files.types';
 
+const SHARE_SHEET_CLOSING_MS = 500;
+
 export const saveAndShare: SaveAndShare = async ({name, mimeType, bytes}) => {
   const content = fromByteArray(new Uint8Array(bytes));
   const kept = `${DocumentDirectoryPath}/${name}`;
@@ -22,4 +24,6 @@ export const saveAndShare: SaveAndShare = async ({name, mimeType, bytes}) => {
   const shared = `${CachesDirectoryPath}/${name}`;
   await writeFile(shared, content, 'base64');
   await Share.open({url: `file://${shared}`, type: mimeType, failOnCancel: false});
+  // iOS answers while its share sheet is still closing, and would drop the closing of a sheet beneath it.
+  await new Promise(resolve => setTimeout(resolve, SHARE_SHEET_CLOSING_MS));
 };

@@ -11,6 +11,12 @@ import {usePullToRefresh} from './usePullToRefresh';
 /** Where a screen stands, which decides its header. Each navigator sets it. */
 export const Placement = createContext<'tab' | 'drawer' | 'pushed'>('pushed');
 
+/** Under a tab, the tab bar keeps clear of the home bar. */
+function useHomeBarRoom(): number {
+  const {bottom} = useSafeAreaInsets();
+  return use(Placement) === 'tab' ? 0 : bottom;
+}
+
 interface ScreenBodyProps {
   children?: ReactNode;
   /** Pads, spaces and scrolls the children. Leave it out around a `PagedList`. */
@@ -27,8 +33,7 @@ interface ScreenBodyProps {
 export function ScreenBody({children, scroll, onRefresh, footer, floatingAction, wide}: ScreenBodyProps) {
   const styles = useStyles();
   const refreshControl = usePullToRefresh(onRefresh);
-  const {bottom} = useSafeAreaInsets();
-  const homeBar = {paddingBottom: use(Placement) === 'tab' ? 0 : bottom};
+  const homeBar = {paddingBottom: useHomeBarRoom()};
   const width = !wide && styles.readable;
   return (
     <View style={[styles.fill, !footer && homeBar]}>
@@ -61,7 +66,7 @@ export function Screen({title, subtitle, headerRight, ...body}: HeaderProps & Sc
   const Header = use(Placement) === 'pushed' ? BackHeader : TopBar;
   useEffect(() => navigation.setOptions({title}), [navigation, title]);
   return (
-    <KeyboardAvoidingView behavior="padding" style={useStyles().page}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-useHomeBarRoom()} style={useStyles().page}>
       <Header title={title} subtitle={subtitle} headerRight={headerRight} />
       <ConnectionBanner />
       <ScreenBody {...body} />

@@ -1,7 +1,7 @@
 import {useEffect, useId} from 'react';
 import {create} from 'zustand';
 import {confirmDiscard, ConfirmHost} from './confirm';
-import {SheetFrame, type SheetFrameProps} from './SheetFrame';
+import {SheetFrame, Topmost, type SheetFrameProps} from './SheetFrame';
 import {ToastHost} from './toast';
 
 const useLayers = create<{ids: string[]}>(() => ({ids: []}));
@@ -16,10 +16,10 @@ export function Overlays() {
   }, [id]);
   if (!isTop) return null;
   return (
-    <>
+    <Topmost value>
       <ToastHost />
       <ConfirmHost />
-    </>
+    </Topmost>
   );
 }
 

@@ -1,11 +1,14 @@
-import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet} from 'react-native';
+import {createContext, use, type ReactNode} from 'react';
+import {KeyboardAvoidingView, Pressable, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useReducedMotion} from '../../platform/motion';
 import {useStrings} from '../../i18n';
 import {common} from '../../i18n/common';
+import {SheetWindow} from '../../platform/SheetWindow';
 import {radius, space, themedStyles, useIsDesk} from '../../theme';
 import {Column, IconButton, Row, SlideIn, Text} from '../ui';
+
+/** True where a frame needs no window of its own to cover everything. */
+export const Topmost = createContext(false);
 
 export interface SheetFrameProps {
   title: string;
@@ -23,23 +26,21 @@ export function SheetFrame({title, onClose, children, footer, fill, overlay}: Sh
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
-  // iOS drops a modal that opens while another is still fading out.
-  const animation = useReducedMotion() || Platform.OS === 'ios' ? 'none' : 'fade';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={animation}
-      onRequestClose={onClose}>
+    <SheetWindow label={title} topmost={use(Topmost)} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, isDesk && styles.centred, {paddingTop: insets.top + space.xl}]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <SlideIn
           from={120}
-          style={[styles.sheet, fill && styles.fill, isDesk && styles.dialog, {paddingBottom: insets.bottom}]}>
+          style={[
+            styles.sheet,
+            fill && (isDesk ? styles.tall : styles.fill),
+            isDesk && styles.dialog,
+            {paddingBottom: insets.bottom},
+          ]}>
           <Row style={styles.header}>
             <Text grow role="heading" size="title" weight="bold">
               {title}
@@ -61,7 +62,7 @@ export function SheetFrame({title, onClose, children, footer, fill, overlay}: Sh
         </SlideIn>
       </KeyboardAvoidingView>
       {overlay}
-    </Modal>
+    </SheetWindow>
   );
 }
 
@@ -78,7 +79,9 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
   },
   dialog: {borderRadius: radius.bar},
-  fill: {height: 640},
+  tall: {height: 640},
+  // The top stays put as the keyboard comes and goes, so a signature pad never moves under the finger.
+  fill: {flex: 1},
   header: {paddingLeft: space.lg, padding: space.sm},
   content: {gap: space.md, padding: space.lg, paddingTop: 0},
   footer: {padding: space.lg, paddingTop: space.xs},
