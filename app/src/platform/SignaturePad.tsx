@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {PixelRatio} from 'react-native';
 import SignatureCanvas, {type SignatureViewRef} from 'react-native-signature-canvas';
 import {signatureColors} from '../theme/colors';
@@ -10,7 +10,7 @@ export interface SignaturePadProps {
   onChange: (image: string) => void;
 }
 
-/** The canvas has the screen's own pixels, and the server takes 1200 across. */
+/** The canvas has the screen's own pixels. 1200 across keeps a signature small enough for a weak signal. */
 export const MAX_PAD_WIDTH = Math.floor(1200 / PixelRatio.get());
 
 const BARE_CANVAS = `
@@ -20,9 +20,13 @@ const BARE_CANVAS = `
 
 export function SignaturePad({onStrokeStart, onChange}: SignaturePadProps) {
   const canvas = useRef<SignatureViewRef>(null);
+  // Either system may end the pad's page in the background, as during a call. The new page starts from this.
+  const [drawn, setDrawn] = useState('');
   return (
     <SignatureCanvas
       ref={canvas}
+      dataURL={drawn}
+      webviewProps={{onRenderProcessGone: () => canvas.current?.reinitialize()}}
       nestedScrollEnabled
       webStyle={BARE_CANVAS}
       penColor={signatureColors.ink}
@@ -30,7 +34,10 @@ export function SignaturePad({onStrokeStart, onChange}: SignaturePadProps) {
       minWidth={1}
       onBegin={onStrokeStart}
       onEnd={() => canvas.current?.readSignature()}
-      onOK={uri => onChange(pngBase64(uri))}
+      onOK={uri => {
+        setDrawn(uri);
+        onChange(pngBase64(uri));
+      }}
     />
   );
 }

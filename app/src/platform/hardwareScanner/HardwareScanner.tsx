@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, TextInput} from 'react-native';
 
 const REFOCUS_MS = 400;
@@ -9,6 +9,8 @@ const REFOCUS_MS = 400;
  */
 export function HardwareScanner({onCode}: {onCode: (code: string) => void}) {
   const field = useRef<TextInput>(null);
+  // Emptied through `value`: a phone ignores `clear()` when keys come faster than the field is drawn.
+  const [keys, setKeys] = useState('');
 
   useEffect(() => {
     const timer = setInterval(() => {
@@ -35,8 +37,10 @@ export function HardwareScanner({onCode}: {onCode: (code: string) => void}) {
       caretHidden
       showSoftInputOnFocus={false}
       submitBehavior="submit"
+      value={keys}
+      onChangeText={setKeys}
       onSubmitEditing={({nativeEvent: {text}}) => {
-        field.current?.clear();
+        setKeys('');
         if (text.trim() !== '') onCode(text);
       }}
     />
