@@ -1,6 +1,6 @@
 import {Camera} from 'expo-camera';
 import {useCallback, useEffect, useState} from 'react';
-import {AppState} from 'react-native';
+import {onForeground} from '../../utils/onForeground';
 
 export type CameraAccess = 'asking' | 'granted' | 'denied' | 'unavailable';
 
@@ -17,19 +17,17 @@ export function useCameraAccess() {
   const ask = useCallback(() => settle(Camera.requestCameraPermissionsAsync()), [settle]);
 
   useEffect(() => {
+    // Android reports a lapsed "Only this time" as denied.
     settle(
       Camera.getCameraPermissionsAsync().then(known =>
-        known.status === 'undetermined' ? Camera.requestCameraPermissionsAsync() : known,
+        !known.granted && known.canAskAgain ? Camera.requestCameraPermissionsAsync() : known,
       ),
     );
   }, [settle]);
 
   useEffect(() => {
     if (access !== 'denied') return;
-    const watcher = AppState.addEventListener('change', state => {
-      if (state === 'active') settle(Camera.getCameraPermissionsAsync());
-    });
-    return () => watcher.remove();
+    return onForeground(() => settle(Camera.getCameraPermissionsAsync()));
   }, [access, settle]);
 
   return {access, ask, markUnavailable};

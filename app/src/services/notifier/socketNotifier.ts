@@ -2,6 +2,7 @@ import type {RealtimeEvents} from '@wdm/domain';
 import {io, type Socket} from 'socket.io-client';
 import {useConnection} from '../../store/connection';
 import {useSession} from '../../store/session';
+import {onForeground} from '../../utils/onForeground';
 import {messageChannel, type Notifier} from './Notifier';
 
 type ServerEvents = {[Event in keyof RealtimeEvents]: (payload: RealtimeEvents[Event]) => void};
@@ -38,11 +39,15 @@ export function createSocketNotifier(): Notifier {
     socket.on('disconnect', reason => reason === 'io server disconnect' && onRefused());
 
     // Back online, do not sit out the backoff, or trust a socket that died unnoticed.
-    const stopWatching = useConnection.subscribe(({online}) => online && socket.disconnect().connect());
+    const reconnect = () => socket.disconnect().connect();
+    const stopWatching = useConnection.subscribe(({online}) => online && reconnect());
+    // A phone cuts the socket in the background, where the backoff's timer stands still.
+    const stopWaking = onForeground(() => socket.connected || reconnect());
 
     close = () => {
       clearTimeout(retry);
       stopWatching();
+      stopWaking();
       socket.disconnect();
     };
   }
