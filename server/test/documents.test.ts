@@ -56,6 +56,37 @@ test("a document is worded in its reader's language", async ({server, shop}) => 
   const invoice = await textOf(reader, 'invoice');
   expect(invoice).toContain('Hóa đơn');
   expect(invoice).toContain('2,5 1.000,50 2.501,25');
+  expect(invoice).toContain('Ngày 05/01/2027');
+});
+
+test("a follow-up's papers name the order that the customer placed", async ({server, shop}) => {
+  const first = await shop.deliver(await shop.order(server.customer, [[await shop.product(), '10']]), ['8']);
+  expect(await textOf(server.customer, 'invoice')).not.toContain('Remainder of');
+  const second = await shop.deliver(await shop.followUp(first), ['1']);
+  await shop.deliver(await shop.followUp(second));
+  for (const kind of ['invoice', 'delivery_note'] as const) {
+    expect(await textOf(server.customer, kind)).toContain(`Remainder of ${first.code}`);
+  }
+});
+
+test('a long SKU or unit stays whole, and an emoji leaves no empty box', async ({server, shop}) => {
+  const body = {sku: 'OIL-OLIVE-EXTRA-5000', name: 'Oil®🫒👍🏽❤️5 l', unit: 'container'};
+  const product = await server.manager.updateProduct({...at(await shop.product()), body});
+  await shop.deliver(await shop.order(server.customer, [[product, '2']]));
+  expect(await textOf(server.customer, 'invoice')).toContain('OIL-OLIVE-EXTRA-5000 Oil®5 l container 2 10.00 20.00');
+});
+
+test.for([22, 26])('the total and the signature of %i lines share a page with goods', async (count, {server, shop}) => {
+  const product = await shop.product();
+  const prices = Array.from({length: count}, (_, index) => String(index + 1));
+  await shop.deliver(
+    await shop.order(
+      server.customer,
+      prices.map(price => [product, '1', price]),
+    ),
+  );
+  expect(pdfPages(await pdfOf(server.customer, 'invoice')).at(-1)).toMatch(/Product 1.*Total/s);
+  expect(pdfPages(await pdfOf(server.customer, 'delivery_note')).at(-1)).toMatch(/Product 1.*Signed by/s);
 });
 
 test('an issued document stays the same after renames and payments', async ({server, shop}) => {

@@ -1,4 +1,12 @@
-import {formatAmount, formatPrice, formatQty, type Day, type DocumentKind} from '@wdm/domain';
+import {
+  formatAmount,
+  formatPrice,
+  formatQty,
+  isFollowUp,
+  type Day,
+  type DocumentKind,
+  type OrderType,
+} from '@wdm/domain';
 import type {Context} from '../../context';
 import {insertRows, newId, type Db} from '../../db';
 import type {Addressee, Content, Goods, Snapshot} from './snapshot';
@@ -7,6 +15,9 @@ export interface DocumentOrder {
   id: string;
   code: string;
   partyId: string;
+  type: OrderType;
+  parentOrderId: string | null;
+  rootOrderId: string;
 }
 
 export interface Draft<Kind = Content['kind']> {
@@ -29,13 +40,20 @@ export async function readAddressee(db: Db, partyId: string) {
   return {party, paymentTermsDays};
 }
 
-export function takeSnapshot({settings}: Context, {order, party, number, total, issuedAt, content}: Draft): Snapshot {
+async function firstOrderCode(db: Db, {rootOrderId}: DocumentOrder): Promise<string> {
+  const first = await db.selectFrom('orders').select('code').where('id', '=', rootOrderId).executeTakeFirstOrThrow();
+  return first.code;
+}
+
+export async function takeSnapshot({db, settings}: Context, draft: Draft): Promise<Snapshot> {
+  const {order, party, number, total, issuedAt, content} = draft;
   const {name, address, currency, timeZone} = settings;
   return {
     business: {name, address, currency, timeZone},
     party,
     number: number ?? order.code,
     orderCode: order.code,
+    remainderOf: isFollowUp(order) ? await firstOrderCode(db, order) : undefined,
     issuedAt: issuedAt.toISOString(),
     total: total === undefined ? null : formatAmount(total, currency),
     content,
@@ -44,7 +62,7 @@ export function takeSnapshot({settings}: Context, {order, party, number, total, 
 
 /** Returns the document's id. Its PDF is drawn from the snapshot whenever someone asks. */
 export async function fileDocument(ctx: Context, draft: Draft<DocumentKind>): Promise<string> {
-  const snapshot = takeSnapshot(ctx, draft);
+  const snapshot = await takeSnapshot(ctx, draft);
   const id = newId();
   await insertRows(ctx.db, 'documents', [
     {

@@ -35,5 +35,5 @@ export async function fileReceiptSlip(ctx: Context, order: {id: string}): Promis
 /** A working paper and no record, so it shows the order as it stands. */
 export async function getPickingSlip(ctx: Context, orderId: string): Promise<FileResponse> {
   const {slip, ...draft} = await draftSlip(ctx, orderId, 'sales');
-  return download(ctx, takeSnapshot(ctx, {...draft, content: {kind: 'picking_slip', ...slip}}));
+  return download(ctx, await takeSnapshot(ctx, {...draft, content: {kind: 'picking_slip', ...slip}}));
 }

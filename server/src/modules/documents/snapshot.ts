@@ -48,6 +48,8 @@ export interface Snapshot {
   party: Addressee;
   number: string;
   orderCode: string;
+  /** On a follow-up, the code of the order that was first placed. */
+  remainderOf?: string;
   issuedAt: string;
   total: string | null;
   content: Content;

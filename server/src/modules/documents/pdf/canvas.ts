@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {buffer} from 'node:stream/consumers';
 import type {Locale} from '@wdm/domain';
+import {create as parseFont} from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 export type Canvas = PDFKit.PDFDocument;
@@ -11,9 +12,13 @@ export const PAGE = {width: 595.28, height: 841.89, left: 40, right: 555.28, top
 export const CONTENT_WIDTH = PAGE.right - PAGE.left;
 export const INK = {brand: '#340E5C', text: '#111827', muted: '#666666', rule: '#D0D4DC', band: '#F2F3FF'};
 
+/** Parsing a font takes longer than drawing a page, so all papers share one. pdfkit's typings lack this form. */
+function readFont(weight: string): PDFKit.Mixins.PDFFontSource {
+  const file = createRequire(import.meta.url).resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`);
+  return parseFont(readFileSync(file)) as unknown as PDFKit.Mixins.PDFFontSource;
+}
+
 // Noto Sans covers Latin, Vietnamese, Greek and Cyrillic; the built-in PDF fonts cover only Latin-1.
-const readFont = (weight: string) =>
-  readFileSync(createRequire(import.meta.url).resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`));
 const FONTS = {regular: readFont('400Regular'), bold: readFont('700Bold')};
 
 export interface TextStyle {
@@ -33,8 +38,17 @@ const styled = (canvas: Canvas, {size = DEFAULT_SIZE, bold, color = INK.text}: T
     .fontSize(size)
     .fillColor(color);
 
-/** Control characters have no glyph, and composed letters are what a reader's search looks for. */
-const printable = (text: string) => text.normalize('NFC').replace(/[^\P{Cc}\n]/gu, ' ');
+const EMOJI = /(?:\p{Extended_Pictographic}\uFE0F|\p{Emoji_Presentation})\u200D?/gu;
+
+/** Emoji and control characters have no glyph, and composed letters are what a reader's search looks for. */
+const printable = (text: string) =>
+  text
+    .normalize('NFC')
+    .replace(EMOJI, '')
+    .replace(/[^\P{Cc}\n]/gu, ' ');
+
+export const widthOf = (canvas: Canvas, text: string, style: TextStyle = {}): number =>
+  styled(canvas, style).widthOfString(printable(text));
 
 export const heightOf = (canvas: Canvas, text: string, width: number, style: TextStyle = {}): number =>
   styled(canvas, style).heightOfString(printable(text), {width});
@@ -48,11 +62,10 @@ export function write(canvas: Canvas, text: string, x: number, y: number, width:
 
 /** One line, shrunk to fit: a number split over two lines reads as two numbers. */
 export function writeUnbroken(canvas: Canvas, text: string, x: number, y: number, width: number, style: TextStyle) {
-  const line = printable(text);
-  const natural = styled(canvas, style).widthOfString(line);
+  const natural = widthOf(canvas, text, style);
   if (natural > width) canvas.fontSize(((style.size ?? DEFAULT_SIZE) * width) / natural);
   const slack = Math.max(0, width - natural) * {left: 0, center: 0.5, right: 1}[style.align ?? 'left'];
-  canvas.text(line, x + slack, y, {lineBreak: false});
+  canvas.text(printable(text), x + slack, y, {lineBreak: false});
 }
 
 export function rule(canvas: Canvas, y: number, from = PAGE.left, to = PAGE.right): void {

@@ -1,5 +1,10 @@
 import {currencyDecimals, PRICE_DECIMALS, QTY_DECIMALS, type Day, type Locale} from '@wdm/domain';
 
+const DAY_STYLES: Record<Locale, Intl.DateTimeFormatOptions> = {
+  en: {day: 'numeric', month: 'short', year: 'numeric'},
+  vi: {day: '2-digit', month: '2-digit', year: 'numeric'},
+};
+
 /** Decimal strings, days and times as a reader of `locale` writes them. Intl formats a string without rounding it. */
 export function paperFormats(locale: Locale, {currency, timeZone}: {currency: string; timeZone: string}) {
   const decimals = currencyDecimals(currency);
@@ -7,8 +12,8 @@ export function paperFormats(locale: Locale, {currency, timeZone}: {currency: st
     const format = new Intl.NumberFormat(locale, options);
     return (decimal: string) => format.format(decimal as Intl.StringNumericLiteral);
   };
-  const days = new Intl.DateTimeFormat(locale, {dateStyle: 'medium', timeZone: 'UTC'});
-  const times = new Intl.DateTimeFormat(locale, {dateStyle: 'medium', timeStyle: 'short', timeZone});
+  const days = new Intl.DateTimeFormat(locale, {...DAY_STYLES[locale], timeZone: 'UTC'});
+  const times = new Intl.DateTimeFormat(locale, {...DAY_STYLES[locale], hour: 'numeric', minute: '2-digit', timeZone});
   return {
     qty: numbers({maximumFractionDigits: QTY_DECIMALS}),
     price: numbers({minimumFractionDigits: decimals, maximumFractionDigits: PRICE_DECIMALS}),

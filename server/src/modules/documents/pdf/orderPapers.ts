@@ -97,7 +97,7 @@ function bodyOf(sheet: Sheet, signatureImage?: Buffer): Body {
 }
 
 export function renderSnapshot(snapshot: Snapshot, locale: Locale, signatureImage?: Buffer): Promise<Buffer> {
-  const {business, party, number, content} = snapshot;
+  const {business, party, number, remainderOf, content} = snapshot;
   const [t, format] = [wordsIn(locale), paperFormats(locale, business)];
   const body = bodyOf({...snapshot, t, format}, signatureImage);
   const createdAt = new Date(snapshot.issuedAt);
@@ -113,6 +113,10 @@ export function renderSnapshot(snapshot: Snapshot, locale: Locale, signatureImag
       name: party.name,
       details: [party.address, party.phone].filter(Boolean).join('\n'),
     },
-    facts: [{label: t('date'), value: format.day(dayIn(createdAt, business.timeZone))}, ...body.facts],
+    facts: [
+      {label: t('date'), value: format.day(dayIn(createdAt, business.timeZone))},
+      ...body.facts,
+      ...(remainderOf ? [{label: t('remainderOf'), value: remainderOf}] : []),
+    ],
   });
 }

@@ -1,6 +1,6 @@
 import type {Locale} from '@wdm/domain';
 import {PNG} from 'pngjs';
-import {CONTENT_WIDTH, drawPdf, INK, PAGE, roomFor, rule, write, writeUnbroken, type Canvas} from './canvas';
+import {CONTENT_WIDTH, drawPdf, heightOf, INK, PAGE, roomFor, rule, write, writeUnbroken, type Canvas} from './canvas';
 import {drawQr} from './codes';
 import {drawTable, type Table} from './table';
 
@@ -30,6 +30,7 @@ export interface Paper {
 const GAP = 18;
 const QR_SIZE = 100;
 const CAPTION = {size: 8.5, color: INK.muted};
+const ROOM_FOR = {total: 30, noteLabel: 12, signature: 140};
 
 function drawLetterhead(canvas: Canvas, {business, title, number}: Paper): number {
   const nameEnd = write(canvas, business.name, PAGE.left, PAGE.top, 280, {size: 14, bold: true, color: INK.brand});
@@ -96,11 +97,21 @@ function numberPages(canvas: Canvas, heading: string): void {
   }
 }
 
+/** A total or a signature on a page without goods proves nothing, so it takes the last line along. */
+function closingHeight(canvas: Canvas, {total, notes = [], signature}: Paper): number {
+  const parts = [
+    total ? ROOM_FOR.total : 0,
+    ...notes.map(({value}) => (value ? GAP + ROOM_FOR.noteLabel + heightOf(canvas, value, CONTENT_WIDTH) : 0)),
+    signature ? GAP + ROOM_FOR.signature : 0,
+  ];
+  return parts.reduce((height, part) => height + part, 0);
+}
+
 export function renderPaper(paper: Paper): Promise<Buffer> {
   const title = `${paper.title} ${paper.number}`;
   return drawPdf({...paper, title}, async canvas => {
     let y = await drawParticulars(canvas, paper, drawLetterhead(canvas, paper) + GAP);
-    for (const table of paper.tables) y = await drawTable(canvas, table, y + GAP);
+    for (const table of paper.tables) y = await drawTable(canvas, table, y + GAP, closingHeight(canvas, paper));
     if (paper.total) y = drawTotal(canvas, paper.total, y + 10);
     for (const note of paper.notes ?? []) if (note.value) y = drawNote(canvas, note, y + GAP);
     if (paper.signature) drawSignature(canvas, paper.signature, y + GAP);

@@ -1,9 +1,9 @@
 import {setImmediate} from 'node:timers/promises';
-import {CONTENT_WIDTH, heightOf, INK, PAGE, roomFor, rule, write, writeUnbroken, type Canvas} from './canvas';
+import {CONTENT_WIDTH, heightOf, INK, PAGE, roomFor, rule, widthOf, write, writeUnbroken, type Canvas} from './canvas';
 
 export interface Column {
   title: string;
-  /** In points. The one column without a width takes what is left. */
+  /** The least width, in points. The one column without a width takes what is left. */
   width?: number;
   /** Aligned right and never wrapped. */
   numeric?: boolean;
@@ -17,10 +17,28 @@ export interface Table {
 
 const PADDING = 5;
 const LINE_HEIGHT = 13;
+const LEAST_LEFT_OVER = 130;
 const TITLE = {size: 8.5, bold: true, color: INK.brand};
 
+const leftOverBy = (columns: Column[]) => columns.reduce((left, {width = 0}) => left - width, CONTENT_WIDTH);
+
+/** Widens columns for their longest cells. Where the page cannot satisfy them all, the smallest needs come first. */
+function widenColumns(canvas: Canvas, {columns, rows}: Table): Column[] {
+  const needs = columns.flatMap(({width, ...column}, index) => {
+    if (width === undefined) return [];
+    const longest = Math.max(0, ...rows.map(row => widthOf(canvas, row[index] ?? '')));
+    return {column, index, width, lack: Math.max(0, Math.ceil(longest) + 1 + 2 * PADDING - width)};
+  });
+  const widened = [...columns];
+  for (const [served, {column, index, width, lack}] of needs.sort((a, b) => a.lack - b.lack).entries()) {
+    const share = (leftOverBy(widened) - LEAST_LEFT_OVER) / (needs.length - served);
+    widened[index] = {...column, width: width + Math.min(lack, share)};
+  }
+  return widened;
+}
+
 function placeColumns(columns: Column[]) {
-  const spare = CONTENT_WIDTH - columns.reduce((total, column) => total + (column.width ?? 0), 0);
+  const spare = leftOverBy(columns);
   let right = PAGE.left;
   return columns.map(column => {
     const width = column.width ?? spare;
@@ -29,9 +47,12 @@ function placeColumns(columns: Column[]) {
   });
 }
 
-/** Repeats the column titles on each page, never splits a row, and returns where the table ends. */
-export async function drawTable(canvas: Canvas, table: Table, top: number): Promise<number> {
-  const columns = placeColumns(table.columns);
+/**
+ * Repeats the column titles on each page, never splits a row, and returns where the table ends. The last row is on a
+ * page that has `roomAfter` below it.
+ */
+export async function drawTable(canvas: Canvas, table: Table, top: number, roomAfter: number): Promise<number> {
+  const columns = placeColumns(widenColumns(canvas, table));
   const titlesHeight =
     Math.max(...columns.map(({title, width}) => heightOf(canvas, title, width, TITLE))) + 2 * PADDING;
 
@@ -47,11 +68,12 @@ export async function drawTable(canvas: Canvas, table: Table, top: number): Prom
   if (table.heading) y = write(canvas, table.heading, PAGE.left, y, CONTENT_WIDTH, {size: 11, bold: true}) + PADDING;
   y = drawTitles(y);
 
-  for (const row of table.rows) {
+  for (const [position, row] of table.rows.entries()) {
     const cells = columns.map((column, index) => ({...column, text: (row[index] ?? '').replace(/\s*\n\s*/g, ' ')}));
     const wrapped = cells.filter(cell => !cell.numeric).map(cell => heightOf(canvas, cell.text, cell.width));
     const height = Math.max(LINE_HEIGHT, ...wrapped) + 2 * PADDING;
-    if (y + height > PAGE.bottom) {
+    const isLastOfSeveral = position > 0 && position === table.rows.length - 1;
+    if (y + height + (isLastOfSeveral ? roomAfter : 0) > PAGE.bottom) {
       // A long document must not hold up other requests.
       await setImmediate();
       canvas.addPage();
