@@ -49,7 +49,7 @@ export function FloatingTabBar({tabs, state, navigation, insets}: BottomTabBarPr
   if (useKeyboardOpen()) return null;
   return (
     <View style={[styles.dock, {paddingBottom: Math.max(insets.bottom, INSET)}]}>
-      <View role="tablist" testID="tab-bar" style={styles.bar}>
+      <View role="tablist" style={styles.bar}>
         {tabs.map((tab, index) => (
           <TabButton
             key={tab.name}

@@ -1,7 +1,9 @@
 import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
 import {darkColors, lightColors, type Colors} from './colors';
+import {TEXT_SCALE} from './textScale';
 
 export {statusColors, type Colors} from './colors';
+export {scaledText, TEXT_SCALE} from './textScale';
 
 export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 export const radius = {control: 10, card: 16, bar: 25, round: 999};
@@ -10,6 +12,12 @@ export const TOUCH_TARGET = 48;
 export const BAR_HEIGHT = 60;
 export const CONTENT_WIDTH = 760;
 const DESK_WIDTH = 900;
+
+/** With large text, rows wrap, and what stands beside a name goes under it before it squeezes the name. */
+export const LARGE_TEXT = TEXT_SCALE > 1.3;
+export const growing = {flex: 1, minWidth: LARGE_TEXT ? '62%' : 0} as const;
+/** Bars, tabs and headline figures grow less, to leave room for the content. */
+export const BAR_TEXT_SCALE = 1.3;
 
 export const cardShadow = (colors: Colors) => ({boxShadow: `0 2px 8px ${colors.shadow}`});
 

@@ -38,7 +38,7 @@ const useStyles = themedStyles(colors => ({
   badge: {
     position: 'absolute',
     top: 4,
-    left: '55%',
+    right: 0,
     minWidth: 18,
     paddingHorizontal: 4,
     paddingVertical: 1,

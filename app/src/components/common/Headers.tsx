@@ -6,8 +6,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../../i18n';
 import {common} from '../../i18n/common';
 import {useAppNavigation} from '../../navigation/routes';
-import {BAR_HEIGHT, space, themedStyles, TOUCH_TARGET} from '../../theme';
-import {Column, IconButton, Text} from '../ui';
+import {BAR_HEIGHT, BAR_TEXT_SCALE, space, themedStyles, TOUCH_TARGET} from '../../theme';
+import {IconButton, Text, type Tone} from '../ui';
 import {Bell} from './Bell';
 
 export interface HeaderProps {
@@ -28,6 +28,22 @@ function Bar({brand, children}: {brand?: boolean; children: ReactNode}) {
   );
 }
 
+function Titles({title, subtitle, tone}: HeaderProps & {tone?: Tone}) {
+  const centred = {align: 'center', maxFontSizeMultiplier: BAR_TEXT_SCALE} as const;
+  return (
+    <View style={useStyles().titles}>
+      <Text {...centred} role="heading" size="title" weight="bold" tone={tone} numberOfLines={2}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text {...centred} size="caption" tone="actionText" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
 export function TopBar({title, headerRight}: HeaderProps) {
   const t = useStrings(common);
   const styles = useStyles();
@@ -41,9 +57,7 @@ export function TopBar({title, headerRight}: HeaderProps) {
         onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
       />
       {headerRight ? <View style={styles.slot} /> : null}
-      <Text grow role="heading" size="title" weight="bold" tone="onFill" align="center" numberOfLines={2}>
-        {title}
-      </Text>
+      <Titles title={title} tone="onFill" />
       {headerRight}
       <Bell />
     </Bar>
@@ -57,16 +71,7 @@ export function BackHeader({title, subtitle, headerRight}: HeaderProps) {
   return (
     <Bar>
       <IconButton icon="arrow-back-ios-new" label={t('back')} onPress={navigation.goBack} />
-      <Column grow gap="none">
-        <Text role="heading" size="title" weight="bold" align="center" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text size="caption" tone="actionText" align="center" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <Titles title={title} subtitle={subtitle} />
       <View style={styles.slot}>{headerRight}</View>
     </Bar>
   );
@@ -76,5 +81,6 @@ const useStyles = themedStyles(colors => ({
   bar: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs},
   brand: {backgroundColor: colors.brand},
   plain: {backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.divider},
+  titles: {flex: 1, paddingVertical: 6},
   slot: {minWidth: TOUCH_TARGET, flexDirection: 'row'},
 }));

@@ -73,6 +73,7 @@ export function PagedList<Item>({
         onEndReachedThreshold={1}
         refreshControl={usePullToRefresh(source.refetch)}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles[look]}
       />

@@ -3,7 +3,7 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import FlashMessage, {type MessageComponentProps} from 'react-native-flash-message';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {create} from 'zustand';
-import {BAR_HEIGHT, space} from '../../theme';
+import {space, TOUCH_TARGET} from '../../theme';
 import {Banner} from '../ui';
 
 type Kind = 'success' | 'danger' | 'info' | 'warning';
@@ -32,9 +32,9 @@ function ToastBody({message}: MessageComponentProps) {
   );
 }
 
-/** Lies below the top bar, so that a toast never covers Back or the bell. */
+/** Lies over the title, where it covers neither Back, the bell, nor the filters below. */
 export function ToastHost() {
-  const top = useSafeAreaInsets().top + BAR_HEIGHT;
+  const {top} = useSafeAreaInsets();
   const flash = useRef<FlashMessage>(null);
   const latest = useToast(state => state.latest);
   useEffect(() => {
@@ -49,6 +49,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  host: {position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none'},
-  body: {width: '100%', maxWidth: 480, alignSelf: 'center', padding: space.sm},
+  host: {position: 'absolute', left: TOUCH_TARGET, right: TOUCH_TARGET, bottom: 0, pointerEvents: 'box-none'},
+  body: {width: '100%', maxWidth: 480, alignSelf: 'center', paddingHorizontal: space.xs, paddingTop: 10},
 });

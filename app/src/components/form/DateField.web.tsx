@@ -1,10 +1,13 @@
+import {dayField} from '@wdm/domain';
 import {View} from 'react-native';
-import {fontSize, space, useColors, useIsDark} from '../../theme';
+import {useFormat} from '../../store/settings';
+import {fontSize, scaledText, space, useColors, useIsDark} from '../../theme';
 import type {DateFieldProps} from './DateField';
 import {Field, useControlStyles} from './Field';
 
 export function DateField({value, onChange, onBlur, min, max, ...labels}: DateFieldProps) {
   const styles = useControlStyles();
+  const format = useFormat();
   const look = {
     flex: 1,
     minWidth: 0,
@@ -13,12 +16,14 @@ export function DateField({value, onChange, onBlur, min, max, ...labels}: DateFi
     border: 0,
     borderRadius: 'inherit',
     background: 'none',
-    font: `${fontSize.body}px system-ui, sans-serif`,
+    font: `${scaledText(fontSize.body)}px Roboto, system-ui, sans-serif`,
     color: useColors().text,
     colorScheme: useIsDark() ? 'dark' : 'light',
   };
+  // The browser's language decides whether 01/07 is in January or July.
+  const inWords = dayField.safeParse(value).success && format.day(value);
   return (
-    <Field {...labels}>
+    <Field {...labels} hint={[inWords, labels.hint].filter(Boolean).join(' · ')}>
       <View style={[styles.box, Boolean(labels.error) && styles.invalid]}>
         <input
           type="date"

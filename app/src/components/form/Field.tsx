@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {fontSize, radius, space, themedStyles, TOUCH_TARGET} from '../../theme';
+import {fontSize, radius, scaledText, space, themedStyles, TOUCH_TARGET} from '../../theme';
 import {Column, Icon, Remark, Text, Touchable, type IconName} from '../ui';
 
 /** What `form.field(name)` gives. */
@@ -82,7 +82,7 @@ export const useControlStyles = themedStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
-  padded: {paddingHorizontal: space.md},
+  padded: {paddingHorizontal: space.md, paddingVertical: space.sm},
   focused: {borderColor: colors.actionText, boxShadow: `0 0 0 1px ${colors.actionText}`},
   invalid: {borderColor: colors.danger},
   input: {
@@ -91,7 +91,7 @@ export const useControlStyles = themedStyles(colors => ({
     minHeight: TOUCH_TARGET,
     alignSelf: 'stretch',
     paddingHorizontal: space.md,
-    fontSize: fontSize.body,
+    fontSize: scaledText(fontSize.body),
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',

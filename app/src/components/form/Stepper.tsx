@@ -4,7 +4,7 @@ import {TextInput, View} from 'react-native';
 import {useLocale, useStrings} from '../../i18n';
 import {common} from '../../i18n/common';
 import {fieldErrorText} from '../../i18n/errorText';
-import {fontSize, radius, themedStyles, TOUCH_TARGET} from '../../theme';
+import {BAR_TEXT_SCALE, fontSize, radius, scaledText, TEXT_SCALE, themedStyles, TOUCH_TARGET} from '../../theme';
 import {Button, Chips, IconButton} from '../ui';
 import {FieldError} from './Field';
 import {useTypedNumber} from './useTypedNumber';
@@ -24,6 +24,7 @@ interface StepperProps {
   onValidChange?: (valid: boolean) => void;
 }
 
+const DIGIT_WIDTH = 10 * Math.min(TEXT_SCALE, BAR_TEXT_SCALE);
 const ONE = parseQty('1');
 const problemOf = (qty: string) => qtyField.safeParse(qty).error?.issues[0]?.message;
 
@@ -63,7 +64,7 @@ function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action'
 
   const step = (by: bigint) => settle(formatQty(max(0n, parseQty(value) + by)));
   const problem = held ? problemOf(held) : undefined;
-  const width = Math.max(TOUCH_TARGET, typing.text.length * 10 + 8);
+  const width = Math.max(TOUCH_TARGET, typing.text.length * DIGIT_WIDTH + 8);
 
   if (!alwaysOpen && held === null && parseQty(value) === 0n) {
     return (
@@ -85,7 +86,7 @@ function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action'
           keyboardType="decimal-pad"
           selectTextOnFocus
           maxLength={14}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           value={typing.text}
           onChangeText={typing.type}
           onFocus={() => (beforeTyping.current = value)}
@@ -109,11 +110,17 @@ function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action'
 }
 
 const useStyles = themedStyles(colors => ({
-  frame: {maxWidth: 244, alignItems: 'flex-end', gap: 2},
+  frame: {maxWidth: 244, marginLeft: 'auto', alignItems: 'flex-end', gap: 2},
   add: {minWidth: 2 * TOUCH_TARGET},
   stepper: {flexDirection: 'row', borderRadius: radius.control},
   action: {backgroundColor: colors.action},
   success: {backgroundColor: colors.successFill},
   danger: {backgroundColor: colors.dangerFill},
-  input: {padding: 0, textAlign: 'center', fontSize: fontSize.body, fontWeight: '700', color: colors.onFill},
+  input: {
+    padding: 0,
+    textAlign: 'center',
+    fontSize: scaledText(fontSize.body, BAR_TEXT_SCALE),
+    fontWeight: '700',
+    color: colors.onFill,
+  },
 }));

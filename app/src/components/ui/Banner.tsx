@@ -53,10 +53,11 @@ export function Remark({
   tone: Tone;
   numberOfLines?: number;
 }) {
+  const styles = useStyles();
   return (
-    <Row gap="xs">
+    <Row gap="xs" wrap={false} style={styles.remark}>
       <Icon name={icon} size={16} tone={tone} />
-      <Text size="small" weight="medium" tone={tone} numberOfLines={numberOfLines} style={useStyles().remark}>
+      <Text size="small" weight="medium" tone={tone} numberOfLines={numberOfLines} style={styles.remarkText}>
         {text}
       </Text>
     </Row>
@@ -69,5 +70,6 @@ const useStyles = themedStyles(() => ({
   text: {paddingVertical: 10},
   action: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', alignItems: 'flex-end'},
   actionLabel: {textDecorationLine: 'underline'},
-  remark: {flexShrink: 1},
+  remark: {maxWidth: '100%'},
+  remarkText: {flexShrink: 1},
 }));

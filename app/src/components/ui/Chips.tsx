@@ -74,7 +74,7 @@ const useStyles = themedStyles(colors => ({
   group: {flexDirection: 'row', columnGap: space.sm},
   wrap: {flexWrap: 'wrap'},
   inset: {paddingHorizontal: space.lg, paddingTop: space.xs},
-  target: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center'},
+  target: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, flexShrink: 1, justifyContent: 'center'},
   chip: {
     alignItems: 'center',
     paddingHorizontal: 14,

@@ -1,5 +1,5 @@
 import {View, type FlexStyle, type ViewProps} from 'react-native';
-import {space, themedStyles} from '../../theme';
+import {growing, LARGE_TEXT, space, themedStyles} from '../../theme';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -14,14 +14,13 @@ export function Column({gap = 'md', align, justify, grow, wrap, style, ...rest}:
     gap: gap === 'none' ? 0 : space[gap],
     alignItems: align,
     justifyContent: justify,
-    flex: grow ? 1 : undefined,
     flexWrap: wrap ? 'wrap' : undefined,
   };
-  return <View {...rest} style={[layout, style]} />;
+  return <View {...rest} style={[layout, grow && growing, style]} />;
 }
 
-export function Row({gap = 'sm', align = 'center', style, ...rest}: LayoutProps) {
-  return <Column {...rest} gap={gap} align={align} style={[useStyles().row, style]} />;
+export function Row({gap = 'sm', align = 'center', wrap = LARGE_TEXT, style, ...rest}: LayoutProps) {
+  return <Column {...rest} gap={gap} align={align} wrap={wrap} style={[useStyles().row, style]} />;
 }
 
 export function Divider() {

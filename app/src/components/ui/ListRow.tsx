@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../../theme';
+import {LARGE_TEXT, space} from '../../theme';
 import {Icon, type IconName} from './Icon';
 import {Column, Row} from './Layout';
 import {Text, type Tone} from './Text';
@@ -43,7 +43,7 @@ export function ListRow({title, subtitle, icon, tone, trailing, onPress}: ListRo
 /** A label and its value, as in totals and details. */
 export function ValueRow({label, value, strong, tone}: {label: string; value: string; strong?: boolean; tone?: Tone}) {
   return (
-    <Row gap="md" align="baseline" justify="space-between">
+    <Row wrap gap="none" align="baseline" style={styles.pair}>
       <Text
         size={strong ? 'body' : 'small'}
         weight={strong ? 'bold' : 'regular'}
@@ -56,7 +56,7 @@ export function ValueRow({label, value, strong, tone}: {label: string; value: st
         weight={strong ? 'bold' : 'medium'}
         tone={tone}
         align="right"
-        style={styles.shrink}>
+        style={[styles.shrink, styles.value]}>
         {value}
       </Text>
     </Row>
@@ -64,6 +64,16 @@ export function ValueRow({label, value, strong, tone}: {label: string; value: st
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm},
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    flexWrap: LARGE_TEXT ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.md,
+    paddingVertical: space.sm,
+  },
+  pair: {columnGap: space.md},
   shrink: {flexShrink: 1},
+  value: {marginLeft: 'auto'},
 });

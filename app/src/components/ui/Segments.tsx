@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {space, themedStyles, TOUCH_TARGET} from '../../theme';
+import {BAR_TEXT_SCALE, space, themedStyles, TOUCH_TARGET} from '../../theme';
 import {choiceText, type Choice} from './Chips';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -24,7 +24,11 @@ export function Segments<Value>({options, value, onChange}: SegmentsProps<Value>
             aria-selected={active}
             onPress={() => onChange(option.value)}
             style={[styles.segment, active && styles.active]}>
-            <Text align="center" tone={active ? 'actionText' : 'muted'} weight={active ? 'medium' : 'regular'}>
+            <Text
+              align="center"
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              tone={active ? 'actionText' : 'muted'}
+              weight={active ? 'medium' : 'regular'}>
               {choiceText(option)}
             </Text>
           </Touchable>

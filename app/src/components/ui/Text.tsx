@@ -1,10 +1,11 @@
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
-import {fontSize, useColors} from '../../theme';
+import {BAR_TEXT_SCALE, fontSize, growing, scaledText, useColors} from '../../theme';
 
 export type Tone =
   'text' | 'muted' | 'actionText' | 'accent' | 'brandText' | 'success' | 'warning' | 'danger' | 'onFill';
 
 const WEIGHTS = {regular: '400', medium: '600', bold: '700'} as const;
+const MAX_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
   size?: keyof typeof fontSize;
@@ -15,14 +16,24 @@ export interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
-export function Text({size = 'body', tone = 'text', weight = 'regular', align, grow, style, ...rest}: TextProps) {
+export function Text({
+  size = 'body',
+  tone = 'text',
+  weight = 'regular',
+  align,
+  grow,
+  maxFontSizeMultiplier,
+  style,
+  ...rest
+}: TextProps) {
+  const maxScale = maxFontSizeMultiplier ?? (size === 'display' ? BAR_TEXT_SCALE : MAX_SCALE);
+  const height = scaledText(fontSize[size], maxScale);
   const look = {
     color: useColors()[tone],
-    fontSize: fontSize[size],
-    lineHeight: Math.round(fontSize[size] * 1.35),
+    fontSize: height,
+    lineHeight: Math.round(height * 1.35),
     fontWeight: WEIGHTS[weight],
     textAlign: align,
-    flex: grow ? 1 : undefined,
   };
-  return <NativeText {...rest} style={[look, style]} />;
+  return <NativeText {...rest} maxFontSizeMultiplier={maxScale} style={[look, grow && growing, style]} />;
 }

@@ -140,7 +140,7 @@ export const strings = defineStrings('orderDetail', {
       edit: 'Sửa đơn nháp',
       amend: 'Sửa dòng hàng',
       reschedule: 'Đổi ngày',
-      repeat: 'Đặt lại',
+      repeat: 'Đặt lại đơn này',
       return: 'Nhận hàng trả',
       stop: 'Dừng đơn',
       cancel: 'Hủy đơn',

@@ -1,6 +1,6 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text, Touchable, type Tone} from '../../../components/ui';
-import {space, TOUCH_TARGET} from '../../../theme';
+import {space, TEXT_SCALE, TOUCH_TARGET} from '../../../theme';
 
 interface Stat {
   label: string;
@@ -12,10 +12,10 @@ interface Stat {
 // What a row of the narrowest phone holds at the normal text size.
 const ROW_CHARACTERS = 36;
 
-/** Small figures under their labels, in equal columns. Long numbers or large text get two columns. */
+/** Small figures under their labels, in equal columns. Long numbers or large text get fewer columns. */
 export function Stats({stats}: {stats: Stat[]}) {
-  const longest = Math.max(7, ...stats.map(stat => stat.value.length)) * useWindowDimensions().fontScale;
-  const columns = longest * stats.length > ROW_CHARACTERS ? 2 : stats.length;
+  const longest = Math.max(7, ...stats.map(stat => stat.value.length)) * TEXT_SCALE;
+  const columns = [stats.length, 2].find(count => longest * count <= ROW_CHARACTERS) ?? 1;
   const cell = [styles.cell, {width: `${100 / columns}%` as const}];
   return (
     <View style={styles.row}>
