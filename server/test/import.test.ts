@@ -1,7 +1,7 @@
 import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {zipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {afterAll, afterEach, beforeEach, expect, test} from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import {auditBooks} from '../src/modules/audits';
@@ -17,6 +17,14 @@ afterEach(() => server.close());
 const HEADER = 'sku,name,category,unit,price,barcode,stock\n';
 const workbook = (...rows: unknown[][]) => writeWorkbook(rows).toBuffer();
 const products = async () => (await server.manager.listProducts()).items;
+
+const SHEET = 'xl/worksheets/sheet1.xml';
+
+/** For cells that the writer of workbooks cannot make. */
+function withSheetXml(book: Buffer, search: RegExp | string, replacement: string) {
+  const parts = unzipSync(book);
+  return zipSync({...parts, [SHEET]: strToU8(strFromU8(parts[SHEET]).replace(search, replacement))});
+}
 
 function load(content: string | Uint8Array, options = {}, kind: ImportKind = 'products') {
   const file = join(folder, 'file');
@@ -87,6 +95,8 @@ test('each problem is named with its row and column', async () => {
 });
 
 test('a file that cannot be read safely is refused with the cause', async () => {
+  const book = await workbook(HEADER.trim().split(','));
+  const strayCell = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
   const cases = [
     [Buffer.from(`${HEADER}A,Café,Food,kg,1,,`, 'latin1'), 'not UTF-8'],
     [Buffer.from(HEADER, 'utf16le'), 'not UTF-8'],
@@ -96,6 +106,10 @@ test('a file that cannot be read safely is refused with the cause', async () => 
     ['sku,name,category,unit,price,Price\nA,Tea,Food,kg,1,2', 'two columns are named price'],
     ['\nsku,name,category,unit,price\n\n,,,,\nA,Tea,Food,kg,1,50', 'Row 5: more cells'],
     [`${HEADER}A,Tea,Food,kg,1,,\n\nB,"Tea,Food,kg,1,,`, 'Row 4: a quotation mark'],
+    [`${HEADER}A,Tea,Food,kg,1,,\nB,Tea,Food,kg,1,50,,`, 'Row 3: more cells'],
+    [HEADER + ','.repeat(200_000), 'longer than 100,000 characters'],
+    [withSheetXml(book, '</sheetData>', strayCell), 'column XFD and row 1048576'],
+    [zipSync({[SHEET]: new Uint8Array(101 * 2 ** 20)}, {level: 1}), 'more than 100 MB'],
     [HEADER + 'A,,,,,,\n'.repeat(100_001), 'limit of 100,000 rows'],
     [Buffer.alloc(21 * 2 ** 20, 'a'), 'limit of 20 MB'],
     [zipSync({'notes.txt': Buffer.from('tea')}), 'not an .xlsx'],
@@ -107,10 +121,40 @@ test("a workbook's numbers are taken as shown, but not as a barcode that lost it
   const header = HEADER.trim().split(',');
   const row = (barcode: unknown) => [101, 'Tissues', 'Home', 'box', 1.125, barcode, 0.1 + 0.2];
   await expect(load(await workbook(header, row(36000291452)))).rejects.toThrow(/^Row 2, column barcode.*zeros/);
+  const asDate = {value: 4006381333931, format: 'dd/mm/yyyy'};
+  await expect(load(await workbook(header, row(asDate)))).rejects.toThrow(/^Row 2, column barcode/);
   await load(await workbook(['Our goods'], [], header, row(4006381333931)));
   expect(await products()).toMatchObject([
     {sku: '101', salePrice: '1.125', stockOnHand: '0.3', barcode: '4006381333931'},
   ]);
+});
+
+test('a code that a workbook shows with leading zeros keeps them', async () => {
+  const padded = (value: number, length: number) => ({value, format: '0'.repeat(length)});
+  const row = [padded(123, 5), 'Tissues', 'Home', 'box', padded(2, 3), padded(36000291452, 12)];
+  await load(await workbook(HEADER.trim().split(','), row));
+  expect(await products()).toMatchObject([{sku: '00123', salePrice: '2.00', barcode: '036000291452'}]);
+});
+
+test('a record whose code has lost its zeros is not added a second time', async () => {
+  await load(`${HEADER}00123,Tea,Food,kg,5,,\n`);
+  await expect(load(`${HEADER}123,Tea,Food,kg,6,,\n`)).rejects.toThrow('column sku ("123"): Tea is stored as 00123');
+  expect(await load(`${HEADER}123,Oats,Food,kg,6,,\n`)).toMatchObject({added: 1});
+  await load('code,kind,name\n007,customer,Kiosk', {}, 'companies');
+  await expect(load('code,kind,name\n7,customer,Kiosk', {}, 'companies')).rejects.toThrow('Kiosk is stored as 007');
+});
+
+test.each(['4006381333931.00', '"4,006,381,333,931"', '4 006381 333931'])('the barcode %s scans', async barcode => {
+  await load(`${HEADER}A,Pen,Office,each,1,${barcode},\n`);
+  expect(await server.manager.scan({body: {code: '4006381333931'}})).toMatchObject({name: 'Pen'});
+});
+
+test("a formula's error is taken neither for an empty cell nor for text", async () => {
+  const problem = 'Row 2, column barcode ("#N/A"): The spreadsheet shows an error here';
+  const book = await workbook(HEADER.trim().split(','), ['A', 'Tea', 'Food', 'kg', 5, 0]);
+  const lookup = '<c r="F2" t="e"><f>VLOOKUP(A2,X:Y,2,0)</f><v>#N/A</v></c>';
+  await expect(load(withSheetXml(book, /<c r="F2".*?<\/c>/, lookup))).rejects.toThrow(problem);
+  await expect(load(`${HEADER}A,Tea,Food,kg,5,#N/A,`)).rejects.toThrow(problem);
 });
 
 test('companies and their own prices are imported by code', async () => {

@@ -8,6 +8,8 @@ import {SheetError} from './SheetError';
 
 type CellReader = (cell: Cell) => Reading;
 
+const FORMULA_ERROR = /^(#N\/A|#NAME\?|#(DIV\/0|[A-Z]+)!|#{3,})$/;
+
 /** Reads cells into checked values, and gathers every problem with its row and column. */
 export class CellChecker<Name extends string> {
   readonly warnings: string[] = [];
@@ -58,6 +60,7 @@ export class CellChecker<Name extends string> {
   #column(name: Name, schema: z.ZodType<string | null | undefined>, read: CellReader) {
     return (row: SheetRow<Name>): string | undefined => {
       const cell = row.cells[name];
+      if (FORMULA_ERROR.test(cellText(cell))) return this.refuse(row, name, 'The spreadsheet shows an error here');
       const reading = cell === undefined ? {value: undefined} : read(cell);
       if ('problem' in reading) return this.refuse(row, name, reading.problem);
       const {data, error} = schema.safeParse(reading.value);

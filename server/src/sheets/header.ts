@@ -12,8 +12,11 @@ export interface Columns<Name extends string = string> {
   optional: readonly Name[];
 }
 
+/** A spreadsheet shows hashes for a number too large for its date format. */
+const dateText = (date: Date): string => (Number.isNaN(date.getTime()) ? '####' : date.toISOString().slice(0, 10));
+
 export const cellText = (cell: Cell | undefined = ''): string =>
-  typeof cell === 'string' ? cell : cell instanceof Date ? cell.toISOString().slice(0, 10) : cell.number;
+  typeof cell === 'string' ? cell : cell instanceof Date ? dateText(cell) : cell.number;
 
 const headingKey = (cell: Cell): string => searchText(cellText(cell)).replace(/[\s_\-.*:]/g, '');
 

@@ -4,6 +4,8 @@ import {findHeader, TITLE_ROWS, type Columns, type Grid} from './header';
 import {MAX_ROWS, SheetError, tooManyRows} from './SheetError';
 
 const SEPARATORS = [',', ';', '\t', '|'];
+const MAX_ROW_LENGTH = 100_000;
+const SPREADSHEET_COLUMNS = 16_384;
 
 const AS_PEOPLE_SAVE_IT: Options = {
   bom: true,
@@ -11,6 +13,9 @@ const AS_PEOPLE_SAVE_IT: Options = {
   relax_column_count: true,
   relax_quotes: true,
   ltrim: true,
+  max_record_size: MAX_ROW_LENGTH,
+  // Separators past the last column are text, so that they count towards a row's length too.
+  ignore_last_delimiters: SPREADSHEET_COLUMNS,
 };
 
 /** The separator is the one that makes the expected header appear. */
@@ -44,7 +49,11 @@ export function readCsv(bytes: Buffer, columns: Columns): Grid {
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const row = Number(error.records) + Number(error.empty_lines) + 1;
-    throw new SheetError(`Row ${row}: a quotation mark is opened and not properly closed`);
+    const orLong =
+      error.code === 'CSV_MAX_RECORD_SIZE'
+        ? `, or the row is longer than ${MAX_ROW_LENGTH.toLocaleString('en')} characters`
+        : '';
+    throw new SheetError(`Row ${row}: a quotation mark is opened and not properly closed${orLong}`);
   }
   return grid;
 }

@@ -45,13 +45,15 @@ export async function readSheet<Name extends string>(file: string, columns: Colu
   const repeated = names.find((name, index) => name && names.indexOf(name) !== index);
   if (repeated) throw new SheetError(`Row ${headerIndex + 1}: two columns are named ${repeated}`);
 
+  // An unquoted `1,50` pushes the cells after it along, even empty ones. Some programs end every row with a separator.
+  const narrowest = grid.slice(headerIndex + 1).reduce((least, cells) => Math.min(least, cells.length), Infinity);
   const rows: SheetRow<Name>[] = [];
   const problems: string[] = [];
   for (let index = headerIndex + 1; index < grid.length; index++) {
     const cells = (grid[index] ?? []).map(tidy);
     if (cells.every(cell => cell === '')) continue;
     if (cells.every((cell, column) => cell === headings[column])) continue;
-    if (cells.slice(headings.length).some(cell => cell !== '')) {
+    if (cells.length > Math.max(headings.length, narrowest) || cells.slice(headings.length).some(Boolean)) {
       problems.push(`Row ${index + 1}: more cells than the header. Put quotation marks around text with a separator`);
     }
     const row: SheetRow<Name> = {number: index + 1, cells: {}};

@@ -1,30 +1,14 @@
-import {unzipSync} from 'fflate';
 import readSheets from 'read-excel-file/node';
 import {findHeader, type Cell, type Columns, type Grid} from './header';
+import {prepareWorkbook} from './prepareWorkbook';
 import {SheetError} from './SheetError';
-
-const MAX_UNPACKED_MB = 100;
 
 /** A workbook stores 0.1 + 0.2 as 0.30000000000000004 and shows 15 digits of it. Those are what its author saw. */
 const shownNumber = (stored: string): Cell => ({number: String(Number(Number(stored).toPrecision(15)))});
 
-function unpackedBytes(bytes: Buffer): number {
-  let total = 0;
-  unzipSync(bytes, {
-    filter: entry => {
-      total += entry.originalSize;
-      return false;
-    },
-  });
-  return total;
-}
-
 async function readGrids(bytes: Buffer) {
   try {
-    if (unpackedBytes(bytes) > MAX_UNPACKED_MB * 2 ** 20) {
-      throw new SheetError(`The workbook unpacks to more than ${MAX_UNPACKED_MB} MB. Save the one sheet as CSV`);
-    }
-    const sheets = await readSheets(bytes, {parseNumber: shownNumber});
+    const sheets = await readSheets(prepareWorkbook(bytes), {parseNumber: shownNumber});
     return sheets.map(({sheet, data}) => ({
       name: sheet,
       grid: data.map(cells => cells.map(cell => (typeof cell === 'boolean' ? String(cell) : (cell ?? '')) as Cell)),

@@ -6,6 +6,7 @@ import {codeKey} from '../listing';
 import {partyColumns, toParty} from '../parties';
 import type {PartyRow} from '../tables';
 import {outcomeOf, type Importer, type Outcome} from './importer';
+import {lostZerosFinder} from './lostZeros';
 import {upsertById} from './upsert';
 
 const columns = {
@@ -23,6 +24,7 @@ export const companyImporter: Importer<Name, {outcome: Outcome; party: PartyRow}
   async plan({db, settings: {currency}}, rows, cells) {
     const stored = await db.selectFrom('parties').selectAll().execute();
     const byCode = new Map(stored.map(party => [party.codeKey, party]));
+    const lostZeros = lostZerosFinder(stored);
     const decimals = currencyDecimals(currency);
     const read = {
       code: cells.code('code', shape.code),
@@ -39,6 +41,8 @@ export const companyImporter: Importer<Name, {outcome: Outcome; party: PartyRow}
       const [address, phone, limit, terms] = [read.address(row), read.phone(row), read.limit(row), read.terms(row)];
       if (!code || !cells.isFirst(row, 'code', codeKey(code)) || !kind || !name) return [];
       const before = byCode.get(codeKey(code));
+      const shortened = !before && lostZeros(code, name);
+      if (shortened) return cells.refuse(row, 'code', shortened) ?? [];
       if (before && before.kind !== kind) return cells.refuse(row, 'kind', `${before.name} is a ${before.kind}`) ?? [];
       if (limit && tryParseDecimal(limit, decimals) === null) {
         return cells.refuse(row, 'credit limit', `At most ${decimals} decimals in ${currency}`) ?? [];

@@ -32,6 +32,12 @@ export async function productCodes(db: Db, products: readonly ProductRow[]) {
 
 const isGtin = (code: string): boolean => toGtin(code) !== null || barcodeKey(code) !== code;
 
+/** An EAN or UPC code without the spaces of its printed form, or the grouping and decimals of a number format. */
+export function plainBarcode(code: string): string {
+  const digits = code.replace(/[.,]0{1,2}$/, '').replace(/[\s.,]/g, '');
+  return /^\d+$/.test(digits) && (isGtin(digits) || lacksZeros(digits)) ? digits : code;
+}
+
 /** Looks like an EAN or UPC code, but is none. */
 export const isFaultyGtin = (code: string): boolean => /^\d{7,14}$/.test(code) && !isGtin(code);
 

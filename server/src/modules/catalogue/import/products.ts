@@ -11,8 +11,9 @@ import {productColumns} from '../products';
 import type {BarcodeRow, ProductRow} from '../tables';
 import {categoryFinder} from './categoryFinder';
 import {outcomeOf, type Importer, type Outcome} from './importer';
+import {lostZerosFinder} from './lostZeros';
 import {openingMovement, readOpenedStock} from './openingStock';
-import {isFaultyGtin, lacksZeros, productCodes} from './productCodes';
+import {isFaultyGtin, lacksZeros, plainBarcode, productCodes} from './productCodes';
 import {upsertById} from './upsert';
 
 const columns = {
@@ -33,6 +34,7 @@ interface Change {
 async function rowPlanner({db, settings}: AnyContext, cells: CellChecker<Name>) {
   const stored = await db.selectFrom('products').selectAll().execute();
   const bySku = new Map(stored.map(product => [product.skuKey, product]));
+  const lostZeros = lostZerosFinder(stored.map(({sku, name}) => ({code: sku, name})));
   const codes = await productCodes(db, stored);
   const categories = await categoryFinder(db);
   const stock = await readOpenedStock(db);
@@ -89,6 +91,8 @@ async function rowPlanner({db, settings}: AnyContext, cells: CellChecker<Name>) 
       return undefined;
 
     const before = bySku.get(codeKey(sku));
+    const shortened = !before && lostZeros(sku, name);
+    if (shortened) return cells.refuse(row, 'sku', shortened);
     const lowStockLevel = lowLevel ?? formatQty(before?.lowStockLevel ?? 0n);
     const product = {
       id: before?.id ?? newId(),
@@ -100,7 +104,7 @@ async function rowPlanner({db, settings}: AnyContext, cells: CellChecker<Name>) 
     codes.claimSku(product);
     if (product.archivedAt) cells.warn(row, 'sku', 'This product is archived, and stays so');
 
-    const barcode = code ? newBarcode(row, product, code) : undefined;
+    const barcode = code ? newBarcode(row, product, plainBarcode(code)) : undefined;
     const movement = opening ? stockChange(row, product.id, parseQty(opening)) : undefined;
     const outcome = before && (barcode || movement) ? 'updated' : outcomeOf(before, product);
     return {outcome, product, barcode, movement};

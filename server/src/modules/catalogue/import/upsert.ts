@@ -1,15 +1,12 @@
-import {sql, type Kysely} from 'kysely';
-import type {Db, Tables} from '../../../db';
+import type {Insertable} from 'kysely';
+import {insertRows, type Db, type Tables} from '../../../db';
 
-type AnyRows = Kysely<Record<string, {id: string}>>;
-
-/** Adds or overwrites whole rows in one statement. */
-export async function upsertById<Table extends 'products' | 'parties'>(db: Db, table: Table, rows: Tables[Table][]) {
+/** Adds or overwrites whole rows. */
+export function upsertById<Table extends 'products' | 'parties'>(
+  db: Db,
+  table: Table,
+  rows: Insertable<Tables[Table]>[],
+): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}).filter(column => column !== 'id');
-  const fromNewRow = Object.fromEntries(columns.map(column => [column, sql.ref(`excluded.${column}`)]));
-  await (db as unknown as AnyRows)
-    .insertInto(table as string)
-    .values(rows)
-    .onConflict(conflict => conflict.column('id').doUpdateSet(fromNewRow))
-    .execute();
+  return insertRows(db, table, rows, columns as (keyof Tables[Table] & string)[]);
 }
