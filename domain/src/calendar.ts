@@ -12,9 +12,21 @@ export interface BusinessCalendar {
 }
 
 const DAY_MS = 86_400_000;
+const MINUTE_MS = 60_000;
+
+let lastLookup = {timeZone: '', minute: NaN, offset: 0};
+
+/** Asking Intl is slow, and an offset changes only on a whole minute, so the last answer serves for its minute. */
+function offsetMinutes(at: Date, timeZone: string): number {
+  const minute = Math.floor(at.getTime() / MINUTE_MS);
+  if (lastLookup.minute !== minute || lastLookup.timeZone !== timeZone) {
+    lastLookup = {timeZone, minute, offset: tzOffset(timeZone, at)};
+  }
+  return lastLookup.offset;
+}
 
 const wallClock = (at: Date, timeZone: string): string =>
-  new Date(at.getTime() + tzOffset(timeZone, at) * 60_000).toISOString();
+  new Date(at.getTime() + offsetMinutes(at, timeZone) * MINUTE_MS).toISOString();
 
 export const dayIn = (at: Date, timeZone: string): Day => wallClock(at, timeZone).slice(0, 10);
 

@@ -12,6 +12,10 @@ await build({
   outdir: 'dist',
   bundle: true,
   splitting: true,
+  // The engine keeps the source in memory, at two bytes a character if one comment is not ASCII. Names stay readable.
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'linked',
   platform: 'node',
   format: 'esm',
   target: 'node20',

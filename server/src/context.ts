@@ -2,6 +2,7 @@ import {dayIn, type Day, type Locale, type RealtimeEvents, type Role, type Setti
 import type {Db} from './db/dialect';
 import {transact} from './db/transact';
 import type {Store} from './db/store';
+import type {NotificationTable} from './modules/notifications/tables';
 import type {ReportThread} from './modules/reports/thread';
 import {readSettings} from './modules/settings/readSettings';
 
@@ -19,9 +20,14 @@ export interface Audience {
   userIds?: readonly (string | null)[];
 }
 
+/** A notification travels as stored, and is worded only where its reader is connected. */
+type Payloads = Omit<RealtimeEvents, 'notification.created'> & {
+  'notification.created': {row: NotificationTable; locale: Locale};
+};
+
 export type Emission = {
-  [Event in keyof RealtimeEvents]: {to: Audience; event: Event; payload: RealtimeEvents[Event]};
-}[keyof RealtimeEvents];
+  [Event in keyof Payloads]: {to: Audience; event: Event; payload: Payloads[Event]};
+}[keyof Payloads];
 
 /** All that a use case may touch. */
 export interface Context<User = Actor> {
@@ -82,7 +88,7 @@ export async function runRead<User, Result>(runtime: Runtime, caller: Caller<Use
 
 /** Runs a use case in one transaction, and then publishes its events. */
 export async function runWrite<User, Result>(runtime: Runtime, caller: Caller<User>, useCase: UseCase<User, Result>) {
-  const {result, emissions} = await transact(runtime.store.db, async db => {
+  const {result, emissions} = await transact(runtime.store, async db => {
     const emitted: Emission[] = [];
     const ctx = await createContext(runtime, caller, db, emission => emitted.push(emission));
     return {result: await useCase(ctx), emissions: emitted};

@@ -1,10 +1,11 @@
 export {columnTypes, primaryKey, references, required, requiredReference, type MigrationDb} from './columns';
-export {isPostgres, isUniqueViolation, type Db} from './dialect';
+export {isPostgres, type Db} from './dialect';
 export {newId} from './ids';
 export {inBatches} from './inBatches';
 export {insertRows} from './insertRows';
-export {prepared, type Slots} from './prepared';
+export {asJsonText, storedJson} from './json';
+export {prepared, preparedCommand, preparedRow, type Slots} from './prepared';
 export {lockName, lockRows} from './locks';
-export {pageById, toPage, type PageRequest} from './paging';
+export {oneMoreThan, pageById, toPage, type PageRequest} from './paging';
 export {createSerial, nextSerial} from './serials';
 export type {Tables} from './tables';

@@ -1,13 +1,26 @@
-import {CompiledQuery, type Insertable} from 'kysely';
-import {isPostgres, type Db} from './dialect';
+import type {Insertable, Kysely} from 'kysely';
+import type {Db} from './dialect';
 import {inBatches} from './inBatches';
-import {nameStatement} from './statementNames';
+import {runCommand} from './pipeline';
+import {compiledOnce, withParameters} from './prepared';
 import type {Tables} from './tables';
 
-/**
- * Inserts any number of rows that have the same keys. With `overwrite`, a row whose id exists updates those columns.
- * Every write comes through here, so the statement is put together directly.
- */
+type AnyRow = Record<string, unknown>;
+
+function buildInsert(db: Db, table: string, columns: string[], count: number, overwrite: readonly string[]) {
+  const blank = Object.fromEntries(columns.map(column => [column, null]));
+  const insert = (db as unknown as Kysely<Record<string, AnyRow>>).insertInto(table).values(Array(count).fill(blank));
+  if (overwrite.length === 0) return insert;
+  return insert.onConflict(conflict =>
+    conflict
+      .column('id')
+      .doUpdateSet(eb => Object.fromEntries(overwrite.map(column => [column, eb.ref(`excluded.${column}`)]))),
+  );
+}
+
+const compileInsert = compiledOnce();
+
+/** Inserts any number of rows that have the same keys. With `overwrite`, a row whose id exists updates those columns. */
 export function insertRows<Table extends keyof Tables>(
   db: Db,
   table: Table,
@@ -15,19 +28,11 @@ export function insertRows<Table extends keyof Tables>(
   overwrite: readonly (keyof Tables[Table] & string)[] = [],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
-  const onPostgres = isPostgres(db);
-  const updates = overwrite.map(column => `"${column}" = excluded."${column}"`).join();
-  const ending = updates && ` on conflict (id) do update set ${updates}`;
-
-  return inBatches(rows as readonly Record<string, unknown>[], batch => {
-    const values: unknown[] = [];
-    const mark = (value: unknown): string => {
-      values.push(value ?? null);
-      return onPostgres ? `$${values.length}` : '?';
-    };
-    const tuples = batch.map(row => `(${columns.map(column => mark(row[column])).join()})`);
-    const text = `insert into ${table} ("${columns.join('","')}") values ${tuples.join()}${ending}`;
-    if (onPostgres) nameStatement(text);
-    return db.executeQuery(CompiledQuery.raw(text, values));
+  return inBatches(rows as readonly AnyRow[], batch => {
+    const shape = `${table} ${batch.length} ${columns} ${overwrite}`;
+    const query = compileInsert(db, shape, () => buildInsert(db, table, columns, batch.length, overwrite));
+    const parameters: unknown[] = [];
+    for (const row of batch) for (const column of columns) parameters.push(row[column] ?? null);
+    return runCommand(db, withParameters(query, parameters));
   });
 }

@@ -1,6 +1,6 @@
 import {sql, type SelectQueryBuilder} from 'kysely';
 import {isPostgres, type Db} from './dialect';
-import {prepared, type Slots} from './prepared';
+import {preparedCommand, type Slots} from './prepared';
 
 // A SQLite write transaction already excludes every other writer, so these only act on PostgreSQL.
 
@@ -10,7 +10,7 @@ export const lockRows =
   <Schema, Table extends keyof Schema, Row>(query: SelectQueryBuilder<Schema, Table, Row>) =>
     isPostgres(db) ? query.forNoKeyUpdate() : query;
 
-const advisoryLock = prepared((db, name: Slots<string>) =>
+const advisoryLock = preparedCommand((db, name: Slots<string>) =>
   db.selectNoFrom(sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`.as('locked')),
 );
 

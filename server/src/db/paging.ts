@@ -1,12 +1,15 @@
 import type {Page} from '@wdm/domain';
-import {sql, type SelectQueryBuilder} from 'kysely';
+import {sql, type Expression, type SelectQueryBuilder} from 'kysely';
 
 export interface PageRequest {
   limit: number;
   cursor?: string;
 }
 
-/** Makes a page of rows fetched with `limit + 1`: the extra row only shows that more follow. */
+/** SQLite plans a statement anew on every run if its limit is a bare parameter, so the database does the adding. */
+export const oneMoreThan = (limit: number | Expression<number>) => sql<number>`${limit} + 1`;
+
+/** Makes a page of rows fetched with `oneMoreThan(limit)`: the extra row only shows that more follow. */
 export function toPage<Row>(rows: Row[], limit: number, cursorOf: (row: Row) => string): Page<Row> {
   const items = rows.slice(0, limit);
   const last = items.at(-1);
@@ -21,9 +24,6 @@ export async function pageById<Schema, Table extends keyof Schema, Row extends {
 ): Promise<Page<Row>> {
   const id = sql.ref<string>(idColumn);
   const rest = cursor ? query.where(id, '<', cursor) : query;
-  const rows = await rest
-    .orderBy(id, 'desc')
-    .limit(limit + 1)
-    .execute();
+  const rows = await rest.orderBy(id, 'desc').limit(oneMoreThan(limit)).execute();
   return toPage(rows, limit, row => row.id);
 }

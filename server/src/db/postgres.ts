@@ -1,7 +1,11 @@
+import {Socket} from 'node:net';
 import pg from 'pg';
 import {statementName} from './statementNames';
 
 const {INT2, INT4, INT8, NUMERIC} = pg.types.builtins;
+
+// The defaults suit spinning disks and long analyses: they read a whole table for five of its rows.
+const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off';
 
 /** Kysely sends only text and values, so the name is added here. */
 function runNamedStatements(client: pg.PoolClient): void {
@@ -11,14 +15,29 @@ function runNamedStatements(client: pg.PoolClient): void {
   Object.assign(client, {query: named});
 }
 
+/** Holds back each statement to the end of the tick, so that those sent together leave in one system call. */
+class GatheringSocket extends Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 export function createPool(url: string): pg.Pool {
   // Whole numbers are read as SQLite gives them. The sum of a bigint column is a NUMERIC.
   const types = new pg.TypeOverrides();
   for (const type of [INT2, INT4, INT8, NUMERIC]) types.setTypeParser(type, BigInt);
-  const pool = new pg.Pool({connectionString: url, types, max: 16, connectionTimeoutMillis: 10_000});
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    pipeline: true,
+    stream: () => new GatheringSocket(),
+  });
   // A lost connection fails its query, and the pool replaces it. Unheard, these events would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', client => client.on('error', () => undefined));
   pool.on('connect', runNamedStatements);
+  pool.on('connect', client => client.query(PLANNER_SETTINGS).catch(() => undefined));
   return pool;
 }

@@ -1,6 +1,7 @@
 import {sql, type Compilable, type CompiledQuery, type RawBuilder} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import {isPostgres, type Db} from './dialect';
+import {runCommand} from './pipeline';
 import {nameStatement} from './statementNames';
 
 /** What a query's builder gets for its input: it can branch on booleans, nulls and lengths, but cannot read a value. */
@@ -31,7 +32,8 @@ function shapeOf(input: unknown, values: unknown[]): string {
     return '?';
   }
   let shape = '(';
-  for (const [key, part] of Object.entries(input as object)) shape += `${key}:${shapeOf(part, values)},`;
+  if (Array.isArray(input)) for (const part of input) shape += shapeOf(part, values);
+  else for (const key in input) shape += `${key}:${shapeOf(input[key as keyof object], values)},`;
   return `${shape})`;
 }
 
@@ -42,20 +44,58 @@ function slotsFor(input: unknown, next: () => number): unknown {
   return Object.fromEntries(Object.entries(input as object).map(([key, part]) => [key, slotsFor(part, next)]));
 }
 
-/** For queries that most requests run. Building one costs more than running it, so it is built once for each shape. */
-export function prepared<Shape, Row>(build: (db: Db, input: Shape) => Compilable<Row>) {
+export const withParameters = ({sql: text, query, queryId}: CompiledQuery, parameters: unknown[]): CompiledQuery => ({
+  sql: text,
+  query,
+  queryId,
+  parameters,
+});
+
+/** Building a query costs more than running it, so it is built once for each shape. */
+export function compiledOnce() {
   const byShape = new LRUCache<string, CompiledQuery>({maxSize: 200_000, sizeCalculation: query => query.sql.length});
-  return async (db: Db, input: ValuesFor<Shape>): Promise<Row[]> => {
-    const values: unknown[] = [];
-    const shape = `${isPostgres(db)}${shapeOf(input, values)}`;
-    let query = byShape.get(shape);
+  return (db: Db, shape: string, build: () => Compilable): CompiledQuery => {
+    const key = `${isPostgres(db)}${shape}`;
+    let query = byShape.get(key);
     if (!query) {
-      let index = 0;
-      query = build(db, slotsFor(input, () => index++) as Shape).compile();
-      byShape.set(shape, query);
+      query = build().compile();
+      byShape.set(key, query);
       if (isPostgres(db)) nameStatement(query.sql);
     }
-    const parameters = query.parameters.map(each => (each instanceof Slot ? values[each.index] : each));
-    return (await db.executeQuery<Row>({...query, parameters})).rows;
+    return query;
+  };
+}
+
+function binder<Shape>(build: (db: Db, input: Shape) => Compilable) {
+  const compile = compiledOnce();
+  return (db: Db, input: ValuesFor<Shape>): CompiledQuery => {
+    const values: unknown[] = [];
+    let index = 0;
+    const query = compile(db, shapeOf(input, values), () => build(db, slotsFor(input, () => index++) as Shape));
+    const parameters: unknown[] = [];
+    for (const each of query.parameters) parameters.push(each instanceof Slot ? values[each.index] : each);
+    return withParameters(query, parameters);
+  };
+}
+
+/** For the queries that most requests run. */
+export function prepared<Shape, Row>(build: (db: Db, input: Shape) => Compilable<Row>) {
+  const bind = binder(build);
+  return async (db: Db, input: ValuesFor<Shape>): Promise<Row[]> => (await db.executeQuery<Row>(bind(db, input))).rows;
+}
+
+/** A prepared write or lock whose answer nobody reads. See `runCommand`. */
+export function preparedCommand<Shape>(build: (db: Db, input: Shape) => Compilable) {
+  const bind = binder(build);
+  return (db: Db, input: ValuesFor<Shape>): Promise<void> => runCommand(db, bind(db, input));
+}
+
+/** A prepared query that always has a row. */
+export function preparedRow<Shape, Row>(build: (db: Db, input: Shape) => Compilable<Row>) {
+  const run = prepared(build);
+  return async (db: Db, input: ValuesFor<Shape>): Promise<Row> => {
+    const [row] = await run(db, input);
+    if (row === undefined) throw new Error('A row that must exist is missing');
+    return row;
   };
 }

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import type {MigrationDb} from './columns';
 import {isPostgres, type Db} from './dialect';
+import {preparedRow, type Slots} from './prepared';
 import type {Tables} from './tables';
 
 const sequenceName = (name: string) => `serial_${name}`;
@@ -11,17 +12,19 @@ export async function createSerial(db: MigrationDb, name: string): Promise<void>
   if (isPostgres(db)) await sql`create sequence ${sql.id(sequenceName(name))}`.execute(db);
 }
 
-/** 1, 2, 3… never repeated. On PostgreSQL it takes no lock, and so a rollback leaves a gap. */
-export async function nextSerial(db: Db, name: string): Promise<bigint> {
-  const query = isPostgres(db)
-    ? db.selectNoFrom(sql<bigint>`nextval(${sequenceName(name)})`.as('value'))
+const advance = preparedRow((db, {name, sequence}: Slots<{name: string; sequence: string}>) =>
+  isPostgres(db)
+    ? db.selectNoFrom(sql<bigint>`nextval(${sequence})`.as('value'))
     : db
         .updateTable('serials')
         .set({value: sql`value + 1`})
         .where('name', '=', name)
-        .returning('value');
-  return (await query.executeTakeFirstOrThrow()).value;
-}
+        .returning('value'),
+);
+
+/** 1, 2, 3… never repeated. On PostgreSQL it takes no lock, and so a rollback leaves a gap. */
+export const nextSerial = async (db: Db, name: string): Promise<bigint> =>
+  (await advance(db, {name, sequence: sequenceName(name)})).value;
 
 /** Where each serial stands, on either database. */
 export async function readSerials(db: Db): Promise<Tables['serials'][]> {

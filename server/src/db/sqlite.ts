@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import {CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, type DatabaseConnection} from 'kysely';
-import {LRUCache} from 'lru-cache';
+import {cacheStatements} from './sqliteStatements';
 
 const BUSY_TIMEOUT_MS = 30_000;
 
@@ -13,15 +13,10 @@ function connect(file: string, readonly: boolean) {
   if (!readonly) database.pragma('temp_store = MEMORY');
   database.pragma('wal_autocheckpoint = 4000');
   database.defaultSafeIntegers();
-  const statements = new LRUCache<string, Database.Statement<unknown[]>>({
-    max: 1000,
-    maxSize: 2_000_000,
-    sizeCalculation: (_, text) => text.length,
-    memoMethod: text => database.prepare(text),
-  });
+  const prepare = cacheStatements(database);
   return {
     // SQLite rolls back by itself on a full disk. A second rollback would fail, and hide that cause.
-    prepare: (text: string) => statements.memo(text === 'rollback' && !database.inTransaction ? 'select 1' : text),
+    prepare: (text: string) => prepare(text === 'rollback' && !database.inTransaction ? 'select 1' : text),
     close: () => database.close(),
   };
 }

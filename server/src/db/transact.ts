@@ -1,5 +1,7 @@
 import {CompiledQuery} from 'kysely';
-import {isDeadlock, isPostgres, type Db} from './dialect';
+import {isDeadlock, type Db} from './dialect';
+import {inPipeline} from './pipeline';
+import type {Store} from './store';
 
 type Work<Result> = (transaction: Db) => Promise<Result>;
 
@@ -54,15 +56,15 @@ function enqueue(db: Db, job: Job): void {
 }
 
 /** Runs `work` all or nothing, and again after a deadlock. */
-export async function transact<Result>(db: Db, work: Work<Result>): Promise<Result> {
-  if (!isPostgres(db)) {
+export async function transact<Result>({db, pool}: Store, work: Work<Result>): Promise<Result> {
+  if (!pool) {
     return new Promise((resolve, reject) => {
       enqueue(db, {run: transaction => work(transaction).then(result => () => resolve(result)), reject});
     });
   }
   for (let attempt = 1; ; attempt++) {
     try {
-      return await db.transaction().execute(work);
+      return await inPipeline(pool, work);
     } catch (error) {
       if (!isDeadlock(error) || attempt === MAX_ATTEMPTS) throw error;
     }

@@ -29,7 +29,7 @@ export async function createApp(runtime: Runtime, config: HttpConfig): Promise<F
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(new DomainError('not_found')));
 
-  await sendSecurityHeaders(app, Boolean(config.tls ?? config.tlsProxy));
+  sendSecurityHeaders(app, Boolean(config.tls ?? config.tlsProxy));
   guardRoutes(app, runtime);
   await app.register(rateLimit, {
     hook: 'preParsing',

@@ -1,5 +1,6 @@
 import type {DomainError, RouteDefinition, RouteRequest, RouteResponse} from '@wdm/domain';
 import type {Context, Runtime} from '../context';
+import type {JsonText} from '../jsonText';
 import type {Session} from '../modules/accounts/sessions';
 
 export interface FileResponse {
@@ -9,7 +10,9 @@ export interface FileResponse {
 }
 
 type Input<R extends RouteDefinition> = RouteRequest<R> & (R extends {multipart: true} ? {image?: Buffer} : unknown);
-type Output<R extends RouteDefinition> = R['response'] extends 'file' ? FileResponse : RouteResponse<R>;
+type Output<R extends RouteDefinition> = R['response'] extends 'file'
+  ? FileResponse
+  : RouteResponse<R> | JsonText<RouteResponse<R>>;
 
 /** Throwing a `DomainError` rolls back. Returning one commits, refuses, and leaves the idempotency key unused. */
 export type Handler<R extends RouteDefinition> = (ctx: Context, input: Input<R>) => Promise<Output<R> | DomainError>;

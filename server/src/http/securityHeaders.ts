@@ -1,12 +1,12 @@
-import helmet from '@fastify/helmet';
 import type {FastifyInstance} from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
 /** The web app may load from and talk to this server only. */
-export async function sendSecurityHeaders(app: FastifyInstance, encrypted: boolean): Promise<void> {
-  await app.register(helmet, {
+export function sendSecurityHeaders(app: FastifyInstance, encrypted: boolean): void {
+  const setHeaders = helmet({
     strictTransportSecurity: encrypted && {includeSubDomains: false},
     xFrameOptions: {action: 'deny'},
     contentSecurityPolicy: {
@@ -27,4 +27,5 @@ export async function sendSecurityHeaders(app: FastifyInstance, encrypted: boole
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

@@ -33,9 +33,10 @@ function sendFile(reply: FastifyReply, {fileName, contentType, bytes}: FileRespo
   return reply.type(contentType).header('content-disposition', `attachment; filename="${safeName}"`).send(bytes);
 }
 
-export function serveRoute(app: FastifyInstance, runtime: Runtime, route: RouteDefinition, handler: AnyHandler): void {
-  const encode = (result: unknown) => (result instanceof DomainError ? result : JSON.stringify(result));
+const encode = (result: unknown): string | DomainError =>
+  result instanceof DomainError || typeof result === 'string' ? result : JSON.stringify(result);
 
+export function serveRoute(app: FastifyInstance, runtime: Runtime, route: RouteDefinition, handler: AnyHandler): void {
   async function run(request: FastifyRequest): Promise<unknown> {
     const input = await readInput(route, request);
     const {session} = request;

@@ -1,10 +1,10 @@
-import {createAdapter} from '@socket.io/postgres-adapter';
 import type {FastifyInstance} from 'fastify';
 import {Server, type DefaultEventsMap} from 'socket.io';
 import type {Audience, Emission, Runtime} from '../context';
 import {inBatches} from '../db';
 import {bearerToken} from '../http/access';
 import {liveSessions, resumeSession, type Session} from '../modules/accounts/sessions';
+import {wordNotification} from '../modules/notifications/wording';
 
 type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, {session: Session}>;
 
@@ -45,6 +45,16 @@ const dropEndedSessions = (io: SocketServer, {store, clock}: Runtime) =>
     for (const socket of sockets) if (!live.has(socket.data.session.id)) socket.disconnect(true);
   });
 
+/** Sends an event to those of its audience who are connected to this server. */
+function deliver(io: SocketServer, {to, event, payload}: Emission): void {
+  const rooms = roomsOf(to).filter(room => io.sockets.adapter.rooms.has(room));
+  // socket.io takes no rooms to mean everyone.
+  if (rooms.length === 0) return;
+  io.local
+    .to(rooms)
+    .emit(event, event === 'notification.created' ? wordNotification(payload.row, payload.locale) : payload);
+}
+
 /** Serves the socket beside the API until the app closes, and returns the function that publishes to it. */
 export async function attachRealtime(app: FastifyInstance, runtime: Runtime): Promise<Runtime['publish']> {
   const io: SocketServer = new Server(app.server, {
@@ -53,9 +63,8 @@ export async function attachRealtime(app: FastifyInstance, runtime: Runtime): Pr
     connectTimeout: 10_000,
     maxHttpBufferSize: 4096,
   });
-  if (runtime.store.pool) {
-    io.adapter(createAdapter(runtime.store.pool, {errorHandler: error => app.log.error(error, 'could not relay')}));
-  }
+  const {pool} = runtime.store;
+  const relay = pool && (await import('./relay')).relayBetweenServers(io, pool, app.log, each => deliver(io, each));
   admitSignedIn(io, app, runtime);
 
   const timer = setInterval(
@@ -67,11 +76,13 @@ export async function attachRealtime(app: FastifyInstance, runtime: Runtime): Pr
     // Closing the connections, and not the sockets, lets clients reconnect by themselves.
     io.engine.close();
   });
-  app.addHook('onClose', async () => io.sockets.adapter.close());
+  app.addHook('onClose', async () => {
+    relay?.flush();
+    await io.sockets.adapter.close();
+  });
 
-  return ({to, event, payload}: Emission) => {
-    const rooms = roomsOf(to);
-    // socket.io takes no rooms to mean everyone.
-    if (rooms.length > 0) io.to(rooms).emit(event, payload);
+  return emission => {
+    deliver(io, emission);
+    relay?.send(emission);
   };
 }

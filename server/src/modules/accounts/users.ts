@@ -31,7 +31,7 @@ export async function chooseLanguage({db, user}: Context, locale: Locale): Promi
   return readUser(db, user.id);
 }
 
-export const activeUsersIn = prepared((db, {managers, partyId, userIds = []}: Slots<Audience>) =>
+export const selectActiveUsers = (db: Db, {managers, partyId, userIds = []}: Slots<Audience>) =>
   db
     .selectFrom('users')
     .select(['id', 'locale'])
@@ -42,5 +42,6 @@ export const activeUsersIn = prepared((db, {managers, partyId, userIds = []}: Sl
         ...(partyId ? [eb('partyId', '=', partyId)] : []),
         ...userIds.flatMap(id => (id ? eb('id', '=', id) : [])),
       ]),
-    ),
-);
+    );
+
+export const activeUsersIn = prepared(selectActiveUsers);

@@ -1,7 +1,7 @@
 import {DomainError, formatAmount, type CustomerBalance, type Debt, type Page} from '@wdm/domain';
 import {sql} from 'kysely';
 import type {Context} from '../../context';
-import {toPage, type Db, type PageRequest} from '../../db';
+import {oneMoreThan, toPage, type Db, type PageRequest} from '../../db';
 import {matchesWords} from '../catalogue/listing';
 import {readableParty, requireCustomer} from './customers';
 import {listInvoices, toInvoice} from './invoices';
@@ -67,11 +67,7 @@ export async function listBalances(
       eb.or([eb(debt, '<', BigInt(lastDebt)), eb(debt, '=', BigInt(lastDebt)).and('id', '>', lastId)]),
     );
   }
-  const rows = await query
-    .orderBy(debt, 'desc')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
+  const rows = await query.orderBy(debt, 'desc').orderBy('id').limit(oneMoreThan(limit)).execute();
   const page = toPage(rows, limit, row => `${row.debt}:${row.id}`);
   return {
     ...page,

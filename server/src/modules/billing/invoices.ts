@@ -1,6 +1,6 @@
 import {formatAmount, type Invoice, type Page} from '@wdm/domain';
 import type {Context} from '../../context';
-import {pageById, toPage, type Db, type PageRequest} from '../../db';
+import {oneMoreThan, pageById, toPage, type Db, type PageRequest} from '../../db';
 import {readableParty} from './customers';
 import {unpaidInvoices} from './ledger';
 import type {InvoiceRow} from './tables';
@@ -30,7 +30,7 @@ function pageUnpaid(db: Db, partyId: string | undefined, {limit, cursor}: PageRe
   if (cursor) query = query.where('seniority', '>', cursor);
   return query
     .orderBy('seniority')
-    .limit(limit + 1)
+    .limit(oneMoreThan(limit))
     .execute()
     .then(rows => toPage(rows, limit, row => row.seniority));
 }

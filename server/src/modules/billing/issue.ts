@@ -1,6 +1,6 @@
 import {addDays, dayIn, sum} from '@wdm/domain';
 import type {Context} from '../../context';
-import {insertRows, newId, type Db} from '../../db';
+import {insertRows, newId, preparedRow, type Db, type Slots} from '../../db';
 import {fileDocument, readAddressee, toPricedLine, type DocumentOrder} from '../documents/filing';
 import {changeBalance, insertCredit, settle} from './ledger';
 
@@ -15,16 +15,19 @@ export interface BilledLine {
 
 export const NUMBER_PREFIXES = {invoice: 'INV', creditNote: 'CN'} as const;
 
-/** A counter row, unlike a sequence, leaves no gap after a rollback. It stays locked until commit, so take it late. */
-async function nextNumber(db: Db, prefix: string): Promise<string> {
-  const {value} = await db
+const advanceCounter = preparedRow((db, prefix: Slots<string>) =>
+  db
     .insertInto('billing_counters')
     .values({prefix, value: 1n})
     .onConflict(conflict =>
       conflict.column('prefix').doUpdateSet(eb => ({value: eb('billing_counters.value', '+', 1n)})),
     )
-    .returning('value')
-    .executeTakeFirstOrThrow();
+    .returning('value'),
+);
+
+/** A counter row, unlike a sequence, leaves no gap after a rollback. It stays locked until commit, so take it late. */
+async function nextNumber(db: Db, prefix: string): Promise<string> {
+  const {value} = await advanceCounter(db, prefix);
   return `${prefix}-${String(value).padStart(6, '0')}`;
 }
 

@@ -1,11 +1,10 @@
 import {min, sum} from '@wdm/domain';
 import {sql} from 'kysely';
-import {newId, type Db} from '../../db';
+import {newId, preparedRow, type Db, type Slots} from '../../db';
 import type {BalanceRow, CreditRow} from './tables';
 
-/** Also locks the customer's billing until the transaction ends, so every write starts with it. */
-export function changeBalance(db: Db, partyId: string, {debt = 0n, credit = 0n} = {}): Promise<BalanceRow> {
-  return db
+const addToBalance = preparedRow((db, {partyId, debt, credit}: Slots<BalanceRow>) =>
+  db
     .insertInto('balances')
     .values({partyId, debt, credit})
     .onConflict(conflict =>
@@ -14,9 +13,12 @@ export function changeBalance(db: Db, partyId: string, {debt = 0n, credit = 0n} 
         credit: eb('balances.credit', '+', credit),
       })),
     )
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
+    .returningAll(),
+);
+
+/** Also locks the customer's billing until the transaction ends, so every write starts with it. */
+export const changeBalance = (db: Db, partyId: string, {debt = 0n, credit = 0n} = {}): Promise<BalanceRow> =>
+  addToBalance(db, {partyId, debt, credit});
 
 export const unpaidInvoices = (db: Db) => db.selectFrom('invoices').whereRef('paid', '<', 'total');
 

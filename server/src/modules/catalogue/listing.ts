@@ -1,6 +1,6 @@
 import {searchText, type Page} from '@wdm/domain';
 import {sql, type SelectQueryBuilder, type SqlBool} from 'kysely';
-import {toPage, type PageRequest} from '../../db';
+import {oneMoreThan, toPage, type PageRequest, type Slots} from '../../db';
 
 // Unfolding can make text many times longer, and both an index entry and a cursor have a limit.
 const MAX_SEARCH_LENGTH = 400;
@@ -9,14 +9,18 @@ export const searchColumn = (...parts: string[]): string => searchText(parts.joi
 
 export {codeKey} from '@wdm/domain';
 
-/** True where a search column holds every word of `q`, in any order. */
-export function matchesWords(column: string, q = '') {
-  const patterns = searchText(q)
+export const wordPatterns = (q = ''): string[] =>
+  searchText(q)
     .split(' ')
     .map(word => `%${word.replace(/[!%_]/g, '!$&')}%`);
+
+export function matchesPatterns(column: string, patterns: string[] | Slots<string[]>) {
   const tests = patterns.map(pattern => sql`${sql.ref(column)} like ${pattern} escape '!'`);
   return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
 }
+
+/** True where a search column holds every word of `q`, in any order. */
+export const matchesWords = (column: string, q?: string) => matchesPatterns(column, wordPatterns(q));
 
 /**
  * One page in the order of `columns`, which together are unique and are all selected under their own names.
@@ -38,7 +42,7 @@ export async function pageInOrder<Schema, Table extends keyof Schema, Row>(
   }
   const keys = columns.map(column => column.slice(column.indexOf('.') + 1) as keyof Row);
   const cursorOf = (row: Row) => Buffer.from(keys.map(key => row[key]).join('\n')).toString('base64url');
-  return toPage(await page.limit(limit + 1).execute(), limit, cursorOf);
+  return toPage(await page.limit(oneMoreThan(limit)).execute(), limit, cursorOf);
 }
 
 export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({

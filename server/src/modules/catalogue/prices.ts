@@ -1,7 +1,7 @@
 import {formatPrice, formatQty, type CatalogueItem, type Page, type PartyKind, type ProductFilter} from '@wdm/domain';
 import {expressionBuilder} from 'kysely';
 import type {AnyContext, Context} from '../../context';
-import type {Tables} from '../../db';
+import {prepared, type Slots, type Tables} from '../../db';
 import {mapPage, pageInOrder} from './listing';
 import {getParty} from './parties';
 import {BY_NAME, matchingProducts, productName, selectProducts, withStock} from './productQueries';
@@ -20,7 +20,7 @@ export interface PricedProduct {
 }
 
 /** For each row of `products`: a customer's own price, or a supplier's price in effect on `day`. */
-export function ownPriceOf(party: PricedFor, day: string) {
+export function ownPriceOf(party: {id: string | Slots<string>; kind: PartyKind}, day: string | Slots<string>) {
   const eb = expressionBuilder<Tables, 'products'>();
   const query =
     party.kind === 'customer'
@@ -43,6 +43,21 @@ export function ownPriceOf(party: PricedFor, day: string) {
 const priceFor = ({kind}: PricedFor, row: {ownPrice: bigint | null; salePrice: bigint}) =>
   row.ownPrice ?? (kind === 'customer' ? row.salePrice : null);
 
+const withOwnPrices = prepared(
+  (
+    db,
+    {
+      id,
+      isCustomer,
+      today,
+      productIds,
+    }: Slots<{id: string; isCustomer: boolean; today: string; productIds: readonly string[]}>,
+  ) =>
+    selectProducts(db)
+      .select(['archivedAt', ownPriceOf({id, kind: isCustomer ? 'customer' : 'supplier'}, today).as('ownPrice')])
+      .where('products.id', 'in', productIds),
+);
+
 /** What an order placed today would pay for each product. Unknown ids are left out. */
 export async function pricedProducts(
   {db, today}: AnyContext,
@@ -50,10 +65,7 @@ export async function pricedProducts(
   productIds: readonly string[],
 ): Promise<Map<string, PricedProduct>> {
   if (productIds.length === 0) return new Map();
-  const rows = await selectProducts(db)
-    .select(['archivedAt', ownPriceOf(party, today).as('ownPrice')])
-    .where('products.id', 'in', productIds)
-    .execute();
+  const rows = await withOwnPrices(db, {id: party.id, isCustomer: party.kind === 'customer', today, productIds});
   return new Map(
     rows.map(row => [
       row.id,
@@ -66,9 +78,9 @@ export async function listCatalogue(ctx: Context, filter: ProductFilter): Promis
   const {query} = await matchingProducts(ctx.db, filter);
   const ownPrice = ownPriceOf({id: ctx.user.partyId ?? '', kind: 'customer'}, ctx.today);
   return mapPage(await pageInOrder(query.select(ownPrice.as('ownPrice')), filter, BY_NAME), row => ({
-    ...productName(row),
     categoryId: row.categoryId,
     price: formatPrice(row.ownPrice ?? row.salePrice, ctx.settings.currency),
+    ...productName(row),
   }));
 }
 
@@ -83,10 +95,10 @@ export async function listPartyProducts(ctx: Context, partyId: string, filter: P
     );
   const format = (price: bigint | null) => (price === null ? null : formatPrice(price, ctx.settings.currency));
   return mapPage(await pageInOrder(priced, filter, BY_NAME), row => ({
-    ...productName(row),
     salePrice: formatPrice(row.salePrice, ctx.settings.currency),
     ownPrice: format(row.ownPrice),
     price: format(priceFor(party, row)),
     stockOnHand: formatQty(row.onHand ?? 0n),
+    ...productName(row),
   }));
 }

@@ -1,10 +1,19 @@
-import {dayIn, formatQty, pairWithEntries, parseQty, reconcile, type SignedDeliveryInput} from '@wdm/domain';
+import {
+  dayIn,
+  formatQty,
+  pairWithEntries,
+  parseQty,
+  reconcile,
+  type Order,
+  type SignedDeliveryInput,
+} from '@wdm/domain';
 import type {Context} from '../../context';
 import {issueInvoice} from '../billing/issue';
 import {fileDeliveryNote} from '../documents/filing';
 import {notifyAbout} from '../orders/announce';
 import {changeOrder} from '../orders/changeOrder';
 import {saveLines} from '../orders/lines';
+import {getOrder} from '../orders/queries';
 import type {OrderLineRow, OrderRow} from '../orders/tables';
 import {moveStock} from '../stock/ledger';
 import {carryShortfall, settleFollowUp} from './remainders';
@@ -15,9 +24,9 @@ import {expectBack} from './vanItems';
 export const reconcileLines = ({settings}: Context, lines: OrderLineRow[], input: SignedDeliveryInput) =>
   reconcile(
     pairWithEntries(lines, input.lines).map(([line, entry]) => ({
+      shortfallReason: entry.reason ?? null,
       ...line,
       qtyDelivered: parseQty(entry.qtyDelivered),
-      shortfallReason: entry.reason ?? null,
     })),
     settings.currency,
   );
@@ -44,7 +53,7 @@ export async function completeDelivery(
   {lines, invoiceTotal}: Reconciled,
   signature: SignatureFacts,
   {lat, lng}: SignedDeliveryInput,
-): Promise<OrderRow> {
+): Promise<Order> {
   const {at} = reportedTime(before, signature.signedAt, new Date(signature.receivedAt));
   const deliveredAt = at.toISOString();
   const short = lines.filter(line => line.qtyShort > 0n);
@@ -78,22 +87,24 @@ export async function completeDelivery(
     lines,
     remainderDueDate: followUp?.dueDate ?? null,
   });
-  if (handedOver.length === 0) return order;
+  // Other deliveries wait for the locks on stock and invoice numbers, so the answer is read before they are taken.
+  const answer = await getOrder(ctx, order.id);
+  if (handedOver.length === 0) return answer;
 
   const source = {kind: 'delivery', orderId: order.id, partyId: order.partyId, driverId: order.driverId, at} as const;
   await moveStock(
     ctx,
     handedOver.map(line => ({
-      ...source,
       productId: line.productId,
       qty: -line.qtyDelivered,
       value: line.deliveredAmount,
+      ...source,
     })),
   );
   await issueInvoice(ctx, {
     order,
     issuedAt: at,
-    lines: handedOver.map(line => ({...line, qty: line.qtyDelivered, amount: line.deliveredAmount})),
+    lines: handedOver.map(line => ({qty: line.qtyDelivered, ...line, amount: line.deliveredAmount})),
   });
-  return order;
+  return answer;
 }

@@ -1,7 +1,6 @@
-import {DomainError, type deliveryRoutes, type outstandingRoutes} from '@wdm/domain';
+import type {deliveryRoutes, outstandingRoutes} from '@wdm/domain';
 import {ok, type Handlers} from '../../http/handlers';
-import {getOrder, listDeliveries} from '../orders/queries';
-import {asOrder} from '../orders/routes';
+import {asOrder, listDeliveries} from '../orders/queries';
 import {countOutstanding, getOutstanding, listOutstanding} from './outstandingList';
 import {resolveOutstanding} from './resolveOutstanding';
 import {createReturn} from './returns';
@@ -16,15 +15,12 @@ export const deliveryHandlers: Handlers<typeof deliveryRoutes & typeof outstandi
   acceptDelivery: (ctx, {params, body}) => asOrder(ctx, acceptDelivery(ctx, params.id, body)),
   startDelivery: (ctx, {params, body}) => asOrder(ctx, startDelivery(ctx, params.id, body)),
   recordAttempt: (ctx, {params, body}) => asOrder(ctx, recordAttempt(ctx, params.id, body)),
-  async signDelivery(ctx, {params, body, image}) {
-    const result = await signDelivery(ctx, params.id, {...body, image});
-    return result instanceof DomainError ? result : getOrder(ctx, result.id);
-  },
+  signDelivery: (ctx, {params, body, image}) => signDelivery(ctx, params.id, {...body, image}),
   createReturn: (ctx, {params, body}) => asOrder(ctx, createReturn(ctx, params.id, body)),
   getSignatureImage: (ctx, {params}) => signatureImage(ctx, params.id),
   submitForDriver: (ctx, {params, body, image}) => submitForDriver(ctx, params.id, {...body, image}).then(ok),
   listSubmissions: (ctx, {query}) => listSubmissions(ctx, query),
-  reviewSubmission: (ctx, {params, body}) => asOrder(ctx, reviewSubmission(ctx, params.id, body.outcome)),
+  reviewSubmission: (ctx, {params, body}) => reviewSubmission(ctx, params.id, body.outcome),
 
   listOutstanding: (ctx, {query}) => listOutstanding(ctx, query),
   countOutstanding,

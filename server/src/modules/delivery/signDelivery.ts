@@ -1,4 +1,4 @@
-import {canDo, DomainError, type SignedDeliveryInput, type Submission} from '@wdm/domain';
+import {canDo, DomainError, type Order, type SignedDeliveryInput, type Submission} from '@wdm/domain';
 import type {Context} from '../../context';
 import {newId} from '../../db';
 import {isStale, lockOrder} from '../orders/access';
@@ -55,7 +55,7 @@ async function keepForReview(
 }
 
 /** A conflict is returned and not thrown, so that the submission kept for the manager is committed. */
-export async function signDelivery(ctx: Context, id: string, input: SignedDelivery): Promise<OrderRow | DomainError> {
+export async function signDelivery(ctx: Context, id: string, input: SignedDelivery): Promise<Order | DomainError> {
   const order = await lockOrder(ctx, id);
   if (order.type !== 'sales') throw new DomainError('order_changed');
   const cause = conflictWith(order, ctx.user.id, input.revision);

@@ -1,6 +1,6 @@
 import {bookedTime, DomainError, type BookedTime, type Signature} from '@wdm/domain';
 import type {Context} from '../../context';
-import {insertRows, newId, type Db} from '../../db';
+import {insertRows, newId, prepared, type Db, type Slots} from '../../db';
 import {visibleTo} from '../orders/access';
 import type {OrderRow} from '../orders/tables';
 import {checkedSignatureImage} from './signatureImage';
@@ -47,15 +47,12 @@ export async function storeSignature(
   return facts;
 }
 
-export async function filedSignatures(db: Db, orderIds: string[]): Promise<SignatureFacts[]> {
-  if (orderIds.length === 0) return [];
-  return db
-    .selectFrom('signatures')
-    .select(SIGNATURE_FACTS)
-    .where('orderId', 'in', orderIds)
-    .where('filedAt', 'is not', null)
-    .execute();
-}
+const filedFor = prepared((db, orderIds: Slots<string[]>) =>
+  db.selectFrom('signatures').select(SIGNATURE_FACTS).where('orderId', 'in', orderIds).where('filedAt', 'is not', null),
+);
+
+export const filedSignatures = async (db: Db, orderIds: string[]): Promise<SignatureFacts[]> =>
+  orderIds.length === 0 ? [] : filedFor(db, orderIds);
 
 export const toSignature = (row: Omit<SignatureFacts, 'orderId' | 'filedAt'>): Signature => ({
   id: row.id,

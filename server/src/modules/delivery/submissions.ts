@@ -1,10 +1,19 @@
-import {DomainError, formatQty, parseQty, type Page, type SignedDeliveryInput, type Submission} from '@wdm/domain';
+import {
+  DomainError,
+  formatQty,
+  parseQty,
+  type Order,
+  type Page,
+  type SignedDeliveryInput,
+  type Submission,
+} from '@wdm/domain';
 import type {Context} from '../../context';
 import {pageById, type PageRequest} from '../../db';
 import {lockChain, readOrder} from '../orders/access';
 import {notifyFormerDriver} from '../orders/assignOrder';
 import {changeOrder, nextRevision, type EventInput} from '../orders/changeOrder';
 import {allLines, isLive, saveLines, summariseLines} from '../orders/lines';
+import {asOrder} from '../orders/queries';
 import type {OrderLineRow, OrderRow} from '../orders/tables';
 import {completeDelivery, reconcileLines} from './deliver';
 import {SIGNATURE_FACTS, toSignature} from './signatures';
@@ -31,14 +40,14 @@ async function restoreOrder(ctx: Context, before: OrderRow, driverId: string, si
   return {order: await changeOrder(ctx, before, changes, events), lines};
 }
 
-async function accept(ctx: Context, before: OrderRow, submission: SubmissionRow): Promise<OrderRow> {
+async function accept(ctx: Context, before: OrderRow, submission: SubmissionRow): Promise<Order> {
   const signature = await ctx.db
     .updateTable('signatures')
     .set({filedAt: ctx.now.toISOString()})
     .where('id', '=', submission.signatureId)
     .returning(SIGNATURE_FACTS)
     .executeTakeFirstOrThrow();
-  if (before.status === 'delivered') return changeOrder(ctx, before, {}, [{kind: 'signature_filed'}]);
+  if (before.status === 'delivered') return asOrder(ctx, changeOrder(ctx, before, {}, [{kind: 'signature_filed'}]));
 
   const input = contentOf(submission);
   const signedFor = linesSignedFor(await allLines(ctx.db, before.id), input);
@@ -46,7 +55,7 @@ async function accept(ctx: Context, before: OrderRow, submission: SubmissionRow)
   return completeDelivery(ctx, order, reconcileLines(ctx, lines, input), signature, input);
 }
 
-export async function reviewSubmission(ctx: Context, id: string, outcome: 'accepted' | 'dismissed'): Promise<OrderRow> {
+export async function reviewSubmission(ctx: Context, id: string, outcome: 'accepted' | 'dismissed'): Promise<Order> {
   const submission = await ctx.db.selectFrom('submissions').selectAll().where('id', '=', id).executeTakeFirst();
   if (!submission) throw new DomainError('not_found');
   await lockChain(ctx.db, submission.orderId);
@@ -60,7 +69,7 @@ export async function reviewSubmission(ctx: Context, id: string, outcome: 'accep
 
   const order = await readOrder(ctx.db, submission.orderId);
   if (outcome === 'accepted') return accept(ctx, order, submission);
-  return changeOrder(ctx, order, {}, []);
+  return asOrder(ctx, changeOrder(ctx, order, {}, []));
 }
 
 export async function listSubmissions(

@@ -8,7 +8,7 @@ import {
   type OrderType,
 } from '@wdm/domain';
 import type {Context} from '../../context';
-import {insertRows, newId, type Db} from '../../db';
+import {insertRows, newId, preparedRow, type Db, type Slots} from '../../db';
 import type {Addressee, Content, Goods, Snapshot} from './snapshot';
 
 export interface DocumentOrder {
@@ -31,12 +31,12 @@ export interface Draft<Kind = Content['kind']> {
   content: Content & {kind: Kind};
 }
 
+const addresseeRow = preparedRow((db, id: Slots<string>) =>
+  db.selectFrom('parties').select(['code', 'name', 'address', 'phone', 'paymentTermsDays']).where('id', '=', id),
+);
+
 export async function readAddressee(db: Db, partyId: string) {
-  const {paymentTermsDays, ...party} = await db
-    .selectFrom('parties')
-    .select(['code', 'name', 'address', 'phone', 'paymentTermsDays'])
-    .where('id', '=', partyId)
-    .executeTakeFirstOrThrow();
+  const {paymentTermsDays, ...party} = await addresseeRow(db, partyId);
   return {party, paymentTermsDays};
 }
 

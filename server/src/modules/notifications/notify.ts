@@ -1,7 +1,8 @@
+import type {Locale} from '@wdm/domain';
 import type {AnyContext, Audience} from '../../context';
 import {insertRows, newId} from '../../db';
 import {activeUsersIn} from '../accounts/users';
-import {wordNotification, type NotificationKind} from './wording';
+import type {NotificationKind} from './wording';
 
 export interface Notice {
   to: Audience;
@@ -10,17 +11,21 @@ export interface Notice {
   orderId: string | null;
 }
 
-/** Stores one notification for each active account in the audience, and sends it to their open apps. */
-export async function notify(ctx: AnyContext, {to, kind, params, orderId}: Notice): Promise<void> {
+/** Stores one notification for each reader, and sends it to their open apps. */
+export async function notifyReaders(
+  ctx: AnyContext,
+  readers: readonly {id: string; locale: Locale}[],
+  {kind, params, orderId}: Omit<Notice, 'to'>,
+): Promise<void> {
   const shared = {kind, params: JSON.stringify(params), orderId, at: ctx.now.toISOString(), readAt: null};
-  const rows = (await activeUsersIn(ctx.db, to)).map(reader => {
+  const rows = readers.map(reader => {
     const row = {id: newId(), userId: reader.id, ...shared};
-    ctx.emit({
-      to: {userIds: [reader.id]},
-      event: 'notification.created',
-      payload: wordNotification(row, reader.locale),
-    });
+    ctx.emit({to: {userIds: [reader.id]}, event: 'notification.created', payload: {row, locale: reader.locale}});
     return row;
   });
   await insertRows(ctx.db, 'notifications', rows);
 }
+
+/** Notifies each active account in the audience. */
+export const notify = async (ctx: AnyContext, notice: Notice): Promise<void> =>
+  notifyReaders(ctx, await activeUsersIn(ctx.db, notice.to), notice);

@@ -1,7 +1,7 @@
 import {canDo, DomainError, orderSteps, type OrderAction} from '@wdm/domain';
 import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {Actor, Context} from '../../context';
-import {isPostgres, lockRows, prepared, type Db, type Slots, type Tables} from '../../db';
+import {isPostgres, lockRows, prepared, preparedCommand, type Db, type Slots, type Tables} from '../../db';
 import type {OrderRow} from './tables';
 
 export interface Scope {
@@ -20,16 +20,13 @@ export const within =
   ({partyId, driverId}: Scope | Slots<Scope>) =>
   (eb: ExpressionBuilder<Tables, 'orders'>): Expression<SqlBool> => {
     if (driverId !== null) return eb('orders.driverId', '=', driverId);
-    const notTheirDraft = eb.or([
-      eb('orders.draftSide', 'is', null),
-      eb('orders.draftSide', '=', partyId === null ? 'manager' : 'customer'),
-    ]);
+    const notTheirDraft = eb('orders.draftSide', 'is distinct from', partyId === null ? 'customer' : 'manager');
     return partyId === null ? notTheirDraft : eb.and([eb('orders.partyId', '=', partyId), notTheirDraft]);
   };
 
 export const visibleTo = (user: Actor) => within(scopeOf(user));
 
-const lockRoot = prepared((db, orderId: Slots<string>) =>
+const lockRoot = preparedCommand((db, orderId: Slots<string>) =>
   db
     .selectFrom('orders')
     .select('id')

@@ -1,11 +1,14 @@
 import type {Audience, Context} from '../../context';
 import {prepared, type Slots} from '../../db';
-import {notify, type Notice} from '../notifications/notify';
+import {selectActiveUsers} from '../accounts/users';
+import {notifyReaders, type Notice} from '../notifications/notify';
 import type {OrderRow} from './tables';
 
 export const partyAndDriver = (order: OrderRow): Audience => ({partyId: order.partyId, userIds: [order.driverId]});
 
-const partyName = prepared((db, id: Slots<string>) => db.selectFrom('parties').select('name').where('id', '=', id));
+const readersAndParty = prepared((db, {to, partyId}: Slots<{to: Audience; partyId: string}>) =>
+  selectActiveUsers(db, to).select(db.selectFrom('parties').select('name').where('id', '=', partyId).as('party')),
+);
 
 export async function notifyAbout(
   ctx: Context,
@@ -14,8 +17,9 @@ export async function notifyAbout(
   kind: Notice['kind'],
   params: Notice['params'] = {},
 ): Promise<void> {
-  const [party] = await partyName(ctx.db, order.partyId);
-  await notify(ctx, {to, kind, params: {code: order.code, party: party?.name ?? '', ...params}, orderId: order.id});
+  const readers = await readersAndParty(ctx.db, {to, partyId: order.partyId});
+  const party = readers[0]?.party ?? '';
+  await notifyReaders(ctx, readers, {kind, params: {code: order.code, party, ...params}, orderId: order.id});
 }
 
 function readersOf(order: OrderRow, formerDriverId: string | null): Audience {

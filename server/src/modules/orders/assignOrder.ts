@@ -1,6 +1,6 @@
 import {canDo, DomainError, statusAfter} from '@wdm/domain';
 import type {Context} from '../../context';
-import type {Db} from '../../db';
+import {prepared, type Db, type Slots} from '../../db';
 import {notify} from '../notifications/notify';
 import {assertStep, lockOrder} from './access';
 import {notifyAbout} from './announce';
@@ -9,8 +9,9 @@ import type {OrderRow} from './tables';
 
 const activeDrivers = (db: Db) => db.selectFrom('users').where('role', '=', 'driver').where('disabledAt', 'is', null);
 
-export const isActiveDriver = async (db: Db, id: string): Promise<boolean> =>
-  (await activeDrivers(db).select('id').where('id', '=', id).executeTakeFirst()) !== undefined;
+const activeDriver = prepared((db, id: Slots<string>) => activeDrivers(db).select('id').where('id', '=', id));
+
+export const isActiveDriver = async (db: Db, id: string): Promise<boolean> => (await activeDriver(db, id)).length > 0;
 
 export async function listDrivers({db}: Context) {
   const drivers = await activeDrivers(db)

@@ -1,4 +1,4 @@
-import {inBatches, type Db} from '../../db';
+import {inBatches, prepared, type Db, type Slots} from '../../db';
 
 export interface ChainTotals {
   delivered: bigint;
@@ -10,6 +10,13 @@ export interface ChainTotals {
 
 type ChainLine = {rootLineId: string};
 
+const linesOfChains = prepared((db, rootLineIds: Slots<string[]>) =>
+  db
+    .selectFrom('order_lines')
+    .select(['rootLineId', 'qtyDelivered', 'qtyOrdered', 'qtyCounted', 'reason'])
+    .where('rootLineId', 'in', rootLineIds),
+);
+
 /** Adds up each line's first order, follow-ups and returns. */
 export async function chainTotals(db: Db, lines: readonly ChainLine[]): Promise<(line: ChainLine) => ChainTotals> {
   const chains = new Map<string, ChainTotals>();
@@ -19,12 +26,7 @@ export async function chainTotals(db: Db, lines: readonly ChainLine[]): Promise<
     return totals;
   };
   await inBatches([...new Set(lines.map(line => line.rootLineId))], async rootLineIds => {
-    const rows = await db
-      .selectFrom('order_lines')
-      .select(['rootLineId', 'qtyDelivered', 'qtyOrdered', 'qtyCounted', 'reason'])
-      .where('rootLineId', 'in', rootLineIds)
-      .execute();
-    for (const row of rows) {
+    for (const row of await linesOfChains(db, rootLineIds)) {
       const totals = totalsOf(row);
       // Only a returned line has a reason. Resolving it counts all of it, or none when it is rejected.
       if (row.reason === null) {

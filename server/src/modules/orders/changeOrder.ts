@@ -1,6 +1,6 @@
 import {stageOf, type OrderEventKind} from '@wdm/domain';
 import type {Context} from '../../context';
-import {insertRows, newId, prepared, type Slots} from '../../db';
+import {insertRows, newId, preparedCommand, type Slots} from '../../db';
 import {announceOrder} from './announce';
 import type {OrderEventRow, OrderLineRow, OrderRow} from './tables';
 
@@ -23,11 +23,11 @@ export async function recordEvents(ctx: Context, order: OrderRow, events: readon
   );
 }
 
-const updateOrder = prepared((db, {id, changes}: Slots<{id: string; changes: Partial<OrderRow>}>) =>
+const updateOrder = preparedCommand((db, {id, changes}: Slots<{id: string; changes: Partial<OrderRow>}>) =>
   db.updateTable('orders').set(changes).where('id', '=', id),
 );
 
-const setPending = prepared((db, {orderId, pending}: Slots<Pick<OrderLineRow, 'orderId' | 'pending'>>) =>
+const setPending = preparedCommand((db, {orderId, pending}: Slots<Pick<OrderLineRow, 'orderId' | 'pending'>>) =>
   db.updateTable('order_lines').set({pending}).where('orderId', '=', orderId).where('removedAt', 'is', null),
 );
 

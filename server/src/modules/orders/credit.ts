@@ -1,12 +1,15 @@
 import {DomainError, sum} from '@wdm/domain';
 import type {Context} from '../../context';
-import {lockName, type Db} from '../../db';
+import {lockName, prepared, type Db, type Slots} from '../../db';
 import {debtOf} from '../billing/debt';
 import {changeOrder} from './changeOrder';
 import type {OrderRow} from './tables';
 
-export const readParty = (db: Db, id: string) =>
-  db.selectFrom('parties').select(['id', 'kind', 'creditLimit', 'archivedAt']).where('id', '=', id).executeTakeFirst();
+const partyById = prepared((db, id: Slots<string>) =>
+  db.selectFrom('parties').select(['id', 'kind', 'creditLimit', 'archivedAt']).where('id', '=', id),
+);
+
+export const readParty = async (db: Db, id: string) => (await partyById(db, id)).at(0);
 
 export type OrderParty = NonNullable<Awaited<ReturnType<typeof readParty>>>;
 

@@ -2,6 +2,7 @@ import {formatAmount, formatQty, type Order, type OrderEvent} from '@wdm/domain'
 import type {InferResult} from 'kysely';
 import type {Context} from '../../context';
 import {prepared, type Db, type Slots} from '../../db';
+import {parseJson} from '../../jsonText';
 import {filedSignatures, toSignature} from '../delivery/signatures';
 import {scopeOf, within, type Scope} from './access';
 import {discrepancyOf} from './checkOrder';
@@ -11,7 +12,10 @@ import {seesReceipts, summaryQuery, toSummary} from './summary';
 
 export const detailQuery = (db: Db) =>
   summaryQuery(db).select([
+    'orders.type',
+    'orders.status',
     'orders.stage',
+    'orders.deliveredAt',
     'orders.note',
     'orders.qrToken',
     'orders.signatureId',
@@ -73,30 +77,24 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
   const {currency} = ctx.settings;
   const idsWhere = (test: (row: DetailRow) => unknown) => rows.filter(test).map(row => row.id);
   const ids = idsWhere(() => true);
-  const lines = await linesOfOrders(ctx.db, ids);
+  const deliveredIds = idsWhere(row => row.deliveredAt);
+  const signedIds = idsWhere(row => row.signatureId);
+  const [lines, events, links, filed] = await Promise.all([
+    linesOfOrders(ctx.db, ids),
+    visibleEvents(ctx, ids),
+    linkedOrders(ctx, deliveredIds),
+    filedSignatures(ctx.db, signedIds),
+  ]);
   const linesOf = groupedBy(lines, line => line.orderId);
+  const eventsOf = groupedBy(events, event => event.orderId);
+  const linksOf = groupedBy(links, link => link.parentOrderId);
+  const signaturesOf = groupedBy(filed, signature => signature.orderId);
   const viewLine = await lineViewer(ctx, rows, linesOf);
-  const eventsOf = groupedBy(await visibleEvents(ctx, ids), event => event.orderId);
-  const linksOf = groupedBy(
-    await linkedOrders(
-      ctx,
-      idsWhere(row => row.deliveredAt),
-    ),
-    link => link.parentOrderId,
-  );
-  const signaturesOf = groupedBy(
-    await filedSignatures(
-      ctx.db,
-      idsWhere(row => row.signatureId),
-    ),
-    each => each.orderId,
-  );
 
   return rows.map(row => {
     const live = linesOf(row.id).filter(isLive);
     const signatures = signaturesOf(row.id).map(toSignature);
-    const order: Order = {
-      ...toSummary(ctx, row),
+    const order: Order = Object.assign(parseJson(toSummary(ctx, row)), {
       note: row.note,
       partyAddress: row.partyAddress ?? '',
       partyPhone: row.partyPhone || null,
@@ -106,7 +104,7 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
       invoicedTotal:
         row.type === 'sales' && row.deliveredTotal !== null ? formatAmount(row.deliveredTotal, currency) : null,
       linkedOrders: linksOf(row.id),
-    };
+    });
     if (seesReceipts(ctx) && row.type !== 'return') {
       order.qrToken = row.qrToken;
       order.discrepancies = live.flatMap(line => {

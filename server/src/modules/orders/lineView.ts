@@ -41,12 +41,13 @@ const stockLevels = prepared((db, productIds: Slots<string[]>) =>
 );
 
 async function stockFigures(db: Db, productIds: string[]) {
-  const pending = await pendingQuantities(db, productIds);
   const onHand = new Map<string, bigint>();
-  await inBatches(productIds, async batch => {
-    const levels = await stockLevels(db, batch);
-    for (const level of levels) onHand.set(level.productId, level.onHand);
-  });
+  const [pending] = await Promise.all([
+    pendingQuantities(db, productIds),
+    inBatches(productIds, async batch => {
+      for (const level of await stockLevels(db, batch)) onHand.set(level.productId, level.onHand);
+    }),
+  ]);
   return (productId: string) => {
     const stock = onHand.get(productId) ?? 0n;
     return {stockOnHand: formatQty(stock), stockAvailable: formatQty(stock - (pending.get(productId)?.reserved ?? 0n))};

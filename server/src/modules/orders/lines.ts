@@ -65,7 +65,7 @@ export function summariseLines({settings: {currency}}: Context, lines: readonly 
 
 export const placeLines = (lines: readonly LooseLine[], orderId: string, pending: OrderLineRow['pending']) =>
   lines.map((line, index): OrderLineRow => {
-    return {...line, orderId, position: BigInt(index), pending: isLive(line) ? pending : null};
+    return Object.assign({}, line, {orderId, position: BigInt(index), pending: isLive(line) ? pending : null});
   });
 
 /** Writes the named columns of lines, and inserts those that are new. */

@@ -39,12 +39,11 @@ export async function pendingQuantities(db: Db, productIds: readonly string[]): 
     if (total) total[figure] += BigInt(qty ?? 0n);
   };
   await inBatches([...totals.keys()], async batch => {
-    const lines = await pendingLines(db, batch);
+    const [lines, toComeBack] = await Promise.all([pendingLines(db, batch), unsettledVanItems(db, batch)]);
     for (const {productId, pending, ordered, counted} of lines) {
       add(productId, pending === 'sales' ? 'reserved' : 'incoming', ordered);
       add(productId, 'loaded', counted);
     }
-    const toComeBack = await unsettledVanItems(db, batch);
     for (const {productId, qty} of toComeBack) add(productId, 'loaded', qty);
   });
   return totals;

@@ -1,14 +1,11 @@
 import type {orderRoutes} from '@wdm/domain';
-import type {Context} from '../../context';
 import type {Handlers} from '../../http/handlers';
 import {amendOrder, rescheduleOrder} from './amendOrder';
 import {assignOrder, assignOrders, listDrivers} from './assignOrder';
 import {acknowledgeOrder, checkOrder} from './checkOrder';
 import {cancelOrder, stopOrder} from './endOrder';
 import {createOrder, editDraft, placeDraft} from './placeOrder';
-import {countOrders, getOrder, listOrders} from './queries';
-
-export const asOrder = async (ctx: Context, work: Promise<{id: string}>) => getOrder(ctx, (await work).id);
+import {asOrder, countOrders, getOrder, listOrders} from './queries';
 
 export const orderHandlers: Handlers<typeof orderRoutes> = {
   listOrders: (ctx, {query}) => listOrders(ctx, query),

@@ -1,10 +1,6 @@
 import type {Settings} from '@wdm/domain';
-import {prepared, type Db} from '../../db';
+import {preparedRow, type Db} from '../../db';
 
-const settingsRow = prepared(db => db.selectFrom('settings').select('json'));
+const settingsRow = preparedRow(db => db.selectFrom('settings').select('json'));
 
-export async function readSettings(db: Db): Promise<Settings> {
-  const [row] = await settingsRow(db, null);
-  if (!row) throw new Error('The business settings are missing');
-  return JSON.parse(row.json);
-}
+export const readSettings = async (db: Db): Promise<Settings> => JSON.parse((await settingsRow(db, null)).json);

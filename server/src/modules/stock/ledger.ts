@@ -1,6 +1,6 @@
 import {dayIn, type MovementKind} from '@wdm/domain';
 import type {AnyContext} from '../../context';
-import {inBatches, insertRows, newId, type Db} from '../../db';
+import {inBatches, insertRows, newId, prepared, type Db, type Slots, type Tables} from '../../db';
 import {announceStockArrived} from '../delivery/stockArrivals';
 
 export interface Movement {
@@ -18,22 +18,24 @@ export interface Movement {
   at?: Date | string;
 }
 
+const upsertLevels = prepared((db, rows: Slots<Tables['stock_levels'][]>) =>
+  db
+    .insertInto('stock_levels')
+    .values(rows)
+    .onConflict(conflict =>
+      conflict
+        .column('productId')
+        .doUpdateSet(eb => ({onHand: eb('stock_levels.onHand', '+', eb.ref('excluded.onHand'))})),
+    )
+    .returningAll(),
+);
+
 /** The database does the adding, and takes its row locks in id order. Gives each product's new level. */
 async function addToLevels(db: Db, changes: ReadonlyMap<string, bigint>): Promise<Map<string, bigint>> {
   const rows = [...changes.keys()].sort().map(productId => ({productId, onHand: changes.get(productId) ?? 0n}));
   const levels = new Map<string, bigint>();
   await inBatches(rows, async batch => {
-    const updated = await db
-      .insertInto('stock_levels')
-      .values(batch)
-      .onConflict(conflict =>
-        conflict
-          .column('productId')
-          .doUpdateSet(eb => ({onHand: eb('stock_levels.onHand', '+', eb.ref('excluded.onHand'))})),
-      )
-      .returningAll()
-      .execute();
-    for (const {productId, onHand} of updated) levels.set(productId, onHand);
+    for (const {productId, onHand} of await upsertLevels(db, batch)) levels.set(productId, onHand);
   });
   return levels;
 }
