@@ -123,3 +123,15 @@ test('a draft is saved, edited in the cart, placed, cancelled and ordered again'
   await button(page, 'Order again').click();
   await expect(field(page, `Quantity of ${RICE}`)).toHaveValue('0.5');
 });
+
+test('a draft whose price has changed opens in the cart instead of being placed', async ({server, openAs}) => {
+  const rice = await addProduct(server, {name: RICE});
+  const draft = await server.customer.createOrder({body: {lines: [{productId: rice.id, qty: '2'}], draft: true}});
+  await server.manager.updateProduct({...at(rice), body: {salePrice: '14'}});
+  const page = await openAs(server.customer, `orders/${draft.id}`);
+  await button(page, 'Place order').click();
+  await expect(shown(page, 'Price changed from $12.50')).toBeVisible();
+  expect(await ordersOf(server)).toMatchObject([{status: 'draft'}]);
+  await button(page, 'Place order').click();
+  await expect.poll(() => ordersOf(server)).toMatchObject([{status: 'placed', total: '28.00'}]);
+});

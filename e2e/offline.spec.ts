@@ -129,7 +129,7 @@ test('a refused delivery is corrected and sent with the signature and time it al
   await button(page, 'Submit delivery').click();
   await expect(heading(page, 'Delivered')).toBeVisible();
   expect(await readOrder(server, order)).toMatchObject({
-    invoicedTotal: '125.00',
+    deliveredTotal: '125.00',
     signature: {signerName: 'Lan', signedAt},
   });
 });

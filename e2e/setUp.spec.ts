@@ -1,7 +1,8 @@
 import {addProduct, button, expect, expectAccessible, field, openFromMenu, sheet, shown, test} from './support';
 
 test('a manager adds a first product with its category and a case code, then archives it', async ({server, openAs}) => {
-  const page = await openAs(server.manager, 'products');
+  const page = await openAs(server.manager);
+  await button(page, /^Add products/).click();
   await button(page, 'New product').click();
   await field(page, 'Name').fill('Coconut milk');
   await field(page, 'SKU').fill('CM-400');

@@ -3,6 +3,7 @@ export * from './calendar';
 export * from './decimal';
 export * from './errors';
 export * from './money';
+export * from './previewLines';
 export * from './production';
 export * from './reportRange';
 export * from './roles';

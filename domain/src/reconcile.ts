@@ -1,6 +1,6 @@
 import {min, sum} from './decimal';
 import {DomainError} from './errors';
-import {lineAmount, partAmount} from './money';
+import {partAmount} from './money';
 
 export const SHORTFALL_REASONS = ['out_of_stock', 'damaged', 'refused'] as const;
 export type ShortfallReason = (typeof SHORTFALL_REASONS)[number];
@@ -40,7 +40,9 @@ export function reconcile<Line extends PricedLine & {qtyDelivered: bigint}>(
   return {
     lines,
     invoiceTotal: sum(lines.map(line => line.deliveredAmount)),
-    remainderTotal: sum(lines.map(line => lineAmount(line.qtyShort, line.unitPrice, currency))),
+    remainderTotal: sum(
+      lines.map(line => partAmount(line.qtyBefore + line.qtyDelivered, line.qtyShort, line.unitPrice, currency)),
+    ),
   };
 }
 

@@ -70,6 +70,7 @@ const driversDay = ({orders: {onTheRoad, short}}: AwkwardBusiness): Stop[] => [
   ['attempt', `deliveries/${onTheRoad.id}`, /^(Could not deliver|Không giao được)$/],
   ['reconcile', `deliveries/${onTheRoad.id}/reconcile`],
   ['signature', `deliveries/${onTheRoad.id}/signature`, /^(Get signature|Lấy chữ ký)$/],
+  ['signed-goods', `deliveries/${onTheRoad.id}/reconcile`, /^(Get signature|Lấy chữ ký)$/, /^(Goods|Xem hàng)$/],
   ['delivered', `deliveries/${short.id}/done`],
   ['delivery-finished', `deliveries/${short.id}`],
   ['returns', 'returns'],

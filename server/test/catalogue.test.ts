@@ -13,6 +13,17 @@ test('a SKU belongs to one product, in any case', async () => {
   await expect(addProduct({sku: 'RICE-5'})).rejects.toMatchObject({status: 409, params: {product: 'Rice'}});
 });
 
+test('an unlisted product is kept from customers, and a manager can still sell it', async () => {
+  const materials = await manager.createCategory({body: {name: 'Materials'}});
+  const {id} = await addProduct({name: 'Empty jar', categoryId: materials.id, listed: false});
+  await manager.updateProduct({params: {id}, body: {unit: 'jar'}});
+  const lines = [{productId: id, qty: '1'}];
+  expect(names(await customer.listCatalogue({query: {q: 'jar'}}))).toEqual([]);
+  expect(names(await customer.listCategories())).not.toContain('Materials');
+  await expect(customer.createOrder({body: {lines}})).rejects.toMatchObject({code: 'product_unavailable'});
+  expect(await manager.createOrder({body: {partyId: customer.user.partyId, lines}})).toMatchObject({status: 'placed'});
+});
+
 test('of two products added at once with one barcode, one is refused', async () => {
   const results = await Promise.allSettled([1, 2].map(() => addProduct({barcode: '4006381333931'})));
   expect(results.flatMap(result => (result.status === 'rejected' ? [result.reason.code] : []))).toEqual([

@@ -34,6 +34,7 @@ test('Vietnamese, Cyrillic, Croatian and Greek names are printed and extracted u
 });
 
 test('a short delivery is invoiced for what came, and its note gives the remainder', async ({server, shop}) => {
+  await server.manager.updateSettings({body: {paymentDetails: 'Account 12-3456'}});
   await shop.deliver(
     await shop.order(server.customer, [
       [await shop.product('1234.5678'), '10'],
@@ -44,10 +45,11 @@ test('a short delivery is invoiced for what came, and its note gives the remaind
   const invoice = await textOf(server.customer, 'invoice');
   expect(invoice).toContain('Product 1 kg 8.125 1,234.5678 10,030.86');
   expect(invoice).toContain('Total USD 10,030.86');
+  expect(invoice).toMatch(/How to pay\s+Account 12-3456/);
   expect(invoice).not.toContain('Product 2');
   const note = await textOf(server.customer, 'delivery_note');
   expect(note).toContain('Product 1 kg 10 8.125 1.875');
-  expect(note).toContain('The remainder is due on Jan 6, 2027');
+  expect(note).toContain('The remainder is due on 6 Jan 2027');
 });
 
 test("a document is worded in its reader's language", async ({server, shop}) => {

@@ -1,6 +1,7 @@
 import {afterAll, expect, test} from 'vitest';
 import {notify} from '../src/modules/notifications/notify';
 import {startTestServer} from './harness';
+import {at, shopOf} from './harness/shop';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -37,4 +38,22 @@ test('notifications come newest first, page by page, and only their reader can m
   expect(await driver.countUnreadNotifications()).toEqual({count: 2});
   await driver.readAllNotifications();
   expect(await driver.countUnreadNotifications()).toEqual({count: 0});
+});
+
+test('a customer’s own order counts as read, and a credit note is news', async () => {
+  const {customer, manager} = server;
+  const shop = await shopOf(server);
+  const order = await customer.createOrder({body: {lines: [{productId: (await shop.product()).id, qty: '1'}]}});
+  expect(await shop.notices(customer, order)).toMatchObject([{read: true}]);
+  expect(await shop.notices(manager, order)).toMatchObject([{read: false}]);
+
+  const {lines} = await shop.deliver(order);
+  const body = {lines: [{lineId: lines[0].id, qty: '0.5', reason: 'Torn'}]};
+  const returned = await manager.createReturn({...at(order), body});
+  await manager.resolveOutstanding({...at((await shop.open(customer))[0]), body: {outcome: 'write_off'}});
+  expect((await shop.notices(customer, returned))[0]).toMatchObject({
+    title: 'Credit note CN-000001',
+    body: `$5.00 is credited to you for ${returned.code}.`,
+    read: false,
+  });
 });

@@ -63,7 +63,9 @@ test('fractions pass through order, check, delivery, invoice and stock unchanged
 test('two halves are invoiced so that they add up to the whole', async ({server, shop}) => {
   const first = await shop.deliver(await shop.order(server.customer, [[await shop.product('28.05'), '2.5']]), ['1.25']);
   const second = await shop.deliver(await shop.followUp(first));
-  expect([first.invoicedTotal, second.invoicedTotal]).toEqual(['35.06', '35.07']);
+  expect([first.deliveredTotal, second.deliveredTotal]).toEqual(['35.06', '35.07']);
+  expect(second.total).toBe('35.07');
+  expect(first.previewLines).toMatchObject([{qty: '1.25', outOf: '2.5', amount: '35.06'}]);
 });
 
 test('a signed delivery sent three times at once is done once', async ({server, shop}) => {

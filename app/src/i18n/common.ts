@@ -53,6 +53,8 @@ export const common = defineStrings('common', {
     role: {manager: 'Warehouse manager', supplier: 'Supplier', driver: 'Driver', customer: 'Customer'},
     orderType: {sales: 'Sales order', purchase: 'Purchase order', return: 'Return'},
     remainderOf: 'Remainder of {{code}}',
+    failedAttempts_one: '{{count}} failed attempt',
+    failedAttempts_other: '{{count}} failed attempts',
     moreLines_one: '+{{count}} more line',
     moreLines_other: '+{{count}} more lines',
     status: {
@@ -121,6 +123,7 @@ export const common = defineStrings('common', {
     role: {manager: 'Quản lý kho', supplier: 'Nhà cung cấp', driver: 'Tài xế', customer: 'Khách hàng'},
     orderType: {sales: 'Đơn bán', purchase: 'Đơn mua', return: 'Đơn trả hàng'},
     remainderOf: 'Phần còn lại của {{code}}',
+    failedAttempts_other: '{{count}} lần không giao được',
     moreLines_other: '+{{count}} dòng nữa',
     status: {
       draft: 'Nháp',

@@ -1,8 +1,7 @@
-import {currencyDecimals, dayIn, daysBetween, type Day, type Locale} from '@wdm/domain';
+import {currencyDecimals, dayIn, daysBetween, INTL_LOCALES, type Day, type Locale} from '@wdm/domain';
 import {common} from '../i18n/common';
 
 const MARKS = {en: {group: ',', point: '.'}, vi: {group: '.', point: ','}};
-const INTL_LOCALES = {en: 'en-GB', vi: 'vi-VN'};
 const SYMBOLS: Record<string, string> = {
   USD: '$',
   EUR: '€',

@@ -22,7 +22,7 @@ const categorySchema = z.object({
   name: z.string(),
   parentId: z.string().nullable(),
   path: z.string().describe('The names from the top category down, joined by " / "'),
-  productCount: z.number().describe('Products on sale here and in its subcategories'),
+  productCount: z.number().describe('Products here and in its subcategories that the reader can order'),
   archivedAt: z.string().nullable(),
 });
 export type Category = z.infer<typeof categorySchema>;
@@ -35,6 +35,7 @@ const productSchema = productNameSchema.extend({
   salePrice: z.string(),
   stockOnHand: z.string(),
   lowStockLevel: z.string(),
+  listed: z.boolean(),
   archivedAt: z.string().nullable(),
 });
 export type Product = z.infer<typeof productSchema>;
@@ -63,6 +64,7 @@ export const productInput = z.object({
   salePrice: priceField,
   barcode: textField(MAX_BARCODE_LENGTH).nullish(),
   lowStockLevel: qtyField.optional(),
+  listed: z.boolean().optional().describe('False keeps it from customers, as with a raw material'),
 });
 
 export const barcodeInput = z.object({code: nameField(MAX_BARCODE_LENGTH), packQty: positiveQtyField.default('1')});

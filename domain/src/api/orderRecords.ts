@@ -24,9 +24,13 @@ export const orderSummarySchema = z.object({
   parentOrderId: maybe.describe('The short order that this one follows up, or the order that a return came from'),
   parentOrderCode: maybe,
   total: text,
+  deliveredTotal: maybe.describe('The value signed for and invoiced, or received from the supplier'),
   lineCount: z.number(),
-  previewLines: z.array(z.object({name: text, unit: text, qty: text, amount: text})).describe('The first two lines'),
+  previewLines: z
+    .array(z.object({name: text, unit: text, qty: text, outOf: text.optional(), amount: text}))
+    .describe('The first two lines, as delivered once they are. `outOf` is what was ordered, if that differs'),
   hasShortfall: z.boolean(),
+  failedAttempts: z.number(),
   discrepancyTotal: maybe.optional().describe('Manager and supplier only'),
   overCreditLimit: z.boolean().optional().describe('Manager only. True until a manager approves'),
 });
@@ -110,7 +114,6 @@ export const orderSchema = orderSummarySchema.extend({
   lines: z.array(orderLineSchema),
   events: z.array(orderEventSchema).describe('Newest first'),
   signature: signatureSchema.nullable(),
-  invoicedTotal: maybe,
   linkedOrders: z
     .array(orderSummarySchema.pick({id: true, code: true, type: true, status: true, dueDate: true, stoppedAt: true}))
     .describe('Its follow-up and returns, as far as the reader may see them'),

@@ -98,7 +98,10 @@ export const orderRoutes = {
     path: '/orders/:id/place',
     roles: ['customer', 'manager'],
     summary: "Place a draft as it is, at today's prices",
-    body: z.object({revision: revisionField}),
+    body: z.object({
+      revision: revisionField,
+      expectDraftPrices: z.boolean().optional().describe('Refuse if a price is no longer the one on the draft'),
+    }),
   }),
   amendOrder: route({
     ...orderStep,

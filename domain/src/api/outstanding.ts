@@ -26,6 +26,7 @@ export const outstandingSchema = z.object({
   name: text,
   unit: text,
   qty: text,
+  amount: text.describe('What the goods are worth at the price of their order'),
   qtyFirstOrdered: text.describe('For a remainder, what the first order of the chain asked for'),
   reason: maybe.describe('A shortfall reason, or the words given for a return'),
   shortfallNumber: z.number().describe('1 for the first shortfall of a chain'),

@@ -19,6 +19,7 @@ export const settingsSchema = z.object({
   deliveryDays: z.array(z.int('invalid').min(1, 'invalid').max(7, 'invalid')).min(1, 'no_delivery_days').max(7),
   cutOffTime: z.iso.time({precision: -1, error: 'not_a_time'}).nullable(),
   paymentTermsDays: z.int('not_a_number').min(0, 'negative').max(3650, 'invalid'),
+  paymentDetails: textField(500).describe('How to pay, printed on each invoice'),
 });
 export type Settings = z.output<typeof settingsSchema>;
 

@@ -133,7 +133,8 @@ export async function openHistory(server: TestServer, timeZone: string) {
         const owed = line.ordered - line.handed;
         const qty = Math.floor((owed * Math.min(percents[product]!, type === 'sales' ? 100 : 130)) / 100);
         const value = worth(line.handed + qty, cents) - worth(line.handed, cents);
-        return {lineId, productId, line, owed, qty, value, rest: worth(owed - qty, cents)};
+        const rest = worth(line.ordered, cents) - worth(line.handed + qty, cents);
+        return {lineId, productId, line, owed, qty, value, rest};
       });
 
       moveClock(now + checkAfter);

@@ -13,7 +13,7 @@ import {Bell} from './Bell';
 export interface HeaderProps {
   title: string;
   subtitle?: string;
-  /** One `IconButton`. On the purple bar it needs `tone="onFill"`. */
+  /** One small button. On the purple bar it needs `tone="onFill"`. */
   headerRight?: ReactNode;
 }
 

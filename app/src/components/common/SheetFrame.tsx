@@ -50,7 +50,7 @@ export function SheetFrame({title, onClose, children, footer, fill, overlay}: Sh
           {fill ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
           )}

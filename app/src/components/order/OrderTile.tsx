@@ -6,6 +6,7 @@ import {common} from '../../i18n/common';
 import {useUser} from '../../store/session';
 import {useFormat} from '../../store/settings';
 import {Card, Column, CountBubble, Divider, Row, Text} from '../ui';
+import {AttemptsRemark} from './AttemptsRemark';
 import {StatusPill} from './StatusPill';
 
 interface OrderTileProps {
@@ -50,10 +51,11 @@ export function OrderTile({order, pill, children, ...card}: OrderTileProps) {
         </Text>
       </Row>
       {children}
+      {stageOf(order) && <AttemptsRemark count={order.failedAttempts} />}
       <Divider />
       {order.previewLines.map((line, index) => (
         <Row key={index}>
-          <CountBubble count={format.qty(line.qty)} />
+          <CountBubble count={format.qty(line.qty) + (line.outOf ? `/${format.qty(line.outOf)}` : '')} />
           <Text grow size="small" numberOfLines={1}>
             {line.name}
           </Text>
@@ -67,7 +69,7 @@ export function OrderTile({order, pill, children, ...card}: OrderTileProps) {
           <Text grow size="small" tone="muted">
             {moreLines > 0 ? t('moreLines', {count: moreLines}) : t('total')}
           </Text>
-          <Text weight="bold">{format.money(order.total)}</Text>
+          <Text weight="bold">{format.money(order.deliveredTotal ?? order.total)}</Text>
         </Row>
       )}
     </Card>

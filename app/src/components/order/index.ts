@@ -1,3 +1,4 @@
+export * from './AttemptsRemark';
 export * from './callPhone';
 export * from './OrderTile';
 export * from './StatusPill';

@@ -11,7 +11,7 @@ let chime: (() => void) | undefined;
 
 function newWork(message: NotifierMessage, role: Role): {title: string; orderId: string | null} | null {
   if (message.event === 'notification.created' && message.notification.kind === 'order_placed')
-    return message.notification;
+    return message.notification.read ? null : message.notification;
   if (message.event === 'order.status_changed' && message.status === 'assigned' && role === 'driver') {
     return {title: strings.t('newDelivery'), orderId: message.orderId};
   }

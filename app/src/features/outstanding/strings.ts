@@ -33,8 +33,6 @@ export const strings = defineStrings('outstanding', {
     progress: {customer: '{{arrived}} of {{ordered}} delivered', supplier: '{{arrived}} of {{ordered}} received'},
     waiting_one: 'Waiting {{count}} day',
     waiting_other: 'Waiting {{count}} days',
-    attempts_one: '{{count}} failed attempt',
-    attempts_other: '{{count}} failed attempts',
     stock: {
       enough: 'In stock now',
       some: 'Only {{qty}} in stock',
@@ -52,6 +50,8 @@ export const strings = defineStrings('outstanding', {
     },
     resolve: {
       question: 'What happens to the goods?',
+      returnedFor: 'Returned because',
+      worth: 'Value',
       reason: 'Reason',
       optionalReason: 'Reason (optional)',
       choice: {restock: 'Restock', write_off: 'Write off', reject: 'Reject'},
@@ -134,7 +134,6 @@ export const strings = defineStrings('outstanding', {
     shortfallNumber: 'Thiếu lần {{count}}',
     progress: {customer: 'Đã giao {{arrived}}/{{ordered}}', supplier: 'Đã nhận {{arrived}}/{{ordered}}'},
     waiting_other: 'Đã chờ {{count}} ngày',
-    attempts_other: '{{count}} lần không giao được',
     stock: {
       enough: 'Đã có hàng',
       some: 'Chỉ còn {{qty}}',
@@ -152,6 +151,8 @@ export const strings = defineStrings('outstanding', {
     },
     resolve: {
       question: 'Xử lý hàng thế nào?',
+      returnedFor: 'Lý do trả',
+      worth: 'Giá trị',
       reason: 'Lý do',
       optionalReason: 'Lý do (không bắt buộc)',
       choice: {restock: 'Nhập lại kho', write_off: 'Hủy hàng', reject: 'Từ chối'},

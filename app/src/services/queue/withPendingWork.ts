@@ -4,8 +4,10 @@ import {
   formatAmount,
   formatQty,
   max,
+  parseAmount,
   parsePrice,
   parseQty,
+  previewLines,
   reconcile,
   statusAfter,
   type Order,
@@ -39,7 +41,11 @@ function delivered(order: Order, {body}: EntryOf<'delivery'>, dueDate: string, c
     ...order,
     status: 'delivered',
     deliveredAt: body.signedAt,
-    invoicedTotal: formatAmount(invoiceTotal, currency),
+    deliveredTotal: formatAmount(invoiceTotal, currency),
+    previewLines: previewLines(
+      lines.map(({line, ...figures}) => ({...line, ...figures, amount: parseAmount(line.amount, currency)})),
+      currency,
+    ),
     hasShortfall: lines.some(line => line.qtyShort > 0n),
     lines: lines.map(({line, qtyDelivered, qtyShort}) => ({
       ...line,
@@ -67,7 +73,11 @@ function after(order: Order, entry: Entry, settings: Settings): Order {
     case 'start':
       return {...order, status: statusAfter(action, order)};
     case 'attempt':
-      return {...order, dueDate: nextDay > order.dueDate ? nextDay : order.dueDate};
+      return {
+        ...order,
+        failedAttempts: order.failedAttempts + 1,
+        dueDate: nextDay > order.dueDate ? nextDay : order.dueDate,
+      };
     case 'delivery':
       return delivered(order, entry, nextDay, settings.currency);
     case 'return':

@@ -70,6 +70,7 @@ async function createSettings(db: MigrationDb): Promise<void> {
     deliveryDays: [1, 2, 3, 4, 5, 6, 7],
     cutOffTime: null,
     paymentTermsDays: 30,
+    paymentDetails: '',
   };
   await sql`insert into settings values ('business', ${JSON.stringify(defaults)})`.execute(db);
 }

@@ -20,6 +20,7 @@ async function createProducts(db: MigrationDb): Promise<void> {
     .addColumn('categoryId', text, requiredReference('categories'))
     .addColumn('salePrice', integer, required)
     .addColumn('lowStockLevel', integer, required)
+    .addColumn('listed', integer, required)
     .addColumn('archivedAt', text)
     .addColumn('search', text, required)
     .execute();
@@ -27,7 +28,7 @@ async function createProducts(db: MigrationDb): Promise<void> {
   await db.schema
     .createIndex('products_by_category')
     .on('products')
-    .columns(['categoryId', 'search', 'id', 'archivedAt'])
+    .columns(['categoryId', 'search', 'id', 'archivedAt', 'listed'])
     .execute();
 
   await db.schema

@@ -1,7 +1,8 @@
-import {addDays, dayIn, sum} from '@wdm/domain';
+import {addDays, dayIn, formatAmount, sum} from '@wdm/domain';
 import type {Context} from '../../context';
 import {insertRows, newId, preparedRow, type Db, type Slots} from '../../db';
 import {fileDocument, readAddressee, toPricedLine, type DocumentOrder} from '../documents/filing';
+import {notify} from '../notifications/notify';
 import {changeBalance, insertCredit, settle} from './ledger';
 
 export interface BilledLine {
@@ -50,7 +51,7 @@ export async function issueInvoice(
 
   const balance = await changeBalance(db, order.partyId, {debt: total});
   const number = await nextNumber(db, NUMBER_PREFIXES.invoice);
-  const content = {kind: 'invoice', lines, dueDate} as const;
+  const content = {kind: 'invoice', lines, dueDate, paymentDetails: settings.paymentDetails} as const;
   const documentId = await fileDocument(ctx, {order, party, number, total, issuedAt, content});
   const id = newId();
   await insertRows(db, 'invoices', [
@@ -77,7 +78,8 @@ export async function issueCreditNote(
   {order, invoicedOrderId, ...input}: {order: DocumentOrder; invoicedOrderId: string; lines: readonly BilledLine[]},
 ): Promise<void> {
   const {db, now} = ctx;
-  const {lines, total} = bill(input.lines, ctx.settings.currency);
+  const {currency} = ctx.settings;
+  const {lines, total} = bill(input.lines, currency);
   const {party} = await readAddressee(db, order.partyId);
   const invoice = await db
     .selectFrom('invoices')
@@ -100,4 +102,6 @@ export async function issueCreditNote(
     createdBy: ctx.user.id,
   });
   await settle(db, balance, invoice?.id);
+  const params = {number, code: order.code, amount: formatAmount(total, currency), currency};
+  await notify(ctx, {to: {partyId: order.partyId}, kind: 'credit_issued', params, orderId: order.id});
 }

@@ -8,12 +8,13 @@ import type {CategoryRow} from './tables';
 
 type Request<Name extends keyof typeof catalogueRoutes> = RouteRequest<(typeof catalogueRoutes)[Name]>;
 
-async function readCategories(db: Db): Promise<Category[]> {
+async function readCategories(db: Db, listedOnly = false): Promise<Category[]> {
   const tree = await readCategoryTree(db);
   const counts = await db
     .selectFrom('products')
     .select(eb => ['categoryId', eb.fn.countAll<bigint>().as('count')])
     .where('archivedAt', 'is', null)
+    .$if(listedOnly, query => query.where('listed', '=', 1n))
     .groupBy('categoryId')
     .execute();
   const own = new Map(counts.map(row => [row.categoryId, Number(row.count)]));
@@ -35,7 +36,7 @@ async function getCategory(db: Db, id: string): Promise<Category> {
 }
 
 export async function listCategories({db, user}: Context, query: Request<'listCategories'>['query']) {
-  const all = await readCategories(db);
+  const all = await readCategories(db, user.role !== 'manager');
   const words = searchText(query.q ?? '').split(' ');
   const matching = all
     .slice(all.findIndex(category => category.id === query.cursor) + 1)

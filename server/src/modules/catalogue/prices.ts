@@ -17,6 +17,7 @@ export interface PricedProduct {
   unit: string;
   price: bigint | null;
   archived: boolean;
+  listed: boolean;
 }
 
 /** For each row of `products`: a customer's own price, or a supplier's price in effect on `day`. */
@@ -54,7 +55,11 @@ const withOwnPrices = prepared(
     }: Slots<{id: string; isCustomer: boolean; today: string; productIds: readonly string[]}>,
   ) =>
     selectProducts(db)
-      .select(['archivedAt', ownPriceOf({id, kind: isCustomer ? 'customer' : 'supplier'}, today).as('ownPrice')])
+      .select([
+        'archivedAt',
+        'listed',
+        ownPriceOf({id, kind: isCustomer ? 'customer' : 'supplier'}, today).as('ownPrice'),
+      ])
       .where('products.id', 'in', productIds),
 );
 
@@ -69,7 +74,14 @@ export async function pricedProducts(
   return new Map(
     rows.map(row => [
       row.id,
-      {sku: row.sku, name: row.name, unit: row.unit, price: priceFor(party, row), archived: row.archivedAt !== null},
+      {
+        sku: row.sku,
+        name: row.name,
+        unit: row.unit,
+        price: priceFor(party, row),
+        archived: row.archivedAt !== null,
+        listed: row.listed === 1n,
+      },
     ]),
   );
 }
@@ -77,7 +89,8 @@ export async function pricedProducts(
 export async function listCatalogue(ctx: Context, filter: ProductFilter): Promise<Page<CatalogueItem>> {
   const {query} = await matchingProducts(ctx.db, filter);
   const ownPrice = ownPriceOf({id: ctx.user.partyId ?? '', kind: 'customer'}, ctx.today);
-  return mapPage(await pageInOrder(query.select(ownPrice.as('ownPrice')), filter, BY_NAME), row => ({
+  const listed = query.where('products.listed', '=', 1n).select(ownPrice.as('ownPrice'));
+  return mapPage(await pageInOrder(listed, filter, BY_NAME), row => ({
     categoryId: row.categoryId,
     price: formatPrice(row.ownPrice ?? row.salePrice, ctx.settings.currency),
     ...productName(row),

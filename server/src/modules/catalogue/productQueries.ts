@@ -35,6 +35,7 @@ export const withStock = (query: ProductQuery) =>
 export const forManager = (query: ProductQuery) =>
   withStock(query).select(eb => [
     'lowStockLevel',
+    'listed',
     'products.archivedAt',
     eb
       .selectFrom('product_barcodes')
@@ -62,6 +63,7 @@ const toProduct = (row: ManagerRow, currency: string): Product => ({
   salePrice: formatPrice(row.salePrice, currency),
   stockOnHand: formatQty(row.onHand ?? 0n),
   lowStockLevel: formatQty(row.lowStockLevel),
+  listed: row.listed === 1n,
   archivedAt: row.archivedAt,
   ...productName(row),
 });

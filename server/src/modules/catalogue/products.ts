@@ -10,7 +10,15 @@ import type {ProductRow} from './tables';
 
 type ProductInput = z.infer<typeof productInput>;
 
-export const productColumns = ({sku, name, unit, categoryId, salePrice, lowStockLevel = '0'}: ProductInput) => ({
+export const productColumns = ({
+  sku,
+  name,
+  unit,
+  categoryId,
+  salePrice,
+  lowStockLevel = '0',
+  listed,
+}: ProductInput) => ({
   sku,
   skuKey: codeKey(sku),
   name,
@@ -18,6 +26,7 @@ export const productColumns = ({sku, name, unit, categoryId, salePrice, lowStock
   categoryId,
   salePrice: parsePrice(salePrice),
   lowStockLevel: parseQty(lowStockLevel),
+  listed: BigInt(listed ?? true),
   search: searchColumn(name, sku),
 });
 

@@ -17,6 +17,8 @@ export interface ProductRow {
   categoryId: string;
   salePrice: bigint;
   lowStockLevel: bigint;
+  /** 1 if customers can see and order it. */
+  listed: bigint;
   archivedAt: string | null;
   /** Name and SKU as searches compare them. Lists are in this order too. */
   search: string;

@@ -12,7 +12,7 @@ import {issueInvoice} from '../billing/issue';
 import {fileDeliveryNote} from '../documents/filing';
 import {notifyAbout} from '../orders/announce';
 import {changeOrder} from '../orders/changeOrder';
-import {saveLines} from '../orders/lines';
+import {saveLines, summariseLines} from '../orders/lines';
 import {getOrder} from '../orders/queries';
 import type {OrderLineRow, OrderRow} from '../orders/tables';
 import {moveStock} from '../stock/ledger';
@@ -71,6 +71,7 @@ export async function completeDelivery(
       deliveredDay: dayIn(at, ctx.settings.timeZone),
       deliveredTotal: invoiceTotal,
       shortLines: BigInt(short.length),
+      ...summariseLines(ctx, lines),
     },
     [{kind: 'status', userId: before.driverId ?? ctx.user.id, at: deliveredAt, lat: lat ?? null, lng: lng ?? null}],
   );

@@ -1,4 +1,11 @@
-import {formatQty, type Outstanding, type outstandingRoutes, type Page, type RouteRequest} from '@wdm/domain';
+import {
+  formatAmount,
+  formatQty,
+  type Outstanding,
+  type outstandingRoutes,
+  type Page,
+  type RouteRequest,
+} from '@wdm/domain';
 import {sql, type InferResult, type SqlBool} from 'kysely';
 import type {Context} from '../../context';
 import {pageById, toPage, type Db} from '../../db';
@@ -69,7 +76,7 @@ function followUpOf({
   };
 }
 
-async function toOutstanding(db: Db, rows: Row[]): Promise<Outstanding[]> {
+async function toOutstanding({db, settings}: Context, rows: Row[]): Promise<Outstanding[]> {
   const purchases = await nextPurchases(db, rows);
   return rows.map(row => ({
     id: row.id,
@@ -84,6 +91,7 @@ async function toOutstanding(db: Db, rows: Row[]): Promise<Outstanding[]> {
     name: row.name ?? '',
     unit: row.unit ?? '',
     qty: formatQty(row.qty),
+    amount: formatAmount(row.amount, settings.currency),
     qtyFirstOrdered: formatQty((row.qtyBefore ?? 0n) + (row.qtyOrdered ?? 0n)),
     reason: row.reason,
     shortfallNumber: Number(row.shortfallNumber),
@@ -99,8 +107,8 @@ async function toOutstanding(db: Db, rows: Row[]): Promise<Outstanding[]> {
   }));
 }
 
-export async function getOutstanding({db}: Context, id: string): Promise<Outstanding> {
-  const [item] = await toOutstanding(db, await outstandingQuery(db).where('item.id', '=', id).execute());
+export async function getOutstanding(ctx: Context, id: string): Promise<Outstanding> {
+  const [item] = await toOutstanding(ctx, await outstandingQuery(ctx.db).where('item.id', '=', id).execute());
   if (!item) throw new Error(`Outstanding ${id} is missing`);
   return item;
 }
@@ -143,7 +151,7 @@ export async function listOutstanding(ctx: Context, filter: Filter): Promise<Pag
   } else {
     page = await pageById(query, filter, 'item.id');
   }
-  return {...page, items: await toOutstanding(ctx.db, page.items)};
+  return {...page, items: await toOutstanding(ctx, page.items)};
 }
 
 export async function countOutstanding({db, today}: Context) {

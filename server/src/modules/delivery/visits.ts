@@ -36,6 +36,6 @@ export async function recordAttempt(ctx: Context, id: string, attempt: {at?: str
   // An early try must not bring forward a later date that was promised.
   const nextDay = dayAfterVisit(at, ctx.now, ctx.settings);
   const day = nextDay > order.dueDate ? nextDay : order.dueDate;
-  await notifyAbout(ctx, order, {managers: true}, 'attempt_failed', {day});
+  await notifyAbout(ctx, order, {managers: true}, 'attempt_failed', {day, reason: attempt.reason});
   return moveDueDate(ctx, order, day);
 }

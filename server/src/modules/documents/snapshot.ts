@@ -36,7 +36,7 @@ export interface DeliveryContent {
 }
 
 export type Content =
-  | {kind: 'invoice'; lines: PricedLine[]; dueDate: Day}
+  | {kind: 'invoice'; lines: PricedLine[]; dueDate: Day; paymentDetails: string}
   | {kind: 'credit_note'; lines: PricedLine[]; invoiceNumber: string | null}
   | ({kind: 'delivery_note'} & DeliveryContent)
   | ({kind: 'receipt_slip'} & SlipContent)

@@ -9,17 +9,19 @@ export interface Notice {
   kind: NotificationKind;
   params: Record<string, string | number>;
   orderId: string | null;
+  /** Whoever caused it knows already, so their copy counts as read. */
+  authorId?: string;
 }
 
 /** Stores one notification for each reader, and sends it to their open apps. */
 export async function notifyReaders(
   ctx: AnyContext,
   readers: readonly {id: string; locale: Locale}[],
-  {kind, params, orderId}: Omit<Notice, 'to'>,
+  {kind, params, orderId, authorId}: Omit<Notice, 'to'>,
 ): Promise<void> {
-  const shared = {kind, params: JSON.stringify(params), orderId, at: ctx.now.toISOString(), readAt: null};
+  const shared = {kind, params: JSON.stringify(params), orderId, at: ctx.now.toISOString()};
   const rows = readers.map(reader => {
-    const row = {id: newId(), userId: reader.id, ...shared};
+    const row = {id: newId(), userId: reader.id, readAt: reader.id === authorId ? shared.at : null, ...shared};
     ctx.emit({to: {userIds: [reader.id]}, event: 'notification.created', payload: {row, locale: reader.locale}});
     return row;
   });

@@ -1,10 +1,14 @@
 // Params: `status` is a key of the status names below, and `day` is YYYY-MM-DD. `context` picks a variant, as in i18next.
 export const en = {
-  order_placed: {title: 'New order {{code}}', body: 'An order was placed for {{party}}.'},
+  order_placed: {title: 'New order {{code}}', body: '{{party}}: due on {{day, day}}.'},
   status_changed: {title: '{{code}}: {{status, status}}', body: 'Order for {{party}}'},
   shortfall: {title: 'Shortfall on {{code}}', body: '{{party}}: the remainder is due on {{day, day}}.'},
-  attempt_failed: {title: 'Could not deliver {{code}}', body: '{{party}}: the next attempt is on {{day, day}}.'},
+  attempt_failed: {
+    title: 'Could not deliver {{code}}',
+    body: '{{party}}: the next attempt is on {{day, day}}. Reason: {{reason}}',
+  },
   return_created: {title: 'New return {{code}}', body: '{{party}} is returning goods.'},
+  credit_issued: {title: 'Credit note {{number}}', body: '{{amount, currency}} is credited to you for {{code}}.'},
   remainder_coming: {
     title: 'The rest of {{code}} is coming',
     body: '{{product}}: {{delivered, number}} of {{ordered, number}} delivered, {{remainder, number}} coming on {{day, day}}.',
@@ -20,11 +24,15 @@ export const en = {
 };
 
 export const vi: typeof en = {
-  order_placed: {title: 'Đơn hàng mới {{code}}', body: 'Đã đặt một đơn hàng cho {{party}}.'},
+  order_placed: {title: 'Đơn hàng mới {{code}}', body: '{{party}}: giao vào {{day, day}}.'},
   status_changed: {title: '{{code}}: {{status, status}}', body: 'Đơn hàng của {{party}}'},
   shortfall: {title: 'Đơn {{code}} giao thiếu', body: '{{party}}: phần còn lại sẽ giao vào {{day, day}}.'},
-  attempt_failed: {title: 'Không giao được đơn {{code}}', body: '{{party}}: sẽ giao lại vào {{day, day}}.'},
+  attempt_failed: {
+    title: 'Không giao được đơn {{code}}',
+    body: '{{party}}: sẽ giao lại vào {{day, day}}. Lý do: {{reason}}',
+  },
   return_created: {title: 'Đơn trả hàng mới {{code}}', body: '{{party}} trả lại hàng.'},
+  credit_issued: {title: 'Phiếu ghi có {{number}}', body: 'Bạn được giảm nợ {{amount, currency}} cho đơn {{code}}.'},
   remainder_coming: {
     title: 'Phần còn lại của đơn {{code}} sắp giao',
     body: '{{product}}: đã giao {{delivered, number}} trên {{ordered, number}}, còn {{remainder, number}} sẽ giao vào {{day, day}}.',

@@ -1,4 +1,4 @@
-import type {Locale, Notification} from '@wdm/domain';
+import {INTL_LOCALES, type Locale, type Notification} from '@wdm/domain';
 import {createInstance} from 'i18next';
 import {en, statusEn, statusVi, vi} from './strings';
 import type {NotificationTable} from './tables';
@@ -15,7 +15,12 @@ void i18n.init({
 });
 i18n.services.formatter?.add('status', (status: string, lng) => i18n.t(status, {lng, ns: 'status'}));
 i18n.services.formatter?.addCached('day', lng => {
-  const format = new Intl.DateTimeFormat(lng, {weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC'});
+  const format = new Intl.DateTimeFormat(INTL_LOCALES[lng as Locale], {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+    timeZone: 'UTC',
+  });
   return (day: string) => format.format(new Date(day));
 });
 

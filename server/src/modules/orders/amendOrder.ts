@@ -43,7 +43,7 @@ export async function amendOrder(ctx: Context, id: string, input: {lines: OrderL
 export async function moveDueDate(ctx: Context, before: OrderRow, dueDate: Day): Promise<OrderRow> {
   if (dueDate === before.dueDate) return before;
   const order = await changeOrder(ctx, before, {dueDate}, [{kind: 'date_changed', dueDate}]);
-  await notifyAbout(ctx, order, partyAndDriver(order), 'date_changed', {day: dueDate});
+  await notifyAbout(ctx, order, partyAndDriver(order), 'date_changed');
   return order;
 }
 

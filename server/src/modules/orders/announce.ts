@@ -18,8 +18,8 @@ export async function notifyAbout(
   params: Notice['params'] = {},
 ): Promise<void> {
   const readers = await readersAndParty(ctx.db, {to, partyId: order.partyId});
-  const party = readers[0]?.party ?? '';
-  await notifyReaders(ctx, readers, {kind, params: {code: order.code, party, ...params}, orderId: order.id});
+  const facts = {code: order.code, party: readers[0]?.party ?? '', day: order.dueDate, ...params};
+  await notifyReaders(ctx, readers, {kind, params: facts, orderId: order.id, authorId: ctx.user.id});
 }
 
 function readersOf(order: OrderRow, formerDriverId: string | null): Audience {

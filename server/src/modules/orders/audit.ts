@@ -1,4 +1,4 @@
-import {lineAmount, partAmount, stageOf} from '@wdm/domain';
+import {partAmount, stageOf} from '@wdm/domain';
 import {sql} from 'kysely';
 import type {Db} from '../../db';
 import {brokenRules, type AuditRules} from '../auditRules';
@@ -74,11 +74,8 @@ async function auditLines(db: Db): Promise<string[]> {
     for (const line of lines) {
       if (line.stage !== stageOf(line)) problems.add(`An order is on the wrong working list: ${line.code}`);
       if (line.type === 'return') continue;
-      const billed = partAmount(line.qtyBefore, line.qtyDelivered ?? 0n, line.unitPrice, currency);
-      if (
-        line.amount !== lineAmount(line.qtyOrdered, line.unitPrice, currency) ||
-        billed !== (line.deliveredAmount ?? 0n)
-      ) {
+      const worth = (qty: bigint) => partAmount(line.qtyBefore, qty, line.unitPrice, currency);
+      if (line.amount !== worth(line.qtyOrdered) || (line.deliveredAmount ?? 0n) !== worth(line.qtyDelivered ?? 0n)) {
         problems.add(`A line's amount is not its quantity times its price: ${line.code}`);
       }
     }

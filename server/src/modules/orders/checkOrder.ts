@@ -18,7 +18,7 @@ import {lockForStep} from './access';
 import {giveToDriver, isActiveDriver} from './assignOrder';
 import {changeOrder} from './changeOrder';
 import {releaseCreditHold} from './credit';
-import {liveLines, saveLines} from './lines';
+import {liveLines, saveLines, summariseLines} from './lines';
 import type {OrderLineRow, OrderRow} from './tables';
 
 type CheckInput = RouteRequest<typeof orderRoutes.checkOrder>['body'];
@@ -64,6 +64,7 @@ async function receive(ctx: Context, before: OrderRow, counted: CountedLine[], e
   }));
   const short = lines.filter(line => line.qtyDelivered < line.qtyOrdered);
   const order = await markChecked(ctx, before, lines, {
+    ...summariseLines(ctx, lines),
     deliveredTotal: sum(lines.map(line => line.deliveredAmount)),
     deliveredAt: ctx.now.toISOString(),
     deliveredDay: ctx.today,

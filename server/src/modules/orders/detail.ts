@@ -19,7 +19,6 @@ export const detailQuery = (db: Db) =>
     'orders.note',
     'orders.qrToken',
     'orders.signatureId',
-    'orders.deliveredTotal',
     'orders.plannedDriverId',
     'parties.address as partyAddress',
     'parties.phone as partyPhone',
@@ -101,8 +100,6 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
       lines: live.map(line => viewLine(line, row)),
       events: eventsOf(row.id),
       signature: signatures.find(signature => signature.id === row.signatureId) ?? null,
-      invoicedTotal:
-        row.type === 'sales' && row.deliveredTotal !== null ? formatAmount(row.deliveredTotal, currency) : null,
       linkedOrders: linksOf(row.id),
     });
     if (seesReceipts(ctx) && row.type !== 'return') {

@@ -1,4 +1,4 @@
-import {assertAmountFits, formatAmount, formatQty, lineAmount, sum, type OrderSummary} from '@wdm/domain';
+import {assertAmountFits, partAmount, previewLines, sum} from '@wdm/domain';
 import type {Context} from '../../context';
 import {insertRows, newId, prepared, type Db, type Slots} from '../../db';
 import type {OrderLineRow, OrderRow} from './tables';
@@ -17,7 +17,7 @@ export function newLine({settings}: Context, content: LineContent): LooseLine {
     qtyCounted: null,
     qtyDelivered: null,
     qtyBefore: 0n,
-    amount: lineAmount(content.qtyOrdered, content.unitPrice, settings.currency),
+    amount: partAmount(content.qtyBefore ?? 0n, content.qtyOrdered, content.unitPrice, settings.currency),
     deliveredAmount: null,
     reason: null,
     priceOverriddenAt: null,
@@ -54,13 +54,7 @@ export function summariseLines({settings: {currency}}: Context, lines: readonly 
   const live = lines.filter(isLive);
   const total = sum(live.map(line => line.amount));
   assertAmountFits(total, currency);
-  const preview: OrderSummary['previewLines'] = live.slice(0, 2).map(({name, unit, qtyOrdered, amount}) => ({
-    name,
-    unit,
-    qty: formatQty(qtyOrdered),
-    amount: formatAmount(amount, currency),
-  }));
-  return {total, lineCount: BigInt(live.length), previewLines: JSON.stringify(preview)};
+  return {total, lineCount: BigInt(live.length), previewLines: JSON.stringify(previewLines(live, currency))};
 }
 
 export const placeLines = (lines: readonly LooseLine[], orderId: string, pending: OrderLineRow['pending']) =>

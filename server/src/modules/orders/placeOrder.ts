@@ -83,13 +83,21 @@ export async function editDraft(ctx: Context, id: string, input: OrderContentInp
   return rewriteDraft(ctx, await lockForStep(ctx, id, 'edit', input.revision), input);
 }
 
-export async function placeDraft(ctx: Context, id: string, revision?: number): Promise<OrderRow> {
+export async function placeDraft(
+  ctx: Context,
+  id: string,
+  {revision, expectDraftPrices}: {revision?: number; expectDraftPrices?: boolean},
+): Promise<OrderRow> {
   const draft = await lockForStep(ctx, id, 'place', revision);
-  const lines = (await liveLines(ctx.db, id)).map(line => ({
-    productId: line.productId,
-    qty: formatQty(line.qtyOrdered),
-    unitPrice: line.priceOverriddenAt === null ? undefined : formatPrice(line.unitPrice, ctx.settings.currency),
-  }));
+  const lines = (await liveLines(ctx.db, id)).map(line => {
+    const price = formatPrice(line.unitPrice, ctx.settings.currency);
+    return {
+      productId: line.productId,
+      qty: formatQty(line.qtyOrdered),
+      unitPrice: line.priceOverriddenAt === null ? undefined : price,
+      expectedPrice: expectDraftPrices ? price : undefined,
+    };
+  });
   const wished = draft.promisedDate;
   const dueDate = wished !== null && dueDateProblem(ctx, wished) === null ? wished : undefined;
   return rewriteDraft(ctx, draft, {lines, note: draft.note, dueDate});

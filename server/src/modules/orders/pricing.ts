@@ -32,7 +32,8 @@ export async function priceLines(
     const product = products.get(productId);
     if (!product) throw new DomainError('unknown_product');
     const {sku, name, unit} = product;
-    if (product.archived && !frozenPrices.has(productId)) throw new DomainError('product_unavailable', {product: name});
+    const withheld = product.archived || (!product.listed && ctx.user.role !== 'manager');
+    if (withheld && !frozenPrices.has(productId)) throw new DomainError('product_unavailable', {product: name});
     if (override !== undefined && ctx.user.role !== 'manager') throw new DomainError('forbidden');
 
     const usualPrice = frozenPrices.get(productId) ?? product.price;

@@ -11,7 +11,7 @@ export const summaryQuery = (db: Db) =>
     .leftJoin('users', 'users.id', 'orders.driverId')
     .leftJoin('orders as parent', 'parent.id', 'orders.parentOrderId')
     .select(['orders.id', 'orders.dueDate', 'orders.total', 'orders.shortLines'])
-    .select(['orders.discrepancyTotal', 'orders.creditHeldAt'])
+    .select(['orders.deliveredTotal', 'orders.discrepancyTotal', 'orders.creditHeldAt'])
     .select(({ref}) =>
       asJsonText(db, {
         id: ref('orders.id'),
@@ -33,6 +33,7 @@ export const summaryQuery = (db: Db) =>
         parentOrderId: ref('orders.parentOrderId'),
         parentOrderCode: ref('parent.code'),
         lineCount: ref('orders.lineCount').$castTo<number>(),
+        failedAttempts: ref('orders.failedAttempts').$castTo<number>(),
         previewLines: storedJson<OrderSummary['previewLines']>(db, ref('orders.previewLines')),
       }).as('shownAsStored'),
     );
@@ -43,11 +44,12 @@ export const seesReceipts = ({user}: Context): boolean => user.role === 'manager
 
 export function toSummary(ctx: Context, row: SummaryRow): JsonText<OrderSummary> {
   const {currency} = ctx.settings;
-  const discrepancyTotal = row.discrepancyTotal === null ? null : formatAmount(row.discrepancyTotal, currency);
+  const ifAny = (amount: bigint | null) => (amount === null ? null : formatAmount(amount, currency));
   return withFields(row.shownAsStored, {
     total: formatAmount(row.total, currency),
+    deliveredTotal: ifAny(row.deliveredTotal),
     hasShortfall: row.shortLines > 0n,
-    discrepancyTotal: seesReceipts(ctx) ? discrepancyTotal : undefined,
+    discrepancyTotal: seesReceipts(ctx) ? ifAny(row.discrepancyTotal) : undefined,
     overCreditLimit: ctx.user.role === 'manager' ? row.creditHeldAt !== null : undefined,
   });
 }

@@ -3,6 +3,7 @@ import {Sheet, toast} from '../../../components/common';
 import {TextField, useForm} from '../../../components/form';
 import {Button, Chips, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {showTab} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {useRecordWork} from '../../sync/useRecordWork';
 import {strings} from '../strings';
@@ -22,6 +23,7 @@ export function AttemptSheet({order, onClose}: {order: Order; onClose: () => voi
       if (!(await record(order, {kind: 'attempt', body: {reason, at: new Date().toISOString()}}))) return;
       toast.success(t('attempt.moved', {code: order.code, day}));
       onClose();
+      showTab('Deliveries');
     },
   });
   const reason = form.field('reason');

@@ -22,14 +22,14 @@ export function Outcome({lines, qtyOf, remainderDay}: OutcomeProps) {
   return <Remark icon="update" tone="warning" text={t(key, {count, day: format.day(remainderDay)})} />;
 }
 
-export function DeliveredOutcome({order: {lines, invoicedTotal}, strong}: {order: Order; strong?: boolean}) {
+export function DeliveredOutcome({order: {lines, deliveredTotal}, strong}: {order: Order; strong?: boolean}) {
   const t = useStrings(strings);
   const format = useFormat();
   const coming = lines.find(line => line.remainder?.state === 'coming')?.remainder;
   return (
     <>
       <Outcome lines={lines} qtyOf={line => line.qtyDelivered ?? '0'} remainderDay={coming?.dueDate ?? null} />
-      <ValueRow strong={strong} label={t('invoiced')} value={format.money(invoicedTotal ?? '0')} />
+      <ValueRow strong={strong} label={t('invoiced')} value={format.money(deliveredTotal ?? '0')} />
     </>
   );
 }

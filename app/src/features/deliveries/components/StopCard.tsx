@@ -1,5 +1,5 @@
 import {isFollowUp, isLate, stageOf, type Order} from '@wdm/domain';
-import {callPhone, StatusPill} from '../../../components/order';
+import {AttemptsRemark, callPhone, StatusPill} from '../../../components/order';
 import {Button, Card, Divider, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
@@ -46,6 +46,7 @@ export function StopCard({order}: {order: Order}) {
         <Remark icon="update" tone="muted" text={words('remainderOf', {code: order.parentOrderCode})} />
       )}
       {sameStop > 0 && <Remark icon="layers" tone="actionText" text={t('sameStop', {count: sameStop})} />}
+      {stageOf(order) && <AttemptsRemark count={order.failedAttempts} />}
       <SyncRemark order={order} />
       {phone ? (
         <Button variant="outline" icon="call" label={t('call', {phone})} onPress={() => callPhone(phone)} />

@@ -24,7 +24,7 @@ function Actions({order}: {order: Order}) {
   const navigation = useAppNavigation();
   const [attempting, setAttempting] = useState(false);
   const finished = finishedReason(order);
-  const total = order.deliveredAt ? (order.invoicedTotal ?? '0') : order.total;
+  const total = order.deliveredAt ? (order.deliveredTotal ?? '0') : order.total;
   const takeReturn = () => navigation.navigate('ReturnForm', {orderId: order.id});
   return (
     <>

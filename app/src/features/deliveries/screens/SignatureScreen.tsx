@@ -17,6 +17,7 @@ import {subtitleOf} from '../components/OrderScreen';
 import {Outcome} from '../components/Outcome';
 import {shortOf} from '../components/ReconcileRow';
 import {NO_SIGNATURE, SignatureFields, signatureFormSchema} from '../components/SignatureFields';
+import {SignedGoodsButton} from '../components/SignedGoodsButton';
 import {correctableDelivery, proposedCount, useAgreedDelivery, type Counts} from '../reconcileDraft';
 import {strings} from '../strings';
 import {useNextDeliveryDay} from '../useNextDeliveryDay';
@@ -61,7 +62,11 @@ function SignatureForm({order, counts}: {order: Order; counts: Counts}) {
   const remainderDay = useNextDeliveryDay();
   const footer = <Button large icon="check" label={t('submit')} busy={form.isSubmitting} onPress={form.submit} />;
   return (
-    <Screen title={t('signature')} subtitle={subtitleOf(order)} footer={footer}>
+    <Screen
+      title={t('signature')}
+      subtitle={subtitleOf(order)}
+      headerRight={<SignedGoodsButton lines={order.lines} qtyOf={qtyOf} />}
+      footer={footer}>
       {/* The summary comes last: with large text or a keyboard it gives way, and the pad does not. */}
       <Column grow gap="sm" justify="space-between" style={styles.still}>
         <SignatureFields name={form.field('signerName')} image={form.field('image')} />

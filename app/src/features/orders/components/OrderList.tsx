@@ -6,6 +6,7 @@ import {OrderTile} from '../../../components/order';
 import {Button, Column} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
+import {SetUpSteps} from '../../settings/components/SetUpSteps';
 import type {Direction, OrderFilter} from '../orderFilters';
 import {strings} from '../strings';
 import {DriverSheet} from './DriverSheet';
@@ -57,6 +58,7 @@ export function OrderList({type, filter, orders, empty}: OrderListProps) {
       onChange={all => tick(all ? selectable.map(order => order.id) : [])}
     />
   );
+  const setUp = filter === 'all' && orders.items?.length === 0 ? <SetUpSteps /> : null;
   const floatingAction =
     selected.length > 0
       ? ({
@@ -71,7 +73,7 @@ export function OrderList({type, filter, orders, empty}: OrderListProps) {
       <PagedList
         source={orders}
         empty={empty}
-        header={selectable.length > 1 ? selectAll : null}
+        header={selectable.length > 1 ? selectAll : setUp}
         renderItem={order => (
           <OrderTile
             order={order}

@@ -8,6 +8,7 @@ import {ActionSheet} from '../components/ActionSheet';
 import {DriverSheet} from '../components/DriverSheet';
 import {DueDateSheet} from '../components/DueDateSheet';
 import {SignatureView} from '../components/SignatureView';
+import {CreditBanner} from './CreditBanner';
 import {LinkedOrders} from './LinkedOrders';
 import {OrderFacts} from './OrderFacts';
 import {OrderLines} from './OrderLines';
@@ -49,7 +50,7 @@ export function OrderDetail({order, onRefresh, onOpenOrder}: OrderDetailProps) {
 
   return (
     <ScreenBody scroll onRefresh={onRefresh} footer={footer}>
-      {isOpen && order.overCreditLimit && <Banner kind="danger" icon="credit-card-off" text={t('overLimit')} />}
+      {isOpen && order.overCreditLimit && <CreditBanner partyId={order.partyId} />}
       {isOpen && order.shortOfStock && <Banner kind="warning" text={t('shortOfStock')} />}
       <OrderFacts order={order} onChange={setSheet} />
       <OrderLines order={order} />

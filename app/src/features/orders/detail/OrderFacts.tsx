@@ -5,7 +5,7 @@ import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
 import {useApiQuery} from '../../../services/queries';
 import {useUser} from '../../../store/session';
-import {useFormat} from '../../../store/settings';
+import {useFormat, useSettings} from '../../../store/settings';
 import {useIsDesk} from '../../../theme';
 import {strings} from './strings';
 import type {OrderSheet} from './useOrderActions';
@@ -15,6 +15,7 @@ export function OrderFacts({order, onChange}: {order: Order; onChange: (sheet: O
   const tc = useStrings(common);
   const format = useFormat();
   const {role} = useUser();
+  const business = useSettings();
   // On a phone the header has the code.
   const isDesk = useIsDesk();
   const isOpen = stageOf(order) !== null;
@@ -41,15 +42,19 @@ export function OrderFacts({order, onChange}: {order: Order; onChange: (sheet: O
         <StatusPill order={order} />
       </Row>
       <Column gap="none">
-        <ListRow
-          icon={order.type === 'purchase' ? 'factory' : 'storefront'}
-          title={order.partyName}
-          subtitle={[order.partyAddress, phone].filter(Boolean).join('\n')}
-          {...(phone && {
-            trailing: <Icon name="call" size={20} tone="actionText" />,
-            onPress: () => callPhone(phone),
-          })}
-        />
+        {role === 'supplier' ? (
+          <ListRow icon="warehouse" title={t('deliverTo', {name: business.name})} subtitle={business.address} />
+        ) : (
+          <ListRow
+            icon={order.type === 'purchase' ? 'factory' : 'storefront'}
+            title={order.partyName}
+            subtitle={[order.partyAddress, phone].filter(Boolean).join('\n')}
+            {...(phone && {
+              trailing: <Icon name="call" size={20} tone="actionText" />,
+              onPress: () => callPhone(phone),
+            })}
+          />
+        )}
         {order.type !== 'return' && (
           <ListRow
             icon="event"

@@ -17,7 +17,7 @@ export function OrderLines({order}: {order: Order}) {
   const tc = useStrings(common);
   const format = useFormat();
   const [showingAll, setShowingAll] = useState(false);
-  const {lines, removedLines = [], discrepancyTotal, invoicedTotal} = order;
+  const {lines, removedLines = [], discrepancyTotal, deliveredTotal} = order;
   const title = t('lines', {count: lines.length});
   const row = (line: OrderLine) => <LineRow order={order} line={line} />;
   const shortFirst = [...lines.filter(line => line.remainder), ...lines.filter(line => !line.remainder)];
@@ -44,11 +44,17 @@ export function OrderLines({order}: {order: Order}) {
         <ValueRow label={t('discrepancyTotal')} value={format.money(discrepancyTotal)} tone="warning" />
       ) : null}
       <ValueRow
-        strong={!invoicedTotal}
-        label={invoicedTotal ? t('orderedTotal') : tc('total')}
+        strong={!deliveredTotal}
+        label={deliveredTotal ? t('orderedTotal') : tc('total')}
         value={format.money(order.total)}
       />
-      {invoicedTotal ? <ValueRow strong label={t('invoiced')} value={format.money(invoicedTotal)} /> : null}
+      {deliveredTotal ? (
+        <ValueRow
+          strong
+          label={t(order.type === 'sales' ? 'invoiced' : 'receivedTotal')}
+          value={format.money(deliveredTotal)}
+        />
+      ) : null}
       <Sheet fill visible={showingAll} title={title} onClose={() => setShowingAll(false)}>
         <PagedList look="rows" source={{items: lines}} renderItem={row} empty={{icon: 'list', title}} />
       </Sheet>

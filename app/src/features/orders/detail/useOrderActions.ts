@@ -1,6 +1,7 @@
 import {isFollowUp, type Order} from '@wdm/domain';
 import {confirm, toast} from '../../../components/common';
 import {useStrings} from '../../../i18n';
+import {errorText} from '../../../i18n/errorText';
 import {showTab, useAppNavigation} from '../../../navigation/routes';
 import {apiQuery, useApiMutation} from '../../../services/queries';
 import {queryClient} from '../../../services/queryClient';
@@ -28,7 +29,16 @@ export function useOrderActions(order: Order, openSheet: (sheet: OrderSheet) => 
       toast.success(t(`done.${done}`, {code}));
     },
   });
-  const place = useApiMutation('placeDraft', announce('placed'));
+  const openForm = (mode: 'edit' | 'amend' | 'repeat') => () =>
+    role === 'customer' ? openInCart(order) : navigation.push('OrderForm', {orderId, mode});
+  const place = useApiMutation('placeDraft', {
+    ...announce('placed'),
+    onError: error => {
+      toast.error(errorText(error));
+      // The draft's form shows today's prices.
+      if (error.code === 'price_changed') openForm('edit')();
+    },
+  });
   const cancel = useApiMutation('cancelOrder', announce('cancelled'));
   const acknowledge = useApiMutation('acknowledgeOrder', announce('acknowledged'));
 
@@ -43,11 +53,8 @@ export function useOrderActions(order: Order, openSheet: (sheet: OrderSheet) => 
     if (confirmed) cancel.mutate(step);
   }
 
-  const openForm = (mode: 'edit' | 'amend' | 'repeat') => () =>
-    role === 'customer' ? openInCart(order) : navigation.push('OrderForm', {orderId, mode});
-
   const actions: Record<ActionName, Omit<SheetAction, 'label'>> = {
-    place: {icon: 'send', onPress: () => place.mutate(step)},
+    place: {icon: 'send', onPress: () => place.mutate({...step, body: {revision, expectDraftPrices: true}})},
     approveCredit: {
       icon: 'credit-score',
       onPress: () => acknowledge.mutate({...step, body: {revision, approveOverLimit: true}}),

@@ -30,6 +30,7 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
     },
     onError: (error: ApiError) => {
       showError(error);
+      if (error.code === 'date_in_past') form.setFieldError('dueDate', errorText(error));
       if (error.code === 'price_changed') reprice(form.values.partyId).catch(showError);
     },
   };

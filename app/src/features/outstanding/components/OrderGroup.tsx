@@ -1,6 +1,6 @@
 import {dayIn, daysBetween, parseQty, type Outstanding} from '@wdm/domain';
 import {StyleSheet} from 'react-native';
-import {statusKey} from '../../../components/order';
+import {AttemptsRemark, statusKey} from '../../../components/order';
 import {Button, Column, IconButton, Pill, Remark, Row, Text, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
@@ -39,7 +39,7 @@ export function OrderGroup({rows, onResolve, onSheet}: OrderGroupProps) {
     !row.resolved && (
       <Button
         grow={alone}
-        variant={alone ? 'outline' : 'plain'}
+        variant="outline"
         label={t('resolved')}
         aria-label={`${t('resolved')}: ${row.name}`}
         onPress={() => onResolve(row)}
@@ -65,9 +65,7 @@ export function OrderGroup({rows, onResolve, onSheet}: OrderGroupProps) {
       {rows.map(row => (
         <OutstandingRow key={row.id} row={row} trailing={!alone && resolveButton(row)} />
       ))}
-      {followUp && followUp.failedAttempts > 0 && (
-        <Remark icon="report" tone="danger" text={t('attempts', {count: followUp.failedAttempts})} />
-      )}
+      {followUp && <AttemptsRemark count={followUp.failedAttempts} />}
       {!first.resolved && (alone || next) && (
         <Row align="stretch">
           {alone && resolveButton(first)}

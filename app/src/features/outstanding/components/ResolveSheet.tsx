@@ -1,7 +1,7 @@
 import {reasonField, routes, type Outstanding} from '@wdm/domain';
 import {Sheet, toast} from '../../../components/common';
 import {Field, TextField, useForm} from '../../../components/form';
-import {Button, Chips, Text} from '../../../components/ui';
+import {Button, Chips, Text, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
@@ -40,6 +40,8 @@ export function ResolveSheet({row, onClose}: {row: Outstanding; onClose: () => v
       dirty={reason !== ''}
       onClose={onClose}
       footer={<Button large label={t(`resolve.confirm.${outcome}`)} busy={form.isSubmitting} onPress={form.submit} />}>
+      {isReturn && row.reason ? <ValueRow label={t('resolve.returnedFor')} value={row.reason} /> : null}
+      <ValueRow label={t('resolve.worth')} value={format.money(row.amount)} />
       {isReturn && (
         <Field label={t('resolve.question')}>
           <Chips

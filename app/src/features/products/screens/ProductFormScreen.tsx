@@ -1,6 +1,6 @@
 import {PRICE_DECIMALS, productInput, type ProductDetail} from '@wdm/domain';
 import {Screen} from '../../../components/common';
-import {NumberField, TextField, useLeaveGuard} from '../../../components/form';
+import {CheckField, NumberField, TextField, useLeaveGuard} from '../../../components/form';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useApiMutation, useApiQuery} from '../../../services/queries';
@@ -41,6 +41,7 @@ function ProductForm({product, barcode}: {product?: ProductDetail; barcode: stri
       unit: product?.unit ?? '',
       salePrice: product?.salePrice ?? '',
       lowStockLevel: product && product.lowStockLevel !== '0' ? product.lowStockLevel : '',
+      listed: product?.listed ?? true,
       barcode,
     },
     toInput: values => ({...values, lowStockLevel: values.lowStockLevel || '0'}),
@@ -78,6 +79,7 @@ function ProductForm({product, barcode}: {product?: ProductDetail; barcode: stri
         suffix={form.values.unit}
         {...form.field('lowStockLevel')}
       />
+      <CheckField label={t('listed')} {...form.field('listed')} />
       {product ? (
         <>
           <BarcodesCard product={product} />

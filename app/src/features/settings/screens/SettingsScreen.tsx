@@ -101,6 +101,12 @@ export function SettingsScreen() {
         decimals={0}
         {...form.field('paymentTermsDays')}
       />
+      <TextField
+        label={t('paymentDetails')}
+        hint={t('paymentDetailsHint')}
+        multiline
+        {...form.field('paymentDetails')}
+      />
     </Screen>
   );
 }

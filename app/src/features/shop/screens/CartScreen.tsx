@@ -45,7 +45,6 @@ export function CartScreen() {
         value={cart.note}
         onChange={note => changeCart({note})}
       />
-      <Remark icon="local-shipping" tone="muted" text={t('delivery', {day: format.relativeDay(dueDate)})} />
       <Row align="stretch">
         <Button
           grow
@@ -60,6 +59,7 @@ export function CartScreen() {
   );
   const footer = (
     <>
+      <Remark icon="local-shipping" tone="muted" text={t('delivery', {day: format.relativeDay(dueDate)})} />
       <ValueRow strong label={tc('total')} value={format.money(total)} />
       <Button large icon="send" label={t('place')} disabled={blocked} busy={busy} onPress={() => checkOut(false)} />
     </>

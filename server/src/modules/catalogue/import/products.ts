@@ -97,7 +97,7 @@ async function rowPlanner({db, settings}: AnyContext, cells: CellChecker<Name>) 
     const product = {
       id: before?.id ?? newId(),
       archivedAt: before?.archivedAt ?? null,
-      ...productColumns({sku, name, categoryId, unit, salePrice, lowStockLevel}),
+      ...productColumns({sku, name, categoryId, unit, salePrice, lowStockLevel, listed: before?.listed !== 0n}),
     };
     const owner = codes.otherOwner(sku, product);
     if (owner) return cells.refuse(row, 'sku', `Already a barcode of the product ${owner.sku}`);

@@ -1,4 +1,4 @@
-import {currencyDecimals, PRICE_DECIMALS, QTY_DECIMALS, type Day, type Locale} from '@wdm/domain';
+import {currencyDecimals, INTL_LOCALES, PRICE_DECIMALS, QTY_DECIMALS, type Day, type Locale} from '@wdm/domain';
 
 const DAY_STYLES: Record<Locale, Intl.DateTimeFormatOptions> = {
   en: {day: 'numeric', month: 'short', year: 'numeric'},
@@ -12,8 +12,13 @@ export function paperFormats(locale: Locale, {currency, timeZone}: {currency: st
     const format = new Intl.NumberFormat(locale, options);
     return (decimal: string) => format.format(decimal as Intl.StringNumericLiteral);
   };
-  const days = new Intl.DateTimeFormat(locale, {...DAY_STYLES[locale], timeZone: 'UTC'});
-  const times = new Intl.DateTimeFormat(locale, {...DAY_STYLES[locale], hour: 'numeric', minute: '2-digit', timeZone});
+  const days = new Intl.DateTimeFormat(INTL_LOCALES[locale], {...DAY_STYLES[locale], timeZone: 'UTC'});
+  const times = new Intl.DateTimeFormat(INTL_LOCALES[locale], {
+    ...DAY_STYLES[locale],
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone,
+  });
   return {
     qty: numbers({maximumFractionDigits: QTY_DECIMALS}),
     price: numbers({minimumFractionDigits: decimals, maximumFractionDigits: PRICE_DECIMALS}),

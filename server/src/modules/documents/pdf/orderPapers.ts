@@ -80,7 +80,8 @@ function bodyOf(sheet: Sheet, signatureImage?: Buffer): Body {
         {label: t('order'), value: orderCode},
         {label: t('paymentDue'), value: format.day(content.dueDate)},
       ];
-      return {facts, ...priced(sheet, content.lines, 'total')};
+      const notes = [{label: t('howToPay'), value: content.paymentDetails}];
+      return {facts, notes, ...priced(sheet, content.lines, 'total')};
     }
     case 'credit_note': {
       const facts = [{label: t('return'), value: orderCode}];
