@@ -4,8 +4,8 @@ import type {Db} from './db';
 
 const DAY_MS = 86_400_000;
 /** Far longer than a phone stays offline with a request whose answer it never got. */
-const KEY_DAYS = 180;
-const READ_NOTIFICATION_DAYS = 90;
+export const KEY_DAYS = 180;
+export const READ_NOTIFICATION_DAYS = 90;
 const BATCH_ROWS = 1000;
 
 /** Small steps with a pause between them leave the write lock free for drivers. */

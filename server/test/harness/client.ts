@@ -10,7 +10,7 @@ import {
 type Extras = {image?: Uint8Array; idempotencyKey?: string};
 type Args<Name extends RouteName> = [input?: Partial<RouteInput<Routes[Name]>> & Extras];
 type Answer<Name extends RouteName> = Routes[Name]['response'] extends 'file' ? Buffer : RouteResponse<Routes[Name]>;
-type Parts = Extras & {params?: object; query?: object; body?: unknown};
+export type Parts = Extras & {params?: object; query?: object; body?: unknown};
 
 /** One method for each route. It gives the answer, or rejects with an `ApiError`. */
 export type Api = {[Name in RouteName]: (...args: Args<Name>) => Promise<Answer<Name>>};
@@ -41,15 +41,15 @@ function multipartBody({body, image}: Parts): FormData {
   return form;
 }
 
-/** Sends one request and gives the response, whatever its status. */
-export function send(baseUrl: string, token: string | null, route: RouteDefinition, parts: Parts = {}) {
+export function buildRequest(baseUrl: string, token: string | null, route: RouteDefinition, parts: Parts = {}) {
   const params = new Map(definedEntries(parts.params));
   const url = new URL(
     baseUrl + route.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(String(params.get(name)))),
   );
   for (const [name, value] of definedEntries(parts.query)) url.searchParams.set(name, String(value));
   const isJson = !route.multipart && parts.body !== undefined;
-  return fetch(url, {
+  return {
+    url,
     method: route.method,
     headers: {
       ...(token && {authorization: `Bearer ${token}`}),
@@ -57,7 +57,13 @@ export function send(baseUrl: string, token: string | null, route: RouteDefiniti
       ...(parts.idempotencyKey && {'idempotency-key': parts.idempotencyKey}),
     },
     body: route.multipart ? multipartBody(parts) : JSON.stringify(parts.body),
-  });
+  };
+}
+
+/** Sends one request and gives the response, whatever its status. */
+export function send(...request: Parameters<typeof buildRequest>): Promise<Response> {
+  const {url, ...options} = buildRequest(...request);
+  return fetch(url, options);
 }
 
 export function createApi(baseUrl: string, token: string | null): Api {
