@@ -26,13 +26,15 @@ const project = platform => ({
     '/node_modules/@react-native/babel-preset/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['./test/nativeModules.js'],
-  // The Node build, because the app talks to a real server and Jest has no XMLHttpRequest.
-  moduleNameMapper: {'^axios$': require.resolve('axios')},
+  setupFilesAfterEnv: ['./test/phone/setUp.ts', './test/eachTest.ts'],
+  // Like Metro, leaves out socket.io's transports for Node.
+  moduleNameMapper: {'^(\\..+)\\.node\\.js$': '$1.js'},
 });
 
 module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: './test/startServer.js',
+  // On two cores Jest would otherwise use one.
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -28,7 +28,9 @@ async function download<Name extends FileRouteName>(route: Name, input: ApiInput
   const name = FILE_NAME.exec(String(headers['content-disposition']))?.[1];
   // A hotspot's sign-in page also answers 200.
   if (!name) throw new ApiError('unexpected', 200, 'The answer is not a file');
-  await saveAndShare({name, mimeType: String(headers['content-type']), bytes: data});
+  // Android finds no spreadsheet app for a type that carries a charset.
+  const mimeType = String(headers['content-type']).replace(/;.*/, '');
+  await saveAndShare({name, mimeType, bytes: data});
 }
 
 /** Fetches a file when `mutate` is called, saves it, and opens the share sheet. */

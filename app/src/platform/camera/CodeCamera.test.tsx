@@ -1,6 +1,8 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {act, render, renderHook, screen, waitFor} from '@testing-library/react-native';
 import {CameraView} from 'expo-camera';
+import {cameraPermission} from '../../../test/phone';
 import {CodeCamera} from './CodeCamera';
+import {useCameraAccess} from './useCameraAccess';
 
 const CODE = '884912129741';
 
@@ -48,4 +50,10 @@ test("Android's raw text is taken, since it keeps the separators of a GS1 label"
   const onCode = openCamera();
   see({data: `0100${CODE}10A304`, raw: `0100${CODE}10A\u001d304`});
   expect(onCode.mock.calls).toEqual([[`0100${CODE}10A\u001d304`]]);
+});
+
+test('a camera that was allowed for one time only is asked for again', async () => {
+  cameraPermission.lapse();
+  const {result} = renderHook(useCameraAccess);
+  await waitFor(() => expect(result.current.access).toBe('granted'));
 });

@@ -1,0 +1,3 @@
+export const player = {seekTo: async () => {}, play: jest.fn()};
+
+export const audio = {createAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => {})};

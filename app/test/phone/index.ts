@@ -1,0 +1,11 @@
+export {moveAppTo} from './appState';
+export {audio, player} from './audio';
+export {INSETS, setKeyboardHeight, WINDOW} from './display';
+export {disk, savedDocument, sharedFiles} from './files';
+export {location, PLACE} from './location';
+export {pressAndroidBack} from './Modal';
+export {cameraPermission, locationPermission} from './permissions';
+export {keychain, secureStore} from './secureStore';
+export {netInfo, setSignal} from './signal';
+export {cutSockets} from './webSocket';
+export {padPage} from './WebView';
