@@ -10,21 +10,17 @@ const TRANSPILED = [
   'gifted-charts',
 ];
 
+// No worklet runs in these tests, and they are slow to compile.
+const BABEL_PRESET = ['babel-preset-expo', {worklets: false, reanimated: false}];
+
 const project = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['src', 'test'],
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {presets: ['babel-preset-expo'], caller: {name: 'metro', bundler: 'metro', platform}},
-    ],
+    '\\.[jt]sx?$': ['babel-jest', {presets: [BABEL_PRESET], caller: {name: 'metro', bundler: 'metro', platform}}],
   },
-  transformIgnorePatterns: [
-    `/node_modules/(?!${TRANSPILED.join('|')})`,
-    '/node_modules/react-native-reanimated/plugin/',
-    '/node_modules/@react-native/babel-preset/',
-  ],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED.join('|')})`, '/node_modules/@react-native/babel-preset/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/phone/setUp.ts', './test/eachTest.ts'],
   // Like Metro, leaves out socket.io's transports for Node.
