@@ -50,7 +50,7 @@ export const strings = defineStrings('outstanding', {
     },
     resolve: {
       question: 'What happens to the goods?',
-      returnedFor: 'Returned because',
+      returnedFor: 'Returned because: {{reason}}',
       worth: 'Value',
       reason: 'Reason',
       optionalReason: 'Reason (optional)',
@@ -151,7 +151,7 @@ export const strings = defineStrings('outstanding', {
     },
     resolve: {
       question: 'Xử lý hàng thế nào?',
-      returnedFor: 'Lý do trả',
+      returnedFor: 'Lý do trả: {{reason}}',
       worth: 'Giá trị',
       reason: 'Lý do',
       optionalReason: 'Lý do (không bắt buộc)',

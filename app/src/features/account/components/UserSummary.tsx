@@ -19,7 +19,7 @@ export function UserSummary() {
   return (
     <Row gap="md">
       <View aria-hidden style={useStyles().avatar}>
-        <Text size="title" weight="bold" tone="onFill" allowFontScaling={false}>
+        <Text size="title" weight="bold" tone="onFill" maxFontSizeMultiplier={1}>
           {initialsOf(user.displayName)}
         </Text>
       </View>

@@ -40,7 +40,7 @@ export function ResolveSheet({row, onClose}: {row: Outstanding; onClose: () => v
       dirty={reason !== ''}
       onClose={onClose}
       footer={<Button large label={t(`resolve.confirm.${outcome}`)} busy={form.isSubmitting} onPress={form.submit} />}>
-      {isReturn && row.reason ? <ValueRow label={t('resolve.returnedFor')} value={row.reason} /> : null}
+      {isReturn && row.reason ? <Text>{t('resolve.returnedFor', {reason: row.reason})}</Text> : null}
       <ValueRow label={t('resolve.worth')} value={format.money(row.amount)} />
       {isReturn && (
         <Field label={t('resolve.question')}>

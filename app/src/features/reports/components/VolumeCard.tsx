@@ -42,7 +42,7 @@ function AxisLabels({summary: {volume, interval}, width}: {summary: ReportSummar
               tone="muted"
               align="center"
               numberOfLines={1}
-              allowFontScaling={false}
+              maxFontSizeMultiplier={1}
               style={[styles.label, {left: (index + 0.5) * slot - LABEL_WIDTH / 2}]}>
               {days.format(new Date(from))}
             </Text>
