@@ -40,6 +40,7 @@ export async function readSerials(db: Db): Promise<Tables['serials'][]> {
 export async function writeSerials(db: Db, serials: readonly Tables['serials'][]): Promise<void> {
   for (const {name, value} of serials) {
     await db.updateTable('serials').set({value}).where('name', '=', name).execute();
-    if (isPostgres(db)) await sql`select setval(${sequenceName(name)}, ${value + 1n}, false)`.execute(db);
+    // A sequence that is not marked as used reads back as 0, wherever it stands.
+    if (isPostgres(db)) await sql`select setval(${sequenceName(name)}, ${value || 1n}, ${value > 0n})`.execute(db);
   }
 }
