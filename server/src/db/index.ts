@@ -6,6 +6,7 @@ export {insertRows} from './insertRows';
 export {asJsonText, storedJson} from './json';
 export {prepared, preparedCommand, preparedRow, type Slots} from './prepared';
 export {lockName, lockRows} from './locks';
+export {newestIds, unindexed} from './newestIds';
 export {oneMoreThan, pageById, toPage, type PageRequest} from './paging';
 export {createSerial, nextSerial} from './serials';
 export type {Tables} from './tables';

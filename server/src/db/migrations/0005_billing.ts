@@ -20,9 +20,10 @@ export async function up(db: MigrationDb): Promise<void> {
     .addColumn('snapshot', text, required)
     .execute();
   await index('documents', 'by_order', ['orderId', 'id']).execute();
-  await index('documents', 'by_party', ['partyId', 'id']).execute();
-  await index('documents', 'by_kind', ['kind', 'partyId', 'id']).execute();
-  await index('documents', 'by_driver', ['driverId', 'id']).where(sql.ref('driverId'), 'is not', null).execute();
+  await index('documents', 'by_party', ['partyId', 'kind', 'id']).execute();
+  await index('documents', 'by_driver', ['driverId', 'kind', 'id'])
+    .where(sql.ref('driverId'), 'is not', null)
+    .execute();
 
   await db.schema
     .createTable('billing_counters')

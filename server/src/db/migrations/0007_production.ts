@@ -14,9 +14,15 @@ export async function up(db: MigrationDb): Promise<void> {
     .addColumn('managerName', text, required)
     .addColumn('status', text, required)
     .addColumn('notes', text, required)
-    .addColumn('search', text, required)
+    .addColumn('subject', text, required)
     .addColumn('finishedAt', text)
     .addColumn('finishedDay', text)
+    .execute();
+  await db.schema
+    .createTable('production_subjects')
+    .addColumn('subject', text, primaryKey)
+    .addColumn('productId', text, requiredReference('products'))
+    .addColumn('manager', text, required)
     .execute();
   await db.schema
     .createTable('production_materials')
@@ -41,6 +47,7 @@ export async function up(db: MigrationDb): Promise<void> {
   await index('production_by_status', 'production_orders', ['status', 'dueDate', 'id']);
   await index('production_by_finish', 'production_orders', ['finishedDay', 'finishedAt', 'id']);
   await index('production_by_product', 'production_orders', ['productId', 'finishedDay', 'finishedAt', 'id']);
+  await index('production_by_subject', 'production_orders', ['subject', 'id']);
   await index('production_events_by_order', 'production_events', ['productionOrderId', 'id']);
   await createSerial(db, 'production_order');
 }

@@ -1,18 +1,8 @@
-import {
-  formatAmount,
-  formatQty,
-  type Outstanding,
-  type outstandingRoutes,
-  type Page,
-  type RouteRequest,
-} from '@wdm/domain';
+import {formatAmount, formatQty, type Outstanding, type Page} from '@wdm/domain';
 import {sql, type InferResult, type SqlBool} from 'kysely';
 import type {Context} from '../../context';
 import {pageById, toPage, type Db} from '../../db';
-import {matchesWords} from '../catalogue/listing';
-import {codesMeantBy} from '../orders/queries';
-
-type Filter = RouteRequest<typeof outstandingRoutes.listOutstanding>['query'];
+import {filteredIds, type Filter} from './outstandingFilter';
 
 // Left joins keep `outstanding` the outer table, so that a page reads only its own rows.
 const outstandingQuery = (db: Db) =>
@@ -113,31 +103,8 @@ export async function getOutstanding(ctx: Context, id: string): Promise<Outstand
   return item;
 }
 
-function filtered({db, today}: Context, {resolved, kind, partyId, partyKind, overdue, q}: Filter) {
-  let query = outstandingQuery(db);
-  if (resolved) query = query.where('item.resolvedAt', resolved === 'true' ? 'is not' : 'is', null);
-  if (kind) query = query.where('item.kind', '=', kind);
-  if (partyId) query = query.where('item.partyId', '=', partyId);
-  if (partyKind) query = query.where(sql<SqlBool>`coalesce(parties.kind, '') = ${partyKind}`);
-  if (overdue === 'true')
-    query = query
-      .where('item.resolvedAt', 'is', null)
-      .where(sql<SqlBool>`coalesce(next."dueDate", ${today}) < ${today}`);
-  if (!q) return query;
-
-  const codes = codesMeantBy(q);
-  const orderIds = db.selectFrom('orders').select('id').where('code', 'in', codes);
-  return query.where(eb =>
-    eb.or([
-      eb('item.partyId', 'in', db.selectFrom('parties').select('id').where(matchesWords('search', q))),
-      eb('item.productId', 'in', db.selectFrom('products').select('id').where(matchesWords('search', q))),
-      ...(codes.length > 0 ? [eb('item.orderId', 'in', orderIds), eb('item.followUpOrderId', 'in', orderIds)] : []),
-    ]),
-  );
-}
-
 export async function listOutstanding(ctx: Context, filter: Filter): Promise<Page<Outstanding>> {
-  const query = filtered(ctx, filter);
+  const query = outstandingQuery(ctx.db).where('item.id', 'in', filteredIds(ctx, filter));
   let page: Page<Row>;
   if (filter.resolved === 'false') {
     const [partyId, id = ''] = filter.cursor?.split('_') ?? [];

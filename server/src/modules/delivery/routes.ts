@@ -1,6 +1,7 @@
 import type {deliveryRoutes, outstandingRoutes} from '@wdm/domain';
 import {ok, type Handlers} from '../../http/handlers';
-import {asOrder, listDeliveries} from '../orders/queries';
+import {listDeliveries} from '../orders/list';
+import {asOrder} from '../orders/queries';
 import {countOutstanding, getOutstanding, listOutstanding} from './outstandingList';
 import {resolveOutstanding} from './resolveOutstanding';
 import {createReturn} from './returns';

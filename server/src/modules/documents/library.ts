@@ -1,6 +1,13 @@
-import {DomainError, formatAmount, type DocumentKind, type IssuedDocument, type Page} from '@wdm/domain';
+import {
+  DOCUMENT_KINDS,
+  DomainError,
+  formatAmount,
+  type DocumentKind,
+  type IssuedDocument,
+  type Page,
+} from '@wdm/domain';
 import type {Context} from '../../context';
-import {pageById, type PageRequest} from '../../db';
+import {newestIds, pageById, unindexed, type PageRequest} from '../../db';
 import type {FileResponse} from '../../http/handlers';
 import {download, fileNameOf} from './download';
 
@@ -8,7 +15,16 @@ import {download, fileNameOf} from './download';
 function readableDocuments({db, user}: Context) {
   const all = db.selectFrom('documents');
   if (user.role === 'manager') return all;
-  return user.role === 'driver' ? all.where('driverId', '=', user.id) : all.where('partyId', '=', user.partyId);
+  return all.where(eb =>
+    unindexed(user.role === 'driver' ? eb('driverId', '=', user.id) : eb('partyId', '=', user.partyId)),
+  );
+}
+
+function newestDocuments({db, user}: Context, {kind, limit, cursor}: PageRequest & {kind?: DocumentKind}) {
+  const parties = user.partyId ? [user.partyId] : db.selectFrom('parties').select('id as value');
+  const [owner, ids] = user.role === 'driver' ? ['driverId', [user.id]] : ['partyId', parties];
+  const groups = {[owner]: ids, kind: kind ? [kind] : DOCUMENT_KINDS};
+  return newestIds(db, {table: 'documents', groups, limit, cursor});
 }
 
 export async function listDocuments(
@@ -25,8 +41,9 @@ export async function listDocuments(
     'total',
     'issuedAt',
   ]);
-  if (request.orderId) query = query.where('orderId', '=', request.orderId);
-  if (request.kind) query = query.where('kind', '=', request.kind);
+  const {orderId, kind} = request;
+  if (kind) query = query.where(eb => unindexed(eb('kind', '=', kind)));
+  query = orderId ? query.where('orderId', '=', orderId) : query.where('id', 'in', newestDocuments(ctx, request));
   const page = await pageById(query, request);
   const items = page.items.map(row => ({
     ...row,

@@ -1,7 +1,7 @@
 import {canDo, DomainError, orderSteps, type OrderAction} from '@wdm/domain';
 import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {Actor, Context} from '../../context';
-import {isPostgres, lockRows, prepared, preparedCommand, type Db, type Slots, type Tables} from '../../db';
+import {isPostgres, lockRows, prepared, preparedCommand, unindexed, type Db, type Slots, type Tables} from '../../db';
 import type {OrderRow} from './tables';
 
 export interface Scope {
@@ -19,9 +19,9 @@ export const scopeOf = ({role, id, partyId}: Actor): Scope => ({
 export const within =
   ({partyId, driverId}: Scope | Slots<Scope>) =>
   (eb: ExpressionBuilder<Tables, 'orders'>): Expression<SqlBool> => {
-    if (driverId !== null) return eb('orders.driverId', '=', driverId);
+    if (driverId !== null) return unindexed(eb('orders.driverId', '=', driverId));
     const notTheirDraft = eb('orders.draftSide', 'is distinct from', partyId === null ? 'customer' : 'manager');
-    return partyId === null ? notTheirDraft : eb.and([eb('orders.partyId', '=', partyId), notTheirDraft]);
+    return partyId === null ? notTheirDraft : unindexed(notTheirDraft.and('orders.partyId', '=', partyId));
   };
 
 export const visibleTo = (user: Actor) => within(scopeOf(user));

@@ -4,8 +4,9 @@ import {amendOrder, rescheduleOrder} from './amendOrder';
 import {assignOrder, assignOrders, listDrivers} from './assignOrder';
 import {acknowledgeOrder, checkOrder} from './checkOrder';
 import {cancelOrder, stopOrder} from './endOrder';
+import {listOrders} from './list';
 import {createOrder, editDraft, placeDraft} from './placeOrder';
-import {asOrder, countOrders, getOrder, listOrders} from './queries';
+import {asOrder, countOrders, getOrder} from './queries';
 
 export const orderHandlers: Handlers<typeof orderRoutes> = {
   listOrders: (ctx, {query}) => listOrders(ctx, query),

@@ -8,11 +8,12 @@ import {
   type ProductionSummary,
   type RouteRequest,
 } from '@wdm/domain';
-import {sql, type InferResult} from 'kysely';
+import {expressionBuilder, sql, type InferResult} from 'kysely';
 import type {Context} from '../../context';
-import {pageById, type Db} from '../../db';
+import {newestIds, pageById, unindexed, type Db, type Tables} from '../../db';
 import {mapPage, matchesWords, pageInOrder} from '../catalogue/listing';
 import {describeMaterials} from './materials';
+import {productionCode} from './steps';
 
 type ListRequest = RouteRequest<typeof productionRoutes.listProductionOrders>['query'];
 
@@ -24,7 +25,7 @@ function withProduct(db: Db) {
     .selectFrom('production_orders as run')
     .innerJoin('products', 'products.id', 'run.productId')
     .selectAll('run')
-    .select(['sku', 'name', 'unit', sql<string>`run.search || ' ' || products.search`.as('words')]);
+    .select(['sku', 'name', 'unit']);
   return db.selectFrom(joined.as('runs')).selectAll();
 }
 
@@ -47,19 +48,48 @@ const toSummary = (row: Row, today: Day): ProductionSummary => ({
   overdue: isProductionOverdue(row, today),
 });
 
-function pageOfRuns({db, today}: Context, request: ListRequest) {
-  const {status, q, productId, finishedFrom, finishedTo} = request;
-  let runs = withProduct(db);
-  if (q) runs = runs.where(matchesWords('words', q));
-  if (productId) runs = runs.where('productId', '=', productId);
-  if (finishedFrom) runs = runs.where('finishedDay', '>=', finishedFrom);
-  if (finishedTo) runs = runs.where('finishedDay', '<=', finishedTo);
-  if (status === 'overdue') runs = runs.where('dueDate', '<', today);
+/** The run that "MO-0012", "mo 12" or "12" names, if there is one. */
+async function runMeantBy(db: Db, q = '') {
+  const [, serial] = /^(?:mo)?[\s-]*(\d{1,12})$/i.exec(q) ?? [];
+  if (serial === undefined) return undefined;
+  const code = productionCode(BigInt(serial));
+  return db.selectFrom('production_orders').select('id').where('code', '=', code).executeTakeFirst();
+}
 
-  if (!status) return pageById(runs, request);
-  if (status === 'done') return pageInOrder(runs.where('finishedDay', 'is not', null), request, BY_FINISH, 'desc');
-  const statuses = status === 'open' || status === 'overdue' ? UNFINISHED : [status];
-  return pageInOrder(runs.where('status', 'in', statuses), request, ['dueDate', 'id']);
+function subjectsMatching(db: Db, {q, productId}: ListRequest) {
+  const worded = db
+    .selectFrom('production_subjects')
+    .innerJoin('products', 'products.id', 'productId')
+    .select(['subject', 'productId', sql<string>`manager || ' ' || products.search`.as('words')]);
+  const subjects = db.selectFrom(worded.as('worded')).select('subject as value').where(matchesWords('words', q));
+  return productId ? subjects.where('productId', '=', productId) : subjects;
+}
+
+async function pageOfRuns({db, today}: Context, request: ListRequest) {
+  const {status, q, productId, finishedFrom, finishedTo, limit, cursor} = request;
+  const named = await runMeantBy(db, q);
+  const subject = subjectsMatching(db, named ? {...request, q: undefined} : request);
+  const eb = expressionBuilder<Tables, 'production_orders'>();
+  const isWanted = eb.and([
+    ...(named ? [eb('id', '=', named.id)] : []),
+    ...(status === 'done' ? [eb('finishedDay', 'is not', null)] : []),
+    ...(finishedFrom ? [eb('finishedDay', '>=', finishedFrom)] : []),
+    ...(finishedTo ? [eb('finishedDay', '<=', finishedTo)] : []),
+    ...(status === 'overdue' ? [eb('dueDate', '<', today)] : []),
+  ]);
+  const runs = withProduct(db)
+    .where(isWanted)
+    .where(unindexed(eb('subject', 'in', subject)));
+
+  if (status && status !== 'done') {
+    const statuses = status === 'open' || status === 'overdue' ? UNFINISHED : [status];
+    return pageInOrder(runs.where('status', 'in', statuses), request, ['dueDate', 'id']);
+  }
+  if ((q || productId) && !named && !finishedFrom) {
+    const ids = newestIds(db, {table: 'production_orders', groups: {subject}, where: isWanted, limit, cursor});
+    return pageById(withProduct(db).where('id', 'in', ids), request);
+  }
+  return status ? pageInOrder(runs, request, BY_FINISH, 'desc') : pageById(runs, request);
 }
 
 export const listProductionOrders = async (ctx: Context, request: ListRequest) =>

@@ -20,6 +20,8 @@ const REFUSALS = {
   done: 'production_finished',
 } as const;
 
+export const productionCode = (serial: bigint): string => `MO-${String(serial).padStart(4, '0')}`;
+
 async function lockFor(db: Db, id: string, step: ProductionStep): Promise<ProductionOrderRow> {
   const order = await db
     .selectFrom('production_orders')
@@ -51,14 +53,16 @@ async function assertCanBeMade(db: Db, productId: string): Promise<void> {
   if (product.archivedAt !== null) throw new DomainError('product_unavailable', {product: product.name});
 }
 
-const planFields = (code: string, {productId, plannedQty, dueDate, managerName, notes = ''}: ProductionPlan) => ({
-  productId,
-  plannedQty: parseQty(plannedQty),
-  dueDate,
-  managerName,
-  notes,
-  search: searchColumn(code, managerName),
-});
+async function planFields(db: Db, {productId, plannedQty, dueDate, managerName, notes = ''}: ProductionPlan) {
+  const manager = searchColumn(managerName);
+  const subject = `${productId} ${manager}`;
+  await db
+    .insertInto('production_subjects')
+    .values({subject, productId, manager})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  return {productId, plannedQty: parseQty(plannedQty), dueDate, managerName, notes, subject};
+}
 
 async function planMaterials(db: Db, id: string, {productId, materials}: ProductionPlan): Promise<void> {
   const planned =
@@ -73,10 +77,10 @@ export async function createProductionOrder(ctx: Context, plan: ProductionPlan):
   const {db} = ctx;
   await assertCanBeMade(db, plan.productId);
   const id = newId();
-  const code = `MO-${String(await nextSerial(db, 'production_order')).padStart(4, '0')}`;
+  const code = productionCode(await nextSerial(db, 'production_order'));
   await db
     .insertInto('production_orders')
-    .values({id, code, status: 'draft', ...planFields(code, plan)})
+    .values({id, code, status: 'draft', ...(await planFields(db, plan))})
     .execute();
   await planMaterials(db, id, plan);
   await record(ctx, id, 'created');
@@ -89,7 +93,7 @@ export async function updateProductionOrder(ctx: Context, id: string, plan: Prod
     if (order.status !== 'draft') throw new DomainError('production_product_fixed');
     await assertCanBeMade(ctx.db, plan.productId);
   }
-  await change(ctx.db, id, planFields(order.code, {...plan, notes: plan.notes ?? order.notes}));
+  await change(ctx.db, id, await planFields(ctx.db, {...plan, notes: plan.notes ?? order.notes}));
   await planMaterials(ctx.db, id, plan);
   await record(ctx, id, 'edited');
 }

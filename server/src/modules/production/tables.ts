@@ -10,10 +10,17 @@ export interface ProductionOrderRow {
   managerName: string;
   status: ProductionStatus;
   notes: string;
-  /** Code and manager as searches compare them. */
-  search: string;
+  subject: string;
   finishedAt: string | null;
   finishedDay: string | null;
+}
+
+/** Each pair of a product and a manager's name that has had a run. A search reads these few, and not every run. */
+export interface ProductionSubjectRow {
+  subject: string;
+  productId: string;
+  /** As searches compare it. */
+  manager: string;
 }
 
 export interface ProductionMaterialRow {
@@ -36,6 +43,7 @@ export interface ProductionEventRow {
 declare module '../../db/tables' {
   interface Tables {
     production_orders: ProductionOrderRow;
+    production_subjects: ProductionSubjectRow;
     production_materials: ProductionMaterialRow;
     production_events: ProductionEventRow;
   }
