@@ -5,7 +5,7 @@ import {statementName} from './statementNames';
 const {INT2, INT4, INT8, NUMERIC} = pg.types.builtins;
 
 // The defaults suit spinning disks and long analyses: they read a whole table for five of its rows.
-const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off';
+const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off; set max_parallel_workers_per_gather = 0';
 
 /** Kysely sends only text and values, so the name is added here. */
 function runNamedStatements(client: pg.PoolClient): void {

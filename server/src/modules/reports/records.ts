@@ -72,10 +72,16 @@ export async function listRecords(ctx: ReportContext, request: Request): Promise
   )`;
   const records = ctx.db
     .selectFrom(byOrder.as('record'))
-    .innerJoin('orders', 'orders.id', 'record.orderId')
-    .innerJoin('parties', 'parties.id', 'orders.partyId')
     .selectAll('record')
-    .select(['orders.code', 'orders.deliveredDay', 'parties.name as partyName']);
+    .select(eb => {
+      // For a join, PostgreSQL would read every order before it cuts the page.
+      const order = eb.selectFrom('orders').whereRef('orders.id', '=', 'record.orderId');
+      return [
+        order.select('code').$asScalar().as('code'),
+        order.select('deliveredDay').as('deliveredDay'),
+        order.innerJoin('parties', 'parties.id', 'partyId').select('name').$asScalar().as('partyName'),
+      ];
+    });
   const page = await pageInOrder(records, request, ['record.day', 'record.orderId'], 'desc');
 
   const money = (amount: bigint) => formatAmount(amount, ctx.currency);
