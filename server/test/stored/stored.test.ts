@@ -1,0 +1,57 @@
+import Database from 'better-sqlite3';
+import fs from 'node:fs';
+import path from 'node:path';
+import {expect, onTestFinished, test} from 'vitest';
+import {createConsole} from '../harness/console';
+import {pdfPages} from '../harness/pdfText';
+import {serverProcess} from '../harness/serverProcess';
+import {at, signaturePng, signedBody} from '../harness/shop';
+
+async function emptyStore() {
+  const desk = await createConsole();
+  onTestFinished(desk.remove);
+  return desk;
+}
+
+/** By way of a second backup, which must hold all that the first did, the next order number included. */
+async function restoreStored(name) {
+  const [first, second] = [await emptyStore(), await emptyStore()];
+  const [stored, copy] = ['stored', 'copy'].map(file => path.join(first.dir, file));
+  new Database(stored).exec(fs.readFileSync(new URL(name, import.meta.url), 'utf8')).close();
+  expect(await first.wdm(['restore', stored])).toMatchObject({status: 0});
+  expect(await first.wdm(['backup', copy])).toMatchObject({status: 0});
+  expect(await second.wdm(['restore', copy])).toMatchObject({status: 0});
+  return second;
+}
+
+test('a business stored by the first release opens whole, and its remainder can be delivered', async () => {
+  const desk = await restoreStored('v1.sql');
+  const server = await serverProcess(desk.env);
+  onTestFinished(() => server.stop());
+  async function signIn(identifier) {
+    const {password} = JSON.parse((await desk.wdm(['user', 'reset-password', identifier, '--json'])).stdout);
+    return server.as((await server.as(null).login({body: {identifier, password}})).accessToken);
+  }
+  const [manager, driver, customer] = [await signIn('manager1'), await signIn('driver2'), await signIn('customer3')];
+
+  const debt = await customer.getDebt();
+  expect(debt).toMatchObject({total: '67.50', invoices: [{number: 'INV-000001', total: '100.00'}]});
+  const [note] = (await customer.listDocuments({query: {kind: 'delivery_note'}})).items;
+  expect(pdfPages(await customer.getDocumentPdf(at(note)))[0]).toMatch(/Gạo thơm[^]*Lan Trần/);
+  expect((await manager.listProducts()).items.map(product => product.stockOnHand)).toEqual(['48', '4.5']);
+  expect((await manager.listProductionOrders({query: {q: 'night'}})).items).toMatchObject([{producedQty: '4.5'}]);
+  expect(await manager.countOutstanding()).toMatchObject({remainders: 2, submissions: 1});
+
+  const [followUp] = (await manager.listOrders({query: {type: 'sales', view: 'to_check'}})).items;
+  const [line] = (await manager.getOrder(at(followUp))).lines;
+  const loaded = await manager.checkOrder({...at(followUp), body: {lines: [{lineId: line.id, qtyCounted: '2'}]}});
+  const body = {...signedBody(loaded), signedAt: new Date().toISOString()};
+  await driver.signDelivery({...at(loaded), body, image: signaturePng()});
+  expect((await customer.getDebt()).invoices).toContainEqual(
+    expect.objectContaining({number: 'INV-000002', total: '25.00'}),
+  );
+  expect(await customer.createOrder({body: {lines: [{productId: line.productId, qty: '1'}]}})).toMatchObject({
+    code: 'SO-1004',
+  });
+  expect(await desk.wdm(['audit'])).toMatchObject({status: 0});
+});
