@@ -183,7 +183,7 @@ test('a driver takes a signed return offline, capped at what is left, and a mana
 
   const desk = await openAs(server.manager, `orders/${order.id}/return`);
   await field(desk, `Returned quantity of ${RICE}`).fill('4');
-  await expect(shown(desk, /^Only 3\sbag can be returned/)).toBeVisible();
+  await expect(shown(desk, /^Only 3\sbags can be returned/)).toBeVisible();
   await expect(button(desk, 'Save return')).toBeDisabled();
   await field(desk, `Returned quantity of ${RICE}`).fill('3');
   await field(desk, `Reason for returning ${RICE}`).fill('Not wanted');

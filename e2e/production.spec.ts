@@ -66,7 +66,7 @@ test('a run scales the last one, shows its shortage, and moves what was really m
   await field(page, 'Quantity made').fill('58');
   await field(page, 'Red chilli').fill('11.5');
   await button(page, 'Finish and update stock').click();
-  await expect(shown(page, 'Made 58 of 75 jar')).toBeVisible();
+  await expect(shown(page, 'Made 58 of 75 jars')).toBeVisible();
   const {items} = await manager.listProducts();
   expect(items.map(product => product.stockOnHand)).toEqual(['98', '0.5', '4.5']);
 

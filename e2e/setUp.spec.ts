@@ -23,7 +23,7 @@ test('a manager adds a first product with its category and a case code, then arc
   await field(sheet(page), 'Barcode').fill('10884912129748');
   await field(sheet(page), 'One scan counts').fill('12');
   await button(sheet(page), 'Save').click();
-  await expect(shown(page, 'One scan counts 12 can')).toBeVisible();
+  await expect(shown(page, 'One scan counts 12 cans')).toBeVisible();
   await expectAccessible(page);
   expect((await server.customer.listCatalogue()).items).toMatchObject([{name: 'Coconut milk', price: '1.80'}]);
 

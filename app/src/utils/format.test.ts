@@ -13,6 +13,21 @@ test('money keeps every digit, however large or fine', () => {
   expect(inDong.qty('-1234.5', 'kg')).toBe('-1.234,5\u00a0kg');
 });
 
+test('an English pack word takes its plural, and any other unit stays as typed', () => {
+  const quantities = [
+    ['1', 'box'],
+    ['2', 'box'],
+    ['0.5', 'bag'],
+    ['2', 'bags'],
+    ['2', 'kg'],
+    ['2', 'bao'],
+  ];
+  expect(quantities.map(([qty, unit]) => inDollars.qty(qty, unit).split('\u00a0')[1]).join()).toBe(
+    'box,boxes,bags,bags,kg,bao',
+  );
+  expect(inDong.qty('2', 'can')).toBe('2\u00a0can');
+});
+
 test("today is the business's day, not the phone's", () => {
   jest.useFakeTimers({now: new Date('2027-01-05T23:30:00Z')});
   expect(inDollars.due('2027-01-06')).toBe('Due tomorrow');

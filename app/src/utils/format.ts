@@ -1,5 +1,6 @@
 import {currencyDecimals, dayIn, daysBetween, INTL_LOCALES, type Day, type Locale} from '@wdm/domain';
 import {common} from '../i18n/common';
+import {pluralUnit} from './pluralUnit';
 
 const MARKS = {en: {group: ',', point: '.'}, vi: {group: '.', point: ','}};
 const SYMBOLS: Record<string, string> = {
@@ -66,7 +67,9 @@ export function createFormat(locale: Locale, {currency, timeZone}: Business) {
     time,
     money,
     dateTime: (at: string) => `${relativeDay(dayIn(new Date(at), timeZone))}, ${time(at)}`,
-    qty: (decimal: string, unit?: string) => localNumber(decimal, locale) + (unit ? `\u00a0${unit}` : ''),
+    qty: (decimal: string, unit?: string) =>
+      localNumber(decimal, locale) +
+      (unit ? `\u00a0${locale === 'en' && Math.abs(Number(decimal)) !== 1 ? pluralUnit(unit) : unit}` : ''),
     percent: (rate: number) => `${localNumber((rate * 100).toFixed(1), locale)}%`,
   };
 }

@@ -7,7 +7,7 @@ import {space} from '../../../theme';
 import {proposedCount} from '../reconcileDraft';
 import {strings} from '../strings';
 
-/** "Ordered 10 bag", and what was loaded if that differs. */
+/** "Ordered 10 bags", and what was loaded if that differs. */
 export function useOrderedText({qtyOrdered, qtyCounted, unit}: OrderLine) {
   const t = useStrings(strings);
   const format = useFormat();
