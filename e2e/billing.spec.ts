@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
 import type {TestServer} from '../server/test/harness';
-import {pdfPages} from '../server/test/harness/pdfText';
+import {pdfPages} from '../server/test/harness/pdf';
 import {shopOf} from '../server/test/harness/shop';
 import {button, expect, expectAccessible, field, openFromMenu, sheet, shown, tab, test} from './support';
 import {orderTile} from './support/driver';
@@ -13,7 +13,7 @@ async function invoice100(server: TestServer) {
 
 async function download(page: Page, label: string) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
-  return {name: file.suggestedFilename(), pages: pdfPages(readFileSync(await file.path()))};
+  return {name: file.suggestedFilename(), pages: await pdfPages(readFileSync(await file.path()))};
 }
 
 // A browser's download stands for saving and sharing. The phone's side of it is in DocumentsScreen.test.tsx.

@@ -1,4 +1,4 @@
-import {execFileSync} from 'node:child_process';
+import {printedCorner} from '../server/test/harness/pdf';
 import {addProduct, expect, expectAccessible, heading, shown} from './support';
 import {barcodePicture, test, WITH_CAMERA} from './support/camera';
 import {counted, expectCounting, orderFromSupplier} from './support/scanning';
@@ -8,8 +8,7 @@ const LIME_CODE = '4006381333931';
 const GAP = {seconds: 2.5};
 
 /** The top of a slip's first page, as printed and held before the camera. */
-const printed = (pdf: Buffer) =>
-  execFileSync('pdftoppm', ['-png', '-singlefile', '-r', '130', '-x', '430', '-W', '640', '-H', '480'], {input: pdf});
+const printed = (pdf: Buffer) => printedCorner(pdf, 640, 480);
 
 async function riceAndLimes(server) {
   return orderFromSupplier(server, [
@@ -24,7 +23,7 @@ const closingScene = async () => ({picture: await barcodePicture('ean13', LIME_C
 test('Acceptance 4: Receipt QR opens Order check', async ({server, openAs, film}) => {
   const order = await riceAndLimes(server);
   const [slip] = (await server.supplier.listDocuments({query: {orderId: order.id}})).items;
-  await film([{picture: printed(await server.supplier.getDocumentPdf({params: {id: slip!.id}})), seconds: 1}]);
+  await film([{picture: await printed(await server.supplier.getDocumentPdf({params: {id: slip!.id}})), seconds: 1}]);
 
   const page = await openAs(server.manager, 'scan', WITH_CAMERA);
 

@@ -1,7 +1,7 @@
 import {expect} from 'vitest';
 import type {TestUser} from './harness';
 import {catalogueOf} from './harness/catalogue';
-import {pdfPages} from './harness/pdfText';
+import {pdfPages} from './harness/pdf';
 import {at} from './harness/shop';
 import {shopTest as test} from './harness/shopTest';
 
@@ -9,7 +9,7 @@ async function pdfOf(reader: TestUser, kind: 'invoice' | 'credit_note' | 'delive
   const [document] = (await reader.listDocuments({query: {kind}})).items;
   return reader.getDocumentPdf(at(document!));
 }
-const textOf = async (...args: Parameters<typeof pdfOf>) => pdfPages(await pdfOf(...args)).join('');
+const textOf = async (...args: Parameters<typeof pdfOf>) => (await pdfPages(await pdfOf(...args))).join('');
 
 test('Vietnamese, Cyrillic, Croatian and Greek names are printed and extracted unchanged', async ({server, shop}) => {
   const names = [
@@ -87,8 +87,8 @@ test.for([22, 26])('the total and the signature of %i lines share a page with go
       prices.map(price => [product, '1', price]),
     ),
   );
-  expect(pdfPages(await pdfOf(server.customer, 'invoice')).at(-1)).toMatch(/Product 1.*Total/s);
-  expect(pdfPages(await pdfOf(server.customer, 'delivery_note')).at(-1)).toMatch(/Product 1.*Signed by/s);
+  expect((await pdfPages(await pdfOf(server.customer, 'invoice'))).at(-1)).toMatch(/Product 1.*Total/s);
+  expect((await pdfPages(await pdfOf(server.customer, 'delivery_note'))).at(-1)).toMatch(/Product 1.*Signed by/s);
 });
 
 test('an issued document stays the same after renames and payments', async ({server, shop}) => {
@@ -100,7 +100,7 @@ test('an issued document stays the same after renames and payments', async ({ser
   await manager.updateParty({params: {id: customer.user.partyId!}, body: {name: 'Renamed'}});
   await manager.updateSettings({body: {name: 'Renamed', timeZone: 'Pacific/Honolulu'}});
   await manager.recordPayment({body: {partyId: customer.user.partyId!, amount: '5'}});
-  expect(pdfPages(await pdfOf(customer, 'invoice'))).toEqual(pdfPages(issued));
+  expect(await pdfPages(await pdfOf(customer, 'invoice'))).toEqual(await pdfPages(issued));
 });
 
 test('a long order runs over numbered pages, each with the column titles, and loses no line', async ({
@@ -115,7 +115,7 @@ test('a long order runs over numbered pages, each with the column titles, and lo
       prices.map(price => [product, '1', price]),
     ),
   );
-  const pages = pdfPages(await pdfOf(server.customer, 'invoice'));
+  const pages = await pdfPages(await pdfOf(server.customer, 'invoice'));
   expect(pages.length).toBeGreaterThan(3);
   pages.forEach((page, index) => {
     expect(page).toContain('Quantity Unit price Amount');
@@ -154,7 +154,7 @@ test('a picking slip shows the order as it stands, without prices', async ({serv
   const product = await shop.product('77');
   const order = await shop.order(server.customer, [[product, '4']], {note: 'Back door'});
   await server.manager.amendOrder({...at(order), body: {lines: [{productId: product.id, qty: '6'}]}});
-  const [slip] = pdfPages(await server.manager.getPickingSlip(at(order)));
+  const [slip] = await pdfPages(await server.manager.getPickingSlip(at(order)));
   expect(slip).toMatch(/Product 1 kg 6\n.*Back door/s);
   expect(slip).not.toContain('77');
 });
@@ -166,8 +166,8 @@ test('a label sheet has a label for each code, or for the SKU of a product witho
   const cereal = await addProduct({barcode: '884912129741', unit: 'box'});
   await manager.addBarcode({...at(cereal), body: {code: '10884912129748', packQty: '12'}});
   await addProduct({sku: 'TỦ-ĐIỆN'});
-  const [sheet] = pdfPages(await manager.getLabelSheet());
+  const [sheet] = await pdfPages(await manager.getLabelSheet());
   for (const text of ['0884912129741', '10884912129748', '12 × box', 'TỦ-ĐIỆN']) expect(sheet).toContain(text);
-  expect(pdfPages(await manager.getLabelSheet({query: {productId: cereal.id, copies: 13}}))).toHaveLength(2);
+  expect(await pdfPages(await manager.getLabelSheet({query: {productId: cereal.id, copies: 13}}))).toHaveLength(2);
   await expect(manager.getLabelSheet({query: {copies: 801}})).rejects.toMatchObject({code: 'too_many_labels'});
 });

@@ -1,8 +1,8 @@
-import {execFileSync} from 'node:child_process';
 import {afterAll, expect, test} from 'vitest';
 import {auditProduction} from '../src/modules/production/audit';
 import {startTestServer} from './harness';
 import {catalogueOf} from './harness/catalogue';
+import {pdfPages} from './harness/pdf';
 import {at} from './harness/shop';
 
 const server = await startTestServer({now: '2027-03-10T09:00:00Z'});
@@ -116,7 +116,7 @@ test('unfinished runs list the soonest due first, flag the overdue, and are foun
 test('the slip prints the product, the manager and the materials', async () => {
   const [bread, flour] = [await addProduct({name: 'Bánh bao'}), await addProduct({name: 'Bột mì'})];
   const run = await draft(bread, {managerName: 'Chị Lan', materials: [using(flour, '12.5')]});
-  const text = execFileSync('pdftotext', ['-', '-'], {input: await manager.productionSlip(at(run))}).toString();
+  const [text] = await pdfPages(await manager.productionSlip(at(run)));
   for (const words of [run.code, 'Bánh bao', 'Chị Lan', 'Bột mì', '12.5']) expect(text).toContain(words);
 });
 

@@ -1,10 +1,11 @@
-import {execFileSync, spawn, spawnSync} from 'node:child_process';
+import {spawn, spawnSync} from 'node:child_process';
 import {once} from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import os from 'node:os';
 import path from 'node:path';
+import {generate} from 'selfsigned';
 import {afterAll, expect, onTestFinished, test} from 'vitest';
 import {readHttpConfig} from '../src/config';
 import {listen, startTestServer} from './harness';
@@ -13,10 +14,13 @@ import {freePort} from './harness/postgresCluster';
 const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'wdm-transport-'));
 afterAll(() => fs.rmSync(dir, {recursive: true}));
 
-const request = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 1 -subj /CN=test';
-const output = '-addext subjectAltName=IP:127.0.0.1 -keyout privkey.pem -out fullchain.pem';
-execFileSync('openssl', `${request} ${output}`.split(' '), {cwd: dir, stdio: 'pipe'});
-const ca = fs.readFileSync(path.join(dir, 'fullchain.pem'), 'utf8');
+const IP_ADDRESS = 7;
+const {cert: ca, private: privateKey} = await generate([{name: 'commonName', value: 'test'}], {
+  algorithm: 'sha256',
+  extensions: [{name: 'subjectAltName', altNames: [{type: IP_ADDRESS, ip: '127.0.0.1'}]}],
+});
+fs.writeFileSync(path.join(dir, 'fullchain.pem'), ca);
+fs.writeFileSync(path.join(dir, 'privkey.pem'), privateKey);
 
 async function serve(env: Record<string, string> = {}) {
   const server = await startTestServer({env});

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
 import {createConsole} from '../harness/console';
-import {pdfPages} from '../harness/pdfText';
+import {pdfPages} from '../harness/pdf';
 import {serverProcess} from '../harness/serverProcess';
 import {at, signaturePng, signedBody} from '../harness/shop';
 
@@ -37,7 +37,7 @@ test('a business stored by the first release opens whole, and its remainder can 
   const debt = await customer.getDebt();
   expect(debt).toMatchObject({total: '67.50', invoices: [{number: 'INV-000001', total: '100.00'}]});
   const [note] = (await customer.listDocuments({query: {kind: 'delivery_note'}})).items;
-  expect(pdfPages(await customer.getDocumentPdf(at(note)))[0]).toMatch(/Gạo thơm[^]*Lan Trần/);
+  expect((await pdfPages(await customer.getDocumentPdf(at(note))))[0]).toMatch(/Gạo thơm[^]*Lan Trần/);
   expect((await manager.listProducts()).items.map(product => product.stockOnHand)).toEqual(['48', '4.5']);
   expect((await manager.listProductionOrders({query: {q: 'night'}})).items).toMatchObject([{producedQty: '4.5'}]);
   expect(await manager.countOutstanding()).toMatchObject({remainders: 2, submissions: 1});
