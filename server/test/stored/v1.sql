@@ -123,7 +123,7 @@ CREATE INDEX outstanding_open_by_product on outstanding ("productId", "resolvedA
 CREATE INDEX outstanding_by_party on outstanding ("partyId", kind, id);
 CREATE INDEX outstanding_by_product on outstanding ("productId", kind, id);
 CREATE INDEX outstanding_by_line on outstanding ("orderLineId");
-CREATE INDEX outstanding_by_root_line on outstanding ("rootLineId");
+CREATE INDEX outstanding_by_root_line on outstanding ("rootLineId", kind);
 CREATE INDEX outstanding_by_order on outstanding ("orderId", kind, id);
 CREATE INDEX outstanding_by_follow_up on outstanding ("followUpOrderId", kind, id);
 CREATE INDEX submissions_open on submissions (id) where "reviewedAt" is null;

@@ -167,7 +167,7 @@ const INDEXES = [
   'outstanding_by_party on outstanding ("partyId", kind, id)',
   'outstanding_by_product on outstanding ("productId", kind, id)',
   'outstanding_by_line on outstanding ("orderLineId")',
-  'outstanding_by_root_line on outstanding ("rootLineId")',
+  'outstanding_by_root_line on outstanding ("rootLineId", kind)',
   'outstanding_by_order on outstanding ("orderId", kind, id)',
   'outstanding_by_follow_up on outstanding ("followUpOrderId", kind, id)',
   'submissions_open on submissions (id) where "reviewedAt" is null',

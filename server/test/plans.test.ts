@@ -1,0 +1,38 @@
+import {RECORD_LISTS} from '@wdm/domain';
+import {expect} from 'vitest';
+import {auditBooks} from '../src/modules/audits';
+import {runReport} from '../src/modules/reports/reports';
+import {onPostgres} from './harness';
+import {tableReads} from './harness/queryPlans';
+import {shopTest as test} from './harness/shopTest';
+
+const SMALL_TABLE = /^SCAN (products|categories|facts|record)\b/;
+const BOUNDED_BY_DAY_OR_KEY = /\(.*((day|date)>|\b(id|orderId|rootLineId)=)/i;
+const OPEN_WORK = /order_lines_pending|van_items_open|stock_levels|barcodes_by_product/;
+
+async function runEveryReport(db) {
+  const range = {from: '2027-03-01', to: '2027-03-30'};
+  const business = {today: range.to, currency: 'USD', locale: 'en'} as const;
+  for (const table of ['operations', 'stock'] as const) {
+    await runReport(db, {name: 'exportReport', query: {...range, table, format: 'xlsx'}, business});
+  }
+  for (const list of RECORD_LISTS) {
+    for (const filter of [{}, {driverId: 'x'}, {partyId: 'x'}, list === 'delivered' ? {} : {productId: 'x'}]) {
+      await runReport(db, {name: 'reportRecords', query: {...range, ...filter, list, limit: 50}, business});
+    }
+  }
+}
+
+test.skipIf(onPostgres)('no report reads history outside its own days', async ({server, shop}) => {
+  await shop.product();
+  const reads = (await tableReads(server.db, runEveryReport)).map(read => read.how);
+  expect(reads).toContainEqual(expect.stringContaining('orders_by_promise'));
+  const isBounded = how => [SMALL_TABLE, BOUNDED_BY_DAY_OR_KEY, OPEN_WORK].some(kind => kind.test(how));
+  expect(reads.filter(how => !isBounded(how))).toEqual([]);
+});
+
+test.skipIf(onPostgres)('what the audit looks up for each record, it finds by a key', async ({server}) => {
+  const lookUps = (await tableReads(server.db, auditBooks)).filter(read => read.forEachRow);
+  expect(lookUps.length).toBeGreaterThan(10);
+  expect(lookUps.filter(({how}) => !/\(\w*id=/i.test(how))).toEqual([]);
+});
