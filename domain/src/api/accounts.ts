@@ -19,6 +19,7 @@ export const userSchema = z.object({
   partyName: z.string().nullable(),
   active: z.boolean(),
   locale: z.enum(LOCALES),
+  pushId: z.null().describe('No push service is used: notifications come over the socket'),
 });
 export type User = z.output<typeof userSchema>;
 

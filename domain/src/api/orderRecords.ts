@@ -41,6 +41,7 @@ export type OutstandingOutcome = (typeof OUTSTANDING_OUTCOMES)[number];
 
 export const orderLineSchema = z.object({
   id: text,
+  orderId: text,
   productId: text,
   sku: text,
   name: text,
@@ -84,6 +85,7 @@ export type OrderEventKind = (typeof ORDER_EVENT_KINDS)[number];
 
 export const orderEventSchema = z.object({
   id: text,
+  orderId: text,
   kind: z.enum(ORDER_EVENT_KINDS),
   status: z.enum(ORDER_STATUSES),
   at: text,
@@ -100,7 +102,9 @@ export type OrderEvent = z.infer<typeof orderEventSchema>;
 
 export const signatureSchema = z.object({
   id: text,
+  orderId: text,
   signerName: text,
+  imageKey: text.describe('For GET /signatures/{id}'),
   signedAt: text,
   receivedAt: text,
   clockFlagged: z.boolean(),

@@ -23,7 +23,7 @@ export const selectUsers = (db: Db) =>
 
 export async function readUser(db: Db, id: string): Promise<User> {
   const {disabledAt, ...user} = await selectUsers(db).where('users.id', '=', id).executeTakeFirstOrThrow();
-  return {...user, active: disabledAt === null};
+  return {...user, active: disabledAt === null, pushId: null};
 }
 
 export async function chooseLanguage({db, user}: Context, locale: Locale): Promise<User> {

@@ -54,9 +54,11 @@ const filedFor = prepared((db, orderIds: Slots<string[]>) =>
 export const filedSignatures = async (db: Db, orderIds: string[]): Promise<SignatureFacts[]> =>
   orderIds.length === 0 ? [] : filedFor(db, orderIds);
 
-export const toSignature = (row: Omit<SignatureFacts, 'orderId' | 'filedAt'>): Signature => ({
+export const toSignature = (row: Omit<SignatureFacts, 'filedAt'>): Signature => ({
   id: row.id,
+  orderId: row.orderId,
   signerName: row.signerName,
+  imageKey: row.id,
   signedAt: row.signedAt,
   receivedAt: row.receivedAt,
   clockFlagged: row.clockFlaggedAt !== null,

@@ -56,7 +56,7 @@ const allEvents = prepared((db, ids: Slots<string[]>) =>
     .select(['author.displayName as byName', 'driver.displayName as driverName']),
 );
 
-const visibleEvents = ({db, user}: Context, ids: string[]): Promise<(OrderEvent & {orderId: string})[]> =>
+const visibleEvents = ({db, user}: Context, ids: string[]): Promise<OrderEvent[]> =>
   (user.role === 'manager' ? allEvents : publicEvents)(db, ids);
 
 const childrenInScope = prepared((db, {ids, scope}: Slots<{ids: string[]; scope: Scope}>) =>

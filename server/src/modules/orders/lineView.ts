@@ -73,6 +73,7 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
 
   return (line: OrderLineRow, order: DetailRow): OrderLine => ({
     id: line.id,
+    orderId: line.orderId,
     productId: line.productId,
     sku: line.sku,
     name: line.name,
