@@ -4,7 +4,7 @@ export {newId} from './ids';
 export {inBatches} from './inBatches';
 export {insertRows} from './insertRows';
 export {asJsonText, storedJson} from './json';
-export {prepared, preparedCommand, preparedRow, type Slots} from './prepared';
+export {Fixed, prepared, preparedCommand, preparedRow, type Slots} from './prepared';
 export {lockName, lockRows} from './locks';
 export {newestIds, unindexed} from './newestIds';
 export {oneMoreThan, pageById, toPage, type PageRequest} from './paging';

@@ -1,6 +1,5 @@
 import {isExpression, sql, type Expression, type SqlBool} from 'kysely';
 import {isPostgres, type Db} from './dialect';
-import {oneMoreThan} from './paging';
 import type {Tables} from './tables';
 
 /** Tests rows that were found by something else. SQLite has no statistics, and might start from this condition. */
@@ -17,14 +16,15 @@ interface Search {
   groups: Groups;
   /** A condition that few rows of those groups fail. */
   where?: Expression<SqlBool>;
-  limit: number | Expression<number>;
+  limit: number;
   cursor?: Value;
 }
 
+/** Each value is behind a `select`: for one that it knows to be common, PostgreSQL would filter and not seek. */
 function asTable([column, values]: [string, Groups[string]]) {
   const rows = isExpression(values)
     ? values
-    : sql`(select column1 as value from (values ${sql.join(values.map(value => sql`(${value})`))}) as listed)`;
+    : sql`(select column1 as value from (values ${sql.join(values.map(value => sql`((select ${value}))`))}) as listed)`;
   return sql`(select value as ${sql.id(column)} from ${rows} as given) as ${sql.id(column)}`;
 }
 
@@ -33,7 +33,8 @@ function asTable([column, values]: [string, Groups[string]]) {
  * newest rows and merges a page from each, so its cost follows the number of groups and not the length of the history.
  */
 export function newestIds(db: Db, {table, groups, where = sql<SqlBool>`true`, limit, cursor}: Search) {
-  const count = oneMoreThan(limit);
+  // With a parameter for the limit, PostgreSQL plans the statement anew each time.
+  const count = sql.lit(limit + 1);
   const conditions = [
     ...Object.keys(groups).map(column => sql`${sql.id(table, column)} = ${sql.id('part', column)}`),
     ...(cursor ? [sql`id < ${cursor}`] : []),

@@ -4,8 +4,13 @@ import {isPostgres, type Db} from './dialect';
 import {runCommand} from './pipeline';
 import {nameStatement} from './statementNames';
 
+/** A number that the builder can read, and write into the statement. Each value gets a statement of its own. */
+export class Fixed {
+  constructor(readonly fixed: number) {}
+}
+
 /** What a query's builder gets for its input: it can branch on booleans, nulls and lengths, but cannot read a value. */
-export type Slots<Input> = Input extends boolean | null | undefined
+export type Slots<Input> = Input extends boolean | null | undefined | Fixed
   ? Input
   : Input extends string | number | bigint
     ? RawBuilder<Input>
@@ -22,11 +27,12 @@ class Slot {
   constructor(readonly index: number) {}
 }
 
-const isShape = (input: unknown): boolean => input === null || input === undefined || typeof input === 'boolean';
+const isShape = (input: unknown): boolean =>
+  input === null || input === undefined || typeof input === 'boolean' || input instanceof Fixed;
 
 /** Collects the input's values, and gives a text that is the same for all inputs of its shape. */
 function shapeOf(input: unknown, values: unknown[]): string {
-  if (isShape(input)) return String(input);
+  if (isShape(input)) return String(input instanceof Fixed ? input.fixed : input);
   if (typeof input !== 'object') {
     values.push(input);
     return '?';

@@ -9,7 +9,7 @@ import {
 } from '@wdm/domain';
 import {expressionBuilder, sql, type SqlBool} from 'kysely';
 import type {Context} from '../../context';
-import {newestIds, oneMoreThan, prepared, toPage, unindexed} from '../../db';
+import {Fixed, newestIds, oneMoreThan, prepared, toPage, unindexed} from '../../db';
 import type {Db, PageRequest, Slots, Tables} from '../../db';
 import {pageText, type JsonText} from '../../jsonText';
 import {mapPage, matchesPatterns, wordPatterns} from '../catalogue/listing';
@@ -33,7 +33,8 @@ function placeOf(cursor: string): Place {
 const past = (column: string, direction: '<' | '>', {value, id}: Place<unknown>) =>
   sql<SqlBool>`(${sql.ref(column)}, orders.id) ${sql.raw(direction)} (${value}, ${id})`;
 
-interface Selection extends Pick<OrderFilter, 'type' | 'status' | 'parentOrderId' | 'partyId' | 'limit'> {
+interface Selection extends Pick<OrderFilter, 'type' | 'status' | 'parentOrderId' | 'partyId'> {
+  limit: Fixed;
   scope: Scope;
   ids?: string[];
   partyPatterns?: string[];
@@ -52,7 +53,9 @@ function partiesOf(db: Db, {scope, partyId, partyPatterns}: Slots<Selection>) {
 /** Only a code or a parent is left to find rows. Without one, the caller says which index to start from. */
 function selectOrders(db: Db, selection: Slots<Selection>) {
   const {scope, type, status, parentOrderId, ids, limit} = selection;
-  let query = summaryQuery(db).where(within(scope)).limit(oneMoreThan(limit));
+  let query = summaryQuery(db)
+    .where(within(scope))
+    .limit(sql.lit(limit.fixed + 1));
   if (ids) query = query.where('orders.id', 'in', ids);
   if (parentOrderId) query = query.where('orders.parentOrderId', '=', parentOrderId);
   if (type) query = query.where(eb => unindexed(eb('orders.type', '=', type)));
@@ -76,7 +79,7 @@ const newestFirst = prepared((db, {selection, cursor}: Slots<{selection: Selecti
     status: status ? [status] : ORDER_STATUSES,
   };
   const where = within(scope)(expressionBuilder<Tables, 'orders'>());
-  return query.where('orders.id', 'in', newestIds(db, {table: 'orders', groups, where, limit, cursor}));
+  return query.where('orders.id', 'in', newestIds(db, {table: 'orders', groups, where, limit: limit.fixed, cursor}));
 });
 
 type WorkingList = {selection: Selection; stage?: OrderStage; dueBefore?: string; after?: Place};
@@ -97,7 +100,12 @@ async function matchSearch({db}: Context, q: string): Promise<Pick<Selection, 'i
 }
 
 async function findOrders(ctx: Context, {view, q, cursor, ...filter}: OrderFilter) {
-  const selection = {scope: scopeOf(ctx.user), ...filter, ...(q && (await matchSearch(ctx, q)))};
+  const selection = {
+    scope: scopeOf(ctx.user),
+    ...filter,
+    limit: new Fixed(filter.limit),
+    ...(q && (await matchSearch(ctx, q))),
+  };
   if (!view) {
     return toPage(await newestFirst(ctx.db, {selection, cursor: cursor || undefined}), filter.limit, row => row.id);
   }
