@@ -41,6 +41,8 @@ export default defineConfig(
     ignores: ['app/**/*.mts'],
     rules: {'@typescript-eslint/no-unused-vars': ['error', {argsIgnorePattern: '^_', ignoreRestSiblings: true}]},
   },
+  // The stand-ins for a phone run React Native's own network classes, which it does not export.
+  {files: ['app/test/phone/**'], rules: {'@react-native/no-deep-imports': 'off'}},
 
   // Imports point one way: app → domain ← server.
   {

@@ -1,7 +1,7 @@
 import {dayIn, daysBetween, parseQty, type Outstanding} from '@wdm/domain';
 import {StyleSheet} from 'react-native';
 import {AttemptsRemark, statusKey} from '../../../components/order';
-import {Button, Column, IconButton, Pill, Remark, Row, Text, Touchable} from '../../../components/ui';
+import {Button, Column, IconButton, Pill, Row, Text, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {common} from '../../../i18n/common';
 import {useFormat, useSettings} from '../../../store/settings';
