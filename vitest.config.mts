@@ -17,6 +17,7 @@ if (!testsPostgres) console.warn('PostgreSQL is not installed, so the server is 
 export default defineConfig({
   test: {
     globalSetup: 'server/test/harness/buildSetup.ts',
+    maxWorkers: '100%',
     projects: [
       {test: {name: 'domain', include: ['domain/**/*.test.ts']}},
       {test: {...server, name: 'sqlite'}},

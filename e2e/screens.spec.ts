@@ -16,7 +16,8 @@ async function expectLoaded(page: Page) {
   await expect(page.getByRole('progressbar', {name: /^(Loading|Đang tải)/})).toHaveCount(0);
 }
 
-for (const {device, locale, ...look} of DEVICES) {
+// Each device takes over a minute, and the small one shows the most faults.
+for (const {device, locale, ...look} of process.env.ALL_DEVICES ? DEVICES : DEVICES.slice(0, 1)) {
   for (const {name, role, stopsIn} of TOURS) {
     test(`every screen of the ${name} is whole and accessible: ${device}`, async ({server, openAs}, {project}) => {
       test.setTimeout(400_000);

@@ -11,7 +11,10 @@ import {signaturePng, signedBody} from '../server/test/harness/shop';
 
 const NAME = 'warehouse-delivery-management';
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'wdm-package-'));
-const npm = (cwd: string, ...args: string[]): string => execFileSync('npm', args, {cwd, encoding: 'utf8'});
+// Where SQLite has to be compiled, optimising it would take most of this check's time.
+const QUICK_COMPILE = {...process.env, CFLAGS: '-O0', CXXFLAGS: '-O0'};
+const npm = (cwd: string, ...args: string[]): string =>
+  execFileSync('npm', args, {cwd, env: QUICK_COMPILE, encoding: 'utf8'});
 
 function install(): string {
   fs.writeFileSync(path.join(folder, 'package.json'), '{"private": true}');
