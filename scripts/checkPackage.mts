@@ -21,7 +21,7 @@ function install(): string {
   if (process.argv.includes('--git')) {
     npm(folder, 'install', `git+${pathToFileURL('.')}`);
   } else {
-    const [{filename}] = JSON.parse(npm('.', 'pack', '--json', '--pack-destination', folder));
+    const filename = npm('.', 'pack', '--silent', '--pack-destination', folder).trim().split('\n').at(-1);
     npm(folder, 'install', '--prefer-offline', `./${filename}`);
   }
   return path.join(folder, 'node_modules', NAME, 'server/bin/wdm.js');
