@@ -77,9 +77,8 @@ async function pageOfRuns({db, today}: Context, request: ListRequest) {
     ...(finishedTo ? [eb('finishedDay', '<=', finishedTo)] : []),
     ...(status === 'overdue' ? [eb('dueDate', '<', today)] : []),
   ]);
-  const runs = withProduct(db)
-    .where(isWanted)
-    .where(unindexed(eb('subject', 'in', subject)));
+  let runs = withProduct(db).where(isWanted);
+  if (q || productId) runs = runs.where(unindexed(eb('subject', 'in', subject)));
 
   if (status && status !== 'done') {
     const statuses = status === 'open' || status === 'overdue' ? UNFINISHED : [status];
