@@ -1,5 +1,6 @@
 import {isExpression, sql, type Expression, type SqlBool} from 'kysely';
 import {isPostgres, type Db} from './dialect';
+import {oneMoreThan} from './paging';
 import type {Tables} from './tables';
 
 /** Tests rows that were found by something else. SQLite has no statistics, and might start from this condition. */
@@ -33,8 +34,7 @@ function asTable([column, values]: [string, Groups[string]]) {
  * newest rows and merges a page from each, so its cost follows the number of groups and not the length of the history.
  */
 export function newestIds(db: Db, {table, groups, where = sql<SqlBool>`true`, limit, cursor}: Search) {
-  // With a parameter for the limit, PostgreSQL plans the statement anew each time.
-  const count = sql.lit(limit + 1);
+  const count = oneMoreThan(limit);
   const conditions = [
     ...Object.keys(groups).map(column => sql`${sql.id(table, column)} = ${sql.id('part', column)}`),
     ...(cursor ? [sql`id < ${cursor}`] : []),

@@ -1,13 +1,13 @@
 import type {Page} from '@wdm/domain';
-import {sql, type Expression, type SelectQueryBuilder} from 'kysely';
+import {sql, type SelectQueryBuilder} from 'kysely';
 
 export interface PageRequest {
   limit: number;
   cursor?: string;
 }
 
-/** SQLite plans a statement anew on every run if its limit is a bare parameter, so the database does the adding. */
-export const oneMoreThan = (limit: number | Expression<number>) => sql<number>`${limit} + 1`;
+/** Written into the statement: with a parameter for its limit, both databases plan it anew on every run. */
+export const oneMoreThan = (limit: number) => sql.lit(limit + 1);
 
 /** Makes a page of rows fetched with `oneMoreThan(limit)`: the extra row only shows that more follow. */
 export function toPage<Row>(rows: Row[], limit: number, cursorOf: (row: Row) => string): Page<Row> {

@@ -53,9 +53,7 @@ function partiesOf(db: Db, {scope, partyId, partyPatterns}: Slots<Selection>) {
 /** Only a code or a parent is left to find rows. Without one, the caller says which index to start from. */
 function selectOrders(db: Db, selection: Slots<Selection>) {
   const {scope, type, status, parentOrderId, ids, limit} = selection;
-  let query = summaryQuery(db)
-    .where(within(scope))
-    .limit(sql.lit(limit.fixed + 1));
+  let query = summaryQuery(db).where(within(scope)).limit(oneMoreThan(limit.fixed));
   if (ids) query = query.where('orders.id', 'in', ids);
   if (parentOrderId) query = query.where('orders.parentOrderId', '=', parentOrderId);
   if (type) query = query.where(eb => unindexed(eb('orders.type', '=', type)));
