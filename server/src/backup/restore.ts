@@ -1,10 +1,10 @@
-import Database from 'better-sqlite3';
 import {sql} from 'kysely';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import type {Db} from '../db';
 import {appliedMigrations, migrate} from '../db/migrate';
+import {Database} from '../db/sqliteLibrary';
 import {withStore, type Store} from '../db/store';
 import {Refusal} from '../refusal';
 import {copyTables} from './copyTables';

@@ -1,5 +1,5 @@
-import Database from 'better-sqlite3';
 import {CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, type DatabaseConnection} from 'kysely';
+import {Database} from './sqliteLibrary';
 import {cacheStatements} from './sqliteStatements';
 
 const BUSY_TIMEOUT_MS = 30_000;

@@ -1,7 +1,7 @@
-import Database from 'better-sqlite3';
 import fs from 'node:fs';
 import path from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
+import {Database} from '../../src/db/sqliteLibrary';
 import {createConsole} from '../harness/console';
 import {pdfPages} from '../harness/pdf';
 import {serverProcess} from '../harness/serverProcess';
