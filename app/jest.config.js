@@ -12,13 +12,18 @@ const TRANSPILED = [
 
 // No worklet runs in these tests, and they are slow to compile.
 const BABEL_PRESET = ['babel-preset-expo', {worklets: false, reanimated: false}];
+// Metro handles `import()` in the app.
+const BABEL_PLUGIN = '@babel/plugin-transform-dynamic-import';
 
 const project = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['src', 'test'],
   transform: {
-    '\\.[jt]sx?$': ['babel-jest', {presets: [BABEL_PRESET], caller: {name: 'metro', bundler: 'metro', platform}}],
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {presets: [BABEL_PRESET], plugins: [BABEL_PLUGIN], caller: {name: 'metro', bundler: 'metro', platform}},
+    ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED.join('|')})`, '/node_modules/@react-native/babel-preset/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {setLocale} from '../src/i18n';
 import {moveAppTo} from './phone/appState';
 import {emptyDisk} from './phone/files';
 import {cameraPermission, locationPermission} from './phone/permissions';
@@ -24,6 +25,7 @@ beforeEach(async () => {
   keychain.clear();
   emptyDisk();
   await AsyncStorage.clear();
+  await setLocale('en');
 });
 
 afterEach(() => expect(complaints).toEqual([]));

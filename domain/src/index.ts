@@ -2,6 +2,7 @@ export * from './api';
 export * from './calendar';
 export * from './decimal';
 export * from './errors';
+export * from './languages';
 export * from './money';
 export * from './previewLines';
 export * from './production';

@@ -1,9 +1,4 @@
-import type {Locale} from './roles';
-
-const MARKS: Record<Locale, {point: string; group: string}> = {
-  en: {point: '.', group: ','},
-  vi: {point: ',', group: '.'},
-};
+import {languages, type Locale} from './languages';
 
 /** Values are decimal strings as the API takes them. Range and decimals are for the field's schema to judge. */
 export type TypedNumber =
@@ -31,7 +26,7 @@ export function readTypedNumber(typed: string, locale: Locale, decimals = Infini
   const unsigned = text.replace(/^[-+]/, '');
   if (!/\d/.test(unsigned) || unsigned.length > 40) return {kind: 'invalid'};
 
-  const {point, group} = MARKS[locale];
+  const {point, group} = languages[locale].marks;
   const plain = PLAIN.exec(unsigned);
   const grouped = new RegExp(`^([1-9]\\d{0,2}(?:[${group}\\s]\\d{3})+)(?:[${point}](\\d*))?$`).exec(unsigned);
   const asDecimal = plain && decimalText(sign, plain[1] ?? '', plain[2]);
@@ -42,4 +37,5 @@ export function readTypedNumber(typed: string, locale: Locale, decimals = Infini
 }
 
 /** A decimal string as a field shows it for editing: ungrouped, so that it always reads back the same. */
-export const toTypedNumber = (value: string, locale: Locale): string => value.replace('.', MARKS[locale].point);
+export const toTypedNumber = (value: string, locale: Locale): string =>
+  value.replace('.', languages[locale].marks.point);

@@ -1,59 +1,30 @@
-import {LOCALES, type Locale} from '@wdm/domain';
+import {createTranslator, languages, LOCALES, type AppKeys, type Locale} from '@wdm/domain';
 import {getLocales} from 'expo-localization';
-import i18next from 'i18next';
-import {initReactI18next, useTranslation} from 'react-i18next';
+import {useTranslation} from 'react-i18next';
 import {setPageLanguage} from '../platform/page';
 
-const deviceLocale = LOCALES.find(locale => locale === getLocales()[0].languageCode) ?? 'en';
+const {i18n, addWords} = createTranslator();
+i18n.on('languageChanged', setPageLanguage);
 
-i18next.on('languageChanged', setPageLanguage);
-i18next.use(initReactI18next).init({
-  lng: deviceLocale,
-  fallbackLng: 'en',
-  resources: {},
-  initAsync: false,
-  // React already shows every value as text.
-  interpolation: {escapeValue: false},
-});
+type Namespace = keyof AppKeys;
+type Params = Record<string, unknown>;
+export type Translate<Name extends Namespace> = (key: AppKeys[Name], params?: Params) => string;
 
-interface Texts {
-  [key: string]: string | Texts;
+export const useStrings = <Name extends Namespace>(namespace: Name) =>
+  useTranslation(namespace as string, {i18n}).t as Translate<Name>;
+
+/** For use outside components. A component calls `useStrings`, to follow a change of language. */
+export const translate = <Name extends Namespace>(namespace: Name, key: AppKeys[Name], params?: Params): string =>
+  i18n.t(key as string, {...params, ns: namespace as string});
+
+export const deviceLocale = LOCALES.find(locale => locale === getLocales()[0].languageCode) ?? 'en';
+export const currentLocale = () => i18n.language as Locale;
+export const useLocale = () => useTranslation('common', {i18n}).i18n.language as Locale;
+
+let lastChosen: Locale;
+
+export async function setLocale(locale: Locale) {
+  lastChosen = locale;
+  if (!i18n.hasResourceBundle(locale, 'common')) addWords(locale, await languages[locale].loadAppWords());
+  if (locale === lastChosen) await i18n.changeLanguage(locale);
 }
-
-/** Vietnamese has one plural form, so it needs no `_one` keys. */
-type Translation<English> = {
-  [Key in keyof English as Key extends `${string}_one` ? never : Key]: English[Key] extends string
-    ? string
-    : Translation<English[Key]>;
-};
-
-type KeyOf<English> = {
-  [Key in keyof English & string]: English[Key] extends string
-    ? Key extends `${infer Stem}_${'one' | 'other'}`
-      ? Stem | Key
-      : Key
-    : `${Key}.${KeyOf<English[Key]>}`;
-}[keyof English & string];
-
-export type Translate<Key extends string> = (key: Key, params?: Record<string, unknown>) => string;
-
-export interface Strings<Key extends string> {
-  namespace: string;
-  /** For use outside components. A component calls `useStrings`, to follow a change of language. */
-  t: Translate<Key>;
-}
-
-export function defineStrings<English extends Texts>(
-  namespace: string,
-  texts: {en: English; vi: NoInfer<Translation<English>>},
-): Strings<KeyOf<English>> {
-  for (const locale of LOCALES) i18next.addResourceBundle(locale, namespace, texts[locale]);
-  return {namespace, t: (key, params) => i18next.t(key as string, {...params, ns: namespace})};
-}
-
-export const useStrings = <Key extends string>(strings: Strings<Key>) =>
-  useTranslation(strings.namespace).t as Translate<Key>;
-
-export const currentLocale = () => i18next.language as Locale;
-export const useLocale = () => useTranslation().i18n.language as Locale;
-export const setLocale = (locale: Locale) => i18next.changeLanguage(locale);

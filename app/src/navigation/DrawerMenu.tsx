@@ -4,10 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Divider, Icon, Text, Touchable, type IconName, type Tone} from '../components/ui';
 import {UserSummary} from '../features/account/components/UserSummary';
 import {confirmSignOut} from '../features/account/signOut';
-import {strings as accountStrings} from '../features/account/strings';
 import {useStrings} from '../i18n';
 import {radius, space, themedStyles, TOUCH_TARGET} from '../theme';
-import {menuStrings} from './entries';
 import type {MenuScreen} from './roleScreens';
 
 interface MenuRowProps {
@@ -31,8 +29,8 @@ function MenuRow({label, icon, tone, active, onPress}: MenuRowProps) {
 }
 
 export function DrawerMenu({screens, state, navigation}: DrawerContentComponentProps & {screens: MenuScreen[]}) {
-  const t = useStrings(menuStrings);
-  const account = useStrings(accountStrings);
+  const t = useStrings('menu');
+  const account = useStrings('account');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const rows = [{name: 'Tabs', icon: 'home'} as const, ...screens];

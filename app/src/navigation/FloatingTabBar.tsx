@@ -5,14 +5,13 @@ import {Icon, Text, Touchable} from '../components/ui';
 import {useStrings} from '../i18n';
 import {radius, themedStyles} from '../theme';
 import {useKeyboardOpen} from '../utils/useKeyboardOpen';
-import {menuStrings} from './entries';
 import type {MenuScreen} from './roleScreens';
 
 const INSET = 10;
 const noBadge = () => 0;
 
 function TabButton({tab, active, onPress}: {tab: MenuScreen; active: boolean; onPress: () => void}) {
-  const t = useStrings(menuStrings);
+  const t = useStrings('menu');
   const styles = useStyles();
   const {useBadge = noBadge} = tab;
   const badge = useBadge();

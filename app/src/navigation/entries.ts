@@ -1,7 +1,6 @@
 import type {Role} from '@wdm/domain';
 import type {ComponentType} from 'react';
 import type {IconName} from '../components/ui';
-import {defineStrings} from '../i18n';
 import type {DrawerParams, StackParams, TabParams} from './routes';
 
 type MenuName = keyof TabParams | Exclude<keyof DrawerParams, 'Tabs'>;
@@ -65,58 +64,3 @@ export const drawerByRole: Record<Role, MenuEntry[]> = {
   customer: [profile],
   supplier: [profile],
 };
-
-export const menuStrings = defineStrings('menu', {
-  en: {
-    Tabs: 'Home',
-    Orders: 'Orders',
-    Outstanding: 'Outstanding',
-    Scan: 'Scan',
-    Production: 'Production',
-    Reports: 'Reports',
-    Deliveries: 'My deliveries',
-    Returns: 'Returns',
-    Sync: 'Sync',
-    Catalogue: 'Catalogue',
-    Cart: 'Cart',
-    MyOrders: 'My orders',
-    Debt: 'Debt',
-    Documents: 'Documents',
-    OrdersToMe: 'Orders to me',
-    PriceList: 'Price list',
-    DeliveryHistory: 'Delivery history',
-    Products: 'Products',
-    Categories: 'Categories',
-    Customers: 'Customers',
-    Suppliers: 'Suppliers',
-    Payments: 'Payments',
-    Settings: 'Settings',
-    Profile: 'Profile',
-  },
-  vi: {
-    Tabs: 'Trang chính',
-    Orders: 'Đơn hàng',
-    Outstanding: 'Tồn đọng',
-    Scan: 'Quét mã',
-    Production: 'Sản xuất',
-    Reports: 'Báo cáo',
-    Deliveries: 'Đơn giao',
-    Returns: 'Trả hàng',
-    Sync: 'Đồng bộ',
-    Catalogue: 'Sản phẩm',
-    Cart: 'Giỏ hàng',
-    MyOrders: 'Đơn hàng',
-    Debt: 'Công nợ',
-    Documents: 'Chứng từ',
-    OrdersToMe: 'Đơn đặt hàng',
-    PriceList: 'Bảng giá',
-    DeliveryHistory: 'Lịch sử giao',
-    Products: 'Sản phẩm',
-    Categories: 'Danh mục',
-    Customers: 'Khách hàng',
-    Suppliers: 'Nhà cung cấp',
-    Payments: 'Thanh toán',
-    Settings: 'Cài đặt',
-    Profile: 'Hồ sơ',
-  },
-});

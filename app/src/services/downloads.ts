@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import type {Routes} from '@wdm/domain';
 import type {AxiosResponseTransformer} from 'axios';
 import {toast} from '../components/common/toast';
-import {common} from '../i18n/common';
+import {translate} from '../i18n';
 import {errorText} from '../i18n/errorText';
 import {saveAndShare} from '../platform/files';
 import {http, requestFor, type ApiInput, type RouteName} from './api';
@@ -37,5 +37,5 @@ async function download<Name extends FileRouteName>(route: Name, input: ApiInput
 export const useDownload = <Name extends FileRouteName>(route: Name) =>
   useMutation({
     mutationFn: (input: ApiInput<Name>) => download(route, input),
-    onError: error => toast.error(error instanceof ApiError ? errorText(error) : common.t('fileNotSaved')),
+    onError: error => toast.error(error instanceof ApiError ? errorText(error) : translate('common', 'fileNotSaved')),
   });

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {User} from '@wdm/domain';
 import {createContext, use} from 'react';
 import {create} from 'zustand';
-import {setLocale} from '../i18n';
+import {deviceLocale, setLocale} from '../i18n';
 import {builtInServerUrl} from '../platform/network';
 import {tokenStorage} from '../platform/token';
 import {forgetCachedData, queryClient} from '../services/queryClient';
@@ -40,7 +40,7 @@ export async function restoreSession() {
   // A keystore that cannot be read, as after a restored backup, only means signing in again.
   const storedToken = tokenStorage.read().catch(() => null);
   const [token, user, server] = await Promise.all([storedToken, lastUser(), AsyncStorage.getItem(SERVER_KEY)]);
-  if (user) await setLocale(user.locale);
+  await setLocale(user?.locale ?? deviceLocale);
   // The iOS keychain outlives an uninstall, so a token counts only beside its user.
   const signedIn = token && user ? {token, user} : {};
   useSession.setState({restored: true, serverUrl: server ?? builtInServerUrl, ...signedIn});

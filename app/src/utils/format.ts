@@ -1,8 +1,6 @@
-import {currencyDecimals, dayIn, daysBetween, INTL_LOCALES, type Day, type Locale} from '@wdm/domain';
-import {common} from '../i18n/common';
-import {pluralUnit} from './pluralUnit';
+import {currencyDecimals, dayIn, daysBetween, languages, type Day, type Locale} from '@wdm/domain';
+import {translate} from '../i18n';
 
-const MARKS = {en: {group: ',', point: '.'}, vi: {group: '.', point: ','}};
 const SYMBOLS: Record<string, string> = {
   USD: '$',
   EUR: '€',
@@ -18,7 +16,7 @@ const SYMBOLS: Record<string, string> = {
 export function localNumber(decimal: string, locale: Locale, minDecimals = 0): string {
   const [whole = '', fraction = ''] = decimal.split('.');
   const decimals = fraction.replace(/0+$/, '').padEnd(minDecimals, '0');
-  const {group, point} = MARKS[locale];
+  const {group, point} = languages[locale].marks;
   return whole.replace(/\B(?=(\d{3})+$)/g, group) + (decimals && point + decimals);
 }
 
@@ -28,7 +26,8 @@ interface Business {
 }
 
 export function createFormat(locale: Locale, {currency, timeZone}: Business) {
-  const dates = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(INTL_LOCALES[locale], options);
+  const {intlLocale, symbolFirst, pluralUnit} = languages[locale];
+  const dates = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(intlLocale, options);
   const nearDay = dates({weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC'});
   const fullDay = dates({day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC'});
   const clock = dates({hour: '2-digit', minute: '2-digit', hour12: false, timeZone});
@@ -41,13 +40,15 @@ export function createFormat(locale: Locale, {currency, timeZone}: Business) {
 
   function relativeDay(value: Day): string {
     const name = (['yesterday', 'today', 'tomorrow'] as const)[daysBetween(today(), value) + 1];
-    return name ? common.t(name) : day(value);
+    return name ? translate('common', name) : day(value);
   }
 
   function due(value: Day): string {
     const days = daysBetween(today(), value);
-    if (days < 0) return common.t('daysLate', {count: -days});
-    return days > 1 ? common.t('dueOn', {day: day(value)}) : common.t(days === 0 ? 'dueToday' : 'dueTomorrow');
+    if (days < 0) return translate('common', 'daysLate', {count: -days});
+    return days > 1
+      ? translate('common', 'dueOn', {day: day(value)})
+      : translate('common', days === 0 ? 'dueToday' : 'dueTomorrow');
   }
 
   /** An amount or a unit price. */
@@ -55,7 +56,7 @@ export function createFormat(locale: Locale, {currency, timeZone}: Business) {
     const sign = decimal.startsWith('-') ? '−' : '';
     const digits = localNumber(decimal.replace('-', ''), locale, currencyDecimals(currency));
     const symbol = SYMBOLS[currency];
-    return symbol && locale === 'en' ? sign + symbol + digits : `${sign}${digits}\u00a0${symbol ?? currency}`;
+    return symbol && symbolFirst ? sign + symbol + digits : `${sign}${digits}\u00a0${symbol ?? currency}`;
   }
 
   return {
@@ -68,8 +69,7 @@ export function createFormat(locale: Locale, {currency, timeZone}: Business) {
     money,
     dateTime: (at: string) => `${relativeDay(dayIn(new Date(at), timeZone))}, ${time(at)}`,
     qty: (decimal: string, unit?: string) =>
-      localNumber(decimal, locale) +
-      (unit ? `\u00a0${locale === 'en' && Math.abs(Number(decimal)) !== 1 ? pluralUnit(unit) : unit}` : ''),
+      localNumber(decimal, locale) + (unit ? `\u00a0${Math.abs(Number(decimal)) !== 1 ? pluralUnit(unit) : unit}` : ''),
     percent: (rate: number) => `${localNumber((rate * 100).toFixed(1), locale)}%`,
   };
 }

@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import {LOCALES, ROLES} from '../roles';
+import {LOCALES} from '../languages';
+import {ROLES} from '../roles';
 import {nameField, okResponse} from './fields';
 import {route} from './route';
 

@@ -1,7 +1,6 @@
 import {MAX_UNREAD_COUNT} from '@wdm/domain';
 import {View} from 'react-native';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {useAppNavigation} from '../../navigation/routes';
 import {useApiQuery} from '../../services/queries';
 import {radius, themedStyles} from '../../theme';
@@ -20,7 +19,7 @@ export function CountBadge({count}: {count: number}) {
 }
 
 export function Bell() {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const navigation = useAppNavigation();
   const count = useApiQuery('countUnreadNotifications', {}).data?.count ?? 0;
   return (

@@ -1,7 +1,6 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {useConnection, useOnline} from '../../store/connection';
 import {useUser} from '../../store/session';
 import {Banner, SlideIn} from '../ui';
@@ -9,7 +8,7 @@ import {Banner, SlideIn} from '../ui';
 const BACK_ONLINE_MS = 2000;
 
 export function ConnectionBanner() {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const online = useOnline();
   const {role} = useUser();
   const [justBack, setJustBack] = useState(false);

@@ -4,7 +4,6 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {useAppNavigation} from '../../navigation/routes';
 import {BAR_HEIGHT, BAR_TEXT_SCALE, space, themedStyles, TOUCH_TARGET} from '../../theme';
 import {IconButton, Text, type Tone} from '../ui';
@@ -45,7 +44,7 @@ function Titles({title, subtitle, tone}: HeaderProps & {tone?: Tone}) {
 }
 
 export function TopBar({title, headerRight}: HeaderProps) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
@@ -65,7 +64,7 @@ export function TopBar({title, headerRight}: HeaderProps) {
 }
 
 export function BackHeader({title, subtitle, headerRight}: HeaderProps) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (

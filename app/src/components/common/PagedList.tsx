@@ -2,7 +2,6 @@ import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-
 import type {ReactElement, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {errorText} from '../../i18n/errorText';
 import type {ApiError} from '../../services/ApiError';
 import {space} from '../../theme';
@@ -48,7 +47,7 @@ export function PagedList<Item>({
   listRef,
   ...list
 }: PagedListProps<Item>) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const {items, error} = source;
   const retry = () => source.refetch?.();
   const waiting = error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;

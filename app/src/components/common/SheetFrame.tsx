@@ -2,7 +2,6 @@ import {createContext, use, type ReactNode} from 'react';
 import {KeyboardAvoidingView, Pressable, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {SheetWindow} from '../../platform/SheetWindow';
 import {radius, space, themedStyles, useIsDesk} from '../../theme';
 import {Column, IconButton, Row, SlideIn, Text} from '../ui';
@@ -22,7 +21,7 @@ export interface SheetFrameProps {
 }
 
 export function SheetFrame({title, onClose, children, footer, fill, overlay}: SheetFrameProps) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();

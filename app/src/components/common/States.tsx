@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {errorText} from '../../i18n/errorText';
 import type {ApiError} from '../../services/ApiError';
 import {radius, space, themedStyles, useColors} from '../../theme';
@@ -36,7 +35,7 @@ export function EmptyState({icon, title, hint, action}: EmptyStateProps) {
 }
 
 export function LoadingState() {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const colors = useColors();
   return (
     <View style={useStyles().state}>
@@ -46,7 +45,7 @@ export function LoadingState() {
 }
 
 export function ErrorState({error, onRetry}: {error: ApiError; onRetry: () => void}) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   return (
     <EmptyState
       icon={error.code === 'offline' ? 'cloud-off' : 'error-outline'}

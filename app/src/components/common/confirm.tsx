@@ -1,5 +1,5 @@
 import {create} from 'zustand';
-import {common} from '../../i18n/common';
+import {translate} from '../../i18n';
 import {Button, Text} from '../ui';
 import {SheetFrame} from './SheetFrame';
 
@@ -25,10 +25,10 @@ export function confirm(question: Question): Promise<boolean> {
 
 export const confirmDiscard = () =>
   confirm({
-    title: common.t('discard.title'),
-    message: common.t('discard.message'),
-    confirmLabel: common.t('discard.confirm'),
-    cancelLabel: common.t('discard.keep'),
+    title: translate('common', 'discard.title'),
+    message: translate('common', 'discard.message'),
+    confirmLabel: translate('common', 'discard.confirm'),
+    cancelLabel: translate('common', 'discard.keep'),
     danger: true,
   });
 
@@ -45,7 +45,7 @@ export function ConfirmHost() {
         label={asked.confirmLabel}
         onPress={() => answerQuestion(true)}
       />
-      <Button variant="plain" label={asked.cancelLabel ?? common.t('cancel')} onPress={decline} />
+      <Button variant="plain" label={asked.cancelLabel ?? translate('common', 'cancel')} onPress={decline} />
     </SheetFrame>
   );
 }

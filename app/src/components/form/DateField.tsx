@@ -3,7 +3,6 @@ import {format, parseISO} from 'date-fns';
 import {useState} from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import {useLocale, useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {useFormat} from '../../store/settings';
 import {SelectField, type FieldBinding, type FieldLabels} from './Field';
 
@@ -13,7 +12,7 @@ export interface DateFieldProps extends FieldLabels, FieldBinding<Day> {
 }
 
 export function DateField({value, onChange, min, max, label, hint, error}: DateFieldProps) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const {date, today} = useFormat();
   const [open, setOpen] = useState(false);
   return (

@@ -1,7 +1,6 @@
 import {toTypedNumber} from '@wdm/domain';
 import {Platform} from 'react-native';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {Chips, Column} from '../ui';
 import {TextField, type TextFieldProps} from './TextField';
 import {useTypedNumber} from './useTypedNumber';
@@ -17,7 +16,7 @@ const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numer
 
 /** `value` is a decimal string as the API takes it, whatever the language's marks. */
 export function NumberField({value, onChange, decimals, signed, error, ...field}: NumberFieldProps) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const {text, type, readings, locale} = useTypedNumber(value, onChange, decimals);
   const asking = readings.length > 0;
   return (

@@ -1,5 +1,4 @@
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {PagedList, Sheet, type EmptyStateProps, type ListSource} from '../common';
 import {Icon, ListRow, Text} from '../ui';
 import type {FieldBinding} from './Field';
@@ -18,7 +17,7 @@ interface PickerSheetProps<Item> {
 }
 
 export function PickerSheet<Item>({source, describe, onPick, search, empty, ...sheet}: PickerSheetProps<Item>) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const renderItem = (item: Item) => {
     const {value, selected, ...row} = describe(item);
     const trailing = selected ? <Icon name="check" tone="actionText" /> : <Text weight="medium">{value}</Text>;

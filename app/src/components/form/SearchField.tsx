@@ -1,6 +1,5 @@
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {space, useColors} from '../../theme';
 import {Icon, IconButton} from '../ui';
 import {useControlStyles, type FieldBinding} from './Field';
@@ -12,7 +11,7 @@ export function SearchField({
   label,
   autoFocus,
 }: FieldBinding<string> & {label?: string; autoFocus?: boolean}) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const control = useControlStyles();
   return (
     <View style={[control.box, styles.box]}>

@@ -2,7 +2,6 @@ import {formatQty, max, parseQty, qtyField, toTypedNumber} from '@wdm/domain';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {TextInput, View} from 'react-native';
 import {useLocale, useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {fieldErrorText} from '../../i18n/errorText';
 import {BAR_TEXT_SCALE, fontSize, radius, scaledText, TEXT_SCALE, themedStyles, TOUCH_TARGET} from '../../theme';
 import {Button, Chips, IconButton} from '../ui';
@@ -32,7 +31,7 @@ const problemOf = (qty: string) => qtyField.safeParse(qty).error?.issues[0]?.mes
 export const Stepper = (props: StepperProps) => <Counter key={props.name} {...props} />;
 
 function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action', onValidChange}: StepperProps) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const styles = useStyles();
   const locale = useLocale();
   const beforeTyping = useRef(value);

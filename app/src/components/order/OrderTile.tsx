@@ -2,7 +2,6 @@ import {isFollowUp, isLate, stageOf, type OrderSummary} from '@wdm/domain';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {useUser} from '../../store/session';
 import {useFormat} from '../../store/settings';
 import {Card, Column, CountBubble, Divider, Row, Text} from '../ui';
@@ -21,7 +20,7 @@ interface OrderTileProps {
 }
 
 export function OrderTile({order, pill, children, ...card}: OrderTileProps) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const format = useFormat();
   const ownOrder = useUser().partyId === order.partyId;
   const late = isLate(order, format.today());

@@ -1,6 +1,5 @@
 import type {OrderStatus, OrderSummary} from '@wdm/domain';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {statusColors} from '../../theme';
 import {Pill, type IconName} from '../ui';
 
@@ -27,7 +26,7 @@ export function statusKey({type, status, stoppedAt}: Standing) {
 }
 
 export function StatusPill({order}: {order: Standing}) {
-  const label = useStrings(common)(statusKey(order));
+  const label = useStrings('common')(statusKey(order));
   if (order.stoppedAt) return <Pill label={label} icon="block" color={statusColors.cancelled} />;
   return <Pill label={label} icon={statusIcons[order.status]} color={statusColors[order.status]} />;
 }

@@ -1,6 +1,6 @@
 import {Linking} from 'react-native';
-import {common} from '../../i18n/common';
+import {translate} from '../../i18n';
 import {toast} from '../common';
 
 export const callPhone = (phone: string) =>
-  Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() => toast.error(common.t('cannotCall')));
+  Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() => toast.error(translate('common', 'cannotCall')));

@@ -2,16 +2,16 @@ import {confirm} from '../../components/common';
 import {http, requestFor} from '../../services/api';
 import {unsentCount} from '../../store/queue';
 import {endSession} from '../../store/session';
-import {strings} from './strings';
+import {translate} from '../../i18n';
 
 const LOGOUT_TIMEOUT_MS = 3000;
 
 export async function confirmSignOut() {
   const unsent = unsentCount();
   const confirmed = await confirm({
-    title: strings.t('signOutQuestion'),
-    message: unsent > 0 ? strings.t('signOutUnsent', {count: unsent}) : strings.t('signOutHint'),
-    confirmLabel: strings.t('signOut'),
+    title: translate('account', 'signOutQuestion'),
+    message: unsent > 0 ? translate('account', 'signOutUnsent', {count: unsent}) : translate('account', 'signOutHint'),
+    confirmLabel: translate('account', 'signOut'),
     danger: true,
   });
   if (!confirmed) return;

@@ -5,7 +5,7 @@ import {showOrder} from '../../navigation/routes';
 import {loadSound} from '../../platform/sound';
 import type {Notifier, NotifierMessage} from '../../services/notifier/Notifier';
 import {useUser} from '../../store/session';
-import {strings} from './strings';
+import {translate} from '../../i18n';
 
 let chime: (() => void) | undefined;
 
@@ -13,7 +13,7 @@ function newWork(message: NotifierMessage, role: Role): {title: string; orderId:
   if (message.event === 'notification.created' && message.notification.kind === 'order_placed')
     return message.notification.read ? null : message.notification;
   if (message.event === 'order.status_changed' && message.status === 'assigned' && role === 'driver') {
-    return {title: strings.t('newDelivery'), orderId: message.orderId};
+    return {title: translate('notifications', 'newDelivery'), orderId: message.orderId};
   }
   return null;
 }

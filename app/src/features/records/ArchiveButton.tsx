@@ -2,7 +2,6 @@ import {confirm, toast} from '../../components/common';
 import {Button} from '../../components/ui';
 import {useStrings} from '../../i18n';
 import {useApiMutation} from '../../services/queries';
-import {recordStrings} from './strings';
 
 interface ArchiveButtonProps {
   route: 'updateProduct' | 'updateCategory' | 'updateParty';
@@ -16,7 +15,7 @@ interface ArchiveButtonProps {
 
 /** Archives a record after asking, or restores an archived one. */
 export function ArchiveButton({route, record, consequence, dirty, onDone}: ArchiveButtonProps) {
-  const t = useStrings(recordStrings);
+  const t = useStrings('records');
   const archived = record.archivedAt === null;
   const update = useApiMutation(route, {
     onSuccess: () => {

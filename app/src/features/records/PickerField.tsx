@@ -1,7 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {SelectField} from '../../components/form';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 
 interface PickerFieldProps {
   label: string;
@@ -13,7 +12,7 @@ interface PickerFieldProps {
 }
 
 export function PickerField({children, placeholder, ...field}: PickerFieldProps) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const [open, setOpen] = useState(false);
   return (
     <>

@@ -5,7 +5,6 @@ import {Chips} from '../../components/ui';
 import {useStrings} from '../../i18n';
 import type {ApiInput} from '../../services/api';
 import {usePagedQuery, type ItemOf} from '../../services/queries';
-import {recordStrings} from './strings';
 import {useSearch} from './useSearch';
 
 type RecordRoute = 'listProducts' | 'listCategories' | 'listParties';
@@ -24,7 +23,7 @@ interface RecordsScreenProps<Name extends RecordRoute> {
 
 /** A searchable list of records that are archived and never deleted. */
 export function RecordsScreen<Name extends RecordRoute>(props: RecordsScreenProps<Name>) {
-  const t = useStrings(recordStrings);
+  const t = useStrings('records');
   const search = useSearch();
   const [archived, setArchived] = useState(false);
   const query = {...props.filter, q: search.q, archived: String(archived)};

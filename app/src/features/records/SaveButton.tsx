@@ -1,7 +1,5 @@
 import {Button, Remark} from '../../components/ui';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
-import {recordStrings} from './strings';
 
 interface SaveButtonProps {
   form: {submit: () => unknown; isSubmitting: boolean; isValid: boolean; submitCount: number};
@@ -9,8 +7,8 @@ interface SaveButtonProps {
 
 /** Says why nothing was saved, since the field at fault may be scrolled out of sight. */
 export function SaveButton({form}: SaveButtonProps) {
-  const t = useStrings(recordStrings);
-  const tc = useStrings(common);
+  const t = useStrings('records');
+  const tc = useStrings('common');
   return (
     <>
       {form.submitCount > 0 && !form.isValid && <Remark icon="error" tone="danger" text={t('checkFields')} />}

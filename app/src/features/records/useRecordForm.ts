@@ -4,7 +4,6 @@ import type {z} from 'zod';
 import {toast} from '../../components/common';
 import {useForm} from '../../components/form';
 import {useStrings} from '../../i18n';
-import {common} from '../../i18n/common';
 import {errorText} from '../../i18n/errorText';
 import {ApiError} from '../../services/ApiError';
 
@@ -28,7 +27,7 @@ export function useRecordForm<Values extends FormikValues, Schema extends z.ZodT
   onSaved,
   ...options
 }: RecordFormOptions<Values, Schema, Saved>) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   async function onSubmit(input: z.output<Schema>): Promise<void> {
     try {
       const saved = await save(input);

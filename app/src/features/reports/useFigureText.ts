@@ -3,7 +3,6 @@ import type {Tone} from '../../components/ui';
 import {useStrings} from '../../i18n';
 import {useFormat} from '../../store/settings';
 import {figures, valueOf, type FigureName} from './figures';
-import {strings} from './strings';
 
 export const ABSENT = '–';
 
@@ -11,7 +10,7 @@ const HOUR = 3600;
 
 /** Words for figures, their changes and their periods. */
 export function useFigureText() {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const format = useFormat();
   const rounded = (exact: number) => format.qty(exact.toFixed(1));
 

@@ -2,7 +2,7 @@ import {formatQty, parseQty, type Order} from '@wdm/domain';
 import {confirm} from '../../components/common';
 import {showTab} from '../../navigation/routes';
 import {changeCart, currentCart, EMPTY_CART, type CartLine} from '../../store/cart';
-import {strings} from './strings';
+import {translate} from '../../i18n';
 
 /** A draft opens for editing. Any other order is copied, to be ordered again. */
 export async function openInCart(order: Order) {
@@ -10,9 +10,9 @@ export async function openInCart(order: Order) {
   const cart = currentCart();
   if (cart.draft?.id === id && order.status === 'draft' && cart.draft.revision === revision) return showTab('Cart');
   const question = {
-    title: strings.t('replaceQuestion'),
-    message: strings.t('replaceHint', {code}),
-    confirmLabel: strings.t('replace'),
+    title: translate('shop', 'replaceQuestion'),
+    message: translate('shop', 'replaceHint', {code}),
+    confirmLabel: translate('shop', 'replace'),
   };
   if (cart.lines.length > 0 && !(await confirm(question))) return;
 

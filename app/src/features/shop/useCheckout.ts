@@ -5,7 +5,7 @@ import {showTab} from '../../navigation/routes';
 import type {ApiError} from '../../services/ApiError';
 import {useApiMutation} from '../../services/queries';
 import {changeCart, currentCart, EMPTY_CART, type Cart} from '../../store/cart';
-import {strings} from './strings';
+import {translate} from '../../i18n';
 import type {PricedLine} from './usePricedCart';
 
 const attempt = {
@@ -19,7 +19,7 @@ const attempt = {
 
 function onSuccess({status, code}: Order) {
   changeCart(EMPTY_CART);
-  toast.success(strings.t(status === 'draft' ? 'draftSaved' : 'placed', {code}));
+  toast.success(translate('shop', status === 'draft' ? 'draftSaved' : 'placed', {code}));
   showTab('MyOrders');
 }
 

@@ -9,7 +9,7 @@ import {useQueueState} from '../../store/queue';
 import {useSession} from '../../store/session';
 import {keepAnswer} from '../deliveries/deliveriesQuery';
 import {refusalText} from './refusalText';
-import {strings} from './strings';
+import {translate} from '../../i18n';
 
 let answered = false;
 
@@ -34,7 +34,7 @@ export const stored = (change: Promise<unknown>): Promise<boolean> =>
   change.then(
     () => true,
     () => {
-      toast.error(strings.t('storageFailed'));
+      toast.error(translate('sync', 'storageFailed'));
       return false;
     },
   );

@@ -5,11 +5,10 @@ import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
 import {useApiMutation} from '../../../services/queries';
-import {strings} from '../strings';
 import {PasswordField} from './PasswordField';
 
 export function ChangePasswordSheet({onClose}: {onClose: () => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('account');
   const change = useApiMutation('changePassword', {
     onSuccess: () => {
       toast.success(t('passwordChanged'));

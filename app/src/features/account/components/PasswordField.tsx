@@ -2,10 +2,9 @@ import {useState} from 'react';
 import {TextField, type TextFieldProps} from '../../../components/form';
 import {IconButton} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {strings} from '../strings';
 
 export function PasswordField(props: TextFieldProps) {
-  const t = useStrings(strings);
+  const t = useStrings('account');
   const [shown, setShown] = useState(false);
   return (
     <TextField

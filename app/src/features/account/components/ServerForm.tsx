@@ -3,14 +3,12 @@ import {useState} from 'react';
 import {TextField} from '../../../components/form';
 import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {chooseServer, useSession} from '../../../store/session';
 import {checkServer} from '../serverAddress';
-import {strings} from '../strings';
 
 export function ServerForm({onDone}: {onDone: () => void}) {
-  const t = useStrings(strings);
-  const shared = useStrings(common);
+  const t = useStrings('account');
+  const shared = useStrings('common');
   const current = useSession(session => session.serverUrl);
   const [address, setAddress] = useState(current);
   const check = useMutation({

@@ -7,11 +7,10 @@ import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
 import {useSession} from '../../../store/session';
 import {signIn} from '../signIn';
-import {strings} from '../strings';
 import {PasswordField} from './PasswordField';
 
 export function SignInForm({chosenLocale}: {chosenLocale?: Locale}) {
-  const t = useStrings(strings);
+  const t = useStrings('account');
   const expired = useSession(session => session.expired);
   const passwordInput = useRef<TextInput>(null);
   const [failure, setFailure] = useState<unknown>(null);

@@ -1,7 +1,6 @@
 import {View} from 'react-native';
 import {Column, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useUser} from '../../../store/session';
 import {radius, themedStyles} from '../../../theme';
 
@@ -14,7 +13,7 @@ function initialsOf(name: string): string {
 }
 
 export function UserSummary() {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const user = useUser();
   return (
     <Row gap="md">

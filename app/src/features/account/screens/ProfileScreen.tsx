@@ -10,10 +10,9 @@ import {ChangePasswordSheet} from '../components/ChangePasswordSheet';
 import {LanguageChips} from '../components/LanguageChips';
 import {UserSummary} from '../components/UserSummary';
 import {confirmSignOut} from '../signOut';
-import {strings} from '../strings';
 
 export function ProfileScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('account');
   const user = useUser();
   const warehouse = useSettings().name;
   const company = user.partyName ?? warehouse;

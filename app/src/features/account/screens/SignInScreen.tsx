@@ -12,10 +12,9 @@ import {LanguageChips} from '../components/LanguageChips';
 import {ServerForm} from '../components/ServerForm';
 import {SignInForm} from '../components/SignInForm';
 import {readServerAddress} from '../serverAddress';
-import {strings} from '../strings';
 
 export function SignInScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('account');
   const styles = useStyles();
   const serverUrl = useSession(session => session.serverUrl);
   const [changingServer, setChangingServer] = useState(false);

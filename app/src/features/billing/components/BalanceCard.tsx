@@ -3,12 +3,11 @@ import {Card, Column, Remark, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {isZero} from '../amounts';
-import {strings} from '../strings';
 
 type Balance = Pick<Debt, 'total' | 'overdue' | 'credit'>;
 
 export function BalanceRemarks({balance: {overdue, credit}}: {balance: Balance}) {
-  const t = useStrings(strings);
+  const t = useStrings('billing');
   const {money} = useFormat();
   return (
     <>

@@ -7,12 +7,11 @@ import {usePagedQuery} from '../../../services/queries';
 import {refreshQueries} from '../../../services/queryClient';
 import {useFormat} from '../../../store/settings';
 import {useSearch} from '../../records/useSearch';
-import {strings} from '../strings';
 import {BalanceCard, BalanceRemarks} from './BalanceCard';
 import {useDebt} from './Statement';
 
 export function BalanceList() {
-  const t = useStrings(strings);
+  const t = useStrings('billing');
   const {money} = useFormat();
   const navigation = useAppNavigation();
   const {q, field, noMatches} = useSearch();

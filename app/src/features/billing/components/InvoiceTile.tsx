@@ -4,10 +4,9 @@ import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {DownloadButton} from '../../documents/components/DownloadButton';
 import {isZero} from '../amounts';
-import {strings} from '../strings';
 
 export function InvoiceTile({invoice}: {invoice: Invoice}) {
-  const t = useStrings(strings);
+  const t = useStrings('billing');
   const {money, day, today} = useFormat();
   const {number, orderCode, pdfKey, dueDate, paid, total} = invoice;
   // A cached list may be days old.

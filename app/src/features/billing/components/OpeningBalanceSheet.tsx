@@ -3,11 +3,9 @@ import {Sheet} from '../../../components/common';
 import {DateField, useForm} from '../../../components/form';
 import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useApiMutation} from '../../../services/queries';
 import {useFormat, useSettings} from '../../../store/settings';
 import {inCurrency} from '../amounts';
-import {strings} from '../strings';
 import {AmountField} from './AmountField';
 
 interface OpeningBalanceSheetProps {
@@ -17,8 +15,8 @@ interface OpeningBalanceSheetProps {
 }
 
 export function OpeningBalanceSheet({partyId, current, onClose}: OpeningBalanceSheetProps) {
-  const t = useStrings(strings);
-  const saveLabel = useStrings(common)('save');
+  const t = useStrings('billing');
+  const saveLabel = useStrings('common')('save');
   const {today} = useFormat();
   const save = useApiMutation('setOpeningBalance', {onSuccess: onClose});
   const form = useForm({

@@ -7,11 +7,10 @@ import {useStrings} from '../../../i18n';
 import {useApiMutation, usePagedQuery} from '../../../services/queries';
 import {useUser} from '../../../store/session';
 import {useFormat} from '../../../store/settings';
-import {strings} from '../strings';
 
 /** A manager who gives no `partyId` sees the payments of all customers. */
 export function PaymentList({partyId, header}: {partyId?: string; header?: ReactElement}) {
-  const t = useStrings(strings);
+  const t = useStrings('billing');
   const format = useFormat();
   const isManager = useUser().role === 'manager';
   const ofEveryone = isManager && !partyId;

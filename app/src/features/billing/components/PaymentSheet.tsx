@@ -6,11 +6,10 @@ import {useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
 import {useFormat, useSettings} from '../../../store/settings';
 import {inCurrency, isZero} from '../amounts';
-import {strings} from '../strings';
 import {AmountField} from './AmountField';
 
 export function PaymentSheet({partyId, owed, onClose}: {partyId: string; owed: string; onClose: () => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('billing');
   const {money} = useFormat();
   const {currency} = useSettings();
   const record = useApiMutation('recordPayment', {

@@ -4,7 +4,6 @@ import {Segments} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiQuery, usePagedQuery} from '../../../services/queries';
 import {refreshQueries} from '../../../services/queryClient';
-import {strings} from '../strings';
 import {BalanceCard} from './BalanceCard';
 import {InvoiceTile} from './InvoiceTile';
 import {PaymentList} from './PaymentList';
@@ -16,7 +15,7 @@ export const useDebt = (partyId?: string) => useApiQuery('getDebt', {query: {par
 
 /** One customer's balance over their unpaid invoices or their payments. A customer needs no `partyId`. */
 export function Statement({partyId}: {partyId?: string}) {
-  const t = useStrings(strings);
+  const t = useStrings('billing');
   const [list, setList] = useState<(typeof LISTS)[number]>('unpaidInvoices');
   const debt = useDebt(partyId);
   const invoices = usePagedQuery('listInvoices', {query: {partyId, unpaid: 'true'}});

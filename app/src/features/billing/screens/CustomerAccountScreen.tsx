@@ -7,10 +7,9 @@ import {useApiQuery} from '../../../services/queries';
 import {OpeningBalanceSheet} from '../components/OpeningBalanceSheet';
 import {PaymentSheet} from '../components/PaymentSheet';
 import {Statement, useDebt} from '../components/Statement';
-import {strings} from '../strings';
 
 export function CustomerAccountScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('billing');
   const {partyId} = useParams<'CustomerAccount'>();
   const party = useApiQuery('getParty', {params: {id: partyId}}).data;
   const debt = useDebt(partyId);

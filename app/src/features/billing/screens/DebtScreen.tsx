@@ -1,10 +1,9 @@
 import {Screen} from '../../../components/common';
 import {useStrings} from '../../../i18n';
 import {Statement} from '../components/Statement';
-import {strings} from '../strings';
 
 export function DebtScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('billing');
   return (
     <Screen title={t('debt')}>
       <Statement />

@@ -4,12 +4,11 @@ import {Segments} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {BalanceList} from '../components/BalanceList';
 import {PaymentList} from '../components/PaymentList';
-import {strings} from '../strings';
 
 const LISTS = ['balances', 'payments'] as const;
 
 export function PaymentsScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('billing');
   const [list, setList] = useState<(typeof LISTS)[number]>('balances');
   return (
     <Screen title={t('payments')}>

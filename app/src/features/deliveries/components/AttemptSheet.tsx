@@ -6,13 +6,12 @@ import {useStrings} from '../../../i18n';
 import {showTab} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {useRecordWork} from '../../sync/useRecordWork';
-import {strings} from '../strings';
 import {useNextDeliveryDay} from '../useNextDeliveryDay';
 
 const USUAL_REASONS = ['closed', 'nobody', 'address', 'time'] as const;
 
 export function AttemptSheet({order, onClose}: {order: Order; onClose: () => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const record = useRecordWork();
   const nextDay = useNextDeliveryDay();
   const day = useFormat().day(nextDay > order.dueDate ? nextDay : order.dueDate);

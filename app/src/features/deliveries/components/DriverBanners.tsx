@@ -1,14 +1,12 @@
 import {Banner} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {openLocationSettings} from '../../../platform/position';
 import {useKeepingFailed} from '../deliveriesQuery';
 import {useLocationProblem} from '../findPlace';
-import {strings} from '../strings';
 
 export function DriverBanners({flush = true}: {flush?: boolean}) {
-  const t = useStrings(strings);
-  const words = useStrings(common);
+  const t = useStrings('deliveries');
+  const words = useStrings('common');
   const problem = useLocationProblem();
   const settings = problem === 'denied' ? openLocationSettings : null;
   function act() {

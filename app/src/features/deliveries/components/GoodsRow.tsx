@@ -5,11 +5,10 @@ import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {space} from '../../../theme';
 import {proposedCount} from '../reconcileDraft';
-import {strings} from '../strings';
 
 /** "Ordered 10 bags", and what was loaded if that differs. */
 export function useOrderedText({qtyOrdered, qtyCounted, unit}: OrderLine) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const format = useFormat();
   const qty = format.qty(qtyOrdered, unit);
   if (qtyCounted === null || parseQty(qtyCounted) === parseQty(qtyOrdered)) return t('ordered', {qty});
@@ -17,13 +16,13 @@ export function useOrderedText({qtyOrdered, qtyCounted, unit}: OrderLine) {
 }
 
 export function RemainderRemark({qty, day}: {qty: string; day: string}) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const format = useFormat();
   return <Remark icon="update" tone="warning" text={t('toDeliver', {qty: format.qty(qty), day: format.day(day)})} />;
 }
 
 export function GoodsRow({line}: {line: OrderLine}) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const format = useFormat();
   const ordered = useOrderedText(line);
   const {qtyDelivered, remainder} = line;

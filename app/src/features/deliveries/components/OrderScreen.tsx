@@ -4,7 +4,6 @@ import {EmptyState, Loaded, Screen} from '../../../components/common';
 import {useStrings} from '../../../i18n';
 import {showTab} from '../../../navigation/routes';
 import {useUser} from '../../../store/session';
-import {strings} from '../strings';
 import type {useDelivery} from '../useDeliveries';
 
 export const subtitleOf = (order: Order) => `${order.code} · ${order.partyName}`;
@@ -17,7 +16,7 @@ interface OrderScreenProps {
 }
 
 export function OrderScreen({title, query, children}: OrderScreenProps) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const isDriver = useUser().role === 'driver';
   const gone = query.error?.status === 404;
   if (query.data && !gone) return children(query.data);

@@ -2,7 +2,6 @@ import {parseQty, type Order, type OrderLine} from '@wdm/domain';
 import {Remark, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
-import {strings} from '../strings';
 
 interface OutcomeProps {
   lines: OrderLine[];
@@ -13,7 +12,7 @@ interface OutcomeProps {
 
 /** A delivery in one sentence. */
 export function Outcome({lines, qtyOf, remainderDay}: OutcomeProps) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const format = useFormat();
   const count = lines.filter(line => parseQty(qtyOf(line)) < parseQty(line.qtyOrdered)).length;
   if (count === 0) return <Remark icon="check-circle" tone="success" text={t('allDelivered')} />;
@@ -23,7 +22,7 @@ export function Outcome({lines, qtyOf, remainderDay}: OutcomeProps) {
 }
 
 export function DeliveredOutcome({order: {lines, deliveredTotal}, strong}: {order: Order; strong?: boolean}) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const format = useFormat();
   const coming = lines.find(line => line.remainder?.state === 'coming')?.remainder;
   return (

@@ -4,7 +4,6 @@ import {Chips, Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {fieldErrorText} from '../../../i18n/errorText';
 import type {LineCount} from '../reconcileDraft';
-import {strings} from '../strings';
 import {RemainderRemark, useOrderedText} from './GoodsRow';
 import {QuantityRow} from './QuantityRow';
 
@@ -19,7 +18,7 @@ interface ReconcileRowProps {
 }
 
 export function ReconcileRow({line, count, remainderDay, onChange, onValidChange}: ReconcileRowProps) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const short = shortOf(line, count);
   const aboveLoad = line.qtyCounted !== null && parseQty(count.qtyDelivered) > parseQty(line.qtyCounted);
   return (

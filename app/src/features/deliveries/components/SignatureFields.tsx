@@ -9,7 +9,6 @@ import {MAX_PAD_WIDTH, SignaturePad} from '../../../platform/SignaturePad';
 import {radius, space, themedStyles} from '../../../theme';
 import {signatureColors} from '../../../theme/colors';
 import {pngUri} from '../../../utils/png';
-import {strings} from '../strings';
 
 export const signatureFormSchema = z.object({signerName: signerNameField, image: z.string().min(1, 'required')});
 export type SignatureValues = z.infer<typeof signatureFormSchema>;
@@ -20,7 +19,7 @@ const ROOM_AROUND_PAD = 470;
 
 /** Never put these in anything that scrolls: a downward stroke would move the page. */
 export function SignatureFields({name, image}: {name: FieldBinding<string>; image: FieldBinding<string>}) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   // Fixed at the start, so that the keyboard cannot shrink the pad and cut what is drawn.

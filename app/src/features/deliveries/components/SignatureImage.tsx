@@ -3,10 +3,9 @@ import {Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {radius} from '../../../theme';
 import {signatureColors} from '../../../theme/colors';
-import {strings} from '../strings';
 
 export function SignatureImage({uri, signerName}: {uri: string | undefined; signerName: string}) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   return (
     <Row gap="md">
       <Text grow size="small" weight="medium">

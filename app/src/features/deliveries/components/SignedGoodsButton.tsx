@@ -3,12 +3,11 @@ import {useState} from 'react';
 import {PagedList, Sheet} from '../../../components/common';
 import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {strings} from '../strings';
 import {GoodsRow} from './GoodsRow';
 
 /** Lets the signer read every line without leaving the pad. */
 export function SignedGoodsButton({lines, qtyOf}: {lines: OrderLine[]; qtyOf: (line: OrderLine) => string}) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const [open, setOpen] = useState(false);
   const title = t('signingFor');
   return (

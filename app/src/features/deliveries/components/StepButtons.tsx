@@ -3,7 +3,6 @@ import {Button, type ButtonProps} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useRecordWork} from '../../sync/useRecordWork';
-import {strings} from '../strings';
 
 type StepProps = {order: Order} & Pick<ButtonProps, 'grow' | 'large'>;
 
@@ -11,7 +10,7 @@ const stepOf = (order: Order) => (['accept', 'start'] as const).find(step => can
 
 /** Accept, then Start, then nothing. */
 export function NextStepButton({order, ...look}: StepProps) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const record = useRecordWork();
   const kind = stepOf(order);
   if (!kind) return null;
@@ -22,7 +21,7 @@ export function NextStepButton({order, ...look}: StepProps) {
 
 /** On every order. It is the filled button once no earlier step is left. */
 export function ReconcileButton({order, ...look}: StepProps) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const navigation = useAppNavigation();
   return (
     <Button

@@ -2,14 +2,12 @@ import {isFollowUp, isLate, stageOf, type Order} from '@wdm/domain';
 import {AttemptsRemark, callPhone, StatusPill} from '../../../components/order';
 import {Button, Card, Divider, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useApiQuery} from '../../../services/queries';
 import {signatureOf} from '../../../services/queue/entries';
 import {useFormat} from '../../../store/settings';
 import {pngUri} from '../../../utils/png';
 import {SyncPill} from '../../sync/components/SyncPill';
 import {SyncRemark, usePendingDelivery} from '../../sync/components/SyncRemark';
-import {strings} from '../strings';
 import {useDeliveries} from '../useDeliveries';
 import {SignatureImage} from './SignatureImage';
 
@@ -19,8 +17,8 @@ function FiledSignature({id, signerName}: {id: string; signerName: string}) {
 
 /** Who, where and when: what a driver reads before the goods. */
 export function StopCard({order}: {order: Order}) {
-  const t = useStrings(strings);
-  const words = useStrings(common);
+  const t = useStrings('deliveries');
+  const words = useStrings('common');
   const format = useFormat();
   const pending = usePendingDelivery(order.id);
   const unsent = pending && signatureOf(pending);

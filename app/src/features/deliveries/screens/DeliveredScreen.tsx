@@ -9,12 +9,11 @@ import {refusalText} from '../../sync/refusalText';
 import {DriverBanners} from '../components/DriverBanners';
 import {subtitleOf} from '../components/OrderScreen';
 import {DeliveredOutcome} from '../components/Outcome';
-import {strings} from '../strings';
 import {useDeliveries} from '../useDeliveries';
 
 /** The proof that the work is kept. It follows the entry from the phone to the warehouse. */
 export function DeliveredScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const {orderId} = useParams<'Delivered'>();
   const order = useDeliveries().data?.find(kept => kept.id === orderId);
   const pending = usePendingDelivery(orderId);

@@ -8,11 +8,10 @@ import {DeliveryTile} from '../components/DeliveryTile';
 import {DriverBanners} from '../components/DriverBanners';
 import {SectionHeading} from '../components/SectionHeading';
 import {daySections} from '../daySections';
-import {strings} from '../strings';
 import {useDeliveries} from '../useDeliveries';
 
 export function DeliveriesScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const today = useToday();
   const {timeZone} = useSettings();
   const {data, error, refetch} = useDeliveries();

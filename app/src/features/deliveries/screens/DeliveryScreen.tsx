@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import {PagedList, Screen} from '../../../components/common';
 import {Button, Remark, Row, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {space} from '../../../theme';
@@ -14,12 +13,11 @@ import {GoodsRow} from '../components/GoodsRow';
 import {OrderScreen} from '../components/OrderScreen';
 import {finishedReason, NextStepButton, ReconcileButton} from '../components/StepButtons';
 import {StopCard} from '../components/StopCard';
-import {strings} from '../strings';
 import {useDelivery} from '../useDeliveries';
 
 function Actions({order}: {order: Order}) {
-  const t = useStrings(strings);
-  const words = useStrings(common);
+  const t = useStrings('deliveries');
+  const words = useStrings('common');
   const format = useFormat();
   const navigation = useAppNavigation();
   const [attempting, setAttempting] = useState(false);
@@ -50,8 +48,8 @@ function Actions({order}: {order: Order}) {
 }
 
 export function DeliveryScreen() {
-  const t = useStrings(strings);
-  const words = useStrings(common);
+  const t = useStrings('deliveries');
+  const words = useStrings('common');
   const query = useDelivery(useParams<'Delivery'>().orderId);
   return (
     <OrderScreen title={t('delivery')} query={query}>

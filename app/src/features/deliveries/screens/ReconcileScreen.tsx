@@ -22,14 +22,13 @@ import {
   useAgreedDelivery,
   type LineCount,
 } from '../reconcileDraft';
-import {strings} from '../strings';
 import {useDelivery} from '../useDeliveries';
 import {useNextDeliveryDay} from '../useNextDeliveryDay';
 
 const TARGET = {minHeight: TOUCH_TARGET, justifyContent: 'center'} as const;
 
 function Totals({order, qtyOf}: {order: Order; qtyOf: (line: OrderLine) => string}) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const format = useFormat();
   const {currency} = useSettings();
   const {lines, invoiceTotal, remainderTotal} = reconcileOrder(order, qtyOf, currency);
@@ -43,7 +42,7 @@ function Totals({order, qtyOf}: {order: Order; qtyOf: (line: OrderLine) => strin
 }
 
 function ReconcileForm({order}: {order: Order}) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const navigation = useAppNavigation();
   const remainderDay = useNextDeliveryDay();
   const list = useRef<FlashListRef<OrderLine>>(null);
@@ -95,7 +94,7 @@ function ReconcileForm({order}: {order: Order}) {
 }
 
 export function ReconcileScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   return (
     <OrderScreen title={t('reconcile')} query={useDelivery(useParams<'Reconcile'>().orderId)}>
       {order => {

@@ -19,11 +19,10 @@ import {shortOf} from '../components/ReconcileRow';
 import {NO_SIGNATURE, SignatureFields, signatureFormSchema} from '../components/SignatureFields';
 import {SignedGoodsButton} from '../components/SignedGoodsButton';
 import {correctableDelivery, proposedCount, useAgreedDelivery, type Counts} from '../reconcileDraft';
-import {strings} from '../strings';
 import {useNextDeliveryDay} from '../useNextDeliveryDay';
 
 function SignatureForm({order, counts}: {order: Order; counts: Counts}) {
-  const t = useStrings(strings);
+  const t = useStrings('deliveries');
   const format = useFormat();
   const {currency} = useSettings();
   const navigation = useAppNavigation();

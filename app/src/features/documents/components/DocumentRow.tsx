@@ -2,7 +2,6 @@ import type {DocumentKind, IssuedDocument} from '@wdm/domain';
 import {ListRow, type IconName} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
-import {strings} from '../strings';
 import {DownloadButton} from './DownloadButton';
 
 const ICONS: Record<DocumentKind, IconName> = {
@@ -13,7 +12,7 @@ const ICONS: Record<DocumentKind, IconName> = {
 };
 
 export function DocumentRow({document: {id, kind, number, total, issuedAt}}: {document: IssuedDocument}) {
-  const t = useStrings(strings);
+  const t = useStrings('documents');
   const format = useFormat();
   const title = `${t(`kind.${kind}`)} ${number}`;
   return (

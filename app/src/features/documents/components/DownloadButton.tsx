@@ -1,11 +1,9 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {IconButton} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import type {ApiInput} from '../../../services/api';
 import {useDownload, type FileRouteName} from '../../../services/downloads';
 import {TOUCH_TARGET, useColors} from '../../../theme';
-import {strings} from '../strings';
 
 interface DownloadButtonProps<Name extends FileRouteName> {
   /** What is downloaded, for screen readers. */
@@ -20,8 +18,8 @@ export const DownloadButton = <Name extends FileRouteName>(props: DownloadButton
 );
 
 function Download<Name extends FileRouteName>({name, route, input}: DownloadButtonProps<Name>) {
-  const t = useStrings(strings);
-  const loading = useStrings(common)('loading');
+  const t = useStrings('documents');
+  const loading = useStrings('common')('loading');
   const {actionText} = useColors();
   const download = useDownload(route);
   if (download.isPending) return <ActivityIndicator aria-label={loading} color={actionText} style={styles.spinner} />;

@@ -5,11 +5,10 @@ import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useDownload} from '../../../services/downloads';
 import {CategoryField} from '../../products/components/CategoryField';
-import {strings} from '../strings';
 
 /** Without a product, labels a category or the whole catalogue. */
 export function LabelSheet({productId, onClose}: {productId?: string; onClose: () => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('documents');
   const download = useDownload('getLabelSheet');
   const form = useForm({
     schema: routes.getLabelSheet.query,

@@ -1,12 +1,11 @@
 import {useState} from 'react';
 import {Button, IconButton} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {strings} from '../strings';
 import {LabelSheet} from './LabelSheet';
 
 /** A button on one product's card, or an icon in the top bar of the whole list. */
 export function LabelsButton({productId}: {productId?: string}) {
-  const t = useStrings(strings);
+  const t = useStrings('documents');
   const [open, setOpen] = useState(false);
   const button = {icon: 'print', label: t('labels.title'), onPress: () => setOpen(true)} as const;
   return (

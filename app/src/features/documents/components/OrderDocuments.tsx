@@ -3,13 +3,12 @@ import {Card, Column, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiQuery} from '../../../services/queries';
 import {useUser} from '../../../store/session';
-import {strings} from '../strings';
 import {DocumentRow} from './DocumentRow';
 import {DownloadButton} from './DownloadButton';
 
 /** The papers of one order that the reader may have. Shows nothing while there are none. */
 export function OrderDocuments({order}: {order: OrderSummary}) {
-  const t = useStrings(strings);
+  const t = useStrings('documents');
   const {role} = useUser();
   const documents = useApiQuery('listDocuments', {query: {orderId: order.id}}).data?.items ?? [];
   // A changed purchase gets a new slip, which replaces the earlier ones.

@@ -2,16 +2,14 @@ import {useState} from 'react';
 import {PagedList, Screen} from '../../../components/common';
 import {Chips} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {usePagedQuery} from '../../../services/queries';
 import {DocumentRow} from '../components/DocumentRow';
-import {strings} from '../strings';
 
 const KINDS = ['invoice', 'delivery_note', 'credit_note'] as const;
 
 export function DocumentsScreen() {
-  const t = useStrings(strings);
-  const all = {value: undefined, label: useStrings(common)('all')};
+  const t = useStrings('documents');
+  const all = {value: undefined, label: useStrings('common')('all')};
   const [kind, setKind] = useState<(typeof KINDS)[number]>();
   const documents = usePagedQuery('listDocuments', {query: {kind}});
   return (

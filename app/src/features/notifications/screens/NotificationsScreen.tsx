@@ -9,10 +9,9 @@ import {useOnline} from '../../../store/connection';
 import {useUser} from '../../../store/session';
 import {useFormat} from '../../../store/settings';
 import {radius, themedStyles} from '../../../theme';
-import {strings} from '../strings';
 
 export function NotificationsScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('notifications');
   const styles = useStyles();
   const format = useFormat();
   const {role} = useUser();

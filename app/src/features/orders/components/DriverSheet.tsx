@@ -3,7 +3,6 @@ import {Loaded, EmptyState, Sheet, toast} from '../../../components/common';
 import {Column, Icon, ListRow, Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiMutation, useApiQuery} from '../../../services/queries';
-import {strings} from '../strings';
 import {closeOnConflict} from './closeOnConflict';
 
 interface DriverSheetProps {
@@ -15,7 +14,7 @@ interface DriverSheetProps {
 }
 
 export function DriverSheet({orders, planning, onAssigned, onClose}: DriverSheetProps) {
-  const t = useStrings(strings);
+  const t = useStrings('orders');
   const drivers = useApiQuery('listDrivers', {});
   // Held from the moment of opening, so that another manager's change meanwhile is noticed.
   const [seen] = useState(orders);

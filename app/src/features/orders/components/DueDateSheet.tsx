@@ -4,17 +4,15 @@ import {Sheet, toast} from '../../../components/common';
 import {DateField, useForm} from '../../../components/form';
 import {Button, Chips} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useApiMutation} from '../../../services/queries';
 import {useFormat, useSettings} from '../../../store/settings';
-import {strings} from '../strings';
 import {closeOnConflict} from './closeOnConflict';
 
 const DAYS_OFFERED = 5;
 
 export function DueDateSheet({order, onClose}: {order: {id: string; dueDate: Day}; onClose: () => void}) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orders');
+  const tc = useStrings('common');
   const format = useFormat();
   const {deliveryDays} = useSettings();
   const [fromDate] = useState(order.dueDate);

@@ -6,7 +6,6 @@ import {useStrings} from '../../../i18n';
 import {useAppNavigation, useSetParams} from '../../../navigation/routes';
 import {themedStyles, useIsDesk} from '../../../theme';
 import {OrderPane} from '../detail/OrderPane';
-import {strings} from '../strings';
 
 /** On a desk an order opens beside the list. On a phone it is a screen of its own. */
 export function useOrderDesk() {
@@ -21,7 +20,7 @@ export function useOrderDesk() {
 }
 
 export function OrderDesk({children}: {children: ReactNode}) {
-  const t = useStrings(strings);
+  const t = useStrings('orders');
   const styles = useStyles();
   const {shownId, open} = useOrderDesk();
   if (!useIsDesk()) return children;

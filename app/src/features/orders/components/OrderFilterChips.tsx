@@ -2,10 +2,8 @@ import {useState} from 'react';
 import {statusIcons, statusKey} from '../../../components/order';
 import {Chips, type Choice, type IconName} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useApiQuery} from '../../../services/queries';
 import {statusFilters, workingLists, type Direction, type OrderFilter} from '../orderFilters';
-import {strings} from '../strings';
 import {ActionSheet} from './ActionSheet';
 
 interface OrderFilterChipsProps {
@@ -16,8 +14,8 @@ interface OrderFilterChipsProps {
 
 /** The working lists are chips. The many statuses share the last chip, which opens a sheet. */
 export function OrderFilterChips({type, value, onChange}: OrderFilterChipsProps) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orders');
+  const tc = useStrings('common');
   const [choosing, setChoosing] = useState(false);
   const counts = useApiQuery('countOrders', {query: {type}}).data;
   const statuses: (Choice<OrderFilter> & {icon: IconName})[] = [

@@ -8,7 +8,6 @@ import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {SetUpSteps} from '../../settings/components/SetUpSteps';
 import type {Direction, OrderFilter} from '../orderFilters';
-import {strings} from '../strings';
 import {DriverSheet} from './DriverSheet';
 import {useOrderDesk} from './OrderDesk';
 import {OrderRemarks} from './OrderRemarks';
@@ -25,7 +24,7 @@ interface OrderListProps {
 
 /** A working list puts its own step on each card. */
 export function OrderList({type, filter, orders, empty}: OrderListProps) {
-  const t = useStrings(strings);
+  const t = useStrings('orders');
   const navigation = useAppNavigation();
   const desk = useOrderDesk();
   const [tickedIds, setTickedIds] = useState<string[]>([]);

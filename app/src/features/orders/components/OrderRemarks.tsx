@@ -2,11 +2,10 @@ import {parsePrice, type OrderSummary} from '@wdm/domain';
 import {Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
-import {strings} from '../strings';
 
 /** What a manager should see about an order without opening it. */
 export function OrderRemarks({order}: {order: OrderSummary}) {
-  const t = useStrings(strings);
+  const t = useStrings('orders');
   const format = useFormat();
   const differences = order.type === 'purchase' ? order.discrepancyTotal : null;
   return (

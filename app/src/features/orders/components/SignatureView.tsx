@@ -7,10 +7,9 @@ import {useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {radius} from '../../../theme';
 import {signatureColors} from '../../../theme/colors';
-import {strings} from '../strings';
 
 export function SignatureView({signature}: {signature: Signature}) {
-  const t = useStrings(strings);
+  const t = useStrings('orders');
   const format = useFormat();
   const {data: image, error} = useApiQuery('getSignatureImage', {params: {id: signature.id}});
   const name = signature.signerName;

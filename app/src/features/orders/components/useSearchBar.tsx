@@ -2,13 +2,12 @@ import {useState} from 'react';
 import {SearchField} from '../../../components/form';
 import {IconButton} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useIsDesk} from '../../../theme';
 import {useDebounced} from '../../../utils/useDebounced';
 
 /** A phone keeps its height for the list, so the field waits behind a button in the top bar. */
 export function useSearchBar(label: string) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const isDesk = useIsDesk();
   const [text, setText] = useState<string | null>(null);
   const open = text !== null;

@@ -3,10 +3,9 @@ import {useStrings} from '../../../i18n';
 import {useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {useDebt} from '../../billing/components/Statement';
-import {strings} from './strings';
 
 export function CreditBanner({partyId}: {partyId: string}) {
-  const t = useStrings(strings);
+  const t = useStrings('orderDetail');
   const {money} = useFormat();
   const debt = useDebt(partyId);
   const limit = useApiQuery('getParty', {params: {id: partyId}}).data?.creditLimit;

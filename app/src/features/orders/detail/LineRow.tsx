@@ -3,7 +3,6 @@ import {Column, CountBubble, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {radius, space, themedStyles} from '../../../theme';
-import {strings} from './strings';
 
 interface LineProps {
   order: Order;
@@ -11,7 +10,7 @@ interface LineProps {
 }
 
 export function LineRow({order, line}: LineProps) {
-  const t = useStrings(strings);
+  const t = useStrings('orderDetail');
   const format = useFormat();
   const styles = useStyles();
   const price = t(line.priceOverridden ? 'agreedPrice' : 'price', {
@@ -41,7 +40,7 @@ export function LineRow({order, line}: LineProps) {
 }
 
 function Quantities({line}: Pick<LineProps, 'line'>) {
-  const t = useStrings(strings);
+  const t = useStrings('orderDetail');
   const format = useFormat();
   const styles = useStyles();
   if (line.qtyCounted === null && line.qtyDelivered === null) return null;
@@ -67,7 +66,7 @@ function Quantities({line}: Pick<LineProps, 'line'>) {
 }
 
 function StockRemark({line: {stockOnHand, stockAvailable, qtyOrdered}}: Pick<LineProps, 'line'>) {
-  const t = useStrings(strings);
+  const t = useStrings('orderDetail');
   const format = useFormat();
   if (stockOnHand === undefined || stockAvailable === undefined || parseQty(stockAvailable) >= 0n) return null;
   const onHand = parseQty(stockOnHand);
@@ -88,7 +87,7 @@ const REMAINDER_LOOKS = {
 } as const;
 
 function RemainderRemark({order, line}: LineProps) {
-  const t = useStrings(strings);
+  const t = useStrings('orderDetail');
   const format = useFormat();
   const {remainder} = line;
   if (!remainder) return null;

@@ -2,13 +2,11 @@ import type {Order} from '@wdm/domain';
 import {StatusPill} from '../../../components/order';
 import {Column, Icon, ListRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {Section} from './Section';
-import {strings} from './strings';
 
 export function LinkedOrders({order, onOpen}: {order: Order; onOpen: (orderId: string) => void}) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orderDetail');
+  const tc = useStrings('common');
   const {parentOrderId, parentOrderCode, linkedOrders} = order;
   if (!parentOrderId && linkedOrders.length === 0) return null;
   return (

@@ -14,7 +14,6 @@ import {OrderFacts} from './OrderFacts';
 import {OrderLines} from './OrderLines';
 import {Section} from './Section';
 import {StopSheet} from './StopSheet';
-import {strings} from './strings';
 import {Timeline} from './Timeline';
 import {useOrderActions, type OrderSheet} from './useOrderActions';
 
@@ -26,7 +25,7 @@ interface OrderDetailProps {
 
 /** One view for manager, customer and supplier: the server leaves out what a role may not see. */
 export function OrderDetail({order, onRefresh, onOpenOrder}: OrderDetailProps) {
-  const t = useStrings(strings);
+  const t = useStrings('orderDetail');
   const [sheet, setSheet] = useState<OrderSheet | 'more' | null>(null);
   const close = () => setSheet(null);
   const {next, others, busy} = useOrderActions(order, setSheet);

@@ -2,17 +2,15 @@ import {canDo, isFollowUp, isLate, stageOf, type Order} from '@wdm/domain';
 import {callPhone, StatusPill} from '../../../components/order';
 import {Card, Column, Icon, ListRow, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useApiQuery} from '../../../services/queries';
 import {useUser} from '../../../store/session';
 import {useFormat, useSettings} from '../../../store/settings';
 import {useIsDesk} from '../../../theme';
-import {strings} from './strings';
 import type {OrderSheet} from './useOrderActions';
 
 export function OrderFacts({order, onChange}: {order: Order; onChange: (sheet: OrderSheet) => void}) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orderDetail');
+  const tc = useStrings('common');
   const format = useFormat();
   const {role} = useUser();
   const business = useSettings();

@@ -3,18 +3,16 @@ import {Fragment, useState} from 'react';
 import {PagedList, Sheet} from '../../../components/common';
 import {Button, Column, Divider, Text, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useFormat} from '../../../store/settings';
 import {LineRow} from './LineRow';
 import {Section} from './Section';
-import {strings} from './strings';
 
 /** A longer order opens in a recycling list, so that the rest of the screen stays within reach. */
 const LINES_SHOWN = 15;
 
 export function OrderLines({order}: {order: Order}) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orderDetail');
+  const tc = useStrings('common');
   const format = useFormat();
   const [showingAll, setShowingAll] = useState(false);
   const {lines, removedLines = [], discrepancyTotal, deliveredTotal} = order;

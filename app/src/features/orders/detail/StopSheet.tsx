@@ -4,12 +4,10 @@ import {CheckField, TextField, useForm} from '../../../components/form';
 import {Button, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
-import {strings as listStrings} from '../strings';
-import {strings} from './strings';
 
 export function StopSheet({order, onClose}: {order: Order; onClose: () => void}) {
-  const t = useStrings(strings);
-  const tl = useStrings(listStrings);
+  const t = useStrings('orderDetail');
+  const tl = useStrings('orders');
   const stop = useApiMutation('stopOrder', {
     onSuccess: () => {
       onClose();

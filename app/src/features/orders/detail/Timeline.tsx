@@ -3,11 +3,9 @@ import {View} from 'react-native';
 import {statusIcons, statusKey} from '../../../components/order';
 import {Column, Icon, Row, Text, type IconName} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useFormat} from '../../../store/settings';
 import {radius, space, statusColors, themedStyles} from '../../../theme';
 import {Section} from './Section';
-import {strings} from './strings';
 
 const ICONS: Record<Exclude<OrderEventKind, 'status'>, IconName> = {
   date_changed: 'event',
@@ -26,7 +24,7 @@ const ICONS: Record<Exclude<OrderEventKind, 'status'>, IconName> = {
 const COORDINATE_DECIMALS = 5;
 
 export function Timeline({order}: {order: Order}) {
-  const t = useStrings(strings);
+  const t = useStrings('orderDetail');
   return (
     <Section title={t('timeline')}>
       <View role="list">
@@ -39,8 +37,8 @@ export function Timeline({order}: {order: Order}) {
 }
 
 function Step({order, event, oldest}: {order: Order; event: OrderEvent; oldest: boolean}) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orderDetail');
+  const tc = useStrings('common');
   const format = useFormat();
   const styles = useStyles();
   const {kind, status, driverName, dueDate, lat, lng} = event;

@@ -8,15 +8,13 @@ import {queryClient} from '../../../services/queryClient';
 import {useUser} from '../../../store/session';
 import {openInCart} from '../../shop/openInCart';
 import type {SheetAction} from '../components/ActionSheet';
-import {strings as listStrings} from '../strings';
 import {availableActions, type ActionName} from './orderActions';
-import {strings} from './strings';
 
 export type OrderSheet = 'driver' | 'date' | 'stop';
 
 export function useOrderActions(order: Order, openSheet: (sheet: OrderSheet) => void) {
-  const t = useStrings(strings);
-  const tl = useStrings(listStrings);
+  const t = useStrings('orderDetail');
+  const tl = useStrings('orders');
   const navigation = useAppNavigation();
   const {role} = useUser();
   const {id: orderId, code, revision} = order;

@@ -7,12 +7,11 @@ import {LowStockOffer} from './LowStockOffer';
 import {PartyField} from './PartyField';
 import {ProductPicker} from './ProductPicker';
 import {ScanProducts} from './ScanProducts';
-import {strings} from './strings';
 import type {OrderFormState} from './useOrderForm';
 
 /** Who the order is for, and the ways to add lines. */
 export function FormHeader({state}: {state: OrderFormState}) {
-  const t = useStrings(strings);
+  const t = useStrings('orderForm');
   const [adding, setAdding] = useState<'search' | 'scan' | null>(null);
   const close = () => setAdding(null);
   return (

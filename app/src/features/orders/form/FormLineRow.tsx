@@ -4,7 +4,6 @@ import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
 import {space, themedStyles, TOUCH_TARGET} from '../../../theme';
 import {priceOf, totalOf, type FormLine} from './formValues';
-import {strings} from './strings';
 
 interface FormLineRowProps {
   line: FormLine;
@@ -14,7 +13,7 @@ interface FormLineRowProps {
 }
 
 export function FormLineRow({line, onChange, onValidChange, onEditPrice}: FormLineRowProps) {
-  const t = useStrings(strings);
+  const t = useStrings('orderForm');
   const format = useFormat();
   const styles = useStyles();
   const {currency} = useSettings();

@@ -4,14 +4,13 @@ import {useStrings} from '../../../i18n';
 import {useApiQuery} from '../../../services/queries';
 import {lineOf} from './formValues';
 import {proposedLine} from './loadValues';
-import {strings} from './strings';
 import type {OrderFormState} from './useOrderForm';
 
 const NAMES_SHOWN = 3;
 
 /** Before a supplier is chosen, each low product is offered from whoever is cheapest. */
 export function LowStockOffer({state: {form}}: {state: OrderFormState}) {
-  const t = useStrings(strings);
+  const t = useStrings('orderForm');
   const {partyId, lines} = form.values;
   const proposals = useApiQuery('listStockProposals', {query: {supplierId: partyId || undefined, limit: 200}});
   const offers = new Map<string, {name: string; items: StockProposal[]}>();

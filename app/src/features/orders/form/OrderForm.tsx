@@ -4,7 +4,6 @@ import {PagedList, ScreenBody} from '../../../components/common';
 import {DateField, FieldError, TextField} from '../../../components/form';
 import {Banner, Button, Column, Row, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useFormat, useSettings} from '../../../store/settings';
 import {space} from '../../../theme';
 import {FormHeader} from './FormHeader';
@@ -12,12 +11,11 @@ import {FormLineRow} from './FormLineRow';
 import {priceOf, totalOf, withLine, type FormLine} from './formValues';
 import type {FormStart} from './loadValues';
 import {PriceSheet} from './PriceSheet';
-import {strings} from './strings';
 import {useOrderForm} from './useOrderForm';
 
 export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () => void}) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orderForm');
+  const tc = useStrings('common');
   const format = useFormat();
   const {currency} = useSettings();
   const state = useOrderForm(start);

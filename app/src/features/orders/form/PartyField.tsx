@@ -2,15 +2,13 @@ import {useState} from 'react';
 import {PickerSheet, SelectField} from '../../../components/form';
 import {ListRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {usePagedQuery} from '../../../services/queries';
 import {useDebounced} from '../../../utils/useDebounced';
-import {strings} from './strings';
 import type {OrderFormState} from './useOrderForm';
 
 export function PartyField({state: {form, type, order, chooseParty}}: {state: OrderFormState}) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orderForm');
+  const tc = useStrings('common');
   const [open, setOpen] = useState(false);
   const [search, setSearch] = useState('');
   const kind = type === 'sales' ? 'customer' : 'supplier';

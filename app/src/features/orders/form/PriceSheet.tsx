@@ -3,10 +3,8 @@ import {Sheet} from '../../../components/common';
 import {NumberField, useForm} from '../../../components/form';
 import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useFormat, useSettings} from '../../../store/settings';
 import {priceOf, type FormLine} from './formValues';
-import {strings} from './strings';
 
 const schema = orderLineInput.pick({unitPrice: true}).required();
 
@@ -17,8 +15,8 @@ interface PriceSheetProps {
 }
 
 export function PriceSheet({line, onSave, onClose}: PriceSheetProps) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orderForm');
+  const tc = useStrings('common');
   const format = useFormat();
   const {currency} = useSettings();
   const {listPrice} = line;

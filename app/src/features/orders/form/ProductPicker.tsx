@@ -5,14 +5,12 @@ import {PagedList, Sheet} from '../../../components/common';
 import {SearchField, Stepper} from '../../../components/form';
 import {Button, Chips, Column, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {usePagedQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {space} from '../../../theme';
 import {useDebounced} from '../../../utils/useDebounced';
 import {lineOf, newLine, withLine} from './formValues';
 import {toLineProduct} from './loadValues';
-import {strings} from './strings';
 import type {OrderFormState} from './useOrderForm';
 
 /** Stays open, so that a whole phone order is taken in one go. */
@@ -23,8 +21,8 @@ export function ProductPicker({
   state: OrderFormState;
   onClose: () => void;
 }) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orderForm');
+  const tc = useStrings('common');
   const format = useFormat();
   const {partyId, lines} = form.values;
   const [search, setSearch] = useState('');

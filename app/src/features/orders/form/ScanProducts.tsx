@@ -2,14 +2,12 @@ import {DomainError} from '@wdm/domain';
 import {useState, type ComponentProps} from 'react';
 import {Banner, Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {errorText} from '../../../i18n/errorText';
 import {callApi} from '../../../services/api';
 import {useFormat} from '../../../store/settings';
 import {ScanSheet} from '../../scanning/components/ScanSheet';
 import {withMore} from './formValues';
 import {productsFor, toLineProduct} from './loadValues';
-import {strings} from './strings';
 import type {OrderFormState} from './useOrderForm';
 
 async function findGoods(code: string, partyId: string) {
@@ -21,8 +19,8 @@ async function findGoods(code: string, partyId: string) {
 }
 
 export function ScanProducts({state: {form, changeLines}, onClose}: {state: OrderFormState; onClose: () => void}) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orderForm');
+  const tc = useStrings('common');
   const format = useFormat();
   const [lastScan, setLastScan] = useState<ComponentProps<typeof Banner> | null>(null);
 

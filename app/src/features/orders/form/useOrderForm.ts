@@ -9,12 +9,11 @@ import type {ApiError} from '../../../services/ApiError';
 import {useApiMutation} from '../../../services/queries';
 import {toLineInput, type FormLine} from './formValues';
 import {frozenPrices, repriced, type FormStart} from './loadValues';
-import {strings} from './strings';
 
 const schema = routes.createOrder.body.extend({partyId: idField});
 
 export function useOrderForm({type, values: initialValues, order}: FormStart) {
-  const t = useStrings(strings);
+  const t = useStrings('orderForm');
   const navigation = useAppNavigation();
   const amending = order !== undefined && order.status !== 'draft';
   const asDraft = useRef(false);

@@ -5,10 +5,9 @@ import {useFormStart} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {loadStart} from '../form/loadValues';
 import {OrderForm} from '../form/OrderForm';
-import {strings} from '../form/strings';
 
 export function OrderFormScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('orderForm');
   const {today} = useFormat();
   const params = useParams<'OrderForm'>() ?? {};
   const start = useFormStart(() => loadStart(params, today()));

@@ -1,15 +1,13 @@
 import {Loaded, Screen} from '../../../components/common';
 import {statusKey} from '../../../components/order';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
 import {OrderDetail} from '../detail/OrderDetail';
-import {strings} from '../detail/strings';
 
 export function OrderScreen() {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orderDetail');
+  const tc = useStrings('common');
   const navigation = useAppNavigation();
   const query = useApiQuery('getOrder', {params: {id: useParams<'Order'>().orderId}});
   const order = query.data;

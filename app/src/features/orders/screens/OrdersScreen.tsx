@@ -1,7 +1,6 @@
 import {Screen, type EmptyStateProps} from '../../../components/common';
 import {Segments} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useParams, useSetParams} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
 import {OrderDesk} from '../components/OrderDesk';
@@ -9,11 +8,10 @@ import {OrderFilterChips} from '../components/OrderFilterChips';
 import {OrderList} from '../components/OrderList';
 import {useSearchBar} from '../components/useSearchBar';
 import {readFilter} from '../orderFilters';
-import {strings} from '../strings';
 
 export function OrdersScreen() {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('orders');
+  const tc = useStrings('common');
   const setParams = useSetParams();
   const search = useSearchBar(t('search'));
   const {type, filter, query} = readFilter(useParams<'Orders'>());

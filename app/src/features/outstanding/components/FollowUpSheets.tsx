@@ -5,9 +5,7 @@ import {ActionSheet, type SheetAction} from '../../orders/components/ActionSheet
 import {DriverSheet} from '../../orders/components/DriverSheet';
 import {DueDateSheet} from '../../orders/components/DueDateSheet';
 import {useOrderDesk} from '../../orders/components/OrderDesk';
-import {strings as orderStrings} from '../../orders/strings';
 import type {FollowUp} from '../followUp';
-import {strings} from '../strings';
 
 export interface FollowUpSheet {
   kind: 'more' | 'date' | 'driver';
@@ -17,8 +15,8 @@ export interface FollowUpSheet {
 }
 
 export function useFollowUpActions(onSheet: (sheet: FollowUpSheet) => void) {
-  const t = useStrings(strings);
-  const to = useStrings(orderStrings);
+  const t = useStrings('outstanding');
+  const to = useStrings('orders');
   const navigation = useAppNavigation();
   const desk = useOrderDesk();
   return (followUp: FollowUp): Record<'check' | 'date' | 'driver' | 'open' | 'openParent', SheetAction> => ({
@@ -40,7 +38,7 @@ export function FollowUpSheets({
   lacking = [],
   onSheet,
 }: FollowUpSheet & {onSheet: (sheet: FollowUpSheet | null) => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('outstanding');
   const navigation = useAppNavigation();
   const {check, date, driver, open, openParent} = useFollowUpActions(onSheet)(followUp);
   const close = () => onSheet(null);

@@ -3,13 +3,11 @@ import {StyleSheet} from 'react-native';
 import {AttemptsRemark, statusKey} from '../../../components/order';
 import {Button, Column, IconButton, Pill, Row, Text, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useFormat, useSettings} from '../../../store/settings';
 import {TOUCH_TARGET, useColors} from '../../../theme';
 import {useOrderDesk} from '../../orders/components/OrderDesk';
 import {followUpOf, type FollowUp} from '../followUp';
 import type {Group} from '../groupBy';
-import {strings} from '../strings';
 import {useFollowUpActions, type FollowUpSheet} from './FollowUpSheets';
 import {OutstandingRow} from './OutstandingRow';
 
@@ -21,8 +19,8 @@ interface OrderGroupProps {
 
 /** What one order left outstanding. Its remainders share one follow-up, and so one next step. */
 export function OrderGroup({rows, onResolve, onSheet}: OrderGroupProps) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('outstanding');
+  const tc = useStrings('common');
   const format = useFormat();
   const desk = useOrderDesk();
   const actionsFor = useFollowUpActions(onSheet);

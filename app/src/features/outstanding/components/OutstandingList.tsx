@@ -3,11 +3,9 @@ import {Fragment, useMemo, useState} from 'react';
 import {PagedList, type EmptyStateProps} from '../../../components/common';
 import {Card, Chips, Divider, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useParams, useSetParams} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
 import {groupBy} from '../groupBy';
-import {strings} from '../strings';
 import {useOutstandingCounts} from '../useOutstandingCounts';
 import {FollowUpSheets, type FollowUpSheet} from './FollowUpSheets';
 import {OrderGroup} from './OrderGroup';
@@ -27,8 +25,8 @@ const LISTS = {
 } as const;
 
 export function OutstandingList({list, q}: {list: keyof typeof LISTS; q: string | undefined}) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('outstanding');
+  const tc = useStrings('common');
   const setParams = useSetParams();
   const counts = useOutstandingCounts();
   const [resolving, setResolving] = useState<Outstanding | null>(null);

@@ -3,12 +3,10 @@ import type {ReactNode} from 'react';
 import {Column, CountBubble, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
-import {strings as deliveryStrings} from '../../deliveries/strings';
-import {strings} from '../strings';
 
 export function OutstandingRow({row, trailing}: {row: Outstanding; trailing?: ReactNode}) {
-  const t = useStrings(strings);
-  const td = useStrings(deliveryStrings);
+  const t = useStrings('outstanding');
+  const td = useStrings('deliveries');
   const format = useFormat();
 
   function story() {
@@ -45,7 +43,7 @@ export function OutstandingRow({row, trailing}: {row: Outstanding; trailing?: Re
 
 /** How the row ended, or else whether the goods are there to send. */
 function Standing({row}: {row: Outstanding}) {
-  const t = useStrings(strings);
+  const t = useStrings('outstanding');
   const format = useFormat();
   const {outcome, resolvedAt, nextPurchase} = row;
   if (outcome && resolvedAt) {

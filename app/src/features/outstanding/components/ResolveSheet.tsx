@@ -6,7 +6,6 @@ import {useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {closeOnConflict} from '../../orders/components/closeOnConflict';
-import {strings} from '../strings';
 
 const RETURN_OUTCOMES = ['restock', 'write_off', 'reject'] as const;
 type Outcome = 'closed' | (typeof RETURN_OUTCOMES)[number];
@@ -16,7 +15,7 @@ const returnSchema = routes.resolveOutstanding.body;
 const remainderSchema = returnSchema.extend({reason: reasonField});
 
 export function ResolveSheet({row, onClose}: {row: Outstanding; onClose: () => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('outstanding');
   const format = useFormat();
   const isReturn = row.kind === 'returned';
   const resolve = useApiMutation('resolveOutstanding', {

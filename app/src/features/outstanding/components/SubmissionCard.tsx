@@ -6,10 +6,9 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {useApiMutation} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {SignatureView} from '../../orders/components/SignatureView';
-import {strings} from '../strings';
 
 export function SubmissionCard({submission}: {submission: Submission}) {
-  const t = useStrings(strings);
+  const t = useStrings('outstanding');
   const format = useFormat();
   const navigation = useAppNavigation();
   const {id, orderId, outcome, alreadyDelivered} = submission;

@@ -7,11 +7,10 @@ import {useApiMutation, usePagedQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {useOrderDesk} from '../../orders/components/OrderDesk';
 import {groupBy} from '../groupBy';
-import {strings} from '../strings';
 
 /** Goods that were loaded and not delivered, van by van. */
 export function VanList() {
-  const t = useStrings(strings);
+  const t = useStrings('outstanding');
   const format = useFormat();
   const desk = useOrderDesk();
   const goods = usePagedQuery('listVanItems', {});

@@ -6,13 +6,12 @@ import {OrderDesk} from '../../orders/components/OrderDesk';
 import {useSearchBar} from '../../orders/components/useSearchBar';
 import {OutstandingList} from '../components/OutstandingList';
 import {VanList} from '../components/VanList';
-import {strings} from '../strings';
 import {useOutstandingCounts} from '../useOutstandingCounts';
 
 const LISTS = ['remainders', 'returns', 'vanItems'] as const;
 
 export function OutstandingScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('outstanding');
   const navigation = useAppNavigation();
   const setParams = useSetParams();
   const params = useParams<'Outstanding'>();

@@ -4,10 +4,9 @@ import {Segments} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {usePagedQuery} from '../../../services/queries';
 import {SubmissionCard} from '../components/SubmissionCard';
-import {strings} from '../strings';
 
 export function SubmissionsScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('outstanding');
   const [reviewed, setReviewed] = useState<'false' | 'true'>('false');
   const submissions = usePagedQuery('listSubmissions', {query: {reviewed}});
   return (

@@ -7,7 +7,6 @@ import {useApiMutation} from '../../../services/queries';
 import {useFormat, useSettings} from '../../../store/settings';
 import {SaveButton} from '../../records/SaveButton';
 import {QUIET, useRecordForm} from '../../records/useRecordForm';
-import {strings} from '../strings';
 
 interface OwnPriceSheetProps {
   partyId: string;
@@ -16,7 +15,7 @@ interface OwnPriceSheetProps {
 }
 
 export function OwnPriceSheet({partyId, product, onClose}: OwnPriceSheetProps) {
-  const t = useStrings(strings);
+  const t = useStrings('parties');
   const format = useFormat();
   const {currency} = useSettings();
   const params = {id: partyId, productId: product.id};

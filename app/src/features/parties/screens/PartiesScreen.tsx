@@ -3,13 +3,12 @@ import {Icon, ListRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {RecordsScreen} from '../../records/RecordsScreen';
-import {strings} from '../strings';
 
 export const CustomersScreen = () => <PartiesScreen kind="customer" />;
 export const SuppliersScreen = () => <PartiesScreen kind="supplier" />;
 
 function PartiesScreen({kind}: {kind: PartyKind}) {
-  const t = useStrings(strings);
+  const t = useStrings('parties');
   const navigation = useAppNavigation();
   return (
     <RecordsScreen

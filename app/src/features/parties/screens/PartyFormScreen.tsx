@@ -10,10 +10,9 @@ import {ArchiveButton} from '../../records/ArchiveButton';
 import {EditScreen} from '../../records/EditScreen';
 import {SaveButton} from '../../records/SaveButton';
 import {QUIET, useRecordForm} from '../../records/useRecordForm';
-import {strings} from '../strings';
 
 export function PartyFormScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('parties');
   const params = useParams<'PartyForm'>();
   const partyId = params?.partyId ?? '';
   const kind = params?.kind === 'supplier' ? 'supplier' : 'customer';
@@ -26,7 +25,7 @@ export function PartyFormScreen() {
 }
 
 function PartyForm({party, kind}: {party?: Party; kind: PartyKind}) {
-  const t = useStrings(strings);
+  const t = useStrings('parties');
   const {currency, paymentTermsDays} = useSettings();
   const navigation = useAppNavigation();
   const create = useApiMutation('createParty', QUIET);

@@ -9,7 +9,6 @@ import {useApiQuery, usePagedQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {useSearch} from '../../records/useSearch';
 import {OwnPriceSheet} from '../components/OwnPriceSheet';
-import {strings} from '../strings';
 
 function usePartyProducts(partyId: string, ownPrice: 'true' | 'false') {
   const search = useSearch();
@@ -18,7 +17,7 @@ function usePartyProducts(partyId: string, ownPrice: 'true' | 'false') {
 }
 
 export function PartyPricesScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('parties');
   const format = useFormat();
   const {partyId} = useParams<'PartyPrices'>();
   const party = useApiQuery('getParty', {params: {id: partyId}});
@@ -65,7 +64,7 @@ interface UnpricedPickerProps {
 }
 
 function UnpricedPicker({partyId, onPick, onClose}: UnpricedPickerProps) {
-  const t = useStrings(strings);
+  const t = useStrings('parties');
   const format = useFormat();
   const {search, products} = usePartyProducts(partyId, 'false');
   return (

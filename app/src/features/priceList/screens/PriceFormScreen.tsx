@@ -3,7 +3,6 @@ import {confirm, Screen, toast} from '../../../components/common';
 import {DateField, NumberField, PickerSheet, useLeaveGuard} from '../../../components/form';
 import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useApiMutation, useApiQuery, usePagedQuery, type ItemOf} from '../../../services/queries';
 import {useFormat, useSettings} from '../../../store/settings';
@@ -12,10 +11,9 @@ import {PickerField} from '../../records/PickerField';
 import {SaveButton} from '../../records/SaveButton';
 import {QUIET, useRecordForm} from '../../records/useRecordForm';
 import {useSearch} from '../../records/useSearch';
-import {strings} from '../strings';
 
 export function PriceFormScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('priceList');
   const {priceId = ''} = useParams<'PriceForm'>() ?? {};
   const query = useApiQuery('getPriceListItem', {params: {id: priceId}}, {enabled: priceId !== ''});
   return (
@@ -26,8 +24,8 @@ export function PriceFormScreen() {
 }
 
 function PriceForm({item}: {item?: PriceListItem}) {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('priceList');
+  const tc = useStrings('common');
   const format = useFormat();
   const {currency} = useSettings();
   const navigation = useAppNavigation();
@@ -99,7 +97,7 @@ function PriceForm({item}: {item?: PriceListItem}) {
 }
 
 function ProductPicker(picker: {onPick: (product: ItemOf<'listPriceListProducts'>) => void; onClose: () => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('priceList');
   const search = useSearch();
   const products = usePagedQuery('listPriceListProducts', {query: {q: search.q}}, {keepPrevious: true});
   return (

@@ -7,10 +7,9 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {useSearch} from '../../records/useSearch';
-import {strings} from '../strings';
 
 export function PriceListScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('priceList');
   const navigation = useAppNavigation();
   const search = useSearch();
   const prices = usePagedQuery('listPriceList', {query: {q: search.q}}, {keepPrevious: true});
@@ -33,7 +32,7 @@ const STATE_LOOKS = {
 } as const;
 
 function PriceCard({item}: {item: PriceListItem}) {
-  const t = useStrings(strings);
+  const t = useStrings('priceList');
   const format = useFormat();
   const navigation = useAppNavigation();
   const tone = item.state === 'replaced' ? 'muted' : 'text';

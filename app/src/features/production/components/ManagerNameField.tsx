@@ -3,12 +3,11 @@ import {TextField, type FieldBinding} from '../../../components/form';
 import {Chips, Column} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiQuery} from '../../../services/queries';
-import {strings} from '../strings';
 
 const SUGGESTIONS = 4;
 
 export function ManagerNameField(field: FieldBinding<string>) {
-  const t = useStrings(strings);
+  const t = useStrings('production');
   const earlier = useApiQuery('productionSuggestions', {query: {}}).data?.managerNames ?? [];
   const names = earlier.filter(name => searchText(name).includes(searchText(field.value))).slice(0, SUGGESTIONS);
   return (

@@ -5,7 +5,6 @@ import {Button, Column, IconButton, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {Section} from '../../orders/detail/Section';
 import type {MaterialLine} from '../materialLines';
-import {strings} from '../strings';
 import {ProductSheet} from './ProductSheet';
 
 interface MaterialFieldsProps {
@@ -20,7 +19,7 @@ interface MaterialFieldsProps {
 }
 
 export function MaterialFields({title, hint, outputId, lines, onChange, errorOf, isRemovable}: MaterialFieldsProps) {
-  const t = useStrings(strings);
+  const t = useStrings('production');
   const [picking, setPicking] = useState(false);
   const type = (typed: MaterialLine, qty: string) =>
     onChange(lines.map(line => (line === typed ? {...line, qty, base: undefined} : line)));

@@ -4,13 +4,11 @@ import {Screen, toast} from '../../../components/common';
 import {DateField, NumberField, SelectField, TextField, useForm, useLeaveGuard} from '../../../components/form';
 import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {errorText} from '../../../i18n/errorText';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useApiMutation, useApiQuery} from '../../../services/queries';
 import {scaledTo, type NamedProduct} from '../materialLines';
 import {lastRunOf, withLastRun, type PlanValues} from '../planValues';
-import {strings} from '../strings';
 import {ManagerNameField} from './ManagerNameField';
 import {MaterialFields} from './MaterialFields';
 import {ProductSheet} from './ProductSheet';
@@ -23,8 +21,8 @@ interface PlanFormProps {
 }
 
 export function PlanForm({title, initialValues, runId}: PlanFormProps) {
-  const t = useStrings(strings);
-  const shared = useStrings(common);
+  const t = useStrings('production');
+  const shared = useStrings('common');
   const navigation = useAppNavigation();
   const [picking, setPicking] = useState(false);
   const stored = useApiQuery('getProductionOrder', {params: {id: runId ?? ''}}, {enabled: Boolean(runId)}).data;

@@ -5,7 +5,6 @@ import {usePagedQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {useDebounced} from '../../../utils/useDebounced';
 import type {NamedProduct} from '../materialLines';
-import {strings} from '../strings';
 
 interface ProductSheetProps {
   title: string;
@@ -16,7 +15,7 @@ interface ProductSheetProps {
 }
 
 export function ProductSheet({title, except = [], onPick, onClose}: ProductSheetProps) {
-  const t = useStrings(strings);
+  const t = useStrings('production');
   const format = useFormat();
   const [search, setSearch] = useState('');
   const products = usePagedQuery('listProducts', {query: {q: useDebounced(search)}}, {keepPrevious: true});

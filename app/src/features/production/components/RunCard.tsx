@@ -3,7 +3,6 @@ import {Card, Column, Divider, Icon, Pill, Remark, Row, Text, type IconName} fro
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {statusColors} from '../../../theme';
-import {strings} from '../strings';
 
 const PILLS: Record<ProductionStatus, {icon: IconName; color: string}> = {
   draft: {icon: 'edit-note', color: statusColors.draft},
@@ -12,7 +11,7 @@ const PILLS: Record<ProductionStatus, {icon: IconName; color: string}> = {
 };
 
 export function RunCard({run, onPress}: {run: ProductionSummary; onPress?: () => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('production');
   const format = useFormat();
   const planned = format.qty(run.plannedQty, run.unit);
   const when = run.finishedDay ? t('finishedOn', {day: format.day(run.finishedDay)}) : format.due(run.dueDate);

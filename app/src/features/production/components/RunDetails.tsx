@@ -4,7 +4,6 @@ import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {Section} from '../../orders/detail/Section';
-import {strings} from '../strings';
 import {RunCard} from './RunCard';
 
 const EVENT_ICONS = {created: 'edit-note', edited: 'edit', started: 'play-arrow', finished: 'check-circle'} as const;
@@ -12,7 +11,7 @@ const EVENT_ICONS = {created: 'edit-note', edited: 'edit', started: 'play-arrow'
 export const isShort = (material: ProductionMaterial) => material.shortQty !== '0';
 
 function MaterialRow({material}: {material: ProductionMaterial}) {
-  const t = useStrings(strings);
+  const t = useStrings('production');
   const format = useFormat();
   const navigation = useAppNavigation();
   const {productId, name, unit, qty, usedQty, available, shortQty} = material;
@@ -42,7 +41,7 @@ function MaterialRow({material}: {material: ProductionMaterial}) {
 }
 
 export function RunDetails({order}: {order: ProductionOrder}) {
-  const t = useStrings(strings);
+  const t = useStrings('production');
   const format = useFormat();
   return (
     <>

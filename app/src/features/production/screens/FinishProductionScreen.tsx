@@ -9,14 +9,13 @@ import {useApiMutation, useFormStart} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {MaterialFields} from '../components/MaterialFields';
 import type {MaterialLine} from '../materialLines';
-import {strings} from '../strings';
 
 /** Half the plan too much or too little is more likely a slip of the finger, and a finish cannot be undone. */
 const isFarOffPlan = (made: string, planned: string) =>
   abs(parseQty(made) - parseQty(planned)) * 2n > parseQty(planned);
 
 function FinishForm({order}: {order: ProductionOrder}) {
-  const t = useStrings(strings);
+  const t = useStrings('production');
   const format = useFormat();
   const navigation = useAppNavigation();
   const complete = useApiMutation('completeProductionOrder');
@@ -74,7 +73,7 @@ function FinishForm({order}: {order: ProductionOrder}) {
 }
 
 export function FinishProductionScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('production');
   const {runId} = useParams<'FinishProduction'>();
   const query = useFormStart(() => callApi('getProductionOrder', {params: {id: runId}}));
   if (query.data) return <FinishForm order={query.data} />;

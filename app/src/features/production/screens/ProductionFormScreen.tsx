@@ -6,10 +6,9 @@ import {useFormStart} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {PlanForm} from '../components/PlanForm';
 import {loadPlan} from '../planValues';
-import {strings} from '../strings';
 
 export function ProductionFormScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('production');
   const format = useFormat();
   const from = useParams<'ProductionForm'>() ?? {};
   const title = t(from.runId ? 'edit' : 'new');

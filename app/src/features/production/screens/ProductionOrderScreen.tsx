@@ -3,17 +3,15 @@ import {useState} from 'react';
 import {confirm, Loaded, Screen, toast} from '../../../components/common';
 import {Button, IconButton, Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useDownload} from '../../../services/downloads';
 import {useApiMutation, useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {ActionSheet, type SheetAction} from '../../orders/components/ActionSheet';
 import {isShort, RunDetails} from '../components/RunDetails';
-import {strings} from '../strings';
 
 function StartButton({order}: {order: ProductionOrder}) {
-  const t = useStrings(strings);
+  const t = useStrings('production');
   const format = useFormat();
   const start = useApiMutation('startProductionOrder');
   const short = order.materials.filter(isShort);
@@ -36,8 +34,8 @@ function StartButton({order}: {order: ProductionOrder}) {
 }
 
 function RunMenu({order}: {order: ProductionOrder}) {
-  const t = useStrings(strings);
-  const shared = useStrings(common);
+  const t = useStrings('production');
+  const shared = useStrings('common');
   const navigation = useAppNavigation();
   const [open, setOpen] = useState(false);
   const {id, code, status} = order;
@@ -74,7 +72,7 @@ function RunMenu({order}: {order: ProductionOrder}) {
 }
 
 export function ProductionOrderScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('production');
   const navigation = useAppNavigation();
   const {runId} = useParams<'ProductionOrder'>();
   const query = useApiQuery('getProductionOrder', {params: {id: runId}});

@@ -2,21 +2,19 @@ import {useState} from 'react';
 import {PagedList, Screen} from '../../../components/common';
 import {Chips} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useApiQuery, usePagedQuery} from '../../../services/queries';
 import {refreshQueries} from '../../../services/queryClient';
 import {useSearchBar} from '../../orders/components/useSearchBar';
 import {RunCard} from '../components/RunCard';
-import {strings} from '../strings';
 
 const FILTERS = ['open', 'overdue', 'done', 'draft', 'in_progress'] as const;
 
 export const useOverdueRuns = () => useApiQuery('productionCounts', {}).data?.overdue ?? 0;
 
 export function ProductionScreen() {
-  const t = useStrings(strings);
-  const shared = useStrings(common);
+  const t = useStrings('production');
+  const shared = useStrings('common');
   const navigation = useAppNavigation();
   const search = useSearchBar(t('search'));
   const [status, setStatus] = useState<(typeof FILTERS)[number]>('open');

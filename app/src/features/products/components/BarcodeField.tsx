@@ -4,12 +4,11 @@ import {TextField, type FieldBinding} from '../../../components/form';
 import {IconButton} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {ScanSheet} from '../../scanning/components/ScanSheet';
-import {strings} from '../strings';
 
 const GTIN_LENGTH = 14;
 
 export function BarcodeField(field: FieldBinding<string> & {label: string}) {
-  const t = useStrings(strings);
+  const t = useStrings('products');
   const [scanning, setScanning] = useState(false);
   const scan = <IconButton icon="qr-code-scanner" label={t('scanBarcode')} onPress={() => setScanning(true)} />;
   return (

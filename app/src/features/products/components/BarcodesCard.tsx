@@ -8,11 +8,10 @@ import {useApiMutation} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {SaveButton} from '../../records/SaveButton';
 import {QUIET, useRecordForm} from '../../records/useRecordForm';
-import {strings} from '../strings';
 import {BarcodeField} from './BarcodeField';
 
 export function BarcodesCard({product}: {product: ProductDetail}) {
-  const t = useStrings(strings);
+  const t = useStrings('products');
   const format = useFormat();
   const [adding, setAdding] = useState(false);
   const removal = useApiMutation('removeBarcode');
@@ -45,7 +44,7 @@ export function BarcodesCard({product}: {product: ProductDetail}) {
 }
 
 function BarcodeSheet({product, onClose}: {product: ProductDetail; onClose: () => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('products');
   const add = useApiMutation('addBarcode', QUIET);
   const form = useRecordForm({
     schema: barcodeInput,

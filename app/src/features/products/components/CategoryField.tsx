@@ -4,7 +4,6 @@ import {useStrings} from '../../../i18n';
 import {useApiMutation, usePagedQuery} from '../../../services/queries';
 import {PickerField} from '../../records/PickerField';
 import {useSearch} from '../../records/useSearch';
-import {strings} from '../strings';
 
 interface Choice {
   id: string;
@@ -20,7 +19,7 @@ interface CategoryFieldProps {
 }
 
 export function CategoryField({asParent, onPick, ...field}: CategoryFieldProps) {
-  const t = useStrings(strings);
+  const t = useStrings('products');
   const label = t(asParent ? 'parent' : 'category');
   return (
     <PickerField label={label} {...field}>
@@ -34,7 +33,7 @@ type CategoryPickerProps = Pick<CategoryFieldProps, 'asParent' | 'onPick'> & {ti
 const NEW_CATEGORY = 'new';
 
 function CategoryPicker({asParent, onPick, ...sheet}: CategoryPickerProps) {
-  const t = useStrings(strings);
+  const t = useStrings('products');
   const {q, field} = useSearch();
   const categories = usePagedQuery('listCategories', {query: {q}}, {keepPrevious: true});
   const create = useApiMutation('createCategory', {onSuccess: choose});

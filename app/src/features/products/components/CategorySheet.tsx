@@ -6,13 +6,12 @@ import {useApiMutation} from '../../../services/queries';
 import {ArchiveButton} from '../../records/ArchiveButton';
 import {SaveButton} from '../../records/SaveButton';
 import {QUIET, useRecordForm} from '../../records/useRecordForm';
-import {strings} from '../strings';
 import {CategoryField} from './CategoryField';
 
 const parentPath = ({path, name}: Category) => path.slice(0, -` / ${name}`.length);
 
 export function CategorySheet({category, onClose}: {category?: Category; onClose: () => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('products');
   const create = useApiMutation('createCategory', QUIET);
   const update = useApiMutation('updateCategory', QUIET);
   const form = useRecordForm({

@@ -4,10 +4,9 @@ import {ListRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {RecordsScreen} from '../../records/RecordsScreen';
 import {CategorySheet} from '../components/CategorySheet';
-import {strings} from '../strings';
 
 export function CategoriesScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('products');
   const [editing, setEditing] = useState<{category?: Category} | null>(null);
   return (
     <RecordsScreen

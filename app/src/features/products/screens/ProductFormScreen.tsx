@@ -12,10 +12,9 @@ import {QUIET, useRecordForm} from '../../records/useRecordForm';
 import {BarcodeField} from '../components/BarcodeField';
 import {BarcodesCard} from '../components/BarcodesCard';
 import {CategoryField} from '../components/CategoryField';
-import {strings} from '../strings';
 
 export function ProductFormScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('products');
   const {productId = '', barcode = ''} = useParams<'ProductForm'>() ?? {};
   const query = useApiQuery('getProduct', {params: {id: productId}}, {enabled: productId !== ''});
   return (
@@ -26,7 +25,7 @@ export function ProductFormScreen() {
 }
 
 function ProductForm({product, barcode}: {product?: ProductDetail; barcode: string}) {
-  const t = useStrings(strings);
+  const t = useStrings('products');
   const {currency} = useSettings();
   const navigation = useAppNavigation();
   const create = useApiMutation('createProduct', QUIET);

@@ -5,10 +5,9 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {LabelsButton} from '../../documents/components/LabelsButton';
 import {RecordsScreen} from '../../records/RecordsScreen';
-import {strings} from '../strings';
 
 export function ProductsScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('products');
   const navigation = useAppNavigation();
   return (
     <RecordsScreen
@@ -32,7 +31,7 @@ function stockState(product: Product): keyof typeof STOCK_TONES {
 }
 
 function ProductRow({product}: {product: Product}) {
-  const t = useStrings(strings);
+  const t = useStrings('products');
   const format = useFormat();
   const navigation = useAppNavigation();
   const state = stockState(product);

@@ -4,8 +4,6 @@ import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import type {FigureName} from '../figures';
-import {figureStrings} from '../figureStrings';
-import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
 import {Stats} from './Stats';
 
@@ -19,8 +17,8 @@ const LAYOUTS: Record<Breakdown, {filter: 'driverId' | 'partyId' | 'productId'; 
 };
 
 export function BreakdownCard({by, range, row}: {by: Breakdown; range: DayRange; row: BreakdownRow}) {
-  const t = useStrings(strings);
-  const words = useStrings(figureStrings);
+  const t = useStrings('reports');
+  const words = useStrings('figures');
   const format = useFormat();
   const text = useFigureText();
   const navigation = useAppNavigation();

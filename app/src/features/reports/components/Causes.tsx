@@ -4,9 +4,7 @@ import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
-import {strings as deliveryStrings} from '../../deliveries/strings';
 import {Section} from '../../orders/detail/Section';
-import {strings} from '../strings';
 
 const TOP_CAUSES = 3;
 
@@ -16,8 +14,8 @@ interface CausesProps {
 }
 
 export function CauseLine({of, range, row: {cause, lines, value}}: CausesProps & {row: CauseRow}) {
-  const t = useStrings(strings);
-  const deliveries = useStrings(deliveryStrings);
+  const t = useStrings('reports');
+  const deliveries = useStrings('deliveries');
   const navigation = useAppNavigation();
   const known = SHORTFALL_REASONS.find(reason => reason === cause);
   const name = known ? deliveries(`reason.${known}`) : cause || t('noCause');
@@ -32,7 +30,7 @@ export function CauseLine({of, range, row: {cause, lines, value}}: CausesProps &
 }
 
 export function TopCauses({of, range}: CausesProps) {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const navigation = useAppNavigation();
   const {data} = useApiQuery('reportCauses', {query: {...range, of, limit: TOP_CAUSES}});
   if (!data?.items.length) return null;

@@ -3,14 +3,12 @@ import {Card, Divider, Row, Text, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {figures, type FigureName} from '../figures';
-import {figureStrings} from '../figureStrings';
-import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
 
 /** How a figure is worked out and, given the summary, what it comes to. */
 export function Explanation({name, summary}: {name: FigureName; summary?: ReportSummary}) {
-  const t = useStrings(strings);
-  const words = useStrings(figureStrings);
+  const t = useStrings('reports');
+  const words = useStrings('figures');
   const format = useFormat();
   const text = useFigureText();
   const {parts, missed} = figures[name];

@@ -4,7 +4,6 @@ import {IconButton, type Tone} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useDownload} from '../../../services/downloads';
 import {ActionSheet} from '../../orders/components/ActionSheet';
-import {strings} from '../strings';
 
 type ExportQuery = Omit<RouteInput<typeof reportRoutes.exportReport>['query'], 'format'>;
 
@@ -12,7 +11,7 @@ const ICONS = {xlsx: 'table-chart', csv: 'description'} as const;
 const OPERATIONS_HINTS = {xlsx: 'wholeWorkbook', csv: 'figuresOnly'} as const;
 
 export function ExportButton({query, tone}: {query: ExportQuery; tone?: Tone}) {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const [open, setOpen] = useState(false);
   const {mutate: download, isPending: busy} = useDownload('exportReport');
   const actions = EXPORT_FORMATS.map(format => ({

@@ -16,8 +16,6 @@ import {useApiQuery} from '../../../services/queries';
 import {refreshQueries} from '../../../services/queryClient';
 import {Section} from '../../orders/detail/Section';
 import type {FigureName} from '../figures';
-import {figureStrings} from '../figureStrings';
-import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
 import {TopCauses} from './Causes';
 import {VolumeCard} from './VolumeCard';
@@ -30,7 +28,7 @@ interface OperationsReportProps {
 }
 
 function Figure({name, summary}: {name: FigureName; summary: ReportSummary}) {
-  const t = useStrings(figureStrings);
+  const t = useStrings('figures');
   const text = useFigureText();
   const navigation = useAppNavigation();
   const {from, to} = summary;
@@ -51,7 +49,7 @@ function Figure({name, summary}: {name: FigureName; summary: ReportSummary}) {
 }
 
 function LowStock({summary, onShowStock}: {summary: ReportSummary} & Pick<OperationsReportProps, 'onShowStock'>) {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const {lowStockCount: low, negativeStockCount: negative} = summary;
   return (
     <FigureCard
@@ -65,7 +63,7 @@ function LowStock({summary, onShowStock}: {summary: ReportSummary} & Pick<Operat
 }
 
 function Breakdowns({range}: {range: DayRange}) {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const navigation = useAppNavigation();
   return (
     <Section title={t('breakdowns')}>
@@ -85,7 +83,7 @@ function Breakdowns({range}: {range: DayRange}) {
 }
 
 export function OperationsReport({range, onShowStock}: OperationsReportProps) {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const text = useFigureText();
   const [interval, setInterval] = useState<ReportInterval>();
   const query = useApiQuery('reportSummary', {query: {...range, interval}}, {keepPrevious: true});

@@ -7,7 +7,6 @@ import {Button, Chips} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useParams, useSetParams} from '../../../navigation/routes';
 import {useToday} from '../../../utils/useToday';
-import {strings} from '../strings';
 
 const rangeSchema = z.object({from: dayField, to: dayField});
 
@@ -29,7 +28,7 @@ function RangeSheet({
   onChange: (range: DayRange) => void;
   onClose: () => void;
 }) {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const form = useForm({
     schema: rangeSchema,
     initialValues: range,
@@ -47,7 +46,7 @@ function RangeSheet({
 }
 
 export function PeriodChips() {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const {choice, range} = usePeriod();
   const setParams = useSetParams();
   const [choosing, setChoosing] = useState(false);

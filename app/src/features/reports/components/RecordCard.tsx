@@ -3,11 +3,10 @@ import {Card, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
-import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
 
 export function RecordCard({record}: {record: ReportRecord}) {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const format = useFormat();
   const {duration} = useFigureText();
   const navigation = useAppNavigation();

@@ -4,7 +4,6 @@ import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {useColors} from '../../../theme';
-import {stockStrings} from '../stockStrings';
 import {ABSENT} from '../useFigureText';
 import {Stats} from './Stats';
 
@@ -12,7 +11,7 @@ const OVER_PERIOD = ['opening', 'in', 'out', 'closing'] as const;
 const NOW = ['onHand', 'reserved', 'available'] as const;
 
 export function StockCard({row, range}: {row: StockReportRow; range: DayRange}) {
-  const t = useStrings(stockStrings);
+  const t = useStrings('stockReport');
   const format = useFormat();
   const colors = useColors();
   const navigation = useAppNavigation();

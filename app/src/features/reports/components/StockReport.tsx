@@ -5,12 +5,9 @@ import {PagedList, Sheet} from '../../../components/common';
 import {PickerSheet, SearchField} from '../../../components/form';
 import {Chips, Column, IconButton, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {usePagedQuery} from '../../../services/queries';
 import {space} from '../../../theme';
 import {useDebounced} from '../../../utils/useDebounced';
-import {stockStrings} from '../stockStrings';
-import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
 import {StockCard} from './StockCard';
 
@@ -27,7 +24,7 @@ export function useStockFilter() {
 type StockFilter = ReturnType<typeof useStockFilter>;
 
 function CategoryButton({filter}: {filter: StockFilter}) {
-  const t = useStrings(stockStrings);
+  const t = useStrings('stockReport');
   const [open, setOpen] = useState(false);
   const categories = usePagedQuery('listCategories', {query: {}}, {enabled: open});
   const all = {id: '', path: t('allCategories')};
@@ -58,8 +55,8 @@ function CategoryButton({filter}: {filter: StockFilter}) {
 }
 
 function Filters({range, filter}: {range: DayRange; filter: StockFilter}) {
-  const t = useStrings(stockStrings);
-  const how = useStrings(strings)('how');
+  const t = useStrings('stockReport');
+  const how = useStrings('reports')('how');
   const text = useFigureText();
   const [explaining, setExplaining] = useState(false);
   return (
@@ -90,8 +87,8 @@ function Filters({range, filter}: {range: DayRange; filter: StockFilter}) {
 }
 
 export function StockReport({range, filter}: {range: DayRange; filter: StockFilter}) {
-  const t = useStrings(stockStrings);
-  const shared = useStrings(common);
+  const t = useStrings('stockReport');
+  const shared = useStrings('common');
   const {query} = filter;
   const rows = usePagedQuery('reportStock', {query: {...range, ...query}}, {keepPrevious: true});
   return (

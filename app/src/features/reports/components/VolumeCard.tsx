@@ -1,4 +1,4 @@
-import {intervalsFor, type ReportInterval, type ReportSummary} from '@wdm/domain';
+import {intervalsFor, languages, type ReportInterval, type ReportSummary} from '@wdm/domain';
 import {lazy, Suspense, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PagedList, Sheet} from '../../../components/common';
@@ -6,7 +6,6 @@ import {Card, Chips, Column, Icon, Row, Text, Touchable} from '../../../componen
 import {useLocale, useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
-import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
 import {Stats} from './Stats';
 
@@ -25,7 +24,7 @@ function AxisLabels({summary: {volume, interval}, width}: {summary: ReportSummar
     interval === 'month'
       ? ({month: 'numeric', year: '2-digit'} as const)
       : ({day: 'numeric', month: 'numeric'} as const);
-  const days = new Intl.DateTimeFormat(useLocale() === 'vi' ? 'vi-VN' : 'en-GB', {
+  const days = new Intl.DateTimeFormat(languages[useLocale()].intlLocale, {
     ...(isWeek ? {weekday: 'short'} : fields),
     timeZone: 'UTC',
   });
@@ -53,7 +52,7 @@ function AxisLabels({summary: {volume, interval}, width}: {summary: ReportSummar
 }
 
 function VolumeSheet({volume, onClose}: {volume: ReportSummary['volume']; onClose: () => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const text = useFigureText();
   const navigation = useAppNavigation();
   const renderItem = (part: (typeof volume)[number]) => (
@@ -94,7 +93,7 @@ export function VolumeCard({
   summary: ReportSummary;
   onInterval: (interval: ReportInterval) => void;
 }) {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const [listed, setListed] = useState(false);

@@ -3,11 +3,10 @@ import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
 import {RunCard} from '../../production/components/RunCard';
-import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
 
 export function FinishedRunsScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const navigation = useAppNavigation();
   const {productId, from, to} = useParams<'FinishedRuns'>();
   const runs = usePagedQuery('listProductionOrders', {

@@ -5,16 +5,14 @@ import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
-import {strings as productionStrings} from '../../production/strings';
 import {BreakdownCard} from '../components/BreakdownCard';
 import {CauseLine} from '../components/Causes';
 import {Explanation} from '../components/Explanation';
 import {ExportButton} from '../components/ExportButton';
-import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
 
 function useEmpty() {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   return {icon: 'bar-chart', title: t('noData'), hint: t('noDataHint')} as const;
 }
 
@@ -44,8 +42,8 @@ function CauseList({of, range}: {of: CauseKind; range: DayRange}) {
 }
 
 function ProductionList({range}: {range: DayRange}) {
-  const t = useStrings(strings);
-  const production = useStrings(productionStrings);
+  const t = useStrings('reports');
+  const production = useStrings('production');
   const format = useFormat();
   const text = useFigureText();
   const navigation = useAppNavigation();
@@ -71,7 +69,7 @@ function ProductionList({range}: {range: DayRange}) {
 }
 
 export function ReportBreakdownScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const {table, from, to} = useParams<'ReportBreakdown'>();
   const range = {from, to};
 

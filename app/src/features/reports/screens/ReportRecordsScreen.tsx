@@ -9,13 +9,11 @@ import {refreshQueries} from '../../../services/queryClient';
 import {Explanation} from '../components/Explanation';
 import {RecordCard} from '../components/RecordCard';
 import {figures} from '../figures';
-import {figureStrings} from '../figureStrings';
-import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
 
 export function ReportRecordsScreen() {
-  const t = useStrings(strings);
-  const words = useStrings(figureStrings);
+  const t = useStrings('reports');
+  const words = useStrings('figures');
   const text = useFigureText();
   const {figure: asked, name, ...scope} = useParams<'ReportRecords'>();
   // The address of the web app can be typed by hand.

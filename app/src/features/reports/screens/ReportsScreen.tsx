@@ -7,12 +7,11 @@ import {ExportButton} from '../components/ExportButton';
 import {OperationsReport} from '../components/OperationsReport';
 import {PeriodChips, usePeriod} from '../components/PeriodChips';
 import {StockReport, useStockFilter} from '../components/StockReport';
-import {strings} from '../strings';
 
 const TABLES = ['operations', 'stock'] as const;
 
 export function ReportsScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('reports');
   const params = useParams<'Reports'>();
   const setParams = useSetParams();
   const table = TABLES.find(name => name === params?.table) ?? 'operations';

@@ -4,13 +4,11 @@ import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useApiQuery, usePagedQuery} from '../../../services/queries';
 import {MovementRow} from '../../stock/components/MovementRow';
-import {stockStrings} from '../stockStrings';
-import {strings} from '../strings';
 import {useFigureText} from '../useFigureText';
 
 export function StockMovementsScreen() {
-  const t = useStrings(stockStrings);
-  const reports = useStrings(strings);
+  const t = useStrings('stockReport');
+  const reports = useStrings('reports');
   const navigation = useAppNavigation();
   const {productId, from, to} = useParams<'StockMovements'>();
   const product = useApiQuery('getProduct', {params: {id: productId}}).data;

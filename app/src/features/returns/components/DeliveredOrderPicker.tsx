@@ -8,13 +8,12 @@ import {useFormat} from '../../../store/settings';
 import {useDebounced} from '../../../utils/useDebounced';
 import {subtitleOf} from '../../deliveries/components/OrderScreen';
 import {useDeliveries} from '../../deliveries/useDeliveries';
-import {strings} from '../strings';
 
 const deliveredMs = (order: OrderSummary) => Date.parse(order.deliveredAt ?? order.createdAt);
 
 /** Offers the orders that are kept on the phone. With a signal, a search reaches the older ones too. */
 export function DeliveredOrderPicker({onPick, onClose}: {onPick: (orderId: string) => void; onClose: () => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('returns');
   const format = useFormat();
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim());

@@ -4,7 +4,6 @@ import {Chips} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {QuantityRow} from '../../deliveries/components/QuantityRow';
-import {strings} from '../strings';
 
 export interface ReturnedLine {
   qty: string;
@@ -24,7 +23,7 @@ interface ReturnRowProps {
 }
 
 export function ReturnRow({line, value, reasonError, onChange, onValidChange}: ReturnRowProps) {
-  const t = useStrings(strings);
+  const t = useStrings('returns');
   const limit = useFormat().qty(line.qtyReturnable ?? '0', line.unit);
   const {name} = line;
   const tooMany = parseQty(value.qty) > returnableOf(line);

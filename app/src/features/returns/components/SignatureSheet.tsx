@@ -10,8 +10,6 @@ import {
   signatureFormSchema,
   type SignatureValues,
 } from '../../deliveries/components/SignatureFields';
-import {strings as deliveryStrings} from '../../deliveries/strings';
-import {strings} from '../strings';
 
 interface SignatureSheetProps {
   signature: SignatureValues | undefined;
@@ -20,8 +18,8 @@ interface SignatureSheetProps {
 }
 
 export function SignatureSheet({signature = NO_SIGNATURE, onSigned, onClose}: SignatureSheetProps) {
-  const t = useStrings(strings);
-  const title = useStrings(deliveryStrings)('signature');
+  const t = useStrings('returns');
+  const title = useStrings('deliveries')('signature');
   const form = useForm({schema: signatureFormSchema, initialValues: signature, onSubmit: onSigned});
   return (
     <Sheet

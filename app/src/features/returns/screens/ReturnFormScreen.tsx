@@ -10,11 +10,9 @@ import {useMyEntries} from '../../../store/queue';
 import {useUser} from '../../../store/session';
 import {OrderScreen, subtitleOf} from '../../deliveries/components/OrderScreen';
 import {useUnreadableLines} from '../../deliveries/components/QuantityRow';
-import {strings as deliveryStrings} from '../../deliveries/strings';
 import {useDelivery} from '../../deliveries/useDeliveries';
 import {returnableOf, ReturnRow, type ReturnedLine} from '../components/ReturnRow';
 import {SignatureSheet} from '../components/SignatureSheet';
-import {strings} from '../strings';
 import {useSaveReturn} from '../useSaveReturn';
 
 const NOT_RETURNED: ReturnedLine = {qty: '0', reason: ''};
@@ -23,8 +21,8 @@ const chosenOf = (byLine: Record<string, ReturnedLine>) =>
   Object.entries(byLine).flatMap(([lineId, line]) => (parseQty(line.qty) > 0n ? [{...line, lineId}] : []));
 
 function ReturnForm({order, refused}: {order: Order; refused: EntryOf<'return'> | undefined}) {
-  const t = useStrings(strings);
-  const words = useStrings(deliveryStrings);
+  const t = useStrings('returns');
+  const words = useStrings('deliveries');
   const navigation = useAppNavigation();
   const {role} = useUser();
   const save = useSaveReturn(order, refused);
@@ -102,7 +100,7 @@ function ReturnForm({order, refused}: {order: Order; refused: EntryOf<'return'> 
 }
 
 export function ReturnFormScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('returns');
   const {orderId, entryId} = useParams<'ReturnForm'>();
   const entry = useMyEntries().find(({id}) => id === entryId);
   const refused = entry?.kind === 'return' && entry.refusal ? entry : undefined;

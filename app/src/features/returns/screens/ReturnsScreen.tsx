@@ -8,10 +8,9 @@ import {usePagedQuery} from '../../../services/queries';
 import {useMyEntries} from '../../../store/queue';
 import {EntryCard} from '../../sync/components/EntryCard';
 import {DeliveredOrderPicker} from '../components/DeliveredOrderPicker';
-import {strings} from '../strings';
 
 export function ReturnsScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('returns');
   const navigation = useAppNavigation();
   const [picking, setPicking] = useState(false);
   const sent = usePagedQuery('listOrders', {query: {type: 'return'}});

@@ -5,11 +5,9 @@ import {PagedList, Sheet, toast} from '../../../components/common';
 import {NumberField, SearchField, useForm} from '../../../components/form';
 import {Button, Column, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useApiMutation, usePagedQuery} from '../../../services/queries';
 import {space} from '../../../theme';
 import {useDebounced} from '../../../utils/useDebounced';
-import {strings} from '../strings';
 
 interface Candidate {
   id: string;
@@ -27,7 +25,7 @@ interface AttachCodeSheetProps {
 }
 
 export function AttachCodeSheet({code, among, onAttached, onClose}: AttachCodeSheetProps) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const [product, setProduct] = useState<Candidate | null>(null);
   // Of a GS1 label only the GTIN is kept: its lot and weight differ from box to box.
   const barcode = gtinReadings(code.text).length > 0 ? code.text : code.keys[0];
@@ -60,7 +58,7 @@ export function AttachCodeSheet({code, among, onAttached, onClose}: AttachCodeSh
 }
 
 function ProductChoice({among, onPick}: {among?: readonly Candidate[]; onPick: (product: Candidate) => void}) {
-  const t = useStrings(common);
+  const t = useStrings('common');
   const [search, setSearch] = useState('');
   const q = useDebounced(search);
   const catalogue = usePagedQuery('listProducts', {query: {q}}, {enabled: !among, keepPrevious: true});
@@ -86,7 +84,7 @@ interface PackFormProps {
 }
 
 function PackForm({product, code, onSave, onBack}: PackFormProps) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const form = useForm({schema: barcodeInput, initialValues: {code, packQty: '1'}, onSubmit: onSave});
   return (
     <Column>

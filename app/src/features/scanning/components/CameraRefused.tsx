@@ -2,7 +2,6 @@ import {Linking, Platform} from 'react-native';
 import {EmptyState} from '../../../components/common';
 import {Button, Icon, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {strings} from '../strings';
 
 interface CameraRefusedProps {
   reason: 'denied' | 'unavailable';
@@ -11,7 +10,7 @@ interface CameraRefusedProps {
 }
 
 export function CameraRefused({reason, onRetry, compact}: CameraRefusedProps) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   // A browser offers no link to its own settings.
   const hasSettings = reason === 'denied' && Platform.OS !== 'web';
   const action = hasSettings

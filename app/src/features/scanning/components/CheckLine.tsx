@@ -4,10 +4,9 @@ import {Column, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {space, themedStyles} from '../../../theme';
-import {strings} from '../strings';
 
 function Verdict({expected, counted}: {expected: bigint; counted: bigint | null}) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const format = useFormat();
   if (counted === null) return <Remark icon="radio-button-unchecked" tone="muted" text={t('line.notCounted')} />;
   if (counted === expected) return <Remark icon="check-circle" tone="success" text={t('line.matches')} />;
@@ -26,7 +25,7 @@ interface CheckLineProps {
 
 /** A line's expected quantity against its count. */
 export function CheckLine({line, counted, highlighted, children}: CheckLineProps) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const format = useFormat();
   const styles = useStyles();
   return (

@@ -10,12 +10,11 @@ import {useUser} from '../../../store/session';
 import {useFormat} from '../../../store/settings';
 import {space} from '../../../theme';
 import {forgetSavedCounts} from '../count/savedCounts';
-import {strings} from '../strings';
 import {CheckLine} from './CheckLine';
 
 /** An order that is already checked, or that cannot be. */
 export function ClosedCheck({order}: {order: Order}) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const format = useFormat();
   const navigation = useAppNavigation();
   const userId = useUser().id;

@@ -2,10 +2,9 @@ import {useState} from 'react';
 import {TextField} from '../../../components/form';
 import {IconButton} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {strings} from '../strings';
 
 export function CodeEntry({onCode, autoFocus}: {onCode: (code: string) => void; autoFocus: boolean}) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const [text, setText] = useState('');
   const submit = (code: string) => {
     setText('');

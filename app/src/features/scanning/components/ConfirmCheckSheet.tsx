@@ -8,7 +8,6 @@ import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
 import {space} from '../../../theme';
 import type {Tally} from '../count/Tally';
-import {strings} from '../strings';
 import {CheckLine} from './CheckLine';
 
 interface ConfirmCheckSheetProps {
@@ -24,7 +23,7 @@ const FEW = 4;
 
 /** Shows what differs, and what will follow from it, before the count is stored. */
 export function ConfirmCheckSheet({order, tally, busy, onConfirm, onClose}: ConfirmCheckSheetProps) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const format = useFormat();
   const {currency} = useSettings();
   const [expectRest, setExpectRest] = useState(true);

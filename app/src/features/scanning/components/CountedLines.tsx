@@ -8,7 +8,6 @@ import {useStrings} from '../../../i18n';
 import {radius, space, themedStyles} from '../../../theme';
 import type {Tally} from '../count/Tally';
 import {useTallyValue} from '../count/useTally';
-import {strings} from '../strings';
 import {CheckLine} from './CheckLine';
 
 interface CountedLinesProps {
@@ -21,7 +20,7 @@ interface CountedLinesProps {
  * and a scan never scrolls or redraws the list.
  */
 export const CountedLines = memo(function Lines({lines, tally, note}: CountedLinesProps & {note: string}) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   // Sorted when asked, not as counts change: a row must not move from under a finger.
   const [sorted, setSorted] = useState<{lines: readonly OrderLine[]; of: Tally} | null>(null);
   const isSorted = sorted?.of === tally;
@@ -60,7 +59,7 @@ interface ProgressProps {
 }
 
 function Progress({tally, total, isSorted, onToggleSort}: ProgressProps) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const styles = useStyles();
   const matching = useTallyValue(tally, () => tally.matching);
   return (
@@ -98,7 +97,7 @@ function ListedLine({line, tally}: {line: OrderLine; tally: Tally}) {
 }
 
 function CountField({line, tally, highlighted}: {line: OrderLine; tally: Tally; highlighted?: boolean}) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const counted = useTallyValue(tally, () => tally.countOf(line.id));
   // Text that is no number goes away with its field, and so must the hold that it put on Confirm.
   useEffect(() => () => tally.markUnreadable(line.id, false), [tally, line.id]);

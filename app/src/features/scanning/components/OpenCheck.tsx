@@ -9,7 +9,6 @@ import type {Tally} from '../count/Tally';
 import {useConfirmCheck} from '../count/useConfirmCheck';
 import {useCountingScans} from '../count/useCountingScans';
 import {useTallyValue} from '../count/useTally';
-import {strings} from '../strings';
 import {AttachCodeSheet} from './AttachCodeSheet';
 import {ConfirmCheckSheet} from './ConfirmCheckSheet';
 import {CountedLines} from './CountedLines';
@@ -27,7 +26,7 @@ const NO_CODES: ProductCode[] = [];
 
 /** An order that is being counted: the camera above its lines. */
 export function OpenCheck({order, tally, codes, onReloadCodes}: OpenCheckProps) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const navigation = useAppNavigation();
   const [sheet, setSheet] = useState<'menu' | 'confirm' | GoodsCode | null>(null);
   const {scan, count, setAll, notice} = useCountingScans({order, codes: codes ?? NO_CODES, tally, onAttach: setSheet});
@@ -107,7 +106,7 @@ interface CheckActionsProps {
 }
 
 function CheckActions({tally, lineCount, busy, onSetAll, onConfirm}: CheckActionsProps) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const differences = lineCount - useTallyValue(tally, () => tally.matching);
   const isStarted = useTallyValue(tally, () => tally.isStarted);
   const hasUnreadable = useTallyValue(tally, () => tally.hasUnreadable);

@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {Sheet} from '../../../components/common';
 import {useStrings} from '../../../i18n';
 import {useScanFeedback} from '../useScanFeedback';
-import {strings} from '../strings';
 import {ScanView} from './ScanView';
 
 interface ScanSheetProps {
@@ -15,7 +14,7 @@ interface ScanSheetProps {
 
 /** Scans codes for a form. It stays open until its owner closes it. */
 export function ScanSheet({onCode, ...sheet}: ScanSheetProps) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   return (
     <Sheet fill title={t('sheetTitle')} {...sheet}>
       <SheetScanner onCode={onCode} />
@@ -24,7 +23,7 @@ export function ScanSheet({onCode, ...sheet}: ScanSheetProps) {
 }
 
 function SheetScanner({onCode}: Pick<ScanSheetProps, 'onCode'>) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const signal = useScanFeedback();
   return (
     <ScanView

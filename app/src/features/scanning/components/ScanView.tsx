@@ -5,7 +5,6 @@ import {useStrings} from '../../../i18n';
 import {useCameraAccess} from '../../../platform/camera/useCameraAccess';
 import {HardwareScanner} from '../../../platform/hardwareScanner/HardwareScanner';
 import {space, themedStyles} from '../../../theme';
-import {strings} from '../strings';
 import {CameraRefused} from './CameraRefused';
 import {CodeEntry} from './CodeEntry';
 import {Viewfinder} from './Viewfinder';
@@ -27,7 +26,7 @@ interface ScanViewProps {
 
 /** The three ways to give a code: the camera, a hardware scanner and the keyboard. */
 export function ScanView({onCode, hint, notice, active = true, paused, compact}: ScanViewProps) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const styles = useStyles();
   const {access, ask, markUnavailable} = useCameraAccess();
   const [typing, setTyping] = useState(false);

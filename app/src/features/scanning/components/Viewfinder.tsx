@@ -6,7 +6,6 @@ import {CodeCamera} from '../../../platform/camera/CodeCamera';
 import type {CodeCameraProps} from '../../../platform/camera/types';
 import {radius, space, themedStyles} from '../../../theme';
 import {useKeyboardOpen} from '../../../utils/useKeyboardOpen';
-import {strings} from '../strings';
 
 interface ViewfinderProps extends Omit<CodeCameraProps, 'torch'> {
   running: boolean;
@@ -20,7 +19,7 @@ const COMPACT_SHARE = 0.25;
 const COMPACT_MIN_HEIGHT = 168;
 
 export function Viewfinder({running, compact, hint, notice, onTypeInstead, onCode, onFailure}: ViewfinderProps) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const styles = useStyles();
   const [torch, setTorch] = useState(false);
   const openHeight = Math.max(COMPACT_MIN_HEIGHT, useWindowDimensions().height * COMPACT_SHARE);

@@ -4,7 +4,7 @@ import {errorText} from '../../../i18n/errorText';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useApiMutation} from '../../../services/queries';
 import {useUser} from '../../../store/session';
-import {strings} from '../strings';
+import {translate} from '../../../i18n';
 import {forgetSavedCounts} from './savedCounts';
 import type {Tally} from './Tally';
 
@@ -16,13 +16,14 @@ export function useConfirmCheck(order: Order, tally: Tally) {
       const {id, code, type, driverName: driver} = checked;
       forgetSavedCounts(user.id, id);
       const outcome = type === 'purchase' ? 'received' : driver ? 'assigned' : 'loaded';
-      toast.success(strings.t(`confirm.${outcome}`, {code, driver}));
+      toast.success(translate('scanning', `confirm.${outcome}`, {code, driver}));
       if (!navigation.isFocused()) return;
       // A load without a driver goes on to its order, where assigning is the next action.
       if (stageOf(checked) === 'to_assign') navigation.popTo('Order', {orderId: id});
       else navigation.goBack();
     },
-    onError: error => toast.error(error.code === 'offline' ? strings.t('confirm.offline') : errorText(error)),
+    onError: error =>
+      toast.error(error.code === 'offline' ? translate('scanning', 'confirm.offline') : errorText(error)),
   });
 
   function send(choices: {expectRest?: boolean; approveOverLimit?: boolean} = {}) {

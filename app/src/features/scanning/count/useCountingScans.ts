@@ -16,7 +16,6 @@ import {callApi} from '../../../services/api';
 import {ApiError} from '../../../services/ApiError';
 import {refreshQueries} from '../../../services/queryClient';
 import {useFormat} from '../../../store/settings';
-import {strings} from '../strings';
 import {indexCodes} from './codeIndex';
 import type {Tally} from './Tally';
 
@@ -35,7 +34,7 @@ interface CountingScans {
 
 /** Turns each scan into a count, a sound and a notice. The count never waits for the server. */
 export function useCountingScans({order, codes, tally, onAttach}: CountingScans) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const format = useFormat();
   const navigation = useAppNavigation();
   const signal = useScanFeedback();

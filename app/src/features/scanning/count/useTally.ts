@@ -2,11 +2,11 @@ import type {Order} from '@wdm/domain';
 import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
 import {toast} from '../../../components/common';
 import {useUser} from '../../../store/session';
-import {strings} from '../strings';
+import {translate} from '../../../i18n';
 import {openSavedCounts, type SavedCounts} from './savedCounts';
 import {Tally} from './Tally';
 
-const warnNotKept = () => toast.error(strings.t('check.notKept'));
+const warnNotKept = () => toast.error(translate('scanning', 'check.notKept'));
 
 /** The order's count, picked up where it was left. Null until the device has been read. */
 export function useTally(order: Order): Tally | null {

@@ -1,16 +1,15 @@
 import {canDo, type Order} from '@wdm/domain';
 import {useEffect, useRef} from 'react';
 import {Loaded, LoadingState, Screen, toast} from '../../../components/common';
-import {useStrings} from '../../../i18n';
+import {translate, useStrings} from '../../../i18n';
 import {useParams} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
 import {ClosedCheck} from '../components/ClosedCheck';
 import {OpenCheck} from '../components/OpenCheck';
 import {useTally} from '../count/useTally';
-import {strings} from '../strings';
 
 export function OrderCheckScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const query = useApiQuery('getOrder', {params: {id: useParams<'OrderCheck'>().orderId}});
   const order = query.data;
   if (order) {
@@ -25,13 +24,13 @@ export function OrderCheckScreen() {
 
 /** Opens the camera only once the saved count and the order's barcodes are at hand, so that no scan is lost. */
 function Counting({order}: {order: Order}) {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const tally = useTally(order);
   const codes = useApiQuery('listOrderCodes', {params: {id: order.id}});
 
   const revision = useRef(order.revision);
   useEffect(() => {
-    if (revision.current !== order.revision && tally?.isStarted) toast.warning(strings.t('check.amended'));
+    if (revision.current !== order.revision && tally?.isStarted) toast.warning(translate('scanning', 'check.amended'));
     revision.current = order.revision;
   }, [order.revision, tally]);
 

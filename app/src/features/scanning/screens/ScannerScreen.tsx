@@ -11,10 +11,9 @@ import {callApi} from '../../../services/api';
 import {ApiError} from '../../../services/ApiError';
 import {AttachCodeSheet} from '../components/AttachCodeSheet';
 import {ScanView} from '../components/ScanView';
-import {strings} from '../strings';
 
 export function ScannerScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('scanning');
   const navigation = useAppNavigation();
   const signal = useScanFeedback();
   const [looking, setLooking] = useState(false);

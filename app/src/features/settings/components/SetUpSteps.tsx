@@ -3,11 +3,10 @@ import {useStrings} from '../../../i18n';
 import {showDrawerScreen} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
 import {useSettings} from '../../../store/settings';
-import {strings} from '../strings';
 
 /** What a new business does before its first order. Nothing, once all of it is done. */
 export function SetUpSteps() {
-  const t = useStrings(strings);
+  const t = useStrings('settings');
   const {name} = useSettings();
   const products = useApiQuery('listProducts', {query: {limit: 1}}).data?.items;
   const customers = useApiQuery('listParties', {query: {kind: 'customer', limit: 1}}).data?.items;

@@ -2,12 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import {CheckField, Field, type FieldBinding} from '../../../components/form';
 import {Row} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {strings} from '../strings';
 
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
 export function WeekdaysField({label, value, onChange, error}: FieldBinding<number[]> & {label: string}) {
-  const t = useStrings(strings);
+  const t = useStrings('settings');
   const toggle = (day: number) =>
     onChange(value.includes(day) ? value.filter(other => other !== day) : [...value, day].sort());
   return (

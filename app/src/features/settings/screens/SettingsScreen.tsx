@@ -10,7 +10,6 @@ import {useSettings} from '../../../store/settings';
 import {SaveButton} from '../../records/SaveButton';
 import {QUIET, useRecordForm} from '../../records/useRecordForm';
 import {WeekdaysField} from '../components/WeekdaysField';
-import {strings} from '../strings';
 
 const toValues = (settings: Settings) => ({
   ...settings,
@@ -25,7 +24,7 @@ const toClockTime = (typed: string) =>
     .replace(/^(\d{1,2})[:.h]?(\d\d)$/, (_, hour: string, minute: string) => `${hour.padStart(2, '0')}:${minute}`);
 
 export function SettingsScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('settings');
   const settings = useSettings();
   const update = useApiMutation('updateSettings', QUIET);
   const form = useRecordForm({

@@ -3,11 +3,10 @@ import {Card, Column, IconButton, Remark, Row, Text} from '../../../components/u
 import {useStrings} from '../../../i18n';
 import {setCartQty} from '../../../store/cart';
 import {useFormat} from '../../../store/settings';
-import {strings} from '../strings';
 import type {PricedLine} from '../usePricedCart';
 
 export function CartRow({line, onValidChange}: {line: PricedLine; onValidChange: (valid: boolean) => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('shop');
   const {money} = useFormat();
   const {name, unit} = line;
   return (

@@ -5,10 +5,9 @@ import {Card, Column, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {setCartQty, useCart} from '../../../store/cart';
 import {useFormat} from '../../../store/settings';
-import {strings} from '../strings';
 
 export function CatalogueRow({product}: {product: CatalogueItem}) {
-  const t = useStrings(strings);
+  const t = useStrings('shop');
   const {money} = useFormat();
   const {lines} = useCart();
   const line = lines.find(({id}) => id === product.id);

@@ -1,10 +1,9 @@
 import type {Category} from '@wdm/domain';
 import {Card, Column, Icon, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {strings} from '../strings';
 
 export function CategoryRow({category, onOpen}: {category: Category; onOpen: (category: Category) => void}) {
-  const t = useStrings(strings);
+  const t = useStrings('shop');
   return (
     <Card onPress={() => onOpen(category)}>
       <Row gap="md">

@@ -3,13 +3,12 @@ import {View} from 'react-native';
 import {Row} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {radius, themedStyles} from '../../../theme';
-import {strings} from '../strings';
 
 const PATH: OrderStatus[] = ORDER_STATUSES.filter(status => status !== 'draft' && status !== 'cancelled');
 
 /** How far an open order has come. The order's own screen has the times. */
 export function OrderProgress({status}: {status: OrderStatus}) {
-  const t = useStrings(strings);
+  const t = useStrings('shop');
   const styles = useStyles();
   const reached = PATH.indexOf(status);
   return (

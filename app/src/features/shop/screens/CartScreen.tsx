@@ -4,19 +4,17 @@ import {confirm, PagedList, Screen, toast} from '../../../components/common';
 import {TextField} from '../../../components/form';
 import {Banner, Button, Column, Remark, Row, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {showTab} from '../../../navigation/routes';
 import {changeCart, EMPTY_CART, useCart} from '../../../store/cart';
 import {useFormat, useSettings} from '../../../store/settings';
 import {space, themedStyles} from '../../../theme';
 import {CartRow} from '../components/CartRow';
-import {strings} from '../strings';
 import {useCheckout} from '../useCheckout';
 import {usePricedCart} from '../usePricedCart';
 
 export function CartScreen() {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('shop');
+  const tc = useStrings('common');
   const styles = useStyles();
   const format = useFormat();
   const dueDate = defaultDueDate(new Date(), useSettings());

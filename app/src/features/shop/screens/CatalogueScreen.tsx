@@ -7,11 +7,10 @@ import {space, themedStyles} from '../../../theme';
 import {useSearch} from '../../records/useSearch';
 import {CatalogueRow} from '../components/CatalogueRow';
 import {CategoryRow} from '../components/CategoryRow';
-import {strings} from '../strings';
 import {useCategoryTrail} from '../useCategoryTrail';
 
 export function CatalogueScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('shop');
   const styles = useStyles();
   const {category, parent, open, up} = useCategoryTrail();
   const {q, field, noMatches} = useSearch();

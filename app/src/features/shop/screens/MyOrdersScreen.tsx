@@ -4,17 +4,15 @@ import {PagedList, Screen} from '../../../components/common';
 import {OrderTile} from '../../../components/order';
 import {Chips, Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {showOrder, showTab} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
 import {OrderProgress} from '../components/OrderProgress';
-import {strings} from '../strings';
 
 const FILTERS = {all: {}, open: {view: 'open'}, drafts: {status: 'draft'}, delivered: {status: 'delivered'}} as const;
 
 export function MyOrdersScreen() {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('shop');
+  const tc = useStrings('common');
   const [filter, setFilter] = useState<keyof typeof FILTERS>('all');
   const orders = usePagedQuery('listOrders', {query: FILTERS[filter]});
   const options = [

@@ -4,7 +4,6 @@ import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {signedQty} from '../signedQty';
-import {strings} from '../strings';
 
 const ICONS: Record<StockMovement['kind'], IconName> = {
   receipt: 'move-to-inbox',
@@ -16,7 +15,7 @@ const ICONS: Record<StockMovement['kind'], IconName> = {
 };
 
 export function MovementRow({movement}: {movement: StockMovement}) {
-  const t = useStrings(strings);
+  const t = useStrings('stock');
   const format = useFormat();
   const navigation = useAppNavigation();
   const {kind, qty, productionOrderId: runId, orderId, orderCode, partyName, reason, userName, at} = movement;

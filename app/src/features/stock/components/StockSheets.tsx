@@ -2,11 +2,10 @@ import {adjustmentInput, formatQty, parseQty, qtyField, shelfCountInput, type Pr
 import {Sheet, toast} from '../../../components/common';
 import {NumberField, TextField, useForm} from '../../../components/form';
 import {Button, ValueRow} from '../../../components/ui';
-import {useStrings} from '../../../i18n';
+import {translate, useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {signedQty} from '../signedQty';
-import {strings} from '../strings';
 
 interface StockSheetProps {
   product: ProductDetail;
@@ -17,14 +16,14 @@ function useStockChange<Name extends 'countShelf' | 'adjustStock'>(name: Name, {
   const format = useFormat();
   return useApiMutation(name, {
     onSuccess: ({stockOnHand}) => {
-      toast.success(strings.t('product.stockNow', {qty: format.qty(stockOnHand, product.unit)}));
+      toast.success(translate('stock', 'product.stockNow', {qty: format.qty(stockOnHand, product.unit)}));
       onClose();
     },
   });
 }
 
 export function ShelfCountSheet({product, onClose}: StockSheetProps) {
-  const t = useStrings(strings);
+  const t = useStrings('stock');
   const format = useFormat();
   const save = useStockChange('countShelf', {product, onClose});
   const form = useForm({
@@ -56,7 +55,7 @@ export function ShelfCountSheet({product, onClose}: StockSheetProps) {
 }
 
 export function AdjustmentSheet({product, onClose}: StockSheetProps) {
-  const t = useStrings(strings);
+  const t = useStrings('stock');
   const save = useStockChange('adjustStock', {product, onClose});
   const form = useForm({
     schema: adjustmentInput,

@@ -5,7 +5,6 @@ import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {space} from '../../../theme';
 import {LabelsButton} from '../../documents/components/LabelsButton';
-import {strings} from '../strings';
 
 function stockWarning({stockOnHand, lowStockLevel}: ProductDetail) {
   const onHand = parseQty(stockOnHand);
@@ -15,7 +14,7 @@ function stockWarning({stockOnHand, lowStockLevel}: ProductDetail) {
 }
 
 export function StockSummary({product}: {product: ProductDetail}) {
-  const t = useStrings(strings);
+  const t = useStrings('stock');
   const format = useFormat();
   const qty = (value: string) => format.qty(value, product.unit);
   const warning = stockWarning(product);

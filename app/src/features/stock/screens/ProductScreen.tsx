@@ -8,10 +8,9 @@ import {refreshQueries} from '../../../services/queryClient';
 import {MovementRow} from '../components/MovementRow';
 import {AdjustmentSheet, ShelfCountSheet} from '../components/StockSheets';
 import {StockSummary} from '../components/StockSummary';
-import {strings} from '../strings';
 
 export function ProductScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('stock');
   const navigation = useAppNavigation();
   const {productId} = useParams<'Product'>();
   const query = useApiQuery('getProduct', {params: {id: productId}});

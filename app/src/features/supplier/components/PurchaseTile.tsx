@@ -5,10 +5,9 @@ import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showOrder} from '../../../navigation/routes';
 import {useApiMutation} from '../../../services/queries';
-import {strings} from '../strings';
 
 function AcknowledgeButton({order: {id, code, revision}}: {order: OrderSummary}) {
-  const t = useStrings(strings);
+  const t = useStrings('supplierOrders');
   const acknowledge = useApiMutation('acknowledgeOrder', {onSuccess: () => toast.success(t('acknowledged', {code}))});
   return (
     <Button

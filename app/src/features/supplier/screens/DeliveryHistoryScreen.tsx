@@ -6,10 +6,9 @@ import {showOrder} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {isZero} from '../../billing/amounts';
-import {strings} from '../strings';
 
 export function DeliveryHistoryScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('supplierOrders');
   const {money} = useFormat();
   const receipts = usePagedQuery('listOrders', {query: {type: 'purchase', status: 'checked'}});
   return (

@@ -3,10 +3,8 @@ import {useState} from 'react';
 import {PagedList, Screen} from '../../../components/common';
 import {Chips} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useApiQuery, usePagedQuery} from '../../../services/queries';
 import {PurchaseTile} from '../components/PurchaseTile';
-import {strings} from '../strings';
 
 const FILTERS = {open: {view: 'open'}, new: {view: 'open', status: 'placed'}, all: {}} as const;
 
@@ -16,8 +14,8 @@ export function useNewOrderCount(): number {
 }
 
 export function OrdersToMeScreen() {
-  const t = useStrings(strings);
-  const tc = useStrings(common);
+  const t = useStrings('supplierOrders');
+  const tc = useStrings('common');
   const [filter, setFilter] = useState<keyof typeof FILTERS>('open');
   const orders = usePagedQuery('listOrders', {query: FILTERS[filter]});
   const options = [

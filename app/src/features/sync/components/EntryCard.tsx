@@ -12,7 +12,6 @@ import {
   type IconName,
 } from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {common} from '../../../i18n/common';
 import {useAppNavigation} from '../../../navigation/routes';
 import {isWithManager, movesGoods, signatureOf, timeOf, type Entry} from '../../../services/queue/entries';
 import {useFormat} from '../../../store/settings';
@@ -20,7 +19,6 @@ import {pngUri} from '../../../utils/png';
 import {SignatureImage} from '../../deliveries/components/SignatureImage';
 import {queue, stored} from '../queue';
 import {refusalText} from '../refusalText';
-import {strings} from '../strings';
 import {SyncPill} from './SyncPill';
 
 export const ENTRY_ICONS: Record<Entry['kind'], IconName> = {
@@ -34,7 +32,7 @@ export const ENTRY_ICONS: Record<Entry['kind'], IconName> = {
 const SHOWN_LINES = 4;
 
 function RefusalActions({entry}: {entry: Entry}) {
-  const t = useStrings(strings);
+  const t = useStrings('sync');
   const navigation = useAppNavigation();
   const {id, orderId} = entry;
   const signed = Boolean(signatureOf(entry));
@@ -61,8 +59,8 @@ function RefusalActions({entry}: {entry: Entry}) {
 }
 
 export function EntryCard({entry}: {entry: Entry}) {
-  const t = useStrings(strings);
-  const words = useStrings(common);
+  const t = useStrings('sync');
+  const words = useStrings('common');
   const format = useFormat();
   const signature = signatureOf(entry);
   const moreLines = entry.goods.length - SHOWN_LINES;

@@ -8,12 +8,11 @@ import {useQueueState} from '../../../store/queue';
 import {useFormat} from '../../../store/settings';
 import {queue, stored} from '../queue';
 import {refusalText} from '../refusalText';
-import {strings} from '../strings';
 import {ENTRY_ICONS} from './EntryCard';
 
 /** Meets a manager who signs in on a phone that still holds a driver's work. */
 export function HandOverSheet() {
-  const t = useStrings(strings);
+  const t = useStrings('sync');
   const format = useFormat();
   const entries = useQueueState(state => state.entries).filter(canHandOver);
   const [postponed, setPostponed] = useState(false);

@@ -3,7 +3,6 @@ import {Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {isWaiting, isWithManager, needsAttention} from '../../../services/queue/entries';
 import {useMyEntries} from '../../../store/queue';
-import {strings} from '../strings';
 
 export const useEntriesOf = (orderId: string) => useMyEntries().filter(entry => entry.orderId === orderId);
 
@@ -13,7 +12,7 @@ export const usePendingDelivery = (orderId: string) =>
 
 /** What else of an order is still on the phone. */
 export function SyncRemark({order}: {order: Order}) {
-  const t = useStrings(strings);
+  const t = useStrings('sync');
   // Once the order is delivered, the review is over.
   const entries = useEntriesOf(order.id).filter(entry => !(order.deliveredAt && isWithManager(entry)));
   const hasPill = Boolean(usePendingDelivery(order.id));

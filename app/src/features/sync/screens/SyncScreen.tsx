@@ -7,7 +7,6 @@ import {useMyEntries, useQueueState} from '../../../store/queue';
 import {SectionHeading} from '../../deliveries/components/SectionHeading';
 import {EntryCard} from '../components/EntryCard';
 import {queue, sendNow} from '../queue';
-import {strings} from '../strings';
 
 const GROUPS = [
   {id: 'attention', holds: needsAttention},
@@ -16,7 +15,7 @@ const GROUPS = [
 ] as const;
 
 export function SyncScreen() {
-  const t = useStrings(strings);
+  const t = useStrings('sync');
   const entries = useMyEntries();
   const {loaded, unreadable} = useQueueState();
   const [sending, setSending] = useState(false);

@@ -1,0 +1,18 @@
+export const priceList = {
+  title: 'Price list',
+  none: 'No prices yet',
+  noneHint: 'Add a price for each product that you supply. The warehouse orders at these prices.',
+  add: 'Add price',
+  edit: 'Edit price',
+  per: 'per {{unit}}',
+  state: {upcoming: 'Starts {{day}}', current: 'In effect since {{day}}', replaced: 'Replaced, was from {{day}}'},
+  product: 'Product',
+  noProducts: 'No products yet',
+  noProductsHint: 'The warehouse has to add its products first.',
+  unitPrice: 'Unit price',
+  effectiveFrom: 'Effective from',
+  effectiveHint: 'Orders already placed keep their price.',
+  deleteTitle: 'Delete this price?',
+  deleteMessage: 'An earlier price of {{name}}, if there is one, applies again.',
+  deleted: 'Price deleted',
+};

@@ -1,0 +1,15 @@
+export const supplierOrders = {
+  orders: 'Orders to me',
+  filter: 'Which orders',
+  open: 'To deliver',
+  new: 'New',
+  acknowledge: 'Acknowledge',
+  acknowledged: '{{code}} acknowledged',
+  noOrders: 'No orders waiting',
+  noOrdersHint: 'You will be alerted when the warehouse orders from you.',
+  history: 'Delivery history',
+  discrepancy: 'Discrepancy total {{amount}}',
+  noDiscrepancy: 'No discrepancy',
+  noHistory: 'No deliveries yet',
+  noHistoryHint: 'An order appears here once the warehouse has counted it in.',
+};

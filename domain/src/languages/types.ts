@@ -1,0 +1,35 @@
+import type * as englishApp from './en/app';
+
+type PluralForm = 'zero' | 'one' | 'two' | 'few' | 'many';
+
+/** Every English key. Of a plural, only `_other` is required, since languages differ in their other forms. */
+export type Translation<English> = {
+  [Key in keyof English as Key extends `${string}_one` ? never : Key]: English[Key] extends string
+    ? string
+    : Translation<English[Key]>;
+} & {[Key in keyof English as Key extends `${infer Stem}_other` ? `${Stem}_${PluralForm}` : never]?: string};
+
+export type KeyOf<English> = {
+  [Key in keyof English & string]: English[Key] extends string
+    ? Key extends `${infer Stem}_${'one' | 'other'}`
+      ? Stem | Key
+      : Key
+    : `${Key}.${KeyOf<English[Key]>}`;
+}[keyof English & string];
+
+export type AppWords = Translation<typeof englishApp>;
+export type AppKeys = {[Namespace in keyof typeof englishApp]: KeyOf<(typeof englishApp)[Namespace]>};
+
+export interface Language {
+  /** In the language itself, so that it can be found from any other. */
+  name: string;
+  /** The tag by which `Intl` writes dates. */
+  intlLocale: string;
+  marks: {point: string; group: string};
+  /** `$5` rather than `5 $`. */
+  symbolFirst: boolean;
+  /** The form that a product's unit takes beside any quantity but one. */
+  pluralUnit: (unit: string) => string;
+  /** Loaded on demand, so that a browser fetches only its reader's words. */
+  loadAppWords: () => Promise<AppWords>;
+}

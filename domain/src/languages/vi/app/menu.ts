@@ -1,0 +1,28 @@
+import type {AppWords} from '../../types';
+
+export const menu: AppWords['menu'] = {
+  Tabs: 'Trang chính',
+  Orders: 'Đơn hàng',
+  Outstanding: 'Tồn đọng',
+  Scan: 'Quét mã',
+  Production: 'Sản xuất',
+  Reports: 'Báo cáo',
+  Deliveries: 'Đơn giao',
+  Returns: 'Trả hàng',
+  Sync: 'Đồng bộ',
+  Catalogue: 'Sản phẩm',
+  Cart: 'Giỏ hàng',
+  MyOrders: 'Đơn hàng',
+  Debt: 'Công nợ',
+  Documents: 'Chứng từ',
+  OrdersToMe: 'Đơn đặt hàng',
+  PriceList: 'Bảng giá',
+  DeliveryHistory: 'Lịch sử giao',
+  Products: 'Sản phẩm',
+  Categories: 'Danh mục',
+  Customers: 'Khách hàng',
+  Suppliers: 'Nhà cung cấp',
+  Payments: 'Thanh toán',
+  Settings: 'Cài đặt',
+  Profile: 'Hồ sơ',
+};

@@ -1,0 +1,10 @@
+import type {AppWords} from '../../types';
+
+export const notifications: AppWords['notifications'] = {
+  title: 'Thông báo',
+  empty: 'Chưa có thông báo',
+  emptyHint: 'Đơn mới và thay đổi trạng thái sẽ hiện ở đây.',
+  readAll: 'Đánh dấu tất cả đã đọc',
+  unread: 'Chưa đọc',
+  newDelivery: 'Bạn có đơn giao mới',
+};

@@ -1,0 +1,33 @@
+import type {AppWords} from '../../types';
+
+export const settings: AppWords['settings'] = {
+  title: 'Cài đặt',
+  name: 'Tên doanh nghiệp',
+  nameHint: 'In trên hóa đơn và phiếu giao hàng, cùng với địa chỉ.',
+  address: 'Địa chỉ',
+  currency: 'Tiền tệ',
+  currencyHint: 'Ba chữ cái, như VND hoặc USD. Không đổi được khi đã có đơn hàng.',
+  timeZone: 'Múi giờ',
+  timeZoneHint: 'Quyết định lúc bắt đầu ngày mới. Ví dụ Asia/Ho_Chi_Minh.',
+  useDeviceZone: 'Dùng {{zone}}',
+  deliveryDays: 'Ngày giao hàng',
+  weekday: {mon: 'T2', tue: 'T3', wed: 'T4', thu: 'T5', fri: 'T6', sat: 'T7', sun: 'CN'},
+  cutOffTime: 'Giờ chốt đơn (không bắt buộc)',
+  cutOffHint: 'Ví dụ 16:30. Đơn đặt từ giờ này trở đi được tính sang ngày hôm sau.',
+  terms: 'Hạn thanh toán',
+  termsHint: 'Dành cho khách hàng không có hạn riêng.',
+  days: 'ngày',
+  paymentDetails: 'Cách thanh toán (không bắt buộc)',
+  paymentDetailsHint: 'Ví dụ số tài khoản ngân hàng. In trên mỗi hóa đơn mới.',
+  unsaved: 'Các thay đổi chưa được lưu.',
+  setUp: {
+    title: 'Thiết lập doanh nghiệp',
+    done: 'Đã xong',
+    Settings: 'Tên, tiền tệ và múi giờ',
+    SettingsHint: 'Không đổi được tiền tệ sau đơn đầu tiên.',
+    Products: 'Thêm sản phẩm',
+    ProductsHint: 'Quản trị viên cũng có thể nhập từ bảng tính.',
+    Customers: 'Thêm khách hàng',
+    CustomersHint: 'Sau đó quản trị viên cấp tài khoản cho họ.',
+  },
+};
