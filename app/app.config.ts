@@ -61,6 +61,7 @@ const config: ExpoConfig = {
   experiments: {baseUrl: process.env.WDM_WEB_BASE},
   plugins: [
     ['expo-audio', {microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false}],
+    './plugins/withoutZxingOnIos',
     ['expo-camera', {cameraPermission: CAMERA_USE.en, microphonePermission: false, recordAudioAndroid: false}],
     ['expo-localization', {supportedLocales: ['en', 'vi']}],
     [

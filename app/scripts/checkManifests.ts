@@ -67,6 +67,7 @@ async function checkAndroid() {
   assert.equal(activity['android:screenOrientation'], 'portrait');
   assert.match(activity['android:configChanges'] ?? '', /\bnavigation\b/);
   assert.match(readText('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=\d{3}$/m);
+  assert.doesNotMatch(readText('android/gradle.properties'), /barcode-scanner-enabled=false/);
 }
 
 function checkIos() {
@@ -75,6 +76,7 @@ function checkIos() {
   const translated = readText('ios/Warehouse/Supporting/vi.lproj/InfoPlist.strings');
   assert.deepEqual(translated.match(/\w+UsageDescription/g)?.sort(), IOS_ALLOWED);
   assert.doesNotMatch(plist, /UIBackgroundModes/);
+  assert.match(readText('ios/Podfile.properties.json'), /"expo.camera.barcode-scanner-enabled": "false"/);
   assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
 }
 
