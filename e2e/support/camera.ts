@@ -1,4 +1,4 @@
-import {toBuffer} from 'bwip-js';
+import {toBuffer, type RenderOptions} from 'bwip-js';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
@@ -14,19 +14,21 @@ const NO_COLOUR = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
 /** A PNG held before the camera, or nothing, for some seconds. */
 export interface Scene {
   picture?: Buffer;
+  /** Where its top edge is. Otherwise it is in the middle. */
+  top?: number;
   seconds: number;
 }
 
-export const barcodePicture = (bcid: string, text: string) =>
-  toBuffer({bcid, text, scale: 3, padding: 10, backgroundcolor: 'FFFFFF'});
+export const barcodePicture = (bcid: string, text: string, look: Partial<RenderOptions> = {}) =>
+  toBuffer({bcid, text, scale: 3, padding: 10, backgroundcolor: 'FFFFFF', ...look});
 
-/** One frame of a Y4M film, with the picture in its middle. */
-function frameOf(picture?: Buffer): Buffer {
+/** One frame of a Y4M film. */
+function frameOf({picture, top}: Scene): Buffer {
   const light = Buffer.alloc(WIDTH * HEIGHT, WHITE);
   if (picture) {
     const {width, height, data} = PNG.sync.read(picture);
     if (width > WIDTH || height > HEIGHT) throw new Error(`A picture of ${width}×${height} does not fit the camera`);
-    const corner = ((HEIGHT - height) >> 1) * WIDTH + ((WIDTH - width) >> 1);
+    const corner = (top ?? (HEIGHT - height) >> 1) * WIDTH + ((WIDTH - width) >> 1);
     for (let pixel = 0; pixel < width * height; pixel++) {
       light[corner + Math.floor(pixel / width) * WIDTH + (pixel % width)] = data.readUInt8(pixel * 4 + 1);
     }
@@ -55,7 +57,7 @@ export const test = base.extend<{film: (scenes: Scene[]) => Promise<void>}, {fil
     provide(scenes =>
       fs.writeFile(filmFile, [
         `YUV4MPEG2 W${WIDTH} H${HEIGHT} F${FRAMES_A_SECOND}:1 Ip A1:1 C420jpeg\n`,
-        ...scenes.flatMap(({picture, seconds}) => Array<Buffer>(seconds * FRAMES_A_SECOND).fill(frameOf(picture))),
+        ...scenes.flatMap(scene => Array<Buffer>(scene.seconds * FRAMES_A_SECOND).fill(frameOf(scene))),
       ]),
     ),
 });

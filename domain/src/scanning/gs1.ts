@@ -1,17 +1,22 @@
-import {formatDecimal} from '../decimal';
 import {toGtin} from './gtin';
+import {weightOf, type Weight} from './weight';
 
 /** What a GS1 label says about the goods. Lots, dates and prices are stepped over. */
 export interface Gs1Label {
   gtin: string;
   /** AI 30 or 37. */
   count: bigint | null;
-  /** AI 310n, as a decimal string with up to five decimals. */
-  netWeightKg: string | null;
+  /** AI 310n and 320n. A label may state both. */
+  netWeights: Weight[];
 }
 
 /** FNC1, as scanners send it. */
 export const GROUP_SEPARATOR = '\u001d';
+
+const NET_WEIGHTS = [
+  ['310', 'kg'],
+  ['320', 'lb'],
+] as const;
 
 /** The length of an element, identifier included, where GS1 fixes it. Every other element runs to a separator. */
 function fixedLength(prefix: number): number | null {
@@ -44,7 +49,7 @@ const bracketedElements = (text: string): string[] =>
     element
       .replace(/^\((\d{2,4})\)/, '$1')
       .replaceAll(GROUP_SEPARATOR, '')
-      .trim(),
+      .replace(/\s/g, ''),
   );
 
 /** GS1 Digital Link: `https://host/any/path/01/<gtin>/10/<lot>?3103=<weight>`. The link is never opened. */
@@ -70,13 +75,15 @@ export function readGs1Label(text: string): Gs1Label | null {
   // A pallet label has no GTIN of its own: AI 02 names what is on it, and AI 37 how many.
   const gtin = toGtin(valueOf('01') ?? valueOf('02') ?? '');
   const count = valueOf('37') ?? valueOf('30');
-  const weight = valueOf('310');
   if (gtin === null) return null;
   if (count !== undefined && !/^\d{1,8}$/.test(count)) return null;
-  if (weight !== undefined && !/^[0-5]\d{6}$/.test(weight)) return null;
-  return {
-    gtin,
-    count: count === undefined ? null : BigInt(count),
-    netWeightKg: weight === undefined ? null : formatDecimal(BigInt(weight.slice(1)), Number(weight[0])),
-  };
+
+  const netWeights: Weight[] = [];
+  for (const [identifier, unit] of NET_WEIGHTS) {
+    const stated = valueOf(identifier);
+    if (stated === undefined) continue;
+    if (!/^[0-5]\d{6}$/.test(stated)) return null;
+    netWeights.push(weightOf(stated.slice(1), Number(stated[0]), unit));
+  }
+  return {gtin, count: count === undefined ? null : BigInt(count), netWeights};
 }
