@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {barcodeKey, formatQty, gs1CheckDigit, looksLikeOrderCode, orderQrText, readCode, scaleKey, scannedQty} from '../src';
+import {
+  barcodeKey,
+  formatQty,
+  gs1CheckDigit,
+  looksLikeOrderCode,
+  orderQrText,
+  readCode,
+  scaleKey,
+  scannedQty,
+} from '../src';
 
 const GTIN = '00884912129741';
 

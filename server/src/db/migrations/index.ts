@@ -10,4 +10,5 @@ export const migrations: Record<string, Migration> = {
   '0006_notifications': await import('./0006_notifications'),
   '0007_production': await import('./0007_production'),
   '0008_reports': await import('./0008_reports'),
+  '0013_codes': await import('./0013_codes'),
 };
