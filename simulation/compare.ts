@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {auditBooks} from '../server/src/modules/audits';
+import {auditBooks} from '../server/src/views/audit/auditBooks';
 import type {Phone} from './phone';
 import {allPages, signatureImageOf, thousandths, type World} from './world';
 

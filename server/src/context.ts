@@ -1,10 +1,10 @@
-import {dayIn, type Day, type Locale, type RealtimeEvents, type Role, type Settings} from '@wdm/domain';
-import type {Db} from './db/dialect';
-import {transact} from './db/transact';
+import {type Day, dayIn, type Locale, type RealtimeEvents, type Role, type Settings} from '@wdm/domain';
+import type {Db} from './db';
 import type {Store} from './db/store';
-import type {NotificationTable} from './modules/notifications/tables';
-import type {ReportThread} from './modules/reports/thread';
-import {readSettings} from './modules/settings/readSettings';
+import {transact} from './db/transact';
+import type {NotificationTable} from './modules/notifications';
+import {readSettings} from './modules/settings';
+import type {ReportThread} from './views/reports/thread';
 
 export interface Actor {
   id: string;

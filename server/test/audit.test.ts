@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {expect} from 'vitest';
-import {auditBooks} from '../src/modules/audits';
+import {auditBooks} from '../src/views/audit/auditBooks';
 import {at} from './harness/shop';
 import {shopTest as test} from './harness/shopTest';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {expect} from 'vitest';
-import {auditBooks} from '../src/modules/audits';
 import {issueInvoice} from '../src/modules/billing/issue';
+import {auditBooks} from '../src/views/audit/auditBooks';
 import type {TestServer, TestUser} from './harness';
-import {at, shopOf, type Shop} from './harness/shop';
+import {at, type Shop, shopOf} from './harness/shop';
 import {shopTest as test} from './harness/shopTest';
 
 const pay = ({manager, customer}: TestServer, amount: string, payer = customer) =>

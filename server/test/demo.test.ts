@@ -4,8 +4,8 @@ import {readHttpConfig} from '../src/config';
 import {migrate} from '../src/db/migrate';
 import {openStore} from '../src/db/store';
 import {prepareDemo} from '../src/demo/prepareDemo';
-import {auditBooks} from '../src/modules/audits';
 import {startServer} from '../src/startServer';
+import {auditBooks} from '../src/views/audit/auditBooks';
 import {createApi} from './harness/client';
 import {emptyLocation} from './harness/testStore';
 

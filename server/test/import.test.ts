@@ -1,11 +1,11 @@
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {afterAll, afterEach, beforeEach, expect, test} from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import {auditBooks} from '../src/modules/audits';
-import {importFile, type ImportKind} from '../src/modules/catalogue/import/importFile';
+import {auditBooks} from '../src/views/audit/auditBooks';
+import {importFile, type ImportKind} from '../src/workflows/import/importFile';
 import {startTestServer, type TestServer} from './harness';
 
 const folder = mkdtempSync(join(tmpdir(), 'wdm-import-'));

@@ -1,7 +1,7 @@
 import {RECORD_LISTS} from '@wdm/domain';
 import {expect} from 'vitest';
-import {auditBooks} from '../src/modules/audits';
-import {runReport} from '../src/modules/reports/reports';
+import {auditBooks} from '../src/views/audit/auditBooks';
+import {runReport} from '../src/views/reports/reports';
 import {onPostgres} from './harness';
 import {tableReads} from './harness/queryPlans';
 import {shopTest as test} from './harness/shopTest';

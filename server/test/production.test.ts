@@ -1,5 +1,5 @@
 import {afterAll, expect, test} from 'vitest';
-import {auditProduction} from '../src/modules/production/audit';
+import {auditProduction} from '../src/views/audit/production';
 import {startTestServer} from './harness';
 import {catalogueOf} from './harness/catalogue';
 import {pdfPages} from './harness/pdf';

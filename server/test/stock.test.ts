@@ -1,5 +1,5 @@
 import {afterAll, expect, test} from 'vitest';
-import {auditStock} from '../src/modules/stock/audit';
+import {auditStock} from '../src/views/audit/stock';
 import {startTestServer} from './harness';
 import {catalogueOf} from './harness/catalogue';
 

@@ -1,5 +1,5 @@
 import {readSnapshot} from '../db/store';
-import {auditBooks} from '../modules/audits';
+import {auditBooks} from '../views/audit/auditBooks';
 import {withExistingData} from './openData';
 
 export async function audit(): Promise<void> {

@@ -1,6 +1,5 @@
-import {runWrite, type Runtime} from '../context';
-import {createUser} from '../modules/accounts/createUser';
-import {generatePassword, hashPassword} from '../modules/accounts/secrets';
+import {type Runtime, runWrite} from '../context';
+import {createUser, generatePassword, hashPassword} from '../modules/accounts';
 
 export async function addFirstManager(runtime: Runtime): Promise<void> {
   if (await runtime.store.db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return;

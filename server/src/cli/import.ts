@@ -1,7 +1,7 @@
-import type {ImportOptions} from '../modules/catalogue/import/importer';
-import {importFile, type ImportKind} from '../modules/catalogue/import/importFile';
 import {Refusal} from '../refusal';
 import {SheetError, summarise} from '../sheets/SheetError';
+import {importFile, type ImportKind} from '../workflows/import/importFile';
+import type {ImportOptions} from '../workflows/import/importer';
 import {withData} from './openData';
 
 const PROGRESS_ROWS = 10_000;

@@ -1,7 +1,7 @@
 import {partyInput, type PartyKind} from '@wdm/domain';
-import {createParty, toParty} from '../modules/catalogue/parties';
+import {createParty, toParty} from '../modules/catalogue';
 import {administer, inspect} from './openData';
-import {printTable, report, type OutputOptions} from './output';
+import {type OutputOptions, printTable, report} from './output';
 
 export async function add(options: OutputOptions): Promise<void> {
   const input = partyInput.parse(options);

@@ -1,7 +1,7 @@
 import {newPasswordField} from '@wdm/domain';
 import {text} from 'node:stream/consumers';
 import {z} from 'zod';
-import {generatePassword, hashPassword} from '../modules/accounts/secrets';
+import {generatePassword, hashPassword} from '../modules/accounts';
 import {Refusal} from '../refusal';
 
 export interface PasswordOptions {

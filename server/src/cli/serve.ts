@@ -1,6 +1,6 @@
 import {readHttpConfig} from '../config';
-import {ReportThread} from '../modules/reports/thread';
 import {startServer} from '../startServer';
+import {ReportThread} from '../views/reports/thread';
 import {addFirstManager} from './firstManager';
 import {withData} from './openData';
 import {keepMaintaining} from './upkeepSchedule';

@@ -1,8 +1,7 @@
 import type {Db} from '../db';
-import {endSignIns, requireUser} from '../modules/accounts/administration';
-import {listAccountEvents, listSignIns} from '../modules/accounts/listings';
+import {endSignIns, listAccountEvents, listSignIns, requireUser} from '../modules/accounts';
 import {administer, inspect} from './openData';
-import {printTable, report, timeFormatter, type OutputOptions} from './output';
+import {type OutputOptions, printTable, report, timeFormatter} from './output';
 
 const userIdOf = async (db: Db, name?: string) => (name === undefined ? undefined : (await requireUser(db, name)).id);
 

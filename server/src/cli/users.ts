@@ -1,12 +1,19 @@
 import type {Locale, Role, User} from '@wdm/domain';
 import type {AnyContext} from '../context';
-import {changeAccess, editDetails, resetPassword, setActive, unlock} from '../modules/accounts/administration';
-import {companyIdByCode} from '../modules/accounts/companies';
-import {createUser} from '../modules/accounts/createUser';
-import {listOpenDeliveries, listUsers} from '../modules/accounts/listings';
+import {
+  changeAccess,
+  companyIdByCode,
+  createUser,
+  editDetails,
+  listOpenDeliveries,
+  listUsers,
+  resetPassword,
+  setActive,
+  unlock,
+} from '../modules/accounts';
 import {Refusal} from '../refusal';
 import {administer, inspect} from './openData';
-import {printTable, report, type OutputOptions} from './output';
+import {type OutputOptions, printTable, report} from './output';
 import {choosePassword, passwordLines, type PasswordOptions} from './passwords';
 
 interface AddOptions extends OutputOptions, PasswordOptions {

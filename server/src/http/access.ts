@@ -1,7 +1,7 @@
 import {DomainError, type RouteDefinition} from '@wdm/domain';
 import type {FastifyInstance} from 'fastify';
 import type {Runtime} from '../context';
-import {resumeSession, type Session} from '../modules/accounts/sessions';
+import {resumeSession, type Session} from '../modules/accounts';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

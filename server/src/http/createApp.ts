@@ -1,15 +1,15 @@
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
-import {DomainError, MAX_BODY_BYTES, routes, type RouteName} from '@wdm/domain';
+import {DomainError, MAX_BODY_BYTES, type RouteName, routes} from '@wdm/domain';
 import Fastify, {LogController, type FastifyInstance} from 'fastify';
 import type {HttpConfig} from '../config';
 import type {Runtime} from '../context';
-import {handlers} from '../modules/handlers';
 import {guardRoutes} from './access';
 import {acceptBodies} from './bodies';
 import {answerError} from './errors';
+import {handlers} from './handlers';
 import {admitOnlyProxies} from './proxies';
 import {sendSecurityHeaders} from './securityHeaders';
-import {serveRoute, type AnyHandler} from './serveRoute';
+import {type AnyHandler, serveRoute} from './serveRoute';
 import {serveWebApp} from './webApp';
 
 // Everyone in the warehouse signs in and probes /health from one address.

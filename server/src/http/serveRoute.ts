@@ -1,10 +1,11 @@
 import {DomainError, type RouteDefinition} from '@wdm/domain';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {z} from 'zod';
-import {runRead, runWrite, type Context, type Runtime} from '../context';
-import type {Session} from '../modules/accounts/sessions';
+import {type Context, runRead, type Runtime, runWrite} from '../context';
+import type {FileResponse} from '../fileResponse';
+import type {Session} from '../modules/accounts';
 import {readMultipart} from './bodies';
-import type {Call, FileResponse} from './handlers';
+import type {Call} from './handlers/types';
 import {idempotencyHeader, oncePerKey} from './idempotency';
 
 type Input = Awaited<ReturnType<typeof readInput>>;

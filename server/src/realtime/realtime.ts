@@ -1,10 +1,10 @@
 import type {FastifyInstance} from 'fastify';
-import {Server, type DefaultEventsMap} from 'socket.io';
+import {type DefaultEventsMap, Server} from 'socket.io';
 import type {Audience, Emission, Runtime} from '../context';
 import {inBatches} from '../db';
 import {bearerToken} from '../http/access';
-import {liveSessions, resumeSession, type Session} from '../modules/accounts/sessions';
-import {wordNotification} from '../modules/notifications/wording';
+import {liveSessions, resumeSession, type Session} from '../modules/accounts';
+import {wordNotification} from '../modules/notifications';
 
 type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, {session: Session}>;
 

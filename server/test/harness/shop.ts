@@ -1,6 +1,6 @@
 import type {Order} from '@wdm/domain';
 import {PNG} from 'pngjs';
-import {auditBooks} from '../../src/modules/audits';
+import {auditBooks} from '../../src/views/audit/auditBooks';
 import {catalogueOf} from './catalogue';
 import type {TestServer, TestUser} from './testServer';
 

@@ -1,6 +1,6 @@
 import type {Locale, PartyKind, Role, User} from '@wdm/domain';
 import {readHttpConfig} from '../../src/config';
-import {runWrite, type Context} from '../../src/context';
+import {type Context, runWrite} from '../../src/context';
 import {migrate} from '../../src/db/migrate';
 import {openStore, type StoreLocation} from '../../src/db/store';
 import {hasCompany} from '../../src/modules/accounts/companies';
@@ -8,9 +8,9 @@ import {createUser} from '../../src/modules/accounts/createUser';
 import {generatePassword, hashPassword} from '../../src/modules/accounts/secrets';
 import {openSession} from '../../src/modules/accounts/sessions';
 import {createParty} from '../../src/modules/catalogue/parties';
-import {updateSettings} from '../../src/modules/settings/updateSettings';
 import {startServer} from '../../src/startServer';
-import {createApi, type Api} from './client';
+import {updateSettings} from '../../src/workflows/updateSettings';
+import {type Api, createApi} from './client';
 import {emptyLocation} from './testStore';
 
 /** A signed-in account, with a method for each route. */

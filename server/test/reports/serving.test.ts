@@ -1,7 +1,7 @@
 import {parse} from 'csv-parse/sync';
 import readExcelFile, {readSheet} from 'read-excel-file/node';
 import {afterAll, expect, test} from 'vitest';
-import {ReportThread} from '../../src/modules/reports/thread';
+import {ReportThread} from '../../src/views/reports/thread';
 import {startTestServer} from '../harness';
 import {catalogueOf} from '../harness/catalogue';
 import {createConsole} from '../harness/console';

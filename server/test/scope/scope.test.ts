@@ -1,6 +1,6 @@
 import {ROLES, routes} from '@wdm/domain';
 import {afterAll, describe, expect, test} from 'vitest';
-import {handlers} from '../../src/modules/handlers';
+import {handlers} from '../../src/http/handlers';
 import {listen, send, startTestServer} from '../harness';
 import {shopOf, signaturePng} from '../harness/shop';
 import {addPeople, makeHistory, SECRETS, SUPPLIER_PRICE} from './history';

@@ -1,9 +1,9 @@
 import type {Role, User} from '@wdm/domain';
 import type {Updateable} from 'kysely';
 import type {AnyContext} from '../../context';
-import {lockRows, type Db} from '../../db';
+import {type Db, lockRows} from '../../db';
 import {Refusal} from '../../refusal';
-import {clearInbox} from '../notifications/inbox';
+import {clearInbox} from '../notifications';
 import {logAccountEvent} from './accountLog';
 import {assertCompanyFits, companyIdByCode, hasCompany} from './companies';
 import {accountDetails, assertIdentifierFree} from './createUser';

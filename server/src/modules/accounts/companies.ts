@@ -1,7 +1,7 @@
 import type {PartyKind, Role} from '@wdm/domain';
 import type {Db} from '../../db';
 import {Refusal} from '../../refusal';
-import {findPartyByCode} from '../catalogue/parties';
+import {findPartyByCode} from '../catalogue';
 
 export const hasCompany = (role: Role): role is PartyKind => role === 'customer' || role === 'supplier';
 

@@ -1,10 +1,10 @@
 import {normalizeIP} from '@fastify/rate-limit';
 import {DomainError} from '@wdm/domain';
-import {runWrite, type AnyContext, type Runtime} from '../../context';
-import {lockRows, type Db} from '../../db';
-import type {Call} from '../../http/handlers';
+import {type AnyContext, type Runtime, runWrite} from '../../context';
+import {type Db, lockRows} from '../../db';
+import type {Call} from '../../http/handlers/types';
 import {logAccountEvent} from './accountLog';
-import {assertMayTry, settleAttempt, type Attempt} from './guessing';
+import {assertMayTry, type Attempt, settleAttempt} from './guessing';
 import {digest, generateToken, hashPassword, passwordMatches} from './secrets';
 import {endSessions, openSession, type Session} from './sessions';
 import type {UserTable} from './tables';

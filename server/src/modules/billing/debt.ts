@@ -1,8 +1,7 @@
-import {DomainError, formatAmount, type CustomerBalance, type Debt, type Page} from '@wdm/domain';
+import {type CustomerBalance, type Debt, DomainError, formatAmount, type Page} from '@wdm/domain';
 import {sql} from 'kysely';
 import type {Context} from '../../context';
-import {oneMoreThan, toPage, type Db, type PageRequest} from '../../db';
-import {matchesWords} from '../catalogue/listing';
+import {type Db, matchesWords, oneMoreThan, type PageRequest, toPage} from '../../db';
 import {readableParty, requireCustomer} from './customers';
 import {listInvoices, toInvoice} from './invoices';
 import {unpaidInvoices} from './ledger';

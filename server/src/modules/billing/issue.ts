@@ -1,8 +1,8 @@
 import {addDays, dayIn, formatAmount, sum} from '@wdm/domain';
 import type {Context} from '../../context';
-import {insertRows, newId, preparedRow, type Db, type Slots} from '../../db';
-import {fileDocument, readAddressee, toPricedLine, type DocumentOrder} from '../documents/filing';
-import {notify} from '../notifications/notify';
+import {type Db, insertRows, newId, preparedRow, type Slots} from '../../db';
+import {type DocumentOrder, fileDocument, readAddressee, toPricedLine} from '../documents';
+import {notify} from '../notifications';
 import {changeBalance, insertCredit, settle} from './ledger';
 
 export interface BilledLine {

@@ -1,8 +1,7 @@
-import {barcodeKey, DomainError, parseQty, readCode} from '@wdm/domain';
+import {barcodeKey, codeKey, DomainError, parseQty, readCode} from '@wdm/domain';
 import type {AnyContext} from '../../context';
-import {newId, type Db} from '../../db';
+import {type Db, newId} from '../../db';
 import {lockCatalogue} from './changes';
-import {codeKey} from './listing';
 
 export const ONE_UNIT = parseQty('1');
 

@@ -1,9 +1,8 @@
-import {DomainError, searchText, type catalogueRoutes, type Category, type RouteRequest} from '@wdm/domain';
+import {type catalogueRoutes, type Category, codeKey, DomainError, type RouteRequest, searchText} from '@wdm/domain';
 import type {AnyContext, Context} from '../../context';
-import {newId, toPage, type Db} from '../../db';
-import {isWithin, readCategoryTree, type CategoryNode} from './categoryTree';
+import {type Db, newId, toPage} from '../../db';
+import {type CategoryNode, isWithin, readCategoryTree} from './categoryTree';
 import {archivedAtAfter, lockCatalogue} from './changes';
-import {codeKey} from './listing';
 import type {CategoryRow} from './tables';
 
 type Request<Name extends keyof typeof catalogueRoutes> = RouteRequest<(typeof catalogueRoutes)[Name]>;

@@ -1,9 +1,16 @@
-import {DomainError, formatAmount, parseAmount, type Party, type partyInput, type PartyKind} from '@wdm/domain';
+import {
+  codeKey,
+  DomainError,
+  formatAmount,
+  parseAmount,
+  type Party,
+  type partyInput,
+  type PartyKind,
+} from '@wdm/domain';
 import type {z} from 'zod';
 import type {AnyContext} from '../../context';
-import {newId, type Db, type PageRequest} from '../../db';
+import {type Db, mapPage, matchesWords, newId, pageInOrder, type PageRequest, searchColumn} from '../../db';
 import {archivedAtAfter, lockCatalogue} from './changes';
-import {codeKey, mapPage, matchesWords, pageInOrder, searchColumn} from './listing';
 import type {PartyRow} from './tables';
 
 type PartyInput = z.infer<typeof partyInput>;

@@ -2,8 +2,7 @@ import {DomainError, formatPrice, parsePrice, type PriceListItem, type priceList
 import {expressionBuilder} from 'kysely';
 import type {z} from 'zod';
 import type {Context} from '../../context';
-import {lockName, newId, type PageRequest, type Tables} from '../../db';
-import {mapPage, matchesWords, pageInOrder} from './listing';
+import {lockName, mapPage, matchesWords, newId, pageInOrder, type PageRequest, type Tables} from '../../db';
 import {assertProductExists, BY_NAME, matchingProducts} from './productQueries';
 
 type ItemInput = z.infer<typeof priceListItemInput>;

@@ -1,8 +1,7 @@
-import {formatPrice, formatQty, type CatalogueItem, type Page, type PartyKind, type ProductFilter} from '@wdm/domain';
+import {type CatalogueItem, formatPrice, formatQty, type Page, type PartyKind, type ProductFilter} from '@wdm/domain';
 import {expressionBuilder} from 'kysely';
 import type {AnyContext, Context} from '../../context';
-import {prepared, type Slots, type Tables} from '../../db';
-import {mapPage, pageInOrder} from './listing';
+import {mapPage, pageInOrder, prepared, type Slots, type Tables} from '../../db';
 import {getParty} from './parties';
 import {BY_NAME, matchingProducts, productName, selectProducts, withStock} from './productQueries';
 

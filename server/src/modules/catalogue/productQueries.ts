@@ -1,10 +1,8 @@
-import {DomainError, formatPrice, formatQty, type Product, type ProductDetail, type ProductFilter} from '@wdm/domain';
+import {DomainError, formatPrice, formatQty, type Product, type ProductFilter} from '@wdm/domain';
 import type {AnyContext} from '../../context';
-import type {Db} from '../../db';
-import {pendingQuantities} from '../orders/pending';
+import {type Db, mapPage, matchesWords, pageInOrder} from '../../db';
 import {findByCode, ONE_UNIT} from './barcodes';
 import {categoryIdsUnder} from './categoryTree';
-import {mapPage, matchesWords, pageInOrder} from './listing';
 
 export const BY_NAME = ['products.search', 'products.id'] as const;
 
@@ -73,31 +71,10 @@ export async function listProducts({db, settings}: AnyContext, filter: ProductFi
   return mapPage(await pageInOrder(forManager(query), filter, BY_NAME), row => toProduct(row, settings.currency));
 }
 
-export async function getProduct({db, settings}: AnyContext, id: string): Promise<ProductDetail> {
-  const row = await forManager(selectProducts(db))
-    .innerJoin('categories', 'categories.id', 'products.categoryId')
-    .select('categories.name as categoryName')
-    .where('products.id', '=', id)
-    .executeTakeFirst();
+export async function readProduct({db, settings}: AnyContext, id: string): Promise<Product> {
+  const row = await forManager(selectProducts(db)).where('products.id', '=', id).executeTakeFirst();
   if (!row) throw new DomainError('not_found');
-  const barcodes = await db
-    .selectFrom('product_barcodes')
-    .selectAll()
-    .where('productId', '=', id)
-    .orderBy('id')
-    .execute();
-  const {reserved = 0n, loaded = 0n, incoming = 0n} = (await pendingQuantities(db, [id])).get(id) ?? {};
-  const onHand = row.onHand ?? 0n;
-  return {
-    ...toProduct(row, settings.currency),
-    categoryName: row.categoryName,
-    barcodes: barcodes.map(barcode => ({id: barcode.id, code: barcode.code, packQty: formatQty(barcode.packQty)})),
-    reserved: formatQty(reserved),
-    available: formatQty(onHand - reserved),
-    loaded: formatQty(loaded),
-    onShelf: formatQty(onHand - loaded),
-    incoming: formatQty(incoming),
-  };
+  return toProduct(row, settings.currency);
 }
 
 /** For a product named in a request's body. */

@@ -1,11 +1,10 @@
-import {DomainError, parsePrice, parseQty, type productInput} from '@wdm/domain';
+import {codeKey, DomainError, parsePrice, parseQty, type productInput} from '@wdm/domain';
 import type {z} from 'zod';
 import type {AnyContext} from '../../context';
-import {newId, type Db} from '../../db';
+import {type Db, newId, searchColumn} from '../../db';
 import {addBarcode, barcodeOwner, skuOwner} from './barcodes';
 import {archivedAtAfter, lockCatalogue} from './changes';
-import {codeKey, searchColumn} from './listing';
-import {getProduct} from './productQueries';
+import {readProduct} from './productQueries';
 import type {ProductRow} from './tables';
 
 type ProductInput = z.infer<typeof productInput>;
@@ -37,13 +36,13 @@ async function assertFitsCatalogue(db: Db, {id, sku, categoryId, archivedAt}: Pr
   if (other) throw new DomainError('sku_taken', {product: other.name});
 }
 
-export async function createProduct(ctx: AnyContext, input: ProductInput) {
+export async function createProduct(ctx: AnyContext, input: ProductInput): Promise<{id: string}> {
   await lockCatalogue(ctx.db);
   const row = {id: newId(), ...productColumns(input), archivedAt: null};
   await assertFitsCatalogue(ctx.db, row);
   await ctx.db.insertInto('products').values(row).execute();
   if (input.barcode) await addBarcode(ctx, row.id, {code: input.barcode, packQty: '1'});
-  return getProduct(ctx, row.id);
+  return {id: row.id};
 }
 
 export async function updateProduct(
@@ -52,12 +51,11 @@ export async function updateProduct(
   changes: Partial<ProductInput> & {archived?: boolean},
 ) {
   await lockCatalogue(ctx.db);
-  const current = await getProduct(ctx, id);
+  const current = await readProduct(ctx, id);
   const columns = {
     ...productColumns({...current, ...changes}),
     archivedAt: archivedAtAfter(current, changes.archived, ctx.now),
   };
   await assertFitsCatalogue(ctx.db, {id, ...columns});
   await ctx.db.updateTable('products').set(columns).where('id', '=', id).execute();
-  return getProduct(ctx, id);
 }

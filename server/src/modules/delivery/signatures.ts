@@ -1,8 +1,7 @@
-import {bookedTime, DomainError, type BookedTime, type Signature} from '@wdm/domain';
+import {bookedTime, type BookedTime, DomainError, type Signature} from '@wdm/domain';
 import type {Context} from '../../context';
-import {insertRows, newId, prepared, type Db, type Slots} from '../../db';
-import {visibleTo} from '../orders/access';
-import type {OrderRow} from '../orders/tables';
+import {type Db, insertRows, newId, prepared, type Slots} from '../../db';
+import {type OrderRow, visibleTo} from '../orders';
 import {checkedSignatureImage} from './signatureImage';
 import type {SignatureRow} from './tables';
 
@@ -86,3 +85,12 @@ export async function signatureImage({db, user}: Context, id: string): Promise<{
   if (!signature) throw new DomainError('not_found');
   return {uri: `data:image/png;base64,${signature.image.toString('base64')}`};
 }
+
+/** Makes a signature that waited for review part of its order's record. */
+export const fileSignature = ({db, now}: Context, id: string): Promise<SignatureFacts> =>
+  db
+    .updateTable('signatures')
+    .set({filedAt: now.toISOString()})
+    .where('id', '=', id)
+    .returning(SIGNATURE_FACTS)
+    .executeTakeFirstOrThrow();

@@ -1,5 +1,5 @@
 import type {Context} from '../../context';
-import type {FileResponse} from '../../http/handlers';
+import type {FileResponse} from '../../fileResponse';
 import type {Content, Snapshot} from './snapshot';
 
 export const pdfFile = (fileName: string, bytes: Buffer): FileResponse => ({

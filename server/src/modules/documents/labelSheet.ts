@@ -1,7 +1,7 @@
 import {DomainError, formatQty, MAX_LABELS, parseQty, toGtin} from '@wdm/domain';
 import type {Context} from '../../context';
-import type {FileResponse} from '../../http/handlers';
-import {categoryIdsUnder} from '../catalogue/categoryTree';
+import type {FileResponse} from '../../fileResponse';
+import {categoryIdsUnder} from '../catalogue';
 import {pdfFile} from './download';
 
 /** One label for each of a product's codes. A product without any gets its SKU, which scans as well. */

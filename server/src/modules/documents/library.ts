@@ -1,14 +1,14 @@
 import {
   DOCUMENT_KINDS,
+  type DocumentKind,
   DomainError,
   formatAmount,
-  type DocumentKind,
   type IssuedDocument,
   type Page,
 } from '@wdm/domain';
 import type {Context} from '../../context';
-import {newestIds, pageById, unindexed, type PageRequest} from '../../db';
-import type {FileResponse} from '../../http/handlers';
+import {newestIds, pageById, type PageRequest, unindexed} from '../../db';
+import type {FileResponse} from '../../fileResponse';
 import {download, fileNameOf} from './download';
 
 /** A company is a customer or a supplier and never both, so its documents are already the right kinds for it. */

@@ -1,6 +1,6 @@
 import {DomainError} from '@wdm/domain';
 import type {Context} from '../../context';
-import type {FileResponse} from '../../http/handlers';
+import type {FileResponse} from '../../fileResponse';
 import {download} from './download';
 import {fileDocument, readAddressee, takeSnapshot, toPricedLine} from './filing';
 

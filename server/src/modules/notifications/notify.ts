@@ -1,7 +1,7 @@
 import type {Locale} from '@wdm/domain';
 import type {AnyContext, Audience} from '../../context';
 import {insertRows, newId} from '../../db';
-import {activeUsersIn} from '../accounts/users';
+import {activeUsersIn} from '../accounts';
 import type {NotificationKind} from './wording';
 
 export interface Notice {

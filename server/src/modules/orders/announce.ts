@@ -1,7 +1,7 @@
 import type {Audience, Context} from '../../context';
 import {prepared, type Slots} from '../../db';
-import {selectActiveUsers} from '../accounts/users';
-import {notifyReaders, type Notice} from '../notifications/notify';
+import {selectActiveUsers} from '../accounts';
+import {type Notice, notifyReaders} from '../notifications';
 import type {OrderRow} from './tables';
 
 export const partyAndDriver = (order: OrderRow): Audience => ({partyId: order.partyId, userIds: [order.driverId]});

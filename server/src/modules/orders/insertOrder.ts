@@ -1,14 +1,13 @@
-import {stageOf, type OrderType} from '@wdm/domain';
+import {stageOf} from '@wdm/domain';
 import {randomUUID} from 'node:crypto';
 import type {Context} from '../../context';
 import {insertRows, newId, nextSerial} from '../../db';
-import {fileReceiptSlip} from '../documents/slips';
+import {fileReceiptSlip} from '../documents';
 import {announceOrder} from './announce';
 import {pendingOf, recordEvents} from './changeOrder';
-import {placeLines, summariseLines, type LooseLine} from './lines';
+import {CODE_PREFIXES} from './codes';
+import {type LooseLine, placeLines, summariseLines} from './lines';
 import type {OrderRow} from './tables';
-
-export const CODE_PREFIXES: Record<OrderType, string> = {sales: 'SO', purchase: 'PO', return: 'RT'};
 const FIRST_NUMBER = 1000n;
 
 export type NewOrder = Pick<OrderRow, 'type' | 'partyId' | 'dueDate'> & Partial<OrderRow>;

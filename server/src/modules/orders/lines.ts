@@ -1,6 +1,6 @@
-import {assertAmountFits, partAmount, previewLines, sum} from '@wdm/domain';
+import {abs, assertAmountFits, lineAmount, partAmount, previewLines, sum} from '@wdm/domain';
 import type {Context} from '../../context';
-import {insertRows, newId, prepared, type Db, type Slots} from '../../db';
+import {type Db, insertRows, newId, prepared, type Slots} from '../../db';
 import type {OrderLineRow, OrderRow} from './tables';
 
 export type LineContent = Pick<OrderLineRow, 'productId' | 'sku' | 'name' | 'unit' | 'qtyOrdered' | 'unitPrice'> &
@@ -65,3 +65,8 @@ export const placeLines = (lines: readonly LooseLine[], orderId: string, pending
 /** Writes the named columns of lines, and inserts those that are new. */
 export const saveLines = (db: Db, lines: readonly OrderLineRow[], columns: readonly (keyof OrderLineRow)[]) =>
   insertRows(db, 'order_lines', lines, columns);
+
+export function discrepancyOf(line: OrderLineRow, currency: string) {
+  const difference = (line.qtyCounted ?? line.qtyOrdered) - line.qtyOrdered;
+  return {difference, amount: lineAmount(abs(difference), line.unitPrice, currency)};
+}

@@ -1,14 +1,14 @@
 import {
   DomainError,
   formatPrice,
+  type OrderLineInput,
   parsePrice,
   parseQty,
   QTY_DECIMALS,
   QTY_DIGITS,
-  type OrderLineInput,
 } from '@wdm/domain';
 import type {Context} from '../../context';
-import {pricedProducts} from '../catalogue/prices';
+import {pricedProducts} from '../catalogue';
 import type {LineContent} from './lines';
 import type {OrderLineRow} from './tables';
 

@@ -8,9 +8,7 @@ import {
   type ProductionStep,
 } from '@wdm/domain';
 import type {Context} from '../../context';
-import {lockRows, newId, nextSerial, type Db} from '../../db';
-import {searchColumn} from '../catalogue/listing';
-import {moveStock} from '../stock/ledger';
+import {type Db, lockRows, newId, nextSerial, searchColumn} from '../../db';
 import {assertMaterialsValid, readMaterials, replaceMaterials} from './materials';
 import type {ProductionOrderRow} from './tables';
 
@@ -112,7 +110,7 @@ export async function startProductionOrder(ctx: Context, id: string): Promise<vo
   await record(ctx, id, 'started');
 }
 
-export async function completeProductionOrder(ctx: Context, id: string, result: ProductionResult): Promise<void> {
+export async function markRunDone(ctx: Context, id: string, result: ProductionResult) {
   const {db} = ctx;
   const order = await lockFor(db, id, 'complete');
   const reported = result.materials ?? [];
@@ -129,10 +127,5 @@ export async function completeProductionOrder(ctx: Context, id: string, result: 
   await replaceMaterials(db, id, materials);
   await change(db, id, {status: 'done', producedQty, finishedAt: ctx.now.toISOString(), finishedDay: ctx.today});
   await record(ctx, id, 'finished');
-  await moveStock(ctx, [
-    ...materials.map(
-      ({productId, usedQty}) => ({productId, kind: 'production_use', qty: -usedQty, productionOrderId: id}) as const,
-    ),
-    {productId: order.productId, kind: 'production_output', qty: producedQty, productionOrderId: id},
-  ]);
+  return {productId: order.productId, producedQty, materials};
 }

@@ -1,7 +1,6 @@
 import {dayIn, type MovementKind} from '@wdm/domain';
 import type {AnyContext} from '../../context';
-import {inBatches, insertRows, newId, prepared, type Db, type Slots, type Tables} from '../../db';
-import {announceStockArrived} from '../delivery/stockArrivals';
+import {type Db, inBatches, insertRows, newId, prepared, type Slots, type Tables} from '../../db';
 
 export interface Movement {
   productId: string;
@@ -71,7 +70,5 @@ export async function moveStock(ctx: AnyContext, movements: readonly Movement[])
   });
   await insertRows(ctx.db, 'stock_movements', rows);
 
-  const arrived = [...changes].flatMap(([productId, qty]) => (qty > 0n ? [productId] : []));
-  await announceStockArrived(ctx, arrived);
   return levels;
 }

@@ -1,0 +1,5 @@
+export interface FileResponse {
+  fileName: string;
+  contentType: string;
+  bytes: Uint8Array;
+}

@@ -1,0 +1,57 @@
+import type {catalogueRoutes, partyRoutes, priceListRoutes} from '@wdm/domain';
+import {
+  addBarcode,
+  createCategory,
+  createParty,
+  createPriceListItem,
+  createProduct,
+  deletePriceListItem,
+  getParty,
+  getPriceListItem,
+  listCatalogue,
+  listCategories,
+  listParties,
+  listPartyProducts,
+  listPriceList,
+  listPriceListProducts,
+  listProducts,
+  removeBarcode,
+  removeCustomerPrice,
+  setCustomerPrice,
+  updateCategory,
+  updateParty,
+  updatePriceListItem,
+  updateProduct,
+} from '../../modules/catalogue';
+import {getProduct} from '../../views/productCard';
+import {type Handlers, ok} from './types';
+
+export const catalogueHandlers: Handlers<typeof catalogueRoutes & typeof partyRoutes & typeof priceListRoutes> = {
+  listCategories: (ctx, {query}) => listCategories(ctx, query),
+  createCategory: (ctx, {body}) => createCategory(ctx, body),
+  updateCategory: (ctx, {params, body}) => updateCategory(ctx, params.id, body),
+
+  listProducts: (ctx, {query}) => listProducts(ctx, query),
+  getProduct: (ctx, {params}) => getProduct(ctx, params.id),
+  createProduct: (ctx, {body}) => createProduct(ctx, body).then(({id}) => getProduct(ctx, id)),
+  updateProduct: (ctx, {params, body}) => updateProduct(ctx, params.id, body).then(() => getProduct(ctx, params.id)),
+  addBarcode: (ctx, {params, body}) => addBarcode(ctx, params.id, body).then(() => getProduct(ctx, params.id)),
+  removeBarcode: (ctx, {params}) => removeBarcode(ctx, params.id, params.barcodeId).then(ok),
+  listCatalogue: (ctx, {query}) => listCatalogue(ctx, query),
+
+  listParties: (ctx, {query}) => listParties(ctx, query),
+  getParty: (ctx, {params}) => getParty(ctx, params.id),
+  createParty: (ctx, {body}) => createParty(ctx, body),
+  updateParty: (ctx, {params, body}) => updateParty(ctx, params.id, body),
+  listPartyProducts: (ctx, {params, query}) => listPartyProducts(ctx, params.id, query),
+  setCustomerPrice: (ctx, {params, body}) =>
+    setCustomerPrice(ctx, {partyId: params.id, productId: params.productId, price: body.price}),
+  removeCustomerPrice: (ctx, {params}) => removeCustomerPrice(ctx, params.id, params.productId).then(ok),
+
+  listPriceList: (ctx, {query}) => listPriceList(ctx, query),
+  listPriceListProducts: (ctx, {query}) => listPriceListProducts(ctx, query),
+  getPriceListItem: (ctx, {params}) => getPriceListItem(ctx, params.id),
+  createPriceListItem: (ctx, {body}) => createPriceListItem(ctx, body),
+  updatePriceListItem: (ctx, {params, body}) => updatePriceListItem(ctx, params.id, body),
+  deletePriceListItem: (ctx, {params}) => deletePriceListItem(ctx, params.id).then(ok),
+};

@@ -1,0 +1,34 @@
+import type {deliveryRoutes, outstandingRoutes} from '@wdm/domain';
+import {signatureImage} from '../../modules/delivery';
+import {listDeliveries} from '../../views/orders/deliveries';
+import {asOrder} from '../../views/orders/getOrder';
+import {countOutstanding, getOutstanding, listOutstanding} from '../../views/outstanding/list';
+import {listVanItems} from '../../views/stock/vanItems';
+import {listSubmissions} from '../../views/submissions';
+import {resolveOutstanding} from '../../workflows/resolveOutstanding';
+import {createReturn} from '../../workflows/returns';
+import {reviewSubmission} from '../../workflows/reviewSubmission';
+import {signDelivery, submitForDriver} from '../../workflows/signDelivery';
+import {settleVanItem} from '../../workflows/vanItems';
+import {acceptDelivery, recordAttempt, startDelivery} from '../../workflows/visits';
+import {type Handlers, ok} from './types';
+
+export const deliveryHandlers: Handlers<typeof deliveryRoutes & typeof outstandingRoutes> = {
+  listDeliveries: (ctx, {query}) => listDeliveries(ctx, query),
+  acceptDelivery: (ctx, {params, body}) => asOrder(ctx, acceptDelivery(ctx, params.id, body)),
+  startDelivery: (ctx, {params, body}) => asOrder(ctx, startDelivery(ctx, params.id, body)),
+  recordAttempt: (ctx, {params, body}) => asOrder(ctx, recordAttempt(ctx, params.id, body)),
+  signDelivery: (ctx, {params, body, image}) => signDelivery(ctx, params.id, {...body, image}),
+  createReturn: (ctx, {params, body}) => asOrder(ctx, createReturn(ctx, params.id, body)),
+  getSignatureImage: (ctx, {params}) => signatureImage(ctx, params.id),
+  submitForDriver: (ctx, {params, body, image}) => submitForDriver(ctx, params.id, {...body, image}).then(ok),
+  listSubmissions: (ctx, {query}) => listSubmissions(ctx, query),
+  reviewSubmission: (ctx, {params, body}) => reviewSubmission(ctx, params.id, body.outcome),
+
+  listOutstanding: (ctx, {query}) => listOutstanding(ctx, query),
+  countOutstanding,
+  resolveOutstanding: (ctx, {params, body}) =>
+    resolveOutstanding(ctx, params.id, body).then(() => getOutstanding(ctx, params.id)),
+  listVanItems: (ctx, {query}) => listVanItems(ctx, query),
+  settleVanItem: (ctx, {params, body}) => settleVanItem(ctx, params.id, body.outcome).then(ok),
+};

@@ -1,0 +1,29 @@
+import type {Routes} from '@wdm/domain';
+import {accountHandlers} from './accounts';
+import {billingHandlers} from './billing';
+import {catalogueHandlers} from './catalogue';
+import {deliveryHandlers} from './delivery';
+import {documentHandlers} from './documents';
+import {notificationHandlers} from './notifications';
+import {orderHandlers} from './orders';
+import {productionHandlers} from './production';
+import {reportHandlers} from './reports';
+import {scanningHandlers} from './scanning';
+import {settingsHandlers} from './settings';
+import {stockHandlers} from './stock';
+import type {Handlers} from './types';
+
+export const handlers: Handlers<Routes> = {
+  ...accountHandlers,
+  ...settingsHandlers,
+  ...catalogueHandlers,
+  ...stockHandlers,
+  ...scanningHandlers,
+  ...notificationHandlers,
+  ...orderHandlers,
+  ...deliveryHandlers,
+  ...productionHandlers,
+  ...reportHandlers,
+  ...billingHandlers,
+  ...documentHandlers,
+};

@@ -1,0 +1,20 @@
+export {
+  closeRemaindersOn,
+  insertOutstanding,
+  markStockAnnounced,
+  readOutstanding,
+  resolveItem,
+  type SettledLine,
+  settleFollowUp,
+} from './outstanding';
+export {
+  filedSignatures,
+  fileSignature,
+  reportedTime,
+  type SignatureFacts,
+  signatureImage,
+  storeSignature,
+  toSignature,
+} from './signatures';
+export {contentOf, isSubmitted, keepSubmission, markReviewed} from './submissions';
+export type {OutstandingRow, SubmissionRow, VanItemRow} from './tables';

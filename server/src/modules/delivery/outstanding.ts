@@ -1,0 +1,105 @@
+import {dayIn, DomainError, isFollowUp, type OutstandingOutcome} from '@wdm/domain';
+import type {AnyContext, Context} from '../../context';
+import {type Db, inBatches, insertRows, newId} from '../../db';
+import {lockChain, type LooseLine, type OrderLineRow, type OrderRow} from '../orders';
+import type {OutstandingRow} from './tables';
+
+export type SettledLine = OrderLineRow & {qtyDelivered: bigint; shortfallReason?: string | null};
+
+const resolution = (ctx: Context, outcome: OutstandingOutcome, resolutionReason: string | null = null) => ({
+  outcome,
+  resolutionReason,
+  resolvedAt: ctx.now.toISOString(),
+  resolvedBy: ctx.user.id,
+});
+
+type OutstandingContent = Pick<OutstandingRow, 'kind' | 'qty' | 'amount' | 'reason'> & Partial<OutstandingRow>;
+
+export async function insertOutstanding(
+  ctx: Context,
+  order: OrderRow,
+  at: Date,
+  entries: readonly [LooseLine, OutstandingContent][],
+): Promise<void> {
+  const day = dayIn(at, ctx.settings.timeZone);
+  const rows = entries.map(([line, content]) => ({
+    id: newId(),
+    orderId: order.id,
+    orderLineId: line.id,
+    rootLineId: line.rootLineId,
+    partyId: order.partyId,
+    productId: line.productId,
+    shortfallNumber: 0n,
+    day,
+    createdAt: at.toISOString(),
+    ...content,
+  }));
+  await insertRows(ctx.db, 'outstanding', rows);
+}
+
+/** Resolves the remainders that a follow-up carried. Returns how many shortfalls its chain has had. */
+export async function settleFollowUp(
+  ctx: Context,
+  order: OrderRow,
+  lines: readonly SettledLine[],
+  whenShort: 'carried' | 'closed',
+): Promise<bigint> {
+  if (!isFollowUp(order)) return 0n;
+  let shortfalls = 0n;
+  const settle = (settled: SettledLine[], outcome: OutstandingOutcome) =>
+    inBatches(settled, async batch => {
+      const [row] = await ctx.db
+        .updateTable('outstanding')
+        .set(resolution(ctx, outcome))
+        .where('followUpOrderId', '=', order.id)
+        .where(
+          'followUpLineId',
+          'in',
+          batch.map(line => line.id),
+        )
+        .returning('shortfallNumber')
+        .execute();
+      shortfalls = row?.shortfallNumber ?? shortfalls;
+    });
+  await settle(
+    lines.filter(line => line.qtyDelivered >= line.qtyOrdered),
+    'delivered',
+  );
+  await settle(
+    lines.filter(line => line.qtyDelivered < line.qtyOrdered),
+    whenShort,
+  );
+  return shortfalls;
+}
+
+export async function closeRemaindersOn(ctx: Context, followUp: OrderRow, reason: string | null): Promise<void> {
+  await ctx.db
+    .updateTable('outstanding')
+    .set(resolution(ctx, 'closed', reason))
+    .where('followUpOrderId', '=', followUp.id)
+    .where('outcome', 'is', null)
+    .execute();
+}
+
+export async function markStockAnnounced({db, now}: AnyContext, id: string): Promise<void> {
+  await db.updateTable('outstanding').set({stockAnnouncedAt: now.toISOString()}).where('id', '=', id).execute();
+}
+
+/** Holds its chain, and refuses one that someone has resolved meanwhile. */
+export async function resolveItem(ctx: Context, item: OutstandingRow, outcome: OutstandingOutcome, reason?: string) {
+  await lockChain(ctx.db, item.orderId);
+  const {numUpdatedRows} = await ctx.db
+    .updateTable('outstanding')
+    .set(resolution(ctx, outcome, reason))
+    .where('id', '=', item.id)
+    .where('outcome', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) throw new DomainError('already_resolved');
+}
+
+export const readOutstanding = (db: Db, id: string): Promise<OutstandingRow> =>
+  db
+    .selectFrom('outstanding')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new DomainError('not_found'));

@@ -1,0 +1,11 @@
+export {readMaterials} from './materials';
+export {
+  createProductionOrder,
+  deleteProductionOrder,
+  markRunDone,
+  productionCode,
+  startProductionOrder,
+  updateProductionOrder,
+} from './steps';
+export {lastRunOf, recentManagerNames} from './suggestions';
+export type {ProductionOrderRow} from './tables';

@@ -1,0 +1,1 @@
+export {holdStock, type Movement, moveStock} from './ledger';

@@ -1,0 +1,14 @@
+import type {Db} from '../../db';
+import {auditBilling} from './billing';
+import {auditOrders} from './orders';
+import {auditProduction} from './production';
+import {auditStock} from './stock';
+
+/** Each returns the problems that it finds in the books, in words for the administrator. */
+const audits: ((db: Db) => Promise<string[]>)[] = [auditOrders, auditStock, auditBilling, auditProduction];
+
+export async function auditBooks(db: Db): Promise<string[]> {
+  const problems = [];
+  for (const audit of audits) problems.push(await audit(db));
+  return problems.flat();
+}

@@ -1,0 +1,90 @@
+import {partAmount, stageOf} from '@wdm/domain';
+import {sql} from 'kysely';
+import type {Db} from '../../db';
+import {readSettings} from '../../modules/settings';
+import {type AuditRules, brokenRules} from './rules';
+
+const ofLines = (figure: string) =>
+  sql.raw(`(select coalesce(${figure}, 0) from order_lines where "orderId" = orders.id and "removedAt" is null)`);
+
+const RULES: AuditRules = {
+  "An order's totals differ from its lines": sql`
+    select code as name from orders
+    where total <> ${ofLines('sum(amount)')} or "lineCount" <> ${ofLines('count(*)')}
+      or coalesce("deliveredTotal", 0) <> ${ofLines('sum("deliveredAmount")')}`,
+  'Reserved or incoming stock differs from the open orders': sql`
+    select distinct code as name from order_lines join orders on orders.id = "orderId"
+    where coalesce(pending, '') <> case when stage is not null and "removedAt" is null then type else '' end`,
+  'A delivered order has no signature': sql`
+    select code as name from orders left join signatures on signatures.id = "signatureId"
+    where status = 'delivered' and "filedAt" is null`,
+  'What was invoiced differs from what was signed for': sql`
+    select code as name from orders
+    where (select coalesce(sum(total), 0) from invoices where "orderId" = orders.id)
+      <> case when status = 'delivered' then "deliveredTotal" else 0 end`,
+  'What was credited differs from what was returned': sql`
+    select code as name from orders left join (
+      select "orderId", sum(amount) as credited from credits where kind = 'credit_note' group by "orderId"
+    ) as notes on notes."orderId" = orders.id
+    where type = 'return'
+      and coalesce(credited, 0) <> ${ofLines('sum(case when "qtyCounted" > 0 then amount end)')}`,
+  'Stock movements differ from what was received, delivered or restocked': sql`
+    select distinct code as name from (
+      select "orderId" from (
+        select "orderId", "productId", abs(qty) as qty from stock_movements
+          where kind in ('receipt', 'delivery', 'restock')
+        union all select "orderId", "productId", -"qtyDelivered" from order_lines where "qtyDelivered" > 0
+        union all select "orderId", "productId", -qty from outstanding where outcome = 'restock'
+      ) as sides group by "orderId", "productId" having sum(qty) <> 0
+    ) as uneven join orders on orders.id = uneven."orderId"`,
+  'Ordered is not delivered plus open and closed remainders': sql`
+    select distinct code as name from order_lines as line join orders on orders.id = line."orderId"
+    where status = 'delivered' and line.id = line."rootLineId" and line."removedAt" is null
+      and line."qtyOrdered" <> (select sum("qtyDelivered") from order_lines where "rootLineId" = line.id)
+        + (select coalesce(sum(qty), 0) from outstanding
+           where "rootLineId" = line.id and kind = 'remainder_next_day' and (outcome is null or outcome = 'closed'))`,
+  'An open remainder is not on an open follow-up': sql`
+    select distinct code as name from outstanding join orders on orders.id = outstanding."orderId"
+    left join order_lines as next on next.id = "followUpLineId"
+    where "resolvedAt" is null and kind = 'remainder_next_day' and (next.pending is null or next."qtyOrdered" <> qty)`,
+  'More was returned than delivered': sql`
+    select distinct code as name from outstanding as item join orders on orders.id = item."orderId"
+    where kind = 'returned' and
+      (select sum(qty) from outstanding
+       where "rootLineId" = item."rootLineId" and kind = 'returned' and coalesce(outcome, '') <> 'reject')
+      > (select sum("qtyDelivered") from order_lines where "rootLineId" = item."rootLineId")`,
+};
+
+const PAGE_ROWS = 5000;
+
+/** Money is multiplied here and not in SQL, where the products could overflow. */
+async function auditLines(db: Db): Promise<string[]> {
+  const {currency} = await readSettings(db);
+  const problems = new Set<string>();
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const lines = await db
+      .selectFrom('order_lines as line')
+      .innerJoin('orders', 'orders.id', 'line.orderId')
+      .select(['line.id', 'qtyOrdered', 'qtyBefore', 'qtyDelivered', 'unitPrice', 'amount', 'deliveredAmount'])
+      .select(['code', 'type', 'status', 'stage', 'stoppedAt'])
+      .where('line.id', '>', after as string)
+      .orderBy('line.id')
+      .limit(PAGE_ROWS)
+      .execute();
+    for (const line of lines) {
+      if (line.stage !== stageOf(line)) problems.add(`An order is on the wrong working list: ${line.code}`);
+      if (line.type === 'return') continue;
+      const worth = (qty: bigint) => partAmount(line.qtyBefore, qty, line.unitPrice, currency);
+      if (line.amount !== worth(line.qtyOrdered) || (line.deliveredAmount ?? 0n) !== worth(line.qtyDelivered ?? 0n)) {
+        problems.add(`A line's amount is not its quantity times its price: ${line.code}`);
+      }
+    }
+    after = lines.at(-1)?.id;
+  }
+  return [...problems];
+}
+
+export const auditOrders = async (db: Db): Promise<string[]> => [
+  ...(await brokenRules(db, RULES)),
+  ...(await auditLines(db)),
+];

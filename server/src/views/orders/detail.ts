@@ -1,0 +1,119 @@
+import {formatAmount, formatQty, type Order, type OrderEvent} from '@wdm/domain';
+import type {InferResult} from 'kysely';
+import type {Context} from '../../context';
+import {type Db, prepared, type Slots} from '../../db';
+import {parseJson} from '../../jsonText';
+import {filedSignatures, toSignature} from '../../modules/delivery';
+import {discrepancyOf, isLive, linesOfOrders, type Scope, scopeOf, within} from '../../modules/orders';
+import {lineViewer} from './lineView';
+import {seesReceipts, summaryQuery, toSummary} from './summary';
+
+export const detailQuery = (db: Db) =>
+  summaryQuery(db).select([
+    'orders.type',
+    'orders.status',
+    'orders.stage',
+    'orders.deliveredAt',
+    'orders.note',
+    'orders.qrToken',
+    'orders.signatureId',
+    'orders.plannedDriverId',
+    'parties.address as partyAddress',
+    'parties.phone as partyPhone',
+  ]);
+
+export type DetailRow = InferResult<ReturnType<typeof detailQuery>>[number];
+
+/** A lookup from a key to its rows, in their order. */
+function groupedBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string | null): (key: string) => Row[] {
+  const groups = new Map<string | null, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(keyOf(row));
+    if (group) group.push(row);
+    else groups.set(keyOf(row), [row]);
+  }
+  return key => groups.get(key) ?? [];
+}
+
+const eventsOfOrders = (db: Db, ids: Slots<string[]>) =>
+  db
+    .selectFrom('order_events as event')
+    .select(['event.id', 'event.orderId', 'event.kind', 'event.status', 'event.at', 'event.dueDate'])
+    .where('event.orderId', 'in', ids)
+    .orderBy('event.id', 'desc');
+
+const publicEvents = prepared((db, ids: Slots<string[]>) =>
+  eventsOfOrders(db, ids).where('event.kind', 'in', ['status', 'date_changed']),
+);
+
+const allEvents = prepared((db, ids: Slots<string[]>) =>
+  eventsOfOrders(db, ids)
+    .innerJoin('users as author', 'author.id', 'event.userId')
+    .leftJoin('users as driver', 'driver.id', 'event.driverId')
+    .select(['event.lat', 'event.lng', 'event.reason', 'event.driverId'])
+    .select(['author.displayName as byName', 'driver.displayName as driverName']),
+);
+
+const visibleEvents = ({db, user}: Context, ids: string[]): Promise<OrderEvent[]> =>
+  (user.role === 'manager' ? allEvents : publicEvents)(db, ids);
+
+const childrenInScope = prepared((db, {ids, scope}: Slots<{ids: string[]; scope: Scope}>) =>
+  db
+    .selectFrom('orders')
+    .select(['id', 'parentOrderId', 'code', 'type', 'status', 'dueDate', 'stoppedAt'])
+    .where('parentOrderId', 'in', ids)
+    .where(within(scope)),
+);
+
+const linkedOrders = async ({db, user}: Context, ids: string[]) =>
+  ids.length === 0 ? [] : childrenInScope(db, {ids, scope: scopeOf(user)});
+
+/** Whole orders as the user may see them, in the same few queries for one or for a page. */
+export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[]> {
+  if (rows.length === 0) return [];
+  const {currency} = ctx.settings;
+  const idsWhere = (test: (row: DetailRow) => unknown) => rows.filter(test).map(row => row.id);
+  const ids = idsWhere(() => true);
+  const deliveredIds = idsWhere(row => row.deliveredAt);
+  const signedIds = idsWhere(row => row.signatureId);
+  const [lines, events, links, filed] = await Promise.all([
+    linesOfOrders(ctx.db, ids),
+    visibleEvents(ctx, ids),
+    linkedOrders(ctx, deliveredIds),
+    filedSignatures(ctx.db, signedIds),
+  ]);
+  const linesOf = groupedBy(lines, line => line.orderId);
+  const eventsOf = groupedBy(events, event => event.orderId);
+  const linksOf = groupedBy(links, link => link.parentOrderId);
+  const signaturesOf = groupedBy(filed, signature => signature.orderId);
+  const viewLine = await lineViewer(ctx, rows, linesOf);
+
+  return rows.map(row => {
+    const live = linesOf(row.id).filter(isLive);
+    const signatures = signaturesOf(row.id).map(toSignature);
+    const order: Order = Object.assign(parseJson(toSummary(ctx, row)), {
+      note: row.note,
+      partyAddress: row.partyAddress ?? '',
+      partyPhone: row.partyPhone || null,
+      lines: live.map(line => viewLine(line, row)),
+      events: eventsOf(row.id),
+      signature: signatures.find(signature => signature.id === row.signatureId) ?? null,
+      linkedOrders: linksOf(row.id),
+    });
+    if (seesReceipts(ctx) && row.type !== 'return') {
+      order.qrToken = row.qrToken;
+      order.discrepancies = live.flatMap(line => {
+        const {difference, amount} = discrepancyOf(line, currency);
+        if (difference === 0n) return [];
+        return {lineId: line.id, difference: formatQty(difference), amount: formatAmount(amount, currency)};
+      });
+    }
+    if (ctx.user.role === 'manager') {
+      order.removedLines = linesOf(row.id).flatMap(line => (isLive(line) ? [] : viewLine(line, row)));
+      order.otherSignatures = signatures.filter(signature => signature.id !== row.signatureId);
+      order.plannedDriverId = row.plannedDriverId;
+      order.shortOfStock = order.lines.some(line => line.stockAvailable?.startsWith('-'));
+    }
+    return order;
+  });
+}

@@ -1,0 +1,40 @@
+import type {reportRoutes, RouteRequest, RouteResponse} from '@wdm/domain';
+import type {Db} from '../../db';
+import type {FileResponse} from '../../fileResponse';
+import {breakDown} from './breakdown';
+import {rankCauses} from './causes';
+import {plannedAgainstMade} from './production';
+import {listRecords} from './records';
+import {pageOfRanked, type ReportContext} from './scope';
+import {reportStock} from './stock';
+import {summarise} from './summary';
+
+type Routes = typeof reportRoutes;
+export type ReportName = keyof Routes;
+export type ReportQuery<Name extends ReportName> = RouteRequest<Routes[Name]>['query'];
+export type ReportResult<Name extends ReportName> = Name extends 'exportReport'
+  ? FileResponse
+  : RouteResponse<Routes[Name]>;
+
+export interface ReportJob<Name extends ReportName = ReportName> {
+  name: Name;
+  query: ReportQuery<Name>;
+  business: Omit<ReportContext, 'db'>;
+}
+
+const reports: {[Name in ReportName]: (ctx: ReportContext, query: ReportQuery<Name>) => Promise<ReportResult<Name>>} = {
+  reportSummary: summarise,
+  reportBreakdown: async (ctx, query) => pageOfRanked(await breakDown(ctx, query, query.by), query),
+  reportCauses: async (ctx, query) => pageOfRanked(await rankCauses(ctx, query, query.of), query),
+  reportProduction: async (ctx, query) => pageOfRanked(await plannedAgainstMade(ctx, query), query),
+  reportRecords: listRecords,
+  reportStock,
+  exportReport: async (ctx, query) => (await import('./export/exportReport')).exportReport(ctx, query),
+};
+
+/** All of a report's queries see the books at one moment. */
+export const runReport = <Name extends ReportName>(db: Db, {name, query, business}: ReportJob<Name>) =>
+  db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(snapshot => reports[name]({...business, db: snapshot}, query));

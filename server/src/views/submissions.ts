@@ -1,0 +1,49 @@
+import {formatQty, type Page, parseQty, type Submission} from '@wdm/domain';
+import type {Context} from '../context';
+import {pageById, type PageRequest} from '../db';
+import {contentOf, toSignature} from '../modules/delivery';
+import {allLines} from '../modules/orders';
+
+export async function listSubmissions(
+  {db}: Context,
+  request: PageRequest & {reviewed: string},
+): Promise<Page<Submission>> {
+  const query = db
+    .selectFrom('submissions')
+    .innerJoin('orders', 'orders.id', 'submissions.orderId')
+    .innerJoin('parties', 'parties.id', 'orders.partyId')
+    .innerJoin('users', 'users.id', 'submissions.driverId')
+    .innerJoin('signatures', 'signatures.id', 'submissions.signatureId')
+    .selectAll('submissions')
+    .select(['orders.code', 'orders.status', 'parties.name as partyName', 'users.displayName as driverName'])
+    .select(['signerName', 'signedAt', 'receivedAt', 'clockFlaggedAt'])
+    .where('reviewedAt', request.reviewed === 'true' ? 'is not' : 'is', null);
+  const page = await pageById(query, request, 'submissions.id');
+
+  const items: Submission[] = [];
+  for (const row of page.items) {
+    const delivered = new Map(contentOf(row).lines.map(entry => [entry.lineId, parseQty(entry.qtyDelivered)]));
+    const lines = (await allLines(db, row.orderId)).flatMap(({id, name, unit, qtyOrdered}) => {
+      const qty = delivered.get(id);
+      if (qty === undefined) return [];
+      return {lineId: id, name, unit, qtyOrdered: formatQty(qtyOrdered), qtyDelivered: formatQty(qty)};
+    });
+    const {id, orderId, partyName, driverId, driverName, cause, outcome} = row;
+    const signature = toSignature({...row, id: row.signatureId});
+    const alreadyDelivered = row.status === 'delivered';
+    items.push({
+      id,
+      orderId,
+      orderCode: row.code,
+      partyName,
+      driverId,
+      driverName,
+      cause,
+      outcome,
+      alreadyDelivered,
+      signature,
+      lines,
+    });
+  }
+  return {...page, items};
+}

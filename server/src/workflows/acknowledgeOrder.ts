@@ -1,0 +1,13 @@
+import type {Context} from '../context';
+import {changeOrder, lockForStep} from '../modules/orders';
+import {releaseCreditHold} from './creditHold';
+
+export async function acknowledgeOrder(
+  ctx: Context,
+  id: string,
+  input: {approveOverLimit?: boolean; revision?: number},
+) {
+  const placed = await lockForStep(ctx, id, 'acknowledge', input.revision);
+  const approved = await releaseCreditHold(ctx, placed, input.approveOverLimit);
+  return changeOrder(ctx, approved, {status: 'acknowledged'}, [{kind: 'status'}]);
+}

@@ -1,0 +1,34 @@
+import {DomainError, sum} from '@wdm/domain';
+import type {Context} from '../context';
+import {type Db, lockName, prepared, type Slots} from '../db';
+import {debtOf} from '../modules/billing';
+import {changeOrder, type OrderRow} from '../modules/orders';
+
+const partyById = prepared((db, id: Slots<string>) =>
+  db.selectFrom('parties').select(['id', 'kind', 'creditLimit', 'archivedAt']).where('id', '=', id),
+);
+
+export const readParty = async (db: Db, id: string) => (await partyById(db, id)).at(0);
+
+export type OrderParty = NonNullable<Awaited<ReturnType<typeof readParty>>>;
+
+/** The value for `creditHeldAt`, when `extra` is about to join the party's open orders. */
+export async function creditHold({db, now}: Context, party: OrderParty, extra: bigint): Promise<string | null> {
+  if (party.kind !== 'customer' || party.creditLimit === null) return null;
+  // Two orders placed at once must not both fit under the limit.
+  await lockName(db, `credit:${party.id}`);
+  const open = await db
+    .selectFrom('orders')
+    .select('total')
+    .where('partyId', '=', party.id)
+    .where('stage', 'is not', null)
+    .execute();
+  const exposure = (await debtOf(db, party.id)) + sum(open.map(order => order.total)) + extra;
+  return exposure > party.creditLimit ? now.toISOString() : null;
+}
+
+export async function releaseCreditHold(ctx: Context, order: OrderRow, approved = false): Promise<OrderRow> {
+  if (order.creditHeldAt === null) return order;
+  if (!approved) throw new DomainError('over_credit_limit');
+  return changeOrder(ctx, order, {creditHeldAt: null}, [{kind: 'credit_approved'}]);
+}

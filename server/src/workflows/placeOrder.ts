@@ -1,0 +1,110 @@
+import {
+  type Day,
+  defaultDueDate,
+  DomainError,
+  formatPrice,
+  formatQty,
+  type OrderContentInput,
+  weekdayOf,
+} from '@wdm/domain';
+import type {Context} from '../context';
+import {insertRows} from '../db';
+import {fileReceiptSlip} from '../modules/documents';
+import {
+  changeOrder,
+  insertOrder,
+  liveLines,
+  lockForStep,
+  newLine,
+  nextRevision,
+  type OrderRow,
+  placeLines,
+  priceLines,
+  summariseLines,
+} from '../modules/orders';
+import {creditHold, type OrderParty, readParty} from './creditHold';
+
+type OrderHeader = {type?: OrderRow['type']; partyId?: string};
+
+/** A manager may promise any day from today on. A customer is held to the delivery days and the cut-off. */
+export function dueDateProblem(ctx: Context, dueDate: Day): DomainError | null {
+  if (dueDate < ctx.today) return new DomainError('date_in_past');
+  if (ctx.user.role === 'manager') return null;
+  const earliest = defaultDueDate(ctx.now, ctx.settings);
+  if (dueDate < earliest) return new DomainError('date_too_soon', {earliest});
+  return ctx.settings.deliveryDays.includes(weekdayOf(dueDate)) ? null : new DomainError('not_a_delivery_day');
+}
+
+async function orderingParty({db, user}: Context, {type = 'sales', partyId}: OrderHeader): Promise<OrderParty> {
+  if (user.role !== 'manager' && (type !== 'sales' || (partyId ?? user.partyId) !== user.partyId)) {
+    throw new DomainError('forbidden');
+  }
+  const party = await readParty(db, partyId ?? user.partyId ?? '');
+  if (party?.kind !== (type === 'sales' ? 'customer' : 'supplier')) throw new DomainError('wrong_party');
+  if (party.archivedAt !== null) throw new DomainError('party_archived');
+  return party;
+}
+
+async function workOutContent(ctx: Context, party: OrderParty, content: OrderContentInput) {
+  const problem = content.dueDate && dueDateProblem(ctx, content.dueDate);
+  if (problem) throw problem;
+  const lines = (await priceLines(ctx, party, content.lines)).map(line => newLine(ctx, line));
+  const summary = summariseLines(ctx, lines);
+  const dueDate = content.dueDate ?? defaultDueDate(ctx.now, ctx.settings);
+  const state: Partial<OrderRow> = content.draft
+    ? {
+        status: 'draft',
+        draftSide: ctx.user.role === 'manager' ? 'manager' : 'customer',
+        promisedDate: content.dueDate ?? null,
+        placedAt: null,
+      }
+    : {
+        status: 'placed',
+        draftSide: null,
+        promisedDate: dueDate,
+        placedAt: ctx.now.toISOString(),
+        creditHeldAt: await creditHold(ctx, party, summary.total),
+      };
+  return {lines, fields: {...summary, ...state, dueDate, note: content.note ?? ''}};
+}
+
+export async function createOrder(ctx: Context, input: OrderHeader & OrderContentInput): Promise<OrderRow> {
+  const party = await orderingParty(ctx, input);
+  const {lines, fields} = await workOutContent(ctx, party, input);
+  return insertOrder(ctx, {type: input.type ?? 'sales', partyId: party.id, ...fields}, lines);
+}
+
+async function rewriteDraft(ctx: Context, draft: OrderRow, content: OrderContentInput): Promise<OrderRow> {
+  const {lines, fields} = await workOutContent(ctx, await orderingParty(ctx, draft), content);
+  await ctx.db.deleteFrom('order_lines').where('orderId', '=', draft.id).execute();
+  await insertRows(ctx.db, 'order_lines', placeLines(lines, draft.id, null));
+  const order = await changeOrder(ctx, draft, {...fields, ...nextRevision(draft)}, [
+    {kind: content.draft ? 'lines_changed' : 'status'},
+  ]);
+  if (order.type === 'purchase' && order.status === 'placed') await fileReceiptSlip(ctx, order);
+  return order;
+}
+
+export async function editDraft(ctx: Context, id: string, input: OrderContentInput & {revision?: number}) {
+  return rewriteDraft(ctx, await lockForStep(ctx, id, 'edit', input.revision), input);
+}
+
+export async function placeDraft(
+  ctx: Context,
+  id: string,
+  {revision, expectDraftPrices}: {revision?: number; expectDraftPrices?: boolean},
+): Promise<OrderRow> {
+  const draft = await lockForStep(ctx, id, 'place', revision);
+  const lines = (await liveLines(ctx.db, id)).map(line => {
+    const price = formatPrice(line.unitPrice, ctx.settings.currency);
+    return {
+      productId: line.productId,
+      qty: formatQty(line.qtyOrdered),
+      unitPrice: line.priceOverriddenAt === null ? undefined : price,
+      expectedPrice: expectDraftPrices ? price : undefined,
+    };
+  });
+  const wished = draft.promisedDate;
+  const dueDate = wished !== null && dueDateProblem(ctx, wished) === null ? wished : undefined;
+  return rewriteDraft(ctx, draft, {lines, note: draft.note, dueDate});
+}

@@ -1,0 +1,19 @@
+import {type Day, DomainError} from '@wdm/domain';
+import type {Context} from '../context';
+import {changeOrder, lockForStep, notifyAbout, type OrderRow, partyAndDriver} from '../modules/orders';
+import {dueDateProblem} from './placeOrder';
+
+export async function moveDueDate(ctx: Context, before: OrderRow, dueDate: Day): Promise<OrderRow> {
+  if (dueDate === before.dueDate) return before;
+  const order = await changeOrder(ctx, before, {dueDate}, [{kind: 'date_changed', dueDate}]);
+  await notifyAbout(ctx, order, partyAndDriver(order), 'date_changed');
+  return order;
+}
+
+export async function rescheduleOrder(ctx: Context, id: string, {dueDate, fromDate}: {dueDate: Day; fromDate?: Day}) {
+  const order = await lockForStep(ctx, id, 'reschedule');
+  if (fromDate !== undefined && fromDate !== order.dueDate) throw new DomainError('order_changed');
+  const problem = dueDateProblem(ctx, dueDate);
+  if (problem) throw problem;
+  return moveDueDate(ctx, order, dueDate);
+}

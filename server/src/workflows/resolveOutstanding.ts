@@ -1,0 +1,20 @@
+import {DomainError, type outstandingRoutes, type RouteRequest} from '@wdm/domain';
+import type {Context} from '../context';
+import {readOutstanding, resolveItem} from '../modules/delivery';
+import {readOrder} from '../modules/orders';
+import {removeFollowUpLine} from './endOrder';
+import {resolveReturn} from './returns';
+
+type Decision = RouteRequest<typeof outstandingRoutes.resolveOutstanding>['body'];
+
+export async function resolveOutstanding(ctx: Context, id: string, {outcome, reason}: Decision): Promise<void> {
+  const item = await readOutstanding(ctx.db, id);
+  if ((outcome === 'closed') !== (item.kind === 'remainder_next_day')) throw new DomainError('wrong_outcome');
+
+  await resolveItem(ctx, item, outcome, reason);
+
+  if (outcome !== 'closed') return resolveReturn(ctx, item, outcome);
+  if (item.followUpOrderId === null || item.followUpLineId === null)
+    throw new Error(`Remainder ${id} has no follow-up`);
+  await removeFollowUpLine(ctx, await readOrder(ctx.db, item.followUpOrderId), item.followUpLineId, reason ?? null);
+}

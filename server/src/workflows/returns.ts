@@ -1,0 +1,109 @@
+import {DomainError, formatQty, pairWithEntries, parseQty, partAmount, type ReturnInput} from '@wdm/domain';
+import type {Context} from '../context';
+import {issueCreditNote} from '../modules/billing';
+import {insertOutstanding, type OutstandingRow, reportedTime, storeSignature} from '../modules/delivery';
+import {
+  assertStep,
+  chainTotals,
+  changeOrder,
+  goodsOf,
+  insertOrder,
+  liveLines,
+  lockOrder,
+  newLine,
+  notifyAbout,
+  type OrderRow,
+  readOrder,
+  saveLines,
+  summariseLines,
+} from '../modules/orders';
+import {bookStock} from './stockArrivals';
+
+async function returnedLines(ctx: Context, orderId: string, entries: ReturnInput['lines']) {
+  const picked = new Set(entries.map(entry => entry.lineId));
+  const lines = (await liveLines(ctx.db, orderId)).filter(line => picked.has(line.id));
+  const totalsOf = await chainTotals(ctx.db, lines);
+  return pairWithEntries(lines, entries).map(([line, {qty, reason}]) => {
+    const {delivered, returned} = totalsOf(line);
+    const qtyOrdered = parseQty(qty);
+    if (qtyOrdered > delivered - returned) {
+      throw new DomainError('return_too_large', {qty: formatQty(delivered - returned), product: line.name});
+    }
+    const amount = partAmount(returned, qtyOrdered, line.unitPrice, ctx.settings.currency);
+    return newLine(ctx, {...goodsOf(line), qtyOrdered, amount, reason});
+  });
+}
+
+export async function createReturn(ctx: Context, id: string, input: ReturnInput): Promise<OrderRow> {
+  const delivered = await lockOrder(ctx, id);
+  assertStep(ctx, delivered, 'return');
+  const entryId = input.entryId ?? null;
+  const sameEntry = ctx.db
+    .selectFrom('orders')
+    .selectAll()
+    .where('entryId', '=', entryId)
+    .where('parentOrderId', '=', id);
+  const earlier = entryId === null ? undefined : await sameEntry.executeTakeFirst();
+  if (earlier) return earlier;
+
+  const lines = await returnedLines(ctx, id, input.lines);
+  const {at} = reportedTime(delivered, input.at, ctx.now);
+  const {partyId, rootOrderId, driverId} = delivered;
+  const order = await insertOrder(
+    ctx,
+    {
+      type: 'return',
+      partyId,
+      rootOrderId,
+      driverId,
+      entryId,
+      parentOrderId: id,
+      dueDate: ctx.today,
+      placedAt: at.toISOString(),
+    },
+    lines,
+  );
+  await insertOutstanding(
+    ctx,
+    order,
+    at,
+    lines.map(line => [line, {kind: 'returned', qty: line.qtyOrdered, amount: line.amount, reason: line.reason}]),
+  );
+  await notifyAbout(ctx, order, {managers: true}, 'return_created');
+  if (!input.signature) return order;
+
+  const {signerName, image} = input.signature;
+  const signing = {signerName, signedAt: input.at ?? at.toISOString(), image: Buffer.from(image, 'base64')};
+  return changeOrder(ctx, order, {signatureId: (await storeSignature(ctx, order, signing, 'filed')).id}, []);
+}
+
+export async function resolveReturn(
+  ctx: Context,
+  returned: OutstandingRow,
+  outcome: 'restock' | 'write_off' | 'reject',
+) {
+  const before = await readOrder(ctx.db, returned.orderId);
+  const lines = await liveLines(ctx.db, before.id);
+  const line = lines.find(each => each.id === returned.orderLineId);
+  if (!line || before.parentOrderId === null) throw new Error(`Return ${before.code} has lost its line or its order`);
+
+  const qty = outcome === 'reject' ? 0n : line.qtyOrdered;
+  const {credited} = (await chainTotals(ctx.db, [line]))(line);
+  const amount = partAmount(credited, qty, line.unitPrice, ctx.settings.currency);
+  Object.assign(line, {qtyCounted: qty, amount});
+  await saveLines(ctx.db, [line], ['qtyCounted', 'amount']);
+
+  const isFinished = lines.every(each => each.qtyCounted !== null);
+  const status = lines.some(each => each.qtyCounted) ? 'checked' : 'cancelled';
+  const order = await changeOrder(
+    ctx,
+    before,
+    {...summariseLines(ctx, lines), ...(isFinished && {status, checkedAt: ctx.now.toISOString()})},
+    isFinished ? [{kind: 'status'}] : [],
+  );
+  if (outcome === 'reject') return;
+
+  const source = {orderId: order.id, partyId: order.partyId, productId: line.productId};
+  if (outcome === 'restock') await bookStock(ctx, [{...source, kind: 'restock', qty, value: amount}]);
+  await issueCreditNote(ctx, {order, invoicedOrderId: before.parentOrderId, lines: [{...line, qty}]});
+}
