@@ -11,9 +11,10 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
-/** Text as searches compare it: lower case, without accents or extra spaces. */
+/** Text as searches compare it: lower case, without accents, apostrophes or extra spaces. */
 export const searchText = (text: string): string =>
   text
+    .replace(/['‘’ʼ´`′＇]/g, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
