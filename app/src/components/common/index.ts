@@ -1,3 +1,4 @@
+export * from './ActionSheet';
 export {confirm, confirmDiscard} from './confirm';
 export * from './PagedList';
 export {Screen, ScreenBody} from './Screen';

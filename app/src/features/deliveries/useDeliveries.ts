@@ -6,7 +6,7 @@ import {withPendingWork} from '../../services/queue/withPendingWork';
 import {useMyEntries, useQueueState} from '../../store/queue';
 import {useUser} from '../../store/session';
 import {useSettings} from '../../store/settings';
-import {deliveriesQuery} from './deliveriesQuery';
+import {deliveriesQuery} from '../../services/deliveriesQuery';
 
 /** Undefined until the queue is read, so that a signed delivery never shows as open. */
 function useWithPendingWork(orders: Order[] | undefined) {

@@ -7,7 +7,7 @@ import {createQueue} from '../../services/queue/createQueue';
 import {httpTransport} from '../../services/queue/httpTransport';
 import {useQueueState} from '../../store/queue';
 import {useSession} from '../../store/session';
-import {keepAnswer} from '../deliveries/deliveriesQuery';
+import {keepAnswer} from '../../services/deliveriesQuery';
 import {refusalText} from './refusalText';
 import {translate} from '../../i18n';
 

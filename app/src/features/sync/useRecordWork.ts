@@ -3,7 +3,7 @@ import {useRef} from 'react';
 import {draftOf} from '../../services/queue/drafts';
 import type {Work} from '../../services/queue/entries';
 import {useUser} from '../../store/session';
-import {findPlace} from '../deliveries/findPlace';
+import {findPlace} from '../../services/findPlace';
 import {queue, stored} from './queue';
 
 const WITH_PLACE: Work['kind'][] = ['accept', 'start', 'delivery'];

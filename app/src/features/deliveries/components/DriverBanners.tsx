@@ -1,8 +1,8 @@
 import {Banner} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {openLocationSettings} from '../../../platform/position';
-import {useKeepingFailed} from '../deliveriesQuery';
-import {useLocationProblem} from '../findPlace';
+import {useKeepingFailed} from '../../../services/deliveriesQuery';
+import {useLocationProblem} from '../../../services/findPlace';
 
 export function DriverBanners({flush = true}: {flush?: boolean}) {
   const t = useStrings('deliveries');

@@ -9,7 +9,7 @@ import {pngUri} from '../../../utils/png';
 import {SyncPill} from '../../sync/components/SyncPill';
 import {SyncRemark, usePendingDelivery} from '../../sync/components/SyncRemark';
 import {useDeliveries} from '../useDeliveries';
-import {SignatureImage} from './SignatureImage';
+import {SignatureImage} from '../../sync/components/SignatureImage';
 
 function FiledSignature({id, signerName}: {id: string; signerName: string}) {
   return <SignatureImage uri={useApiQuery('getSignatureImage', {params: {id}}).data?.uri} signerName={signerName} />;

@@ -1,4 +1,5 @@
 import {PagedList, Screen} from '../../../components/common';
+import {SectionHeading} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {isWaiting} from '../../../services/queue/entries';
 import {useMyEntries} from '../../../store/queue';
@@ -6,7 +7,6 @@ import {useSettings} from '../../../store/settings';
 import {useToday} from '../../../utils/useToday';
 import {DeliveryTile} from '../components/DeliveryTile';
 import {DriverBanners} from '../components/DriverBanners';
-import {SectionHeading} from '../components/SectionHeading';
 import {daySections} from '../daySections';
 import {useDeliveries} from '../useDeliveries';
 

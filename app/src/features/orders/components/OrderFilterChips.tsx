@@ -1,10 +1,10 @@
 import {useState} from 'react';
+import {ActionSheet} from '../../../components/common';
 import {statusIcons, statusKey} from '../../../components/order';
 import {Chips, type Choice, type IconName} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiQuery} from '../../../services/queries';
 import {statusFilters, workingLists, type Direction, type OrderFilter} from '../orderFilters';
-import {ActionSheet} from './ActionSheet';
 
 interface OrderFilterChipsProps {
   type: Direction;

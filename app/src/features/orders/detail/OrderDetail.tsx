@@ -1,10 +1,9 @@
 import {stageOf, type Order} from '@wdm/domain';
 import {useState} from 'react';
-import {ScreenBody} from '../../../components/common';
+import {ActionSheet, ScreenBody} from '../../../components/common';
 import {Banner, Button, IconButton, Row} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {OrderDocuments} from '../../documents/components/OrderDocuments';
-import {ActionSheet} from '../components/ActionSheet';
 import {DriverSheet} from '../components/DriverSheet';
 import {DueDateSheet} from '../components/DueDateSheet';
 import {SignatureView} from '../components/SignatureView';

@@ -1,5 +1,5 @@
 import {isFollowUp, type Order} from '@wdm/domain';
-import {confirm, toast} from '../../../components/common';
+import {confirm, toast, type SheetAction} from '../../../components/common';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
 import {showTab, useAppNavigation} from '../../../navigation/routes';
@@ -7,7 +7,6 @@ import {apiQuery, useApiMutation} from '../../../services/queries';
 import {queryClient} from '../../../services/queryClient';
 import {useUser} from '../../../store/session';
 import {openInCart} from '../../shop/openInCart';
-import type {SheetAction} from '../components/ActionSheet';
 import {availableActions, type ActionName} from './orderActions';
 
 export type OrderSheet = 'driver' | 'date' | 'stop';

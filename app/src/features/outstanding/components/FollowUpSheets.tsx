@@ -1,7 +1,7 @@
 import type {Outstanding} from '@wdm/domain';
+import {ActionSheet, type SheetAction} from '../../../components/common';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
-import {ActionSheet, type SheetAction} from '../../orders/components/ActionSheet';
 import {DriverSheet} from '../../orders/components/DriverSheet';
 import {DueDateSheet} from '../../orders/components/DueDateSheet';
 import {useOrderDesk} from '../../orders/components/OrderDesk';

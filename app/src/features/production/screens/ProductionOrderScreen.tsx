@@ -1,13 +1,12 @@
 import {productionAllows, type ProductionOrder} from '@wdm/domain';
 import {useState} from 'react';
-import {confirm, Loaded, Screen, toast} from '../../../components/common';
+import {ActionSheet, confirm, Loaded, Screen, toast, type SheetAction} from '../../../components/common';
 import {Button, IconButton, Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useDownload} from '../../../services/downloads';
 import {useApiMutation, useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
-import {ActionSheet, type SheetAction} from '../../orders/components/ActionSheet';
 import {isShort, RunDetails} from '../components/RunDetails';
 
 function StartButton({order}: {order: ProductionOrder}) {

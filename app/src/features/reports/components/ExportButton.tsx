@@ -1,9 +1,9 @@
 import {EXPORT_FORMATS, type reportRoutes, type RouteInput} from '@wdm/domain';
 import {useState} from 'react';
+import {ActionSheet} from '../../../components/common';
 import {IconButton, type Tone} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useDownload} from '../../../services/downloads';
-import {ActionSheet} from '../../orders/components/ActionSheet';
 
 type ExportQuery = Omit<RouteInput<typeof reportRoutes.exportReport>['query'], 'format'>;
 

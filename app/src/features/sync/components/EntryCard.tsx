@@ -16,7 +16,7 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {isWithManager, movesGoods, signatureOf, timeOf, type Entry} from '../../../services/queue/entries';
 import {useFormat} from '../../../store/settings';
 import {pngUri} from '../../../utils/png';
-import {SignatureImage} from '../../deliveries/components/SignatureImage';
+import {SignatureImage} from './SignatureImage';
 import {queue, stored} from '../queue';
 import {refusalText} from '../refusalText';
 import {SyncPill} from './SyncPill';

@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {keepAppForOfflineStart} from '../../../platform/offlineStart';
 import {useUser} from '../../../store/session';
-import {deliveriesQuery, restoreDeliveries} from '../../deliveries/deliveriesQuery';
+import {deliveriesQuery, restoreDeliveries} from '../../../services/deliveriesQuery';
 import {queue, stored} from '../queue';
 import {useAutoSend} from '../useAutoSend';
 import {HandOverSheet} from './HandOverSheet';

@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {PagedList, Screen, toast} from '../../../components/common';
-import {Banner, Button} from '../../../components/ui';
+import {Banner, Button, SectionHeading} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {isWaiting, needsAttention, type Entry} from '../../../services/queue/entries';
 import {useMyEntries, useQueueState} from '../../../store/queue';
-import {SectionHeading} from '../../deliveries/components/SectionHeading';
 import {EntryCard} from '../components/EntryCard';
 import {queue, sendNow} from '../queue';
 

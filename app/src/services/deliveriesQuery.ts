@@ -1,11 +1,11 @@
 import {queryOptions} from '@tanstack/react-query';
 import type {Order, Page} from '@wdm/domain';
 import {create} from 'zustand';
-import {callApi} from '../../services/api';
-import {keepOnlyOrders, keepOrder, readKeptOrders} from '../../services/keptOrders';
-import {queryClient} from '../../services/queryClient';
-import type {Entry} from '../../services/queue/entries';
-import {lessReturned} from '../../services/queue/withPendingWork';
+import {callApi} from './api';
+import {keepOnlyOrders, keepOrder, readKeptOrders} from './keptOrders';
+import {queryClient} from './queryClient';
+import type {Entry} from './queue/entries';
+import {lessReturned} from './queue/withPendingWork';
 
 /** How many delivered orders a return can be taken from without a signal. */
 const KEPT_DELIVERED = 50;

@@ -1,4 +1,4 @@
-import {location, locationPermission, PLACE} from '../../../test/phone';
+import {location, locationPermission, PLACE} from '../../test/phone';
 import {findPlace, useLocationProblem} from './findPlace';
 
 afterEach(() => jest.useRealTimers());

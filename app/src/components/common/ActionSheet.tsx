@@ -1,5 +1,5 @@
-import {Sheet} from '../../../components/common';
-import {Column, ListRow, type IconName} from '../../../components/ui';
+import {Column, ListRow, type IconName} from '../ui';
+import {Sheet} from './Sheet';
 
 export interface SheetAction {
   label: string;

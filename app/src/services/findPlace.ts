@@ -1,7 +1,7 @@
 import {AppState} from 'react-native';
 import {create} from 'zustand';
-import {readPosition} from '../../platform/position';
-import type {Place} from '../../services/queue/entries';
+import {readPosition} from '../platform/position';
+import type {Place} from './queue/entries';
 
 const PATIENCE_MS = 4000;
 const MAX_AGE_MS = 30_000;

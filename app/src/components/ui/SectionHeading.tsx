@@ -1,4 +1,4 @@
-import {Text, type Tone} from '../../../components/ui';
+import {Text, type Tone} from './Text';
 
 export function SectionHeading({title, count, tone = 'muted'}: {title: string; count: number; tone?: Tone}) {
   return (
