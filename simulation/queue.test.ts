@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {createQueue} from '../app/src/services/queue/createQueue';
+import {entryFormat} from '../app/src/services/queue/entries';
 import {memoryStorage} from './wire';
 
 const about = orderId => ({
@@ -80,7 +81,7 @@ test('a refused delivery keeps its signature, even when dismissed, until it is c
   await phone.queue.dismiss(phone.queue.entries()[0]);
   await phone.queue.send();
   expect([phone.keysSent(), phone.told]).toEqual([['key1'], ['over_delivery']]);
-  expect(JSON.parse(phone.disk.get('queue.key1'))).toMatchObject({image: 'image of A', setAside: true});
+  expect(entryFormat.read(phone.disk.get('queue.key1'))).toMatchObject({image: 'image of A', setAside: true});
 
   const correction = signed('A');
   correction.body.lines[0].qtyDelivered = '10';

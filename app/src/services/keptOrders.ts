@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type {Order} from '@wdm/domain';
+import {orderSchema, type Order} from '@wdm/domain';
 import {CACHE_PREFIX} from './cacheStorage';
+import {storedFormat} from './storedFormat';
+
+const orderFormat = storedFormat(orderSchema);
 
 // A driver's orders on disk, one to a key: Android cannot read a value above about 2 MB.
 const prefixOf = (driverId: string) => `${CACHE_PREFIX}.deliveries.${driverId}.`;
@@ -13,14 +16,14 @@ const keysOf = async (driverId: string) =>
 export async function readKeptOrders(driverId: string): Promise<Order[] | undefined> {
   if (!(await AsyncStorage.getItem(fetchedKeyOf(driverId)))) return undefined;
   const stored = await AsyncStorage.multiGet(await keysOf(driverId));
-  return stored.flatMap(([, json]) => (json ? [JSON.parse(json)] : []));
+  return stored.flatMap(([, text]) => orderFormat.read(text) ?? []);
 }
 
 export const keepOrder = (driverId: string, order: Order) =>
-  AsyncStorage.setItem(prefixOf(driverId) + order.id, JSON.stringify(order));
+  AsyncStorage.setItem(prefixOf(driverId) + order.id, orderFormat.write(order));
 
 export async function keepOnlyOrders(driverId: string, orders: Order[]) {
-  const wanted = new Map(orders.map(order => [prefixOf(driverId) + order.id, JSON.stringify(order)]));
+  const wanted = new Map(orders.map(order => [prefixOf(driverId) + order.id, orderFormat.write(order)]));
   const stored = new Map(await AsyncStorage.multiGet(await keysOf(driverId)));
   const changed = [...wanted].filter(([key, json]) => stored.get(key) !== json);
   const gone = [...stored.keys()].filter(key => !wanted.has(key));

@@ -1,6 +1,7 @@
 import {experimental_createQueryPersister} from '@tanstack/query-persist-client-core';
 import {QueryClient, type QueryKey} from '@tanstack/react-query';
 import type {ApiError} from './ApiError';
+import {readCachedAnswer, writeCachedAnswer} from './cachedAnswer';
 import {CACHE_PREFIX, cacheStorage} from './cacheStorage';
 
 declare module '@tanstack/react-query' {
@@ -10,13 +11,9 @@ declare module '@tanstack/react-query' {
 }
 
 const DAY_MS = 24 * 3600_000;
-const PAGES_ON_DISK = 4;
 
 // Every pause in typing is a query of its own, and none is worth the disk.
 const isSearch = (key: QueryKey) => Boolean((key[1] as {query?: {q?: string}} | undefined)?.query?.q);
-
-const firstPages = (name: string, value: unknown) =>
-  (name === 'pages' || name === 'pageParams') && Array.isArray(value) ? value.slice(0, PAGES_ON_DISK) : value;
 
 export const persister = experimental_createQueryPersister({
   storage: cacheStorage,
@@ -24,7 +21,8 @@ export const persister = experimental_createQueryPersister({
   maxAge: 14 * DAY_MS,
   refetchOnRestore: 'always',
   filters: {predicate: query => !isSearch(query.queryKey)},
-  serialize: query => JSON.stringify(query, firstPages),
+  serialize: writeCachedAnswer,
+  deserialize: readCachedAnswer,
 });
 
 // With `always`, a request made offline fails at once, instead of waiting unseen.

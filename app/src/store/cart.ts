@@ -1,36 +1,36 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import {parseQty} from '@wdm/domain';
+import {parseQty, priceField, qtyField} from '@wdm/domain';
+import {z} from 'zod';
 import {create} from 'zustand';
-import {createJSONStorage, persist} from 'zustand/middleware';
-import type {Attempt} from '../services/queries';
+import {persist} from 'zustand/middleware';
+import {storedState} from '../services/storedValues';
 import {useSession, useUser} from './session';
 
-export interface CartProduct {
-  id: string;
-  name: string;
-  unit: string;
+const lineSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  unit: z.string(),
   /** As the customer saw it when choosing the product. */
-  price: string;
-}
+  price: priceField,
+  qty: qtyField,
+});
+export type CartLine = z.infer<typeof lineSchema>;
+export type CartProduct = Omit<CartLine, 'qty'>;
 
-export interface CartLine extends CartProduct {
-  qty: string;
-}
-
-export interface Cart {
-  lines: CartLine[];
-  note: string;
+const cartSchema = z.object({
+  lines: z.array(lineSchema),
+  note: z.string(),
   /** The saved draft that this cart edits. */
-  draft: {id: string; code: string; revision: number} | null;
+  draft: z.object({id: z.string(), code: z.string(), revision: z.number()}).nullable(),
   /** Kept with the cart, so that an order whose answer was lost is not placed twice after a restart. */
-  attempt: Attempt | null;
-}
+  attempt: z.object({content: z.string(), idempotencyKey: z.string()}).nullable(),
+});
+export type Cart = z.infer<typeof cartSchema>;
 
 export const EMPTY_CART: Cart = {lines: [], note: '', draft: null, attempt: null};
 
 /** By user id, since a shop's phone may be shared. */
 const useCarts = create(
-  persist<Record<string, Cart>>(() => ({}), {name: 'carts', storage: createJSONStorage(() => AsyncStorage)}),
+  persist<Record<string, Cart>>(() => ({}), storedState('carts', z.record(z.string(), cartSchema))),
 );
 
 const ownerId = () => useSession.getState().user?.id ?? '';

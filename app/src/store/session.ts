@@ -1,14 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import type {User} from '@wdm/domain';
+import {userSchema, type User} from '@wdm/domain';
 import {createContext, use} from 'react';
 import {create} from 'zustand';
 import {deviceLocale, setLocale} from '../i18n';
 import {builtInServerUrl} from '../platform/network';
 import {tokenStorage} from '../platform/token';
 import {forgetCachedData, queryClient} from '../services/queryClient';
+import {storedFormat} from '../services/storedFormat';
+import {storedText, storedValue} from '../services/storedValues';
 
-const USER_KEY = 'session.user';
-const SERVER_KEY = 'session.server';
+const lastUser = storedValue('session.user', storedFormat(userSchema));
+const chosenServer = storedText('session.server');
 
 interface Session {
   restored: boolean;
@@ -32,14 +33,10 @@ export const SignedInUser = createContext<User | null>(null);
 /** For screens behind sign-in. It comes from a context, so it stays set until they have unmounted. */
 export const useUser = () => use(SignedInUser) as User;
 
-async function lastUser(): Promise<User | null> {
-  return JSON.parse((await AsyncStorage.getItem(USER_KEY)) ?? 'null');
-}
-
 export async function restoreSession() {
   // A keystore that cannot be read, as after a restored backup, only means signing in again.
   const storedToken = tokenStorage.read().catch(() => null);
-  const [token, user, server] = await Promise.all([storedToken, lastUser(), AsyncStorage.getItem(SERVER_KEY)]);
+  const [token, user, server] = await Promise.all([storedToken, lastUser.read(), chosenServer.read()]);
   await setLocale(user?.locale ?? deviceLocale);
   // The iOS keychain outlives an uninstall, so a token counts only beside its user.
   const signedIn = token && user ? {token, user} : {};
@@ -47,13 +44,13 @@ export async function restoreSession() {
 }
 
 async function remember(user: User) {
-  await Promise.all([AsyncStorage.setItem(USER_KEY, JSON.stringify(user)), setLocale(user.locale)]);
+  await Promise.all([lastUser.write(user), setLocale(user.locale)]);
 }
 
-const accessOf = (user: User | null) => [user?.id, user?.role, user?.partyId].join();
+const accessOf = (user: User | undefined) => [user?.id, user?.role, user?.partyId].join();
 
 export async function startSession(token: string, user: User) {
-  if (accessOf(await lastUser()) !== accessOf(user)) await forgetCachedData();
+  if (accessOf(await lastUser.read()) !== accessOf(user)) await forgetCachedData();
   await remember(user);
   await tokenStorage.write(token);
   useSession.setState({token, user, expired: false});
@@ -74,10 +71,10 @@ export async function expireSession() {
 
 export async function endSession() {
   useSession.setState({token: null, user: null, expired: false});
-  await Promise.all([tokenStorage.clear(), forgetCachedData(), AsyncStorage.removeItem(USER_KEY)]);
+  await Promise.all([tokenStorage.clear(), forgetCachedData(), lastUser.remove()]);
 }
 
 export async function chooseServer(serverUrl: string) {
-  await AsyncStorage.setItem(SERVER_KEY, serverUrl);
+  await chosenServer.write(serverUrl);
   useSession.setState({serverUrl});
 }

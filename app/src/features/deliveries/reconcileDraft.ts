@@ -1,25 +1,33 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import {formatQty, parseQty, proposedDelivery, type Order, type OrderLine, type ShortfallReason} from '@wdm/domain';
+import {
+  formatQty,
+  parseQty,
+  proposedDelivery,
+  qtyField,
+  SHORTFALL_REASONS,
+  type Order,
+  type OrderLine,
+} from '@wdm/domain';
+import {z} from 'zod';
 import {create} from 'zustand';
-import {createJSONStorage, persist} from 'zustand/middleware';
+import {persist} from 'zustand/middleware';
 import {isWithManager, type Entry, type EntryOf} from '../../services/queue/entries';
+import {storedState} from '../../services/storedValues';
 
-export interface LineCount {
-  qtyDelivered: string;
-  reason?: ShortfallReason | null;
-}
+const countSchema = z.object({qtyDelivered: qtyField, reason: z.enum(SHORTFALL_REASONS).nullish()});
+export type LineCount = z.infer<typeof countSchema>;
 
 /** By line id. */
 export type Counts = Record<string, LineCount>;
 
 const KEPT_DRAFTS = 20;
 
+const draftsSchema = z.object({
+  drafts: z.array(z.object({key: z.string(), counts: z.record(z.string(), countSchema)})),
+});
+
 /** What was typed in reconcile. It outlives the screen and the app, since a call can end both. */
 export const useDrafts = create(
-  persist(() => ({drafts: [] as {key: string; counts: Counts}[]}), {
-    name: 'reconcile.drafts',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist((): z.infer<typeof draftsSchema> => ({drafts: []}), storedState('reconcile.drafts', draftsSchema)),
 );
 
 /** A draft belongs to one visit: a change of lines, driver or day starts a new one. */

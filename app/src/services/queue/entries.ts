@@ -1,4 +1,6 @@
 import type {ErrorParams, ReturnInput, SignedDeliveryInput, VisitInput} from '@wdm/domain';
+import {z} from 'zod';
+import {storedFormat} from '../storedFormat';
 
 export interface Place {
   lat: number;
@@ -29,7 +31,6 @@ export interface Refusal {
   params: ErrorParams;
 }
 
-/** Stored as JSON. Entries outlive an update of the app, so a field may be added but never changed. */
 export type Entry = Draft & {
   /** Also the idempotency key. */
   id: string;
@@ -39,6 +40,34 @@ export type Entry = Draft & {
   /** The driver has seen the refusal and can do nothing about it. */
   setAside?: true;
 };
+
+const text = z.string();
+const timed = z.object({at: text});
+
+/** What the screens rely on. Whether a body is acceptable is for the server to say, so that no signature is held back. */
+const WORK_SHAPES: Record<Work['kind'], z.ZodType> = {
+  accept: z.object({body: timed}),
+  start: z.object({body: timed}),
+  attempt: z.object({body: timed.extend({reason: text})}),
+  delivery: z.object({
+    image: text,
+    body: z.object({signerName: text, signedAt: text, lines: z.array(z.object({lineId: text, qtyDelivered: text}))}),
+  }),
+  return: z.object({body: timed.extend({lines: z.array(z.object({lineId: text, qty: text}))})}),
+};
+
+const entryShape = z.object({
+  id: text,
+  position: z.number(),
+  userId: text,
+  orderId: text,
+  goods: z.array(z.object({name: text, unit: text, qty: text})),
+});
+
+const isEntry = (value: unknown) =>
+  entryShape.safeParse(value).success && Boolean(WORK_SHAPES[(value as Entry).kind]?.safeParse(value).success);
+
+export const entryFormat = storedFormat(z.custom<Entry>(isEntry));
 
 export type EntryOf<Kind extends Entry['kind']> = Entry & {kind: Kind};
 

@@ -1,4 +1,4 @@
-import type {Entry} from './entries';
+import {entryFormat, type Entry} from './entries';
 import {oneAtATime} from './oneAtATime';
 
 /** The part of AsyncStorage that the queue needs. */
@@ -31,13 +31,13 @@ export function createEntryStore(storage: QueueStorage, onChange: (state: QueueS
   const without = (id: string) => state.entries.filter(entry => entry.id !== id);
 
   async function read(key: string): Promise<Entry> {
-    const entry: Entry = JSON.parse((await storage.getItem(key)) ?? '');
-    if (PREFIX + entry.id !== key) throw new Error(`${key} holds no entry`);
+    const entry = entryFormat.read(await storage.getItem(key));
+    if (!entry || PREFIX + entry.id !== key) throw new Error(`${key} holds no entry`);
     return entry;
   }
 
   async function write(entry: Entry) {
-    await storage.setItem(PREFIX + entry.id, JSON.stringify(entry));
+    await storage.setItem(PREFIX + entry.id, entryFormat.write(entry));
     publish([...without(entry.id), entry]);
   }
 

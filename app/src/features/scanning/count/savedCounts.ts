@@ -1,6 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {formatQty, parseQty} from '@wdm/domain';
+import {formatQty, parseQty, qtyField} from '@wdm/domain';
+import {storedFormat} from '../../../services/storedFormat';
 import type {CountChanges} from './Tally';
+
+const countFormat = storedFormat(qtyField.nullable(), {unmarked: text => text || null});
+const readCount = (text: string | null) => {
+  const qty = countFormat.read(text);
+  return qty ? parseQty(qty) : null;
+};
 
 const prefixOf = (userId: string, orderId: string) => `count:${userId}:${orderId}:`;
 const keysUnder = async (prefix: string) => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix));
@@ -9,13 +16,13 @@ const keysUnder = async (prefix: string) => (await AsyncStorage.getAllKeys()).fi
 export async function openSavedCounts(userId: string, orderId: string) {
   const prefix = prefixOf(userId, orderId);
   const stored = await AsyncStorage.multiGet(await keysUnder(prefix));
-  const counts = new Map(stored.map(([key, qty]) => [key.slice(prefix.length), qty ? parseQty(qty) : null]));
+  const counts = new Map(stored.map(([key, text]) => [key.slice(prefix.length), readCount(text)]));
   return {
     all: (): CountChanges => [...counts],
     save(changes: CountChanges): Promise<void> {
       for (const [lineId, qty] of changes) counts.set(lineId, qty);
       return AsyncStorage.multiSet(
-        changes.map(([lineId, qty]) => [prefix + lineId, qty === null ? '' : formatQty(qty)]),
+        changes.map(([lineId, qty]) => [prefix + lineId, countFormat.write(qty === null ? null : formatQty(qty))]),
       );
     },
   };
