@@ -11,6 +11,12 @@ import {expectScreen, openAppAs, press} from './renderApp';
 
 const findCamera = () => waitFor(() => screen.UNSAFE_getByType(CameraView));
 
+async function showToCamera(type, data) {
+  const {props} = await findCamera();
+  props.onLayout({nativeEvent: {layout: {width: 390, height: 200}}});
+  props.onBarcodeScanned({type, data, cornerPoints: [{x: 195, y: 100}]});
+}
+
 async function openOrder(order) {
   await openAppAs(business.manager);
   showOrder(order.id, 'manager');
@@ -21,16 +27,18 @@ test('a receipt is opened by its QR, and counted by the camera and a hardware sc
   const {purchase, product} = business;
   await openAppAs(business.manager);
   showTab('Scan');
-  (await findCamera()).props.onBarcodeScanned({type: 'qr', data: `wdm:order:${purchase.qrToken}`});
+  await showToCamera('qr', `wdm:order:${purchase.qrToken}`);
   const counted = () => screen.getByLabelText(`Counted ${product.name}`);
   await waitFor(counted);
 
   await press('Turn the torch on');
-  const camera = await findCamera();
-  expect(camera.props.enableTorch).toBe(true);
-  camera.props.onBarcodeScanned({type: 'ean13', data: `0${product.barcode}`});
+  expect((await findCamera()).props.enableTorch).toBe(true);
+  await showToCamera('ean13', `0${product.barcode}`);
   const scanner = screen.getByTestId('hardware-scanner', {includeHiddenElements: true});
-  for (const text of [product.barcode, product.barcode]) fireEvent(scanner, 'submitEditing', {nativeEvent: {text}});
+  for (const scans of [1, 2]) {
+    const nativeEvent = {text: product.barcode, eventCount: scans * product.barcode.length};
+    for (const event of ['change', 'submitEditing']) fireEvent(scanner, event, {nativeEvent});
+  }
   await waitFor(() => expect(counted()).toHaveDisplayValue('3'));
   expect(impactAsync).toHaveBeenCalled();
 

@@ -1,8 +1,9 @@
 import {CameraView, type BarcodeScanningResult, type BarcodeSettings} from 'expo-camera';
-import {useEffect, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {Platform, StyleSheet} from 'react-native';
 import {trackSightings} from './sightings';
 import type {CodeCameraProps} from './types';
+import {isInView, type Size} from './viewfinder';
 
 const SETTINGS: BarcodeSettings = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14', 'qr', 'datamatrix'],
@@ -15,16 +16,19 @@ const MISSES_UNTIL_GONE = 8;
 
 export function CodeCamera({torch, onCode, onFailure}: CodeCameraProps) {
   const [sightings] = useState(() => trackSightings(MISSES_UNTIL_GONE));
+  const view = useRef<Size>({width: 0, height: 0});
 
   useEffect(() => {
     const timer = setInterval(sightings.nextLook, LOOK_MS);
     return () => clearInterval(timer);
   }, [sightings]);
 
-  const report = ({raw, data}: BarcodeScanningResult) => {
-    // On Android `data` is tidied for display; `raw` keeps the separators of a GS1 label.
+  const report = ({raw, data, cornerPoints = []}: BarcodeScanningResult) => {
+    // Android reports only the first code of a frame, which may be hiding any other.
+    if (Platform.OS === 'android') sightings.keepAll();
+    // There `data` is tidied for display; `raw` keeps the separators of a GS1 label.
     const code = raw ?? data;
-    if (sightings.isNew(code)) onCode(code);
+    if (isInView(cornerPoints, view.current) && sightings.isNew(code)) onCode(code);
   };
 
   return (
@@ -33,6 +37,7 @@ export function CodeCamera({torch, onCode, onFailure}: CodeCameraProps) {
       facing="back"
       enableTorch={torch}
       barcodeScannerSettings={SETTINGS}
+      onLayout={event => (view.current = event.nativeEvent.layout)}
       onBarcodeScanned={report}
       onMountError={onFailure}
     />

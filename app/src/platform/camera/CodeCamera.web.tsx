@@ -1,11 +1,20 @@
+import type {DetectedBarcode} from 'barcode-detector/ponyfill';
 import {CameraView} from 'expo-camera';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {trackSightings} from './sightings';
 import type {CodeCameraProps} from './types';
+import {isInView, toViewPoint} from './viewfinder';
 
 const LOOK_MS = 130;
 const MISSES_UNTIL_GONE = 4;
+
+function isShown({cornerPoints}: DetectedBarcode, video: HTMLVideoElement): boolean {
+  const picture = {width: video.videoWidth, height: video.videoHeight};
+  const view = {width: video.clientWidth, height: video.clientHeight};
+  const corners = cornerPoints.map(corner => toViewPoint(corner, picture, view));
+  return isInView(corners, view);
+}
 
 /**
  * expo-camera shows the picture, but the frames are read here. Its own browser loop reports a code only every
@@ -26,7 +35,9 @@ export function CodeCamera({torch, onCode, onFailure}: CodeCameraProps) {
         if (video && !document.hidden && video.readyState >= video.HAVE_CURRENT_DATA) {
           const found = await decoder.detect(video);
           sightings.nextLook();
-          for (const {rawValue} of found) if (!stopped && sightings.isNew(rawValue)) report(rawValue);
+          for (const {rawValue} of found.filter(code => isShown(code, video))) {
+            if (!stopped && sightings.isNew(rawValue)) report(rawValue);
+          }
         }
         await new Promise(resolve => setTimeout(resolve, LOOK_MS));
       }

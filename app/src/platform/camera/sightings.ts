@@ -14,6 +14,10 @@ export function trackSightings(missesUntilGone: number) {
         else misses.set(key, missed + 1);
       }
     },
+    /** For a look that cannot tell which codes have left. */
+    keepAll(): void {
+      for (const key of misses.keys()) misses.set(key, 0);
+    },
     isNew(code: string): boolean {
       // A decoder may spell one barcode as UPC-A in this frame and as EAN-13 in the next.
       const key = gtinReadings(code)[0] ?? code;

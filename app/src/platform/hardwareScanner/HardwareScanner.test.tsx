@@ -1,4 +1,5 @@
 import {act, render, screen} from '@testing-library/react-native';
+import fc from 'fast-check';
 import {HardwareScanner} from './HardwareScanner';
 
 // The native field: it counts its own edits, and ignores new text from anyone who has not seen them all.
@@ -15,21 +16,30 @@ jest.mock('react-native/Libraries/Utilities/codegenNativeCommands', () => () => 
   },
 }));
 
-/** All the keys and the Enter arrive before React draws again. */
-function scan(code) {
+/** All the keys and Enters of these scans arrive before React draws again. */
+function scan(...codes) {
   const {props} = screen.getByTestId('hardware-scanner', {includeHiddenElements: true});
   act(() => {
-    for (const key of code) {
-      mockField.text += key;
-      props.onChange({nativeEvent: {text: mockField.text, eventCount: ++mockField.edits}});
+    for (const code of codes) {
+      for (const key of code) {
+        mockField.text += key;
+        props.onChange({nativeEvent: {text: mockField.text, eventCount: ++mockField.edits}});
+      }
+      props.onSubmitEditing({nativeEvent: {text: mockField.text}});
     }
-    props.onSubmitEditing({nativeEvent: {text: mockField.text}});
   });
 }
 
-test('each scan is a code of its own, however fast the keys come', () => {
+test('each scan is a code of its own, however fast the scans follow each other', () => {
   const onCode = jest.fn();
   render(<HardwareScanner onCode={onCode} />);
-  for (const code of ['96385074', '96385074', '', 'RICE-5']) scan(code);
-  expect(onCode.mock.calls).toEqual([['96385074'], ['96385074'], ['RICE-5']]);
+  const bursts = fc.array(fc.array(fc.constantFrom('96385074', 'RICE-5', 'RICE-50', '5', ''), {maxLength: 4}));
+  fc.assert(
+    fc.property(bursts, all => {
+      onCode.mockClear();
+      for (const codes of all) scan(...codes);
+      expect(onCode.mock.calls.flat()).toEqual(all.flat().filter(Boolean));
+    }),
+    {seed: 19, numRuns: 30},
+  );
 });

@@ -1,5 +1,7 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useRef} from 'react';
 import {Keyboard, StyleSheet, TextInput} from 'react-native';
+import type {HardwareScannerProps} from './types';
+import {useCodeField} from './useCodeField';
 
 const REFOCUS_MS = 400;
 
@@ -7,10 +9,9 @@ const REFOCUS_MS = 400;
  * Hears a scanner that acts as a keyboard. A phone sends keys only to a focused field, so an invisible one holds
  * the focus, without the on-screen keyboard, whenever no other field wants it.
  */
-export function HardwareScanner({onCode}: {onCode: (code: string) => void}) {
+export function HardwareScanner({onCode}: HardwareScannerProps) {
   const field = useRef<TextInput>(null);
-  // Emptied through `value`: a phone ignores `clear()` when keys come faster than the field is drawn.
-  const [keys, setKeys] = useState('');
+  const {text, onChange, submit} = useCodeField(onCode);
 
   useEffect(() => {
     const timer = setInterval(() => {
@@ -37,12 +38,9 @@ export function HardwareScanner({onCode}: {onCode: (code: string) => void}) {
       caretHidden
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-      value={keys}
-      onChangeText={setKeys}
-      onSubmitEditing={({nativeEvent: {text}}) => {
-        setKeys('');
-        if (text.trim() !== '') onCode(text);
-      }}
+      value={text}
+      onChange={onChange}
+      onSubmitEditing={event => submit(event.nativeEvent.text)}
     />
   );
 }

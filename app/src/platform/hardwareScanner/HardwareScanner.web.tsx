@@ -1,5 +1,6 @@
 import {GROUP_SEPARATOR} from '@wdm/domain';
 import {useEffect, useEffectEvent} from 'react';
+import type {HardwareScannerProps} from './types';
 
 const MAX_KEY_GAP_MS = 250;
 /** In a number field only speed tells a scanner from a person: this many keys, at this average gap. */
@@ -18,7 +19,7 @@ function characterOf(event: KeyboardEvent): string {
 }
 
 /** Hears a scanner that acts as a keyboard: quick keys that end in Enter or Tab. Text fields keep their keys. */
-export function HardwareScanner({onCode}: {onCode: (code: string) => void}) {
+export function HardwareScanner({onCode}: HardwareScannerProps) {
   const report = useEffectEvent(onCode);
 
   useEffect(() => {

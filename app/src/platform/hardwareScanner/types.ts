@@ -1,0 +1,3 @@
+export interface HardwareScannerProps {
+  onCode: (code: string) => void;
+}
