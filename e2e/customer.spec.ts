@@ -89,7 +89,7 @@ test('placing fails at once offline, and an order whose answer was lost is not p
   await field(page, 'Note for the warehouse').fill('Before nine');
   await page.context().setOffline(true);
   await button(page, 'Place order').click();
-  await expect(shown(page, 'offline, try again')).toBeVisible();
+  await expect(shown(page, 'There is no connection to the server')).toBeVisible();
   await page.context().setOffline(false);
 
   await page.route(isOrders, route => route.fetch().then(() => route.abort()), {times: 1});

@@ -29,7 +29,7 @@ test('a price edited offline fails at once and keeps what was typed', async ({se
   await field(page, 'Unit price').fill('15,5');
   await page.context().setOffline(true);
   await button(page, 'Save').click();
-  await expect(shown(page, 'offline, try again')).toBeVisible();
+  await expect(shown(page, 'There is no connection to the server')).toBeVisible();
   await expect(field(page, 'Unit price')).toHaveValue('15,5');
 
   await page.context().setOffline(false);

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {Loaded, toast} from './components/common';
-import {answerQuestion} from './components/common/confirm';
+import {dismissQuestion} from './components/common/question';
 import {useLiveUpdates} from './features/notifications/useLiveUpdates';
 import {useNewOrderAlert} from './features/notifications/useNewOrderAlert';
 import {RoleNavigator} from './navigation/RoleNavigator';
@@ -13,7 +13,7 @@ import {updateUser, useSession} from './store/session';
 import {SettingsProvider} from './store/settings';
 
 function leaveNoTrace() {
-  answerQuestion(false);
+  dismissQuestion();
   toast.clear();
   forgetAddress();
 }

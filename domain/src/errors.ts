@@ -12,6 +12,7 @@ export const errorStatuses = {
   forbidden: 403,
   not_found: 404,
   idempotency_mismatch: 409,
+  edit_conflict: 409,
   too_large: 413,
   too_fast: 429,
   internal: 500,

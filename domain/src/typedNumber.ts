@@ -1,5 +1,11 @@
 import {languages, type Locale} from './languages';
 
+/**
+ * What a field holds, which decides how `1.500` is read. `whole` is a count or money in a currency with no decimals,
+ * `amount` is other money, and `fraction` is a quantity or another unit price.
+ */
+export type NumberKind = 'whole' | 'amount' | 'fraction';
+
 /** Values are decimal strings as the API takes them. Range and decimals are for the field's schema to judge. */
 export type TypedNumber =
   | {kind: 'empty'}
@@ -8,6 +14,8 @@ export type TypedNumber =
   | {kind: 'ambiguous'; asGrouped: string; asDecimal: string};
 
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
+/** One mark between the groups, and never that one before the decimals. */
+const GROUPED = /^([1-9]\d{0,2}([.,\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
 function decimalText(sign: string, whole: string, fraction = ''): string {
   const significant = fraction.replace(/0+$/, '');
@@ -15,27 +23,32 @@ function decimalText(sign: string, whole: string, fraction = ''): string {
   return value === '0' ? value : sign + value;
 }
 
-/**
- * Reads what a person typed. Either mark is a decimal point, since a keypad often offers only one; grouping
- * follows the language. A field that holds fewer than three `decimals` never has to ask what `1,500` means.
- */
-export function readTypedNumber(typed: string, locale: Locale, decimals = Infinity): TypedNumber {
+/** Reads what a person typed. Either mark can be the decimal point, since a keypad often offers only one. */
+export function readTypedNumber(typed: string, locale: Locale, kind: NumberKind = 'fraction'): TypedNumber {
   const text = typed.trim().replace(/^−/, '-');
   if (text === '') return {kind: 'empty'};
   const sign = text.startsWith('-') ? '-' : '';
   const unsigned = text.replace(/^[-+]/, '');
   if (!/\d/.test(unsigned) || unsigned.length > 40) return {kind: 'invalid'};
 
-  const {point, group} = languages[locale].marks;
   const plain = PLAIN.exec(unsigned);
-  const grouped = new RegExp(`^([1-9]\\d{0,2}(?:[${group}\\s]\\d{3})+)(?:[${point}](\\d*))?$`).exec(unsigned);
+  const grouped = GROUPED.exec(unsigned);
   const asDecimal = plain && decimalText(sign, plain[1] ?? '', plain[2]);
-  const asGrouped = grouped && decimalText(sign, (grouped[1] ?? '').replace(/\D/g, ''), grouped[2]);
-  if (asDecimal && asGrouped && decimals >= 3) return {kind: 'ambiguous', asGrouped, asDecimal};
-  const value = asGrouped ?? asDecimal;
-  return value ? {kind: 'number', value} : {kind: 'invalid'};
+  const asGrouped = grouped && decimalText(sign, (grouped[1] ?? '').replace(/\D/g, ''), grouped[3]);
+  if (!asDecimal || !asGrouped) {
+    const value = asGrouped ?? asDecimal;
+    return value ? {kind: 'number', value} : {kind: 'invalid'};
+  }
+
+  const isDecimalMark = unsigned.includes(languages[locale].marks.point);
+  if (kind === 'whole' || (kind === 'amount' && !isDecimalMark)) return {kind: 'number', value: asGrouped};
+  if (kind === 'fraction' && isDecimalMark) return {kind: 'number', value: asDecimal};
+  return {kind: 'ambiguous', asGrouped, asDecimal};
 }
 
-/** A decimal string as a field shows it for editing: ungrouped, so that it always reads back the same. */
-export const toTypedNumber = (value: string, locale: Locale): string =>
-  value.replace('.', languages[locale].marks.point);
+/** A decimal string as a field shows it for editing, so that it always reads back the same. */
+export function toTypedNumber(value: string, locale: Locale, kind: NumberKind = 'fraction'): string {
+  const text = value.replace('.', languages[locale].marks.point);
+  const looksGrouped = kind !== 'fraction' && GROUPED.test(text.replace('-', ''));
+  return looksGrouped ? `${text}0` : text;
+}

@@ -1,10 +1,12 @@
 import {createContext, use, useEffect, type ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppNavigation} from '../../navigation/routes';
 import {CONTENT_WIDTH, space, themedStyles} from '../../theme';
 import {Button, Column, type ButtonProps} from '../ui';
 import {ConnectionBanner} from './ConnectionBanner';
+import {DoubtBanner} from './DoubtBanner';
+import {FormScroll} from './FormScroll';
 import {BackHeader, TopBar, type HeaderProps} from './Headers';
 import {usePullToRefresh} from './usePullToRefresh';
 
@@ -39,12 +41,11 @@ export function ScreenBody({children, scroll, onRefresh, footer, floatingAction,
     <View style={[styles.fill, !footer && homeBar]}>
       <View style={[styles.fill, !scroll && width]}>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScroll
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, width, floatingAction && styles.clearOfButton]}>
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           children
         )}
@@ -69,6 +70,7 @@ export function Screen({title, subtitle, headerRight, ...body}: HeaderProps & Sc
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-useHomeBarRoom()} style={useStyles().page}>
       <Header title={title} subtitle={subtitle} headerRight={headerRight} />
       <ConnectionBanner />
+      <DoubtBanner />
       <ScreenBody {...body} />
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,7 @@
 import {useEffect, useId} from 'react';
 import {create} from 'zustand';
-import {confirmDiscard, ConfirmHost} from './confirm';
+import {confirmDiscard} from './confirm';
+import {QuestionHost} from './question';
 import {SheetFrame, Topmost, type SheetFrameProps} from './SheetFrame';
 import {ToastHost} from './toast';
 
@@ -18,7 +19,7 @@ export function Overlays() {
   return (
     <Topmost value>
       <ToastHost />
-      <ConfirmHost />
+      <QuestionHost />
     </Topmost>
   );
 }

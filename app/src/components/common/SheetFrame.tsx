@@ -1,10 +1,12 @@
 import {createContext, use, type ReactNode} from 'react';
-import {KeyboardAvoidingView, Pressable, ScrollView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, Pressable, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../../i18n';
 import {SheetWindow} from '../../platform/SheetWindow';
 import {radius, space, themedStyles, useIsDesk} from '../../theme';
 import {Column, IconButton, Row, SlideIn, Text} from '../ui';
+import {DoubtBanner} from './DoubtBanner';
+import {FormScroll} from './FormScroll';
 
 /** True where a frame needs no window of its own to cover everything. */
 export const Topmost = createContext(false);
@@ -46,12 +48,13 @@ export function SheetFrame({title, onClose, children, footer, fill, overlay}: Sh
             </Text>
             <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
           </Row>
+          <DoubtBanner />
           {fill ? (
             children
           ) : (
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <FormScroll tabIndex={0} contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FormScroll>
           )}
           {footer ? (
             <Column gap="sm" style={styles.footer}>

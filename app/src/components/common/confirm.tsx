@@ -1,7 +1,7 @@
-import {create} from 'zustand';
 import {translate} from '../../i18n';
+import {useDoubts} from '../../store/doubts';
 import {Button, Text} from '../ui';
-import {SheetFrame} from './SheetFrame';
+import {ask} from './question';
 
 interface Question {
   title: string;
@@ -11,41 +11,25 @@ interface Question {
   danger?: boolean;
 }
 
-const useQuestion = create<{asked?: Question & {resolve: (confirmed: boolean) => void}}>(() => ({}));
-
-export function answerQuestion(confirmed: boolean) {
-  useQuestion.getState().asked?.resolve(confirmed);
-  useQuestion.setState({asked: undefined});
-}
-
-export function confirm(question: Question): Promise<boolean> {
-  answerQuestion(false);
-  return new Promise(resolve => useQuestion.setState({asked: {...question, resolve}}));
+export async function confirm({title, message, confirmLabel, cancelLabel, danger}: Question): Promise<boolean> {
+  const confirmed = await ask<boolean>(title, answer => (
+    <>
+      {message ? <Text tone="muted">{message}</Text> : null}
+      <Button large variant={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={() => answer(true)} />
+      <Button variant="plain" label={cancelLabel ?? translate('common', 'cancel')} onPress={answer} />
+    </>
+  ));
+  return confirmed ?? false;
 }
 
 export const confirmDiscard = () =>
   confirm({
     title: translate('common', 'discard.title'),
-    message: translate('common', 'discard.message'),
+    message:
+      useDoubts.getState().attempts.length > 0
+        ? translate('forms', 'lost.leaving')
+        : translate('common', 'discard.message'),
     confirmLabel: translate('common', 'discard.confirm'),
     cancelLabel: translate('common', 'discard.keep'),
     danger: true,
   });
-
-export function ConfirmHost() {
-  const asked = useQuestion(state => state.asked);
-  if (!asked) return null;
-  const decline = () => answerQuestion(false);
-  return (
-    <SheetFrame title={asked.title} onClose={decline}>
-      {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
-      <Button
-        large
-        variant={asked.danger ? 'danger' : 'primary'}
-        label={asked.confirmLabel}
-        onPress={() => answerQuestion(true)}
-      />
-      <Button variant="plain" label={asked.cancelLabel ?? translate('common', 'cancel')} onPress={decline} />
-    </SheetFrame>
-  );
-}

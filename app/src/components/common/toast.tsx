@@ -4,7 +4,7 @@ import FlashMessage, {type MessageComponentProps} from 'react-native-flash-messa
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {create} from 'zustand';
 import {space, TOUCH_TARGET} from '../../theme';
-import {Banner} from '../ui';
+import {Banner, Touchable} from '../ui';
 
 type Kind = 'success' | 'danger' | 'info' | 'warning';
 
@@ -25,10 +25,17 @@ export const toast = {
 };
 
 function ToastBody({message}: MessageComponentProps) {
+  const onPress = useToast(state => state.latest?.onPress);
+  const banner = <Banner kind={message.type as Kind} text={message.message} />;
+  if (!onPress) return <View style={styles.body}>{banner}</View>;
+  const open = () => {
+    toast.clear();
+    onPress();
+  };
   return (
-    <View style={styles.body}>
-      <Banner kind={message.type as Kind} text={message.message} />
-    </View>
+    <Touchable onPress={open} style={styles.body}>
+      {banner}
+    </Touchable>
   );
 }
 

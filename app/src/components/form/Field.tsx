@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {fontSize, radius, scaledText, space, themedStyles, TOUCH_TARGET} from '../../theme';
+import {useErrorRef} from '../common/FormScroll';
 import {Column, Icon, Remark, Text, Touchable, type IconName} from '../ui';
 
 /** What `form.field(name)` gives. */
@@ -18,9 +19,10 @@ export interface FieldLabels {
 }
 
 export function FieldError({error}: {error: string | undefined}) {
+  const ref = useErrorRef();
   if (!error) return null;
   return (
-    <View role="alert">
+    <View ref={ref} role="alert" collapsable={false}>
       <Remark icon="error" tone="danger" text={error} />
     </View>
   );

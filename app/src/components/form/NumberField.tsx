@@ -1,23 +1,39 @@
-import {toTypedNumber} from '@wdm/domain';
+import {currencyDecimals, toTypedNumber, type NumberKind} from '@wdm/domain';
 import {Platform} from 'react-native';
 import {useStrings} from '../../i18n';
+import {useSettings} from '../../store/settings';
 import {Chips, Column} from '../ui';
 import {TextField, type TextFieldProps} from './TextField';
 import {useTypedNumber} from './useTypedNumber';
 
-interface NumberFieldProps extends TextFieldProps {
-  /** How many decimals the field may hold. Below three, `1,500` needs no question. */
-  decimals?: number;
+interface TypedFieldProps extends TextFieldProps {
   signed?: boolean;
+  initialText?: string;
+}
+
+interface NumberFieldProps extends TypedFieldProps {
+  /** Decides how `1.500` is read. `whole` is for days and copies. Money gets the currency as its suffix. */
+  kind?: 'quantity' | 'whole' | 'price' | 'amount';
 }
 
 // The decimal pad of iOS has no minus sign.
 const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** `value` is a decimal string as the API takes it, whatever the language's marks. */
-export function NumberField({value, onChange, decimals, signed, error, ...field}: NumberFieldProps) {
+export function NumberField({kind = 'quantity', ...field}: NumberFieldProps) {
+  if (kind === 'price' || kind === 'amount') return <MoneyField {...field} isPrice={kind === 'price'} />;
+  return <TypedField {...field} reading={kind === 'whole' ? kind : undefined} />;
+}
+
+function MoneyField({isPrice, ...field}: TypedFieldProps & {isPrice: boolean}) {
+  const {currency} = useSettings();
+  const reading = isPrice ? 'fraction' : 'amount';
+  return <TypedField suffix={currency} {...field} reading={currencyDecimals(currency) === 0 ? 'whole' : reading} />;
+}
+
+function TypedField({reading, signed, initialText, error, ...field}: TypedFieldProps & {reading?: NumberKind}) {
   const t = useStrings('common');
-  const {text, type, readings, locale} = useTypedNumber(value, onChange, decimals);
+  const {text, type, takeScan, readings, locale} = useTypedNumber({...field, reading, initialText});
   const asking = readings.length > 0;
   return (
     <Column gap="none">
@@ -26,15 +42,17 @@ export function NumberField({value, onChange, decimals, signed, error, ...field}
         {...field}
         value={text}
         onChange={type}
+        onBlur={() => takeScan() || field.onBlur?.()}
+        onSubmitEditing={event => takeScan(event.nativeEvent.text) || field.onSubmitEditing?.(event)}
         error={asking ? t('whichNumber') : error}
       />
       {asking && (
         <Chips
           wrap
           label={t('whichNumber')}
-          options={readings.map(reading => ({value: reading, label: toTypedNumber(reading, locale)}))}
+          options={readings.map(choice => ({value: choice, label: toTypedNumber(choice, locale)}))}
           value={null}
-          onChange={onChange}
+          onChange={field.onChange}
         />
       )}
     </Column>

@@ -1,4 +1,5 @@
 export * from './CheckField';
+export * from './confirmLargeFigures';
 export * from './DateField';
 export {Field, FieldError, SelectField, type FieldBinding} from './Field';
 export * from './NumberField';

@@ -1,16 +1,17 @@
 import {useState, type ReactNode} from 'react';
 import {Animated, Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
 import {useReducedMotion} from '../../platform/motion';
+import {useGuardedPress, type PressOptions} from './useGuardedPress';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'>, PressOptions {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The base of everything that can be tapped: it dims and springs under the finger. */
-export function Touchable({style, role = 'button', disabled, ...rest}: TouchableProps) {
+export function Touchable({style, role = 'button', disabled, onPress, repeats, ...rest}: TouchableProps) {
   const [press] = useState(() => new Animated.Value(0));
   const pressedScale = useReducedMotion() ? 1 : 0.97;
   const springTo = (toValue: number) =>
@@ -24,6 +25,7 @@ export function Touchable({style, role = 'button', disabled, ...rest}: Touchable
       {...rest}
       role={role}
       disabled={disabled}
+      onPress={useGuardedPress({onPress, disabled, repeats})}
       onPressIn={() => springTo(1)}
       onPressOut={() => springTo(0)}
       style={[style, feedback]}

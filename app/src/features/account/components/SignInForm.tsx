@@ -5,9 +5,24 @@ import {TextField, useForm} from '../../../components/form';
 import {Banner, Button, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
+import {ApiError} from '../../../services/ApiError';
 import {useSession} from '../../../store/session';
 import {signIn} from '../signIn';
 import {PasswordField} from './PasswordField';
+
+const REFUSALS = ['wrong_credentials', 'account_disabled', 'offline'] as const;
+
+function Failure({error}: {error: unknown}) {
+  const t = useStrings('account');
+  const refusal = REFUSALS.find(code => error instanceof ApiError && error.code === code);
+  if (!refusal) return <Banner kind="danger" text={errorText(error)} />;
+  return (
+    <>
+      <Banner kind="danger" text={t(`refused.${refusal}`)} />
+      <Text size="small">{t(`nextStep.${refusal}`)}</Text>
+    </>
+  );
+}
 
 export function SignInForm({chosenLocale}: {chosenLocale?: Locale}) {
   const t = useStrings('account');
@@ -25,11 +40,7 @@ export function SignInForm({chosenLocale}: {chosenLocale?: Locale}) {
   });
   return (
     <>
-      {failure ? (
-        <Banner kind="danger" text={errorText(failure)} />
-      ) : (
-        expired && <Banner kind="info" text={t('expired')} />
-      )}
+      {failure ? <Failure error={failure} /> : expired && <Banner kind="info" text={t('expired')} />}
       <TextField
         large
         label={t('identifier')}

@@ -14,10 +14,9 @@ interface ReconcileRowProps {
   count: LineCount;
   remainderDay: string;
   onChange: (count: LineCount) => void;
-  onValidChange: (valid: boolean) => void;
 }
 
-export function ReconcileRow({line, count, remainderDay, onChange, onValidChange}: ReconcileRowProps) {
+export function ReconcileRow({line, count, remainderDay, onChange}: ReconcileRowProps) {
   const t = useStrings('deliveries');
   const short = shortOf(line, count);
   const aboveLoad = line.qtyCounted !== null && parseQty(count.qtyDelivered) > parseQty(line.qtyCounted);
@@ -28,8 +27,7 @@ export function ReconcileRow({line, count, remainderDay, onChange, onValidChange
       inputLabel={t('deliveredQty', {name: line.name})}
       value={count.qtyDelivered}
       invalid={short < 0n}
-      onChange={qtyDelivered => onChange({...count, qtyDelivered})}
-      onValidChange={onValidChange}>
+      onChange={qtyDelivered => onChange({...count, qtyDelivered})}>
       {short < 0n ? (
         <FieldError error={fieldErrorText('over_delivery')} />
       ) : (

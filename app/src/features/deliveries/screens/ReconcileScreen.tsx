@@ -10,7 +10,6 @@ import {useMyEntries} from '../../../store/queue';
 import {useFormat, useSettings} from '../../../store/settings';
 import {TOUCH_TARGET} from '../../../theme';
 import {OrderScreen, subtitleOf} from '../components/OrderScreen';
-import {useUnreadableLines} from '../components/QuantityRow';
 import {ReconcileRow, shortOf} from '../components/ReconcileRow';
 import {finishedReason} from '../components/StepButtons';
 import {
@@ -46,14 +45,13 @@ function ReconcileForm({order}: {order: Order}) {
   const navigation = useAppNavigation();
   const remainderDay = useNextDeliveryDay();
   const list = useRef<FlashListRef<OrderLine>>(null);
-  const unreadable = useUnreadableLines();
   const draftKey = draftKeyOf(order);
   const typed = useDrafts(({drafts}) => drafts.find(draft => draft.key === draftKey)?.counts);
   const refused = correctableDelivery(useMyEntries(), order.id)?.body.lines;
 
   const countOf = (line: OrderLine): LineCount =>
     typed?.[line.id] ?? refused?.find(({lineId}) => lineId === line.id) ?? proposedCount(line);
-  const wrong = order.lines.find(line => unreadable.has(line.id) || shortOf(line, countOf(line)) < 0n);
+  const wrong = order.lines.find(line => shortOf(line, countOf(line)) < 0n);
 
   function toSignature() {
     useAgreedDelivery.setState({order, counts: Object.fromEntries(order.lines.map(line => [line.id, countOf(line)]))});
@@ -84,7 +82,6 @@ function ReconcileForm({order}: {order: Order}) {
             count={countOf(line)}
             remainderDay={remainderDay}
             onChange={count => saveCount(draftKey, line.id, count).catch(() => toast.warning(t('draftNotSaved')))}
-            onValidChange={unreadable.report(line.id)}
           />
         )}
         empty={{icon: 'inventory-2', title: t('finished.other')}}

@@ -25,7 +25,7 @@ export function LabelSheet({productId, onClose}: {productId?: string; onClose: (
         <Button large icon="download" label={t('labels.download')} busy={download.isPending} onPress={form.submit} />
       }>
       {!productId && <CategoryField text={category?.path ?? t('labels.allProducts')} onPick={pickCategory} />}
-      <NumberField label={t('labels.copies')} hint={t('labels.hint')} decimals={0} {...form.field('copies')} />
+      <NumberField label={t('labels.copies')} hint={t('labels.hint')} kind="whole" {...form.field('copies')} />
     </Sheet>
   );
 }

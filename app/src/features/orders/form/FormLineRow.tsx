@@ -8,11 +8,10 @@ import {priceOf, totalOf, type FormLine} from './formValues';
 interface FormLineRowProps {
   line: FormLine;
   onChange: (line: FormLine) => void;
-  onValidChange: (valid: boolean) => void;
   onEditPrice: () => void;
 }
 
-export function FormLineRow({line, onChange, onValidChange, onEditPrice}: FormLineRowProps) {
+export function FormLineRow({line, onChange, onEditPrice}: FormLineRowProps) {
   const t = useStrings('orderForm');
   const format = useFormat();
   const styles = useStyles();
@@ -37,12 +36,7 @@ export function FormLineRow({line, onChange, onValidChange, onEditPrice}: FormLi
             </Text>
           )}
         </Touchable>
-        <Stepper
-          name={line.name}
-          value={line.qty}
-          onChange={qty => onChange({...line, qty})}
-          onValidChange={onValidChange}
-        />
+        <Stepper name={line.name} value={line.qty} onChange={qty => onChange({...line, qty})} />
       </Row>
     </Column>
   );

@@ -22,17 +22,13 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
   const {form, amending, changeLines, send} = state;
   const {lines} = form.values;
   const [pricing, setPricing] = useState<FormLine | null>(null);
-  const [mistypedId, setMistypedId] = useState<string | null>(null);
   const save = (line: FormLine) => changeLines(current => withLine(current, line));
 
-  const mistyped = lines.find(line => line.id === mistypedId);
   const unpriced = form.submitCount > 0 && lines.find(line => priceOf(line) === null);
-  const buttonState = {disabled: Boolean(mistyped), busy: form.isSubmitting};
 
   const footer = (
     <>
       <FieldError error={form.errorOf('lines') ?? form.errorOf('dueDate') ?? form.errorOf('note')} />
-      {mistyped && <FieldError error={t('checkQuantity', {name: mistyped.name})} />}
       {unpriced && <FieldError error={t('needsPrice', {name: unpriced.name})} />}
       <ValueRow strong label={tc('total')} value={format.money(totalOf(lines, currency))} />
       <Row align="stretch">
@@ -42,7 +38,7 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
             grow
             variant="outline"
             label={t('saveDraft')}
-            disabled={buttonState.disabled || buttonState.busy}
+            disabled={form.isSubmitting}
             onPress={() => send({draft: true})}
           />
         )}
@@ -50,7 +46,7 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
           large
           grow
           label={t(amending ? 'saveLines' : 'place')}
-          {...buttonState}
+          busy={form.isSubmitting}
           onPress={() => send({draft: false})}
         />
       </Row>
@@ -79,14 +75,7 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
           title: t('noLines'),
           hint: t(form.values.partyId ? 'noLinesHint' : `chooseFirst.${start.type}`),
         }}
-        renderItem={line => (
-          <FormLineRow
-            line={line}
-            onChange={save}
-            onValidChange={valid => setMistypedId(id => (valid ? (id === line.id ? null : id) : line.id))}
-            onEditPrice={() => setPricing(line)}
-          />
-        )}
+        renderItem={line => <FormLineRow line={line} onChange={save} onEditPrice={() => setPricing(line)} />}
       />
       {pricing && <PriceSheet line={pricing} onSave={save} onClose={() => setPricing(null)} />}
     </ScreenBody>

@@ -40,6 +40,7 @@ export function PriceSheet({line, onSave, onClose}: PriceSheetProps) {
       onClose={onClose}
       footer={<Button large label={tc('save')} onPress={form.submit} />}>
       <NumberField
+        kind="price"
         autoFocus
         selectTextOnFocus
         label={t('unitPrice')}

@@ -1,10 +1,10 @@
-import {customerPriceInput, PRICE_DECIMALS, type PartyProduct} from '@wdm/domain';
+import {customerPriceInput, type PartyProduct} from '@wdm/domain';
 import {Sheet} from '../../../components/common';
 import {NumberField} from '../../../components/form';
 import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
-import {useFormat, useSettings} from '../../../store/settings';
+import {useFormat} from '../../../store/settings';
 import {SaveButton} from '../../records/SaveButton';
 import {QUIET, useRecordForm} from '../../records/useRecordForm';
 
@@ -17,7 +17,6 @@ interface OwnPriceSheetProps {
 export function OwnPriceSheet({partyId, product, onClose}: OwnPriceSheetProps) {
   const t = useStrings('parties');
   const format = useFormat();
-  const {currency} = useSettings();
   const params = {id: partyId, productId: product.id};
   const set = useApiMutation('setCustomerPrice', QUIET);
   const remove = useApiMutation('removeCustomerPrice', {onSuccess: onClose});
@@ -33,8 +32,7 @@ export function OwnPriceSheet({partyId, product, onClose}: OwnPriceSheetProps) {
         autoFocus
         label={t('pricePer', {unit: product.unit})}
         hint={t('salePrice', {price: format.money(product.salePrice)})}
-        suffix={currency}
-        decimals={PRICE_DECIMALS}
+        kind="price"
         onSubmitEditing={form.submit}
         {...form.field('price')}
       />

@@ -1,4 +1,4 @@
-import {currencyDecimals, partyInput, type Party, type PartyKind} from '@wdm/domain';
+import {partyInput, type Party, type PartyKind} from '@wdm/domain';
 import {Screen} from '../../../components/common';
 import {NumberField, TextField, useLeaveGuard} from '../../../components/form';
 import {Card, Icon, ListRow} from '../../../components/ui';
@@ -26,7 +26,7 @@ export function PartyFormScreen() {
 
 function PartyForm({party, kind}: {party?: Party; kind: PartyKind}) {
   const t = useStrings('parties');
-  const {currency, paymentTermsDays} = useSettings();
+  const {paymentTermsDays} = useSettings();
   const navigation = useAppNavigation();
   const create = useApiMutation('createParty', QUIET);
   const update = useApiMutation('updateParty', QUIET);
@@ -83,14 +83,13 @@ function PartyForm({party, kind}: {party?: Party; kind: PartyKind}) {
             label={t('terms')}
             hint={t('termsHint', {days: paymentTermsDays})}
             suffix={t('days')}
-            decimals={0}
+            kind="whole"
             {...form.field('paymentTermsDays')}
           />
           <NumberField
             label={t('creditLimit')}
             hint={t('creditLimitHint')}
-            suffix={currency}
-            decimals={currencyDecimals(currency)}
+            kind="amount"
             {...form.field('creditLimit')}
           />
         </>

@@ -1,4 +1,4 @@
-import {PRICE_DECIMALS, priceListItemInput, type PriceListItem} from '@wdm/domain';
+import {priceListItemInput, type PriceListItem} from '@wdm/domain';
 import {confirm, Screen, toast} from '../../../components/common';
 import {DateField, NumberField, PickerSheet, useLeaveGuard} from '../../../components/form';
 import {Button} from '../../../components/ui';
@@ -79,7 +79,7 @@ function PriceForm({item}: {item?: PriceListItem}) {
       <NumberField
         label={t('unitPrice')}
         suffix={unit ? `${currency} ${t('per', {unit})}` : currency}
-        decimals={PRICE_DECIMALS}
+        kind="price"
         {...form.field('unitPrice')}
       />
       <DateField label={t('effectiveFrom')} hint={t('effectiveHint')} {...form.field('effectiveFrom')} />

@@ -1,4 +1,3 @@
-import {QTY_DECIMALS} from '@wdm/domain';
 import {useState} from 'react';
 import {NumberField} from '../../../components/form';
 import {Button, Column, IconButton, Text} from '../../../components/ui';
@@ -36,7 +35,6 @@ export function MaterialFields({title, hint, outputId, lines, onChange, errorOf,
             key={line.productId}
             label={line.name}
             suffix={line.unit}
-            decimals={QTY_DECIMALS}
             selectTextOnFocus
             autoFocus={line.qty === ''}
             value={line.qty}

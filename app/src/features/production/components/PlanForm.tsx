@@ -1,4 +1,4 @@
-import {productionPlanSchema, QTY_DECIMALS} from '@wdm/domain';
+import {productionPlanSchema} from '@wdm/domain';
 import {useState} from 'react';
 import {Screen, toast} from '../../../components/common';
 import {DateField, NumberField, SelectField, TextField, useForm, useLeaveGuard} from '../../../components/form';
@@ -72,7 +72,6 @@ export function PlanForm({title, initialValues, runId}: PlanFormProps) {
         {...form.field('plannedQty')}
         label={t('plannedQty')}
         suffix={product?.unit}
-        decimals={QTY_DECIMALS}
         selectTextOnFocus
         onChange={plannedQty =>
           form.setValues(values => ({...values, plannedQty, materials: scaledTo(plannedQty, values.materials)}))

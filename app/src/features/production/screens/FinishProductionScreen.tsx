@@ -1,4 +1,4 @@
-import {abs, parseQty, productionResultSchema, QTY_DECIMALS, type ProductionOrder} from '@wdm/domain';
+import {abs, parseQty, productionResultSchema, type ProductionOrder} from '@wdm/domain';
 import {confirm, Loaded, Screen, toast} from '../../../components/common';
 import {NumberField, useForm, useLeaveGuard} from '../../../components/form';
 import {Button, Text} from '../../../components/ui';
@@ -58,7 +58,6 @@ function FinishForm({order}: {order: ProductionOrder}) {
         label={t('made')}
         hint={t('planned', {qty: planned})}
         suffix={order.unit}
-        decimals={QTY_DECIMALS}
       />
       <MaterialFields
         title={t('materialsUsed')}

@@ -1,10 +1,9 @@
-import {PRICE_DECIMALS, productInput, type ProductDetail} from '@wdm/domain';
+import {productInput, type ProductDetail} from '@wdm/domain';
 import {Screen} from '../../../components/common';
 import {CheckField, NumberField, TextField, useLeaveGuard} from '../../../components/form';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useApiMutation, useApiQuery} from '../../../services/queries';
-import {useSettings} from '../../../store/settings';
 import {ArchiveButton} from '../../records/ArchiveButton';
 import {EditScreen} from '../../records/EditScreen';
 import {SaveButton} from '../../records/SaveButton';
@@ -26,7 +25,6 @@ export function ProductFormScreen() {
 
 function ProductForm({product, barcode}: {product?: ProductDetail; barcode: string}) {
   const t = useStrings('products');
-  const {currency} = useSettings();
   const navigation = useAppNavigation();
   const create = useApiMutation('createProduct', QUIET);
   const update = useApiMutation('updateProduct', QUIET);
@@ -71,7 +69,7 @@ function ProductForm({product, barcode}: {product?: ProductDetail; barcode: stri
         onPick={({id, path}) => form.setValues(values => ({...values, categoryId: id, categoryName: path}))}
       />
       <TextField label={t('unit')} placeholder={t('unitExample')} autoCapitalize="none" {...form.field('unit')} />
-      <NumberField label={t('salePrice')} suffix={currency} decimals={PRICE_DECIMALS} {...form.field('salePrice')} />
+      <NumberField label={t('salePrice')} kind="price" {...form.field('salePrice')} />
       <NumberField
         label={t('lowStockLevel')}
         hint={t('lowStockHint')}

@@ -19,10 +19,9 @@ interface ReturnRowProps {
   value: ReturnedLine;
   reasonError: string | undefined;
   onChange: (value: ReturnedLine) => void;
-  onValidChange: (valid: boolean) => void;
 }
 
-export function ReturnRow({line, value, reasonError, onChange, onValidChange}: ReturnRowProps) {
+export function ReturnRow({line, value, reasonError, onChange}: ReturnRowProps) {
   const t = useStrings('returns');
   const limit = useFormat().qty(line.qtyReturnable ?? '0', line.unit);
   const {name} = line;
@@ -35,8 +34,7 @@ export function ReturnRow({line, value, reasonError, onChange, onValidChange}: R
       inputLabel={t('returnQty', {name})}
       value={value.qty}
       invalid={tooMany}
-      onChange={qty => onChange({...value, qty})}
-      onValidChange={onValidChange}>
+      onChange={qty => onChange({...value, qty})}>
       {tooMany && <FieldError error={t('tooMany', {qty: limit})} />}
       {parseQty(value.qty) > 0n && (
         <>

@@ -9,7 +9,6 @@ import type {EntryOf} from '../../../services/queue/entries';
 import {useMyEntries} from '../../../store/queue';
 import {useUser} from '../../../store/session';
 import {OrderScreen, subtitleOf} from '../../deliveries/components/OrderScreen';
-import {useUnreadableLines} from '../../deliveries/components/QuantityRow';
 import {useDelivery} from '../../deliveries/useDeliveries';
 import {returnableOf, ReturnRow, type ReturnedLine} from '../components/ReturnRow';
 import {SignatureSheet} from '../components/SignatureSheet';
@@ -26,7 +25,6 @@ function ReturnForm({order, refused}: {order: Order; refused: EntryOf<'return'> 
   const navigation = useAppNavigation();
   const {role} = useUser();
   const save = useSaveReturn(order, refused);
-  const unreadable = useUnreadableLines();
   const [signing, setSigning] = useState(false);
   const [initialValues] = useState(() => ({
     byLine: Object.fromEntries<ReturnedLine>(refused?.body.lines.map(line => [line.lineId, line]) ?? []),
@@ -54,7 +52,7 @@ function ReturnForm({order, refused}: {order: Order; refused: EntryOf<'return'> 
   const lines = canDo('return', order, role)
     ? order.lines.filter(line => returnableOf(line) > 0n || byLine[line.id])
     : [];
-  const wrongQty = lines.find(line => unreadable.has(line.id) || parseQty(valueOf(line).qty) > returnableOf(line));
+  const wrongQty = lines.find(line => parseQty(valueOf(line).qty) > returnableOf(line));
   const wrong = wrongQty ?? lines.find(reasonErrorOf);
 
   const footer = (
@@ -80,7 +78,6 @@ function ReturnForm({order, refused}: {order: Order; refused: EntryOf<'return'> 
             value={valueOf(line)}
             reasonError={reasonErrorOf(line)}
             onChange={value => form.setFieldValue('byLine', {...byLine, [line.id]: value})}
-            onValidChange={unreadable.report(line.id)}
           />
         )}
         empty={{icon: 'assignment-return', title: t('nothingLeft')}}

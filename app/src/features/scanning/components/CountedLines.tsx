@@ -1,5 +1,5 @@
 import {formatQty, parseQty, type OrderLine} from '@wdm/domain';
-import {memo, useEffect, useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {PagedList} from '../../../components/common';
 import {Stepper} from '../../../components/form';
@@ -99,8 +99,6 @@ function ListedLine({line, tally}: {line: OrderLine; tally: Tally}) {
 function CountField({line, tally, highlighted}: {line: OrderLine; tally: Tally; highlighted?: boolean}) {
   const t = useStrings('scanning');
   const counted = useTallyValue(tally, () => tally.countOf(line.id));
-  // Text that is no number goes away with its field, and so must the hold that it put on Confirm.
-  useEffect(() => () => tally.markUnreadable(line.id, false), [tally, line.id]);
   return (
     <CheckLine line={line} counted={counted} highlighted={highlighted}>
       <Stepper
@@ -111,7 +109,6 @@ function CountField({line, tally, highlighted}: {line: OrderLine; tally: Tally; 
         tone={counted === parseQty(line.qtyOrdered) ? 'success' : 'action'}
         value={formatQty(counted ?? 0n)}
         onChange={qty => tally.set([[line.id, parseQty(qty)]])}
-        onValidChange={valid => tally.markUnreadable(line.id, !valid)}
       />
     </CheckLine>
   );

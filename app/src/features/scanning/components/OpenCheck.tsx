@@ -109,7 +109,6 @@ function CheckActions({tally, lineCount, busy, onSetAll, onConfirm}: CheckAction
   const t = useStrings('scanning');
   const differences = lineCount - useTallyValue(tally, () => tally.matching);
   const isStarted = useTallyValue(tally, () => tally.isStarted);
-  const hasUnreadable = useTallyValue(tally, () => tally.hasUnreadable);
   return (
     <Row align="stretch">
       {!isStarted && <Button large grow variant="outline" label={t('check.setAll')} onPress={onSetAll} />}
@@ -119,7 +118,6 @@ function CheckActions({tally, lineCount, busy, onSetAll, onConfirm}: CheckAction
         icon="inventory"
         label={isStarted && differences > 0 ? t('check.confirmWith', {count: differences}) : t('check.confirm')}
         busy={busy}
-        disabled={hasUnreadable}
         onPress={() => onConfirm(differences)}
       />
     </Row>

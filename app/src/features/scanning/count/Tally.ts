@@ -30,7 +30,6 @@ export class Tally {
   private readonly expected = new Map<string, bigint>();
   private readonly lineIdsByProduct = new Map<string, string[]>();
   private readonly counts = new Map<string, bigint>();
-  private readonly unreadable = new Set<string>();
   private readonly listeners = new Set<() => void>();
 
   constructor(
@@ -55,17 +54,6 @@ export class Tally {
   }
 
   /** Whether some line's field holds text that is not a quantity. */
-  get hasUnreadable(): boolean {
-    return this.unreadable.size > 0;
-  }
-
-  markUnreadable(lineId: string, isUnreadable: boolean): void {
-    if (isUnreadable === this.unreadable.has(lineId)) return;
-    if (isUnreadable) this.unreadable.add(lineId);
-    else this.unreadable.delete(lineId);
-    this.announce();
-  }
-
   countOf(lineId: string): bigint | null {
     return this.counts.get(lineId) ?? null;
   }

@@ -97,7 +97,7 @@ export function SettingsScreen() {
         label={t('terms')}
         hint={t('termsHint')}
         suffix={t('days')}
-        decimals={0}
+        kind="whole"
         {...form.field('paymentTermsDays')}
       />
       <TextField

@@ -5,7 +5,7 @@ import {setCartQty} from '../../../store/cart';
 import {useFormat} from '../../../store/settings';
 import type {PricedLine} from '../usePricedCart';
 
-export function CartRow({line, onValidChange}: {line: PricedLine; onValidChange: (valid: boolean) => void}) {
+export function CartRow({line}: {line: PricedLine}) {
   const t = useStrings('shop');
   const {money} = useFormat();
   const {name, unit} = line;
@@ -29,7 +29,7 @@ export function CartRow({line, onValidChange}: {line: PricedLine; onValidChange:
       {line.available ? (
         <Row wrap justify="space-between">
           <Text weight="bold">{money(line.amount)}</Text>
-          <Stepper name={name} value={line.qty} onChange={qty => setCartQty(line, qty)} onValidChange={onValidChange} />
+          <Stepper name={name} value={line.qty} onChange={qty => setCartQty(line, qty)} />
         </Row>
       ) : (
         <Remark icon="block" tone="danger" text={t('unavailable')} />

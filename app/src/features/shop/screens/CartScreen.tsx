@@ -1,6 +1,5 @@
 import {defaultDueDate, MAX_NOTE_LENGTH} from '@wdm/domain';
-import {useState} from 'react';
-import {confirm, PagedList, Screen, toast} from '../../../components/common';
+import {confirm, PagedList, Screen} from '../../../components/common';
 import {TextField} from '../../../components/form';
 import {Banner, Button, Column, Remark, Row, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
@@ -21,14 +20,7 @@ export function CartScreen() {
   const cart = useCart();
   const {lines, total, refetch} = usePricedCart(cart.lines);
   const {send, busy} = useCheckout(cart, lines);
-  const [mistyped, setMistyped] = useState<Record<string, boolean>>({});
   const blocked = lines.some(line => !line.available);
-
-  function checkOut(asDraft: boolean) {
-    const unclear = lines.find(line => mistyped[line.id]);
-    if (unclear) toast.error(t('checkQuantity', {name: unclear.name}));
-    else send(asDraft);
-  }
 
   async function askToClear() {
     if (await confirm({title: t('clearQuestion'), confirmLabel: t('clear'), danger: true})) changeCart(EMPTY_CART);
@@ -44,13 +36,7 @@ export function CartScreen() {
         onChange={note => changeCart({note})}
       />
       <Row align="stretch">
-        <Button
-          grow
-          variant="outline"
-          label={t('saveDraft')}
-          disabled={blocked || busy}
-          onPress={() => checkOut(true)}
-        />
+        <Button grow variant="outline" label={t('saveDraft')} disabled={blocked || busy} onPress={() => send(true)} />
         <Button grow variant="dangerOutline" label={t('clear')} onPress={askToClear} />
       </Row>
     </Column>
@@ -59,7 +45,7 @@ export function CartScreen() {
     <>
       <Remark icon="local-shipping" tone="muted" text={t('delivery', {day: format.relativeDay(dueDate)})} />
       <ValueRow strong label={tc('total')} value={format.money(total)} />
-      <Button large icon="send" label={t('place')} disabled={blocked} busy={busy} onPress={() => checkOut(false)} />
+      <Button large icon="send" label={t('place')} disabled={blocked} busy={busy} onPress={() => send(false)} />
     </>
   );
 
@@ -70,9 +56,7 @@ export function CartScreen() {
       {!blocked && lines.some(line => line.priceChanged) && <Banner flush kind="warning" text={t('pricesChanged')} />}
       <PagedList
         source={{items: lines, refetch}}
-        renderItem={line => (
-          <CartRow line={line} onValidChange={valid => setMistyped(current => ({...current, [line.id]: !valid}))} />
-        )}
+        renderItem={line => <CartRow line={line} />}
         footer={lines.length > 0 ? afterLines : null}
         empty={{
           icon: 'shopping-cart',

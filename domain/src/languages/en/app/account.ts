@@ -6,6 +6,16 @@ export const account = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   signIn: 'Sign in',
+  refused: {
+    wrong_credentials: 'wrong credentials',
+    account_disabled: 'account disabled',
+    offline: 'offline, try again',
+  },
+  nextStep: {
+    wrong_credentials: 'Check your username and password. Your administrator can give you a new password.',
+    account_disabled: 'Ask your administrator to enable it again.',
+    offline: 'Check this device’s Wi-Fi or mobile data. If other sites open, tell your administrator.',
+  },
   forgot: 'Forgot password?',
   forgotAnswer: 'To reset your password, contact your administrator.',
   expired: 'Your sign-in has ended. Sign in again to continue.',

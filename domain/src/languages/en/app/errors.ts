@@ -1,6 +1,9 @@
 /** By error code. The API answers with these texts; the app words the code for its reader. */
 export const errors = {
-  offline: 'offline, try again',
+  offline: 'There is no connection to the server. Check the signal and try again',
+  not_saved: 'That never reached the server, so nothing was saved. Send it again',
+  saved_before: 'That was saved. Do not send it again',
+  still_in_doubt: 'It is not known yet whether the last one was saved. Wait for the connection to come back',
   unexpected: 'Something went wrong. Try again',
 
   invalid_input: 'Invalid input: {{detail}}',
@@ -10,6 +13,7 @@ export const errors = {
   forbidden: 'Your role may not do this',
   not_found: 'Not found',
   idempotency_mismatch: 'This idempotency key was already used with other content',
+  edit_conflict: 'Somebody else has changed this since you opened it',
   too_large: 'Too large: the limit is {{limit}}',
   too_fast: 'Too many requests. Wait a moment and try again',
   internal: 'The server could not finish this. Try again',

@@ -6,6 +6,7 @@ export {documents} from './documents';
 export {errors} from './errors';
 export {fieldErrors} from './fieldErrors';
 export {figures} from './figures';
+export {forms} from './forms';
 export {menu} from './menu';
 export {notifications} from './notifications';
 export {orderDetail} from './orderDetail';

@@ -39,7 +39,6 @@ export const orderForm = {
   useListPrice: 'Use the usual price, {{price}}',
   removeLine: 'Remove from the order',
   needsPrice: 'Enter a price for {{name}}, or remove it',
-  checkQuantity: 'Check the quantity of {{name}}',
   dueDate: 'Due date',
   dueDateHint: 'Left empty, it is the next delivery day.',
   noteHint: {sales: 'The driver and the customer see this.', purchase: 'The supplier sees this.'},

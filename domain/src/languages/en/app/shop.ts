@@ -17,7 +17,6 @@ export const shop = {
   pricesChanged: 'Some prices have changed. The total uses the new ones.',
   unavailable: 'No longer available',
   removeUnavailable: 'Remove what is no longer available to place this order.',
-  checkQuantity: 'Check the quantity of {{name}}',
   note: 'Note for the warehouse',
   delivery: 'Delivery: {{day}}',
   place: 'Place order',

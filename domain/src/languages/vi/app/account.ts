@@ -8,6 +8,16 @@ export const account: AppWords['account'] = {
   showPassword: 'Hiện mật khẩu',
   hidePassword: 'Ẩn mật khẩu',
   signIn: 'Đăng nhập',
+  refused: {
+    wrong_credentials: 'sai thông tin đăng nhập',
+    account_disabled: 'tài khoản đã bị vô hiệu hóa',
+    offline: 'mất kết nối, hãy thử lại',
+  },
+  nextStep: {
+    wrong_credentials: 'Hãy kiểm tra tên đăng nhập và mật khẩu. Quản trị viên có thể cấp mật khẩu mới cho bạn.',
+    account_disabled: 'Hãy nhờ quản trị viên mở lại tài khoản.',
+    offline: 'Hãy kiểm tra Wi-Fi hoặc dữ liệu di động. Nếu vẫn mở được trang khác, hãy báo quản trị viên.',
+  },
   forgot: 'Quên mật khẩu?',
   forgotAnswer: 'Để đặt lại mật khẩu, hãy liên hệ quản trị viên.',
   expired: 'Phiên đăng nhập đã kết thúc. Hãy đăng nhập lại để tiếp tục.',

@@ -1,7 +1,10 @@
 import type {AppWords} from '../../types';
 
 export const errors: AppWords['errors'] = {
-  offline: 'mất kết nối, hãy thử lại',
+  offline: 'Không kết nối được với máy chủ. Hãy kiểm tra mạng rồi thử lại',
+  not_saved: 'Nội dung không đến được máy chủ nên chưa được lưu. Hãy gửi lại',
+  saved_before: 'Nội dung này đã được lưu, không cần gửi lại',
+  still_in_doubt: 'Chưa rõ lần gửi trước đã được lưu hay chưa. Hãy chờ có kết nối trở lại',
   unexpected: 'Đã xảy ra lỗi. Hãy thử lại',
 
   invalid_input: 'Dữ liệu không hợp lệ: {{detail}}',
@@ -11,6 +14,7 @@ export const errors: AppWords['errors'] = {
   forbidden: 'Vai trò của bạn không được làm việc này',
   not_found: 'Không tìm thấy',
   idempotency_mismatch: 'Yêu cầu này đã được gửi với nội dung khác',
+  edit_conflict: 'Có người đã thay đổi nội dung này sau khi bạn mở',
   too_large: 'Quá lớn: giới hạn là {{limit}}',
   too_fast: 'Quá nhiều yêu cầu. Hãy chờ một lát rồi thử lại',
   internal: 'Máy chủ không xử lý được. Hãy thử lại',

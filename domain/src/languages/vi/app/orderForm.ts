@@ -37,7 +37,6 @@ export const orderForm: AppWords['orderForm'] = {
   useListPrice: 'Dùng giá thông thường, {{price}}',
   removeLine: 'Bỏ khỏi đơn',
   needsPrice: 'Nhập giá cho {{name}} hoặc bỏ khỏi đơn',
-  checkQuantity: 'Kiểm tra số lượng {{name}}',
   dueDate: 'Ngày giao',
   dueDateHint: 'Để trống là ngày giao hàng kế tiếp.',
   noteHint: {sales: 'Tài xế và khách hàng sẽ thấy ghi chú này.', purchase: 'Nhà cung cấp sẽ thấy ghi chú này.'},

@@ -18,7 +18,6 @@ export const shop: AppWords['shop'] = {
   pricesChanged: 'Một số giá đã thay đổi. Tổng tiền tính theo giá mới.',
   unavailable: 'Đã ngừng bán',
   removeUnavailable: 'Hãy bỏ sản phẩm đã ngừng bán để đặt đơn này.',
-  checkQuantity: 'Hãy kiểm tra số lượng {{name}}',
   note: 'Ghi chú cho kho',
   delivery: 'Giao hàng: {{day}}',
   place: 'Đặt hàng',

@@ -1,0 +1,44 @@
+import {createContext, use, useEffect, useRef, useState, type RefObject} from 'react';
+import {ScrollView, type ScrollViewProps, type View} from 'react-native';
+import {create} from 'zustand';
+
+// An error stands under its field, and the field's label above that.
+const ROOM_ABOVE = 160;
+
+const ShownErrors = createContext<Set<View> | null>(null);
+const useFailedSaves = create(() => ({count: 0}));
+
+/** Call it once the errors are drawn. */
+export const revealFirstError = () => useFailedSaves.setState(({count}) => ({count: count + 1}));
+
+/** The ref of an error's view, which a failed save scrolls to. */
+export function useErrorRef() {
+  const errors = use(ShownErrors);
+  return (view: View) => {
+    errors?.add(view);
+    return () => void errors?.delete(view);
+  };
+}
+
+/** The scrolling part of a screen or a sheet. */
+export function FormScroll({children, ...scroll}: ScrollViewProps) {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null) as RefObject<View>;
+  const [errors] = useState(() => new Set<View>());
+
+  useEffect(() => {
+    const topOf = (error: View) =>
+      new Promise<number>(resolve => error.measureLayout(content.current, (_left, top) => resolve(top)));
+    return useFailedSaves.subscribe(async () => {
+      if (errors.size === 0) return;
+      const first = Math.min(...(await Promise.all([...errors].map(topOf))));
+      scroller.current?.scrollTo({y: Math.max(0, first - ROOM_ABOVE)});
+    });
+  }, [errors]);
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" {...scroll} ref={scroller} innerViewRef={content}>
+      <ShownErrors value={errors}>{children}</ShownErrors>
+    </ScrollView>
+  );
+}

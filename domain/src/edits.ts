@@ -1,0 +1,42 @@
+import {z} from 'zod';
+import {DomainError} from './errors';
+
+const scalar = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+const seenValue = z.union([scalar, z.array(z.union([scalar, z.record(z.string(), scalar)]))]);
+
+export type SeenFields = Record<string, z.output<typeof seenValue>>;
+
+/** Makes a route's body an edit, which says what its sender saw. The server reads it with `changesOf`. */
+export const editOf = <Shape extends z.ZodRawShape>(body: z.ZodObject<Shape>) =>
+  body.extend({
+    was: z
+      .record(z.string(), seenValue)
+      .optional()
+      .describe(
+        'The fields as the sender read them. A field sent as it was read is left alone, and one that somebody else has changed too is answered with 409',
+      ),
+  });
+
+type Fields = Record<string, unknown>;
+
+/** A form shows a missing value as an empty one. */
+const same = (a: unknown, b: unknown) => JSON.stringify(a ?? '') === JSON.stringify(b ?? '');
+
+/** Refuses if any of the fields in `seen` is no longer as it was seen, and says what they are now. */
+export function assertUnchanged(record: object, seen: Fields): void {
+  const changed = Object.entries(record).filter(([name, value]) => name in seen && !same(value, seen[name]));
+  if (changed.length === 0) return;
+  throw new DomainError('edit_conflict', {
+    fields: changed.map(([name]) => name).join(', '),
+    current: JSON.stringify(Object.fromEntries(changed)),
+  });
+}
+
+/** The fields that the sender really changed. `record` is in the API's own form, read under the record's lock. */
+export function changesOf<Edit extends {was?: Fields}>(record: object, edit: Edit): Partial<Omit<Edit, 'was'>> {
+  const {was = {}, ...sent} = edit;
+  const changes = Object.entries(sent).filter(([name, value]) => !(name in was && same(value, was[name])));
+  const contested = changes.filter(([name, value]) => name in was && !same(value, (record as Fields)[name]));
+  assertUnchanged(record, Object.fromEntries(contested.map(([name]) => [name, was[name]])));
+  return Object.fromEntries(changes) as Partial<Omit<Edit, 'was'>>;
+}
