@@ -7,6 +7,7 @@ export * from './Icon';
 export * from './Layout';
 export * from './ListRow';
 export * from './Pill';
+export * from './ProgressBar';
 export * from './SectionHeading';
 export * from './Segments';
 export * from './SlideIn';
