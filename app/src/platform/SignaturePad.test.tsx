@@ -18,3 +18,10 @@ test('a pad whose page the system ended comes back with what was drawn', () => {
   warn.mockRestore();
   expect(screen.UNSAFE_getByType('WebView').props.source.html).toContain(pngUri('both'));
 });
+
+test('dots and a slip of the finger are no signature', () => {
+  const onChange = jest.fn();
+  render(<SignaturePad onStrokeStart={jest.fn()} onChange={onChange} />);
+  for (const length of [0, 0, 12, 90]) act(() => padPage.stroke(pngUri(`with ${length}`), length));
+  expect(onChange.mock.calls).toEqual([['with 90']]);
+});

@@ -2,11 +2,12 @@ import {useRef, useState} from 'react';
 import {PixelRatio} from 'react-native';
 import SignatureCanvas, {type SignatureViewRef} from 'react-native-signature-canvas';
 import {signatureColors} from '../theme/colors';
+import {isSignature} from '../utils/ink';
 import {pngBase64} from '../utils/png';
 
 export interface SignaturePadProps {
   onStrokeStart: () => void;
-  /** The whole drawing after each stroke, as a PNG in base64. To clear the pad, change its `key`. */
+  /** The whole drawing after each stroke, as a PNG in base64, once it is more than dots. To clear the pad, change its `key`. */
   onChange: (image: string) => void;
 }
 
@@ -33,7 +34,8 @@ export function SignaturePad({onStrokeStart, onChange}: SignaturePadProps) {
       backgroundColor={signatureColors.paper}
       minWidth={1}
       onBegin={onStrokeStart}
-      onEnd={() => canvas.current?.readSignature()}
+      onEnd={() => canvas.current?.getData()}
+      onGetData={strokes => (drawn || isSignature(JSON.parse(strokes))) && canvas.current?.readSignature()}
       onOK={uri => {
         setDrawn(uri);
         onChange(pngBase64(uri));
