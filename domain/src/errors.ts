@@ -24,6 +24,8 @@ export const errorStatuses = {
   too_many_attempts: 429,
   wrong_password: 400,
   currency_fixed: 409,
+  unknown_currency: 400,
+  prices_not_converted: 409,
 
   // Catalogue and stock
   no_such_product: 400,
@@ -33,6 +35,10 @@ export const errorStatuses = {
   category_loop: 400,
   category_in_use: 409,
   sku_taken: 409,
+  unit_in_use: 409,
+  whole_units_only: 400,
+  import_under_way: 409,
+  import_outdated: 409,
   barcode_taken: 409,
   party_code_taken: 409,
   not_a_customer: 400,

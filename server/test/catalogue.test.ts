@@ -1,3 +1,4 @@
+import {inShelfOrder} from '@wdm/domain';
 import {afterAll, expect, test} from 'vitest';
 import {startTestServer} from './harness';
 import {catalogueOf} from './harness/catalogue';
@@ -105,4 +106,62 @@ test('a company keeps what a change leaves out, and its code is its own', async 
   expect(await change({creditLimit: null})).toMatchObject({creditLimit: null, phone: '555 0101'});
   await expect(change({creditLimit: '1.005'})).rejects.toMatchObject({code: 'amount_decimals'});
   await expect(manager.createParty({body: {...body, code: 'CAFE'}})).rejects.toMatchObject({code: 'party_code_taken'});
+});
+
+test('a product keeps its shelf, tolerance, tax and cost, and a customer sees none of them', async () => {
+  const plain = {shelf: '', wholeUnits: false, tolerance: '0', taxRate: null, unitCost: null};
+  const details = {shelf: 'A-2', wholeUnits: true, tolerance: '2.5', taxRate: '8.875', unitCost: '4.125'};
+  expect(await addProduct()).toMatchObject(plain);
+  const {id} = await addProduct(details);
+  const change = (body: object) => manager.updateProduct({params: {id}, body});
+  expect(await change({name: 'Brisket'})).toMatchObject(details);
+  const [item] = (await customer.listCatalogue({query: {ids: id}})).items;
+  expect(Object.keys(item).filter(key => ['shelf', 'tolerance', 'unitCost'].includes(key))).toEqual([]);
+  await expect(change({tolerance: '50.5', taxRate: '101', unitCost: '0'})).rejects.toMatchObject({
+    fields: {tolerance: 'tolerance_too_large', taxRate: 'tax_too_large', unitCost: 'not_positive'},
+  });
+  expect(await change(plain)).toMatchObject(plain);
+});
+
+test('the phone and the database put shelves in the order in which people count', async () => {
+  const walk = ['2', '10', 'A', 'a2', 'A-2-1', 'A 09', 'A-10', 'AB-1', 'Đông lạnh', 'E-1', ''];
+  const {id: categoryId} = await manager.createCategory({body: {name: 'Shelved'}});
+  const products = [];
+  for (const shelf of walk.toReversed()) products.push(await addProduct({shelf, categoryId}));
+  const stored = server.db.selectFrom('products').select('shelf').where('categoryId', '=', categoryId);
+  expect((await stored.orderBy('shelfKey').execute()).map(row => row.shelf)).toEqual(walk);
+  expect(inShelfOrder(products).map(row => row.shelf)).toEqual(walk);
+});
+
+test.each([
+  ['stock', (productId: string) => manager.adjustStock({body: {productId, qty: '108', reason: 'Opening'}})],
+  ['a draft', (productId: string) => customer.createOrder({body: {draft: true, lines: [{productId, qty: '12'}]}})],
+  [
+    "a customer's price",
+    (productId: string) =>
+      manager.setCustomerPrice({params: {id: customer.user.partyId, productId}, body: {price: '2'}}),
+  ],
+  [
+    "a supplier's price",
+    (productId: string) =>
+      server.supplier.createPriceListItem({body: {productId, unitPrice: '1', effectiveFrom: '2027-01-01'}}),
+  ],
+])('%s fixes the unit, whose spelling can still be put right', async (_, use) => {
+  const {id} = await addProduct({unit: 'kg'});
+  const change = (body: object) => manager.updateProduct({params: {id}, body});
+  await change({unit: 'botle'});
+  await use(id);
+  await expect(change({unit: 'case'})).rejects.toMatchObject({status: 409, code: 'unit_in_use'});
+  await change({unit: 'Botle'});
+  expect(await change({unit: 'bottle', sameUnit: true})).toMatchObject({unit: 'bottle'});
+});
+
+test('a company is found with any apostrophe or none, and by its phone number as it is shown', async () => {
+  const add = (code: string, name: string, phone = '') =>
+    manager.createParty({body: {code, kind: 'customer', name, address: '', phone}});
+  await add('L1', "Lan's Kitchen", '+84 (28) 3822-1234');
+  await add('L2', 'Lan’s Noodles');
+  const find = async (q: string) => names(await manager.listParties({query: {q}}));
+  for (const q of ["lan's", 'lan’s', 'lans']) expect(await find(q)).toEqual(["Lan's Kitchen", 'Lan’s Noodles']);
+  for (const q of ['+84 (28) 3822-1234', '3822 1234', '38221234']) expect(await find(q)).toEqual(["Lan's Kitchen"]);
 });

@@ -11,7 +11,9 @@ import {
   priceField,
   qtyField,
   searchField,
+  taxRateField,
   textField,
+  toleranceField,
 } from './fields';
 import {route} from './route';
 
@@ -27,7 +29,13 @@ const categorySchema = z.object({
 });
 export type Category = z.infer<typeof categorySchema>;
 
-const productNameSchema = z.object({id: z.string(), sku: z.string(), name: z.string(), unit: z.string()});
+export const productNameSchema = z.object({
+  id: z.string(),
+  sku: z.string(),
+  name: z.string(),
+  unit: z.string(),
+  wholeUnits: z.boolean(),
+});
 
 const productSchema = productNameSchema.extend({
   categoryId: z.string(),
@@ -36,6 +44,10 @@ const productSchema = productNameSchema.extend({
   stockOnHand: z.string(),
   lowStockLevel: z.string(),
   listed: z.boolean(),
+  shelf: z.string(),
+  tolerance: z.string(),
+  taxRate: z.string().nullable(),
+  unitCost: z.string().nullable().describe('What one unit costs the business now, if that is known'),
   archivedAt: z.string().nullable(),
 });
 export type Product = z.infer<typeof productSchema>;
@@ -65,7 +77,20 @@ export const productInput = z.object({
   barcode: textField(MAX_BARCODE_LENGTH).nullish(),
   lowStockLevel: qtyField.optional(),
   listed: z.boolean().optional().describe('False keeps it from customers, as with a raw material'),
+  shelf: textField(40).optional().describe('Where it is kept. Sorted as people count: A-2 before A-10'),
+  wholeUnits: z.boolean().optional().describe('True refuses fractions in new orders, counts and plans'),
+  tolerance: toleranceField.optional().describe('The percent by which its weight may differ from the order'),
+  taxRate: taxRateField.nullish().describe("In percent. Null follows the business's rate"),
+  unitCost: priceField.nullish().describe('The opening cost of one unit'),
 });
+
+export const productChanges = productInput
+  .omit({barcode: true})
+  .extend({
+    archived: z.boolean(),
+    sameUnit: z.boolean().describe('Says that a new `unit` is only another spelling, which a product in use needs'),
+  })
+  .partial();
 
 export const barcodeInput = z.object({code: nameField(MAX_BARCODE_LENGTH), packQty: positiveQtyField.default('1')});
 
@@ -140,7 +165,7 @@ export const catalogueRoutes = {
     roles: ['manager'],
     summary: 'Change, archive or restore a product',
     params: idParams,
-    body: productInput.omit({barcode: true}).extend({archived: z.boolean()}).partial(),
+    body: productChanges,
     response: productDetailSchema,
   }),
   addBarcode: route({

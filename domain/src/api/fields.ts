@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {AMOUNT_DIGITS, decimalProblem, PRICE_DECIMALS, QTY_DECIMALS, QTY_DIGITS, type DecimalRule} from '../decimal';
 import type {FieldErrorCode} from '../errors';
+import {PERCENT_DECIMALS} from '../percent';
 
 export const MAX_LINES = 2000;
 export const MAX_NOTE_LENGTH = 2000;
@@ -20,6 +21,15 @@ export const priceField = decimal({decimals: PRICE_DECIMALS, digits: AMOUNT_DIGI
 export const amountField = decimal({decimals: PRICE_DECIMALS, digits: AMOUNT_DIGITS, sign: 'notNegative'});
 export const positiveAmountField = priceField;
 
+const percent = (most: number, tooLarge: FieldErrorCode) =>
+  decimal({decimals: PERCENT_DECIMALS, digits: Infinity, sign: 'notNegative'}).refine(
+    value => !(Number(value) > most),
+    tooLarge,
+  );
+
+export const taxRateField = percent(100, 'tax_too_large');
+export const toleranceField = percent(50, 'tolerance_too_large');
+
 /** Trimmed, and possibly empty. PostgreSQL cannot store NUL. */
 export const textField = (maxLength: number, tooLong: FieldErrorCode = 'too_long') =>
   z
@@ -30,6 +40,7 @@ export const textField = (maxLength: number, tooLong: FieldErrorCode = 'too_long
 
 export const nameField = (maxLength = 200) => textField(maxLength).min(1, 'required');
 export const noteField = textField(MAX_NOTE_LENGTH, 'note_too_long');
+export const taxIdField = textField(40);
 export const searchField = textField(200).optional();
 
 export const idField = z

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {productFilter} from './catalogue';
+import {productFilter, productNameSchema} from './catalogue';
 import {
   amountField,
   flagQuery,
@@ -11,6 +11,7 @@ import {
   pageQuery,
   priceField,
   searchField,
+  taxIdField,
   textField,
 } from './fields';
 import {route} from './route';
@@ -27,15 +28,14 @@ const partySchema = z.object({
   phone: z.string(),
   creditLimit: z.string().nullable(),
   paymentTermsDays: z.number().nullable().describe("Null follows the business's terms"),
+  deliveryInstructions: z.string(),
+  taxId: z.string(),
+  taxExempt: z.boolean(),
   archivedAt: z.string().nullable(),
 });
 export type Party = z.infer<typeof partySchema>;
 
-const partyProductSchema = z.object({
-  id: z.string(),
-  sku: z.string(),
-  name: z.string(),
-  unit: z.string(),
+const partyProductSchema = productNameSchema.extend({
   salePrice: z.string(),
   ownPrice: z.string().nullable().describe("The customer's own price, or the supplier's price in effect today"),
   price: z.string().nullable().describe('What an order placed now would use; null if the supplier has no price'),
@@ -51,6 +51,9 @@ export const partyInput = z.object({
   phone: textField(40).optional(),
   creditLimit: amountField.nullish(),
   paymentTermsDays: z.int('terms_days').min(0, 'terms_days').max(365, 'terms_days').nullish(),
+  deliveryInstructions: textField(500).optional().describe('What a driver should know on every visit'),
+  taxId: taxIdField.optional(),
+  taxExempt: z.boolean().optional(),
 });
 
 export const customerPriceInput = z.object({price: priceField});

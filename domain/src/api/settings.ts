@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {ROLES} from '../roles';
-import {textField} from './fields';
+import {taxIdField, taxRateField, textField} from './fields';
 import {route} from './route';
 
 function isTimeZone(timeZone: string): boolean {
@@ -11,7 +11,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const settingsSchema = z.object({
+const settingsInput = z.object({
   name: textField(200),
   address: textField(500),
   currency: z.string('required').regex(/^[A-Z]{3}$/, 'not_a_currency'),
@@ -20,6 +20,14 @@ export const settingsSchema = z.object({
   cutOffTime: z.iso.time({precision: -1, error: 'not_a_time'}).nullable(),
   paymentTermsDays: z.int('not_a_number').min(0, 'negative').max(3650, 'invalid'),
   paymentDetails: textField(500).describe('How to pay, printed on each invoice'),
+  taxId: taxIdField,
+  taxRate: taxRateField.describe('In percent, for products without a rate of their own'),
+});
+
+/** The defaults are for a phone that kept the settings from before these fields. */
+export const settingsSchema = settingsInput.extend({
+  taxId: settingsInput.shape.taxId.default(''),
+  taxRate: settingsInput.shape.taxRate.default('0'),
 });
 export type Settings = z.output<typeof settingsSchema>;
 
@@ -36,7 +44,7 @@ export const settingsRoutes = {
     path: '/settings',
     roles: ['manager'],
     summary: 'Change any of the business settings',
-    body: settingsSchema.partial(),
+    body: settingsInput.partial(),
     response: settingsSchema,
   }),
 };

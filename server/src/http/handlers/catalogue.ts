@@ -21,9 +21,9 @@ import {
   updateCategory,
   updateParty,
   updatePriceListItem,
-  updateProduct,
 } from '../../modules/catalogue';
 import {getProduct} from '../../views/productCard';
+import {changeProduct} from '../../workflows/changeProduct';
 import {type Handlers, ok} from './types';
 
 export const catalogueHandlers: Handlers<typeof catalogueRoutes & typeof partyRoutes & typeof priceListRoutes> = {
@@ -34,7 +34,7 @@ export const catalogueHandlers: Handlers<typeof catalogueRoutes & typeof partyRo
   listProducts: (ctx, {query}) => listProducts(ctx, query),
   getProduct: (ctx, {params}) => getProduct(ctx, params.id),
   createProduct: (ctx, {body}) => createProduct(ctx, body).then(({id}) => getProduct(ctx, id)),
-  updateProduct: (ctx, {params, body}) => updateProduct(ctx, params.id, body).then(() => getProduct(ctx, params.id)),
+  updateProduct: (ctx, {params, body}) => changeProduct(ctx, params.id, body).then(() => getProduct(ctx, params.id)),
   addBarcode: (ctx, {params, body}) => addBarcode(ctx, params.id, body).then(() => getProduct(ctx, params.id)),
   removeBarcode: (ctx, {params}) => removeBarcode(ctx, params.id, params.barcodeId).then(ok),
   listCatalogue: (ctx, {query}) => listCatalogue(ctx, query),

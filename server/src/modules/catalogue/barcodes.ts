@@ -1,9 +1,7 @@
-import {barcodeKey, codeKey, DomainError, parseQty, readCode} from '@wdm/domain';
+import {barcodeKey, codeKey, DomainError, ONE_UNIT, parseQty, readCode} from '@wdm/domain';
 import type {AnyContext} from '../../context';
 import {type Db, newId} from '../../db';
 import {lockCatalogue} from './changes';
-
-export const ONE_UNIT = parseQty('1');
 
 /** The product that a scanned or typed code stands for: by one of its barcodes, else by its SKU. */
 export async function findByCode(db: Db, code: string): Promise<{productId: string; packQty: bigint} | undefined> {

@@ -1,4 +1,4 @@
-export {addBarcode, findByCode, ONE_UNIT, removeBarcode} from './barcodes';
+export {addBarcode, findByCode, removeBarcode} from './barcodes';
 export {createCategory, listCategories, updateCategory} from './categories';
 export {categoryIdsUnder, readCategoryTree} from './categoryTree';
 export {lockCatalogue} from './changes';

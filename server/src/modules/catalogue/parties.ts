@@ -24,6 +24,9 @@ export const toParty = (row: PartyRow, currency: string): Party => ({
   phone: row.phone,
   creditLimit: row.creditLimit === null ? null : formatAmount(row.creditLimit, currency),
   paymentTermsDays: row.paymentTermsDays === null ? null : Number(row.paymentTermsDays),
+  deliveryInstructions: row.deliveryInstructions,
+  taxId: row.taxId,
+  taxExempt: row.taxExempt === 1n,
   archivedAt: row.archivedAt,
 });
 
@@ -38,7 +41,10 @@ export function partyColumns(input: PartyInput, currency: string) {
     phone,
     creditLimit: creditLimit === null ? null : parseAmount(creditLimit, currency),
     paymentTermsDays: paymentTermsDays === null ? null : BigInt(paymentTermsDays),
-    search: searchColumn(name, code, phone.replace(/\D/g, '')),
+    deliveryInstructions: input.deliveryInstructions ?? '',
+    taxId: input.taxId ?? '',
+    taxExempt: BigInt(input.taxExempt ?? false),
+    search: searchColumn(name, code, phone.replace(/\D/g, ''), phone),
   };
 }
 

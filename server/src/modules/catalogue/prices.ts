@@ -17,6 +17,10 @@ export interface PricedProduct {
   price: bigint | null;
   archived: boolean;
   listed: boolean;
+  wholeUnits: boolean;
+  tolerance: bigint;
+  /** Null follows the business's rate. */
+  taxRate: bigint | null;
 }
 
 /** For each row of `products`: a customer's own price, or a supplier's price in effect on `day`. */
@@ -57,6 +61,8 @@ const withOwnPrices = prepared(
       .select([
         'archivedAt',
         'listed',
+        'tolerance',
+        'taxRate',
         ownPriceOf({id, kind: isCustomer ? 'customer' : 'supplier'}, today).as('ownPrice'),
       ])
       .where('products.id', 'in', productIds),
@@ -80,6 +86,9 @@ export async function pricedProducts(
         price: priceFor(party, row),
         archived: row.archivedAt !== null,
         listed: row.listed === 1n,
+        wholeUnits: row.wholeUnits === 1n,
+        tolerance: row.tolerance,
+        taxRate: row.taxRate,
       },
     ]),
   );

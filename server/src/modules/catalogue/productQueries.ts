@@ -1,7 +1,15 @@
-import {DomainError, formatPrice, formatQty, type Product, type ProductFilter} from '@wdm/domain';
+import {
+  DomainError,
+  formatPercent,
+  formatPrice,
+  formatQty,
+  ONE_UNIT,
+  type Product,
+  type ProductFilter,
+} from '@wdm/domain';
 import type {AnyContext} from '../../context';
 import {type Db, mapPage, matchesWords, pageInOrder} from '../../db';
-import {findByCode, ONE_UNIT} from './barcodes';
+import {findByCode} from './barcodes';
 import {categoryIdsUnder} from './categoryTree';
 
 export const BY_NAME = ['products.search', 'products.id'] as const;
@@ -10,7 +18,7 @@ export const selectProducts = (db: Db) =>
   db
     .selectFrom('products')
     .select(['products.id', 'products.sku', 'products.name', 'products.unit', 'products.search'])
-    .select(['products.categoryId', 'products.salePrice']);
+    .select(['products.categoryId', 'products.salePrice', 'products.wholeUnits']);
 
 type ProductQuery = ReturnType<typeof selectProducts>;
 
@@ -34,6 +42,10 @@ export const forManager = (query: ProductQuery) =>
   withStock(query).select(eb => [
     'lowStockLevel',
     'listed',
+    'products.shelf',
+    'products.tolerance',
+    'products.taxRate',
+    'products.openingCost',
     'products.archivedAt',
     eb
       .selectFrom('product_barcodes')
@@ -48,11 +60,12 @@ export const forManager = (query: ProductQuery) =>
 type ManagerRow = Awaited<ReturnType<ReturnType<typeof forManager>['execute']>>[number];
 
 /** In a list, spread it last: Node 20 is 20 times slower to add fields after a leading spread. */
-export const productName = ({id, sku, name, unit}: Pick<ManagerRow, 'id' | 'sku' | 'name' | 'unit'>) => ({
-  id,
-  sku,
-  name,
-  unit,
+export const productName = (row: Pick<ManagerRow, 'id' | 'sku' | 'name' | 'unit' | 'wholeUnits'>) => ({
+  id: row.id,
+  sku: row.sku,
+  name: row.name,
+  unit: row.unit,
+  wholeUnits: row.wholeUnits === 1n,
 });
 
 const toProduct = (row: ManagerRow, currency: string): Product => ({
@@ -62,6 +75,10 @@ const toProduct = (row: ManagerRow, currency: string): Product => ({
   stockOnHand: formatQty(row.onHand ?? 0n),
   lowStockLevel: formatQty(row.lowStockLevel),
   listed: row.listed === 1n,
+  shelf: row.shelf,
+  tolerance: formatPercent(row.tolerance),
+  taxRate: row.taxRate === null ? null : formatPercent(row.taxRate),
+  unitCost: row.openingCost === null ? null : formatPrice(row.openingCost, currency),
   archivedAt: row.archivedAt,
   ...productName(row),
 });

@@ -1,4 +1,4 @@
-import {codeKey, DomainError, parsePrice, parseQty, type productInput} from '@wdm/domain';
+import {codeKey, DomainError, parsePercent, parsePrice, parseQty, type productInput, shelfKey} from '@wdm/domain';
 import type {z} from 'zod';
 import type {AnyContext} from '../../context';
 import {type Db, newId, searchColumn} from '../../db';
@@ -9,25 +9,26 @@ import type {ProductRow} from './tables';
 
 type ProductInput = z.infer<typeof productInput>;
 
-export const productColumns = ({
-  sku,
-  name,
-  unit,
-  categoryId,
-  salePrice,
-  lowStockLevel = '0',
-  listed,
-}: ProductInput) => ({
-  sku,
-  skuKey: codeKey(sku),
-  name,
-  unit,
-  categoryId,
-  salePrice: parsePrice(salePrice),
-  lowStockLevel: parseQty(lowStockLevel),
-  listed: BigInt(listed ?? true),
-  search: searchColumn(name, sku),
-});
+export function productColumns(input: ProductInput) {
+  const {sku, name, shelf = '', taxRate = null, unitCost = null} = input;
+  return {
+    sku,
+    skuKey: codeKey(sku),
+    name,
+    unit: input.unit,
+    categoryId: input.categoryId,
+    salePrice: parsePrice(input.salePrice),
+    lowStockLevel: parseQty(input.lowStockLevel ?? '0'),
+    listed: BigInt(input.listed ?? true),
+    shelf,
+    shelfKey: shelfKey(shelf),
+    wholeUnits: BigInt(input.wholeUnits ?? false),
+    tolerance: parsePercent(input.tolerance ?? '0'),
+    taxRate: taxRate === null ? null : parsePercent(taxRate),
+    openingCost: unitCost === null ? null : parsePrice(unitCost),
+    search: searchColumn(name, sku),
+  };
+}
 
 async function assertFitsCatalogue(db: Db, {id, sku, categoryId, archivedAt}: ProductRow): Promise<void> {
   const category = await db.selectFrom('categories').selectAll().where('id', '=', categoryId).executeTakeFirst();
@@ -57,5 +58,11 @@ export async function updateProduct(
     archivedAt: archivedAtAfter(current, changes.archived, ctx.now),
   };
   await assertFitsCatalogue(ctx.db, {id, ...columns});
-  await ctx.db.updateTable('products').set(columns).where('id', '=', id).execute();
+  // The cost is read as it is now and written as it was at first, so only a cost that was given is stored.
+  const openingCost = changes.unitCost === undefined ? undefined : columns.openingCost;
+  await ctx.db
+    .updateTable('products')
+    .set({...columns, openingCost})
+    .where('id', '=', id)
+    .execute();
 }

@@ -19,6 +19,17 @@ export interface ProductRow {
   lowStockLevel: bigint;
   /** 1 if customers can see and order it. */
   listed: bigint;
+  shelf: string;
+  /** Sorts as people count shelves, with none last. */
+  shelfKey: string;
+  /** 1 if fractions of it are refused. */
+  wholeUnits: bigint;
+  /** A percent, as is `taxRate`. Above 0 for weighed goods. */
+  tolerance: bigint;
+  /** Null follows the business's rate. */
+  taxRate: bigint | null;
+  /** What one unit cost before any receipt here. */
+  openingCost: bigint | null;
   archivedAt: string | null;
   /** Name and SKU as searches compare them. Lists are in this order too. */
   search: string;
@@ -45,6 +56,10 @@ export interface PartyRow {
   phone: string;
   creditLimit: bigint | null;
   paymentTermsDays: bigint | null;
+  deliveryInstructions: string;
+  taxId: string;
+  /** 1 if it pays no tax. */
+  taxExempt: bigint;
   archivedAt: string | null;
   search: string;
 }

@@ -1,10 +1,8 @@
-import {formatPrice, formatQty, type Page, type StockProposal} from '@wdm/domain';
+import {formatPrice, formatQty, type Page, type StockProposal, toWholeUnitsUp} from '@wdm/domain';
 import type {AnyContext} from '../../context';
 import {pageInOrder, type PageRequest} from '../../db';
-import {BY_NAME, isReplacedBy, matchingProducts, ONE_UNIT, ownPriceOf, withStock} from '../../modules/catalogue';
+import {BY_NAME, isReplacedBy, matchingProducts, ownPriceOf, withStock} from '../../modules/catalogue';
 import {pendingQuantities} from '../../modules/orders';
-
-const toWholeUnitsUp = (qty: bigint): bigint => ((qty + ONE_UNIT - 1n) / ONE_UNIT) * ONE_UNIT;
 
 async function cheapestSuppliers({db, today, settings}: AnyContext, productIds: string[], supplierId?: string) {
   const offers = await db

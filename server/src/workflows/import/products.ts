@@ -1,10 +1,10 @@
-import {barcodeKey, codeKey, formatQty, nameField, parseQty, productInput, qtyField} from '@wdm/domain';
+import {barcodeKey, codeKey, formatQty, nameField, ONE_UNIT, parseQty, productInput, qtyField} from '@wdm/domain';
 import type {AnyContext} from '../../context';
 import {insertRows, newId} from '../../db';
 import type {CellChecker} from '../../sheets/CellChecker';
 import {currencySymbols} from '../../sheets/numberColumn';
 import type {SheetRow} from '../../sheets/readSheet';
-import {type BarcodeRow, ONE_UNIT, productColumns, type ProductRow} from '../../modules/catalogue';
+import {type BarcodeRow, productColumns, type ProductRow} from '../../modules/catalogue';
 import type {Movement} from '../../modules/stock';
 import {bookStock} from '../stockArrivals';
 import {categoryFinder} from './categoryFinder';
@@ -28,6 +28,15 @@ interface Change {
   barcode?: BarcodeRow;
   movement?: Movement;
 }
+
+const detailsOf = ({shelf, shelfKey, wholeUnits, tolerance, taxRate, openingCost}: ProductRow) => ({
+  shelf,
+  shelfKey,
+  wholeUnits,
+  tolerance,
+  taxRate,
+  openingCost,
+});
 
 async function rowPlanner({db, settings}: AnyContext, cells: CellChecker<Name>) {
   const stored = await db.selectFrom('products').selectAll().execute();
@@ -96,6 +105,7 @@ async function rowPlanner({db, settings}: AnyContext, cells: CellChecker<Name>) 
       id: before?.id ?? newId(),
       archivedAt: before?.archivedAt ?? null,
       ...productColumns({sku, name, categoryId, unit, salePrice, lowStockLevel, listed: before?.listed !== 0n}),
+      ...(before && detailsOf(before)),
     };
     const owner = codes.otherOwner(sku, product);
     if (owner) return cells.refuse(row, 'sku', `Already a barcode of the product ${owner.sku}`);

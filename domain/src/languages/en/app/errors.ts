@@ -24,7 +24,9 @@ export const errors = {
   // Accounts and settings
   too_many_attempts: 'Too many wrong passwords. Try again in {{minutes}} min',
   wrong_password: 'Your current password is not right',
-  currency_fixed: 'The currency cannot change once an order or a payment exists',
+  currency_fixed: 'The currency cannot change once an order is placed or money is booked',
+  unknown_currency: 'No currency has the code {{currency}}. Enter one such as USD or VND',
+  prices_not_converted: 'Prices are not converted: {{product}} would cost {{price}} {{currency}}',
 
   // Catalogue and stock
   no_such_product: 'That product does not exist',
@@ -33,6 +35,10 @@ export const errors = {
   category_archived: 'An archived category here is named {{name}}. Restore that one',
   category_loop: 'A category cannot be inside itself',
   category_in_use: 'Move or archive its products and subcategories first',
+  unit_in_use: '{{product}} already has stock, orders or prices by the {{unit}}. Add a new product for another unit',
+  whole_units_only: '{{product}} comes only in whole units',
+  import_under_way: 'An import is being saved. Try again in a moment',
+  import_outdated: 'The catalogue changed while the file was being checked, so nothing was imported. Try again',
   sku_taken: 'This SKU already belongs to {{product}}',
   barcode_taken: 'This code already belongs to {{product}}',
   party_code_taken: 'This code already belongs to {{party}}',
