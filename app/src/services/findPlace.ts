@@ -1,12 +1,19 @@
 import {AppState} from 'react-native';
 import {create} from 'zustand';
-import {readPosition} from '../platform/position';
+import {readPosition, type Reading} from '../platform/position';
 import type {Place} from './queue/entries';
 
 const PATIENCE_MS = 4000;
-const MAX_AGE_MS = 30_000;
+// With precise location off, a phone is out by kilometres, and the point would put the driver where they never were.
+const WANTED = {maxAgeMs: 30_000, withinMetres: 200};
 
-type Problem = 'denied' | 'unavailable';
+type Problem = 'denied' | 'unavailable' | 'approximate';
+
+function exactPlace(reading: Reading | 'denied'): Place | Problem {
+  if (reading === 'denied') return reading;
+  const {accuracy, ...place} = reading;
+  return (accuracy ?? Infinity) <= WANTED.withinMetres ? place : 'approximate';
+}
 
 /** Why the last step has no coordinates. */
 export const useLocationProblem = create<Problem | null>(() => null);
@@ -16,7 +23,8 @@ export async function findPlace(): Promise<Place | null> {
   const found = await new Promise<Place | Problem>(resolve => {
     const giveUp = () => resolve('unavailable');
     const timer = setTimeout(giveUp, PATIENCE_MS);
-    readPosition(MAX_AGE_MS)
+    readPosition(WANTED)
+      .then(exactPlace)
       .then(resolve, giveUp)
       .finally(() => clearTimeout(timer));
   });

@@ -7,5 +7,5 @@ export const location = {
   getForegroundPermissionsAsync: locationPermission.get,
   requestForegroundPermissionsAsync: locationPermission.request,
   getLastKnownPositionAsync: async () => null,
-  getCurrentPositionAsync: jest.fn(async () => ({coords: {latitude: PLACE.lat, longitude: PLACE.lng}})),
+  getCurrentPositionAsync: jest.fn(async () => ({coords: {latitude: PLACE.lat, longitude: PLACE.lng, accuracy: 12}})),
 };

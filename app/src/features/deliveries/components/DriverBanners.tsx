@@ -8,7 +8,7 @@ export function DriverBanners({flush = true}: {flush?: boolean}) {
   const t = useStrings('deliveries');
   const words = useStrings('common');
   const problem = useLocationProblem();
-  const settings = problem === 'denied' ? openLocationSettings : null;
+  const settings = problem === 'unavailable' ? null : openLocationSettings;
   function act() {
     useLocationProblem.setState(null, true);
     settings?.();

@@ -72,6 +72,7 @@ export const deliveries = {
   location: {
     denied: 'Location is not allowed. Your work is saved without it.',
     unavailable: 'No location was found. Your work is saved without it.',
+    approximate: 'Your work is saved without a location, which was too rough. Turn on precise location.',
     settings: 'Settings',
   },
 };

@@ -71,6 +71,7 @@ export const deliveries: AppWords['deliveries'] = {
   location: {
     denied: 'Chưa cho phép vị trí. Công việc vẫn được lưu, không kèm vị trí.',
     unavailable: 'Không xác định được vị trí. Công việc vẫn được lưu, không kèm vị trí.',
+    approximate: 'Công việc đã được lưu, không kèm vị trí vì sai số quá lớn. Hãy bật vị trí chính xác.',
     settings: 'Cài đặt',
   },
 };
