@@ -8,7 +8,7 @@ const LISTS = {
 } as const;
 
 const asksForRecords = (url: URL) => !/^\/(app|settings|me|health|socket\.io)\b/.test(url.pathname);
-const FAILURE = {status: 500, json: {}};
+const FAILURE = {status: 500, json: {code: 'internal'}};
 
 function forgetSavedLists() {
   for (const key of Object.keys(localStorage)) if (key.startsWith('cache')) localStorage.removeItem(key);

@@ -6,10 +6,11 @@ import {
   type RouteResponse,
   type Routes,
 } from '@wdm/domain';
-import axios, {type AxiosError} from 'axios';
+import axios, {type AxiosError, type AxiosResponse} from 'axios';
 import {setOnline} from '../store/connection';
 import {expireSession, useSession} from '../store/session';
 import {ApiError} from './ApiError';
+import {certificateRefused} from './certificateRefused';
 
 export type {RouteName};
 type OptionalQuery<Input> = Input extends {query: infer Query}
@@ -34,18 +35,33 @@ http.interceptors.request.use(request => {
   return request;
 });
 
+/** A Wi-Fi sign-in page answers too, even with 200, and so does a proxy whose server is down. */
+function isOurs({status, headers, data}: AxiosResponse): boolean {
+  if (status >= 400) return typeof data?.code === 'string';
+  return String(headers['content-type']).includes('application/json') || Boolean(headers['content-disposition']);
+}
+
+function unanswered(message: string, untrusted = false): never {
+  setOnline(false, untrusted);
+  throw new ApiError('offline', null, message);
+}
+
 http.interceptors.response.use(
   response => {
+    if (!isOurs(response)) unanswered('The answer was not from our server');
     setOnline(true);
     return response;
   },
-  ({response, config, message}: AxiosError<Partial<ApiError> | undefined>) => {
-    setOnline(response !== undefined);
-    if (!response) throw new ApiError('offline', null, message);
+  (error: AxiosError<ApiError>) => {
+    const {response, config, message} = error;
+    // The one answer of a proxy that sending again would never change.
+    if (response?.status === 413 && !isOurs(response)) throw new ApiError('unexpected', 413, message);
+    if (!response || !isOurs(response)) unanswered(message, certificateRefused(error));
+    setOnline(true);
     const {status, data} = response;
     // A late refusal of an earlier token must not sign out whoever has signed in since.
     if (status === 401 && config?.headers.Authorization === bearer(useSession.getState().token)) expireSession();
-    throw new ApiError(data?.code ?? 'unexpected', status, data?.message ?? message, data?.params);
+    throw new ApiError(data.code, status, data.message, data.params);
   },
 );
 

@@ -26,7 +26,6 @@ async function download<Name extends FileRouteName>(route: Name, input: ApiInput
     timeout: TIMEOUT_MS,
   });
   const name = FILE_NAME.exec(String(headers['content-disposition']))?.[1];
-  // A hotspot's sign-in page also answers 200.
   if (!name) throw new ApiError('unexpected', 200, 'The answer is not a file');
   // Android finds no spreadsheet app for a type that carries a charset.
   const mimeType = String(headers['content-type']).replace(/;.*/, '');

@@ -23,9 +23,7 @@ export async function httpTransport({route, params, body, image, idempotencyKey}
       ...(image && {data: multipart(body, image), timeout: UPLOAD_TIMEOUT_MS}),
       headers: {'Idempotency-Key': idempotencyKey},
     });
-    // A Wi-Fi sign-in page also answers 200, and must not pass for a receipt.
-    if (data?.id || data?.ok) return {response: data};
-    return {failure: {status: null, code: 'offline', message: 'The answer was not from our server', params: {}}};
+    return {response: data};
   } catch (error) {
     const {status = null, code, message, params: details} = error as ApiError;
     return {failure: {status, code, message, params: details}};
