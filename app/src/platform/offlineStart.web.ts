@@ -3,5 +3,5 @@ export function keepAppForOfflineStart() {
   if (!window.isSecureContext || __DEV__) return;
   // It fails without a signal, and is tried again at the next start.
   navigator.serviceWorker?.register('/app/service-worker.js').catch(() => undefined);
-  navigator.storage.persist();
+  navigator.storage?.persist?.();
 }

@@ -1,6 +1,9 @@
 // Runs in the browser's service worker, so that the web app starts without a signal. It keeps the app's own files and
 // never an answer of the API. The web build fills in both constants.
-declare const APP_FILES: string[];
+import {buildOfPage} from './buildOfPage';
+
+/** Each file's digest, by its address. */
+declare const APP_FILES: Record<string, string>;
 declare const BUILD_ID: string;
 
 interface WorkerEvent {
@@ -20,7 +23,9 @@ const PAGE = '/app/index.html';
 const PAGE_TIMEOUT_MS = 3000;
 
 async function keepFiles() {
-  await (await caches.open(CACHE)).addAll(APP_FILES);
+  // With its digest, a file cannot be swapped for whatever else answers 200. One wrong file and none is kept.
+  const requests = Object.entries(APP_FILES).map(([path, integrity]) => new Request(path, {integrity}));
+  await (await caches.open(CACHE)).addAll(requests);
   await worker.skipWaiting();
 }
 
@@ -32,18 +37,19 @@ async function dropOlderBuilds() {
 
 const keptOrFetched = async (path: string) => (await caches.match(path, {ignoreVary: true})) ?? fetch(path);
 
-/** The server's page comes first, so that an update shows at once. A dead or hanging server counts as no signal. */
-async function page(): Promise<Response> {
-  const fresh = await fetch(PAGE, {signal: AbortSignal.timeout(PAGE_TIMEOUT_MS)}).catch(() => undefined);
-  return fresh?.ok ? fresh : keptOrFetched(PAGE);
+async function freshPage(): Promise<Response> {
+  const response = await fetch(PAGE, {signal: AbortSignal.timeout(PAGE_TIMEOUT_MS)});
+  if (!buildOfPage(await response.clone().text())) throw new Error('The page is not ours');
+  return response;
 }
+
+/** The server's page comes first, so that an update shows at once. Any other answer, or none, counts as no signal. */
+const page = () => freshPage().catch(() => keptOrFetched(PAGE));
 
 worker.addEventListener('install', event => event.waitUntil(keepFiles()));
 worker.addEventListener('activate', event => event.waitUntil(dropOlderBuilds()));
 worker.addEventListener('fetch', event => {
   const {pathname} = new URL(event.request.url);
   if (event.request.mode === 'navigate') event.respondWith(page());
-  else if (APP_FILES.includes(pathname)) event.respondWith(keptOrFetched(pathname));
+  else if (pathname in APP_FILES) event.respondWith(keptOrFetched(pathname));
 });
-
-export {};
