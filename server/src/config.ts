@@ -12,6 +12,7 @@ const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'ex
 
 const variables = z.object({
   WDM_DATA_DIR: z.string().default('data'),
+  WDM_BACKUP_DIR: z.string().optional(),
   WDM_DATABASE_URL: z.url({protocol: /^postgres(ql)?$/, error: 'expected postgres://…'}).optional(),
   WDM_HOST: z.string().default('127.0.0.1'),
   WDM_PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
@@ -35,13 +36,20 @@ function readVariables(env: Env) {
 
 export interface StoreConfig {
   dataDir: string;
+  backupDir: string;
   location: StoreLocation;
 }
 
+export const embeddedFile = (dataDir: string): string => path.join(dataDir, 'wdm.sqlite');
+
 export function readStoreConfig(env: Env = process.env): StoreConfig {
-  const {WDM_DATA_DIR, WDM_DATABASE_URL: url} = readVariables(env);
+  const {WDM_DATA_DIR, WDM_BACKUP_DIR, WDM_DATABASE_URL: url} = readVariables(env);
   const dataDir = path.resolve(WDM_DATA_DIR);
-  return {dataDir, location: url ? {kind: 'postgres', url} : {kind: 'sqlite', file: path.join(dataDir, 'wdm.sqlite')}};
+  return {
+    dataDir,
+    backupDir: path.resolve(dataDir, WDM_BACKUP_DIR ?? 'backups'),
+    location: url ? {kind: 'postgres', url} : {kind: 'sqlite', file: embeddedFile(dataDir)},
+  };
 }
 
 export interface HttpConfig {

@@ -1,10 +1,12 @@
 import {type Day, dayIn, type Locale, type RealtimeEvents, type Role, type Settings} from '@wdm/domain';
 import type {Db} from './db';
 import type {Store} from './db/store';
+import {isStorageFault} from './db/integrity';
 import {transact} from './db/transact';
 import type {NotificationTable} from './modules/notifications';
 import {readSettings} from './modules/settings';
 import type {ReportThread} from './views/reports/thread';
+import {LiveTroubles} from './upkeep/LiveTroubles';
 
 export interface Actor {
   id: string;
@@ -50,12 +52,18 @@ export interface Runtime {
   store: Store;
   clock(): Date;
   publish(emission: Emission): void;
+  troubles: LiveTroubles;
   /** Without one, reports run in place: no second connection can reach a store in memory. */
   reportThread?: ReportThread;
 }
 
 /** A runtime that tells no socket, for the console. */
-export const quietRuntime = (store: Store, clock = () => new Date()): Runtime => ({store, clock, publish() {}});
+export const quietRuntime = (store: Store, clock = () => new Date()): Runtime => ({
+  store,
+  clock,
+  publish() {},
+  troubles: new LiveTroubles(),
+});
 
 export interface Caller<User> {
   user: User;
@@ -92,7 +100,11 @@ export async function runWrite<User, Result>(runtime: Runtime, caller: Caller<Us
     const emitted: Emission[] = [];
     const ctx = await createContext(runtime, caller, db, emission => emitted.push(emission));
     return {result: await useCase(ctx), emissions: emitted};
+  }).catch(error => {
+    if (isStorageFault(error)) runtime.troubles.raise('writes', error, runtime.clock());
+    throw error;
   });
+  runtime.troubles.clear('writes');
   for (const emission of emissions) runtime.publish(emission);
   return result;
 }

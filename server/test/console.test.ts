@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {afterAll, expect, test} from 'vitest';
 import {createConsole, listen, onPostgres, startTestServer} from './harness';
+import {serve} from './harness/desk';
 
 const {wdm, dir, location, remove} = await createConsole();
 const server = await startTestServer({location});
@@ -110,7 +111,7 @@ test("a name cannot steer the administrator's terminal", async () => {
 
 test.skipIf(onPostgres)('the data folder and its files are readable by their owner only', async () => {
   const data = path.join(dir, 'new', 'data');
-  await wdm(['user', 'list'], {env: {WDM_DATA_DIR: data}});
+  await serve({env: {WDM_DATA_DIR: data}});
   expect(fs.statSync(data).mode & 0o777).toBe(0o700);
   expect(fs.statSync(path.join(data, 'wdm.sqlite')).mode & 0o777).toBe(0o600);
 });

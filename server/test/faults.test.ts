@@ -1,10 +1,14 @@
+import {sql} from 'kysely';
 import {execFileSync, spawnSync} from 'node:child_process';
+import {once} from 'node:events';
 import fs from 'node:fs';
+import http from 'node:http';
 import path from 'node:path';
 import {setTimeout as pause} from 'node:timers/promises';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {onPostgres} from './harness';
 import {createConsole} from './harness/console';
+import {emptyDesk, serve} from './harness/desk';
 import {startPostgres} from './harness/postgresCluster';
 import {serverProcess} from './harness/serverProcess';
 import {at, shopOf} from './harness/shop';
@@ -51,6 +55,16 @@ test('a stop signal under load ends the server cleanly', async () => {
   expect(await server.stop()).toBe(0);
   await server.start();
   await expectWholeBooks();
+});
+
+test.runIf(!onPostgres)('a stalled upload does not keep a stopped server alive', async () => {
+  const server = await serve(await emptyDesk());
+  const headers = {'content-type': 'application/json', 'content-length': 100, expect: '100-continue'};
+  const upload = http.request(`${server.url}/auth/login`, {method: 'POST', headers});
+  await once(upload, 'continue');
+  upload.write('{');
+  const [[error], exitCode] = await Promise.all([once(upload, 'error'), server.stop()]);
+  expect([error.code, exitCode]).toEqual(['ECONNRESET', 0]);
 });
 
 test.runIf(onPostgres)('the server outlives a crash of PostgreSQL', async () => {
@@ -105,4 +119,28 @@ test.runIf(onPostgres)('two servers give one result for a raced order, and event
   expect([await shop.stock(rice), await shop.audit()]).toEqual(['50', []]);
   const statuses = () => events.filter(({event}) => event === 'order.status_changed');
   await vi.waitFor(() => expect(statuses()).toHaveLength(20), PATIENTLY);
+});
+
+test.runIf(onPostgres)('servers pass on events of any size, however often they lose their connections', async () => {
+  const desk = await emptyDesk();
+  const first = await startTestServer({location: desk.location, env: {WDM_LOG_LEVEL: 'silent'}});
+  onTestFinished(first.close);
+  const {events, socket} = await listen((await serve(desk)).url, first.manager.token);
+  onTestFinished(() => void socket.close());
+  const listeners = async column => {
+    const found = sql`select ${column} from pg_stat_activity where datname = current_database() and query like 'LISTEN%'`;
+    return (await found.execute(first.db)).rows.length;
+  };
+
+  // More often than the relay has connections to lose.
+  for (let losses = 0; ; losses++) {
+    await vi.waitUntil(async () => (await listeners(sql`pid`)) === 2, {...PATIENTLY, interval: 100});
+    if (losses === 5) break;
+    await listeners(sql`pg_terminate_backend(pid, 5000)`);
+  }
+  const large = {event: 'order.changed', payload: {orderId: 'x'.repeat(9000)}};
+  first.runtime.publish({to: {managers: true}, ...large});
+  await vi.waitFor(() => expect(events).toEqual([large]), PATIENTLY);
+  const {pool} = first.runtime.store;
+  await vi.waitFor(() => expect(pool.idleCount).toBe(pool.totalCount));
 });

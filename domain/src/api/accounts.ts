@@ -44,7 +44,10 @@ export const accountRoutes = {
     path: '/health',
     roles: 'anyone',
     summary: 'Answer once the server and its database are ready',
-    response: okResponse.extend({service: z.literal(SERVICE_NAME)}),
+    response: okResponse.extend({
+      service: z.literal(SERVICE_NAME),
+      needsAttention: z.boolean().describe('Whether /server-status lists any trouble'),
+    }),
   }),
   login: route({
     method: 'POST',
@@ -52,7 +55,15 @@ export const accountRoutes = {
     roles: 'anyone',
     summary: 'Sign in with an email or a username',
     body: loginBody,
-    response: z.object({accessToken: z.string(), deviceKey: z.string(), user: userSchema}),
+    response: z.object({
+      accessToken: z.string(),
+      deviceKey: z.string(),
+      user: userSchema,
+      restore: z
+        .object({id: z.string(), backupAt: z.string()})
+        .nullable()
+        .describe('The last restore. With a new id, whatever was sent after `backupAt` is no longer in the books'),
+    }),
   }),
   logout: route({
     method: 'POST',

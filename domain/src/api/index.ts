@@ -4,6 +4,7 @@ import {settingsRoutes} from './settings';
 import {billingRoutes} from './billing';
 import {deliveryRoutes} from './delivery';
 import {documentRoutes} from './documents';
+import {operationRoutes} from './operations';
 import {orderRoutes} from './orders';
 import {outstandingRoutes} from './outstanding';
 import {catalogueRoutes} from './catalogue';
@@ -20,6 +21,7 @@ export * from './documents';
 export * from './accounts';
 export * from './fields';
 export * from './notifications';
+export * from './operations';
 export * from './orderRecords';
 export * from './orders';
 export * from './outstanding';
@@ -36,6 +38,7 @@ export * from './scanning';
 export const routes = {
   ...accountRoutes,
   ...settingsRoutes,
+  ...operationRoutes,
   ...notificationRoutes,
   ...orderRoutes,
   ...deliveryRoutes,

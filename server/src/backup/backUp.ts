@@ -4,6 +4,7 @@ import path from 'node:path';
 import {appliedMigrations, migrate} from '../db/migrate';
 import {readSnapshot, withStore, type StoreLocation} from '../db/store';
 import {Refusal} from '../refusal';
+import {sealBackup} from './backupTime';
 import {copyTables} from './copyTables';
 
 const copyEmbedded = (location: StoreLocation, file: string) =>
@@ -24,13 +25,14 @@ function flush(file: string): void {
 }
 
 /** Writes one moment of a store, from either database, as a SQLite file. The file appears only once it is whole. */
-export async function backUp(location: StoreLocation, file: string): Promise<void> {
+export async function backUp(location: StoreLocation, file: string, now = new Date()): Promise<void> {
   if (fs.existsSync(file)) throw new Refusal(`${file} already exists. Choose another name.`);
   fs.mkdirSync(path.dirname(file), {recursive: true});
   const scratch = fs.mkdtempSync(`${file}.partial-`);
   try {
     const partial = path.join(scratch, 'backup.sqlite');
     await (location.kind === 'sqlite' ? copyEmbedded : copyPostgres)(location, partial);
+    await withStore({kind: 'sqlite', file: partial}, {}, ({db}) => sealBackup(db, now));
     flush(partial);
     fs.renameSync(partial, file);
   } finally {

@@ -1,18 +1,11 @@
 import {sql} from 'kysely';
 import {isPostgres, type Db} from '../db';
 import {readSerials, writeSerials} from '../db/serials';
+import {tableNames} from '../db/tableNames';
 
 type Row = Record<string, unknown>;
 
 const PAGE_ROWS = 200;
-
-/** In the order they were made, in which every table comes after those it refers to. */
-async function tableNames(sqlite: Db): Promise<string[]> {
-  const {rows} = await sql<{name: string}>`
-    select name from sqlite_master
-    where type = 'table' and name not like 'kysely%' and name not like 'sqlite%' order by rowid`.execute(sqlite);
-  return rows.map(row => row.name);
-}
 
 async function* postgresPages(db: Db, table: string): AsyncGenerator<Row[]> {
   await sql`declare copied no scroll cursor for select * from ${sql.table(table)}`.execute(db);
@@ -27,12 +20,26 @@ async function* postgresPages(db: Db, table: string): AsyncGenerator<Row[]> {
 async function* sqlitePages(db: Db, table: string): AsyncGenerator<Row[]> {
   for (let after: unknown = 0n; ;) {
     const {rows} = await sql<Row>`
-      select rowid as place, * from ${sql.table(table)} where rowid > ${after} order by rowid limit ${PAGE_ROWS}`.execute(
+      select rowid as _rowid, * from ${sql.table(table)} where rowid > ${after} order by rowid limit ${PAGE_ROWS}`.execute(
       db,
     );
     if (rows.length === 0) return;
-    after = rows.at(-1)?.place;
-    yield rows.map(({place: _place, ...row}) => row);
+    after = rows.at(-1)?._rowid;
+    yield rows.map(({_rowid, ...row}) => row);
+  }
+}
+
+/** Tables may refer to each other in any order, so their references are checked once all rows are in. */
+async function checkingReferencesLast(db: Db, fill: () => Promise<void>): Promise<void> {
+  if (!isPostgres(db)) return sql`pragma defer_foreign_keys = on`.execute(db).then(fill);
+  const {rows} = await sql<{owner: string; name: string; definition: string}>`
+    select conrelid::regclass::text as owner, conname as name, pg_get_constraintdef(oid) as definition
+    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`.execute(db);
+  for (const {owner, name} of rows)
+    await sql`alter table ${sql.raw(owner)} drop constraint ${sql.id(name)}`.execute(db);
+  await fill();
+  for (const {owner, name, definition} of rows) {
+    await sql`alter table ${sql.raw(owner)} add constraint ${sql.id(name)} ${sql.raw(definition)}`.execute(db);
   }
 }
 
@@ -40,11 +47,13 @@ async function* sqlitePages(db: Db, table: string): AsyncGenerator<Row[]> {
 export async function copyTables(source: Db, target: Db): Promise<void> {
   const [sqlite, pagesOf] = isPostgres(source) ? [target, postgresPages] : [source, sqlitePages];
   const tables = await tableNames(sqlite);
-  for (const table of tables.toReversed()) await sql`delete from ${sql.table(table)}`.execute(target);
-  for (const table of tables) {
-    for await (const rows of pagesOf(source, table)) {
-      await target.withTables<Record<string, Row>>().insertInto(table).values(rows).execute();
+  await checkingReferencesLast(target, async () => {
+    for (const table of tables) await sql`delete from ${sql.table(table)}`.execute(target);
+    for (const table of tables) {
+      for await (const rows of pagesOf(source, table)) {
+        await target.withTables<Record<string, Row>>().insertInto(table).values(rows).execute();
+      }
     }
-  }
+  });
   await writeSerials(target, await readSerials(source));
 }

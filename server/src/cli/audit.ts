@@ -1,10 +1,10 @@
-import {readSnapshot} from '../db/store';
-import {auditBooks} from '../views/audit/auditBooks';
-import {withExistingData} from './openData';
+import {checkStore} from '../upkeep/checkStore';
+import {withData} from './openData';
+import {printable} from './output';
 
 export async function audit(): Promise<void> {
-  const problems = await withExistingData(({store}) => readSnapshot(store.location, auditBooks));
-  for (const problem of problems) console.log(problem);
+  const problems = await withData(({store}) => checkStore(store.location));
+  for (const problem of problems) console.log(printable(problem));
   console.log(problems.length === 0 ? 'The books are consistent.' : `Problems found: ${problems.length}`);
   if (problems.length > 0) process.exitCode = 1;
 }

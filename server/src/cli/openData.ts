@@ -1,54 +1,45 @@
 import fs from 'node:fs';
-import {backUp} from '../backup/backUp';
-import {backupFile} from '../backup/dailyBackup';
+import {backUpBeforeUpgrade} from '../backup/backupFolder';
 import {readStoreConfig, type StoreConfig} from '../config';
 import {quietRuntime, runRead, runWrite, type Context, type Runtime} from '../context';
 import {migrate} from '../db/migrate';
-import {openStore, type Store} from '../db/store';
-import {Refusal} from '../refusal';
+import {withStore} from '../db/store';
+import {guardContent, guardFile, leavesEmbeddedBehind, retireEmbedded} from './storeGuards';
 
 const OWNER_ONLY = 0o700;
 
-/** Opens and migrates the configured store, creating it on first use. */
-export async function openData(config: StoreConfig = readStoreConfig()): Promise<Store> {
-  const {dataDir, location} = config;
-  if (location.kind === 'sqlite') {
-    fs.mkdirSync(dataDir, {recursive: true, mode: OWNER_ONLY});
-    fs.chmodSync(dataDir, OWNER_ONLY);
-  }
-  const store = await openStore(location);
-  try {
-    await migrate(store.db, {
-      beforeUpgrade: migration => backUp(location, backupFile(config, `before-${migration}-${Date.now()}`)),
-    });
-    return store;
-  } catch (error) {
-    await store.db.destroy();
-    throw error;
-  }
+type Command<Result> = (runtime: Runtime) => Promise<Result>;
+
+function withMigrated<Result>(config: StoreConfig, mayCreate: boolean, command: Command<Result>): Promise<Result> {
+  guardFile(config, mayCreate);
+  return withStore(config.location, {}, async store => {
+    await guardContent(config, store, mayCreate);
+    await migrate(store.db, {beforeUpgrade: migration => backUpBeforeUpgrade(config, migration)});
+    return command(quietRuntime(store));
+  });
 }
 
-/** Keeps the store open for the length of one command. */
-export async function withData<Result>(
-  command: (runtime: Runtime) => Promise<Result>,
-  config?: StoreConfig,
-): Promise<Result> {
-  const store = await openData(config);
-  try {
-    return await command(quietRuntime(store));
-  } finally {
-    await store.db.destroy();
-  }
+/** Keeps the store open for the length of one command. Success on a new store would mislead, so it must exist. */
+export const withData = async <Result>(command: Command<Result>, config = readStoreConfig()): Promise<Result> =>
+  withMigrated(config, false, command);
+
+/** Keeps other servers off the folder's embedded database, for as long as `work` uses it or moves away from it. */
+export async function holdingFolder<Result>(config: StoreConfig, work: () => Promise<Result>): Promise<Result> {
+  if (config.location.kind !== 'sqlite' && !leavesEmbeddedBehind(config)) return work();
+  fs.mkdirSync(config.dataDir, {recursive: true, mode: OWNER_ONLY});
+  fs.chmodSync(config.dataDir, OWNER_ONLY);
+  const release = (await import('./folderLock')).lockFolder(config.dataDir);
+  return work().finally(release);
 }
 
-/** For commands whose success on a new, empty store would mislead: a backup of the wrong folder must fail. */
-export function withExistingData<Result>(command: (runtime: Runtime) => Promise<Result>): Promise<Result> {
-  const {dataDir, location} = readStoreConfig();
-  if (location.kind === 'sqlite' && !fs.existsSync(location.file)) {
-    throw new Refusal(`There is no data in ${dataDir}. Set WDM_DATA_DIR to the server's data folder.`);
-  }
-  return withData(command);
-}
+/** For a server, which creates the store where there is no sign of an earlier one. */
+export const withServedData = <Result>(command: Command<Result>, config: StoreConfig): Promise<Result> =>
+  holdingFolder(config, async () =>
+    withMigrated(config, true, runtime => {
+      if (leavesEmbeddedBehind(config)) retireEmbedded(config);
+      return command(runtime);
+    }),
+  );
 
 /** Runs one use case as the administrator, in one transaction. */
 export const administer = <Result>(useCase: (ctx: Context<null>) => Promise<Result>): Promise<Result> =>

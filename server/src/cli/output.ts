@@ -5,9 +5,11 @@ export interface OutputOptions {
 }
 
 /** Names come from users, and must not be able to steer the administrator's terminal. */
-const printable = (text: string): string => text.replace(/[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu, ' ');
+export const printable = (text: string): string => text.replace(/[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu, ' ');
 
-export const printJson = (value: unknown): void => console.log(JSON.stringify(value, null, 2));
+export const printableLines = (text: string): string => text.split('\n').map(printable).join('\n');
+
+export const printJson = (value: unknown): void => console.log(printableLines(JSON.stringify(value, null, 2)));
 
 /** Prints `lines` for a person, or `value` for a script. */
 export function report({json}: OutputOptions, value: unknown, ...lines: string[]): void {

@@ -1,29 +1,19 @@
 import path from 'node:path';
 import {backUp} from '../backup/backUp';
-import {dailyBackup} from '../backup/dailyBackup';
-import {restore} from '../backup/restore';
 import {readStoreConfig} from '../config';
-import {runRead} from '../context';
-import {prune} from '../prune';
-import {withData, withExistingData} from './openData';
+import {maintainStore} from '../upkeep/maintain';
+import {withData} from './openData';
+import {nameOfStore} from './storeGuards';
 
-export async function backupTo(file: string): Promise<void> {
-  await withExistingData(({store}) => backUp(store.location, path.resolve(file)));
-  console.log(`Backed up to ${file}`);
-}
-
-export async function restoreFrom(file: string): Promise<void> {
-  await withData(({store}) => restore(store, path.resolve(file)));
-  console.log(`Restored from ${file}`);
-}
+export const backupTo = (file: string): Promise<void> =>
+  withData(async ({store: {location}}) => {
+    await backUp(location, path.resolve(file));
+    console.log(`Backed up ${nameOfStore(location)} to ${file}`);
+  });
 
 export async function maintain(): Promise<void> {
-  const done = await withExistingData(runtime =>
-    runRead(runtime, {user: null}, async ({db, now, today}) => ({
-      // Pruning comes first, so that it still frees space when the disk is too full for a backup.
-      pruned: await prune(db, now),
-      backup: await dailyBackup(readStoreConfig(), today),
-    })),
-  );
+  const config = readStoreConfig();
+  const done = await withData(runtime => maintainStore(runtime, config), config);
   console.log(JSON.stringify(done));
+  if (done.problems.length > 0) process.exitCode = 1;
 }

@@ -1,5 +1,6 @@
 import {Command} from 'commander';
 import {version} from '../../../package.json';
+import {loadSettingsFile} from '../settingsFile';
 import {addImportCommands} from './importCommands';
 import {addAccountCommands} from './accountCommands';
 
@@ -10,7 +11,8 @@ process.umask(0o077);
 const program = new Command('wdm')
   .description('Run and administer Warehouse Delivery Management')
   .version(version)
-  .showHelpAfterError();
+  .showHelpAfterError()
+  .hook('preAction', () => loadSettingsFile());
 
 program
   .command('serve')
@@ -24,7 +26,7 @@ addImportCommands(program);
 
 program
   .command('audit')
-  .description('check stock, orders and money; exits 0 only if all is consistent')
+  .description('check the database, stock, orders, money and proof; exits 0 only if all is consistent')
   .action(async () => (await import('./audit')).audit());
 
 const upkeep = () => import('./upkeep');
@@ -37,11 +39,12 @@ program
 program
   .command('restore <file>')
   .description('fill an empty store, embedded or PostgreSQL, from a backup')
-  .action(async file => (await upkeep()).restoreFrom(file));
+  .option('--continue-numbers', 'keep the series of numbers; only if nothing was done after the backup, as in a move')
+  .action(async (file, options) => (await import('./restore')).restoreFrom(file, options));
 
 program
   .command('maintain')
-  .description("make today's backup and prune old keys and read notifications; the server runs it every hour")
+  .description('back up, prune, and once a day check the books; the server runs it by itself')
   .action(async () => (await upkeep()).maintain());
 
 program

@@ -9,5 +9,6 @@ export {lockName, lockRows} from './locks';
 export {newestIds, unindexed} from './newestIds';
 export {mapPage, oneMoreThan, pageById, pageInOrder, toPage, type PageRequest} from './paging';
 export {matchesPatterns, matchesWords, searchColumn, wordPatterns} from './search';
-export {createSerial, nextSerial} from './serials';
+export {currentMark, latestRestore, numberMarks} from './restores';
+export {createSerial, nextSerial, takeSerial, type Serial} from './serials';
 export type {Tables} from './tables';

@@ -22,21 +22,19 @@ class GatheringSocket extends Socket {
   }
 }
 
+export function createPlainPool(url: string, options: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({connectionString: url, connectionTimeoutMillis: 10_000, ...options});
+  // A lost connection fails its query, and the pool replaces it. Unheard, these events would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', client => client.on('error', () => undefined));
+  return pool;
+}
+
 export function createPool(url: string): pg.Pool {
   // Whole numbers are read as SQLite gives them. The sum of a bigint column is a NUMERIC.
   const types = new pg.TypeOverrides();
   for (const type of [INT2, INT4, INT8, NUMERIC]) types.setTypeParser(type, BigInt);
-  const pool = new pg.Pool({
-    connectionString: url,
-    types,
-    max: 16,
-    connectionTimeoutMillis: 10_000,
-    pipeline: true,
-    stream: () => new GatheringSocket(),
-  });
-  // A lost connection fails its query, and the pool replaces it. Unheard, these events would end the process.
-  pool.on('error', () => undefined);
-  pool.on('connect', client => client.on('error', () => undefined));
+  const pool = createPlainPool(url, {types, max: 16, pipeline: true, stream: () => new GatheringSocket()});
   pool.on('connect', runNamedStatements);
   pool.on('connect', client => client.query(PLANNER_SETTINGS).catch(() => undefined));
   return pool;

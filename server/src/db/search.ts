@@ -7,10 +7,11 @@ const MAX_SEARCH_LENGTH = 400;
 
 export const searchColumn = (...parts: string[]): string => searchText(parts.join(' ')).slice(0, MAX_SEARCH_LENGTH);
 
+/** Each word is one condition, and SQLite nests at most 1,000 of them. */
+const MAX_WORDS = 40;
+
 export const wordPatterns = (q = ''): string[] =>
-  searchText(q)
-    .split(' ')
-    .map(word => `%${word.replace(/[!%_]/g, '!$&')}%`);
+  [...new Set(searchText(q).split(' '))].slice(0, MAX_WORDS).map(word => `%${word.replace(/[!%_]/g, '!$&')}%`);
 
 export function matchesPatterns(column: string, patterns: string[] | Slots<string[]>) {
   const tests = patterns.map(pattern => sql`${sql.ref(column)} like ${pattern} escape '!'`);

@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import type {MigrationDb} from './columns';
 import {isPostgres, type Db} from './dialect';
 import {preparedRow, type Slots} from './prepared';
+import {currentMark} from './restores';
 import type {Tables} from './tables';
 
 const sequenceName = (name: string) => `serial_${name}`;
@@ -14,17 +15,24 @@ export async function createSerial(db: MigrationDb, name: string): Promise<void>
 
 const advance = preparedRow((db, {name, sequence}: Slots<{name: string; sequence: string}>) =>
   isPostgres(db)
-    ? db.selectNoFrom(sql<bigint>`nextval(${sequence})`.as('value'))
+    ? db.selectNoFrom([sql<bigint>`nextval(${sequence})`.as('value'), currentMark.as('mark')])
     : db
         .updateTable('serials')
         .set({value: sql`value + 1`})
         .where('name', '=', name)
-        .returning('value'),
+        .returning(['value', currentMark.as('mark')]),
 );
 
-/** 1, 2, 3… never repeated. On PostgreSQL it takes no lock, and so a rollback leaves a gap. */
-export const nextSerial = async (db: Db, name: string): Promise<bigint> =>
-  (await advance(db, {name, sequence: sequenceName(name)})).value;
+/** A value is unique only together with its mark, which goes before it: a restore turns the values back. */
+export interface Serial {
+  value: bigint;
+  mark: string;
+}
+
+/** 1, 2, 3… On PostgreSQL it takes no lock, and so a rollback leaves a gap. */
+export const takeSerial = (db: Db, name: string): Promise<Serial> => advance(db, {name, sequence: sequenceName(name)});
+
+export const nextSerial = async (db: Db, name: string): Promise<bigint> => (await takeSerial(db, name)).value;
 
 /** Where each serial stands, on either database. */
 export async function readSerials(db: Db): Promise<Tables['serials'][]> {

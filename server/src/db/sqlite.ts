@@ -8,6 +8,8 @@ function connect(file: string, readonly: boolean) {
   const database = new Database(file, {readonly, timeout: BUSY_TIMEOUT_MS});
   if (!readonly) database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  // On macOS a plain fsync leaves the write in the drive's cache. Other systems ignore this.
+  database.pragma('fullfsync = ON');
   database.pragma('foreign_keys = ON');
   // Each write has a savepoint, whose undo log would otherwise go to a temporary file.
   if (!readonly) database.pragma('temp_store = MEMORY');

@@ -3,19 +3,21 @@ import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import {type Context, runRead, type Runtime, runWrite} from '../context';
 import type {FileResponse} from '../fileResponse';
+import type {Content} from '../idempotency/fingerprint';
+import {oncePerKey} from '../idempotency/firstAnswers';
 import type {Session} from '../modules/accounts';
 import {readMultipart} from './bodies';
 import type {Call} from './handlers/types';
-import {idempotencyHeader, oncePerKey} from './idempotency';
+import {idempotencyHeader} from './idempotency';
 
-type Input = Awaited<ReturnType<typeof readInput>>;
+type Input = ReturnType<typeof parseInput>;
 
 /** A handler with its route's types forgotten; `Handlers` checks them where it is written. */
 export type AnyHandler =
   | ((ctx: Context, input: Input) => Promise<unknown>)
   | {direct(call: Call<Session | null>, input: Input): Promise<unknown>};
 
-async function readInput(route: RouteDefinition, request: FastifyRequest) {
+async function readContent(route: RouteDefinition, request: FastifyRequest): Promise<Content> {
   if (!route.multipart && request.isMultipart()) {
     throw new DomainError('invalid_input', {detail: 'send the body as application/json'});
   }
@@ -23,6 +25,10 @@ async function readInput(route: RouteDefinition, request: FastifyRequest) {
     route.multipart && route.body instanceof z.ZodObject
       ? await readMultipart(request, route.body)
       : {body: request.body ?? {}, image: undefined};
+  return {route: `${route.method} ${route.path}`, params: request.params, body, image};
+}
+
+function parseInput(route: RouteDefinition, request: FastifyRequest, {body, image}: Content) {
   // An id that could never exist is as missing as any other.
   const params = route.params?.safeParse(request.params);
   if (params?.error) throw new DomainError('not_found');
@@ -39,19 +45,20 @@ const encode = (result: unknown): string | DomainError =>
 
 export function serveRoute(app: FastifyInstance, runtime: Runtime, route: RouteDefinition, handler: AnyHandler): void {
   async function run(request: FastifyRequest): Promise<unknown> {
-    const input = await readInput(route, request);
+    const content = await readContent(route, request);
+    const input = () => parseInput(route, request, content);
     const {session} = request;
-    if ('direct' in handler) return encode(await handler.direct({runtime, address: request.ip, session}, input));
+    if ('direct' in handler) return encode(await handler.direct({runtime, address: request.ip, session}, input()));
     if (!session) throw new DomainError('not_signed_in');
 
     const {user} = session;
-    if (route.response === 'file') return runRead(runtime, {user}, ctx => handler(ctx, input));
-    if (route.method === 'GET') return encode(await runRead(runtime, {user}, ctx => handler(ctx, input)));
+    if (route.response === 'file') return runRead(runtime, {user}, ctx => handler(ctx, input()));
+    if (route.method === 'GET') return encode(await runRead(runtime, {user}, ctx => handler(ctx, input())));
 
     const idempotencyKey = idempotencyHeader.parse(request.headers)['idempotency-key'];
-    const content = {route: `${route.method} ${route.path}`, ...input};
+    // A repeat is not parsed: it gets its first answer even where an upgrade has since made the rules stricter.
     return runWrite(runtime, {user, idempotencyKey}, ctx =>
-      oncePerKey(ctx, content, async () => encode(await handler(ctx, input))),
+      oncePerKey(ctx, content, async () => encode(await handler(ctx, input()))),
     );
   }
 

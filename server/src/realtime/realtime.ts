@@ -63,8 +63,11 @@ export async function attachRealtime(app: FastifyInstance, runtime: Runtime): Pr
     connectTimeout: 10_000,
     maxHttpBufferSize: 4096,
   });
-  const {pool} = runtime.store;
-  const relay = pool && (await import('./relay')).relayBetweenServers(io, pool, app.log, each => deliver(io, each));
+  const {location} = runtime.store;
+  const relay =
+    location.kind === 'postgres'
+      ? (await import('./relay')).relayBetweenServers(io, location.url, app.log, each => deliver(io, each))
+      : undefined;
   admitSignedIn(io, app, runtime);
 
   const timer = setInterval(
@@ -76,10 +79,7 @@ export async function attachRealtime(app: FastifyInstance, runtime: Runtime): Pr
     // Closing the connections, and not the sockets, lets clients reconnect by themselves.
     io.engine.close();
   });
-  app.addHook('onClose', async () => {
-    relay?.flush();
-    await io.sockets.adapter.close();
-  });
+  app.addHook('onClose', async () => relay?.close());
 
   return emission => {
     deliver(io, emission);

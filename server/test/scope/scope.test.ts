@@ -80,7 +80,7 @@ describe('roles', () => {
     const own = OUTSIDERS.map(role => [role, names(routesOf(role).filter(route => !forAll(route)))]);
     expect({all: names(guarded.filter(forAll)), ...Object.fromEntries(own)}).toMatchInlineSnapshot(`
       {
-        "all": "changePassword countUnreadNotifications getDocumentPdf getMe getOrder getSettings listDocuments listNotifications listOrders logout readAllNotifications readNotification updateMe",
+        "all": "changePassword closeKey countUnreadNotifications getDocumentPdf getMe getOrder getSettings listDocuments listNotifications listOrders logout readAllNotifications readNotification updateMe",
         "customer": "cancelOrder createOrder editDraft getDebt getSignatureImage listCatalogue listCategories listInvoices listPayments placeDraft",
         "driver": "acceptDelivery createReturn getSignatureImage listDeliveries recordAttempt signDelivery startDelivery",
         "supplier": "acknowledgeOrder createPriceListItem deletePriceListItem getPriceListItem listPriceList listPriceListProducts updatePriceListItem",

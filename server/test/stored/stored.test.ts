@@ -1,33 +1,25 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {Database} from '../../src/db/sqliteLibrary';
-import {createConsole} from '../harness/console';
+import {emptyDesk, serve} from '../harness/desk';
 import {pdfPages} from '../harness/pdf';
-import {serverProcess} from '../harness/serverProcess';
 import {at, signaturePng, signedBody} from '../harness/shop';
-
-async function emptyStore() {
-  const desk = await createConsole();
-  onTestFinished(desk.remove);
-  return desk;
-}
 
 /** By way of a second backup, which must hold all that the first did, the next order number included. */
 async function restoreStored(name) {
-  const [first, second] = [await emptyStore(), await emptyStore()];
+  const [first, second] = [await emptyDesk(), await emptyDesk()];
   const [stored, copy] = ['stored', 'copy'].map(file => path.join(first.dir, file));
   new Database(stored).exec(fs.readFileSync(new URL(name, import.meta.url), 'utf8')).close();
-  expect(await first.wdm(['restore', stored])).toMatchObject({status: 0});
+  expect(await first.wdm(['restore', stored, '--continue-numbers'])).toMatchObject({status: 0});
   expect(await first.wdm(['backup', copy])).toMatchObject({status: 0});
-  expect(await second.wdm(['restore', copy])).toMatchObject({status: 0});
+  expect(await second.wdm(['restore', copy, '--continue-numbers'])).toMatchObject({status: 0});
   return second;
 }
 
 test('a business stored by the first release opens whole, and its remainder can be delivered', async () => {
   const desk = await restoreStored('v1.sql');
-  const server = await serverProcess(desk.env);
-  onTestFinished(() => server.stop());
+  const server = await serve(desk);
   async function signIn(identifier) {
     const {password} = JSON.parse((await desk.wdm(['user', 'reset-password', identifier, '--json'])).stdout);
     return server.as((await server.as(null).login({body: {identifier, password}})).accessToken);

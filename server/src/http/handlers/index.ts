@@ -5,6 +5,7 @@ import {catalogueHandlers} from './catalogue';
 import {deliveryHandlers} from './delivery';
 import {documentHandlers} from './documents';
 import {notificationHandlers} from './notifications';
+import {operationHandlers} from './operations';
 import {orderHandlers} from './orders';
 import {productionHandlers} from './production';
 import {reportHandlers} from './reports';
@@ -16,6 +17,7 @@ import type {Handlers} from './types';
 export const handlers: Handlers<Routes> = {
   ...accountHandlers,
   ...settingsHandlers,
+  ...operationHandlers,
   ...catalogueHandlers,
   ...stockHandlers,
   ...scanningHandlers,

@@ -4,6 +4,6 @@ export {createUser} from './createUser';
 export {activeDrivers, isActiveDriver} from './drivers';
 export {listAccountEvents, listOpenDeliveries, listSignIns, listUsers} from './listings';
 export {generatePassword, hashPassword} from './secrets';
-export {liveSessions, resumeSession, type Session} from './sessions';
+export {endAllSessions, liveSessions, resumeSession, type Session} from './sessions';
 export {changePassword, signIn, signOut} from './signIn';
 export {activeUsersIn, chooseLanguage, readUser, selectActiveUsers} from './users';

@@ -48,9 +48,14 @@ export async function resumeSession(db: Db, token: string, now: Date): Promise<S
   const [row] = await sessionByToken(db, {since: before(now, IDLE_LIMIT_MS), tokenHash: digest(token)});
   if (!row) return null;
   const {sessionId, lastUsedAt, ...user} = row;
-  // Once an hour at most, so that reads stay reads.
+  // Once an hour at most, so that reads stay reads. They go on when nothing can be written, as on a full disk.
   if (lastUsedAt < before(now, HOUR_MS)) {
-    await db.updateTable('sessions').set({lastUsedAt: now.toISOString()}).where('id', '=', sessionId).execute();
+    await db
+      .updateTable('sessions')
+      .set({lastUsedAt: now.toISOString()})
+      .where('id', '=', sessionId)
+      .execute()
+      .catch(() => undefined);
   }
   return {id: sessionId, user};
 }
@@ -61,4 +66,8 @@ export async function endSessions(db: Db, userId: string, {only, except}: {only?
   if (only !== undefined) query = query.where('id', '=', only);
   if (except !== undefined) query = query.where('id', '!=', except);
   return Number((await query.executeTakeFirst()).numDeletedRows);
+}
+
+export async function endAllSessions(db: Db): Promise<void> {
+  await db.deleteFrom('sessions').execute();
 }

@@ -1,6 +1,6 @@
 import {addDays, dayIn, formatAmount, sum} from '@wdm/domain';
 import type {Context} from '../../context';
-import {type Db, insertRows, newId, preparedRow, type Slots} from '../../db';
+import {type Db, currentMark, insertRows, newId, preparedRow, type Slots} from '../../db';
 import {type DocumentOrder, fileDocument, readAddressee, toPricedLine} from '../documents';
 import {notify} from '../notifications';
 import {changeBalance, insertCredit, settle} from './ledger';
@@ -23,13 +23,13 @@ const advanceCounter = preparedRow((db, prefix: Slots<string>) =>
     .onConflict(conflict =>
       conflict.column('prefix').doUpdateSet(eb => ({value: eb('billing_counters.value', '+', 1n)})),
     )
-    .returning('value'),
+    .returning(['value', currentMark.as('mark')]),
 );
 
 /** A counter row, unlike a sequence, leaves no gap after a rollback. It stays locked until commit, so take it late. */
 async function nextNumber(db: Db, prefix: string): Promise<string> {
-  const {value} = await advanceCounter(db, prefix);
-  return `${prefix}-${String(value).padStart(6, '0')}`;
+  const {value, mark} = await advanceCounter(db, prefix);
+  return `${prefix}-${mark}${String(value).padStart(6, '0')}`;
 }
 
 function bill(allLines: readonly BilledLine[], currency: string) {

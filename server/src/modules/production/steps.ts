@@ -8,7 +8,7 @@ import {
   type ProductionStep,
 } from '@wdm/domain';
 import type {Context} from '../../context';
-import {type Db, lockRows, newId, nextSerial, searchColumn} from '../../db';
+import {type Db, lockRows, newId, takeSerial, type Serial, searchColumn} from '../../db';
 import {assertMaterialsValid, readMaterials, replaceMaterials} from './materials';
 import type {ProductionOrderRow} from './tables';
 
@@ -18,7 +18,7 @@ const REFUSALS = {
   done: 'production_finished',
 } as const;
 
-export const productionCode = (serial: bigint): string => `MO-${String(serial).padStart(4, '0')}`;
+export const productionCode = ({mark, value}: Serial): string => `MO-${mark}${String(value).padStart(4, '0')}`;
 
 async function lockFor(db: Db, id: string, step: ProductionStep): Promise<ProductionOrderRow> {
   const order = await db
@@ -75,7 +75,7 @@ export async function createProductionOrder(ctx: Context, plan: ProductionPlan):
   const {db} = ctx;
   await assertCanBeMade(db, plan.productId);
   const id = newId();
-  const code = productionCode(await nextSerial(db, 'production_order'));
+  const code = productionCode(await takeSerial(db, 'production_order'));
   await db
     .insertInto('production_orders')
     .values({id, code, status: 'draft', ...(await planFields(db, plan))})

@@ -5,7 +5,7 @@ import {brokenRules} from './rules';
 
 const numbering = (table: string, prefix: string) => sql<{name: string}>`
   select ${sql.lit(prefix)} as name from (
-    select count(*) as issued, coalesce(max(cast(substr(number, ${sql.lit(prefix.length + 2)}) as bigint)), 0) as highest
+    select count(*) as issued, coalesce(max(cast(ltrim(number, 'ABCDEFGHIJKLMNOPQRSTUVWXYZ-') as bigint)), 0) as highest
     from ${sql.table(table)} where number like ${`${prefix}-%`}
   ) as numbers
   where issued <> highest or issued <> coalesce((select value from billing_counters where prefix = ${prefix}), 0)`;

@@ -10,7 +10,17 @@ import {
 } from '@wdm/domain';
 import {expressionBuilder, type InferResult, sql} from 'kysely';
 import type {Context} from '../../context';
-import {type Db, mapPage, matchesWords, newestIds, pageById, pageInOrder, type Tables, unindexed} from '../../db';
+import {
+  type Db,
+  mapPage,
+  matchesWords,
+  newestIds,
+  numberMarks,
+  pageById,
+  pageInOrder,
+  type Tables,
+  unindexed,
+} from '../../db';
 import {productionCode} from '../../modules/production';
 import {describeMaterials} from './materials';
 
@@ -49,10 +59,10 @@ const toSummary = (row: Row, today: Day): ProductionSummary => ({
 
 /** The run that "MO-0012", "mo 12" or "12" names, if there is one. */
 async function runMeantBy(db: Db, q = '') {
-  const [, serial] = /^(?:mo)?[\s-]*(\d{1,12})$/i.exec(q) ?? [];
+  const [, serial] = /^(?:mo(?:[\s-]*[a-z]{4})?)?[\s-]*(\d{1,12})$/i.exec(q) ?? [];
   if (serial === undefined) return undefined;
-  const code = productionCode(BigInt(serial));
-  return db.selectFrom('production_orders').select('id').where('code', '=', code).executeTakeFirst();
+  const codes = (await numberMarks(db)).map(mark => productionCode({mark, value: BigInt(serial)}));
+  return db.selectFrom('production_orders').select('id').where('code', 'in', codes).executeTakeFirst();
 }
 
 function subjectsMatching(db: Db, {q, productId}: ListRequest) {
