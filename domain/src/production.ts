@@ -1,5 +1,6 @@
 import type {Day} from './calendar';
 import {divideRounded, max} from './decimal';
+import {ONE_UNIT} from './wholeUnits';
 
 export const PRODUCTION_STATUSES = ['draft', 'in_progress', 'done'] as const;
 export type ProductionStatus = (typeof PRODUCTION_STATUSES)[number];
@@ -20,9 +21,10 @@ export const isProductionOverdue = (order: {status: ProductionStatus; dueDate: D
   order.status !== 'done' && order.dueDate < today;
 
 /** What making `output` takes of a material, if `baseOutput` takes `baseQty`. A pinch never rounds to nothing. */
-export function scaleMaterial(baseQty: bigint, baseOutput: bigint, output: bigint): bigint {
+export function scaleMaterial(baseQty: bigint, baseOutput: bigint, output: bigint, wholeUnits = false): bigint {
   if (baseQty === 0n || output === 0n) return 0n;
-  return max(1n, divideRounded(baseQty * output, baseOutput));
+  const least = wholeUnits ? ONE_UNIT : 1n;
+  return max(1n, divideRounded(baseQty * output, baseOutput * least)) * least;
 }
 
 /** How much of a need the available stock does not cover. */

@@ -1,4 +1,4 @@
-import {formatQty, max, parseQty} from '@wdm/domain';
+import {formatQty, max, ONE_UNIT, parseQty} from '@wdm/domain';
 import {TextInput, View} from 'react-native';
 import {useStrings} from '../../i18n';
 import {fieldErrorText} from '../../i18n/errorText';
@@ -20,24 +20,27 @@ interface StepperProps {
   tone?: 'action' | 'success' | 'danger';
   /** What "Add" starts from, if not 1. */
   firstQty?: string;
+  /** Takes no fraction. */
+  wholeUnits?: boolean;
 }
 
 const DIGIT_WIDTH = 10 * Math.min(TEXT_SCALE, BAR_TEXT_SCALE);
-const ONE = parseQty('1');
 const MOST_DIGITS_SHOWN = 14;
 
 /** Keyed by name, so that half-typed text never follows a recycled row to another product. */
 export const Stepper = (props: StepperProps) => <Counter key={props.name} {...props} />;
 
-function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action', firstQty}: StepperProps) {
+function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action', firstQty, wholeUnits}: StepperProps) {
   const t = useStrings('common');
   const styles = useStyles();
-  const typing = useTypedQuantity({name, value, onChange, alwaysOpen});
+  const typing = useTypedQuantity({name, value, onChange, alwaysOpen, wholeUnits});
   const {problem} = typing;
+  // A fraction from before the product came only whole goes with the first step.
+  const fraction = wholeUnits ? parseQty(value) % ONE_UNIT : 0n;
   const step = (by: bigint) => typing.set(formatQty(max(0n, parseQty(value) + by)));
   const width = Math.max(TOUCH_TARGET, Math.min(typing.text.length, MOST_DIGITS_SHOWN) * DIGIT_WIDTH + 8);
   // The last step down may drop the row, and bring the next one under the finger.
-  const keepsRow = alwaysOpen || parseQty(value) > ONE;
+  const keepsRow = alwaysOpen || parseQty(value) > ONE_UNIT;
 
   if (!alwaysOpen && !typing.isHolding && parseQty(value) === 0n) {
     return (
@@ -58,11 +61,11 @@ function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action'
           repeats={keepsRow}
           tone="onFill"
           label={t('decrease', {name})}
-          onPress={() => step(-ONE)}
+          onPress={() => step(-(fraction || ONE_UNIT))}
         />
         <TextInput
           aria-label={inputLabel ?? t('quantityOf', {name})}
-          keyboardType="decimal-pad"
+          keyboardType={wholeUnits ? 'number-pad' : 'decimal-pad'}
           selectTextOnFocus
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
           value={typing.text}
@@ -72,7 +75,13 @@ function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action'
           onSubmitEditing={event => typing.leave(event.nativeEvent.text)}
           style={[styles.input, {width}]}
         />
-        <IconButton icon="add" repeats tone="onFill" label={t('increase', {name})} onPress={() => step(ONE)} />
+        <IconButton
+          icon="add"
+          repeats
+          tone="onFill"
+          label={t('increase', {name})}
+          onPress={() => step(ONE_UNIT - fraction)}
+        />
       </View>
       <FieldError error={typing.isAmbiguous ? t('whichNumber') : problem && fieldErrorText(problem)} />
     </View>

@@ -1,4 +1,4 @@
-import {qtyField, readTypedNumber, toTypedNumber} from '@wdm/domain';
+import {fitsUnits, parseQty, qtyField, readTypedNumber, toTypedNumber} from '@wdm/domain';
 import {useState} from 'react';
 import {translate, useLocale, useStrings} from '../../i18n';
 import {fieldErrorText} from '../../i18n/errorText';
@@ -13,18 +13,21 @@ interface UnclearQuantity {
   read: string;
   /** The quantity before the typing. */
   kept: string;
+  wholeUnits: boolean;
 }
 
 type Answering = UnclearQuantity & {onAnswer: (qty?: string) => void};
 
-export const quantityProblem = (qty: string) => qtyField.safeParse(qty).error?.issues[0]?.message;
+export const quantityProblem = (qty: string, wholeUnits = false) =>
+  qtyField.safeParse(qty).error?.issues[0]?.message ??
+  (fitsUnits(parseQty(qty), {wholeUnits}) ? undefined : 'not_whole');
 
 /** Gives the quantity that was meant, or nothing if the earlier one is to stay. */
 export const askQuantity = (unclear: UnclearQuantity) =>
   ask<string>(translate('forms', 'checkQuantity'), answer => <Choices {...unclear} onAnswer={answer} />);
 
 function Choices(props: Answering) {
-  const {name, text, kept, onAnswer} = props;
+  const {name, text, kept, wholeUnits, onAnswer} = props;
   const t = useStrings('forms');
   const tc = useStrings('common');
   const locale = useLocale();
@@ -36,9 +39,11 @@ function Choices(props: Answering) {
           <Text weight="medium">{`${name}: ${text}`}</Text>
           <Text tone="muted">{tc('whichNumber')}</Text>
           <Row align="stretch">
-            {[reading.asGrouped, reading.asDecimal].map(qty => (
-              <Button key={qty} large grow label={toTypedNumber(qty, locale)} onPress={() => onAnswer(qty)} />
-            ))}
+            {[reading.asGrouped, reading.asDecimal]
+              .filter(qty => !quantityProblem(qty, wholeUnits))
+              .map(qty => (
+                <Button key={qty} large grow label={toTypedNumber(qty, locale)} onPress={() => onAnswer(qty)} />
+              ))}
           </Row>
         </>
       ) : (
@@ -49,10 +54,10 @@ function Choices(props: Answering) {
   );
 }
 
-function Retyping({name, text, read, onAnswer}: Answering) {
+function Retyping({name, text, read, wholeUnits, onAnswer}: Answering) {
   const tc = useStrings('common');
   const [qty, setQty] = useState(read);
-  const problem = quantityProblem(qty);
+  const problem = quantityProblem(qty, wholeUnits);
   const done = () => problem || onAnswer(qty);
   return (
     <>

@@ -2,6 +2,7 @@ export * from './CheckField';
 export * from './confirmLargeFigures';
 export * from './DateField';
 export {Field, FieldError, SelectField, type FieldBinding} from './Field';
+export * from './FoldedFields';
 export * from './NumberField';
 export * from './PickerSheet';
 export * from './SearchField';

@@ -1,6 +1,6 @@
 import {partyInput, type Party, type PartyKind} from '@wdm/domain';
 import {Screen} from '../../../components/common';
-import {NumberField, TextField, useLeaveGuard} from '../../../components/form';
+import {CheckField, FoldedFields, NumberField, TextField, useLeaveGuard} from '../../../components/form';
 import {Card, Icon, ListRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
@@ -10,6 +10,8 @@ import {ArchiveButton} from '../../records/ArchiveButton';
 import {EditScreen} from '../../records/EditScreen';
 import {SaveButton} from '../../records/SaveButton';
 import {QUIET, useRecordForm} from '../../records/useRecordForm';
+
+const DETAILS = ['deliveryInstructions', 'taxId', 'taxExempt'] as const;
 
 export function PartyFormScreen() {
   const t = useStrings('parties');
@@ -39,6 +41,9 @@ function PartyForm({party, kind}: {party?: Party; kind: PartyKind}) {
       phone: party?.phone ?? '',
       paymentTermsDays: String(party?.paymentTermsDays ?? ''),
       creditLimit: party?.creditLimit ?? '',
+      deliveryInstructions: party?.deliveryInstructions ?? '',
+      taxId: party?.taxId ?? '',
+      taxExempt: party?.taxExempt ?? false,
     },
     toInput: values => ({
       ...values,
@@ -94,6 +99,22 @@ function PartyForm({party, kind}: {party?: Party; kind: PartyKind}) {
           />
         </>
       )}
+      <FoldedFields
+        title={t('details')}
+        hint={t(`${kind}.detailsHint`)}
+        inUse={DETAILS.some(name => form.values[name])}
+        hasError={DETAILS.some(form.errorOf)}>
+        {kind === 'customer' && (
+          <TextField
+            label={t('instructions')}
+            hint={t('instructionsHint')}
+            multiline
+            {...form.field('deliveryInstructions')}
+          />
+        )}
+        <TextField label={t('taxId')} autoCapitalize="characters" autoCorrect={false} {...form.field('taxId')} />
+        {kind === 'customer' && <CheckField label={t('taxExempt')} {...form.field('taxExempt')} />}
+      </FoldedFields>
       {party && (
         <ArchiveButton
           route="updateParty"

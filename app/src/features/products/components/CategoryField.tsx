@@ -1,4 +1,4 @@
-import {searchText} from '@wdm/domain';
+import {codeKey} from '@wdm/domain';
 import {PickerSheet} from '../../../components/form';
 import {useStrings} from '../../../i18n';
 import {useApiMutation, usePagedQuery} from '../../../services/queries';
@@ -45,7 +45,7 @@ function CategoryPicker({asParent, onPick, ...sheet}: CategoryPickerProps) {
 
   function withExtraChoice(found: readonly (Choice & {name: string})[]): readonly Choice[] {
     if (asParent) return q ? found : [{id: '', path: t('noParent')}, ...found];
-    const isNew = q && !found.some(category => searchText(category.name) === searchText(q));
+    const isNew = q && !found.some(category => codeKey(category.name) === codeKey(q));
     return isNew ? [...found, {id: NEW_CATEGORY, path: t('addCategoryNamed', {name: q})}] : found;
   }
 

@@ -1,16 +1,19 @@
 import {productInput, type ProductDetail} from '@wdm/domain';
+import {useState} from 'react';
 import {Screen} from '../../../components/common';
 import {CheckField, NumberField, TextField, useLeaveGuard} from '../../../components/form';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useApiMutation, useApiQuery} from '../../../services/queries';
-import {ArchiveButton} from '../../records/ArchiveButton';
 import {EditScreen} from '../../records/EditScreen';
 import {SaveButton} from '../../records/SaveButton';
 import {QUIET, useRecordForm} from '../../records/useRecordForm';
+import {ArchiveProductButton} from '../components/ArchiveProductButton';
 import {BarcodeField} from '../components/BarcodeField';
 import {BarcodesCard} from '../components/BarcodesCard';
 import {CategoryField} from '../components/CategoryField';
+import {DetailFields} from '../components/DetailFields';
+import {comesWhole, toInput, toValues} from '../productValues';
 
 export function ProductFormScreen() {
   const t = useStrings('products');
@@ -28,22 +31,14 @@ function ProductForm({product, barcode}: {product?: ProductDetail; barcode: stri
   const navigation = useAppNavigation();
   const create = useApiMutation('createProduct', QUIET);
   const update = useApiMutation('updateProduct', QUIET);
+  const [sameUnit, setSameUnit] = useState(false);
   const form = useRecordForm({
     schema: productInput,
-    initialValues: {
-      name: product?.name ?? '',
-      sku: product?.sku ?? '',
-      categoryId: product?.categoryId ?? '',
-      categoryName: product?.categoryName ?? '',
-      unit: product?.unit ?? '',
-      salePrice: product?.salePrice ?? '',
-      lowStockLevel: product && product.lowStockLevel !== '0' ? product.lowStockLevel : '',
-      listed: product?.listed ?? true,
-      barcode,
-    },
-    toInput: values => ({...values, lowStockLevel: values.lowStockLevel || '0'}),
-    save: body => (product ? update.mutateAsync({params: {id: product.id}, body}) : create.mutateAsync({body})),
-    refusals: {sku_taken: 'sku', barcode_taken: 'barcode', no_such_category: 'categoryId'},
+    initialValues: toValues(product, barcode),
+    toInput,
+    save: body =>
+      product ? update.mutateAsync({params: {id: product.id}, body: {...body, sameUnit}}) : create.mutateAsync({body}),
+    refusals: {sku_taken: 'sku', barcode_taken: 'barcode', no_such_category: 'categoryId', unit_in_use: 'unit'},
     onSaved: saved => {
       release();
       // A new product's card is where its stock is entered.
@@ -52,6 +47,8 @@ function ProductForm({product, barcode}: {product?: ProductDetail; barcode: stri
     },
   });
   const release = useLeaveGuard(form.dirty);
+  const {unit} = form.values;
+  const isWhole = comesWhole(form.values);
 
   return (
     <Screen scroll title={t(product ? 'editProduct' : 'newProduct')} footer={<SaveButton form={form} />}>
@@ -68,29 +65,26 @@ function ProductForm({product, barcode}: {product?: ProductDetail; barcode: stri
         error={form.errorOf('categoryId')}
         onPick={({id, path}) => form.setValues(values => ({...values, categoryId: id, categoryName: path}))}
       />
-      <TextField label={t('unit')} placeholder={t('unitExample')} autoCapitalize="none" {...form.field('unit')} />
-      <NumberField label={t('salePrice')} kind="price" {...form.field('salePrice')} />
-      <NumberField
-        label={t('lowStockLevel')}
-        hint={t('lowStockHint')}
-        suffix={form.values.unit}
-        {...form.field('lowStockLevel')}
+      <TextField
+        label={t('unit')}
+        placeholder={t('unitExample')}
+        hint={unit && t(isWhole ? 'comesWhole' : 'comesInParts')}
+        autoCapitalize="none"
+        {...form.field('unit')}
       />
+      {(sameUnit || update.error?.code === 'unit_in_use') && unit !== product?.unit && (
+        <CheckField label={t('sameUnit', {unit: product?.unit})} value={sameUnit} onChange={setSameUnit} />
+      )}
+      <NumberField label={t('salePrice')} kind="price" {...form.field('salePrice')} />
+      <NumberField label={t('lowStockLevel')} hint={t('lowStockHint')} suffix={unit} {...form.field('lowStockLevel')} />
       <CheckField label={t('listed')} {...form.field('listed')} />
       {product ? (
-        <>
-          <BarcodesCard product={product} />
-          <ArchiveButton
-            route="updateProduct"
-            record={product}
-            consequence={t('archiveProduct')}
-            dirty={form.dirty}
-            onDone={navigation.popToTop}
-          />
-        </>
+        <BarcodesCard product={product} />
       ) : (
         <BarcodeField label={t('optionalBarcode')} {...form.field('barcode')} />
       )}
+      <DetailFields field={name => form.field(name)} wholeUnits={{...form.field('wholeUnits'), value: isWhole}} />
+      {product && <ArchiveProductButton product={product} dirty={form.dirty} />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import {settingsSchema, type Settings} from '@wdm/domain';
 import {getCalendars} from 'expo-localization';
 import {useEffect, useEffectEvent} from 'react';
 import {Screen} from '../../../components/common';
-import {NumberField, TextField, useLeaveGuard} from '../../../components/form';
+import {FoldedFields, NumberField, TextField, useLeaveGuard} from '../../../components/form';
 import {Button, Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
@@ -11,10 +11,13 @@ import {SaveButton} from '../../records/SaveButton';
 import {QUIET, useRecordForm} from '../../records/useRecordForm';
 import {WeekdaysField} from '../components/WeekdaysField';
 
+const TAX_FIELDS = ['taxRate', 'taxId'] as const;
+
 const toValues = (settings: Settings) => ({
   ...settings,
   cutOffTime: settings.cutOffTime ?? '',
   paymentTermsDays: String(settings.paymentTermsDays),
+  taxRate: settings.taxRate === '0' ? '' : settings.taxRate,
 });
 
 /** Takes 9:30, 9.30, 9h30 and 0930 alike. */
@@ -35,6 +38,7 @@ export function SettingsScreen() {
       currency: values.currency.trim().toUpperCase(),
       cutOffTime: toClockTime(values.cutOffTime) || null,
       paymentTermsDays: values.paymentTermsDays ? Number(values.paymentTermsDays) : undefined,
+      taxRate: values.taxRate || '0',
     }),
     save: body => update.mutateAsync({body}),
     refusals: {currency_fixed: 'currency', amount_decimals: 'currency'},
@@ -106,6 +110,20 @@ export function SettingsScreen() {
         multiline
         {...form.field('paymentDetails')}
       />
+      <FoldedFields
+        title={t('tax')}
+        hint={t('taxHint')}
+        inUse={TAX_FIELDS.some(name => form.values[name])}
+        hasError={TAX_FIELDS.some(form.errorOf)}>
+        <NumberField label={t('taxRate')} hint={t('taxRateHint')} suffix="%" {...form.field('taxRate')} />
+        <TextField
+          label={t('taxId')}
+          hint={t('taxIdHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          {...form.field('taxId')}
+        />
+      </FoldedFields>
     </Screen>
   );
 }
