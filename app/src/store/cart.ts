@@ -1,4 +1,4 @@
-import {parseQty, priceField, qtyField} from '@wdm/domain';
+import {parseQty, priceField, qtyField, type Order, type User} from '@wdm/domain';
 import {z} from 'zod';
 import {create} from 'zustand';
 import {persist} from 'zustand/middleware';
@@ -21,8 +21,10 @@ const cartSchema = z.object({
   note: z.string(),
   /** The saved draft that this cart edits. */
   draft: z.object({id: z.string(), code: z.string(), revision: z.number()}).nullable(),
-  /** Kept with the cart, so that an order whose answer was lost is not placed twice after a restart. */
-  attempt: z.object({content: z.string(), idempotencyKey: z.string()}).nullable(),
+  /** The company whose prices these are. The first release did not store it. */
+  partyId: z.string().nullish(),
+  /** Where the first release kept an order whose answer was lost. */
+  attempt: z.object({idempotencyKey: z.string()}).nullish(),
 });
 export type Cart = z.infer<typeof cartSchema>;
 
@@ -33,19 +35,39 @@ const useCarts = create(
   persist<Record<string, Cart>>(() => ({}), storedState('carts', z.record(z.string(), cartSchema))),
 );
 
-const ownerId = () => useSession.getState().user?.id ?? '';
+/** An account that was linked to another company starts with an empty cart. */
+function cartOf(carts: Record<string, Cart>, user: User | null): Cart {
+  const cart = user && carts[user.id];
+  return cart && (cart.partyId ?? user.partyId) === user.partyId ? cart : EMPTY_CART;
+}
 
 export function useCart(): Cart {
-  const {id} = useUser();
-  return useCarts(carts => carts[id] ?? EMPTY_CART);
+  const user = useUser();
+  return useCarts(carts => cartOf(carts, user));
 }
 
 export const useCartSize = () => useCart().lines.length;
 
-export const currentCart = () => useCarts.getState()[ownerId()] ?? EMPTY_CART;
+export const currentCart = () => cartOf(useCarts.getState(), useSession.getState().user);
 
 export function changeCart(changes: Partial<Cart>) {
-  useCarts.setState({[ownerId()]: {...currentCart(), ...changes}});
+  const {user} = useSession.getState();
+  if (user) useCarts.setState({[user.id]: {...currentCart(), ...changes, partyId: user.partyId}});
+}
+
+/** Only products that were added while the order was on its way stay. */
+export function takeOutOfCart(saved: Order | null) {
+  const ordered = new Set(saved?.lines.map(line => line.productId));
+  changeCart({...EMPTY_CART, lines: saved ? currentCart().lines.filter(line => !ordered.has(line.id)) : []});
+}
+
+/** Whether the cart holds changes to this draft, which placing the draft as it was saved would lose. */
+export function hasEditsOf(draft: Order, cart = currentCart()): boolean {
+  if (cart.draft?.id !== draft.id) return false;
+  const saved = new Map(draft.lines.map(line => [line.productId, parseQty(line.qtyOrdered)]));
+  const hasSameLines =
+    saved.size === cart.lines.length && cart.lines.every(line => saved.get(line.id) === parseQty(line.qty));
+  return !hasSameLines || cart.note.trim() !== draft.note;
 }
 
 /** A quantity of 0 takes the product out. Taking out the last one also ends the editing of a draft. */

@@ -26,6 +26,9 @@ export function CartRow({line}: {line: PricedLine}) {
         />
       </Row>
       {line.priceChanged && <Remark icon="sell" tone="warning" text={t('priceChanged', {price: money(line.price)})} />}
+      {line.unitBefore && (
+        <Remark icon="straighten" tone="warning" text={t('unitChanged', {unit, before: line.unitBefore})} />
+      )}
       {line.available ? (
         <Row wrap justify="space-between">
           <Text weight="bold">{money(line.amount)}</Text>

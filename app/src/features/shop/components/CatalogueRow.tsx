@@ -21,6 +21,9 @@ export function CatalogueRow({product}: {product: CatalogueItem}) {
           <Text size="small" tone="muted">
             {t('perUnit', {price: money(product.price), unit: product.unit})}
           </Text>
+          <Text size="caption" tone="muted">
+            {product.sku}
+          </Text>
         </Column>
         <Stepper name={product.name} value={line?.qty ?? '0'} onChange={change} />
       </Row>

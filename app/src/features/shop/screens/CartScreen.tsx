@@ -8,7 +8,9 @@ import {changeCart, EMPTY_CART, useCart} from '../../../store/cart';
 import {useFormat, useSettings} from '../../../store/settings';
 import {space, themedStyles} from '../../../theme';
 import {CartRow} from '../components/CartRow';
+import {OvertakenDraft} from '../components/OvertakenDraft';
 import {useCheckout} from '../useCheckout';
+import {useOvertakenDraft} from '../useOvertakenDraft';
 import {usePricedCart} from '../usePricedCart';
 
 export function CartScreen() {
@@ -20,6 +22,7 @@ export function CartScreen() {
   const cart = useCart();
   const {lines, total, refetch} = usePricedCart(cart.lines);
   const {send, busy} = useCheckout(cart, lines);
+  const overtaken = useOvertakenDraft(cart);
   const blocked = lines.some(line => !line.available);
 
   async function askToClear() {
@@ -36,7 +39,13 @@ export function CartScreen() {
         onChange={note => changeCart({note})}
       />
       <Row align="stretch">
-        <Button grow variant="outline" label={t('saveDraft')} disabled={blocked || busy} onPress={() => send(true)} />
+        <Button
+          grow
+          variant="outline"
+          label={t('saveDraft')}
+          disabled={blocked || busy || overtaken !== null}
+          onPress={() => send(true)}
+        />
         <Button grow variant="dangerOutline" label={t('clear')} onPress={askToClear} />
       </Row>
     </Column>
@@ -50,8 +59,10 @@ export function CartScreen() {
   );
 
   return (
-    <Screen title={t('cart')} footer={lines.length > 0 && footer}>
-      {cart.draft && <Banner flush kind="info" text={t('editingDraft', {code: cart.draft.code})} />}
+    <Screen
+      title={t('cart')}
+      footer={lines.length > 0 && (overtaken && !busy ? <OvertakenDraft order={overtaken} /> : footer)}>
+      {cart.draft && !overtaken && <Banner flush kind="info" text={t('editingDraft', {code: cart.draft.code})} />}
       {blocked && <Banner flush kind="danger" text={t('removeUnavailable')} />}
       {!blocked && lines.some(line => line.priceChanged) && <Banner flush kind="warning" text={t('pricesChanged')} />}
       <PagedList
