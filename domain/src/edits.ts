@@ -6,7 +6,7 @@ const seenValue = z.union([scalar, z.array(z.union([scalar, z.record(z.string(),
 
 export type SeenFields = Record<string, z.output<typeof seenValue>>;
 
-/** Makes a route's body an edit, which says what its sender saw. The server reads it with `changesOf`. */
+/** Makes a route's body an edit, which says what its sender saw. The server merges it with `mergeEdit`. */
 export const editOf = <Shape extends z.ZodRawShape>(body: z.ZodObject<Shape>) =>
   body.extend({
     was: z
@@ -32,11 +32,23 @@ export function assertUnchanged(record: object, seen: Fields): void {
   });
 }
 
-/** The fields that the sender really changed. `record` is in the API's own form, read under the record's lock. */
-export function changesOf<Edit extends {was?: Fields}>(record: object, edit: Edit): Partial<Omit<Edit, 'was'>> {
-  const {was = {}, ...sent} = edit;
-  const changes = Object.entries(sent).filter(([name, value]) => !(name in was && same(value, was[name])));
-  const contested = changes.filter(([name, value]) => name in was && !same(value, (record as Fields)[name]));
-  assertUnchanged(record, Object.fromEntries(contested.map(([name]) => [name, was[name]])));
-  return Object.fromEntries(changes) as Partial<Omit<Edit, 'was'>>;
+/**
+ * The body with only what its sender really changed. A field that `schema` requires, and the sender left alone, gets
+ * its present value. `record` is in the API's own form.
+ */
+export function mergeEdit(schema: z.ZodObject, record: object, {was, ...sent}: Fields & {was: Fields}): Fields {
+  const now = record as Fields;
+  const merged: Fields = {};
+  const contested: Fields = {};
+  for (const [name, value] of Object.entries(sent)) {
+    const isKnown = name in was && name in now;
+    if (isKnown && same(value, was[name])) {
+      if (!schema.shape[name].safeParse(undefined).success) merged[name] = now[name] ?? value;
+      continue;
+    }
+    merged[name] = value;
+    if (isKnown && !same(value, now[name])) contested[name] = was[name];
+  }
+  assertUnchanged(record, contested);
+  return merged;
 }

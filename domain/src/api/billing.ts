@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editOf} from '../edits';
 import {
   amountField,
   dayField,
@@ -122,7 +123,7 @@ export const billingRoutes = {
     roles: ['manager'],
     summary: 'Set or correct what a customer owed before these books began',
     params: idParams,
-    body: openingBalanceInput,
+    body: editOf(openingBalanceInput),
     response: invoiceSchema,
   }),
 };

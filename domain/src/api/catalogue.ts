@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editOf} from '../edits';
 import {
   flagQuery,
   idField,
@@ -132,7 +133,7 @@ export const catalogueRoutes = {
     roles: ['manager'],
     summary: 'Rename, move, archive or restore a category',
     params: idParams,
-    body: categoryInput.extend({archived: z.boolean()}).partial(),
+    body: editOf(categoryInput.extend({archived: z.boolean()}).partial()),
     response: categorySchema,
   }),
   listProducts: route({
@@ -165,7 +166,7 @@ export const catalogueRoutes = {
     roles: ['manager'],
     summary: 'Change, archive or restore a product',
     params: idParams,
-    body: productChanges,
+    body: editOf(productChanges),
     response: productDetailSchema,
   }),
   addBarcode: route({

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editOf} from '../edits';
 import {productFilter, productNameSchema} from './catalogue';
 import {
   amountField,
@@ -91,7 +92,7 @@ export const partyRoutes = {
     roles: ['manager'],
     summary: 'Change, archive or restore a customer or supplier',
     params: idParams,
-    body: partyInput.omit({kind: true}).extend({archived: z.boolean()}).partial(),
+    body: editOf(partyInput.omit({kind: true}).extend({archived: z.boolean()}).partial()),
     response: partySchema,
   }),
   listPartyProducts: route({
@@ -109,7 +110,7 @@ export const partyRoutes = {
     roles: ['manager'],
     summary: "Set a customer's own price for a product",
     params: priceParams,
-    body: customerPriceInput,
+    body: editOf(customerPriceInput),
     response: z.object({partyId: z.string(), productId: z.string(), price: z.string()}),
   }),
   removeCustomerPrice: route({

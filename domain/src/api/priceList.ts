@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editOf} from '../edits';
 import {dayField, idField, idParams, okResponse, pageOf, pageQuery, priceField, searchField} from './fields';
 import {route} from './route';
 
@@ -55,7 +56,7 @@ export const priceListRoutes = {
     roles: ['supplier'],
     summary: 'Change a price. Orders already placed keep theirs',
     params: idParams,
-    body: priceListItemInput.partial(),
+    body: editOf(priceListItemInput.partial()),
     response: priceListItemSchema,
   }),
   deletePriceListItem: route({

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editOf} from '../edits';
 import {PRODUCTION_STATUSES} from '../production';
 import {
   dayField,
@@ -39,6 +40,9 @@ export const productionResultSchema = z.object({
   materials: materialsField(qtyField)
     .optional()
     .describe('What was really used. A planned material that is left out is taken as planned'),
+  plannedMaterials: materialsField(qtyField)
+    .optional()
+    .describe("The plan's materials as the sender read them. If they have changed, the answer is 409"),
 });
 
 const namedProduct = {productId: z.string(), sku: z.string(), name: z.string(), unit: z.string()};
@@ -139,7 +143,7 @@ export const productionRoutes = {
     roles,
     summary: 'Change an unfinished production order',
     params: idParams,
-    body: productionPlanSchema,
+    body: editOf(productionPlanSchema),
     response: productionOrderSchema,
   }),
   deleteProductionOrder: route({

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editOf} from '../edits';
 import {ROLES} from '../roles';
 import {taxIdField, taxRateField, textField} from './fields';
 import {route} from './route';
@@ -44,7 +45,7 @@ export const settingsRoutes = {
     path: '/settings',
     roles: ['manager'],
     summary: 'Change any of the business settings',
-    body: settingsInput.partial(),
+    body: editOf(settingsInput.partial()),
     response: settingsSchema,
   }),
 };

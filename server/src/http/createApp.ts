@@ -5,6 +5,7 @@ import type {HttpConfig} from '../config';
 import type {Runtime} from '../context';
 import {guardRoutes} from './access';
 import {acceptBodies} from './bodies';
+import {mergingEdits} from './edits';
 import {answerError} from './errors';
 import {handlers} from './handlers';
 import {admitOnlyProxies} from './proxies';
@@ -40,8 +41,8 @@ export async function createApp(runtime: Runtime, config: HttpConfig): Promise<F
   });
   await acceptBodies(app);
 
-  for (const [name, handler] of Object.entries(handlers)) {
-    serveRoute(app, runtime, routes[name as RouteName], handler as AnyHandler);
+  for (const [name, handler] of Object.entries(handlers) as [RouteName, AnyHandler][]) {
+    serveRoute(app, runtime, routes[name], mergingEdits(name, handler));
   }
   await serveWebApp(app, config.webDir);
   return app;

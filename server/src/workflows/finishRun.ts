@@ -1,4 +1,4 @@
-import type {ProductionResult} from '@wdm/domain';
+import {assertUnchanged, formatQty, type ProductionResult} from '@wdm/domain';
 import type {Context} from '../context';
 import {markRunDone} from '../modules/production';
 import type {Movement} from '../modules/stock';
@@ -6,6 +6,10 @@ import {bookStock} from './stockArrivals';
 
 export async function finishRun(ctx: Context, productionOrderId: string, result: ProductionResult): Promise<void> {
   const run = await markRunDone(ctx, productionOrderId, result);
+  if (result.plannedMaterials) {
+    const planned = run.materials.filter(({qty}) => qty > 0n);
+    assertUnchanged({plannedMaterials: planned.map(({productId, qty}) => ({productId, qty: formatQty(qty)}))}, result);
+  }
   await bookStock(ctx, [
     ...run.materials.map(({productId, usedQty}): Movement => ({
       productId,

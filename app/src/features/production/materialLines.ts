@@ -6,6 +6,8 @@ export interface MaterialLine extends NamedProduct {
   qty: string;
   /** The proportion that the line follows, until someone types its quantity. */
   base?: {qty: string; output: string};
+  /** It came from the product's last run, and nobody has typed or saved it. */
+  proposed?: boolean;
 }
 
 export const inProportionTo = (output: string, materials: (NamedProduct & {qty: string})[]): MaterialLine[] =>

@@ -17,11 +17,13 @@ export async function lastRunOf(productId: string): Promise<LastProductionRun | 
   return (await callApi('productionSuggestions', {query: {productId}})).lastRun;
 }
 
-/** Proposes the last run's materials, and its quantity if none is given. Materials that were typed stay. */
+/** Proposes the last run's materials, and its quantity if none is given. Materials that were typed or saved stay. */
 export function withLastRun(values: PlanValues, lastRun: LastProductionRun | null): PlanValues {
-  const typed = values.materials.filter(line => !line.base && line.productId !== values.product?.productId);
+  const typed = values.materials.filter(line => !line.proposed && line.productId !== values.product?.productId);
   const isTyped = new Set(typed.map(line => line.productId));
-  const proposed = lastRun ? inProportionTo(lastRun.producedQty, lastRun.materials) : [];
+  const proposed = lastRun
+    ? inProportionTo(lastRun.producedQty, lastRun.materials).map(line => ({...line, proposed: true}))
+    : [];
   const plannedQty = values.plannedQty || (lastRun?.producedQty ?? '');
   return {
     ...values,

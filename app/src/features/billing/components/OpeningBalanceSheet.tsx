@@ -22,7 +22,7 @@ export function OpeningBalanceSheet({partyId, current, onClose}: OpeningBalanceS
   const form = useForm({
     schema: inCurrency(openingBalanceInput, useSettings().currency),
     initialValues: {amount: current?.total ?? '', dueDate: current?.dueDate ?? today()},
-    onSubmit: body => save.mutateAsync({params: {id: partyId}, body}),
+    onSubmit: (body, was) => save.mutateAsync({params: {id: partyId}, body: {...body, was}}),
   });
   return (
     <Sheet

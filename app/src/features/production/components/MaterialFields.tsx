@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {NumberField} from '../../../components/form';
+import {FieldError, NumberField} from '../../../components/form';
 import {Button, Column, IconButton, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {Section} from '../../orders/detail/Section';
@@ -21,7 +21,7 @@ export function MaterialFields({title, hint, outputId, lines, onChange, errorOf,
   const t = useStrings('production');
   const [picking, setPicking] = useState(false);
   const type = (typed: MaterialLine, qty: string) =>
-    onChange(lines.map(line => (line === typed ? {...line, qty, base: undefined} : line)));
+    onChange(lines.map(line => (line === typed ? {...line, qty, base: undefined, proposed: false} : line)));
   return (
     <Section title={title}>
       {hint && (
@@ -29,6 +29,7 @@ export function MaterialFields({title, hint, outputId, lines, onChange, errorOf,
           {hint}
         </Text>
       )}
+      <FieldError error={errorOf('materials')} />
       <Column>
         {lines.map((line, index) => (
           <NumberField

@@ -33,8 +33,10 @@ export function PlanForm({title, initialValues, runId}: PlanFormProps) {
     schema: productionPlanSchema,
     initialValues,
     toInput: values => ({...values, productId: values.product?.productId ?? ''}),
-    onSubmit: async body => {
-      const saved = await (runId ? update.mutateAsync({params: {id: runId}, body}) : create.mutateAsync({body}));
+    onSubmit: async (body, was) => {
+      const saved = await (runId
+        ? update.mutateAsync({params: {id: runId}, body: {...body, was}})
+        : create.mutateAsync({body}));
       toast.success(t('saved', {code: saved.code}));
       release();
       if (runId) navigation.goBack();
@@ -46,6 +48,8 @@ export function PlanForm({title, initialValues, runId}: PlanFormProps) {
 
   async function choose(chosen: NamedProduct) {
     if (chosen.productId === product?.productId) return;
+    if (materials.some(line => line.productId === chosen.productId))
+      toast.info(t('noLongerMaterial', {name: chosen.name}));
     form.setValues(values => withLastRun({...values, product: chosen}, null));
     try {
       const lastRun = await lastRunOf(chosen.productId);

@@ -1,40 +1,51 @@
-import {abs, parseQty, productionResultSchema, type ProductionOrder} from '@wdm/domain';
+import {abs, isDoubtfulFigure, parseQty, productionResultSchema, type ProductionOrder} from '@wdm/domain';
+import {useState} from 'react';
 import {confirm, Loaded, Screen, toast} from '../../../components/common';
-import {NumberField, useForm, useLeaveGuard} from '../../../components/form';
-import {Button, Text} from '../../../components/ui';
+import {confirmLargeFigures, NumberField, useForm, useLeaveGuard} from '../../../components/form';
+import {Banner, Button, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {callApi} from '../../../services/api';
+import {ApiError} from '../../../services/ApiError';
 import {useApiMutation, useFormStart} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {MaterialFields} from '../components/MaterialFields';
 import type {MaterialLine} from '../materialLines';
 
-/** Half the plan too much or too little is more likely a slip of the finger, and a finish cannot be undone. */
-const isFarOffPlan = (made: string, planned: string) =>
-  abs(parseQty(made) - parseQty(planned)) * 2n > parseQty(planned);
+/** Half the plan too much or too little is likely a slip of the finger. Far more has a question of its own. */
+function isOffPlan(made: bigint, planned: bigint): boolean {
+  return abs(made - planned) * 2n > planned && !isDoubtfulFigure(made, planned);
+}
 
-function FinishForm({order}: {order: ProductionOrder}) {
+const linesOf = (run: ProductionOrder): MaterialLine[] =>
+  run.materials.map(({productId, name, unit, qty}) => ({productId, name, unit, qty}));
+
+const plannedQtyOf = (run: ProductionOrder, {productId}: MaterialLine) =>
+  run.materials.find(material => material.productId === productId)?.qty;
+
+function FinishForm({opened}: {opened: ProductionOrder}) {
   const t = useStrings('production');
   const format = useFormat();
   const navigation = useAppNavigation();
+  const [order, setOrder] = useState(opened);
   const complete = useApiMutation('completeProductionOrder');
   const planned = format.qty(order.plannedQty, order.unit);
-  const materials: MaterialLine[] = order.materials.map(({productId, name, unit, qty}) => ({
-    productId,
-    name,
-    unit,
-    qty,
-  }));
+  const materials = linesOf(order);
 
   const form = useForm({
     schema: productionResultSchema,
     initialValues: {producedQty: order.plannedQty, materials},
-    onSubmit: async body => {
+    onSubmit: async (body): Promise<void> => {
       const made = format.qty(body.producedQty, order.unit);
       const question = {title: t('farOffPlan', {made, planned}), confirmLabel: t('finishAndStock')};
-      if (isFarOffPlan(body.producedQty, order.plannedQty) && !(await confirm(question))) return;
-      await complete.mutateAsync({params: {id: order.id}, body});
+      const figures = [
+        {...order, qty: body.producedQty, expected: order.plannedQty},
+        ...form.values.materials.map(line => ({...line, expected: plannedQtyOf(order, line) ?? '0'})),
+      ];
+      if (!(await confirmLargeFigures(figures, format))) return;
+      if (isOffPlan(parseQty(body.producedQty), parseQty(order.plannedQty)) && !(await confirm(question))) return;
+      const plannedMaterials = materials.map(({productId, qty}) => ({productId, qty}));
+      await complete.mutateAsync({params: {id: order.id}, body: {...body, plannedMaterials}}).catch(followNewPlan);
       toast.success(t('finished', {code: order.code, qty: made}));
       release();
       navigation.goBack();
@@ -42,12 +53,29 @@ function FinishForm({order}: {order: ProductionOrder}) {
   });
   const release = useLeaveGuard(form.dirty);
 
+  /** Shows the plan as somebody else has left it, and keeps what was typed here. */
+  async function followNewPlan(error: unknown): Promise<never> {
+    if (error instanceof ApiError && error.code === 'edit_conflict') {
+      const latest = await callApi('getProductionOrder', {params: {id: order.id}});
+      const typed = form.values.materials.filter(line => line.qty !== plannedQtyOf(order, line));
+      const merged = new Map([...linesOf(latest), ...typed].map(line => [line.productId, line]));
+      setOrder(latest);
+      form.setFieldValue('materials', [...merged.values()]);
+    }
+    throw error;
+  }
+
   return (
     <Screen
       scroll
       title={t('finish')}
       subtitle={`${order.code} · ${order.name}`}
-      footer={<Button large icon="check" label={t('finishAndStock')} busy={form.isSubmitting} onPress={form.submit} />}>
+      footer={
+        <>
+          {order !== opened && <Banner kind="warning" text={t('planChanged')} />}
+          <Button large icon="check" label={t('finishAndStock')} busy={form.isSubmitting} onPress={form.submit} />
+        </>
+      }>
       <Text size="small" tone="muted">
         {t('finishHint')}
       </Text>
@@ -75,7 +103,7 @@ export function FinishProductionScreen() {
   const t = useStrings('production');
   const {runId} = useParams<'FinishProduction'>();
   const query = useFormStart(() => callApi('getProductionOrder', {params: {id: runId}}));
-  if (query.data) return <FinishForm order={query.data} />;
+  if (query.data) return <FinishForm opened={query.data} />;
   return (
     <Screen title={t('finish')}>
       <Loaded query={query}>{() => null}</Loaded>

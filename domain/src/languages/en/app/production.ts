@@ -51,6 +51,8 @@ export const production = {
   shortages_one: '{{count}} material is short',
   shortages_other: '{{count}} materials are short',
   finish: 'Finish production',
+  planChanged: 'Somebody has changed the materials. Check the list, then finish again.',
+  noLongerMaterial: '{{name}} is now what is made, so it was taken off the materials.',
   finishHint: 'Enter what was really made and used. Stock moves once, and the order can no longer be edited.',
   materialsUsed: 'Materials used',
   finishAndStock: 'Finish and update stock',

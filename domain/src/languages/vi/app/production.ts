@@ -52,6 +52,8 @@ export const production: AppWords['production'] = {
   startAnyway: 'Vẫn bắt đầu',
   shortages_other: 'Thiếu {{count}} nguyên liệu',
   finish: 'Hoàn thành sản xuất',
+  planChanged: 'Có người vừa sửa nguyên liệu. Hãy kiểm tra danh sách rồi hoàn thành lại.',
+  noLongerMaterial: '{{name}} giờ là thành phẩm nên đã được bỏ khỏi nguyên liệu.',
   finishHint: 'Nhập số thực tế đã làm và đã dùng. Kho chỉ cập nhật một lần, sau đó không sửa được lệnh.',
   materialsUsed: 'Nguyên liệu đã dùng',
   finishAndStock: 'Hoàn thành và cập nhật kho',

@@ -1,0 +1,48 @@
+import {formatAmount, formatPrice, type RouteName, type RouteRequest, type Routes} from '@wdm/domain';
+import type {Context} from '../context';
+import {getParty, getPriceListItem} from '../modules/catalogue';
+import {readSettings} from '../modules/settings';
+import {getProduct} from './productCard';
+import {getProductionOrder} from './production/queries';
+
+export type EditRoute = {
+  [Name in RouteName]: Routes[Name] extends {body: {shape: {was: unknown}}} ? Name : never;
+}[RouteName];
+
+type Readers = {[Name in EditRoute]: (ctx: Context, input: RouteRequest<Routes[Name]>) => Promise<object | undefined>};
+
+/** For each route whose body is an `editOf`, its record as it stands, with the body's own names and spellings. */
+export const editedRecords: Readers = {
+  updateSettings: ({db}) => readSettings(db),
+  updateProduct: (ctx, {params}) => getProduct(ctx, params.id),
+  updateParty: (ctx, {params}) => getParty(ctx, params.id),
+  updatePriceListItem: (ctx, {params}) => getPriceListItem(ctx, params.id),
+
+  updateCategory: ({db}, {params}) =>
+    db.selectFrom('categories').select(['name', 'parentId']).where('id', '=', params.id).executeTakeFirst(),
+
+  async updateProductionOrder(ctx, {params}) {
+    const run = await getProductionOrder(ctx, params.id);
+    return {...run, materials: run.materials.map(({productId, qty}) => ({productId, qty}))};
+  },
+
+  async setCustomerPrice({db, settings}, {params}) {
+    const own = await db
+      .selectFrom('customer_prices')
+      .select('price')
+      .where('partyId', '=', params.id)
+      .where('productId', '=', params.productId)
+      .executeTakeFirst();
+    return {price: own ? formatPrice(own.price, settings.currency) : null};
+  },
+
+  async setOpeningBalance({db, settings}, {params}) {
+    const opening = await db
+      .selectFrom('invoices')
+      .select(['total', 'dueDate'])
+      .where('partyId', '=', params.id)
+      .where('orderId', 'is', null)
+      .executeTakeFirst();
+    return opening && {amount: formatAmount(opening.total, settings.currency), dueDate: opening.dueDate};
+  },
+};
