@@ -61,3 +61,6 @@ export function splitRange(range: DayRange, interval: ReportInterval): DayRange[
   }
   return periods;
 }
+
+/** A rate in tenths of a percent. Screens and exports both show this, so that a rate is rounded once. */
+export const perMille = (rate: number): number => Math.round(rate * 1000);

@@ -1,15 +1,16 @@
 import type * as englishApp from './en/app';
+import type * as englishServer from './en/server';
 
 type PluralForm = 'zero' | 'one' | 'two' | 'few' | 'many';
 
 /** Every English key. Of a plural, only `_other` is required, since languages differ in their other forms. */
-export type Translation<English> = {
+type Translation<English> = {
   [Key in keyof English as Key extends `${string}_one` ? never : Key]: English[Key] extends string
     ? string
     : Translation<English[Key]>;
 } & {[Key in keyof English as Key extends `${infer Stem}_other` ? `${Stem}_${PluralForm}` : never]?: string};
 
-export type KeyOf<English> = {
+type KeyOf<English> = {
   [Key in keyof English & string]: English[Key] extends string
     ? Key extends `${infer Stem}_${'one' | 'other'}`
       ? Stem | Key
@@ -17,14 +18,20 @@ export type KeyOf<English> = {
     : `${Key}.${KeyOf<English[Key]>}`;
 }[keyof English & string];
 
+type KeysOf<English> = {[Namespace in keyof English]: KeyOf<English[Namespace]>};
+
 export type AppWords = Translation<typeof englishApp>;
-export type AppKeys = {[Namespace in keyof typeof englishApp]: KeyOf<(typeof englishApp)[Namespace]>};
+export type AppKeys = KeysOf<typeof englishApp>;
+export type ServerWords = Translation<typeof englishServer>;
+export type ServerKeys = KeysOf<typeof englishServer>;
 
 export interface Language {
   /** In the language itself, so that it can be found from any other. */
   name: string;
   /** The tag by which `Intl` writes dates. */
   intlLocale: string;
+  /** How a day is written on paper. */
+  paperDay: Intl.DateTimeFormatOptions;
   marks: {point: string; group: string};
   /** `$5` rather than `5 $`. */
   symbolFirst: boolean;

@@ -5,6 +5,7 @@ export const en: Language = {
   name: 'English',
   // Dates put the day first, as most readers of English do.
   intlLocale: 'en-GB',
+  paperDay: {day: 'numeric', month: 'short', year: 'numeric'},
   marks: {point: '.', group: ','},
   symbolFirst: true,
   pluralUnit,

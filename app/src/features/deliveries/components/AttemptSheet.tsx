@@ -1,14 +1,15 @@
-import {routes, type Order} from '@wdm/domain';
+import {isReasonCode, routes, type Order} from '@wdm/domain';
 import {Sheet, toast} from '../../../components/common';
-import {TextField, useForm} from '../../../components/form';
-import {Button, Chips, Text} from '../../../components/ui';
+import {useForm} from '../../../components/form';
+import {ReasonField} from '../../../components/form/ReasonField';
+import {Button, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showTab} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {useRecordWork} from '../../sync/useRecordWork';
 import {useNextDeliveryDay} from '../useNextDeliveryDay';
 
-const USUAL_REASONS = ['closed', 'nobody', 'address', 'time'] as const;
+const USUAL_REASONS = ['closed', 'nobody_there', 'wrong_address', 'out_of_time'] as const;
 
 export function AttemptSheet({order, onClose}: {order: Order; onClose: () => void}) {
   const t = useStrings('deliveries');
@@ -26,22 +27,14 @@ export function AttemptSheet({order, onClose}: {order: Order; onClose: () => voi
     },
   });
   const reason = form.field('reason');
-  const usual = USUAL_REASONS.map(key => t(`attempt.${key}`));
   return (
     <Sheet
       title={t('attempt.title')}
       onClose={onClose}
-      dirty={form.dirty && !usual.includes(reason.value)}
+      dirty={form.dirty && !isReasonCode(reason.value)}
       footer={<Button large label={t('attempt.confirm', {day})} busy={form.isSubmitting} onPress={form.submit} />}>
       <Text tone="muted">{t('attempt.hint', {day})}</Text>
-      <Chips
-        wrap
-        label={t('attempt.usual')}
-        options={usual.map(label => ({label, value: label}))}
-        value={reason.value}
-        onChange={reason.onChange}
-      />
-      <TextField label={t('attempt.reason')} {...reason} />
+      <ReasonField presets={USUAL_REASONS} presetsLabel={t('attempt.usual')} label={t('attempt.reason')} {...reason} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import {parseQty, type OrderLine} from '@wdm/domain';
 import {StyleSheet} from 'react-native';
 import {Column, CountBubble, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {reasonText} from '../../../i18n/reasonText';
 import {useFormat} from '../../../store/settings';
 import {space} from '../../../theme';
 import {proposedCount} from '../reconcileDraft';
@@ -36,7 +37,7 @@ export function GoodsRow({line}: {line: OrderLine}) {
       <Column grow gap="none">
         <Text>{line.name}</Text>
         <Text size="small" tone="muted">
-          {line.reason ?? progress}
+          {reasonText(line.reason) || progress}
         </Text>
         {remainder?.state === 'coming' && remainder.dueDate && (
           <RemainderRemark qty={remainder.qty} day={remainder.dueDate} />

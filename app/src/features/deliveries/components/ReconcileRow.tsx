@@ -3,6 +3,7 @@ import {FieldError} from '../../../components/form';
 import {Chips, Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {fieldErrorText} from '../../../i18n/errorText';
+import {reasonText} from '../../../i18n/reasonText';
 import type {LineCount} from '../reconcileDraft';
 import {RemainderRemark, useOrderedText} from './GoodsRow';
 import {QuantityRow} from './QuantityRow';
@@ -39,7 +40,7 @@ export function ReconcileRow({line, count, remainderDay, onChange}: ReconcileRow
           <Chips
             wrap
             label={t('whyShort', {name: line.name})}
-            options={SHORTFALL_REASONS.map(value => ({value, label: t(`reason.${value}`)}))}
+            options={SHORTFALL_REASONS.map(value => ({value, label: reasonText(value)}))}
             value={count.reason}
             onChange={reason => onChange({...count, reason: reason === count.reason ? null : reason})}
           />

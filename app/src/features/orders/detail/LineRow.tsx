@@ -1,6 +1,7 @@
 import {daysBetween, formatQty, parseQty, type Order, type OrderLine} from '@wdm/domain';
 import {Column, CountBubble, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {reasonText} from '../../../i18n/reasonText';
 import {useFormat} from '../../../store/settings';
 import {radius, space, themedStyles} from '../../../theme';
 
@@ -32,7 +33,7 @@ export function LineRow({order, line}: LineProps) {
         </Row>
       </Column>
       <Quantities line={line} />
-      {line.reason ? <Remark icon="assignment-return" tone="muted" text={line.reason} /> : null}
+      {line.reason ? <Remark icon="assignment-return" tone="muted" text={reasonText(line.reason)} /> : null}
       <StockRemark line={line} />
       <RemainderRemark order={order} line={line} />
     </Column>

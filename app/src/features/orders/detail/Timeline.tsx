@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {statusIcons, statusKey} from '../../../components/order';
 import {Column, Icon, Row, Text, type IconName} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {reasonText} from '../../../i18n/reasonText';
 import {useFormat} from '../../../store/settings';
 import {radius, space, statusColors, themedStyles} from '../../../theme';
 import {Section} from './Section';
@@ -63,7 +64,7 @@ function Step({order, event, oldest}: {order: Order; event: OrderEvent; oldest: 
         <Text size="small" tone="muted">
           {[format.dateTime(event.at), event.byName].filter(Boolean).join(' · ')}
         </Text>
-        {event.reason ? <Text size="small">{event.reason}</Text> : null}
+        {event.reason ? <Text size="small">{reasonText(event.reason)}</Text> : null}
         {typeof lat === 'number' && typeof lng === 'number' && (
           <Text selectable size="small" tone="muted">
             {t('position', {latitude: lat.toFixed(COORDINATE_DECIMALS), longitude: lng.toFixed(COORDINATE_DECIMALS)})}

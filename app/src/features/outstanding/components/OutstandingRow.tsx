@@ -1,24 +1,23 @@
-import {formatQty, parseQty, SHORTFALL_REASONS, type Outstanding} from '@wdm/domain';
+import {formatQty, parseQty, type Outstanding} from '@wdm/domain';
 import type {ReactNode} from 'react';
 import {Column, CountBubble, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {reasonText} from '../../../i18n/reasonText';
 import {useFormat} from '../../../store/settings';
 
 export function OutstandingRow({row, trailing}: {row: Outstanding; trailing?: ReactNode}) {
   const t = useStrings('outstanding');
-  const td = useStrings('deliveries');
   const format = useFormat();
 
   function story() {
-    if (row.kind === 'returned') return [format.qty(row.qty, row.unit), row.reason];
-    const reason = SHORTFALL_REASONS.find(code => code === row.reason);
+    if (row.kind === 'returned') return [format.qty(row.qty, row.unit), reasonText(row.reason)];
     return [
       row.shortfallNumber > 1 && t('shortfallNumber', {count: row.shortfallNumber}),
       t(`progress.${row.partyKind}`, {
         arrived: format.qty(formatQty(parseQty(row.qtyFirstOrdered) - parseQty(row.qty))),
         ordered: format.qty(row.qtyFirstOrdered),
       }),
-      reason && td(`reason.${reason}`),
+      reasonText(row.reason),
     ];
   }
 
@@ -47,7 +46,7 @@ function Standing({row}: {row: Outstanding}) {
   const format = useFormat();
   const {outcome, resolvedAt, nextPurchase} = row;
   if (outcome && resolvedAt) {
-    const text = [t(`outcome.${outcome}`), format.dateTime(resolvedAt), row.resolutionReason]
+    const text = [t(`outcome.${outcome}`), format.dateTime(resolvedAt), reasonText(row.resolutionReason)]
       .filter(Boolean)
       .join(' · ');
     const arrived = outcome === 'delivered' || outcome === 'restock';

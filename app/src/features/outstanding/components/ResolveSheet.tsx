@@ -3,6 +3,7 @@ import {Sheet, toast} from '../../../components/common';
 import {Field, TextField, useForm} from '../../../components/form';
 import {Button, Chips, Text, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {reasonText} from '../../../i18n/reasonText';
 import {useApiMutation} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {closeOnConflict} from '../../orders/components/closeOnConflict';
@@ -39,7 +40,7 @@ export function ResolveSheet({row, onClose}: {row: Outstanding; onClose: () => v
       dirty={reason !== ''}
       onClose={onClose}
       footer={<Button large label={t(`resolve.confirm.${outcome}`)} busy={form.isSubmitting} onPress={form.submit} />}>
-      {isReturn && row.reason ? <Text>{t('resolve.returnedFor', {reason: row.reason})}</Text> : null}
+      {isReturn && row.reason ? <Text>{t('resolve.returnedFor', {reason: reasonText(row.reason)})}</Text> : null}
       <ValueRow label={t('resolve.worth')} value={format.money(row.amount)} />
       {isReturn && (
         <Field label={t('resolve.question')}>

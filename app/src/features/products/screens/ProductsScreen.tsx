@@ -3,7 +3,7 @@ import {Column, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
-import {LabelsButton} from '../../documents/components/LabelsButton';
+import {LabelsButton} from '../components/LabelsButton';
 import {RecordsScreen} from '../../records/RecordsScreen';
 
 export function ProductsScreen() {

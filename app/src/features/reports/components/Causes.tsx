@@ -1,6 +1,7 @@
-import {SHORTFALL_REASONS, type CauseKind, type CauseRow, type DayRange} from '@wdm/domain';
+import type {CauseKind, CauseRow, DayRange} from '@wdm/domain';
 import {Button, Column, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {reasonText} from '../../../i18n/reasonText';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
@@ -15,10 +16,8 @@ interface CausesProps {
 
 export function CauseLine({of, range, row: {cause, lines, value}}: CausesProps & {row: CauseRow}) {
   const t = useStrings('reports');
-  const deliveries = useStrings('deliveries');
   const navigation = useAppNavigation();
-  const known = SHORTFALL_REASONS.find(reason => reason === cause);
-  const name = known ? deliveries(`reason.${known}`) : cause || t('noCause');
+  const name = reasonText(cause) || t('noCause');
   return (
     <ListRow
       title={name}

@@ -1,6 +1,6 @@
 import {parseQty, type OrderLine} from '@wdm/domain';
-import {FieldError, TextField} from '../../../components/form';
-import {Chips} from '../../../components/ui';
+import {FieldError} from '../../../components/form';
+import {ReasonField} from '../../../components/form/ReasonField';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {QuantityRow} from '../../deliveries/components/QuantityRow';
@@ -10,7 +10,7 @@ export interface ReturnedLine {
   reason: string;
 }
 
-const USUAL_REASONS = ['damaged', 'expired', 'wrong'] as const;
+const USUAL_REASONS = ['damaged', 'expired', 'wrong_item'] as const;
 
 export const returnableOf = (line: OrderLine) => parseQty(line.qtyReturnable ?? '0');
 
@@ -26,7 +26,6 @@ export function ReturnRow({line, value, reasonError, onChange}: ReturnRowProps) 
   const limit = useFormat().qty(line.qtyReturnable ?? '0', line.unit);
   const {name} = line;
   const tooMany = parseQty(value.qty) > returnableOf(line);
-  const setReason = (reason: string) => onChange({...value, reason});
   return (
     <QuantityRow
       line={line}
@@ -37,16 +36,14 @@ export function ReturnRow({line, value, reasonError, onChange}: ReturnRowProps) 
       onChange={qty => onChange({...value, qty})}>
       {tooMany && <FieldError error={t('tooMany', {qty: limit})} />}
       {parseQty(value.qty) > 0n && (
-        <>
-          <TextField label={t('reasonFor', {name})} value={value.reason} onChange={setReason} error={reasonError} />
-          <Chips
-            wrap
-            label={t('usualReasons', {name})}
-            options={USUAL_REASONS.map(key => t(`usual.${key}`)).map(label => ({label, value: label}))}
-            value={value.reason}
-            onChange={setReason}
-          />
-        </>
+        <ReasonField
+          presets={USUAL_REASONS}
+          presetsLabel={t('usualReasons', {name})}
+          label={t('reasonFor', {name})}
+          value={value.reason}
+          onChange={reason => onChange({...value, reason})}
+          error={reasonError}
+        />
       )}
     </QuantityRow>
   );

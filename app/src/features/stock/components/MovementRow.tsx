@@ -1,6 +1,7 @@
 import type {StockMovement} from '@wdm/domain';
 import {ListRow, Text, type IconName} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {reasonText} from '../../../i18n/reasonText';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {signedQty} from '../signedQty';
@@ -29,7 +30,7 @@ export function MovementRow({movement}: {movement: StockMovement}) {
     <ListRow
       icon={ICONS[kind]}
       title={[t(`movement.${kind}`), orderCode].filter(Boolean).join(' · ')}
-      subtitle={[format.dateTime(at), partyName ?? userName, reason].filter(Boolean).join(' · ')}
+      subtitle={[format.dateTime(at), partyName ?? userName, reasonText(reason)].filter(Boolean).join(' · ')}
       trailing={
         <Text weight="bold" tone={qty.startsWith('-') ? 'text' : 'success'}>
           {signedQty(format, qty)}

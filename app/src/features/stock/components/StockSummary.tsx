@@ -4,7 +4,7 @@ import {Banner, Card, Column, Divider, FigureCard, Row, Text, ValueRow} from '..
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {space} from '../../../theme';
-import {LabelsButton} from '../../documents/components/LabelsButton';
+import {LabelsButton} from '../../products/components/LabelsButton';
 
 function stockWarning({stockOnHand, lowStockLevel}: ProductDetail) {
   const onHand = parseQty(stockOnHand);

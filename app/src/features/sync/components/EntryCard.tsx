@@ -12,6 +12,7 @@ import {
   type IconName,
 } from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {reasonText} from '../../../i18n/reasonText';
 import {useAppNavigation} from '../../../navigation/routes';
 import {isWithManager, movesGoods, signatureOf, timeOf, type Entry} from '../../../services/queue/entries';
 import {useFormat} from '../../../store/settings';
@@ -82,7 +83,7 @@ export function EntryCard({entry}: {entry: Entry}) {
       {entry.refusal && (
         <Remark icon="error" tone={isWithManager(entry) ? 'warning' : 'danger'} text={refusalText(entry.refusal)} />
       )}
-      {entry.kind === 'attempt' && <Text size="small">{entry.body.reason}</Text>}
+      {entry.kind === 'attempt' && <Text size="small">{reasonText(entry.body.reason)}</Text>}
       {entry.goods.length > 0 && <Divider />}
       {entry.goods.slice(0, SHOWN_LINES).map((line, index) => (
         <Row key={index}>

@@ -17,6 +17,7 @@ export {parties} from './parties';
 export {priceList} from './priceList';
 export {production} from './production';
 export {products} from './products';
+export {reasons} from './reasons';
 export {records} from './records';
 export {reports} from './reports';
 export {returns} from './returns';

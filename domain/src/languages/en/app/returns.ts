@@ -12,7 +12,6 @@ export const returns = {
   tooMany: 'Only {{qty}} can be returned',
   reasonFor: 'Reason for returning {{name}}',
   usualReasons: 'Usual reasons for {{name}}',
-  usual: {damaged: 'Damaged', expired: 'Expired', wrong: 'Wrong item'},
   noLines: 'Enter a quantity for at least one line',
   fixLine: 'Check {{name}}',
   nothingLeft: 'Nothing can be returned from this order',

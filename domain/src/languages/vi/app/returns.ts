@@ -14,7 +14,6 @@ export const returns: AppWords['returns'] = {
   tooMany: 'Chỉ có thể trả {{qty}}',
   reasonFor: 'Lý do trả {{name}}',
   usualReasons: 'Lý do thường gặp cho {{name}}',
-  usual: {damaged: 'Hư hỏng', expired: 'Hết hạn', wrong: 'Sai hàng'},
   noLines: 'Nhập số lượng cho ít nhất một dòng',
   fixLine: 'Kiểm tra {{name}}',
   nothingLeft: 'Đơn này không còn gì để trả',

@@ -1,20 +1,16 @@
-import {currencyDecimals, INTL_LOCALES, PRICE_DECIMALS, QTY_DECIMALS, type Day, type Locale} from '@wdm/domain';
-
-const DAY_STYLES: Record<Locale, Intl.DateTimeFormatOptions> = {
-  en: {day: 'numeric', month: 'short', year: 'numeric'},
-  vi: {day: '2-digit', month: '2-digit', year: 'numeric'},
-};
+import {currencyDecimals, languages, PRICE_DECIMALS, QTY_DECIMALS, type Day, type Locale} from '@wdm/domain';
 
 /** Decimal strings, days and times as a reader of `locale` writes them. Intl formats a string without rounding it. */
 export function paperFormats(locale: Locale, {currency, timeZone}: {currency: string; timeZone: string}) {
+  const {intlLocale, paperDay} = languages[locale];
   const decimals = currencyDecimals(currency);
   const numbers = (options: Intl.NumberFormatOptions) => {
     const format = new Intl.NumberFormat(locale, options);
     return (decimal: string) => format.format(decimal as Intl.StringNumericLiteral);
   };
-  const days = new Intl.DateTimeFormat(INTL_LOCALES[locale], {...DAY_STYLES[locale], timeZone: 'UTC'});
-  const times = new Intl.DateTimeFormat(INTL_LOCALES[locale], {
-    ...DAY_STYLES[locale],
+  const days = new Intl.DateTimeFormat(intlLocale, {...paperDay, timeZone: 'UTC'});
+  const times = new Intl.DateTimeFormat(intlLocale, {
+    ...paperDay,
     hour: 'numeric',
     minute: '2-digit',
     timeZone,

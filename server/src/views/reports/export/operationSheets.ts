@@ -1,19 +1,18 @@
 import {
   intervalsFor,
-  SHORTFALL_REASONS,
   type Breakdown,
   type BreakdownRow,
   type CauseKind,
   type DayRange,
   type FlowFigures,
 } from '@wdm/domain';
+import {reasonIn, wordsIn} from '@wdm/domain/serverWords';
 import {breakDown} from '../breakdown';
 import {rankCauses} from '../causes';
 import {plannedAgainstMade} from '../production';
 import type {ReportContext} from '../scope';
 import {summarise} from '../summary';
 import {hours, money, percent, plain, sheetOf, type Columns, type Sheet} from './sheet';
-import {wordsIn} from './strings';
 
 const PERIOD: Columns<DayRange> = {from: row => row.from, to: row => row.to};
 
@@ -57,7 +56,7 @@ export async function summarySheets(ctx: ReportContext, {from, to}: DayRange): P
 }
 
 export async function breakdownSheet(ctx: ReportContext, range: DayRange, by: Breakdown): Promise<Sheet> {
-  const name = (row: BreakdownRow) => row.name || wordsIn(ctx.locale)('noDriver');
+  const name = (row: BreakdownRow) => row.name || wordsIn(ctx.locale, 'sheets')('noDriver');
   const columns: Record<Breakdown, Columns<BreakdownRow>> = {
     driver: {driver: name, ...outbound(ctx)},
     customer: {customer: name, ...outbound(ctx)},
@@ -76,10 +75,7 @@ export async function breakdownSheet(ctx: ReportContext, range: DayRange, by: Br
 
 export const causeSheet = async (ctx: ReportContext, range: DayRange, of: CauseKind): Promise<Sheet> =>
   sheetOf(ctx, of, await rankCauses(ctx, range, of), {
-    cause: ({cause}) => {
-      const word = cause === '' ? 'noCause' : SHORTFALL_REASONS.find(reason => reason === cause);
-      return word ? wordsIn(ctx.locale)(word) : cause;
-    },
+    cause: ({cause}) => (cause ? reasonIn(ctx.locale, cause) : wordsIn(ctx.locale, 'sheets')('noCause')),
     lines: row => plain(row.lines),
     value: row => money(ctx, row.value),
   });

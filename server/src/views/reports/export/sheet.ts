@@ -1,6 +1,8 @@
-import {currencyDecimals} from '@wdm/domain';
+import {currencyDecimals, perMille} from '@wdm/domain';
+import {wordsIn, type ServerKeys} from '@wdm/domain/serverWords';
 import type {ReportContext} from '../scope';
-import {wordsIn, type Word} from './strings';
+
+type Word = ServerKeys['sheets'];
 
 /** A number keeps its exact digits, with the spreadsheet format that shows them. Any string is text. */
 export type Cell = string | {digits: string; format?: string} | null;
@@ -16,7 +18,7 @@ export type Columns<Row> = Partial<Record<Word, (row: Row) => Cell>>;
 export const plain = (value: string | number | null): Cell => (value === null ? null : {digits: String(value)});
 
 export const percent = (rate: number | null): Cell =>
-  rate === null ? null : {digits: rate.toFixed(4), format: '0.0%'};
+  rate === null ? null : {digits: String(perMille(rate) / 1000), format: '0.0%'};
 
 export const hours = (seconds: number | null): Cell => plain(seconds === null ? null : (seconds / 3600).toFixed(1));
 
@@ -26,7 +28,7 @@ export function money({currency}: ReportContext, amount: string): Cell {
 }
 
 export const sheetOf = <Row>({locale}: ReportContext, name: Word, rows: Row[], columns: Columns<Row>): Sheet => ({
-  name: wordsIn(locale)(name),
-  titles: Object.keys(columns).map(title => wordsIn(locale)(title as Word)),
+  name: wordsIn(locale, 'sheets')(name),
+  titles: Object.keys(columns).map(title => wordsIn(locale, 'sheets')(title as Word)),
   rows: rows.map(row => Object.values(columns).map(cellOf => cellOf(row))),
 });

@@ -1,10 +1,10 @@
 import type {StockReportRow} from '@wdm/domain';
+import {wordsIn} from '@wdm/domain/serverWords';
 import type {Db} from '../../../db';
 import {forManager, selectProducts} from '../../../modules/catalogue';
 import type {ReportContext} from '../scope';
 import {reportStock, type StockFilter} from '../stock';
 import {plain, type Sheet, sheetOf} from './sheet';
-import {wordsIn} from './strings';
 
 const PAGE_ROWS = 2000;
 
@@ -48,6 +48,6 @@ export async function stockSheet(ctx: ReportContext, filter: StockFilter): Promi
     incoming: row => plain(row.incoming),
     lowStockLevel: row => plain(row.lowStockLevel),
     daysOfCover: row => plain(row.daysOfCover),
-    flag: row => (row.negative || row.low ? wordsIn(ctx.locale)(row.negative ? 'negative' : 'low') : null),
+    flag: row => (row.negative || row.low ? wordsIn(ctx.locale, 'sheets')(row.negative ? 'negative' : 'low') : null),
   });
 }

@@ -4,7 +4,7 @@ import {NumberField, useForm} from '../../../components/form';
 import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useDownload} from '../../../services/downloads';
-import {CategoryField} from '../../products/components/CategoryField';
+import {CategoryField} from './CategoryField';
 
 /** Without a product, labels a category or the whole catalogue. */
 export function LabelSheet({productId, onClose}: {productId?: string; onClose: () => void}) {

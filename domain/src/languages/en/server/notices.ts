@@ -1,0 +1,25 @@
+// Formats: `status` takes a key of `common.status`, `day` a YYYY-MM-DD, and `reason` a stored reason.
+// The param `context` picks a variant, as in i18next.
+export const notices = {
+  order_placed: {title: 'New order {{code}}', body: '{{party}}: due on {{day, day}}.'},
+  status_changed: {title: '{{code}}: {{status, status}}', body: 'Order for {{party}}'},
+  shortfall: {title: 'Shortfall on {{code}}', body: '{{party}}: the remainder is due on {{day, day}}.'},
+  attempt_failed: {
+    title: 'Could not deliver {{code}}',
+    body: '{{party}}: the next attempt is on {{day, day}}. Reason: {{reason, reason}}',
+  },
+  return_created: {title: 'New return {{code}}', body: '{{party}} is returning goods.'},
+  credit_issued: {title: 'Credit note {{number}}', body: '{{amount, currency}} is credited to you for {{code}}.'},
+  remainder_coming: {
+    title: 'The rest of {{code}} is coming',
+    body: '{{product}}: {{delivered, number}} of {{ordered, number}} delivered, {{remainder, number}} coming on {{day, day}}.',
+    body_several:
+      '{{product}}: {{delivered, number}} of {{ordered, number}} delivered, {{remainder, number}} coming on {{day, day}}. Other lines that follow with it: {{others}}.',
+  },
+  lines_changed: {title: '{{code}} was changed', body: 'The lines of the order for {{party}} have changed.'},
+  date_changed: {title: '{{code}} has a new date', body: '{{party}}: now due on {{day, day}}.'},
+  order_stopped: {title: '{{code}} was stopped', body: 'The order for {{party}} will not go ahead.'},
+  driver_released: {title: '{{code}} went to another driver', body: 'You no longer need to deliver it.'},
+  delivery_to_review: {title: 'Signed delivery to review', body: '{{code}} for {{party}} waits in Outstanding.'},
+  stock_arrived: {title: '{{product}} is in stock', body: '{{party}} is waiting for {{qty, number}} on {{code}}.'},
+};

@@ -1,0 +1,7 @@
+import {reasons} from './en/app/reasons';
+
+export type ReasonCode = keyof typeof reasons;
+export const REASON_CODES = Object.keys(reasons) as ReasonCode[];
+
+/** A stored reason is a preset's code, which each reader sees in their own language, or else someone's own words. */
+export const isReasonCode = (stored: string): stored is ReasonCode => REASON_CODES.includes(stored as ReasonCode);

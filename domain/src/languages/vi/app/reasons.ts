@@ -1,0 +1,16 @@
+import type {AppWords} from '../../types';
+
+export const reasons: AppWords['reasons'] = {
+  out_of_stock: 'Hết hàng',
+  damaged: 'Hư hỏng',
+  refused: 'Khách từ chối',
+  expired: 'Hết hạn',
+  wrong_item: 'Sai hàng',
+  closed: 'Đóng cửa',
+  nobody_there: 'Không có người nhận',
+  wrong_address: 'Sai địa chỉ',
+  out_of_time: 'Không kịp giờ',
+  lost: 'Thất lạc',
+  shelf_count: 'Kiểm đếm kệ',
+  opening_stock: 'Tồn đầu kỳ',
+};

@@ -1,0 +1,25 @@
+import type {ServerWords} from '../../types';
+
+export const notices: ServerWords['notices'] = {
+  order_placed: {title: 'Đơn hàng mới {{code}}', body: '{{party}}: giao vào {{day, day}}.'},
+  status_changed: {title: '{{code}}: {{status, status}}', body: 'Đơn hàng của {{party}}'},
+  shortfall: {title: 'Đơn {{code}} giao thiếu', body: '{{party}}: phần còn lại sẽ giao vào {{day, day}}.'},
+  attempt_failed: {
+    title: 'Không giao được đơn {{code}}',
+    body: '{{party}}: sẽ giao lại vào {{day, day}}. Lý do: {{reason, reason}}',
+  },
+  return_created: {title: 'Đơn trả hàng mới {{code}}', body: '{{party}} trả lại hàng.'},
+  credit_issued: {title: 'Phiếu ghi có {{number}}', body: 'Bạn được giảm nợ {{amount, currency}} cho đơn {{code}}.'},
+  remainder_coming: {
+    title: 'Phần còn lại của đơn {{code}} sắp giao',
+    body: '{{product}}: đã giao {{delivered, number}} trên {{ordered, number}}, còn {{remainder, number}} sẽ giao vào {{day, day}}.',
+    body_several:
+      '{{product}}: đã giao {{delivered, number}} trên {{ordered, number}}, còn {{remainder, number}} sẽ giao vào {{day, day}}, cùng {{others}} mặt hàng khác.',
+  },
+  lines_changed: {title: 'Đơn {{code}} đã thay đổi', body: 'Các mặt hàng trong đơn của {{party}} đã thay đổi.'},
+  date_changed: {title: 'Đơn {{code}} có ngày giao mới', body: '{{party}}: sẽ giao vào {{day, day}}.'},
+  order_stopped: {title: 'Đơn {{code}} đã dừng', body: 'Đơn hàng của {{party}} sẽ không được thực hiện tiếp.'},
+  driver_released: {title: 'Đơn {{code}} đã chuyển cho tài xế khác', body: 'Bạn không cần giao đơn này nữa.'},
+  delivery_to_review: {title: 'Đơn đã ký cần xem xét', body: 'Đơn {{code}} của {{party}} đang chờ trong mục tồn đọng.'},
+  stock_arrived: {title: '{{product}} đã có hàng', body: '{{party}} đang chờ {{qty, number}} trong đơn {{code}}.'},
+};
