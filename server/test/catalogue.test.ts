@@ -88,6 +88,31 @@ test("a category lists its subcategories' products, and a customer sees no empty
   await expect(change({name: category.name.toUpperCase()})).rejects.toMatchObject({code: 'category_exists'});
 });
 
+test('categories go 20 deep, also when one is moved with its subcategories', async () => {
+  const add = (name: string, parentId?: string) => manager.createCategory({body: {name, parentId}});
+  const levels = [];
+  while (levels.length < 20) levels.push((await add('Deep', levels.at(-1))).id);
+  const tooDeep = {code: 'category_too_deep', params: {limit: 20}};
+  await expect(add('Deeper', levels[19])).rejects.toMatchObject(tooDeep);
+
+  const {parentId: id} = await add('Leaf', (await add('Branch')).id);
+  const moveUnder = (parentId: string) => manager.updateCategory({params: {id}, body: {parentId}});
+  await expect(moveUnder(levels[18])).rejects.toMatchObject(tooDeep);
+  expect((await moveUnder(levels[17])).parentId).toBe(levels[17]);
+});
+
+test('a name must show something and be storable, and any search gets an answer', async () => {
+  const refusals = {'\u200b': 'required', '\u3164 \u00ad': 'required', 'a\ud800': 'bad_characters'};
+  for (const [name, code] of Object.entries(refusals)) {
+    await expect(addProduct({name})).rejects.toMatchObject({fields: {name: code}});
+  }
+  const {name} = await addProduct({name: '👩‍🍳 ﷺ'});
+  for (const list of ['listOrders', 'listOutstanding', 'listProductionOrders', 'listParties', 'listBalances']) {
+    expect((await manager[list]({query: {q: 'ﷺ'.repeat(200)}})).items).toEqual([]);
+  }
+  expect(names(await manager.listProducts({query: {q: 'ﷺ '.repeat(100)}}))).toEqual([name]);
+});
+
 test('an archived product leaves the catalogue, keeps its details and can come back', async () => {
   const {id} = await addProduct({name: 'Seasonal', lowStockLevel: '2.5'});
   const listed = async () => names(await customer.listCatalogue({query: {ids: id}}));

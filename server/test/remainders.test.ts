@@ -130,17 +130,19 @@ test('an over-delivery or an unusable signature changes nothing', async ({server
   const order = await shop.dispatch(await shop.order(server.customer, [[await shop.product(), '10']]));
   await expect(shop.sign(order, ['12'])).rejects.toThrow('Delivered exceeds ordered');
   const blank = PNG.sync.write(new PNG({width: 40, height: 10}));
-  for (const image of [
-    undefined,
-    blank,
-    signaturePng().subarray(0, 60),
-    Buffer.from('not a picture'),
-    signaturePng(2100, 2000),
-  ]) {
-    const body = {...signedBody(order), signedAt: MORNING};
-    await expect(server.driver.signDelivery({...at(order), body, image})).rejects.toMatchObject({
-      code: 'bad_signature',
-    });
+  const refusals = {
+    bad_signature: [undefined, blank, signaturePng().subarray(0, 60), Buffer.from('not a picture')],
+    signature_too_large: [
+      signaturePng(2100, 2000),
+      signaturePng(4001, 1),
+      PNG.sync.write(new PNG({width: 1, height: 4001})),
+    ],
+  };
+  const body = {...signedBody(order), signedAt: MORNING};
+  for (const [code, images] of Object.entries(refusals)) {
+    for (const image of images) {
+      await expect(server.driver.signDelivery({...at(order), body, image})).rejects.toMatchObject({code});
+    }
   }
   expect([(await shop.read(order)).status, await shop.debt(server.customer)]).toEqual(['assigned', '0.00']);
 });

@@ -5,6 +5,7 @@ import {PERCENT_DECIMALS} from '../percent';
 
 export const MAX_LINES = 2000;
 export const MAX_NOTE_LENGTH = 2000;
+export const MAX_CATEGORY_DEPTH = 20;
 export const MAX_BODY_BYTES = 1024 * 1024;
 
 const decimal = (rule: DecimalRule) =>
@@ -30,15 +31,22 @@ const percent = (most: number, tooLarge: FieldErrorCode) =>
 export const taxRateField = percent(100, 'tax_too_large');
 export const toleranceField = percent(50, 'tolerance_too_large');
 
-/** Trimmed, and possibly empty. PostgreSQL cannot store NUL. */
+// PostgreSQL cannot store NUL, and UTF-8 cannot hold half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+const ONLY_INVISIBLE = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]+$/u;
+
+/** Trimmed, and possibly empty. */
 export const textField = (maxLength: number, tooLong: FieldErrorCode = 'too_long') =>
   z
     .string('required')
     .trim()
     .max(maxLength, tooLong)
-    .refine(value => !value.includes('\0'), 'bad_characters');
+    .refine(value => !UNSTORABLE.test(value), 'bad_characters');
 
-export const nameField = (maxLength = 200) => textField(maxLength).min(1, 'required');
+export const nameField = (maxLength = 200) =>
+  textField(maxLength)
+    .min(1, 'required')
+    .refine(value => !ONLY_INVISIBLE.test(value), 'required');
 export const noteField = textField(MAX_NOTE_LENGTH, 'note_too_long');
 export const taxIdField = textField(40);
 export const searchField = textField(200).optional();

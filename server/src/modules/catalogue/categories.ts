@@ -1,4 +1,12 @@
-import {type catalogueRoutes, type Category, codeKey, DomainError, type RouteRequest, searchText} from '@wdm/domain';
+import {
+  type catalogueRoutes,
+  type Category,
+  codeKey,
+  DomainError,
+  MAX_CATEGORY_DEPTH,
+  type RouteRequest,
+  searchText,
+} from '@wdm/domain';
 import type {AnyContext, Context} from '../../context';
 import {type Db, newId, toPage} from '../../db';
 import {type CategoryNode, isWithin, readCategoryTree} from './categoryTree';
@@ -46,10 +54,21 @@ export async function listCategories({db, user}: Context, query: Request<'listCa
   return toPage(matching, query.limit, category => category.id);
 }
 
+/** A category that moves takes its subcategories along. */
+function assertNotTooDeep(tree: CategoryNode[], id: string, parent: CategoryNode): void {
+  const depthNow = tree.find(node => node.id === id)?.lineage.length ?? 0;
+  const deepest = tree.reduce((most, node) => (isWithin(node, id) ? Math.max(most, node.lineage.length) : most), 0);
+  const drop = parent.lineage.length + 1 - depthNow;
+  if (drop > 0 && deepest + drop > MAX_CATEGORY_DEPTH) {
+    throw new DomainError('category_too_deep', {limit: MAX_CATEGORY_DEPTH});
+  }
+}
+
 function assertPlaceIsFree(tree: CategoryNode[], {id, name, parentId, archivedAt}: CategoryRow): void {
   const parent = tree.find(node => node.id === parentId);
   if (parentId && (!parent || (parent.archivedAt && !archivedAt))) throw new DomainError('no_such_category');
   if (parent && isWithin(parent, id)) throw new DomainError('category_loop');
+  if (parent) assertNotTooDeep(tree, id, parent);
   const siblings = tree.filter(node => node.parentId === parentId && node.id !== id);
   const twin = siblings.find(node => codeKey(node.name) === codeKey(name));
   if (twin) throw new DomainError(twin.archivedAt ? 'category_archived' : 'category_exists', {name: twin.name});

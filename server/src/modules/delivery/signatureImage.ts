@@ -1,6 +1,7 @@
 import {DomainError} from '@wdm/domain';
 import {PNG} from 'pngjs';
 
+const MAX_SIDE = 4000;
 const MAX_PIXELS = 4_000_000;
 const PNG_MAGIC_BYTES = 8;
 
@@ -12,9 +13,11 @@ function isModest(png: Buffer): boolean {
   }
   const [header] = headers;
   if (!header || headers.length > 1) return false;
+  const [width, height] = [header.readUInt32BE(0), header.readUInt32BE(4)];
+  if (Math.max(width, height) > MAX_SIDE || width * height > MAX_PIXELS) throw new DomainError('signature_too_large');
   // pngjs bounds what it unpacks only when the image is not interlaced.
   const isInterlaced = header.readUInt8(12) !== 0;
-  return !isInterlaced && header.readUInt32BE(0) * header.readUInt32BE(4) <= MAX_PIXELS;
+  return !isInterlaced;
 }
 
 function hasInk(png: Buffer): boolean {
@@ -27,8 +30,9 @@ function hasInk(png: Buffer): boolean {
 export function checkedSignatureImage(image: Buffer | undefined): Buffer {
   try {
     if (image && isModest(image) && hasInk(image)) return image;
-  } catch {
+  } catch (error) {
     // A damaged file gets the same answer as a blank one.
+    if (error instanceof DomainError) throw error;
   }
   throw new DomainError('bad_signature');
 }

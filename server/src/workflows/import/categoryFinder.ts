@@ -1,10 +1,9 @@
-import {codeKey} from '@wdm/domain';
+import {codeKey, MAX_CATEGORY_DEPTH} from '@wdm/domain';
 import {type Db, newId} from '../../db';
 import type {Reading} from '../../sheets/numberColumn';
 import {type CategoryRow, readCategoryTree} from '../../modules/catalogue';
 
 const PATH_SEPARATOR = / \/ |\s*>\s*/;
-const MAX_DEPTH = 10;
 
 const pathOf = (names: readonly string[]) => names.join(' / ');
 
@@ -26,7 +25,7 @@ export async function categoryFinder(db: Db) {
     const [nested, rival] = byPath.has(key) ? [] : (nestedByName.get(key) ?? []);
     if (rival) return {problem: 'Several categories have this name. Write it as Parent / Name'};
     if (nested) return {value: nested.id};
-    if (names.length > MAX_DEPTH) return {problem: `At most ${MAX_DEPTH} levels`};
+    if (names.length > MAX_CATEGORY_DEPTH) return {problem: `At most ${MAX_CATEGORY_DEPTH} levels`};
 
     let parentId: string | null = null;
     for (const [depth, name] of names.entries()) {

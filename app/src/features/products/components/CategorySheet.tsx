@@ -27,6 +27,7 @@ export function CategorySheet({category, onClose}: {category?: Category; onClose
       category_exists: 'name',
       category_archived: 'name',
       category_loop: 'parentId',
+      category_too_deep: 'parentId',
       no_such_category: 'parentId',
     },
     onSaved: onClose,
