@@ -1,4 +1,4 @@
 import {build, markInstalled} from './project.mjs';
 
 if (['ci', 'install'].includes(process.env.npm_command)) markInstalled();
-build();
+await build();

@@ -1,6 +1,5 @@
-import {build, install} from './project.mjs';
+import {installAndBuild} from './project.mjs';
 
-install();
-build();
+await installAndBuild();
 process.argv.splice(2, 0, 'serve', '--first-manager');
 await import('../server/bin/wdm.js');

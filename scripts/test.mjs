@@ -1,26 +1,18 @@
-import {exec} from 'node:child_process';
 import {installedBrowser} from './browser.mjs';
-import {build, install, ROOT, run} from './project.mjs';
+import {installAndBuild, run, step} from './project.mjs';
 
-/** Prints each command's output when it ends, so that two of these can run side by side. */
 async function check(...commands) {
   for (const command of commands) {
     if (process.exitCode) return;
     console.log(`Running ${command}`);
-    const started = Date.now();
-    const [failure, ...output] = await new Promise(resolve =>
-      exec(command, {cwd: ROOT, maxBuffer: Infinity}, (...result) => resolve(result)),
-    );
-    console.log(
-      `${output.join('')}${failure ? 'FAILED' : 'Passed'} in ${Math.round((Date.now() - started) / 1000)} s: ${command}`,
-    );
-    if (failure) process.exitCode = 1;
+    const {failed, output, seconds} = await run(command);
+    console.log(`${output}${failed ? 'FAILED' : 'Passed'} in ${seconds} s: ${command}`);
+    if (failed) process.exitCode = 1;
   }
 }
 
-install();
-build();
-if (!installedBrowser) run('npx playwright install chromium');
+await installAndBuild();
+if (!installedBrowser) await step('Fetching Chromium', 'npx playwright install chromium');
 
 // Each of these keeps only one core busy.
 await Promise.all([
