@@ -1,49 +1,42 @@
 import type {ExpoConfig} from 'expo/config';
+import fs from 'node:fs';
+import path from 'node:path';
+import {version} from './package.json';
 
 const BRAND = '#340E5C';
 const APP_ID = process.env.WDM_APP_ID ?? 'com.example.warehouse';
+const BUILD_NUMBER = process.env.WDM_BUILD_NUMBER || '1';
 
-// What iOS shows when it asks for each permission.
-const CAMERA_USE = {
-  en: 'The camera reads barcodes and QR codes. No picture is kept.',
-  vi: 'Máy ảnh dùng để đọc mã vạch và mã QR. Không có hình ảnh nào được lưu lại.',
-};
-const LOCATION_USE = {
-  en: 'Your position is recorded when you accept, start and hand over a delivery, and only while the app is open.',
-  vi: 'Vị trí của bạn được ghi lại khi nhận đơn, bắt đầu giao và giao xong, và chỉ khi ứng dụng đang mở.',
-};
-const LOCAL_NETWORK_USE = {
-  en: 'The app connects to your business’s server on this network.',
-  vi: 'Ứng dụng kết nối với máy chủ của doanh nghiệp trong mạng này.',
-};
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) throw new Error('WDM_BUILD_NUMBER must be a whole number, from 1 up.');
 
-const permissionTexts = (locale: 'en' | 'vi') => ({
-  ios: {
-    NSCameraUsageDescription: CAMERA_USE[locale],
-    NSLocalNetworkUsageDescription: LOCAL_NETWORK_USE[locale],
-    NSLocationWhenInUseUsageDescription: LOCATION_USE[locale],
-  },
-});
+// What iOS shows when it asks for each permission. Motion and photos are never asked for, but the location, share and
+// file libraries link those APIs, and Apple refuses an upload that has no text for them.
+const LANGUAGES = path.join(path.dirname(require.resolve('@wdm/domain')), 'languages');
+const locales = fs.readdirSync(LANGUAGES).filter(name => !name.includes('.'));
+const permissionTexts = (locale: string): Record<string, string> =>
+  JSON.parse(fs.readFileSync(path.join(LANGUAGES, locale, 'permissions.json'), 'utf8'));
 
 const config: ExpoConfig = {
   name: 'Warehouse',
   slug: 'warehouse-delivery-management',
-  version: '0.1.0',
+  version,
   // On its side, a phone has no room for the signature pad, whose screen must not scroll.
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './src/assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     infoPlist: {
       NSAppTransportSecurity: {NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true},
-      NSLocalNetworkUsageDescription: LOCAL_NETWORK_USE.en,
+      ...permissionTexts('en'),
     },
   },
-  locales: {en: permissionTexts('en'), vi: permissionTexts('vi')},
+  locales: Object.fromEntries(locales.map(locale => [locale, {ios: permissionTexts(locale)}])),
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: {foregroundImage: './src/assets/mark.png', backgroundColor: BRAND},
     // A backup would copy cached orders and signatures to Google.
     allowBackup: false,
@@ -62,20 +55,16 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-audio', {microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false}],
     './plugins/withoutZxingOnIos',
-    ['expo-camera', {cameraPermission: CAMERA_USE.en, microphonePermission: false, recordAudioAndroid: false}],
-    ['expo-localization', {supportedLocales: ['en', 'vi']}],
-    [
-      'expo-location',
-      {
-        locationWhenInUsePermission: LOCATION_USE.en,
-        locationAlwaysPermission: false,
-        locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
-      },
-    ],
+    ['expo-camera', {microphonePermission: false, recordAudioAndroid: false}],
+    // Built with Xcode 27, an app without a scene manifest stops at launch.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}}],
+    ['expo-localization', {supportedLocales: locales}],
+    ['expo-location', {locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false}],
     ['expo-secure-store', {faceIDPermission: false}],
     ['expo-splash-screen', {image: './src/assets/mark.png', imageWidth: 240, backgroundColor: BRAND}],
     './plugins/withHardwareScanners',
+    ['./plugins/withOwnAuthority', {file: process.env.WDM_CERTIFICATE_AUTHORITY}],
+    './plugins/withReleaseSigning',
     './plugins/withRoomForSignatures',
     './plugins/withoutUsageMetrics',
   ],

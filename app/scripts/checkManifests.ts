@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import {X509Certificate} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import {AndroidConfig, XML} from 'expo/config-plugins';
+import {generate} from 'selfsigned';
+import {version} from '../../package.json';
 import {APP_DIR, runExpo} from './expo';
 
 // docs/privacy.md says why each is needed.
@@ -18,13 +21,20 @@ const IOS_ALLOWED = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ];
+
+// A copy of the app, so that a developer's own native projects never get this check's settings.
+const PROJECT = path.join(APP_DIR, '.expo/generated');
+const BUILD_NUMBER = '42';
 
 type Entry = {$: Record<string, string | undefined>};
 const removed = (entry: Entry) => entry.$['tools:node'] === 'remove';
 const names = (entries: Entry[]) => entries.map(entry => entry.$['android:name']);
 
-const readText = (file: string) => fs.readFileSync(path.join(APP_DIR, file), 'utf8');
+const readText = (file: string) => fs.readFileSync(path.join(PROJECT, file), 'utf8');
 const readManifest = async (file: string) =>
   (await XML.readXMLAsync({path: file})) as AndroidConfig.Manifest.AndroidManifest;
 
@@ -41,7 +51,7 @@ function libraryManifests(): string[] {
 const entriesOf = (folder: string) => fs.readdirSync(folder).map(name => path.join(folder, name));
 
 async function checkAndroid() {
-  const own = await readManifest(path.join(APP_DIR, 'android/app/src/main/AndroidManifest.xml'));
+  const own = await readManifest(path.join(PROJECT, 'android/app/src/main/AndroidManifest.xml'));
   const manifests = [own, ...(await Promise.all(libraryManifests().map(readManifest)))];
   const permissions = manifests.flatMap(({manifest}) => manifest?.['uses-permission'] ?? []);
   const blocked = names(permissions.filter(removed));
@@ -61,6 +71,7 @@ async function checkAndroid() {
     'true',
   );
   assert.equal(application.$['android:allowBackup'], 'false');
+  assert.equal(application.$['android:networkSecurityConfig'], '@xml/network_security_config');
   assert.notEqual(application.$['android:usesCleartextTraffic'], 'true');
 
   const activity = AndroidConfig.Manifest.getMainActivityOrThrow(own).$;
@@ -68,6 +79,20 @@ async function checkAndroid() {
   assert.match(activity['android:configChanges'] ?? '', /\bnavigation\b/);
   assert.match(readText('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=\d{3}$/m);
   assert.doesNotMatch(readText('android/gradle.properties'), /barcode-scanner-enabled=false/);
+}
+
+function checkAndroidRelease(authority: string) {
+  const gradle = readText('android/app/build.gradle');
+  assert.match(gradle, new RegExp(`versionCode ${BUILD_NUMBER}\\n`));
+  assert.doesNotMatch(gradle, /release \{[^}]*signingConfigs\.debug/, 'A release is never signed with the public key');
+  const signing = /^apply from: '(.*)'$/m.exec(gradle)?.[1];
+  assert.match(readText(`android/app/${signing}`), /A release needs your own signing key/);
+
+  const built = new X509Certificate(authority).toString();
+  assert.equal(readText('android/app/src/main/res/raw/own_authority.pem'), built, 'The certificate, and no key');
+  const security = (variant: string) => readText(`android/app/src/${variant}/res/xml/network_security_config.xml`);
+  assert.match(security('main'), /cleartextTrafficPermitted="false".*"system".*"@raw\/own_authority"/s);
+  assert.match(security('debug'), /cleartextTrafficPermitted="true"/);
 }
 
 function checkIos() {
@@ -78,18 +103,30 @@ function checkIos() {
   assert.doesNotMatch(plist, /UIBackgroundModes/);
   assert.match(readText('ios/Podfile.properties.json'), /"expo.camera.barcode-scanner-enabled": "false"/);
   assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  assert.match(plist, new RegExp(`CFBundleVersion</key>\\s*<string>${BUILD_NUMBER}<`));
+  assert.ok(plist.includes(`<string>${version}<`), "The app has the product's version, which the server compares");
+  assert.doesNotMatch(plist, /Allow \$\(PRODUCT_NAME\)/, "No library's stock text stands for ours");
+  assert.match(plist, /UIApplicationSceneManifest.*UISceneDelegateClassName/s);
 }
 
 async function main() {
-  const nativeFolders = ['android', 'ios'].map(name => path.join(APP_DIR, name));
-  const made = nativeFolders.filter(folder => !fs.existsSync(folder));
+  for (const entry of ['package.json', 'app.config.ts', 'plugins', 'src/assets']) {
+    fs.cpSync(path.join(APP_DIR, entry), path.join(PROJECT, entry), {recursive: true});
+  }
   try {
-    runExpo(['prebuild', '--no-install', '--no-clean']);
+    const authority = await generate(undefined, {keyType: 'ec', algorithm: 'sha256'});
+    const authorityFile = path.join(PROJECT, 'authority.pem');
+    fs.writeFileSync(authorityFile, `${authority.cert}\n${authority.private}`);
+    runExpo(['prebuild', PROJECT, '--no-install', '--no-clean'], {
+      WDM_BUILD_NUMBER: BUILD_NUMBER,
+      WDM_CERTIFICATE_AUTHORITY: authorityFile,
+    });
     await checkAndroid();
+    checkAndroidRelease(authority.cert);
     checkIos();
-    console.log('The Android and iOS manifests ask only for what is allowed.');
+    console.log('The Android and iOS projects ask only for what is allowed, and carry the release settings.');
   } finally {
-    for (const folder of made) fs.rmSync(folder, {recursive: true, force: true});
+    fs.rmSync(PROJECT, {recursive: true});
   }
 }
 
