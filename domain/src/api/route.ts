@@ -29,3 +29,6 @@ export type RouteRequest<R extends RouteDefinition> = {[P in Part & keyof R]: z.
 export type RouteResponse<R extends RouteDefinition> = R['response'] extends z.ZodType
   ? z.output<R['response']>
   : never;
+
+/** On every answer: the version below which an app asks its user to update. Nothing is refused for it. */
+export const OLDEST_APP_HEADER = 'wdm-oldest-app';

@@ -2,6 +2,7 @@ export {account} from './account';
 export {billing} from './billing';
 export {common} from './common';
 export {deliveries} from './deliveries';
+export {device} from './device';
 export {documents} from './documents';
 export {errors} from './errors';
 export {fieldErrors} from './fieldErrors';
