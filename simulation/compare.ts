@@ -7,15 +7,18 @@ const cents = (amount: string) => Math.round(Number(amount) * 100);
 const sameItems = (actual: string[], expected: string[], what: string) =>
   assert.deepEqual(actual.sort(), expected.sort(), `The server and the model differ on ${what}`);
 
-/** Stock, debt and remainders. These agree at any moment, whatever is still on the phones. */
+/** Stock, its places, debt and remainders. These agree at any moment, whatever is still on the phones. */
 export async function compareBooks({warehouse, model}: World) {
   const manager = warehouse.manager();
-  const products = await allPages(query => manager.listProducts({query}));
-  sameItems(
-    products.map(({id, stockOnHand}) => `${id} ${thousandths(stockOnHand)}`),
-    [...model.stock].map(([id, qty]) => `${id} ${qty}`),
-    'stock',
-  );
+  for (const {id} of warehouse.products) {
+    const product = await manager.getProduct({params: {id}});
+    const {onShelf, offShelf} = model.goods.placesOf(id);
+    assert.deepEqual(
+      [product.stockOnHand, product.onShelf, product.loaded].map(thousandths),
+      [onShelf + offShelf, onShelf, offShelf],
+      'The server and the model differ on places',
+    );
+  }
   for (const partyId of warehouse.partyIds) {
     const {total, credit} = await manager.getDebt({query: {partyId, limit: 1}});
     assert.equal(cents(total) - cents(credit), model.balanceOf(partyId), 'The server and the model differ on debt');

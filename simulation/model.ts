@@ -1,3 +1,5 @@
+import {Goods} from './goods';
+
 // What the books should say, worked out from the business rules alone. It shares no code with the product.
 // Quantities are whole thousandths, prices ten-thousandths, amounts cents and times milliseconds.
 const DAY = 86_400_000;
@@ -22,7 +24,7 @@ export interface ModelOrder {
   placedAt: number;
   /** Set on a follow-up. */
   promisedDay?: string;
-  lines: {chain: Chain; qty: number; removed?: true}[];
+  lines: {chain: Chain; qty: number; loaded: number; removed?: true}[];
   signing?: Signing;
   followUp?: ModelOrder;
 }
@@ -35,6 +37,8 @@ export interface Signing {
   version: number;
   signedAt: number;
   quantities: Map<string, number>;
+  /** The products whose shortfall the driver put down to damage. */
+  damaged: Set<string>;
   receivedAt?: number;
   booked?: true;
   review?: 'waiting' | 'done';
@@ -55,10 +59,12 @@ const cents = (qty: number, price: number) => Math.floor((qty * price + 50_000) 
 const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 const dayNumber = (time: number) => Math.floor((time + UTC_OFFSET) / DAY);
 
+const bookedTime = ({signedAt, receivedAt = 0, order}: Signing): number =>
+  signedAt <= receivedAt && signedAt >= order.placedAt - DAY ? signedAt : receivedAt;
+
 /** The vans rest on Sundays. */
-function remainderDay({signedAt, receivedAt = 0, order}: Signing, now: number): string {
-  const believable = signedAt <= receivedAt && signedAt >= order.placedAt - DAY;
-  const day = Math.max(dayNumber(believable ? signedAt : receivedAt) + 1, dayNumber(now));
+function remainderDay(signing: Signing, now: number): string {
+  const day = Math.max(dayNumber(bookedTime(signing)) + 1, dayNumber(now));
   return new Date((new Date(day * DAY).getUTCDay() === 0 ? day + 1 : day) * DAY).toISOString().slice(0, 10);
 }
 
@@ -66,13 +72,14 @@ const chainOf = ({order, productId}: Handback) => order.lines.find(line => line.
 
 export class Model {
   readonly orders: ModelOrder[] = [];
-  readonly stock = new Map<string, number>();
+  readonly goods = new Goods();
   private readonly chains: Chain[] = [];
   private readonly paid = new Map<string, number>();
 
   place(id: string, partyId: string, lines: {productId: string; qty: number; price: number}[], now: number) {
     const chained = lines.map(({qty, ...goods}) => ({
       qty,
+      loaded: 0,
       chain: {...goods, partyId, delivered: 0, returned: 0, credited: 0},
     }));
     this.chains.push(...chained.map(line => line.chain));
@@ -87,10 +94,13 @@ export class Model {
   stop(order: ModelOrder) {
     order.state = 'stopped';
     order.version++;
+    for (const line of order.lines) this.goods.sendBack(line);
   }
 
   closeRemainder(order: ModelOrder, productId: string) {
-    order.lines.find(line => line.chain.productId === productId)!.removed = true;
+    const closed = order.lines.find(line => line.chain.productId === productId)!;
+    closed.removed = true;
+    this.goods.sendBack(closed);
     order.version++;
     if (order.lines.every(line => line.removed)) order.state = 'stopped';
   }
@@ -116,12 +126,14 @@ export class Model {
     const {order, driverId} = signing;
     signing.booked = true;
     Object.assign(order, {state: 'delivered', driverId, signing});
-    const short = order.lines.flatMap(({chain, qty}) => {
+    const short = order.lines.flatMap(line => {
+      const {chain, qty} = line;
       const delivered = signing.quantities.get(chain.productId);
       if (delivered === undefined) return [];
       chain.delivered += delivered;
-      this.move(chain.productId, -delivered);
-      return delivered < qty ? [{chain, qty: qty - delivered}] : [];
+      this.goods.keepLoaded(line);
+      this.goods.handOver(line, delivered, signing.damaged.has(chain.productId), bookedTime(signing));
+      return delivered < qty ? [{chain, qty: qty - delivered, loaded: 0}] : [];
     });
     if (short.length === 0) return;
     const promisedDay = remainderDay(signing, now);
@@ -145,11 +157,7 @@ export class Model {
     const chain = chainOf(handback);
     if (outcome === 'reject') chain.returned -= handback.qty;
     else chain.credited += handback.qty;
-    if (outcome === 'restock') this.move(chain.productId, handback.qty);
-  }
-
-  move(productId: string, qty: number) {
-    this.stock.set(productId, (this.stock.get(productId) ?? 0) + qty);
+    if (outcome === 'restock') this.goods.changeShelf(chain.productId, handback.qty);
   }
 
   pay(partyId: string, amount: number) {

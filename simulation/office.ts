@@ -2,10 +2,17 @@ import assert from 'node:assert/strict';
 import type {ModelOrder} from './model';
 import {allPages, decimal, thousandths, type World} from './world';
 
-async function checkLoad({warehouse}: World, id: string) {
+/** Sometimes only a part is loaded. */
+async function checkLoad(world: World, id: string) {
+  const {warehouse, model, dice} = world;
   const manager = warehouse.manager();
   const {lines} = await manager.getOrder({params: {id}});
-  const counts = lines.map(line => ({lineId: line.id, qtyCounted: line.qtyOrdered}));
+  const counts = lines.map(({id: lineId, productId}) => {
+    const line = world.orderOf(id).lines.find(each => each.chain.productId === productId)!;
+    const qty = world.happens('loaded in part', 0.3) ? dice.between(0, line.qty) : line.qty;
+    model.goods.load(line, qty, warehouse.now());
+    return {lineId, qtyCounted: decimal(qty)};
+  });
   return manager.checkOrder({params: {id}, body: {lines: counts}});
 }
 

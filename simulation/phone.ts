@@ -67,7 +67,9 @@ export function createPhone(
   function sign(order: Order, tag: string): Work {
     const lines = order.lines.map(line => {
       const ordered = thousandths(line.qtyOrdered);
-      return {line, qty: dice.pick([ordered, ordered, ordered, dice.between(0, ordered), 0])};
+      const loaded = thousandths(line.qtyCounted ?? '0');
+      const qty = dice.pick([loaded, loaded, loaded, dice.between(0, ordered), 0]);
+      return {line, qty, reason: qty < loaded && dice.chance(0.25) ? ('damaged' as const) : null};
     });
     world.signings.set(tag, {
       tag,
@@ -76,12 +78,13 @@ export function createPhone(
       version: world.versionOf(order),
       signedAt: time(),
       quantities: new Map(lines.map(({line, qty}) => [line.productId, qty])),
+      damaged: new Set(lines.flatMap(({line, reason}) => (reason ? line.productId : []))),
     });
     const body = {
       signerName: tag,
       signedAt: stamp(),
       revision: order.revision,
-      lines: lines.map(({line, qty}) => ({lineId: line.id, qtyDelivered: decimal(qty)})),
+      lines: lines.map(({line, qty, reason}) => ({lineId: line.id, qtyDelivered: decimal(qty), reason})),
     };
     return {kind: 'delivery', body, image: signatureImageOf(tag)};
   }
@@ -112,8 +115,7 @@ export function createPhone(
     async work() {
       if (world.happens('phone clock went wrong', 0.06)) clockError = dice.pick(CLOCK_ERRORS);
       else if (dice.chance(0.4)) clockError = 0;
-      for (const copy of kept.values()) {
-        const order = withPendingWork(copy, queue.entries(), warehouse.settings);
+      for (const order of withPendingWork([...kept.values()], queue.entries(), warehouse.settings)) {
         const tag = `Visit ${world.count('visits')}`;
         const work = nextWork(order, tag);
         if (work) await surviving(() => queue.add(draftOf(work, order, user)).then(() => promised.add(tag)));

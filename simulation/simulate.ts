@@ -4,6 +4,7 @@ import {createDice} from './dice';
 import {createNetwork, type Transport} from './network';
 import {doPaperwork, loadFollowUps, meddle, takeOrder} from './office';
 import {createPhone} from './phone';
+import {countShelves, unloadVans} from './stockroom';
 import {OPENING_STOCK, openWarehouse, type Warehouse} from './warehouse';
 import {World} from './world';
 
@@ -28,7 +29,7 @@ async function play(world: World, {deliveries, ordersADay, spoilTransport = tran
   const transportFor = (token: string) => spoilTransport(request => network.send(token, request));
   const phones = warehouse.drivers.map(driver => createPhone(world, driver, transportFor));
   const delivered = () => model.orders.filter(order => order.state === 'delivered').length;
-  for (const {id} of warehouse.products) model.move(id, OPENING_STOCK * 1000);
+  for (const {id} of warehouse.products) model.goods.changeShelf(id, OPENING_STOCK * 1000);
 
   for (let morning = FIRST_MORNING; delivered() < deliveries; morning += 24 * HOUR) {
     world.count('days');
@@ -53,6 +54,8 @@ async function play(world: World, {deliveries, ordersADay, spoilTransport = tran
     for (const phone of phones) {
       if (phone.hasWaiting() && world.happens('manager sent for a driver', 0.08)) await phone.handToManager();
     }
+    await unloadVans(world);
+    await countShelves(world);
     await doPaperwork(world);
     await compareBooks(world);
   }

@@ -32,3 +32,12 @@ test('the simulation notices a server that is a thousandth out on a remainder', 
         begin update outstanding set qty = qty + 1 where id = new.id; end`.execute(warehouse.db());
   await expect(simulate({...longer, spoilServer})).rejects.toThrow('differ on remainders');
 });
+
+test('the simulation notices a server that loads a follow-up only from the order just before it', async () => {
+  const spoilServer = warehouse =>
+    sql`create trigger fault after update of "qtyDelivered" on order_lines when new."qtyDelivered" is not null
+        begin update van_items set "rootLineId" = 'forgotten' where "rootLineId" = new."rootLineId"; end`.execute(
+      warehouse.db(),
+    );
+  await expect(simulate({...longer, spoilServer})).rejects.toThrow('differ on places');
+});

@@ -24,6 +24,7 @@ export type OrderStage = (typeof ORDER_STAGES)[number];
 export type OrderAction =
   | 'edit'
   | 'place'
+  | 'approveCredit'
   | 'acknowledge'
   | 'cancel'
   | 'amend'
@@ -32,11 +33,15 @@ export type OrderAction =
   | 'assign'
   | 'reschedule'
   | 'stop'
+  | 'resume'
   | 'accept'
   | 'start'
   | 'attempt'
   | 'deliver'
-  | 'return';
+  | 'return'
+  | 'resolve'
+  | 'reject'
+  | 'correct';
 
 export interface OrderState {
   type: OrderType;
@@ -47,73 +52,116 @@ export interface OrderState {
   acceptedAt: string | null;
 }
 
-interface Step {
-  roles: readonly Role[];
-  from: readonly OrderStatus[];
-  to?: OrderStatus;
-  when?: (order: OrderState) => boolean;
-}
-
 export const isFollowUp = (order: Pick<OrderState, 'type' | 'parentOrderId'>): boolean =>
   order.parentOrderId !== null && order.type !== 'return';
 
-const UNCHECKED = ['placed', 'acknowledged'] as const;
-const WITH_DRIVER = ['assigned', 'accepted', 'in_transit'] as const;
+interface StatusRule {
+  stage: OrderStage | null;
+  /** The steps that lead on, and where to. */
+  leads?: Partial<Record<OrderAction, OrderStatus>>;
+  /** The steps that leave the status as it is. */
+  stays?: readonly OrderAction[];
+}
 
-const check: Step = {roles: ['manager'], from: UNCHECKED, to: 'checked'};
-const amend: Step = {roles: ['manager'], from: UNCHECKED, when: order => !isFollowUp(order)};
+const ENDED: StatusRule = {stage: null};
+const DRAFT: StatusRule = {stage: null, leads: {place: 'placed', cancel: 'cancelled'}, stays: ['edit']};
+const OPEN = ['amend', 'reschedule'] as const;
+const UNDER_WAY = [...OPEN, 'stop', 'resume'] as const;
+const UNLOADED = ['approveCredit', 'planDriver'] as const;
+const WITH_DRIVER = [...UNDER_WAY, 'correct', 'assign', 'attempt'] as const;
 
-/** Who may make which step. A return has none: it moves as its lines are resolved in Outstanding. */
-export const orderSteps: Record<OrderType, Partial<Record<OrderAction, Step>>> = {
+/** Every transition. Null marks a status that the type never has. */
+const statusTable: Record<OrderType, Record<OrderStatus, StatusRule | null>> = {
   sales: {
-    edit: {roles: ['customer', 'manager'], from: ['draft']},
-    place: {roles: ['customer', 'manager'], from: ['draft'], to: 'placed'},
-    acknowledge: {roles: ['manager'], from: ['placed'], to: 'acknowledged'},
-    cancel: {roles: ['customer', 'manager'], from: ['draft', 'placed'], to: 'cancelled'},
-    amend,
-    check,
-    planDriver: {roles: ['manager'], from: UNCHECKED, when: isFollowUp},
-    assign: {roles: ['manager'], from: ['checked', ...WITH_DRIVER], to: 'assigned'},
-    reschedule: {roles: ['manager'], from: [...UNCHECKED, 'checked', ...WITH_DRIVER]},
-    stop: {roles: ['manager'], from: ['acknowledged', 'checked', ...WITH_DRIVER]},
-    accept: {roles: ['driver'], from: WITH_DRIVER, to: 'accepted', when: order => order.acceptedAt === null},
-    start: {roles: ['driver'], from: ['accepted'], to: 'in_transit', when: order => order.acceptedAt !== null},
-    attempt: {roles: ['driver'], from: WITH_DRIVER},
-    deliver: {roles: ['driver'], from: WITH_DRIVER, to: 'delivered'},
-    return: {roles: ['driver', 'manager'], from: ['delivered']},
+    draft: DRAFT,
+    placed: {
+      stage: 'to_check',
+      leads: {acknowledge: 'acknowledged', check: 'checked', cancel: 'cancelled'},
+      stays: [...OPEN, ...UNLOADED],
+    },
+    acknowledged: {stage: 'to_check', leads: {check: 'checked'}, stays: [...UNDER_WAY, ...UNLOADED]},
+    checked: {stage: 'to_assign', leads: {assign: 'assigned'}, stays: [...UNDER_WAY, 'correct']},
+    assigned: {stage: 'on_the_road', leads: {accept: 'accepted', deliver: 'delivered'}, stays: WITH_DRIVER},
+    accepted: {
+      stage: 'on_the_road',
+      leads: {start: 'in_transit', deliver: 'delivered'},
+      stays: [...WITH_DRIVER, 'accept'],
+    },
+    in_transit: {stage: 'on_the_road', leads: {deliver: 'delivered'}, stays: [...WITH_DRIVER, 'accept']},
+    delivered: {stage: null, stays: ['return', 'correct']},
+    cancelled: ENDED,
   },
   purchase: {
-    edit: {roles: ['manager'], from: ['draft']},
-    place: {roles: ['manager'], from: ['draft'], to: 'placed'},
-    acknowledge: {roles: ['supplier', 'manager'], from: ['placed'], to: 'acknowledged'},
-    cancel: {roles: ['manager'], from: ['draft', 'placed'], to: 'cancelled'},
-    amend,
-    check,
-    reschedule: {roles: ['manager'], from: UNCHECKED},
-    stop: {roles: ['manager'], from: ['acknowledged']},
+    draft: DRAFT,
+    placed: {
+      stage: 'to_check',
+      leads: {acknowledge: 'acknowledged', check: 'checked', cancel: 'cancelled'},
+      stays: OPEN,
+    },
+    acknowledged: {stage: 'to_check', leads: {check: 'checked'}, stays: UNDER_WAY},
+    checked: {stage: null, stays: ['correct']},
+    assigned: null,
+    accepted: null,
+    in_transit: null,
+    delivered: null,
+    cancelled: ENDED,
   },
+  return: {
+    draft: null,
+    placed: {stage: null, leads: {resolve: 'checked', reject: 'cancelled'}},
+    acknowledged: null,
+    checked: ENDED,
+    assigned: null,
+    accepted: null,
+    in_transit: null,
+    delivered: null,
+    cancelled: ENDED,
+  },
+};
+
+/** Who takes the steps that are not the manager's alone. */
+const stepRoles: Record<OrderType, Partial<Record<OrderAction, readonly Role[]>>> = {
+  sales: {
+    edit: ['customer', 'manager'],
+    place: ['customer', 'manager'],
+    cancel: ['customer', 'manager'],
+    accept: ['driver'],
+    start: ['driver'],
+    attempt: ['driver'],
+    deliver: ['driver'],
+    return: ['driver', 'manager'],
+  },
+  purchase: {acknowledge: ['supplier', 'manager']},
   return: {},
 };
 
-export function canDo(action: OrderAction, order: OrderState, role: Role): boolean {
-  const step = orderSteps[order.type][action];
-  if (!step || order.stoppedAt !== null) return false;
-  return step.roles.includes(role) && step.from.includes(order.status) && (step.when?.(order) ?? true);
+export const rolesFor = (action: OrderAction, type: OrderType): readonly Role[] =>
+  stepRoles[type][action] ?? ['manager'];
+
+/** What must also hold before a person can ask for the step. */
+const conditions: Partial<Record<OrderAction, (order: OrderState) => boolean>> = {
+  amend: order => !isFollowUp(order),
+  planDriver: isFollowUp,
+  accept: order => order.acceptedAt === null,
+  start: order => order.acceptedAt !== null,
+};
+
+type Standing = Pick<OrderState, 'type' | 'status' | 'stoppedAt'>;
+
+/** Null when the step is not possible. A stopped order can only be resumed. */
+export function statusAfter(action: OrderAction, order: Standing): OrderStatus | null {
+  if ((order.stoppedAt !== null) !== (action === 'resume')) return null;
+  const rule = statusTable[order.type][order.status];
+  return rule?.leads?.[action] ?? (rule?.stays?.includes(action) ? order.status : null);
 }
 
-/** The status never goes back: assigning an order that is in transit leaves it in transit. */
-export function statusAfter(action: OrderAction, order: Pick<OrderState, 'type' | 'status'>): OrderStatus {
-  const to = orderSteps[order.type][action]?.to ?? order.status;
-  return ORDER_STATUSES.indexOf(to) > ORDER_STATUSES.indexOf(order.status) ? to : order.status;
-}
+export const canDo = (action: OrderAction, order: OrderState, role: Role): boolean =>
+  statusAfter(action, order) !== null &&
+  rolesFor(action, order.type).includes(role) &&
+  (conditions[action]?.(order) ?? true);
 
-export function stageOf(order: Pick<OrderState, 'type' | 'status' | 'stoppedAt'>): OrderStage | null {
-  const isAmong = (statuses: readonly OrderStatus[]): boolean => statuses.includes(order.status);
-  if (order.type === 'return' || order.stoppedAt !== null) return null;
-  if (isAmong(UNCHECKED)) return 'to_check';
-  if (order.type === 'sales' && order.status === 'checked') return 'to_assign';
-  return isAmong(WITH_DRIVER) ? 'on_the_road' : null;
-}
+export const stageOf = (order: Standing): OrderStage | null =>
+  order.stoppedAt === null ? (statusTable[order.type][order.status]?.stage ?? null) : null;
 
 export const isLate = (order: OrderState & {dueDate: Day}, today: Day): boolean =>
   stageOf(order) !== null && order.dueDate < today;

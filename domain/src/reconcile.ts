@@ -1,6 +1,6 @@
-import {min, sum} from './decimal';
+import {abs, min} from './decimal';
 import {DomainError} from './errors';
-import {partAmount} from './money';
+import {netOf, priceGoods} from './pricing';
 
 export const SHORTFALL_REASONS = ['out_of_stock', 'damaged', 'refused'] as const;
 export type ShortfallReason = (typeof SHORTFALL_REASONS)[number];
@@ -25,26 +25,45 @@ export interface Reconciliation<Line> {
 export const proposedDelivery = (qtyOrdered: bigint, qtyCounted: bigint | null): bigint =>
   min(qtyOrdered, qtyCounted ?? qtyOrdered);
 
-export function reconcile<Line extends PricedLine & {qtyDelivered: bigint}>(
+type DeliveredLine = PricedLine & {qtyDelivered: bigint};
+
+export const handedOver = ({qtyDelivered, qtyBefore, unitPrice}: DeliveredLine) => ({
+  qty: qtyDelivered,
+  qtyBefore,
+  unitPrice,
+});
+
+export const stillOwed = ({qtyOrdered, qtyDelivered, qtyBefore, unitPrice}: DeliveredLine) => ({
+  qty: qtyOrdered - qtyDelivered,
+  qtyBefore: qtyBefore + qtyDelivered,
+  unitPrice,
+});
+
+export function reconcile<Line extends DeliveredLine>(
   delivered: readonly Line[],
   currency: string,
 ): Reconciliation<Line> {
   const lines = delivered.map(line => {
     if (line.qtyDelivered > line.qtyOrdered) throw new DomainError('over_delivery');
-    return {
-      ...line,
-      qtyShort: line.qtyOrdered - line.qtyDelivered,
-      deliveredAmount: partAmount(line.qtyBefore, line.qtyDelivered, line.unitPrice, currency),
-    };
+    const figures = {qtyShort: line.qtyOrdered - line.qtyDelivered, deliveredAmount: netOf(handedOver(line), currency)};
+    return Object.assign({}, line, figures);
   });
   return {
     lines,
-    invoiceTotal: sum(lines.map(line => line.deliveredAmount)),
-    remainderTotal: sum(
-      lines.map(line => partAmount(line.qtyBefore + line.qtyDelivered, line.qtyShort, line.unitPrice, currency)),
-    ),
+    invoiceTotal: priceGoods(lines.map(handedOver), currency).total,
+    remainderTotal: priceGoods(lines.map(stillOwed), currency).net,
   };
 }
+
+/** How far each line's count is from its order, and the value of those differences. */
+export const priceDiscrepancies = <Line extends {difference: bigint; unitPrice: bigint}>(
+  lines: readonly Line[],
+  currency: string,
+) =>
+  priceGoods(
+    lines.flatMap(line => (line.difference === 0n ? [] : {line, qty: abs(line.difference), unitPrice: line.unitPrice})),
+    currency,
+  );
 
 /** Pairs each line with its entry, and insists on exactly one for each. */
 export function pairWithEntries<Line extends {id: string}, Entry extends {lineId: string}>(

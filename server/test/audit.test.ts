@@ -15,6 +15,9 @@ const DAMAGE = {
   'update credits set amount = amount + 1': 'What was credited',
   "delete from stock_movements where kind = 'delivery'": 'Stock movements differ',
   'update stock_levels set "onHand" = 0': 'stock on hand',
+  'delete from place_changes': 'changes of place',
+  'update stock_levels set loaded = 1': 'What is loaded',
+  'update van_items set qty = qty + 1': 'What is to come back',
   "delete from outstanding where kind = 'remainder_next_day'": 'Ordered is not delivered',
   "update outstanding set qty = qty * 10 where kind = 'returned'": 'More was returned',
 };

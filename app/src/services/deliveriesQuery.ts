@@ -5,7 +5,7 @@ import {callApi} from './api';
 import {keepOnlyOrders, keepOrder, readKeptOrders} from './keptOrders';
 import {queryClient} from './queryClient';
 import type {Entry} from './queue/entries';
-import {lessReturned} from './queue/withPendingWork';
+import {lessReturned, withAnswer} from './queue/withPendingWork';
 
 /** How many delivered orders a return can be taken from without a signal. */
 const KEPT_DELIVERED = 50;
@@ -56,10 +56,11 @@ export async function keepAnswer(entry: Entry, answer: Order) {
   const {queryKey} = deliveriesQuery(entry.userId);
   // A list that is still on its way was read before this entry arrived.
   await queryClient.cancelQueries({queryKey});
-  const before = queryClient.getQueryData(queryKey)?.find(order => order.id === entry.orderId);
-  const updated = entry.kind === 'return' ? before && lessReturned(before, entry) : answer;
-  if (!updated) return;
-  // A full disk must not keep a sent entry in the queue: removing it is what makes room.
-  await keepOrder(entry.userId, updated).catch(() => useKeepingFailed.setState(true));
-  queryClient.setQueryData(queryKey, orders => orders?.map(order => (order.id === updated.id ? updated : order)));
+  const before = queryClient.getQueryData(queryKey) ?? [];
+  const after = entry.kind === 'return' ? lessReturned(before, entry) : withAnswer(before, answer);
+  for (const order of after.filter(each => !before.includes(each))) {
+    // A full disk must not keep a sent entry in the queue: removing it is what makes room.
+    await keepOrder(entry.userId, order).catch(() => useKeepingFailed.setState(true));
+  }
+  queryClient.setQueryData(queryKey, orders => orders && after);
 }

@@ -42,12 +42,13 @@ export type OutstandingOutcome = (typeof OUTSTANDING_OUTCOMES)[number];
 export const orderLineSchema = z.object({
   id: text,
   orderId: text,
+  rootLineId: text.optional().describe('On a follow-up or a return, the line of the first order'),
   productId: text,
   sku: text,
   name: text,
   unit: text,
   qtyOrdered: text,
-  qtyCounted: maybe,
+  qtyCounted: maybe.describe('Loaded for a sale, received on a purchase, or credited on a return'),
   qtyDelivered: maybe,
   qtyBefore: text.describe('Delivered by earlier orders of the chain'),
   unitPrice: text,
@@ -61,7 +62,7 @@ export const orderLineSchema = z.object({
       followUpOrderId: maybe,
     })
     .nullable(),
-  qtyReturnable: text.optional().describe('On a delivered sales order'),
+  qtyReturnable: text.optional().describe('Over the whole chain, once any of it is delivered'),
   priceOverridden: z.boolean().optional().describe('Manager only'),
   stockOnHand: text.optional().describe('Manager only, on an open sales order'),
   stockAvailable: text.optional().describe('On hand less all that is reserved, this line included'),

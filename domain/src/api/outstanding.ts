@@ -52,6 +52,9 @@ export const outstandingSchema = z.object({
 });
 export type Outstanding = z.infer<typeof outstandingSchema>;
 
+export const VAN_ITEM_OUTCOMES = ['shelved', 'written_off', 'lost'] as const;
+export type VanItemOutcome = (typeof VAN_ITEM_OUTCOMES)[number];
+
 export const vanItemSchema = z.object({
   id: text,
   orderId: text,
@@ -62,6 +65,7 @@ export const vanItemSchema = z.object({
   qty: text,
   driverId: maybe.describe('Null for goods that were checked and never left the dock'),
   driverName: maybe,
+  reason: maybe.describe("The driver's shortfall reason. With `damaged` the goods are not available"),
   createdAt: text,
 });
 export type VanItem = z.infer<typeof vanItemSchema>;
@@ -110,9 +114,9 @@ export const outstandingRoutes = {
     method: 'POST',
     path: '/van-items/:id/settle',
     roles: ['manager'],
-    summary: 'Mark goods as back on the shelf, or as lost, which takes them out of stock',
+    summary: 'Mark goods as back on the shelf, or as written off or lost, which takes them out of stock',
     params: idParams,
-    body: z.object({outcome: z.enum(['shelved', 'lost'])}),
+    body: z.object({outcome: z.enum(VAN_ITEM_OUTCOMES)}),
     response: okResponse,
   }),
 };

@@ -12,6 +12,9 @@ export const MOVEMENT_KINDS = [
 ] as const;
 export type MovementKind = (typeof MOVEMENT_KINDS)[number];
 
+export const ADJUSTMENT_CAUSES = ['opening', 'count', 'damaged', 'written_off', 'lost'] as const;
+export type AdjustmentCause = (typeof ADJUSTMENT_CAUSES)[number];
+
 const stockMovementSchema = z.object({
   id: z.string(),
   productId: z.string(),
@@ -21,6 +24,7 @@ const stockMovementSchema = z.object({
   orderCode: z.string().nullable(),
   partyName: z.string().nullable(),
   productionOrderId: z.string().nullable(),
+  cause: z.enum(ADJUSTMENT_CAUSES).nullable().describe('Of an adjustment that nobody typed in by hand'),
   reason: z.string().nullable(),
   userName: z.string().nullable(),
   at: z.string(),

@@ -20,14 +20,15 @@ function buildInsert(db: Db, table: string, columns: string[], count: number, ov
 
 const compileInsert = compiledOnce();
 
-/** Inserts any number of rows that have the same keys. With `overwrite`, a row whose id exists updates those columns. */
+/** Inserts any number of rows, with null for a field that only others have.
+ * With `overwrite`, a row whose id exists updates those columns. */
 export function insertRows<Table extends keyof Tables>(
   db: Db,
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
   overwrite: readonly (keyof Tables[Table] & string)[] = [],
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
+  const columns = [...new Set(rows.flatMap(row => Object.keys(row)))];
   return inBatches(rows as readonly AnyRow[], batch => {
     const shape = `${table} ${batch.length} ${columns} ${overwrite}`;
     const query = compileInsert(db, shape, () => buildInsert(db, table, columns, batch.length, overwrite));

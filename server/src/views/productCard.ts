@@ -1,7 +1,7 @@
-import {formatQty, parseQty, type ProductDetail} from '@wdm/domain';
+import {formatQty, type ProductDetail} from '@wdm/domain';
 import type {AnyContext} from '../context';
 import {readProduct} from '../modules/catalogue';
-import {pendingQuantities} from '../modules/orders';
+import {stockFigures} from '../modules/stock';
 
 export async function getProduct(ctx: AnyContext, id: string): Promise<ProductDetail> {
   const {db} = ctx;
@@ -17,16 +17,15 @@ export async function getProduct(ctx: AnyContext, id: string): Promise<ProductDe
     .where('productId', '=', id)
     .orderBy('id')
     .execute();
-  const {reserved = 0n, loaded = 0n, incoming = 0n} = (await pendingQuantities(db, [id])).get(id) ?? {};
-  const onHand = parseQty(product.stockOnHand);
+  const stock = (await stockFigures(db, [id]))(id);
   return {
     ...product,
     categoryName: category.name,
     barcodes: barcodes.map(barcode => ({id: barcode.id, code: barcode.code, packQty: formatQty(barcode.packQty)})),
-    reserved: formatQty(reserved),
-    available: formatQty(onHand - reserved),
-    loaded: formatQty(loaded),
-    onShelf: formatQty(onHand - loaded),
-    incoming: formatQty(incoming),
+    reserved: formatQty(stock.reserved),
+    available: formatQty(stock.available),
+    loaded: formatQty(stock.onHand - stock.onShelf),
+    onShelf: formatQty(stock.onShelf),
+    incoming: formatQty(stock.incoming),
   };
 }

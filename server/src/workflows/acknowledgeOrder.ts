@@ -1,5 +1,5 @@
 import type {Context} from '../context';
-import {changeOrder, lockForStep} from '../modules/orders';
+import {lockForStep, stepOrder} from '../modules/orders';
 import {releaseCreditHold} from './creditHold';
 
 export async function acknowledgeOrder(
@@ -9,5 +9,5 @@ export async function acknowledgeOrder(
 ) {
   const placed = await lockForStep(ctx, id, 'acknowledge', input.revision);
   const approved = await releaseCreditHold(ctx, placed, input.approveOverLimit);
-  return changeOrder(ctx, approved, {status: 'acknowledged'}, [{kind: 'status'}]);
+  return stepOrder(ctx, approved, {action: 'acknowledge'});
 }

@@ -2,19 +2,15 @@ import {DomainError, type OrderLineInput} from '@wdm/domain';
 import type {Context} from '../context';
 import {fileReceiptSlip} from '../modules/documents';
 import {
-  changeOrder,
   lineKey,
   liveLines,
   lockForStep,
   newLine,
-  nextRevision,
   notifyAbout,
   partyAndDriver,
-  pendingOf,
-  placeLines,
   priceLines,
-  saveLines,
-  summariseLines,
+  stepOrder,
+  totalOf,
 } from '../modules/orders';
 import {creditHold, readParty} from './creditHold';
 
@@ -32,17 +28,12 @@ export async function amendOrder(ctx: Context, id: string, input: {lines: OrderL
     return kept ? {...kept, qtyOrdered: fresh.qtyOrdered, amount: fresh.amount} : fresh;
   });
   const removed = [...unmatched.values()].map(line => ({...line, removedAt: ctx.now.toISOString()}));
-  const summary = summariseLines(ctx, wanted);
-  const lines = placeLines([...wanted, ...removed], id, pendingOf(before));
-  await saveLines(ctx.db, lines, ['qtyOrdered', 'amount', 'position', 'pending', 'removedAt']);
 
   // An approval covers the total that was approved, and a smaller order may now fit.
-  const extra = summary.total - before.total;
+  const extra = totalOf(wanted) - before.total;
   const needsCreditCheck = extra > 0n || before.creditHeldAt !== null;
   const creditHeldAt = needsCreditCheck ? await creditHold(ctx, party, extra) : null;
-  const order = await changeOrder(ctx, before, {...summary, ...nextRevision(before), creditHeldAt}, [
-    {kind: 'lines_changed'},
-  ]);
+  const order = await stepOrder(ctx, before, {action: 'amend', lines: [...wanted, ...removed], creditHeldAt});
   if (order.type === 'purchase') await fileReceiptSlip(ctx, order);
   await notifyAbout(ctx, order, partyAndDriver(order), 'lines_changed');
   return order;

@@ -1,8 +1,8 @@
-import {canDo, DomainError, statusAfter} from '@wdm/domain';
+import {canDo, DomainError} from '@wdm/domain';
 import type {Context} from '../context';
 import {isActiveDriver} from '../modules/accounts';
 import {notify} from '../modules/notifications';
-import {assertStep, changeOrder, lockOrder, nextRevision, notifyAbout, type OrderRow} from '../modules/orders';
+import {assertStep, lockOrder, notifyAbout, type OrderRow, stepOrder} from '../modules/orders';
 
 /** The notice has no order behind it, since the driver may no longer open that. */
 export const notifyFormerDriver = (ctx: Context, before: OrderRow): Promise<void> =>
@@ -10,8 +10,7 @@ export const notifyFormerDriver = (ctx: Context, before: OrderRow): Promise<void
 
 export async function giveToDriver(ctx: Context, before: OrderRow, driverId: string): Promise<OrderRow> {
   const isFirst = before.driverId === null;
-  const changes = {driverId, acceptedAt: null, status: statusAfter('assign', before), ...nextRevision(before)};
-  const order = await changeOrder(ctx, before, changes, [{kind: isFirst ? 'status' : 'driver_changed'}]);
+  const order = await stepOrder(ctx, before, {action: 'assign', driverId});
   if (!isFirst) {
     await notifyAbout(ctx, order, {userIds: [driverId]}, 'status_changed', {status: 'assigned'});
     await notifyFormerDriver(ctx, before);
@@ -30,7 +29,7 @@ export async function assignOrder(
   if (!(await isActiveDriver(ctx.db, driverId))) throw new DomainError('not_a_driver');
   if (order.driverId === driverId) throw new DomainError('order_changed');
   if (action === 'assign') return giveToDriver(ctx, order, driverId);
-  return changeOrder(ctx, order, {plannedDriverId: driverId, ...nextRevision(order)}, [{kind: 'driver_planned'}]);
+  return stepOrder(ctx, order, {action, driverId});
 }
 
 export async function assignOrders(ctx: Context, driverId: string, orders: {id: string; revision?: number}[]) {

@@ -1,4 +1,4 @@
-import {dayAfterVisit} from '@wdm/domain';
+import {dayAfterVisit, stillOwed} from '@wdm/domain';
 import type {Context} from '../context';
 import {insertOutstanding, type SettledLine} from '../modules/delivery';
 import {goodsOf, insertOrder, newLine, notifyAbout, type OrderRow} from '../modules/orders';
@@ -12,16 +12,15 @@ export async function carryShortfall(
 ): Promise<OrderRow | null> {
   if (short.length === 0) return null;
   const pairs = short.map(line => {
-    const rest = {qtyOrdered: line.qtyOrdered - line.qtyDelivered, qtyBefore: line.qtyBefore + line.qtyDelivered};
-    return {line, next: newLine(ctx, {...goodsOf(line), ...rest})};
+    const {qty, qtyBefore} = stillOwed(line);
+    return {line, next: newLine(ctx, {...goodsOf(line), qtyOrdered: qty, qtyBefore})};
   });
   const followUp = await insertOrder(
     ctx,
     {
       type: order.type,
       partyId: order.partyId,
-      parentOrderId: order.id,
-      rootOrderId: order.rootOrderId,
+      parent: order,
       plannedDriverId: order.driverId,
       note: order.note,
       dueDate: dayAfterVisit(at, ctx.now, ctx.settings),

@@ -2,7 +2,7 @@ import {DomainError, sum} from '@wdm/domain';
 import type {Context} from '../context';
 import {type Db, lockName, prepared, type Slots} from '../db';
 import {debtOf} from '../modules/billing';
-import {changeOrder, type OrderRow} from '../modules/orders';
+import {type OrderRow, stepOrder} from '../modules/orders';
 
 const partyById = prepared((db, id: Slots<string>) =>
   db.selectFrom('parties').select(['id', 'kind', 'creditLimit', 'archivedAt']).where('id', '=', id),
@@ -30,5 +30,5 @@ export async function creditHold({db, now}: Context, party: OrderParty, extra: b
 export async function releaseCreditHold(ctx: Context, order: OrderRow, approved = false): Promise<OrderRow> {
   if (order.creditHeldAt === null) return order;
   if (!approved) throw new DomainError('over_credit_limit');
-  return changeOrder(ctx, order, {creditHeldAt: null}, [{kind: 'credit_approved'}]);
+  return stepOrder(ctx, order, {action: 'approveCredit'});
 }

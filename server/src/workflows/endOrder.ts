@@ -3,29 +3,25 @@ import type {Context} from '../context';
 import {closeRemaindersOn} from '../modules/delivery';
 import {
   allLines,
-  changeOrder,
   isLive,
   liveLines,
   lockForStep,
-  nextRevision,
   notifyAbout,
   type OrderRow,
   partyAndDriver,
-  saveLines,
-  summariseLines,
+  stepOrder,
 } from '../modules/orders';
-import {expectBack} from './vanItems';
+import {expectBack} from '../modules/stock';
 
 async function cancel(ctx: Context, order: OrderRow): Promise<OrderRow> {
   if (isFollowUp(order)) await closeRemaindersOn(ctx, order, null);
-  return changeOrder(ctx, order, {status: 'cancelled', creditHeldAt: null}, [{kind: 'status'}]);
+  return stepOrder(ctx, order, {action: 'cancel'});
 }
 
-async function stop(ctx: Context, before: OrderRow, reason: string | null, stopCause: StopCause): Promise<OrderRow> {
+async function stop(ctx: Context, before: OrderRow, reason: string | null, cause: StopCause): Promise<OrderRow> {
   if (isFollowUp(before)) await closeRemaindersOn(ctx, before, reason);
   await expectBack(ctx, before, await liveLines(ctx.db, before.id));
-  const changes = {stoppedAt: ctx.now.toISOString(), stopCause, creditHeldAt: null, ...nextRevision(before)};
-  const order = await changeOrder(ctx, before, changes, [{kind: 'stopped', reason}]);
+  const order = await stepOrder(ctx, before, {action: 'stop', at: ctx.now.toISOString(), cause, reason});
   await notifyAbout(ctx, order, partyAndDriver(order), 'order_stopped');
   return order;
 }
@@ -45,14 +41,10 @@ export async function stopOrder(
 export async function removeFollowUpLine(ctx: Context, before: OrderRow, lineId: string, reason: string | null) {
   const lines = await allLines(ctx.db, before.id);
   const rest = lines.filter(line => isLive(line) && line.id !== lineId);
-  const removed = lines
-    .filter(line => line.id === lineId)
-    .map(line => ({...line, removedAt: ctx.now.toISOString(), pending: null}));
-  await saveLines(ctx.db, removed, ['removedAt', 'pending']);
+  const removed = lines.filter(line => line.id === lineId).map(line => ({...line, removedAt: ctx.now.toISOString()}));
+
   await expectBack(ctx, before, removed);
-  const order = await changeOrder(ctx, before, {...summariseLines(ctx, rest), ...nextRevision(before)}, [
-    {kind: 'lines_changed', reason},
-  ]);
+  const order = await stepOrder(ctx, before, {action: 'amend', lines: [...rest, ...removed], reason});
   if (rest.length > 0) await notifyAbout(ctx, order, partyAndDriver(order), 'lines_changed');
   else if (order.status === 'placed') await cancel(ctx, order);
   else await stop(ctx, order, reason, 'other');

@@ -8,19 +8,16 @@ import {
   weekdayOf,
 } from '@wdm/domain';
 import type {Context} from '../context';
-import {insertRows} from '../db';
 import {fileReceiptSlip} from '../modules/documents';
 import {
-  changeOrder,
   insertOrder,
   liveLines,
   lockForStep,
   newLine,
-  nextRevision,
   type OrderRow,
-  placeLines,
   priceLines,
-  summariseLines,
+  stepOrder,
+  totalOf,
 } from '../modules/orders';
 import {creditHold, type OrderParty, readParty} from './creditHold';
 
@@ -49,38 +46,26 @@ async function workOutContent(ctx: Context, party: OrderParty, content: OrderCon
   const problem = content.dueDate && dueDateProblem(ctx, content.dueDate);
   if (problem) throw problem;
   const lines = (await priceLines(ctx, party, content.lines)).map(line => newLine(ctx, line));
-  const summary = summariseLines(ctx, lines);
+
   const dueDate = content.dueDate ?? defaultDueDate(ctx.now, ctx.settings);
-  const state: Partial<OrderRow> = content.draft
-    ? {
-        status: 'draft',
-        draftSide: ctx.user.role === 'manager' ? 'manager' : 'customer',
-        promisedDate: content.dueDate ?? null,
-        placedAt: null,
-      }
-    : {
-        status: 'placed',
-        draftSide: null,
-        promisedDate: dueDate,
-        placedAt: ctx.now.toISOString(),
-        creditHeldAt: await creditHold(ctx, party, summary.total),
-      };
-  return {lines, fields: {...summary, ...state, dueDate, note: content.note ?? ''}};
+  const promisedDate = content.draft ? (content.dueDate ?? null) : dueDate;
+  const creditHeldAt = content.draft ? null : await creditHold(ctx, party, totalOf(lines));
+  return {lines, creditHeldAt, draft: {dueDate, promisedDate, note: content.note ?? ''}};
 }
 
 export async function createOrder(ctx: Context, input: OrderHeader & OrderContentInput): Promise<OrderRow> {
   const party = await orderingParty(ctx, input);
-  const {lines, fields} = await workOutContent(ctx, party, input);
-  return insertOrder(ctx, {type: input.type ?? 'sales', partyId: party.id, ...fields}, lines);
+  const {lines, creditHeldAt, draft} = await workOutContent(ctx, party, input);
+  return insertOrder(
+    ctx,
+    {type: input.type ?? 'sales', partyId: party.id, asDraft: input.draft, creditHeldAt, ...draft},
+    lines,
+  );
 }
 
 async function rewriteDraft(ctx: Context, draft: OrderRow, content: OrderContentInput): Promise<OrderRow> {
-  const {lines, fields} = await workOutContent(ctx, await orderingParty(ctx, draft), content);
-  await ctx.db.deleteFrom('order_lines').where('orderId', '=', draft.id).execute();
-  await insertRows(ctx.db, 'order_lines', placeLines(lines, draft.id, null));
-  const order = await changeOrder(ctx, draft, {...fields, ...nextRevision(draft)}, [
-    {kind: content.draft ? 'lines_changed' : 'status'},
-  ]);
+  const facts = await workOutContent(ctx, await orderingParty(ctx, draft), content);
+  const order = await stepOrder(ctx, draft, {action: content.draft ? 'edit' : 'place', ...facts});
   if (order.type === 'purchase' && order.status === 'placed') await fileReceiptSlip(ctx, order);
   return order;
 }

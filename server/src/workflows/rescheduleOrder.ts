@@ -1,11 +1,11 @@
 import {type Day, DomainError} from '@wdm/domain';
 import type {Context} from '../context';
-import {changeOrder, lockForStep, notifyAbout, type OrderRow, partyAndDriver} from '../modules/orders';
+import {lockForStep, notifyAbout, type OrderRow, partyAndDriver, stepOrder} from '../modules/orders';
 import {dueDateProblem} from './placeOrder';
 
 export async function moveDueDate(ctx: Context, before: OrderRow, dueDate: Day): Promise<OrderRow> {
   if (dueDate === before.dueDate) return before;
-  const order = await changeOrder(ctx, before, {dueDate}, [{kind: 'date_changed', dueDate}]);
+  const order = await stepOrder(ctx, before, {action: 'reschedule', dueDate});
   await notifyAbout(ctx, order, partyAndDriver(order), 'date_changed');
   return order;
 }

@@ -1,11 +1,11 @@
-import {DomainError, formatQty, pairWithEntries, parseQty, partAmount, type ReturnInput} from '@wdm/domain';
+import {DomainError, formatQty, netOf, pairWithEntries, parseQty, type ReturnInput} from '@wdm/domain';
 import type {Context} from '../context';
 import {issueCreditNote} from '../modules/billing';
 import {insertOutstanding, type OutstandingRow, reportedTime, storeSignature} from '../modules/delivery';
 import {
   assertStep,
+  attachSignature,
   chainTotals,
-  changeOrder,
   goodsOf,
   insertOrder,
   liveLines,
@@ -14,8 +14,7 @@ import {
   notifyAbout,
   type OrderRow,
   readOrder,
-  saveLines,
-  summariseLines,
+  resolveReturnLines,
 } from '../modules/orders';
 import {bookStock} from './stockArrivals';
 
@@ -29,7 +28,7 @@ async function returnedLines(ctx: Context, orderId: string, entries: ReturnInput
     if (qtyOrdered > delivered - returned) {
       throw new DomainError('return_too_large', {qty: formatQty(delivered - returned), product: line.name});
     }
-    const amount = partAmount(returned, qtyOrdered, line.unitPrice, ctx.settings.currency);
+    const amount = netOf({qty: qtyOrdered, qtyBefore: returned, unitPrice: line.unitPrice}, ctx.settings.currency);
     return newLine(ctx, {...goodsOf(line), qtyOrdered, amount, reason});
   });
 }
@@ -48,19 +47,10 @@ export async function createReturn(ctx: Context, id: string, input: ReturnInput)
 
   const lines = await returnedLines(ctx, id, input.lines);
   const {at} = reportedTime(delivered, input.at, ctx.now);
-  const {partyId, rootOrderId, driverId} = delivered;
+  const entry = {id: entryId, at: at.toISOString()};
   const order = await insertOrder(
     ctx,
-    {
-      type: 'return',
-      partyId,
-      rootOrderId,
-      driverId,
-      entryId,
-      parentOrderId: id,
-      dueDate: ctx.today,
-      placedAt: at.toISOString(),
-    },
+    {type: 'return', partyId: delivered.partyId, parent: delivered, entry, dueDate: ctx.today},
     lines,
   );
   await insertOutstanding(
@@ -74,7 +64,7 @@ export async function createReturn(ctx: Context, id: string, input: ReturnInput)
 
   const {signerName, image} = input.signature;
   const signing = {signerName, signedAt: input.at ?? at.toISOString(), image: Buffer.from(image, 'base64')};
-  return changeOrder(ctx, order, {signatureId: (await storeSignature(ctx, order, signing, 'filed')).id}, []);
+  return attachSignature(ctx, order, (await storeSignature(ctx, order, signing, 'filed')).id);
 }
 
 export async function resolveReturn(
@@ -89,21 +79,13 @@ export async function resolveReturn(
 
   const qty = outcome === 'reject' ? 0n : line.qtyOrdered;
   const {credited} = (await chainTotals(ctx.db, [line]))(line);
-  const amount = partAmount(credited, qty, line.unitPrice, ctx.settings.currency);
-  Object.assign(line, {qtyCounted: qty, amount});
-  await saveLines(ctx.db, [line], ['qtyCounted', 'amount']);
-
-  const isFinished = lines.every(each => each.qtyCounted !== null);
-  const status = lines.some(each => each.qtyCounted) ? 'checked' : 'cancelled';
-  const order = await changeOrder(
-    ctx,
-    before,
-    {...summariseLines(ctx, lines), ...(isFinished && {status, checkedAt: ctx.now.toISOString()})},
-    isFinished ? [{kind: 'status'}] : [],
-  );
+  const credit = {...line, qty, qtyBefore: credited};
+  const amount = netOf(credit, ctx.settings.currency);
+  Object.assign(line, {qtyCredited: qty, amount});
+  const order = await resolveReturnLines(ctx, before, lines);
   if (outcome === 'reject') return;
 
-  const source = {orderId: order.id, partyId: order.partyId, productId: line.productId};
+  const source = {orderId: order.id, orderLineId: line.id, partyId: order.partyId, productId: line.productId};
   if (outcome === 'restock') await bookStock(ctx, [{...source, kind: 'restock', qty, value: amount}]);
-  await issueCreditNote(ctx, {order, invoicedOrderId: before.parentOrderId, lines: [{...line, qty}]});
+  await issueCreditNote(ctx, {order, invoicedOrderId: before.parentOrderId, lines: [credit]});
 }

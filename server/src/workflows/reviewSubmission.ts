@@ -1,44 +1,30 @@
 import type {Order} from '@wdm/domain';
 import type {Context} from '../context';
 import {contentOf, fileSignature, markReviewed, type SubmissionRow} from '../modules/delivery';
-import {
-  allLines,
-  changeOrder,
-  type EventInput,
-  isLive,
-  nextRevision,
-  type OrderLineRow,
-  type OrderRow,
-  readOrder,
-  saveLines,
-  summariseLines,
-} from '../modules/orders';
+import {allLines, isLive, noteOnOrder, type OrderLineRow, type OrderRow, readOrder, stepOrder} from '../modules/orders';
+import {keepLoaded} from '../modules/stock';
 import {asOrder} from '../views/orders/getOrder';
 import {notifyFormerDriver} from './assignOrder';
 import {completeDelivery, reconcileLines} from './deliver';
 import {linesSignedFor} from './signDelivery';
-import {voidVanItems} from './vanItems';
 
 /** Puts the order back as the driver knew it: theirs, not stopped, and with the lines that were signed for. */
 async function restoreOrder(ctx: Context, before: OrderRow, driverId: string, signedFor: OrderLineRow[]) {
   const lines = signedFor.map(line => ({...line, removedAt: null}));
-  await saveLines(ctx.db, lines, ['removedAt']);
-  await voidVanItems(ctx, before, lines);
-
-  const events: EventInput[] = [];
-  if (before.stoppedAt !== null) events.push({kind: 'resumed'});
-  if (!signedFor.every(isLive)) events.push({kind: 'lines_changed'});
-  if (before.driverId !== driverId) {
-    events.push({kind: 'driver_changed'});
-    await notifyFormerDriver(ctx, before);
+  await keepLoaded(ctx, lines);
+  let order = before;
+  if (order.stoppedAt !== null) order = await stepOrder(ctx, order, {action: 'resume'});
+  if (!signedFor.every(isLive)) order = await stepOrder(ctx, order, {action: 'amend', lines});
+  if (order.driverId !== driverId) {
+    await notifyFormerDriver(ctx, order);
+    order = await stepOrder(ctx, order, {action: 'assign', driverId});
   }
-  const changes = {driverId, stoppedAt: null, stopCause: null, ...summariseLines(ctx, lines), ...nextRevision(before)};
-  return {order: await changeOrder(ctx, before, changes, events), lines};
+  return {order, lines};
 }
 
 async function accept(ctx: Context, before: OrderRow, submission: SubmissionRow): Promise<Order> {
   const signature = await fileSignature(ctx, submission.signatureId);
-  if (before.status === 'delivered') return asOrder(ctx, changeOrder(ctx, before, {}, [{kind: 'signature_filed'}]));
+  if (before.status === 'delivered') return asOrder(ctx, noteOnOrder(ctx, before, {kind: 'signature_filed'}));
 
   const input = contentOf(submission);
   const signedFor = linesSignedFor(await allLines(ctx.db, before.id), input);
@@ -51,5 +37,5 @@ export async function reviewSubmission(ctx: Context, id: string, outcome: 'accep
 
   const order = await readOrder(ctx.db, submission.orderId);
   if (outcome === 'accepted') return accept(ctx, order, submission);
-  return asOrder(ctx, changeOrder(ctx, order, {}, []));
+  return asOrder(ctx, noteOnOrder(ctx, order));
 }

@@ -6,7 +6,7 @@ import {notify} from '../modules/notifications';
 import {type Movement, moveStock} from '../modules/stock';
 
 /** Tells the managers, once for each remainder not yet loaded, that the stock now covers it. */
-function announceStockArrived(ctx: AnyContext, productIds: readonly string[]): Promise<void> {
+export function announceStockArrived(ctx: AnyContext, productIds: readonly string[]): Promise<void> {
   return inBatches(productIds, async batch => {
     const waiting = await ctx.db
       .selectFrom('outstanding')

@@ -14,7 +14,7 @@ function useWithPendingWork(orders: Order[] | undefined) {
   const settings = useSettings();
   const loaded = useQueueState(state => state.loaded);
   return useMemo(
-    () => (loaded ? orders?.map(order => withPendingWork(order, entries, settings)) : undefined),
+    () => (loaded ? orders && withPendingWork(orders, entries, settings) : undefined),
     [loaded, orders, entries, settings],
   );
 }

@@ -9,10 +9,12 @@ import {
   parseQty,
   previewLines,
   reconcile,
-  statusAfter,
+  sum,
+  takeStep,
   type Order,
   type OrderLine,
   type Settings,
+  type Step,
 } from '@wdm/domain';
 import {isWaiting, timeOf, type Entry, type EntryOf} from './entries';
 
@@ -29,19 +31,17 @@ export const reconcileOrder = (order: Order, qtyOf: (line: OrderLine) => string,
     currency,
   );
 
-function delivered(order: Order, {body}: EntryOf<'delivery'>, dueDate: string, currency: string): Order {
+function withSignedLines(order: Order, {body}: EntryOf<'delivery'>, dueDate: string, currency: string): Order {
   const signed = new Map(body.lines.map(line => [line.lineId, line.qtyDelivered]));
   // The lines may have changed since the signature. The server then has the last word.
   const qtyOf = ({id, qtyOrdered}: OrderLine) => {
     const qty = signed.get(id) ?? '0';
     return parseQty(qty) > parseQty(qtyOrdered) ? qtyOrdered : qty;
   };
-  const {lines, invoiceTotal} = reconcileOrder(order, qtyOf, currency);
+  const {lines} = reconcileOrder(order, qtyOf, currency);
   return {
     ...order,
-    status: 'delivered',
-    deliveredAt: body.signedAt,
-    deliveredTotal: formatAmount(invoiceTotal, currency),
+    deliveredTotal: formatAmount(sum(lines.map(line => line.deliveredAmount)), currency),
     previewLines: previewLines(
       lines.map(({line, ...figures}) => ({...line, ...figures, amount: parseAmount(line.amount, currency)})),
       currency,
@@ -50,43 +50,54 @@ function delivered(order: Order, {body}: EntryOf<'delivery'>, dueDate: string, c
     lines: lines.map(({line, qtyDelivered, qtyShort}) => ({
       ...line,
       qtyDelivered: formatQty(qtyDelivered),
-      qtyReturnable: formatQty(qtyDelivered),
       remainder: qtyShort > 0n ? {qty: formatQty(qtyShort), state: 'coming', dueDate, followUpOrderId: null} : null,
     })),
   };
 }
 
-export function lessReturned(order: Order, {body}: EntryOf<'return'>): Order {
-  const returned = new Map(body.lines.map(line => [line.lineId, parseQty(line.qty)]));
-  const left = (line: OrderLine) => max(0n, parseQty(line.qtyReturnable ?? '0') - (returned.get(line.id) ?? 0n));
-  return {...order, lines: order.lines.map(line => ({...line, qtyReturnable: formatQty(left(line))}))};
+const chainOf = (line: OrderLine): string => line.rootLineId ?? line.id;
+
+/** What can be returned is one figure for a line's whole chain, so it changes on every order of that chain. */
+function withReturnable(orders: readonly Order[], order: Order, changeOf: (line: OrderLine) => bigint): Order[] {
+  const returnable = new Map(
+    order.lines.map(line => [chainOf(line), formatQty(max(0n, parseQty(line.qtyReturnable ?? '0') + changeOf(line)))]),
+  );
+  const update = (line: OrderLine) => ({...line, qtyReturnable: returnable.get(chainOf(line)) ?? line.qtyReturnable});
+  return orders.map(each =>
+    each.lines.some(line => returnable.has(chainOf(line))) ? {...each, lines: each.lines.map(update)} : each,
+  );
 }
 
-function after(order: Order, entry: Entry, settings: Settings): Order {
-  const action = entry.kind === 'delivery' ? 'deliver' : entry.kind;
-  if (!canDo(action, order, 'driver')) return order;
+function stepOf(entry: Entry, nextDay: string): Step {
+  return entry.kind === 'attempt'
+    ? {action: 'attempt', nextDay}
+    : {action: entry.kind === 'delivery' ? 'deliver' : entry.kind, at: timeOf(entry)};
+}
+
+/** The orders as they will stand once the server has booked this entry. */
+function afterEntry(orders: Order[], entry: Entry, settings: Settings): Order[] {
+  const before = orders.find(order => order.id === entry.orderId);
   const at = new Date(timeOf(entry));
   const nextDay = dayAfterVisit(at, at, settings);
-  switch (entry.kind) {
-    case 'accept':
-      return {...order, status: statusAfter(action, order), acceptedAt: entry.body.at};
-    case 'start':
-      return {...order, status: statusAfter(action, order)};
-    case 'attempt':
-      return {
-        ...order,
-        failedAttempts: order.failedAttempts + 1,
-        dueDate: nextDay > order.dueDate ? nextDay : order.dueDate,
-      };
-    case 'delivery':
-      return delivered(order, entry, nextDay, settings.currency);
-    case 'return':
-      return lessReturned(order, entry);
-  }
+  const step = stepOf(entry, nextDay);
+  if (!before || !canDo(step.action, before, 'driver')) return orders;
+
+  const stepped = {...before, ...takeStep(before, step)};
+  const order = entry.kind === 'delivery' ? withSignedLines(stepped, entry, nextDay, settings.currency) : stepped;
+  const all = orders.map(each => (each === before ? order : each));
+  if (entry.kind === 'delivery') return withReturnable(all, order, line => parseQty(line.qtyDelivered ?? '0'));
+  return entry.kind === 'return' ? lessReturned(all, entry) : all;
 }
 
-/** The order as it will stand once its waiting entries have arrived. */
-export const withPendingWork = (order: Order, entries: readonly Entry[], settings: Settings): Order =>
-  entries
-    .filter(entry => entry.orderId === order.id && isWaiting(entry))
-    .reduce((current, entry) => after(current, entry, settings), order);
+export function lessReturned(orders: Order[], {orderId, body}: EntryOf<'return'>): Order[] {
+  const order = orders.find(each => each.id === orderId);
+  const returned = new Map(body.lines.map(line => [line.lineId, parseQty(line.qty)]));
+  return order ? withReturnable(orders, order, line => -(returned.get(line.id) ?? 0n)) : orders;
+}
+
+export const withAnswer = (orders: Order[], answer: Order): Order[] =>
+  withReturnable([...orders.filter(order => order.id !== answer.id), answer], answer, () => 0n);
+
+/** The orders as they will stand once the waiting entries have arrived. */
+export const withPendingWork = (orders: Order[], entries: readonly Entry[], settings: Settings): Order[] =>
+  entries.filter(isWaiting).reduce((current, entry) => afterEntry(current, entry, settings), orders);

@@ -10,6 +10,7 @@ export const migrations: Record<string, Migration> = {
   '0006_notifications': await import('./0006_notifications'),
   '0007_production': await import('./0007_production'),
   '0008_reports': await import('./0008_reports'),
+  '0009_places': await import('./0009_places'),
   '0010_catalogue_details': await import('./0010_catalogue_details'),
   '0011_upkeep': await import('./0011_upkeep'),
   '0013_codes': await import('./0013_codes'),

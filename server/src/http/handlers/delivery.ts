@@ -9,7 +9,7 @@ import {resolveOutstanding} from '../../workflows/resolveOutstanding';
 import {createReturn} from '../../workflows/returns';
 import {reviewSubmission} from '../../workflows/reviewSubmission';
 import {signDelivery, submitForDriver} from '../../workflows/signDelivery';
-import {settleVanItem} from '../../workflows/vanItems';
+import {settleReturnedLoad} from '../../workflows/vanItems';
 import {acceptDelivery, recordAttempt, startDelivery} from '../../workflows/visits';
 import {type Handlers, ok} from './types';
 
@@ -30,5 +30,5 @@ export const deliveryHandlers: Handlers<typeof deliveryRoutes & typeof outstandi
   resolveOutstanding: (ctx, {params, body}) =>
     resolveOutstanding(ctx, params.id, body).then(() => getOutstanding(ctx, params.id)),
   listVanItems: (ctx, {query}) => listVanItems(ctx, query),
-  settleVanItem: (ctx, {params, body}) => settleVanItem(ctx, params.id, body.outcome).then(ok),
+  settleVanItem: (ctx, {params, body}) => settleReturnedLoad(ctx, [{id: params.id, outcome: body.outcome}]).then(ok),
 };

@@ -1,17 +1,14 @@
-import {addDays, dayIn, formatAmount, sum} from '@wdm/domain';
+import {addDays, dayIn, formatAmount, type GoodsToPrice, priceGoods} from '@wdm/domain';
 import type {Context} from '../../context';
-import {type Db, currentMark, insertRows, newId, preparedRow, type Slots} from '../../db';
+import {currentMark, type Db, insertRows, newId, preparedRow, type Slots} from '../../db';
 import {type DocumentOrder, fileDocument, readAddressee, toPricedLine} from '../documents';
 import {notify} from '../notifications';
 import {changeBalance, insertCredit, settle} from './ledger';
 
-export interface BilledLine {
+export interface BilledLine extends GoodsToPrice {
   sku: string;
   name: string;
   unit: string;
-  qty: bigint;
-  unitPrice: bigint;
-  amount: bigint;
 }
 
 export const NUMBER_PREFIXES = {invoice: 'INV', creditNote: 'CN'} as const;
@@ -33,9 +30,11 @@ async function nextNumber(db: Db, prefix: string): Promise<string> {
 }
 
 function bill(allLines: readonly BilledLine[], currency: string) {
-  const billed = allLines.filter(line => line.qty > 0n);
-  const lines = billed.map(line => toPricedLine(line, currency));
-  return {lines, total: sum(billed.map(line => line.amount))};
+  const {lines, total} = priceGoods(
+    allLines.filter(line => line.qty > 0n),
+    currency,
+  );
+  return {lines: lines.map(line => toPricedLine(Object.assign(line, {amount: line.net}), currency)), total};
 }
 
 /** Lines of quantity 0 are left out, and with nothing delivered there is no invoice. */

@@ -17,4 +17,4 @@ export {
   toSignature,
 } from './signatures';
 export {contentOf, isSubmitted, keepSubmission, markReviewed} from './submissions';
-export type {OutstandingRow, SubmissionRow, VanItemRow} from './tables';
+export type {OutstandingRow, SubmissionRow} from './tables';

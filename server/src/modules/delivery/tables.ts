@@ -50,25 +50,10 @@ export interface SubmissionRow {
   reviewedBy: string | null;
 }
 
-export interface VanItemRow {
-  id: string;
-  orderId: string;
-  orderLineId: string;
-  rootLineId: string;
-  productId: string;
-  driverId: string | null;
-  qty: bigint;
-  createdAt: string;
-  settledAt: string | null;
-  /** `void` when a signed delivery shows that the goods were handed over after all. */
-  outcome: 'shelved' | 'lost' | 'reloaded' | 'void' | null;
-}
-
 declare module '../../db/tables' {
   interface Tables {
     signatures: SignatureRow;
     outstanding: OutstandingRow;
     submissions: SubmissionRow;
-    van_items: VanItemRow;
   }
 }

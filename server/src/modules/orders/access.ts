@@ -1,7 +1,7 @@
-import {canDo, DomainError, orderSteps, type OrderAction} from '@wdm/domain';
+import {canDo, DomainError, type OrderAction, rolesFor} from '@wdm/domain';
 import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {Actor, Context} from '../../context';
-import {isPostgres, lockRows, prepared, preparedCommand, unindexed, type Db, type Slots, type Tables} from '../../db';
+import {type Db, isPostgres, lockRows, prepared, preparedCommand, type Slots, type Tables, unindexed} from '../../db';
 import type {OrderRow} from './tables';
 
 export interface Scope {
@@ -67,7 +67,7 @@ export const isStale = (order: OrderRow, revision: number | undefined): boolean 
 
 export function assertStep({user}: Context, order: OrderRow, action: OrderAction, revision?: number): void {
   if (user.role === 'driver' && order.driverId !== user.id) throw new DomainError('order_changed');
-  if (orderSteps[order.type][action]?.roles.includes(user.role) === false) throw new DomainError('forbidden');
+  if (!rolesFor(action, order.type).includes(user.role)) throw new DomainError('forbidden');
   if (order.stoppedAt !== null) throw new DomainError('order_stopped');
   if (!canDo(action, order, user.role) || isStale(order, revision)) throw new DomainError('order_changed');
 }

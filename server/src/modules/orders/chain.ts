@@ -13,7 +13,7 @@ type ChainLine = {rootLineId: string};
 const linesOfChains = prepared((db, rootLineIds: Slots<string[]>) =>
   db
     .selectFrom('order_lines')
-    .select(['rootLineId', 'qtyDelivered', 'qtyOrdered', 'qtyCounted', 'reason'])
+    .select(['rootLineId', 'qtyDelivered', 'qtyOrdered', 'qtyCredited', 'orderType'])
     .where('rootLineId', 'in', rootLineIds),
 );
 
@@ -28,12 +28,11 @@ export async function chainTotals(db: Db, lines: readonly ChainLine[]): Promise<
   await inBatches([...new Set(lines.map(line => line.rootLineId))], async rootLineIds => {
     for (const row of await linesOfChains(db, rootLineIds)) {
       const totals = totalsOf(row);
-      // Only a returned line has a reason. Resolving it counts all of it, or none when it is rejected.
-      if (row.reason === null) {
+      if (row.orderType !== 'return') {
         totals.delivered += row.qtyDelivered ?? 0n;
       } else {
-        totals.returned += row.qtyCounted ?? row.qtyOrdered;
-        totals.credited += row.qtyCounted ?? 0n;
+        totals.returned += row.qtyCredited ?? row.qtyOrdered;
+        totals.credited += row.qtyCredited ?? 0n;
       }
     }
   });

@@ -12,22 +12,24 @@ export {
 } from './access';
 export {notifyAbout, partyAndDriver} from './announce';
 export {chainTotals} from './chain';
-export {changeOrder, type EventInput, nextRevision, pendingOf} from './changeOrder';
 export {codesMeantBy, findOrderByQr} from './codes';
+export {type EventInput, noteOnOrder} from './events';
 export {insertOrder} from './insertOrder';
 export {
   allLines,
-  discrepancyOf,
+  countedOf,
+  discrepanciesOf,
   goodsOf,
   isLive,
   linesOfOrders,
   liveLines,
   type LooseLine,
   newLine,
+  pendingOf,
   placeLines,
-  saveLines,
-  summariseLines,
+  totalOf,
 } from './lines';
-export {pendingQuantities} from './pending';
+export {pendingQuantities, type PendingQuantity} from './pending';
 export {lineKey, priceLines} from './pricing';
+export {attachSignature, resolveReturnLines, stepOrder} from './stepOrder';
 export type {OrderLineRow, OrderRow} from './tables';

@@ -1,58 +1,74 @@
-import {stageOf} from '@wdm/domain';
+import {type Day, type OrderType, stageOf} from '@wdm/domain';
 import {randomUUID} from 'node:crypto';
 import type {Context} from '../../context';
 import {insertRows, newId, nextSerial} from '../../db';
 import {fileReceiptSlip} from '../documents';
 import {announceOrder} from './announce';
-import {pendingOf, recordEvents} from './changeOrder';
 import {CODE_PREFIXES} from './codes';
-import {type LooseLine, placeLines, summariseLines} from './lines';
+import {recordEvents} from './events';
+import {figuresOf, type LooseLine, placeLines} from './lines';
 import type {OrderRow} from './tables';
 const FIRST_NUMBER = 1000n;
 
-export type NewOrder = Pick<OrderRow, 'type' | 'partyId' | 'dueDate'> & Partial<OrderRow>;
+export interface NewOrder {
+  type: OrderType;
+  partyId: string;
+  dueDate: Day;
+  promisedDate?: Day | null;
+  note?: string;
+  asDraft?: boolean;
+  creditHeldAt?: string | null;
+  /** The order that it follows up, or that its goods come back from. */
+  parent?: OrderRow;
+  plannedDriverId?: string | null;
+  /** The phone's id and time for a return. */
+  entry?: {id: string | null; at: string};
+}
 
-/** Placed, unless `fields` say otherwise. */
-export async function insertOrder(ctx: Context, fields: NewOrder, lines: readonly LooseLine[]): Promise<OrderRow> {
+export async function insertOrder(ctx: Context, fields: NewOrder, looseLines: readonly LooseLine[]): Promise<OrderRow> {
+  const {type, asDraft, parent} = fields;
   const id = newId();
   const now = ctx.now.toISOString();
   const number = FIRST_NUMBER + (await nextSerial(ctx.db, `${fields.type}_order`));
+  const status = asDraft ? 'draft' : 'placed';
+  const stage = stageOf({type, status, stoppedAt: null});
+  const lines = placeLines(looseLines, {id, type, stage});
   const order: OrderRow = {
     id,
+    type,
+    partyId: fields.partyId,
+    finalPartyName: null,
+    finalPartyAddress: null,
+    dueDate: fields.dueDate,
     code: `${CODE_PREFIXES[fields.type]}-${number}`,
-    status: 'placed',
-    stage: null,
+    status,
+    stage,
     revision: 1n,
     createdBy: ctx.user.id,
-    draftSide: null,
-    parentOrderId: null,
-    rootOrderId: id,
-    driverId: null,
-    plannedDriverId: null,
-    note: '',
+    draftSide: asDraft ? (ctx.user.role === 'manager' ? 'manager' : 'customer') : null,
+    parentOrderId: parent?.id ?? null,
+    rootOrderId: parent?.rootOrderId ?? id,
+    driverId: type === 'return' ? (parent?.driverId ?? null) : null,
+    plannedDriverId: fields.plannedDriverId ?? null,
+    note: fields.note ?? '',
     qrToken: randomUUID().replaceAll('-', ''),
-    entryId: null,
-    promisedDate: fields.dueDate,
-    discrepancyTotal: null,
-    deliveredTotal: null,
-    shortLines: 0n,
+    entryId: fields.entry?.id ?? null,
+    promisedDate: asDraft ? (fields.promisedDate ?? null) : fields.dueDate,
     failedAttempts: 0n,
     signatureId: null,
     createdAt: now,
-    placedAt: now,
-    creditHeldAt: null,
+    placedAt: asDraft ? null : (fields.entry?.at ?? now),
+    creditHeldAt: fields.creditHeldAt ?? null,
     checkedAt: null,
     acceptedAt: null,
     deliveredAt: null,
     deliveredDay: null,
     stoppedAt: null,
     stopCause: null,
-    ...summariseLines(ctx, lines),
-    ...fields,
+    ...figuresOf(ctx, {type, checkedAt: null, deliveredAt: null}, lines),
   };
-  order.stage = stageOf(order);
   await insertRows(ctx.db, 'orders', [order]);
-  await insertRows(ctx.db, 'order_lines', placeLines(lines, id, pendingOf(order)));
+  await insertRows(ctx.db, 'order_lines', lines);
   await recordEvents(ctx, order, [{kind: 'status'}]);
   await announceOrder(ctx, order, null);
   if (order.type === 'purchase' && order.status === 'placed') await fileReceiptSlip(ctx, order);

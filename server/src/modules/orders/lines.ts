@@ -1,23 +1,27 @@
-import {abs, assertAmountFits, lineAmount, partAmount, previewLines, sum} from '@wdm/domain';
+import {assertAmountFits, netOf, previewLines, priceDiscrepancies, sum} from '@wdm/domain';
 import type {Context} from '../../context';
-import {type Db, insertRows, newId, prepared, type Slots} from '../../db';
+import {type Db, newId, prepared, type Slots} from '../../db';
 import type {OrderLineRow, OrderRow} from './tables';
 
 export type LineContent = Pick<OrderLineRow, 'productId' | 'sku' | 'name' | 'unit' | 'qtyOrdered' | 'unitPrice'> &
   Partial<Pick<OrderLineRow, 'rootLineId' | 'qtyBefore' | 'amount' | 'reason' | 'priceOverriddenAt'>>;
 
 /** A line that is not yet on an order. */
-export type LooseLine = Omit<OrderLineRow, 'orderId' | 'position' | 'pending'>;
+export type LooseLine = Omit<OrderLineRow, 'orderId' | 'orderType' | 'position' | 'pending'>;
 
 export function newLine({settings}: Context, content: LineContent): LooseLine {
   const id = newId();
   return {
     id,
     rootLineId: id,
-    qtyCounted: null,
+    qtyLoaded: null,
+    qtyCredited: null,
     qtyDelivered: null,
     qtyBefore: 0n,
-    amount: partAmount(content.qtyBefore ?? 0n, content.qtyOrdered, content.unitPrice, settings.currency),
+    amount: netOf(
+      {qty: content.qtyOrdered, unitPrice: content.unitPrice, qtyBefore: content.qtyBefore},
+      settings.currency,
+    ),
     deliveredAmount: null,
     reason: null,
     priceOverriddenAt: null,
@@ -48,25 +52,58 @@ export const allLines = (db: Db, orderId: string): Promise<OrderLineRow[]> => li
 export const liveLines = async (db: Db, orderId: string): Promise<OrderLineRow[]> =>
   (await allLines(db, orderId)).filter(isLive);
 
-type LineSummary = Pick<OrderRow, 'total' | 'lineCount' | 'previewLines'>;
+/** The data model's `qtyCounted`: whatever the manager confirmed on a line of that type. */
+export const countedOf = (line: OrderLineRow): bigint | null =>
+  ({sales: line.qtyLoaded, purchase: line.qtyDelivered, return: line.qtyCredited})[line.orderType];
 
-export function summariseLines({settings: {currency}}: Context, lines: readonly LooseLine[]): LineSummary {
+export const discrepanciesOf = (lines: readonly OrderLineRow[], currency: string) =>
+  priceDiscrepancies(
+    lines.map(line => ({
+      id: line.id,
+      unitPrice: line.unitPrice,
+      difference: (countedOf(line) ?? line.qtyOrdered) - line.qtyOrdered,
+    })),
+    currency,
+  );
+
+type LineFigures = Pick<
+  OrderRow,
+  'total' | 'lineCount' | 'previewLines' | 'discrepancyTotal' | 'deliveredTotal' | 'shortLines'
+>;
+
+export const totalOf = (lines: readonly LooseLine[]): bigint => sum(lines.filter(isLive).map(line => line.amount));
+
+/** All that an order's row repeats from its lines, so that a list reads one table. */
+export function figuresOf(
+  {settings: {currency}}: Context,
+  order: Pick<OrderRow, 'type' | 'checkedAt' | 'deliveredAt'>,
+  lines: readonly OrderLineRow[],
+): LineFigures {
   const live = lines.filter(isLive);
-  const total = sum(live.map(line => line.amount));
-  assertAmountFits(total, currency);
-  return {total, lineCount: BigInt(live.length), previewLines: JSON.stringify(previewLines(live, currency))};
+  const total = totalOf(live);
+  const discrepancyTotal =
+    order.checkedAt === null || order.type === 'return' ? null : discrepanciesOf(live, currency).net;
+  const deliveredTotal = order.deliveredAt === null ? null : sum(live.map(line => line.deliveredAmount ?? 0n));
+  for (const amount of [total, discrepancyTotal, deliveredTotal]) assertAmountFits(amount ?? 0n, currency);
+  return {
+    total,
+    lineCount: BigInt(live.length),
+    previewLines: JSON.stringify(previewLines(live, currency)),
+    discrepancyTotal,
+    deliveredTotal,
+    shortLines: BigInt(live.filter(line => (line.qtyDelivered ?? line.qtyOrdered) < line.qtyOrdered).length),
+  };
 }
 
-export const placeLines = (lines: readonly LooseLine[], orderId: string, pending: OrderLineRow['pending']) =>
-  lines.map((line, index): OrderLineRow => {
-    return Object.assign({}, line, {orderId, position: BigInt(index), pending: isLive(line) ? pending : null});
-  });
+export const pendingOf = (order: Pick<OrderRow, 'type' | 'stage'>): OrderLineRow['pending'] =>
+  order.stage === null || order.type === 'return' ? null : order.type;
 
-/** Writes the named columns of lines, and inserts those that are new. */
-export const saveLines = (db: Db, lines: readonly OrderLineRow[], columns: readonly (keyof OrderLineRow)[]) =>
-  insertRows(db, 'order_lines', lines, columns);
-
-export function discrepancyOf(line: OrderLineRow, currency: string) {
-  const difference = (line.qtyCounted ?? line.qtyOrdered) - line.qtyOrdered;
-  return {difference, amount: lineAmount(abs(difference), line.unitPrice, currency)};
-}
+export const placeLines = (lines: readonly LooseLine[], order: Pick<OrderRow, 'id' | 'type' | 'stage'>) =>
+  lines.map((line, index): OrderLineRow =>
+    Object.assign({}, line, {
+      orderId: order.id,
+      orderType: order.type,
+      position: BigInt(index),
+      pending: isLive(line) ? pendingOf(order) : null,
+    }),
+  );

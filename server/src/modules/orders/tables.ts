@@ -9,6 +9,9 @@ export interface OrderRow {
   stage: OrderStage | null;
   revision: bigint;
   partyId: string;
+  /** The company as it was when the order finished. Null until then. */
+  finalPartyName: string | null;
+  finalPartyAddress: string | null;
   createdBy: string;
   /** Who wrote a draft. Only that side sees the order until it is placed. */
   draftSide: 'manager' | 'customer' | null;
@@ -50,6 +53,7 @@ export interface OrderRow {
 export interface OrderLineRow {
   id: string;
   orderId: string;
+  orderType: OrderType;
   /** The line of the first order that this one continues or returns. */
   rootLineId: string;
   position: bigint;
@@ -58,8 +62,13 @@ export interface OrderLineRow {
   name: string;
   unit: string;
   qtyOrdered: bigint;
-  qtyCounted: bigint | null;
+  /** Counted onto the van for a sale. */
+  qtyLoaded: bigint | null;
+  /** Signed for by a customer, or received from a supplier. */
   qtyDelivered: bigint | null;
+  /** All of a returned line once it is resolved, or 0 if it was rejected. */
+  qtyCredited: bigint | null;
+  /** Delivered by the earlier orders of its chain. */
   qtyBefore: bigint;
   unitPrice: bigint;
   amount: bigint;

@@ -8,8 +8,8 @@ export const readMaterials = (db: Db, productionOrderId: string) =>
   db
     .selectFrom('production_materials')
     .innerJoin('products', 'products.id', 'production_materials.productId')
-    .leftJoin('stock_levels', 'stock_levels.productId', 'products.id')
-    .select(['products.id as productId', 'sku', 'name', 'unit', 'qty', 'usedQty', 'onHand'])
+
+    .select(['products.id as productId', 'sku', 'name', 'unit', 'qty', 'usedQty'])
     .where('productionOrderId', '=', productionOrderId)
     .orderBy('position')
     .execute();

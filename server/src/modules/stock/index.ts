@@ -1,1 +1,5 @@
-export {holdStock, type Movement, moveStock} from './ledger';
+export {recordCounts} from './counts';
+export {type Movement, moveStock} from './ledger';
+export {holdStock, type StockFigures, stockFigures} from './levels';
+export {expectBack, handOver, keepLoaded, loadGoods} from './loads';
+export {settleVanItems} from './vanItems';

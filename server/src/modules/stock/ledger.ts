@@ -1,74 +1,133 @@
-import {dayIn, type MovementKind} from '@wdm/domain';
+import {type AdjustmentCause, dayIn, type MovementKind} from '@wdm/domain';
 import type {AnyContext} from '../../context';
-import {type Db, inBatches, insertRows, newId, prepared, type Slots, type Tables} from '../../db';
+import {insertRows, newId} from '../../db';
+import {addToLevels, emptyLevel} from './levels';
+import type {Place, PlaceChangeRow, StockLevelRow, StockMovementRow} from './tables';
 
-export interface Movement {
+interface Entry {
   productId: string;
-  kind: MovementKind;
-  /** The signed change. */
   qty: bigint;
-  value?: bigint | null;
-  orderId?: string | null;
-  partyId?: string | null;
-  driverId?: string | null;
-  productionOrderId?: string | null;
-  reason?: string | null;
   /** Defaults to now. */
   at?: Date | string;
 }
 
-const upsertLevels = prepared((db, rows: Slots<Tables['stock_levels'][]>) =>
-  db
-    .insertInto('stock_levels')
-    .values(rows)
-    .onConflict(conflict =>
-      conflict
-        .column('productId')
-        .doUpdateSet(eb => ({onHand: eb('stock_levels.onHand', '+', eb.ref('excluded.onHand'))})),
-    )
-    .returningAll(),
-);
-
-/** The database does the adding, and takes its row locks in id order. Gives each product's new level. */
-async function addToLevels(db: Db, changes: ReadonlyMap<string, bigint>): Promise<Map<string, bigint>> {
-  const rows = [...changes.keys()].sort().map(productId => ({productId, onHand: changes.get(productId) ?? 0n}));
-  const levels = new Map<string, bigint>();
-  await inBatches(rows, async batch => {
-    for (const {productId, onHand} of await upsertLevels(db, batch)) levels.set(productId, onHand);
-  });
-  return levels;
+/** Goods that enter stock, or with a negative `qty` leave it. */
+export interface Movement extends Entry {
+  kind: MovementKind;
+  /** Defaults to the shelf. */
+  place?: Place;
+  value?: bigint | null;
+  orderId?: string | null;
+  orderLineId?: string | null;
+  partyId?: string | null;
+  driverId?: string | null;
+  productionOrderId?: string | null;
+  cause?: AdjustmentCause | null;
+  reason?: string | null;
 }
 
-/** Reads stock on hand, and keeps it from changing until the transaction ends. */
-export const holdStock = (db: Db, productIds: readonly string[]) =>
-  addToLevels(db, new Map(productIds.map(id => [id, 0n])));
+export interface PlaceChange extends Entry {
+  orderLineId: string;
+  from: Place;
+  to: Place;
+}
 
-/** The only way in which stock changes. Movements of nothing are dropped. Gives each moved product's new level. */
-export async function moveStock(ctx: AnyContext, movements: readonly Movement[]): Promise<Map<string, bigint>> {
-  const moving = movements.filter(movement => movement.qty !== 0n);
-  const changes = new Map<string, bigint>();
-  for (const {productId, qty} of moving) changes.set(productId, (changes.get(productId) ?? 0n) + qty);
-  const levels = await addToLevels(ctx.db, changes);
+export type StockEntry = Movement | PlaceChange;
 
-  const rows = moving.map(movement => {
-    const at = new Date(movement.at ?? ctx.now);
-    return {
-      id: newId(),
-      productId: movement.productId,
-      kind: movement.kind,
-      qty: movement.qty,
-      value: movement.value ?? null,
-      orderId: movement.orderId ?? null,
-      partyId: movement.partyId ?? null,
-      driverId: movement.driverId ?? null,
-      productionOrderId: movement.productionOrderId ?? null,
-      reason: movement.reason ?? null,
-      userId: ctx.user?.id ?? null,
-      at: at.toISOString(),
-      day: movement.at ? dayIn(at, ctx.settings.timeZone) : ctx.today,
-    };
-  });
-  await insertRows(ctx.db, 'stock_movements', rows);
+const isMovement = (entry: StockEntry): entry is Movement => 'kind' in entry;
+const timeOf = (ctx: AnyContext, entry: Entry): string => new Date(entry.at ?? ctx.now).toISOString();
 
-  return levels;
+function changeAt(place: Place, entry: StockEntry): bigint {
+  if (isMovement(entry)) return (entry.place ?? 'shelf') === place ? entry.qty : 0n;
+  return (entry.to === place ? entry.qty : 0n) - (entry.from === place ? entry.qty : 0n);
+}
+
+function levelChanges(entries: readonly StockEntry[]): StockLevelRow[] {
+  const changes = new Map<string, StockLevelRow>();
+  for (const entry of entries) {
+    const change = changes.get(entry.productId) ?? emptyLevel(entry.productId);
+    if (isMovement(entry)) change.onHand += entry.qty;
+    for (const place of ['loaded', 'toComeBack', 'damaged'] as const) change[place] += changeAt(place, entry);
+    changes.set(entry.productId, change);
+  }
+  return [...changes.values()];
+}
+
+const toMovementRow = (ctx: AnyContext, movement: Movement): StockMovementRow => ({
+  id: newId(),
+  productId: movement.productId,
+  kind: movement.kind,
+  qty: movement.qty,
+  place: movement.place ?? 'shelf',
+  lot: null,
+  value: movement.value ?? null,
+  orderId: movement.orderId ?? null,
+  orderLineId: movement.orderLineId ?? null,
+  partyId: movement.partyId ?? null,
+  driverId: movement.driverId ?? null,
+  productionOrderId: movement.productionOrderId ?? null,
+  cause: movement.cause ?? null,
+  reason: movement.reason ?? null,
+  userId: ctx.user?.id ?? null,
+  at: timeOf(ctx, movement),
+  day: movement.at ? dayIn(new Date(movement.at), ctx.settings.timeZone) : ctx.today,
+});
+
+const toChangeRow = (ctx: AnyContext, change: PlaceChange): PlaceChangeRow => ({
+  id: newId(),
+  productId: change.productId,
+  orderLineId: change.orderLineId,
+  fromPlace: change.from,
+  toPlace: change.to,
+  qty: change.qty,
+  userId: ctx.user?.id ?? null,
+  at: timeOf(ctx, change),
+});
+
+async function write(ctx: AnyContext, entries: readonly StockEntry[]): Promise<void> {
+  await addToLevels(ctx.db, levelChanges(entries));
+  await insertRows(
+    ctx.db,
+    'stock_movements',
+    entries.flatMap(entry => (isMovement(entry) ? toMovementRow(ctx, entry) : [])),
+  );
+  await insertRows(
+    ctx.db,
+    'place_changes',
+    entries.flatMap(entry => (isMovement(entry) ? [] : toChangeRow(ctx, entry))),
+  );
+}
+
+/** A count already holds the truth of all that came before it, so an entry dated earlier must leave the shelf as it is. */
+async function countDifferencesFor(ctx: AnyContext, entries: readonly StockEntry[]): Promise<Movement[]> {
+  const differences = new Map<string, Movement>();
+  for (const entry of entries) {
+    const qty = changeAt('shelf', entry);
+    if (qty === 0n || entry.at === undefined || new Date(entry.at) >= ctx.now) continue;
+    const count = await ctx.db
+      .selectFrom('stock_counts')
+      .select(['id', 'productId', 'at'])
+      .where('productId', '=', entry.productId)
+      .where('at', '>', timeOf(ctx, entry))
+      .orderBy('at')
+      .limit(1)
+      .executeTakeFirst();
+    if (!count) continue;
+    const {id, productId, at} = count;
+    differences.set(id, {
+      productId,
+      kind: 'adjustment',
+      cause: 'count',
+      qty: (differences.get(id)?.qty ?? 0n) - qty,
+      at,
+    });
+  }
+  return [...differences.values()].filter(difference => difference.qty !== 0n);
+}
+
+/** The only way in which stock or its places change. Entries of nothing are dropped. */
+export async function moveStock(ctx: AnyContext, entries: readonly StockEntry[]): Promise<void> {
+  const moving = entries.filter(entry => entry.qty !== 0n || (isMovement(entry) && entry.value));
+  await write(ctx, moving);
+  await write(ctx, await countDifferencesFor(ctx, moving));
 }

@@ -1,4 +1,7 @@
-import type {MovementKind} from '@wdm/domain';
+import type {AdjustmentCause, MovementKind, ShortfallReason, VanItemOutcome} from '@wdm/domain';
+
+/** Each unit in stock is in exactly one of these. */
+export type Place = 'shelf' | 'loaded' | 'toComeBack' | 'damaged';
 
 /** Rows are only ever added. */
 export interface StockMovementRow {
@@ -7,12 +10,19 @@ export interface StockMovementRow {
   kind: MovementKind;
   /** The signed change. */
   qty: bigint;
+  /** Where the goods entered stock, or left it from. */
+  place: Place;
+  /** For tracing lots, which nothing sets. */
+  lot: string | null;
   /** What was paid, billed or credited for it, in the currency's minor unit. */
   value: bigint | null;
   orderId: string | null;
+  orderLineId: string | null;
   partyId: string | null;
   driverId: string | null;
   productionOrderId: string | null;
+  cause: AdjustmentCause | null;
+  /** In a person's own words. */
   reason: string | null;
   userId: string | null;
   at: string;
@@ -20,15 +30,55 @@ export interface StockMovementRow {
   day: string;
 }
 
-/** The sum of a product's movements. A product that never moved has no row. */
-export interface StockLevelRow {
+/** Rows are only ever added. */
+export interface PlaceChangeRow {
+  id: string;
+  productId: string;
+  orderLineId: string;
+  fromPlace: Place;
+  toPlace: Place;
+  qty: bigint;
+  userId: string | null;
+  at: string;
+}
+
+/** The sums of a product's movements and changes of place. A product that never moved has no row. */
+export interface StockLevelRow extends Record<Exclude<Place, 'shelf'>, bigint> {
   productId: string;
   onHand: bigint;
+}
+
+/** Goods that were loaded and not handed over. */
+export interface VanItemRow {
+  id: string;
+  orderId: string;
+  orderLineId: string;
+  rootLineId: string;
+  productId: string;
+  driverId: string | null;
+  qty: bigint;
+  reason: ShortfallReason | null;
+  createdAt: string;
+  settledAt: string | null;
+  /** `void` when the goods turn out to have been handed over, or never loaded. */
+  outcome: VanItemOutcome | 'reloaded' | 'void' | null;
+  reloadedForLineId: string | null;
+}
+
+export interface StockCountRow {
+  id: string;
+  productId: string;
+  qtyCounted: bigint | null;
+  userId: string | null;
+  at: string;
 }
 
 declare module '../../db/tables' {
   interface Tables {
     stock_movements: StockMovementRow;
+    place_changes: PlaceChangeRow;
     stock_levels: StockLevelRow;
+    van_items: VanItemRow;
+    stock_counts: StockCountRow;
   }
 }

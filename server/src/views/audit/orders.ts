@@ -27,7 +27,7 @@ const RULES: AuditRules = {
       select "orderId", sum(amount) as credited from credits where kind = 'credit_note' group by "orderId"
     ) as notes on notes."orderId" = orders.id
     where type = 'return'
-      and coalesce(credited, 0) <> ${ofLines('sum(case when "qtyCounted" > 0 then amount end)')}`,
+      and coalesce(credited, 0) <> ${ofLines('sum(case when "qtyCredited" > 0 then amount end)')}`,
   'Stock movements differ from what was received, delivered or restocked': sql`
     select distinct code as name from (
       select "orderId" from (

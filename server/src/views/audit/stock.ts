@@ -1,24 +1,37 @@
-import {formatQty} from '@wdm/domain';
+import {type RawBuilder, sql} from 'kysely';
 import type {Db} from '../../db';
+import {type AuditRules, brokenRules} from './rules';
 
-export async function auditStock(db: Db): Promise<string[]> {
-  const wrong = await db
-    .selectFrom('products')
-    .leftJoin('stock_levels', 'stock_levels.productId', 'products.id')
-    .leftJoin(
-      eb =>
-        eb
-          .selectFrom('stock_movements')
-          .select(({fn}) => ['productId', fn.sum<bigint>('qty').as('total')])
-          .groupBy('productId')
-          .as('moved'),
-      join => join.onRef('moved.productId', '=', 'products.id'),
-    )
-    .select(['sku', 'onHand', 'total'])
-    .where(eb => eb(eb.fn.coalesce('onHand', eb.lit(0)), '!=', eb.fn.coalesce('total', eb.lit(0))))
-    .execute();
-  return wrong.map(
-    ({sku, onHand, total}) =>
-      `Product ${sku}: stock on hand is ${formatQty(onHand ?? 0n)}, but its movements add up to ${formatQty(total ?? 0n)}`,
-  );
-}
+/** Names the products for which these signed quantities, each under a `part`, do not cancel out. */
+const unevenProducts = (sides: RawBuilder<unknown>) => sql<{name: string}>`
+  select distinct sku as name
+  from (select "productId" from (${sides}) as sides group by "productId", part having sum(qty) <> 0) as uneven
+  join products on products.id = uneven."productId"`;
+
+const RULES: AuditRules = {
+  "A product's stock on hand differs from the sum of its movements": unevenProducts(sql`
+    select "productId", '' as part, qty from stock_movements
+    union all select "productId", '', -"onHand" from stock_levels`),
+  "A product's places differ from its recorded changes of place": unevenProducts(sql`
+    select "productId", place as part, qty from stock_movements
+    union all select "productId", "toPlace", qty from place_changes
+    union all select "productId", "fromPlace", -qty from place_changes
+    union all select "productId", 'shelf', loaded + "toComeBack" + damaged - "onHand" from stock_levels
+    union all select "productId", 'loaded', -loaded from stock_levels
+    union all select "productId", 'toComeBack', -"toComeBack" from stock_levels
+    union all select "productId", 'damaged', -damaged from stock_levels`),
+  'What is loaded differs from the loads of the open orders': unevenProducts(sql`
+    select "productId", '' as part, "qtyLoaded" as qty from order_lines where pending = 'sales' and "qtyLoaded" > 0
+    union all select "productId", '', -loaded from stock_levels`),
+  'What is to come back differs from the list of those goods': unevenProducts(sql`
+    select "productId", case when reason = 'damaged' then 'damaged' else 'sound' end as part, qty
+      from van_items where "settledAt" is null
+    union all select "productId", 'sound', -"toComeBack" from stock_levels
+    union all select "productId", 'damaged', -damaged from stock_levels`),
+  'What was loaded is neither delivered nor accounted for as coming back': unevenProducts(sql`
+    select "productId", id as part, "qtyLoaded" - coalesce("qtyDelivered", 0) as qty from order_lines
+      where pending is null and "qtyLoaded" > coalesce("qtyDelivered", 0)
+    union all select "productId", "orderLineId", -qty from van_items where coalesce(outcome, '') <> 'void'`),
+};
+
+export const auditStock = (db: Db): Promise<string[]> => brokenRules(db, RULES);

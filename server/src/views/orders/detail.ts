@@ -1,10 +1,10 @@
-import {formatAmount, formatQty, type Order, type OrderEvent} from '@wdm/domain';
-import type {InferResult} from 'kysely';
+import {formatAmount, formatQty, groupedBy, type Order, type OrderEvent} from '@wdm/domain';
+import {type InferResult, sql} from 'kysely';
 import type {Context} from '../../context';
 import {type Db, prepared, type Slots} from '../../db';
 import {parseJson} from '../../jsonText';
 import {filedSignatures, toSignature} from '../../modules/delivery';
-import {discrepancyOf, isLive, linesOfOrders, type Scope, scopeOf, within} from '../../modules/orders';
+import {discrepanciesOf, isLive, linesOfOrders, type Scope, scopeOf, within} from '../../modules/orders';
 import {lineViewer} from './lineView';
 import {seesReceipts, summaryQuery, toSummary} from './summary';
 
@@ -18,22 +18,11 @@ export const detailQuery = (db: Db) =>
     'orders.qrToken',
     'orders.signatureId',
     'orders.plannedDriverId',
-    'parties.address as partyAddress',
+    sql<string>`coalesce(orders."finalPartyAddress", parties.address)`.as('partyAddress'),
     'parties.phone as partyPhone',
   ]);
 
 export type DetailRow = InferResult<ReturnType<typeof detailQuery>>[number];
-
-/** A lookup from a key to its rows, in their order. */
-function groupedBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string | null): (key: string) => Row[] {
-  const groups = new Map<string | null, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(keyOf(row));
-    if (group) group.push(row);
-    else groups.set(keyOf(row), [row]);
-  }
-  return key => groups.get(key) ?? [];
-}
 
 const eventsOfOrders = (db: Db, ids: Slots<string[]>) =>
   db
@@ -93,7 +82,7 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
     const signatures = signaturesOf(row.id).map(toSignature);
     const order: Order = Object.assign(parseJson(toSummary(ctx, row)), {
       note: row.note,
-      partyAddress: row.partyAddress ?? '',
+      partyAddress: row.partyAddress,
       partyPhone: row.partyPhone || null,
       lines: live.map(line => viewLine(line, row)),
       events: eventsOf(row.id),
@@ -102,11 +91,11 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
     });
     if (seesReceipts(ctx) && row.type !== 'return') {
       order.qrToken = row.qrToken;
-      order.discrepancies = live.flatMap(line => {
-        const {difference, amount} = discrepancyOf(line, currency);
-        if (difference === 0n) return [];
-        return {lineId: line.id, difference: formatQty(difference), amount: formatAmount(amount, currency)};
-      });
+      order.discrepancies = discrepanciesOf(live, currency).lines.map(({line, net}) => ({
+        lineId: line.id,
+        difference: formatQty(line.difference),
+        amount: formatAmount(net, currency),
+      }));
     }
     if (ctx.user.role === 'manager') {
       order.removedLines = linesOf(row.id).flatMap(line => (isLive(line) ? [] : viewLine(line, row)));

@@ -1,7 +1,8 @@
 import {formatAmount, formatPrice, formatQty, type OrderLine} from '@wdm/domain';
 import type {Context} from '../../context';
-import {type Db, inBatches, prepared, type Slots} from '../../db';
-import {chainTotals, type OrderLineRow, pendingQuantities} from '../../modules/orders';
+import {type Db, inBatches} from '../../db';
+import {chainTotals, countedOf, type OrderLineRow} from '../../modules/orders';
+import {type StockFigures, stockFigures} from '../../modules/stock';
 import type {DetailRow} from './detail';
 
 const formatOptional = (qty: bigint | null): string | null => (qty === null ? null : formatQty(qty));
@@ -34,36 +35,24 @@ async function latestRemainders(db: Db, lines: OrderLineRow[]) {
   return latest;
 }
 
-const stockLevels = prepared((db, productIds: Slots<string[]>) =>
-  db.selectFrom('stock_levels').select(['productId', 'onHand']).where('productId', 'in', productIds),
-);
-
-async function stockFigures(db: Db, productIds: string[]) {
-  const onHand = new Map<string, bigint>();
-  const [pending] = await Promise.all([
-    pendingQuantities(db, productIds),
-    inBatches(productIds, async batch => {
-      for (const level of await stockLevels(db, batch)) onHand.set(level.productId, level.onHand);
-    }),
-  ]);
-  return (productId: string) => {
-    const stock = onHand.get(productId) ?? 0n;
-    return {stockOnHand: formatQty(stock), stockAvailable: formatQty(stock - (pending.get(productId)?.reserved ?? 0n))};
-  };
-}
+const formatStock = ({onHand, available}: StockFigures) => ({
+  stockOnHand: formatQty(onHand),
+  stockAvailable: formatQty(available),
+});
 
 /** Fetches what the lines of these orders show beyond their own row, and only where their state calls for it. */
 export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (orderId: string) => OrderLineRow[]) {
   const {currency} = ctx.settings;
   const isManager = ctx.user.role === 'manager';
   const isShort = (line: OrderLineRow) => line.qtyDelivered !== null && line.qtyDelivered < line.qtyOrdered;
-  const isReturnable = (order: DetailRow) => order.status === 'delivered';
+  const isReturnable = (line: OrderLineRow) =>
+    line.orderType === 'sales' && (line.qtyDelivered !== null || line.id !== line.rootLineId);
   const needsStock = (order: DetailRow) =>
     isManager && order.type === 'sales' && (order.stage !== null || order.status === 'draft');
   const linesWhere = (test: (order: DetailRow) => boolean) => orders.filter(test).flatMap(order => linesOf(order.id));
 
   const remainders = await latestRemainders(ctx.db, linesWhere(order => order.shortLines > 0n).filter(isShort));
-  const totalsOf = await chainTotals(ctx.db, linesWhere(isReturnable));
+  const totalsOf = await chainTotals(ctx.db, linesWhere(() => true).filter(isReturnable));
   const stockOf = await stockFigures(
     ctx.db,
     linesWhere(needsStock).map(line => line.productId),
@@ -72,20 +61,21 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
   return (line: OrderLineRow, order: DetailRow): OrderLine => ({
     id: line.id,
     orderId: line.orderId,
+    rootLineId: line.rootLineId === line.id ? undefined : line.rootLineId,
     productId: line.productId,
     sku: line.sku,
     name: line.name,
     unit: line.unit,
     qtyOrdered: formatQty(line.qtyOrdered),
-    qtyCounted: formatOptional(line.qtyCounted),
+    qtyCounted: formatOptional(countedOf(line)),
     qtyDelivered: formatOptional(line.qtyDelivered),
     qtyBefore: formatQty(line.qtyBefore),
     unitPrice: formatPrice(line.unitPrice, currency),
     amount: formatAmount(line.amount, currency),
     reason: line.reason,
     remainder: (isShort(line) && remainders.get(line.rootLineId)) || null,
-    qtyReturnable: isReturnable(order) ? formatQty(totalsOf(line).delivered - totalsOf(line).returned) : undefined,
+    qtyReturnable: isReturnable(line) ? formatQty(totalsOf(line).delivered - totalsOf(line).returned) : undefined,
     priceOverridden: isManager ? line.priceOverriddenAt !== null : undefined,
-    ...(needsStock(order) && stockOf(line.productId)),
+    ...(needsStock(order) && formatStock(stockOf(line.productId))),
   });
 }

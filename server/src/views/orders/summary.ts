@@ -12,14 +12,14 @@ export const summaryQuery = (db: Db) =>
     .leftJoin('orders as parent', 'parent.id', 'orders.parentOrderId')
     .select(['orders.id', 'orders.dueDate', 'orders.total', 'orders.shortLines'])
     .select(['orders.deliveredTotal', 'orders.discrepancyTotal', 'orders.creditHeldAt'])
-    .select(({ref}) =>
+    .select(({ref, fn}) =>
       asJsonText(db, {
         id: ref('orders.id'),
         code: ref('orders.code'),
         type: ref('orders.type'),
         status: ref('orders.status'),
         partyId: ref('orders.partyId'),
-        partyName: ref('parties.name').$notNull(),
+        partyName: fn.coalesce('orders.finalPartyName', 'parties.name').$notNull(),
         createdBy: ref('orders.createdBy'),
         createdAt: ref('orders.createdAt'),
         dueDate: ref('orders.dueDate'),

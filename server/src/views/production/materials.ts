@@ -1,7 +1,7 @@
 import {formatQty, materialShortage, type ProductionMaterial} from '@wdm/domain';
 import type {Db} from '../../db';
-import {pendingQuantities} from '../../modules/orders';
 import {type ProductionOrderRow, readMaterials} from '../../modules/production';
+import {stockFigures} from '../../modules/stock';
 
 /** Materials leave stock only at the finish, so what other runs are using still counts as on hand. */
 async function claimedByOtherRuns(db: Db, productionOrderId: string): Promise<Map<string, bigint>> {
@@ -25,11 +25,10 @@ export async function describeMaterials(
 ): Promise<ProductionMaterial[]> {
   const materials = await readMaterials(db, order.id);
   const ids = materials.map(material => material.productId);
-  const pending = await pendingQuantities(db, ids);
+  const stockOf = await stockFigures(db, ids);
   const claimed = await claimedByOtherRuns(db, order.id);
-  return materials.map(({qty, usedQty, onHand, ...product}) => {
-    const spokenFor = (pending.get(product.productId)?.reserved ?? 0n) + (claimed.get(product.productId) ?? 0n);
-    const available = (onHand ?? 0n) - spokenFor;
+  return materials.map(({qty, usedQty, ...product}) => {
+    const available = stockOf(product.productId).available - (claimed.get(product.productId) ?? 0n);
     return {
       ...product,
       qty: formatQty(qty),

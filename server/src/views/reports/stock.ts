@@ -2,7 +2,7 @@ import {type DayRange, daysInRange, formatQty, max, type Page, type StockFlag, t
 import {type RawBuilder, sql, type SqlBool} from 'kysely';
 import {type Db, mapPage, matchesWords, pageInOrder, type PageRequest} from '../../db';
 import {BY_NAME, categoryIdsUnder} from '../../modules/catalogue';
-import {pendingQuantities} from '../../modules/orders';
+import {stockFigures} from '../../modules/stock';
 import type {ReportContext} from './scope';
 
 export interface StockFilter extends DayRange {
@@ -81,14 +81,13 @@ export async function reportStock(
 
   const ids = page.items.map(product => product.id);
   const moved = await movedSince(db, ids, request);
-  const pending = await pendingQuantities(db, ids);
+  const stockOf = await stockFigures(db, ids);
   const daysPassed = BigInt(daysInRange({from: request.from, to: request.to < today ? request.to : today}));
 
   return mapPage(page, ({id, sku, name, unit, onHand, lowStockLevel, low}) => {
     const {untilNow = 0n, gained = 0n, lost = 0n, demand = 0n} = moved.get(id) ?? {};
-    const {reserved = 0n, incoming = 0n} = pending.get(id) ?? {};
+    const {reserved, incoming, available} = stockOf(id);
     const opening = onHand - untilNow;
-    const available = onHand - reserved;
     return {
       productId: id,
       sku,

@@ -11,7 +11,18 @@ export async function listStockMovements(
     .leftJoin('orders', 'orders.id', 'm.orderId')
     .leftJoin('parties', 'parties.id', 'm.partyId')
     .leftJoin('users', 'users.id', 'm.userId')
-    .select(['m.id', 'm.productId', 'm.kind', 'm.qty', 'm.orderId', 'm.productionOrderId', 'm.reason', 'm.at', 'm.day'])
+    .select([
+      'm.id',
+      'm.productId',
+      'm.kind',
+      'm.qty',
+      'm.orderId',
+      'm.productionOrderId',
+      'm.cause',
+      'm.reason',
+      'm.at',
+      'm.day',
+    ])
     .select(['orders.code as orderCode', 'parties.name as partyName', 'users.displayName as userName'])
     .where('m.productId', '=', filter.productId);
   if (filter.from) query = query.where('m.day', '>=', filter.from);

@@ -2,7 +2,7 @@ import {formatPrice, formatQty, type Page, type StockProposal, toWholeUnitsUp} f
 import type {AnyContext} from '../../context';
 import {pageInOrder, type PageRequest} from '../../db';
 import {BY_NAME, isReplacedBy, matchingProducts, ownPriceOf, withStock} from '../../modules/catalogue';
-import {pendingQuantities} from '../../modules/orders';
+import {stockFigures} from '../../modules/stock';
 
 async function cheapestSuppliers({db, today, settings}: AnyContext, productIds: string[], supplierId?: string) {
   const offers = await db
@@ -42,11 +42,11 @@ export async function listStockProposals(
   if (rows.length === 0) return {items: [], nextCursor};
 
   const ids = rows.map(row => row.id);
-  const pending = await pendingQuantities(ctx.db, ids);
+  const stockOf = await stockFigures(ctx.db, ids);
   const suppliers = await cheapestSuppliers(ctx, ids, supplierId);
   const items = rows.flatMap(({id, sku, name, unit, lowStockLevel, onHand}) => {
-    const {reserved = 0n, incoming = 0n} = pending.get(id) ?? {};
-    const missing = 2n * lowStockLevel - ((onHand ?? 0n) - reserved + incoming);
+    const {available, incoming} = stockOf(id);
+    const missing = 2n * lowStockLevel - (available + incoming);
     if (missing <= 0n) return [];
     return {
       productId: id,

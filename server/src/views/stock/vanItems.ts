@@ -8,7 +8,7 @@ export async function listVanItems({db}: Context, request: PageRequest): Promise
     .innerJoin('orders', 'orders.id', 'item.orderId')
     .innerJoin('order_lines as line', 'line.id', 'item.orderLineId')
     .leftJoin('users', 'users.id', 'item.driverId')
-    .select(['item.id', 'item.orderId', 'item.productId', 'item.qty', 'item.driverId', 'item.createdAt'])
+    .select(['item.id', 'item.orderId', 'item.productId', 'item.qty', 'item.driverId', 'item.reason', 'item.createdAt'])
     .select(['orders.code as orderCode', 'line.name', 'line.unit', 'users.displayName as driverName'])
     .where('item.settledAt', 'is', null);
   const page = await pageById(query, request, 'item.id');

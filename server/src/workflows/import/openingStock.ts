@@ -1,13 +1,11 @@
 import type {Db} from '../../db';
 import type {Movement} from '../../modules/stock';
 
-const REASON = 'Opening stock';
-
 export const openingMovement = (productId: string, qty: bigint): Movement => ({
   productId,
   kind: 'adjustment',
   qty,
-  reason: REASON,
+  cause: 'opening',
 });
 
 /** For each product that has moved: its stock, and whether anything but an opening figure has changed it. */
@@ -21,7 +19,7 @@ export async function readOpenedStock(db: Db) {
         selectFrom('stock_movements')
           .select('id')
           .whereRef('stock_movements.productId', '=', 'stock_levels.productId')
-          .where(eb => eb.or([eb('kind', '!=', 'adjustment'), eb('reason', '!=', REASON)])),
+          .where('cause', 'is distinct from', 'opening'),
       ).as('traded'),
     ])
     .execute();

@@ -8,6 +8,8 @@ import {useFormat} from '../../../store/settings';
 import {useOrderDesk} from '../../orders/components/OrderDesk';
 import {groupBy} from '../groupBy';
 
+const LOSSES = ['lost', 'written_off'] as const;
+
 /** Goods that were loaded and not delivered, van by van. */
 export function VanList() {
   const t = useStrings('outstanding');
@@ -20,10 +22,10 @@ export function VanList() {
   });
   const goodsOf = (item: VanItem) => `${format.qty(item.qty, item.unit)} · ${item.name}`;
 
-  async function markLost(item: VanItem) {
-    const question = {title: t('van.lostTitle'), message: t('van.lostMessage', {goods: goodsOf(item)})};
+  async function takeOut(item: VanItem, outcome: (typeof LOSSES)[number]) {
+    const question = {title: t(`van.ask.${outcome}`), message: t('van.lostMessage', {goods: goodsOf(item)})};
     if (await confirm({...question, confirmLabel: t('van.lostConfirm'), danger: true})) {
-      settle.mutate({params: {id: item.id}, body: {outcome: 'lost'}});
+      settle.mutate({params: {id: item.id}, body: {outcome}});
     }
   }
 
@@ -41,17 +43,25 @@ export function VanList() {
               <Divider />
               <ListRow
                 title={goodsOf(item)}
-                subtitle={`${item.orderCode} · ${format.dateTime(item.createdAt)}`}
+                subtitle={[
+                  item.reason === 'damaged' && t('van.damaged'),
+                  item.orderCode,
+                  format.dateTime(item.createdAt),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
                 onPress={() => desk.open(item.orderId)}
               />
               <Row align="stretch">
-                <Button
-                  grow
-                  variant="outline"
-                  label={t('van.lost')}
-                  aria-label={`${t('van.lost')}: ${item.name}`}
-                  onPress={() => markLost(item)}
-                />
+                {LOSSES.map(loss => (
+                  <Button
+                    key={loss}
+                    variant="outline"
+                    label={t(`van.${loss}`)}
+                    aria-label={`${t(`van.${loss}`)}: ${item.name}`}
+                    onPress={() => takeOut(item, loss)}
+                  />
+                ))}
                 <Button
                   grow
                   label={t('van.shelved')}

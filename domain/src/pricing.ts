@@ -1,0 +1,51 @@
+import {divideRounded, sum} from './decimal';
+import {lineAmount} from './money';
+import {HUNDRED_PERCENT} from './percent';
+
+export interface GoodsToPrice {
+  qty: bigint;
+  unitPrice: bigint;
+  /** What its chain has already billed, or credited. The parts then add up to the whole. */
+  qtyBefore?: bigint;
+  taxRate?: bigint;
+  /** Null or absent when unknown. */
+  unitCost?: bigint | null;
+}
+
+export interface TaxAtRate {
+  rate: bigint;
+  net: bigint;
+  tax: bigint;
+}
+
+export interface Priced<Line> {
+  lines: (Line & {net: bigint})[];
+  net: bigint;
+  /** Lowest rate first. */
+  taxes: TaxAtRate[];
+  tax: bigint;
+  total: bigint;
+  /** Null if any line's cost is unknown. */
+  cost: bigint | null;
+}
+
+/** One line's amount before tax. */
+export const netOf = ({qty, unitPrice, qtyBefore = 0n}: GoodsToPrice, currency: string): bigint =>
+  lineAmount(qtyBefore + qty, unitPrice, currency) - lineAmount(qtyBefore, unitPrice, currency);
+
+/** Prices any set of lines: a cart, an order, a count's differences, a delivery or a return. */
+export function priceGoods<Line extends GoodsToPrice>(goods: readonly Line[], currency: string): Priced<Line> {
+  const lines = goods.map(line => Object.assign({}, line, {net: netOf(line, currency)}));
+  const netByRate = new Map<bigint, bigint>();
+  let cost: bigint | null = 0n;
+  for (const {taxRate = 0n, net, qty, unitCost = null} of lines) {
+    netByRate.set(taxRate, (netByRate.get(taxRate) ?? 0n) + net);
+    cost = cost === null || unitCost === null ? null : cost + lineAmount(qty, unitCost, currency);
+  }
+  // Tax is rounded once for each rate, and not on each line (EN 16931, BR-CO-17).
+  const taxes = [...netByRate]
+    .map(([rate, net]) => ({rate, net, tax: divideRounded(net * rate, HUNDRED_PERCENT)}))
+    .sort((a, b) => Number(a.rate - b.rate));
+  const [net, tax] = [sum(taxes.map(each => each.net)), sum(taxes.map(each => each.tax))];
+  return {lines, net, taxes, tax, total: net + tax, cost};
+}

@@ -1,0 +1,80 @@
+import {type Db, inBatches, prepared, type Slots} from '../../db';
+import {pendingQuantities, type PendingQuantity} from '../orders';
+import type {StockLevelRow} from './tables';
+
+export interface StockFigures extends Omit<StockLevelRow, 'productId'>, PendingQuantity {
+  onShelf: bigint;
+  available: bigint;
+}
+
+export const emptyLevel = (productId: string): StockLevelRow => ({
+  productId,
+  onHand: 0n,
+  loaded: 0n,
+  toComeBack: 0n,
+  damaged: 0n,
+});
+
+export const onShelfOf = (level: StockLevelRow): bigint =>
+  level.onHand - level.loaded - level.toComeBack - level.damaged;
+
+const LEVEL_COLUMNS = ['onHand', 'loaded', 'toComeBack', 'damaged'] as const;
+
+const upsertLevels = prepared((db, rows: Slots<StockLevelRow[]>) =>
+  db
+    .insertInto('stock_levels')
+    .values(rows)
+    .onConflict(conflict =>
+      conflict
+        .column('productId')
+        .doUpdateSet(eb =>
+          Object.fromEntries(
+            LEVEL_COLUMNS.map(column => [column, eb(`stock_levels.${column}`, '+', eb.ref(`excluded.${column}`))]),
+          ),
+        ),
+    )
+    .returningAll(),
+);
+
+/** The database does the adding, and takes its row locks in id order. Gives each product's new level. */
+export async function addToLevels(db: Db, changes: readonly StockLevelRow[]): Promise<StockLevelRow[]> {
+  const levels: StockLevelRow[] = [];
+  const inLockOrder = changes.toSorted((a, b) => (a.productId < b.productId ? -1 : 1));
+  await inBatches(inLockOrder, async batch => levels.push(...(await upsertLevels(db, batch))));
+  return levels;
+}
+
+/** Reads the levels, and keeps them from changing until the transaction ends. */
+export const holdStock = (db: Db, productIds: readonly string[]): Promise<StockLevelRow[]> =>
+  addToLevels(db, [...new Set(productIds)].map(emptyLevel));
+
+const levelsOf = prepared((db, productIds: Slots<string[]>) =>
+  db.selectFrom('stock_levels').selectAll().where('productId', 'in', productIds),
+);
+
+/** The one answer to how much there is of each product, and where. */
+export async function stockFigures(
+  db: Db,
+  productIds: readonly string[],
+): Promise<(productId: string) => StockFigures> {
+  const levels = new Map<string, StockLevelRow>();
+  await inBatches([...new Set(productIds)], async batch => {
+    for (const level of await levelsOf(db, batch)) levels.set(level.productId, level);
+  });
+  const pending = await pendingQuantities(db, productIds);
+  return productId => {
+    const level = levels.get(productId) ?? emptyLevel(productId);
+    const {onHand, loaded, toComeBack, damaged} = level;
+    const {reserved = 0n, incoming = 0n} = pending.get(productId) ?? {};
+    return {
+      onHand,
+      onShelf: onShelfOf(level),
+      loaded,
+      toComeBack,
+      damaged,
+      reserved,
+      incoming,
+      available: onHand - reserved - damaged,
+    };
+  };
+}

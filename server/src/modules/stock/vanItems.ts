@@ -1,0 +1,79 @@
+import {abs, DomainError, type VanItemOutcome} from '@wdm/domain';
+import type {Context} from '../../context';
+import {type Db, inBatches, insertRows, newId} from '../../db';
+import {lockChain} from '../orders';
+import {moveStock, type StockEntry} from './ledger';
+import type {Place, VanItemRow} from './tables';
+
+export const placeOf = (item: Pick<VanItemRow, 'reason'>): Place =>
+  item.reason === 'damaged' ? 'damaged' : 'toComeBack';
+
+/** Oldest first. */
+export async function vanItemsOfChains(db: Db, lines: readonly {rootLineId: string}[]): Promise<VanItemRow[]> {
+  const items: VanItemRow[] = [];
+  await inBatches([...new Set(lines.map(line => line.rootLineId))], async ids =>
+    items.push(
+      ...(await db.selectFrom('van_items').selectAll().where('rootLineId', 'in', ids).orderBy('id').execute()),
+    ),
+  );
+  return items;
+}
+
+export type Settlement = Pick<VanItemRow, 'outcome' | 'settledAt' | 'reloadedForLineId'>;
+
+/** Gives `qty` of an item another outcome. A part of it becomes an item of its own. */
+export async function settlePart(db: Db, item: VanItemRow, qty: bigint, settlement: Settlement): Promise<void> {
+  const row = db.updateTable('van_items').where('id', '=', item.id);
+  await row.set(qty === item.qty ? settlement : {qty: item.qty - qty}).execute();
+  if (qty < item.qty)
+    await db
+      .insertInto('van_items')
+      .values({...item, ...settlement, id: newId(), qty})
+      .execute();
+}
+
+/** What an outcome does to `qty` of an item. A negative `qty` undoes it. */
+export function entryFor(item: VanItemRow, outcome: VanItemOutcome, qty: bigint, at: string): StockEntry {
+  const {productId, orderId, orderLineId, driverId} = item;
+  const place = placeOf(item);
+  if (outcome === 'shelved') {
+    const [from, to] = qty > 0n ? ([place, 'shelf'] as const) : (['shelf', place] as const);
+    return {productId, orderLineId, from, to, qty: abs(qty), at};
+  }
+  const cause = outcome === 'written_off' && place === 'damaged' ? 'damaged' : outcome;
+  return {productId, kind: 'adjustment', cause, place, qty: -qty, orderId, orderLineId, driverId, at};
+}
+
+/** Holds the items' chains, and reads them afresh. */
+export async function lockVanItems(db: Db, ids: readonly string[]): Promise<VanItemRow[]> {
+  async function read() {
+    const items: VanItemRow[] = [];
+    await inBatches(ids, async batch =>
+      items.push(...(await db.selectFrom('van_items').selectAll().where('id', 'in', batch).execute())),
+    );
+    return items;
+  }
+  const seen = await read();
+  if (seen.length < new Set(ids).size) throw new DomainError('not_found');
+  for (const orderId of new Set(seen.map(item => item.orderId).sort())) await lockChain(db, orderId);
+  return read();
+}
+
+/** Shelves or writes off goods that were to come back, all or none. */
+export async function settleVanItems(
+  ctx: Context,
+  outcomes: ReadonlyMap<string, VanItemOutcome>,
+): Promise<VanItemRow[]> {
+  const settledAt = ctx.now.toISOString();
+  const settled = (await lockVanItems(ctx.db, [...outcomes.keys()])).map(item => {
+    const outcome = outcomes.get(item.id);
+    if (item.settledAt !== null || !outcome) throw new DomainError('already_resolved');
+    return {...item, outcome, settledAt};
+  });
+  await insertRows(ctx.db, 'van_items', settled, ['outcome', 'settledAt']);
+  await moveStock(
+    ctx,
+    settled.map(item => entryFor(item, item.outcome, item.qty, settledAt)),
+  );
+  return settled;
+}
