@@ -1,9 +1,10 @@
+import {setTimeout as pause} from 'node:timers/promises';
 import {afterAll, expect, test} from 'vitest';
-import {insertRows, type Db} from '../src/db';
+import {insertRows, lockName, type Db} from '../src/db';
 import {migrate} from '../src/db/migrate';
 import {openStore} from '../src/db/store';
 import {transact} from '../src/db/transact';
-import {emptyLocation} from './harness';
+import {emptyLocation, onPostgres} from './harness';
 
 const store = await openStore(await emptyLocation());
 await migrate(store.db);
@@ -35,6 +36,33 @@ test.each([
     await add(db, id);
   });
   expect(await isStored(store.db, id)).toBe(true);
+});
+
+test('a write fails where it is awaited, so nothing after it runs', async () => {
+  const reached = [];
+  const doubled = transact(store, async db => {
+    for (const turn of [1, 2]) await add(db, 'awaited').then(() => reached.push(turn));
+  });
+  await expect(doubled).rejects.toThrow(/unique/i);
+  expect(reached).toEqual([1]);
+});
+
+test('a lock is held once it has been awaited', async () => {
+  const steps = [];
+  const takeTurn = () =>
+    transact(store, async db => {
+      await lockName(db, 'turn');
+      steps.push('in');
+      await pause(50);
+      steps.push('out');
+    });
+  await Promise.all([takeTurn(), takeTurn()]);
+  expect(steps).toEqual(['in', 'out', 'in', 'out']);
+});
+
+test.runIf(onPostgres)('a transaction whose failure was caught is not reported as saved', async () => {
+  const caught = transact(store, db => add(db, 'caught').then(() => add(db, 'caught').catch(() => 'ignored')));
+  await expect(caught).rejects.toThrow(/unique/i);
 });
 
 test('a refusal undoes the writes sent before it', async () => {

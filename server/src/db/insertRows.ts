@@ -1,7 +1,6 @@
 import type {Insertable, Kysely} from 'kysely';
 import type {Db} from './dialect';
 import {inBatches} from './inBatches';
-import {runCommand} from './pipeline';
 import {compiledOnce, withParameters} from './prepared';
 import type {Tables} from './tables';
 
@@ -34,6 +33,6 @@ export function insertRows<Table extends keyof Tables>(
     const query = compileInsert(db, shape, () => buildInsert(db, table, columns, batch.length, overwrite));
     const parameters: unknown[] = [];
     for (const row of batch) for (const column of columns) parameters.push(row[column] ?? null);
-    return runCommand(db, withParameters(query, parameters));
+    return db.executeQuery(withParameters(query, parameters));
   });
 }

@@ -1,10 +1,8 @@
-import {CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient} from 'kysely';
+import {Kysely, PostgresDialect, type PostgresPoolClient} from 'kysely';
 import type {Pool, PoolClient, QueryResult} from 'pg';
 import type {Db} from './dialect';
 
-const BEGIN = CompiledQuery.raw('begin');
-
-/** One PostgreSQL transaction. Its statements run in the order sent, and are sent without waiting for earlier ones. */
+/** One PostgreSQL transaction. Its statements run in the order sent, and those started together travel together. */
 class Pipeline {
   readonly #client: PoolClient;
   #failure: unknown;
@@ -21,14 +19,11 @@ class Pipeline {
     return this.#client.query(text, values as unknown[]).catch(error => Promise.reject((this.#failure ??= error)));
   }
 
-  sendAhead({sql, parameters}: CompiledQuery): void {
-    this.query(sql, parameters).catch(() => undefined);
-  }
-
   async run<Result>(work: () => Promise<Result>): Promise<Result> {
     let broken = false;
     try {
-      this.sendAhead(BEGIN);
+      // It travels with the first statement, which reports its failure.
+      this.query('begin', []).catch(() => undefined);
       const result = await work().finally(() => (this.#ended = true));
       await this.#client.query('commit');
       // PostgreSQL answers the commit of a failed transaction with a rollback, and not with an error.
@@ -43,23 +38,10 @@ class Pipeline {
   }
 }
 
-const pipelines = new WeakMap<Db, Pipeline>();
-
 /** Kysely's own transaction waits for each answer before it sends more, and a round trip costs more than a statement. */
 export async function inPipeline<Result>(pool: Pool, work: (transaction: Db) => Promise<Result>): Promise<Result> {
   const pipeline = new Pipeline(await pool.connect());
   const connection = {query: pipeline.query.bind(pipeline), release() {}} as unknown as PostgresPoolClient;
   const db: Db = new Kysely({dialect: new PostgresDialect({pool: {connect: async () => connection, async end() {}}})});
-  pipelines.set(db, pipeline);
   return pipeline.run(() => work(db));
-}
-
-/**
- * Runs a statement whose answer nobody reads. In a pipeline it travels with the next one, and its failure comes from
- * that one or from the commit, so it cannot be caught here.
- */
-export async function runCommand(db: Db, command: CompiledQuery): Promise<void> {
-  const pipeline = pipelines.get(db);
-  if (pipeline) pipeline.sendAhead(command);
-  else await db.executeQuery(command);
 }

@@ -1,7 +1,6 @@
 import {sql, type Compilable, type CompiledQuery, type RawBuilder} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import {isPostgres, type Db} from './dialect';
-import {runCommand} from './pipeline';
 import {nameStatement} from './statementNames';
 
 /** A number that the builder can read, and write into the statement. Each value gets a statement of its own. */
@@ -90,10 +89,10 @@ export function prepared<Shape, Row>(build: (db: Db, input: Shape) => Compilable
   return async (db: Db, input: ValuesFor<Shape>): Promise<Row[]> => (await db.executeQuery<Row>(bind(db, input))).rows;
 }
 
-/** A prepared write or lock whose answer nobody reads. See `runCommand`. */
+/** A prepared write or lock whose answer nobody reads. */
 export function preparedCommand<Shape>(build: (db: Db, input: Shape) => Compilable) {
-  const bind = binder(build);
-  return (db: Db, input: ValuesFor<Shape>): Promise<void> => runCommand(db, bind(db, input));
+  const run = prepared(build);
+  return async (db: Db, input: ValuesFor<Shape>): Promise<void> => void (await run(db, input));
 }
 
 /** A prepared query that always has a row. */
