@@ -10,5 +10,5 @@ export {newestIds, unindexed} from './newestIds';
 export {mapPage, oneMoreThan, pageById, pageInOrder, toPage, type PageRequest} from './paging';
 export {matchesPatterns, matchesWords, searchColumn, wordPatterns} from './search';
 export {currentMark, latestRestore, numberMarks} from './restores';
-export {createSerial, nextSerial, takeSerial, type Serial} from './serials';
+export {createSerial, takeSerial, type Serial} from './serials';
 export type {Tables} from './tables';

@@ -32,8 +32,6 @@ export interface Serial {
 /** 1, 2, 3… On PostgreSQL it takes no lock, and so a rollback leaves a gap. */
 export const takeSerial = (db: Db, name: string): Promise<Serial> => advance(db, {name, sequence: sequenceName(name)});
 
-export const nextSerial = async (db: Db, name: string): Promise<bigint> => (await takeSerial(db, name)).value;
-
 /** Where each serial stands, on either database. */
 export async function readSerials(db: Db): Promise<Tables['serials'][]> {
   const rows = await db.selectFrom('serials').selectAll().execute();

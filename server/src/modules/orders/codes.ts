@@ -4,11 +4,13 @@ import {visibleTo} from './access';
 
 export const CODE_PREFIXES: Record<OrderType, string> = {sales: 'SO', purchase: 'PO', return: 'RT'};
 
-/** The codes that "SO-1042", "so 1042" or "1042" can mean. */
-export function codesMeantBy(q: string): string[] {
-  const [, prefix, number] = /^#?([a-z]{2})?[\s-]*(\d{1,12})$/i.exec(q) ?? [];
+/** The codes that "SO-1042", "so 1042" or "1042" can mean under these restore marks, unless it has its own. */
+export function codesMeantBy(q: string, marks: readonly string[] = ['']): string[] {
+  const [, prefix, mark, number] =
+    /^#?(?:([A-Z]{2})(?:[\s-]*([A-Z]{4}))?)?[\s-]*(\d{1,12})$/.exec(q.toUpperCase()) ?? [];
   if (number === undefined) return [];
-  return (prefix ? [prefix.toUpperCase()] : Object.values(CODE_PREFIXES)).map(each => `${each}-${number}`);
+  const prefixes = prefix ? [prefix] : Object.values(CODE_PREFIXES);
+  return prefixes.flatMap(start => (mark ? [`${mark}-`] : marks).map(middle => `${start}-${middle}${number}`));
 }
 
 export async function findOrderByQr(ctx: Context, qrToken: string): Promise<string> {

@@ -1,7 +1,7 @@
 import {type Day, type OrderType, stageOf} from '@wdm/domain';
 import {randomUUID} from 'node:crypto';
 import type {Context} from '../../context';
-import {insertRows, newId, nextSerial} from '../../db';
+import {insertRows, newId, takeSerial} from '../../db';
 import {fileReceiptSlip} from '../documents';
 import {announceOrder} from './announce';
 import {CODE_PREFIXES} from './codes';
@@ -29,7 +29,7 @@ export async function insertOrder(ctx: Context, fields: NewOrder, looseLines: re
   const {type, asDraft, parent} = fields;
   const id = newId();
   const now = ctx.now.toISOString();
-  const number = FIRST_NUMBER + (await nextSerial(ctx.db, `${fields.type}_order`));
+  const {mark, value} = await takeSerial(ctx.db, `${fields.type}_order`);
   const status = asDraft ? 'draft' : 'placed';
   const stage = stageOf({type, status, stoppedAt: null});
   const lines = placeLines(looseLines, {id, type, stage});
@@ -40,7 +40,7 @@ export async function insertOrder(ctx: Context, fields: NewOrder, looseLines: re
     finalPartyName: null,
     finalPartyAddress: null,
     dueDate: fields.dueDate,
-    code: `${CODE_PREFIXES[fields.type]}-${number}`,
+    code: `${CODE_PREFIXES[fields.type]}-${mark}${FIRST_NUMBER + value}`,
     status,
     stage,
     revision: 1n,

@@ -15,6 +15,7 @@ import {
   mapPage,
   matchesPatterns,
   newestIds,
+  numberMarks,
   oneMoreThan,
   prepared,
   type Slots,
@@ -100,7 +101,7 @@ const dueFirst = prepared((db, {selection, stage, dueBefore, after}: Slots<Worki
 });
 
 async function matchSearch({db}: Context, q: string): Promise<Pick<Selection, 'ids' | 'partyPatterns'>> {
-  const codes = codesMeantBy(q);
+  const codes = codesMeantBy(q, await numberMarks(db));
   const byCode =
     codes.length > 0 ? await db.selectFrom('orders').select('id').where('code', 'in', codes).execute() : [];
   return byCode.length > 0 ? {ids: byCode.map(order => order.id)} : {partyPatterns: wordPatterns(q)};

@@ -6,6 +6,8 @@ import {codesMeantBy} from '../../modules/orders';
 
 export type Filter = RouteRequest<typeof outstandingRoutes.listOutstanding>['query'];
 
+type Search = Filter & {marks: string[]};
+
 /** A column, and the values of it that match. */
 type Match = [column: string, values: Expression<{value: string}>];
 
@@ -18,20 +20,20 @@ function partiesOf(db: Db, {partyId, partyKind}: Filter) {
 }
 
 /** A row is found by its company, its product, its order or its follow-up. */
-function matchesOf(db: Db, filter: Filter): Match[] {
+function matchesOf(db: Db, filter: Search): Match[] {
   const {q} = filter;
   if (!q) return [['partyId', partiesOf(db, filter)]];
   const byName: Match[] = [
     ['partyId', partiesOf(db, filter).where(matchesWords('search', q))],
     ['productId', db.selectFrom('products').select('id as value').where(matchesWords('search', q))],
   ];
-  const codes = codesMeantBy(q);
+  const codes = codesMeantBy(q, filter.marks);
   if (codes.length === 0) return byName;
   const orders = db.selectFrom('orders').select('id as value').where('code', 'in', codes);
   return [...byName, ['orderId', orders], ['followUpOrderId', orders]];
 }
 
-function openIds({db, today}: Context, filter: Filter) {
+function openIds({db, today}: Context, filter: Search) {
   const isFound = eb.or(matchesOf(db, filter).map(([column, values]) => sql<SqlBool>`${sql.id(column)} in ${values}`));
   const conditions = [isFound, eb('partyId', 'in', partiesOf(db, filter))];
   if (filter.kind) conditions.push(eb('kind', '=', filter.kind));
@@ -42,7 +44,7 @@ function openIds({db, today}: Context, filter: Filter) {
   return sql<string>`(select id from outstanding where "resolvedAt" is null and ${unindexed(eb.and(conditions))})`;
 }
 
-function newestIdsInHistory({db}: Context, filter: Filter) {
+function newestIdsInHistory({db}: Context, filter: Search) {
   const {resolved, kind, limit, cursor} = filter;
   const ofParties = eb('partyId', 'in', partiesOf(db, filter));
   const where = resolved ? ofParties.and('resolvedAt', 'is not', null) : ofParties;
@@ -54,5 +56,5 @@ function newestIdsInHistory({db}: Context, filter: Filter) {
 }
 
 /** The ids of rows that pass the filter, among which is all of the page asked for. */
-export const filteredIds = (ctx: Context, filter: Filter) =>
+export const filteredIds = (ctx: Context, filter: Search) =>
   (filter.resolved === 'false' || filter.overdue === 'true' ? openIds : newestIdsInHistory)(ctx, filter);

@@ -1,7 +1,7 @@
 import {formatAmount, formatQty, type Outstanding, type Page} from '@wdm/domain';
 import {type InferResult, sql, type SqlBool} from 'kysely';
 import type {Context} from '../../context';
-import {type Db, pageById, toPage} from '../../db';
+import {type Db, pageById, toPage, numberMarks} from '../../db';
 import {type Filter, filteredIds} from './filter';
 
 // Left joins keep `outstanding` the outer table, so that a page reads only its own rows.
@@ -104,7 +104,8 @@ export async function getOutstanding(ctx: Context, id: string): Promise<Outstand
 }
 
 export async function listOutstanding(ctx: Context, filter: Filter): Promise<Page<Outstanding>> {
-  const query = outstandingQuery(ctx.db).where('item.id', 'in', filteredIds(ctx, filter));
+  const marks = filter.q ? await numberMarks(ctx.db) : [];
+  const query = outstandingQuery(ctx.db).where('item.id', 'in', filteredIds(ctx, {...filter, marks}));
   let page: Page<Row>;
   if (filter.resolved === 'false') {
     const [partyId, id = ''] = filter.cursor?.split('_') ?? [];

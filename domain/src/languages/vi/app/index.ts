@@ -23,6 +23,7 @@ export {records} from './records';
 export {reports} from './reports';
 export {returns} from './returns';
 export {scanning} from './scanning';
+export {serverTrouble} from './serverTrouble';
 export {settings} from './settings';
 export {shop} from './shop';
 export {stock} from './stock';

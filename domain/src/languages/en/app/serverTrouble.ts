@@ -1,0 +1,16 @@
+export const serverTrouble = {
+  details: 'Details',
+  title: 'The server needs attention',
+  hint: 'Show this to your administrator today. The warning goes away by itself once the cause is put right.',
+  since: 'First seen: {{time}}',
+  'writes.title': 'The server cannot save changes',
+  'writes.effect': "You can still look things up. Drivers' phones keep their work and send it later.",
+  'check.title': 'The nightly check found a fault',
+  'check.effect': 'Some stock, money or proof of delivery may be wrong or damaged.',
+  'upkeep.title': 'Backups and checks are not finishing',
+  'upkeep.effect': 'Recent work may not be in a backup, and a fault could go unnoticed.',
+  'backup.title': 'Backups are failing',
+  'backup.effect': 'If the server broke now, the work since its last backup would be lost.',
+  'disk.title': "The server's disk is nearly full",
+  'disk.effect': 'Once it is full, backups stop and nothing can be saved.',
+};
