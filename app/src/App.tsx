@@ -4,6 +4,7 @@ import {useFonts} from 'expo-font';
 import {useEffect} from 'react';
 import {View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {ErrorBoundary} from './components/common/ErrorBoundary';
 import {Overlays} from './components/common/Sheet';
 import {SignInScreen} from './features/account/screens/SignInScreen';
 import {GestureRoot} from './platform/GestureRoot';
@@ -28,13 +29,15 @@ export function App({notifier = socketNotifier}: {notifier?: Notifier}) {
     <GestureRoot style={styles.root}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          {!user && <SignInScreen />}
-          {user && (
-            <SignedInUser key={user.id} value={user}>
-              <SignedIn notifier={notifier} />
-            </SignedInUser>
-          )}
-          <Overlays />
+          <ErrorBoundary>
+            {!user && <SignInScreen />}
+            {user && (
+              <SignedInUser key={user.id} value={user}>
+                <SignedIn notifier={notifier} />
+              </SignedInUser>
+            )}
+            <Overlays />
+          </ErrorBoundary>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureRoot>
