@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStrings} from '../../i18n';
-import {useConnection, useOnline} from '../../store/connection';
+import {useConnection} from '../../store/connection';
 import {useUser} from '../../store/session';
 import {Banner, SlideIn} from '../ui';
 
@@ -9,7 +9,8 @@ const BACK_ONLINE_MS = 2000;
 
 export function ConnectionBanner() {
   const t = useStrings('common');
-  const online = useOnline();
+  const device = useStrings('device');
+  const {online, untrusted} = useConnection();
   const {role} = useUser();
   const [justBack, setJustBack] = useState(false);
 
@@ -21,13 +22,14 @@ export function ConnectionBanner() {
   }, [justBack]);
 
   if (online && !justBack) return null;
+  const problem = untrusted ? device('untrusted') : t(role === 'driver' ? 'offlineDriver' : 'offline');
   return (
     <View style={styles.clip}>
       <SlideIn from={-40}>
         {online ? (
           <Banner flush kind="success" icon="wifi" text={t('backOnline')} />
         ) : (
-          <Banner flush kind="danger" icon="wifi-off" text={t(role === 'driver' ? 'offlineDriver' : 'offline')} />
+          <Banner flush kind="danger" icon="wifi-off" text={problem} />
         )}
       </SlideIn>
     </View>

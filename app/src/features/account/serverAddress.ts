@@ -1,7 +1,8 @@
 import {routes, SERVICE_NAME} from '@wdm/domain';
 import axios from 'axios';
+import {certificateRefused} from '../../services/certificateRefused';
 
-export type ServerCheck = {url: string} | {problem: 'malformed' | 'insecure' | 'unreachable' | 'foreign'};
+export type ServerCheck = {url: string} | {problem: 'malformed' | 'insecure' | 'unreachable' | 'untrusted' | 'foreign'};
 
 const ADDRESS = /^(?:(https?):\/\/)?([a-z0-9.-]+|\[[a-f0-9:]+\])(:\d{1,5})?(?:\/\S*)?$/;
 const CHECK_TIMEOUT_MS = 8000;
@@ -24,7 +25,7 @@ export async function checkServer(typed: string): Promise<ServerCheck> {
       validateStatus: status => status < 500,
     });
     return data?.service === SERVICE_NAME ? address : {problem: 'foreign'};
-  } catch {
-    return {problem: 'unreachable'};
+  } catch (error) {
+    return {problem: certificateRefused(error) ? 'untrusted' : 'unreachable'};
   }
 }

@@ -9,6 +9,7 @@ import {checkServer} from '../serverAddress';
 export function ServerForm({onDone}: {onDone: () => void}) {
   const t = useStrings('account');
   const shared = useStrings('common');
+  const device = useStrings('device');
   const current = useSession(session => session.serverUrl);
   const [address, setAddress] = useState(current);
   const check = useMutation({
@@ -20,13 +21,14 @@ export function ServerForm({onDone}: {onDone: () => void}) {
     },
   });
   const connect = () => check.mutate(address);
+  const problem = check.data && 'problem' in check.data ? check.data.problem : undefined;
   return (
     <>
       <TextField
         large
         label={t('server.title')}
         hint={t('server.hint')}
-        error={check.data && 'problem' in check.data ? t(`server.${check.data.problem}`) : undefined}
+        error={problem === 'untrusted' ? device(problem) : problem && t(`server.${problem}`)}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
