@@ -9,6 +9,7 @@ import {callApi} from './services/api';
 import {watchConnection} from './services/connection';
 import type {Notifier} from './services/notifier/Notifier';
 import {useApiQuery} from './services/queries';
+import {watchForUpdates} from './services/updates';
 import {updateUser, useSession} from './store/session';
 import {SettingsProvider} from './store/settings';
 
@@ -21,6 +22,7 @@ function leaveNoTrace() {
 export function SignedIn({notifier}: {notifier: Notifier}) {
   const serverUrl = useSession(session => session.serverUrl);
   useEffect(() => watchConnection(serverUrl), [serverUrl]);
+  useEffect(watchForUpdates, []);
   useEffect(() => leaveNoTrace, []);
   useNewOrderAlert(notifier);
   useLiveUpdates(notifier);

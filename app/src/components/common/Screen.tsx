@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppNavigation} from '../../navigation/routes';
 import {CONTENT_WIDTH, space, themedStyles} from '../../theme';
 import {Button, Column, type ButtonProps} from '../ui';
+import {AppNotice} from './AppNotice';
 import {ConnectionBanner} from './ConnectionBanner';
 import {DoubtBanner} from './DoubtBanner';
 import {FormScroll} from './FormScroll';
@@ -64,12 +65,14 @@ export function ScreenBody({children, scroll, onRefresh, footer, floatingAction,
 
 export function Screen({title, subtitle, headerRight, ...body}: HeaderProps & ScreenBodyProps) {
   const navigation = useAppNavigation();
-  const Header = use(Placement) === 'pushed' ? BackHeader : TopBar;
+  const placement = use(Placement);
+  const Header = placement === 'pushed' ? BackHeader : TopBar;
   useEffect(() => navigation.setOptions({title}), [navigation, title]);
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-useHomeBarRoom()} style={useStyles().page}>
       <Header title={title} subtitle={subtitle} headerRight={headerRight} />
       <ConnectionBanner />
+      {placement === 'tab' && <AppNotice />}
       <DoubtBanner />
       <ScreenBody {...body} />
     </KeyboardAvoidingView>
