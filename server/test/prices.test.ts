@@ -46,3 +46,39 @@ test("a supplier sees only names and units, and none of a rival's prices", async
   await expect(rival.updatePriceListItem({params: {id}, body: {unitPrice: '9'}})).rejects.toMatchObject({status: 404});
   await expect(rival.deletePriceListItem({params: {id}})).rejects.toMatchObject({status: 404});
 });
+
+async function suppliedProduct(name: string) {
+  const {id: productId} = await addProduct({name});
+  const {id} = await supplier.createPriceListItem({body: {productId, unitPrice: '2', effectiveFrom: '2030-03-01'}});
+  const prices = async () =>
+    (await supplier.listPriceList({query: {q: name}})).items.map(item => `${item.state} ${item.unitPrice}`);
+  return {id, productId, prices};
+}
+
+test("today's price, changed to start later, holds until then", async () => {
+  const {id, prices} = await suppliedProduct('Mint');
+  await supplier.updatePriceListItem({params: {id}, body: {unitPrice: '3', effectiveFrom: '2030-04-01'}});
+  expect(await prices()).toEqual(['current 2.00', 'upcoming 3.00']);
+  await supplier.updatePriceListItem({params: {id}, body: {unitPrice: '4', effectiveFrom: '2030-05-01'}});
+  expect(await prices()).toEqual(['current 2.00', 'upcoming 4.00']);
+});
+
+test("a manager sets a supplier's price from today, and removing it brings no older one back", async () => {
+  const {productId, prices} = await suppliedProduct('Dill');
+  const params = {id: supplier.user.partyId, productId};
+  for (const price of ['2.4', '2.5']) await manager.setCustomerPrice({params, body: {price}});
+  expect(await prices()).toEqual(['replaced 2.00', 'current 2.50']);
+  await manager.removeCustomerPrice({params});
+  expect(await prices()).toEqual([]);
+});
+
+test('an archived product leaves the price lists and takes no new price, until it is restored', async () => {
+  const {productId, prices} = await suppliedProduct('Sage');
+  await manager.updateProduct({params: {id: productId}, body: {archived: true}});
+  expect(await prices()).toEqual([]);
+  await expect(
+    supplier.createPriceListItem({body: {productId, unitPrice: '3', effectiveFrom: '2030-04-01'}}),
+  ).rejects.toMatchObject({code: 'product_unavailable'});
+  await manager.updateProduct({params: {id: productId}, body: {archived: false}});
+  expect(await prices()).toEqual(['current 2.00']);
+});

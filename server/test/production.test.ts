@@ -126,3 +126,15 @@ test('the audit finds a run whose stock does not match it', async () => {
   await server.db.updateTable('production_orders').set({producedQty: 6000n}).where('id', '=', run.id).execute();
   expect(await auditProduction(server.db)).toEqual([expect.stringContaining(run.code)]);
 });
+
+test('a number finds the run that has it, and the products that have it in their name', async () => {
+  const numbered = await draft(await addProduct({sku: 'KIMCHI', name: 'Kimchi'}));
+  const q = String(Number(numbered.code.slice(3)));
+  const named = await draft(await addProduct({name: `Noodles ${q} pack`}));
+  const find = async (query: object) => (await manager.listProductionOrders({query})).items.map(run => run.id);
+  for (const status of [undefined, 'open']) {
+    expect(await find({q, status})).toEqual(expect.arrayContaining([numbered.id, named.id]));
+  }
+  expect(await find({q, status: 'done'})).not.toContain(numbered.id);
+  expect(await find({q: numbered.code})).toEqual([numbered.id]);
+});

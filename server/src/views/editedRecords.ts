@@ -1,6 +1,6 @@
-import {formatAmount, formatPrice, type RouteName, type RouteRequest, type Routes} from '@wdm/domain';
+import {formatAmount, type RouteName, type RouteRequest, type Routes} from '@wdm/domain';
 import type {Context} from '../context';
-import {getParty, getPriceListItem} from '../modules/catalogue';
+import {getParty, getPriceListItem, listPartyProducts} from '../modules/catalogue';
 import {readSettings} from '../modules/settings';
 import {getProduct} from './productCard';
 import {getProductionOrder} from './production/queries';
@@ -26,14 +26,9 @@ export const editedRecords: Readers = {
     return {...run, materials: run.materials.map(({productId, qty}) => ({productId, qty}))};
   },
 
-  async setCustomerPrice({db, settings}, {params}) {
-    const own = await db
-      .selectFrom('customer_prices')
-      .select('price')
-      .where('partyId', '=', params.id)
-      .where('productId', '=', params.productId)
-      .executeTakeFirst();
-    return {price: own ? formatPrice(own.price, settings.currency) : null};
+  async setCustomerPrice(ctx, {params}) {
+    const {items} = await listPartyProducts(ctx, params.id, {ids: params.productId, limit: 1});
+    return {price: items[0]?.ownPrice ?? null};
   },
 
   async setOpeningBalance({db, settings}, {params}) {

@@ -16,8 +16,8 @@ import {
   listPriceListProducts,
   listProducts,
   removeBarcode,
-  removeCustomerPrice,
-  setCustomerPrice,
+  removeOwnPrice,
+  setOwnPrice,
   updateCategory,
   updateParty,
   updatePriceListItem,
@@ -45,8 +45,8 @@ export const catalogueHandlers: Handlers<typeof catalogueRoutes & typeof partyRo
   updateParty: (ctx, {params, body}) => updateParty(ctx, params.id, body),
   listPartyProducts: (ctx, {params, query}) => listPartyProducts(ctx, params.id, query),
   setCustomerPrice: (ctx, {params, body}) =>
-    setCustomerPrice(ctx, {partyId: params.id, productId: params.productId, price: body.price}),
-  removeCustomerPrice: (ctx, {params}) => removeCustomerPrice(ctx, params.id, params.productId).then(ok),
+    setOwnPrice(ctx, {partyId: params.id, productId: params.productId, price: body.price}),
+  removeCustomerPrice: (ctx, {params}) => removeOwnPrice(ctx, params.id, params.productId).then(ok),
 
   listPriceList: (ctx, {query}) => listPriceList(ctx, query),
   listPriceListProducts: (ctx, {query}) => listPriceListProducts(ctx, query),

@@ -2,7 +2,7 @@ export {addBarcode, findByCode, removeBarcode} from './barcodes';
 export {createCategory, listCategories, updateCategory} from './categories';
 export {categoryIdsUnder, readCategoryTree} from './categoryTree';
 export {lockCatalogue} from './changes';
-export {removeCustomerPrice, saveCustomerPrices, setCustomerPrice} from './customerPrices';
+export {removeOwnPrice, saveCustomerPrices, setOwnPrice} from './ownPrices';
 export {
   createParty,
   findPartyByCode,

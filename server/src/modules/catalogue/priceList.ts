@@ -2,13 +2,15 @@ import {DomainError, formatPrice, parsePrice, type PriceListItem, type priceList
 import {expressionBuilder} from 'kysely';
 import type {z} from 'zod';
 import type {Context} from '../../context';
-import {lockName, mapPage, matchesWords, newId, pageInOrder, type PageRequest, type Tables} from '../../db';
-import {assertProductExists, BY_NAME, matchingProducts} from './productQueries';
+import {type Db, lockName, mapPage, matchesWords, newId, pageInOrder, type PageRequest, type Tables} from '../../db';
+import {assertProductOnSale, BY_NAME, matchingProducts} from './productQueries';
 
 type ItemInput = z.infer<typeof priceListItemInput>;
 type Search = PageRequest & {q?: string};
 
 const supplierOf = ({user}: Context): string => user.partyId ?? '';
+
+export const lockPriceList = (db: Db, supplierId: string) => lockName(db, `price list ${supplierId}`);
 
 /** True for a row of `price_list_items` when a later price of its supplier has taken effect by `day`. */
 export function isReplacedBy(day: string) {
@@ -46,7 +48,7 @@ const toItem = ({today, settings}: Context, row: ItemRow): PriceListItem => ({
 });
 
 export async function listPriceList(ctx: Context, search: Search) {
-  const query = selectOwnItems(ctx).where(matchesWords('search', search.q));
+  const query = selectOwnItems(ctx).where('archivedAt', 'is', null).where(matchesWords('search', search.q));
   const page = await pageInOrder(query, search, ['search', 'productId', 'effectiveFrom']);
   return mapPage(page, row => toItem(ctx, row));
 }
@@ -63,8 +65,8 @@ export async function getPriceListItem(ctx: Context, id: string): Promise<PriceL
 }
 
 async function checkedColumns(ctx: Context, id: string, {productId, unitPrice, effectiveFrom}: ItemInput) {
-  await lockName(ctx.db, `price list ${supplierOf(ctx)}`);
-  await assertProductExists(ctx.db, productId);
+  await lockPriceList(ctx.db, supplierOf(ctx));
+  await assertProductOnSale(ctx.db, productId);
   const sameDay = await selectOwnItems(ctx)
     .where('productId', '=', productId)
     .where('effectiveFrom', '=', effectiveFrom)
@@ -83,9 +85,14 @@ export async function createPriceListItem(ctx: Context, input: ItemInput): Promi
   return getPriceListItem(ctx, id);
 }
 
+/** Today's price, changed to start on a later day, announces the next one: the present one holds until then. */
 export async function updatePriceListItem(ctx: Context, id: string, changes: Partial<ItemInput>) {
-  const columns = await checkedColumns(ctx, id, {...(await getPriceListItem(ctx, id)), ...changes});
+  await lockPriceList(ctx.db, supplierOf(ctx));
+  const before = await getPriceListItem(ctx, id);
+  const columns = await checkedColumns(ctx, id, {...before, ...changes});
   await ctx.db.updateTable('price_list_items').set(columns).where('id', '=', id).execute();
+  const isPostponed = columns.productId === before.productId && columns.effectiveFrom > ctx.today;
+  if (before.state === 'current' && isPostponed) await createPriceListItem(ctx, before);
   return getPriceListItem(ctx, id);
 }
 

@@ -95,7 +95,13 @@ export async function readProduct({db, settings}: AnyContext, id: string): Promi
 }
 
 /** For a product named in a request's body. */
-export async function assertProductExists(db: Db, id: string): Promise<void> {
-  const product = await db.selectFrom('products').select('id').where('id', '=', id).executeTakeFirst();
-  if (!product) throw new DomainError('no_such_product');
+export async function assertProductExists(db: Db, id: string) {
+  const row = await selectProducts(db).select('archivedAt').where('id', '=', id).executeTakeFirst();
+  if (!row) throw new DomainError('no_such_product');
+  return {archived: row.archivedAt !== null, ...productName(row)};
+}
+
+export async function assertProductOnSale(db: Db, id: string): Promise<void> {
+  const {name, archived} = await assertProductExists(db, id);
+  if (archived) throw new DomainError('product_unavailable', {product: name});
 }

@@ -62,7 +62,7 @@ async function runMeantBy(db: Db, q = '') {
   const [, serial] = /^(?:mo(?:[\s-]*[a-z]{4})?)?[\s-]*(\d{1,12})$/i.exec(q) ?? [];
   if (serial === undefined) return undefined;
   const codes = (await numberMarks(db)).map(mark => productionCode({mark, value: BigInt(serial)}));
-  return db.selectFrom('production_orders').select('id').where('code', 'in', codes).executeTakeFirst();
+  return db.selectFrom('production_orders').select(['id', 'productId']).where('code', 'in', codes).executeTakeFirst();
 }
 
 function subjectsMatching(db: Db, {q, productId}: ListRequest) {
@@ -77,25 +77,27 @@ function subjectsMatching(db: Db, {q, productId}: ListRequest) {
 async function pageOfRuns({db, today}: Context, request: ListRequest) {
   const {status, q, productId, finishedFrom, finishedTo, limit, cursor} = request;
   const named = await runMeantBy(db, q);
-  const subject = subjectsMatching(db, named ? {...request, q: undefined} : request);
+  const subject = subjectsMatching(db, request);
   const eb = expressionBuilder<Tables, 'production_orders'>();
+  // "7" is the run MO-0007, and also a word of "Noodles 7 pack".
+  const namedId = named && (productId ?? named.productId) === named.productId ? named.id : '';
   const isWanted = eb.and([
-    ...(named ? [eb('id', '=', named.id)] : []),
     ...(status === 'done' ? [eb('finishedDay', 'is not', null)] : []),
     ...(finishedFrom ? [eb('finishedDay', '>=', finishedFrom)] : []),
     ...(finishedTo ? [eb('finishedDay', '<=', finishedTo)] : []),
     ...(status === 'overdue' ? [eb('dueDate', '<', today)] : []),
   ]);
   let runs = withProduct(db).where(isWanted);
-  if (q || productId) runs = runs.where(unindexed(eb('subject', 'in', subject)));
+  if (q || productId) runs = runs.where(unindexed(eb('subject', 'in', subject).or('id', '=', namedId)));
 
   if (status && status !== 'done') {
     const statuses = status === 'open' || status === 'overdue' ? UNFINISHED : [status];
     return pageInOrder(runs.where('status', 'in', statuses), request, ['dueDate', 'id']);
   }
-  if ((q || productId) && !named && !finishedFrom) {
+  if ((q || productId) && !finishedFrom) {
     const ids = newestIds(db, {table: 'production_orders', groups: {subject}, where: isWanted, limit, cursor});
-    return pageById(withProduct(db).where('id', 'in', ids), request);
+    const withNamed = sql<string>`(select id from ${ids} as newest union all select ${namedId})`;
+    return pageById(withProduct(db).where('id', 'in', withNamed).where(unindexed(isWanted)), request);
   }
   return status ? pageInOrder(runs, request, BY_FINISH, 'desc') : pageById(runs, request);
 }

@@ -1,4 +1,4 @@
-import {customerPriceInput, type PartyProduct} from '@wdm/domain';
+import {customerPriceInput, type PartyKind, type PartyProduct} from '@wdm/domain';
 import {Sheet} from '../../../components/common';
 import {NumberField} from '../../../components/form';
 import {Button} from '../../../components/ui';
@@ -10,11 +10,12 @@ import {QUIET, useRecordForm} from '../../records/useRecordForm';
 
 interface OwnPriceSheetProps {
   partyId: string;
+  kind: PartyKind;
   product: PartyProduct;
   onClose: () => void;
 }
 
-export function OwnPriceSheet({partyId, product, onClose}: OwnPriceSheetProps) {
+export function OwnPriceSheet({partyId, kind, product, onClose}: OwnPriceSheetProps) {
   const t = useStrings('parties');
   const format = useFormat();
   const params = {id: partyId, productId: product.id};
@@ -39,7 +40,7 @@ export function OwnPriceSheet({partyId, product, onClose}: OwnPriceSheetProps) {
       {product.ownPrice !== null && (
         <Button
           variant="outline"
-          label={t('useSalePrice')}
+          label={t(`${kind}.removePrice`)}
           busy={remove.isPending}
           onPress={() => remove.mutate({params})}
         />

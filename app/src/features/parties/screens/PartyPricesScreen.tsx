@@ -25,21 +25,20 @@ export function PartyPricesScreen() {
   const [picking, setPicking] = useState(false);
   const [editing, setEditing] = useState<PartyProduct | null>(null);
   const kind = party.data?.kind ?? 'customer';
-  const canEdit = party.data?.kind === 'customer';
 
   const renderItem = (product: PartyProduct) => (
     <ListRow
       title={product.name}
       subtitle={`${product.unit} · ${t('salePrice', {price: format.money(product.salePrice)})}`}
       trailing={<Text weight="bold">{format.money(product.ownPrice ?? product.salePrice)}</Text>}
-      onPress={canEdit ? () => setEditing(product) : undefined}
+      onPress={() => setEditing(product)}
     />
   );
   return (
     <Screen
       title={t(`${kind}.prices`)}
       subtitle={party.data?.name}
-      floatingAction={canEdit ? {label: t('addPrice'), onPress: () => setPicking(true)} : undefined}>
+      floatingAction={party.data && {label: t('addPrice'), onPress: () => setPicking(true)}}>
       <SearchField {...search.field} />
       <Loaded query={party}>
         {() => (
@@ -52,7 +51,7 @@ export function PartyPricesScreen() {
         )}
       </Loaded>
       {picking && <UnpricedPicker partyId={partyId} onPick={setEditing} onClose={() => setPicking(false)} />}
-      {editing && <OwnPriceSheet partyId={partyId} product={editing} onClose={() => setEditing(null)} />}
+      {editing && <OwnPriceSheet partyId={partyId} kind={kind} product={editing} onClose={() => setEditing(null)} />}
     </Screen>
   );
 }

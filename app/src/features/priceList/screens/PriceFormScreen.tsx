@@ -62,7 +62,8 @@ function PriceForm({item}: {item?: PriceListItem}) {
     if (await confirm({...question, danger: true})) deletion.mutate({params: {id}});
   }
 
-  const {name, unit} = form.values;
+  const {name, unit, productId, effectiveFrom} = form.values;
+  const isPostponed = item?.state === 'current' && productId === item.productId && effectiveFrom > format.today();
   return (
     <Screen scroll title={t(item ? 'edit' : 'add')} footer={<SaveButton form={form} />}>
       <PickerField label={t('product')} text={name} error={form.errorOf('productId')}>
@@ -82,7 +83,11 @@ function PriceForm({item}: {item?: PriceListItem}) {
         kind="price"
         {...form.field('unitPrice')}
       />
-      <DateField label={t('effectiveFrom')} hint={t('effectiveHint')} {...form.field('effectiveFrom')} />
+      <DateField
+        label={t('effectiveFrom')}
+        hint={isPostponed ? t('holdsUntil', {price: format.money(item.unitPrice)}) : t('effectiveHint')}
+        {...form.field('effectiveFrom')}
+      />
       {item && (
         <Button
           variant="dangerOutline"

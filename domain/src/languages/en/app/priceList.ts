@@ -12,6 +12,7 @@ export const priceList = {
   unitPrice: 'Unit price',
   effectiveFrom: 'Effective from',
   effectiveHint: 'Orders already placed keep their price.',
+  holdsUntil: 'Your present price of {{price}} holds until then.',
   deleteTitle: 'Delete this price?',
   deleteMessage: 'An earlier price of {{name}}, if there is one, applies again.',
   deleted: 'Price deleted',

@@ -14,6 +14,7 @@ export const priceList: AppWords['priceList'] = {
   unitPrice: 'Đơn giá',
   effectiveFrom: 'Áp dụng từ ngày',
   effectiveHint: 'Các đơn đã đặt vẫn giữ giá cũ.',
+  holdsUntil: 'Giá hiện tại {{price}} vẫn áp dụng cho đến ngày đó.',
   deleteTitle: 'Xóa giá này?',
   deleteMessage: 'Giá trước đó của {{name}}, nếu có, sẽ được áp dụng lại.',
   deleted: 'Đã xóa giá',
