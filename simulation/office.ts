@@ -9,7 +9,9 @@ async function checkLoad(world: World, id: string) {
   const {lines} = await manager.getOrder({params: {id}});
   const counts = lines.map(({id: lineId, productId}) => {
     const line = world.orderOf(id).lines.find(each => each.chain.productId === productId)!;
-    const qty = world.happens('loaded in part', 0.3) ? dice.between(0, line.qty) : line.qty;
+    const qty = world.happens('loaded in part', world.orderOf(id).promisedDay ? 0.6 : 0.15)
+      ? dice.between(0, line.qty)
+      : line.qty;
     model.goods.load(line, qty, warehouse.now());
     return {lineId, qtyCounted: decimal(qty)};
   });

@@ -39,5 +39,5 @@ test('the simulation notices a server that loads a follow-up only from the order
         begin update van_items set "rootLineId" = 'forgotten' where "rootLineId" = new."rootLineId"; end`.execute(
       warehouse.db(),
     );
-  await expect(simulate({...longer, spoilServer})).rejects.toThrow('differ on places');
+  await expect(simulate({...longer, deliveries: 200, spoilServer})).rejects.toThrow('differ on places');
 });

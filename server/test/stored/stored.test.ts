@@ -17,14 +17,19 @@ async function restoreStored(name) {
   return second;
 }
 
-test('a business stored by the first release opens whole, and its remainder can be delivered', async () => {
-  const desk = await restoreStored('v1.sql');
+async function openStored(name) {
+  const desk = await restoreStored(name);
   const server = await serve(desk);
   async function signIn(identifier) {
     const {password} = JSON.parse((await desk.wdm(['user', 'reset-password', identifier, '--json'])).stdout);
     return server.as((await server.as(null).login({body: {identifier, password}})).accessToken);
   }
-  const [manager, driver, customer] = [await signIn('manager1'), await signIn('driver2'), await signIn('customer3')];
+  return {desk, signIn, manager: await signIn('manager1'), driver: await signIn('driver2')};
+}
+
+test('a business stored by the first release opens whole, and its remainder can be delivered', async () => {
+  const {desk, signIn, manager, driver} = await openStored('v1.sql');
+  const customer = await signIn('customer3');
 
   const debt = await customer.getDebt();
   expect(debt).toMatchObject({total: '67.50', invoices: [{number: 'INV-000001', total: '100.00'}]});
@@ -45,5 +50,35 @@ test('a business stored by the first release opens whole, and its remainder can 
   expect(await customer.createOrder({body: {lines: [{productId: line.productId, qty: '1'}]}})).toMatchObject({
     code: 'SO-1004',
   });
+  expect(await desk.wdm(['audit'])).toMatchObject({status: 0});
+});
+
+test('goods that the first release counted twice are cleared, and its open work can be finished', async () => {
+  const {desk, manager, driver} = await openStored('v1-vans.sql');
+  async function places() {
+    const products = await Promise.all((await manager.listProducts()).items.map(each => manager.getProduct(at(each))));
+    return Object.fromEntries(
+      products.map(each => [each.name, [each.stockOnHand, each.onShelf, each.available].join(' ')]),
+    );
+  }
+  const mended = {'Left to come back': '10 10 10', 'Counted as surplus': '10 10 10', 'Marked lost': '10 10 10'};
+  expect(await places()).toEqual({...mended, Damaged: '12 10 8', Loaded: '24 19 19'});
+  const delivered = await manager.listOrders({query: {status: 'delivered'}});
+  expect(new Set(delivered.items.map(order => order.partyName))).toEqual(new Set(['Test customer company 3 Ltd']));
+
+  for (const summary of (await manager.listOrders({query: {view: 'open'}})).items) {
+    let order = await manager.getOrder(at(summary));
+    const lines = order.lines.map(line => ({lineId: line.id, qtyCounted: line.qtyOrdered}));
+    if (!order.checkedAt) order = await manager.checkOrder({...at(order), body: {lines}});
+    const body = {...signedBody(order), signedAt: new Date().toISOString()};
+    if (order.type === 'sales') await driver.signDelivery({...at(order), body, image: signaturePng()});
+  }
+  const [[damaged], [returned]] = [
+    (await manager.listVanItems()).items,
+    (await manager.listOutstanding({query: {resolved: 'false'}})).items,
+  ];
+  await manager.settleVanItem({...at(damaged), body: {outcome: 'written_off'}});
+  await manager.resolveOutstanding({...at(returned), body: {outcome: 'restock'}});
+  expect(await places()).toEqual({...mended, Damaged: '9 9 9', Loaded: '25 25 25'});
   expect(await desk.wdm(['audit'])).toMatchObject({status: 0});
 });
