@@ -67,13 +67,15 @@ test('a cart survives a restart, and shows a changed price or a withdrawn produc
   await expect(button(page, 'Place order')).toBeDisabled();
   await button(page, 'Remove Limes').click();
 
-  await server.manager.updateProduct({...at(rice), body: {salePrice: '14'}});
+  await server.manager.updateProduct({...at(rice), body: {salePrice: '14', name: 'Fragrant rice', unit: 'sack'}});
   await page.reload();
+  await expect(field(page, 'Quantity of Fragrant rice')).toHaveValue('2');
+  await expect(shown(page, 'Now sold by the sack, not the bag')).toBeVisible();
   await expect(shown(page, 'Price changed from $12.50')).toBeVisible();
   const raisePrice = () => server.manager.updateProduct({...at(rice), body: {salePrice: '15'}});
   await page.route(isOrders, route => raisePrice().then(() => route.continue()), {times: 1});
   await button(page, 'Place order').click();
-  await expect(shown(page, '$15.00 / bag')).toBeVisible();
+  await expect(shown(page, '$15.00 / sack')).toBeVisible();
   expect(await ordersOf(server)).toEqual([]);
   await button(page, 'Place order').click();
   await expect.poll(() => ordersOf(server)).toMatchObject([{total: '30.00'}]);
@@ -92,13 +94,21 @@ test('placing fails at once offline, and an order whose answer was lost is not p
   await expect(shown(page, 'There is no connection to the server')).toBeVisible();
   await page.context().setOffline(false);
 
+  await page.route('**/keys/close', route => route.abort());
   await page.route(isOrders, route => route.fetch().then(() => route.abort()), {times: 1});
   await button(page, 'Place order').click();
-  await expect.poll(() => ordersOf(server)).toHaveLength(1);
+  await expect(shown(page, 'it is not known yet whether that was saved')).toBeVisible();
+  await field(page, 'Note for the warehouse').fill('Before eight');
   await page.reload();
-  await expect(field(page, 'Note for the warehouse')).toHaveValue('Before nine');
   await button(page, 'Place order').click();
-  await expect(heading(page, 'My orders')).toBeVisible();
+  await expect(shown(page, 'It is not known yet whether the last one was saved')).toBeVisible();
+
+  await page.unroute('**/keys/close');
+  const {code} = (await ordersOf(server))[0]!;
+  await expect(heading(page, `${code} was saved`)).toBeVisible();
+  await expect(shown(page, 'Your cart is empty')).toBeVisible();
+  await button(sheet(page), 'Show it').click();
+  await expect(shown(page, 'Before nine')).toBeVisible();
   expect(await ordersOf(server)).toHaveLength(1);
 });
 
@@ -114,6 +124,10 @@ test('a draft is saved, edited in the cart, placed, cancelled and ordered again'
   await button(sheet(page), /^Edit/).click();
   await expect(shown(page, `You are editing draft ${code}.`)).toBeVisible();
   await field(page, `Quantity of ${RICE}`).fill('0,5');
+  await tab(page, 'My orders').click();
+  await orderTile(page, code).click();
+  await button(page, 'Place order').click();
+  await expect(shown(page, 'You have changed this draft in the cart')).toBeVisible();
   await button(page, 'Place order').click();
   await expect.poll(() => ordersOf(server)).toMatchObject([{code, status: 'placed', total: '6.25'}]);
 

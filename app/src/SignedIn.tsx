@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {Loaded, toast} from './components/common';
 import {dismissQuestion} from './components/common/question';
+import {LostAnswers} from './features/lostAnswers/LostAnswers';
 import {useLiveUpdates} from './features/notifications/useLiveUpdates';
 import {useNewOrderAlert} from './features/notifications/useNewOrderAlert';
 import {RoleNavigator} from './navigation/RoleNavigator';
@@ -35,6 +36,7 @@ export function SignedIn({notifier}: {notifier: Notifier}) {
       {settings => (
         <SettingsProvider settings={settings}>
           <RoleNavigator />
+          <LostAnswers />
         </SettingsProvider>
       )}
     </Loaded>

@@ -1,13 +1,13 @@
 import {keepPreviousData, useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
 import type {Page} from '@wdm/domain';
-import {randomUUID} from 'expo-crypto';
-import {createContext, use, useId, useMemo, useRef} from 'react';
+import {createContext, use, useEffect, useId, useMemo, useRef} from 'react';
 import {toast} from '../components/common/toast';
 import {errorText} from '../i18n/errorText';
 import {useSession} from '../store/session';
 import {callApi, type ApiInput, type ApiResponse, type RouteName} from './api';
 import type {ApiError} from './ApiError';
 import {refreshQueries} from './queryClient';
+import {sendOnce} from './sendOnce';
 
 export type PagedRouteName = {[Name in RouteName]: ApiResponse<Name> extends Page<unknown> ? Name : never}[RouteName];
 export type ItemOf<Name extends RouteName> = ApiResponse<Name> extends Page<infer Item> ? Item : never;
@@ -62,31 +62,30 @@ export function usePagedQuery<Name extends PagedRouteName>(
 export const useFormStart = <Start>(load: () => Promise<Start>) =>
   useQuery({queryKey: ['formStart', useId()], queryFn: load, staleTime: 'static', gcTime: 0, persister: undefined});
 
-/** A write that was sent and has not succeeded yet. */
-export interface Attempt {
-  content: string;
-  idempotencyKey: string;
-}
-
 interface WriteOptions<Name extends RouteName> {
-  /** Where the attempt is kept, if it must outlive the screen. */
-  attempt?: {current: Attempt | null};
   onSuccess?: (response: ApiResponse<Name>, input: ApiInput<Name>) => void;
   /** Replaces the toast that otherwise shows a failure. */
   onError?: (error: ApiError) => void;
 }
 
-/** A write, after which every list refreshes. Sending the same again after a lost answer does nothing twice. */
+/** A write, after which every list refreshes. If its answer is lost, it stays pending until the outcome is known. */
 export function useApiMutation<Name extends RouteName>(name: Name, options: WriteOptions<Name> = {}) {
-  const ownAttempt = useRef<Attempt>(null);
-  const {attempt = ownAttempt} = options;
+  const sending = useRef<{content: string; answer: Promise<ApiResponse<Name>>}>(null);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   return useMutation({
-    mutationFn: async (input: ApiInput<Name>) => {
+    mutationFn: (input: ApiInput<Name>) => {
       const content = JSON.stringify(input);
-      if (attempt.current?.content !== content) attempt.current = {content, idempotencyKey: randomUUID()};
-      const response = await callApi(name, input, attempt.current);
-      attempt.current = null;
-      return response;
+      if (sending.current?.content === content) return sending.current.answer;
+      const answer = sendOnce(name, input, () => isMounted.current).finally(() => (sending.current = null));
+      sending.current = {content, answer};
+      return answer;
     },
     onSuccess: (response, input) => {
       options.onSuccess?.(response, input);

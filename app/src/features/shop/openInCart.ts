@@ -1,8 +1,16 @@
 import {formatQty, parseQty, type Order} from '@wdm/domain';
-import {confirm} from '../../components/common';
+import {confirm, toast} from '../../components/common';
 import {showTab} from '../../navigation/routes';
-import {changeCart, currentCart, EMPTY_CART, type CartLine} from '../../store/cart';
+import {changeCart, currentCart, EMPTY_CART, hasEditsOf, type CartLine} from '../../store/cart';
 import {translate} from '../../i18n';
+
+/** True if the cart holds changes to this draft, and has been opened for placing it with them. */
+export function placeFromCart(draft: Order): boolean {
+  if (!hasEditsOf(draft)) return false;
+  showTab('Cart');
+  toast.info(translate('shop', 'placeFromCart'));
+  return true;
+}
 
 /** A draft opens for editing. Any other order is copied, to be ordered again. */
 export async function openInCart(order: Order) {

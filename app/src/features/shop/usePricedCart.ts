@@ -10,6 +10,7 @@ export interface PricedLine extends CartLine {
   priceChanged: boolean;
   /** The unit that the customer chose it in, if that is no longer its unit. */
   unitBefore: string | null;
+  wholeUnits: boolean;
   available: boolean;
   amount: string;
 }
@@ -42,10 +43,21 @@ export function usePricedCart(cartLines: CartLine[]) {
   const lines = cartLines.map((line): PricedLine => {
     const available = products?.[line.id] !== null;
     const {name, unit, price: priceNow} = products?.[line.id] ?? line;
+    const wholeUnits = products?.[line.id]?.wholeUnits ?? false;
     const unitBefore = unit === line.unit ? null : line.unit;
     const amount = available ? lineAmount(parseQty(line.qty), parsePrice(priceNow), currency) : 0n;
     const priceChanged = parsePrice(priceNow) !== parsePrice(line.price);
-    return {...line, name, unit, unitBefore, priceNow, priceChanged, available, amount: formatAmount(amount, currency)};
+    return {
+      ...line,
+      name,
+      unit,
+      unitBefore,
+      wholeUnits,
+      priceNow,
+      priceChanged,
+      available,
+      amount: formatAmount(amount, currency),
+    };
   });
   const total = formatAmount(sum(lines.map(line => parseAmount(line.amount, currency))), currency);
   return {lines, total, refetch};

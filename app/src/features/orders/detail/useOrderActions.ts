@@ -6,7 +6,7 @@ import {showTab, useAppNavigation} from '../../../navigation/routes';
 import {apiQuery, useApiMutation} from '../../../services/queries';
 import {queryClient} from '../../../services/queryClient';
 import {useUser} from '../../../store/session';
-import {openInCart} from '../../shop/openInCart';
+import {openInCart, placeFromCart} from '../../shop/openInCart';
 import {availableActions, type ActionName} from './orderActions';
 
 export type OrderSheet = 'driver' | 'date' | 'stop';
@@ -51,7 +51,10 @@ export function useOrderActions(order: Order, openSheet: (sheet: OrderSheet) => 
   }
 
   const actions: Record<ActionName, Omit<SheetAction, 'label'>> = {
-    place: {icon: 'send', onPress: () => place.mutate({...step, body: {revision, expectDraftPrices: true}})},
+    place: {
+      icon: 'send',
+      onPress: () => placeFromCart(order) || place.mutate({...step, body: {revision, expectDraftPrices: true}}),
+    },
     approveCredit: {
       icon: 'credit-score',
       onPress: () => acknowledge.mutate({...step, body: {revision, approveOverLimit: true}}),

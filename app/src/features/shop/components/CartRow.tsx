@@ -32,7 +32,7 @@ export function CartRow({line}: {line: PricedLine}) {
       {line.available ? (
         <Row wrap justify="space-between">
           <Text weight="bold">{money(line.amount)}</Text>
-          <Stepper name={name} value={line.qty} onChange={qty => setCartQty(line, qty)} />
+          <Stepper name={name} wholeUnits={line.wholeUnits} value={line.qty} onChange={qty => setCartQty(line, qty)} />
         </Row>
       ) : (
         <Remark icon="block" tone="danger" text={t('unavailable')} />

@@ -25,7 +25,7 @@ export function CatalogueRow({product}: {product: CatalogueItem}) {
             {product.sku}
           </Text>
         </Column>
-        <Stepper name={product.name} value={line?.qty ?? '0'} onChange={change} />
+        <Stepper name={product.name} wholeUnits={product.wholeUnits} value={line?.qty ?? '0'} onChange={change} />
       </Row>
     </Card>
   );
