@@ -47,6 +47,12 @@ export const errorStatuses = {
 
   // Scanning
   code_not_recognised: 404,
+  not_sold_by_weight: 400,
+  receipt_only: 400,
+  nothing_to_count: 400,
+  not_in_stocktake: 400,
+  stocktake_posted: 409,
+  stocktake_changed: 409,
 
   // Orders and deliveries
   order_not_found: 404,

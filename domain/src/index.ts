@@ -24,3 +24,5 @@ export * from './wholeUnits';
 export * from './orderSteps';
 export * from './phoneTime';
 export * from './reconcile';
+export * from './scanning/weight';
+export * from './weighing';

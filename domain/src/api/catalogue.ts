@@ -16,6 +16,7 @@ import {
   textField,
   toleranceField,
 } from './fields';
+import {SCALE_CODE} from '../scanning/barcode';
 import {route} from './route';
 
 const MAX_BARCODE_LENGTH = 100;
@@ -55,7 +56,7 @@ export type Product = z.infer<typeof productSchema>;
 
 const productDetailSchema = productSchema.extend({
   categoryName: z.string(),
-  barcodes: z.array(z.object({id: z.string(), code: z.string(), packQty: z.string()})),
+  barcodes: z.array(z.object({id: z.string(), code: z.string(), packQty: z.string(), scale: z.boolean()})),
   reserved: z.string().describe('What open sales orders still need'),
   available: z.string().describe('On hand less reserved'),
   loaded: z.string().describe('On hand, but checked or on a van'),
@@ -93,7 +94,13 @@ export const productChanges = productInput
   })
   .partial();
 
-export const barcodeInput = z.object({code: nameField(MAX_BARCODE_LENGTH), packQty: positiveQtyField.default('1')});
+export const barcodeInput = z
+  .object({
+    code: nameField(MAX_BARCODE_LENGTH),
+    packQty: positiveQtyField.default('1'),
+    scale: z.boolean().optional().describe("The first 7 digits of a scale's labels, whose next five are grams"),
+  })
+  .refine(({code, scale}) => !scale || SCALE_CODE.test(code), {path: ['code'], error: 'not_a_scale_code'});
 
 export const productFilter = pageQuery.extend({
   q: searchField.describe('Words of the name or SKU, or a whole barcode'),

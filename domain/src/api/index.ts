@@ -11,6 +11,7 @@ import {catalogueRoutes} from './catalogue';
 import {partyRoutes} from './parties';
 import {priceListRoutes} from './priceList';
 import {stockRoutes} from './stock';
+import {stocktakeRoutes} from './stocktakes';
 import {productionRoutes} from './production';
 import {reportRoutes} from './reports';
 import {scanningRoutes} from './scanning';
@@ -29,6 +30,7 @@ export * from './catalogue';
 export * from './parties';
 export * from './priceList';
 export * from './stock';
+export * from './stocktakes';
 export * from './production';
 export * from './reports';
 export * from './route';
@@ -49,6 +51,7 @@ export const routes = {
   ...partyRoutes,
   ...priceListRoutes,
   ...stockRoutes,
+  ...stocktakeRoutes,
   ...scanningRoutes,
   ...productionRoutes,
   ...reportRoutes,

@@ -32,6 +32,10 @@ export const orderSummarySchema = z.object({
   hasShortfall: z.boolean(),
   failedAttempts: z.number(),
   discrepancyTotal: maybe.optional().describe('Manager and supplier only'),
+  rejects: z
+    .object({count: z.number(), first: z.array(z.object({name: text, unit: text, qty: text, reason: maybe}))})
+    .optional()
+    .describe('On a receipt: how many lines had goods rejected, and the first three'),
   overCreditLimit: z.boolean().optional().describe('Manager only. True until a manager approves'),
 });
 export type OrderSummary = z.infer<typeof orderSummarySchema>;
@@ -48,6 +52,10 @@ export const orderLineSchema = z.object({
   name: text,
   unit: text,
   qtyOrdered: text,
+  qtyRequested: text.optional().describe('What was asked for, where a weight within the tolerance became `qtyOrdered`'),
+  qtyRejected: text.optional().describe('On a receipt: what came and was not taken'),
+  rejectReason: text.optional(),
+  orderedPrice: text.optional().describe('On a receipt whose `unitPrice` is another, the one really charged'),
   qtyCounted: maybe.describe('Loaded for a sale, received on a purchase, or credited on a return'),
   qtyDelivered: maybe,
   qtyBefore: text.describe('Delivered by earlier orders of the chain'),
@@ -123,7 +131,16 @@ export const orderSchema = orderSummarySchema.extend({
     .array(orderSummarySchema.pick({id: true, code: true, type: true, status: true, dueDate: true, stoppedAt: true}))
     .describe('Its follow-up and returns, as far as the reader may see them'),
   qrToken: text.optional().describe('Manager and supplier only'),
-  discrepancies: z.array(z.object({lineId: text, difference: text, amount: text})).optional(),
+  discrepancies: z
+    .array(
+      z.object({
+        lineId: text,
+        difference: text,
+        amount: text,
+        weighed: z.literal(true).optional().describe('Within the tolerance, and so left out of the total'),
+      }),
+    )
+    .optional(),
   // The rest is for the manager only.
   removedLines: z.array(orderLineSchema).optional(),
   otherSignatures: z.array(signatureSchema).optional(),

@@ -6,6 +6,7 @@ import {
   idField,
   idParams,
   linesField,
+  MAX_LINES,
   nameField,
   noteField,
   pageOf,
@@ -48,6 +49,15 @@ export type OrderView = (typeof ORDER_VIEWS)[number];
 
 export const STOP_CAUSES = ['customer_wish', 'other'] as const;
 export type StopCause = (typeof STOP_CAUSES)[number];
+
+export const REJECT_REASONS = ['damaged', 'expired', 'wrong_item'] as const;
+
+const countInput = z.object({
+  qtyCounted: qtyField.describe('On a receipt: what is accepted'),
+  qtyRejected: qtyField.optional().describe('On a receipt: what came and never enters stock'),
+  rejectReason: reasonField.optional().describe(`One of ${REJECT_REASONS.join(', ')}, or any words`),
+});
+export type CountInput = z.infer<typeof countInput>;
 
 const approval = z.object({approveOverLimit: z.boolean().optional(), revision: revisionField});
 const orderStep = {method: 'POST', params: idParams, response: orderSchema} as const;
@@ -138,7 +148,18 @@ export const orderRoutes = {
     roles: ['manager'],
     summary: 'Confirm the count of a receipt or a load',
     body: approval.extend({
-      lines: linesField(z.object({lineId: idField, qtyCounted: qtyField})),
+      lines: linesField(
+        countInput.extend({
+          lineId: idField,
+          unitPrice: priceField.optional().describe('On a receipt: the price really charged'),
+          expectRest: z.boolean().optional().describe("For this line, in place of the receipt's"),
+        }),
+      ),
+      extraLines: z
+        .array(countInput.extend({productId: idField, unitPrice: priceField}))
+        .max(MAX_LINES, 'too_many_lines')
+        .optional()
+        .describe('On a receipt: goods that were not ordered'),
       expectRest: z.boolean().default(true).describe('Whether the supplier still owes what a receipt is short of'),
     }),
   }),

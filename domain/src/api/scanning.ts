@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idParams, nameField} from './fields';
+import {idField, idParams, nameField} from './fields';
 import {route} from './route';
 
 export const scanInput = z.object({code: nameField(2000)});
@@ -18,8 +18,26 @@ export const scanResult = z.discriminatedUnion('kind', [
 ]);
 export type ScanResult = z.output<typeof scanResult>;
 
-const productCodeSchema = z.object({productId: z.string(), key: z.string(), packQty: z.string()});
+export const productCodeSchema = z.object({productId: z.string(), key: z.string(), packQty: z.string()});
 export type ProductCode = z.output<typeof productCodeSchema>;
+
+export const countedProductSchema = z.object({
+  id: z.string(),
+  sku: z.string(),
+  name: z.string(),
+  unit: z.string(),
+  shelf: z.string(),
+  wholeUnits: z.boolean(),
+  tolerance: z.string(),
+});
+export type CountedProduct = z.output<typeof countedProductSchema>;
+
+/** All that a phone needs to count some products without a connection. */
+export const countingSheetSchema = z.object({
+  codes: z.array(productCodeSchema),
+  products: z.array(countedProductSchema).default([]),
+});
+export type CountingSheet = z.output<typeof countingSheetSchema>;
 
 export const scanningRoutes = {
   scan: route({
@@ -34,8 +52,20 @@ export const scanningRoutes = {
     method: 'GET',
     path: '/orders/:id/codes',
     roles: ['manager'],
-    summary: "Every barcode of an order's products, so that it can be counted without a connection",
+    summary: "An order's products with their shelves and every code, so that it can be counted without a connection",
     params: idParams,
-    response: z.object({codes: z.array(productCodeSchema)}),
+    response: countingSheetSchema,
+  }),
+  getUnorderedProduct: route({
+    method: 'GET',
+    path: '/orders/:id/codes/:productId',
+    roles: ['manager'],
+    summary: "A product that came without being ordered, with its codes and the company's price for it",
+    params: idParams.extend({productId: idField}),
+    response: z.object({
+      product: countedProductSchema,
+      codes: z.array(productCodeSchema),
+      unitPrice: z.string().nullable(),
+    }),
   }),
 };

@@ -21,7 +21,7 @@ export interface GoodsCode {
   /** The form in which it is compared: 14 digits for any spelling of a GTIN, else its text in capitals. */
   key: string;
   /** The keys of the stored codes that it may be, the likeliest first. */
-  keys: [string, ...string[]];
+  keys: string[];
   /** What to store of it: of a GS1 label only the GTIN, since its lot and weight differ from box to box. */
   barcode: string;
   count: bigint | null;
@@ -62,7 +62,7 @@ function readGoodsCode(raw: string): GoodsCode {
     kind: 'goods',
     text,
     key,
-    keys: [...new Set(keys)] as GoodsCode['keys'],
+    keys: [...new Set(keys)],
     barcode: gtins.length > 0 ? digits : (label?.gtin ?? text),
     count: label?.count ?? null,
     netWeights: label?.netWeights ?? [],
@@ -79,6 +79,7 @@ export function readCode(raw: string): ScannedCode {
 }
 
 export const barcodeKey = (code: string): string => readGoodsCode(code).key;
+export const barcodeToStore = (code: string): string => readGoodsCode(code).barcode;
 
 /** `SO-1003`, `so 10O3`, `S0-1003`: meant as an order's code, whether or not there is such an order. */
 export const looksLikeOrderCode = (text: string): boolean =>

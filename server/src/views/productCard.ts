@@ -1,4 +1,4 @@
-import {formatQty, type ProductDetail} from '@wdm/domain';
+import {formatQty, isScaleKey, type ProductDetail} from '@wdm/domain';
 import type {AnyContext} from '../context';
 import {readProduct} from '../modules/catalogue';
 import {stockFigures} from '../modules/stock';
@@ -21,7 +21,12 @@ export async function getProduct(ctx: AnyContext, id: string): Promise<ProductDe
   return {
     ...product,
     categoryName: category.name,
-    barcodes: barcodes.map(barcode => ({id: barcode.id, code: barcode.code, packQty: formatQty(barcode.packQty)})),
+    barcodes: barcodes.map(barcode => ({
+      id: barcode.id,
+      code: barcode.code,
+      packQty: formatQty(barcode.packQty),
+      scale: isScaleKey(barcode.key),
+    })),
     reserved: formatQty(stock.reserved),
     available: formatQty(stock.available),
     loaded: formatQty(stock.onHand - stock.onShelf),

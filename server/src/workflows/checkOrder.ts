@@ -1,13 +1,11 @@
-import {type orderRoutes, pairWithEntries, parseQty, type RouteRequest} from '@wdm/domain';
+import {DomainError, pairWithEntries, parseQty} from '@wdm/domain';
 import type {Context} from '../context';
 import {isActiveDriver} from '../modules/accounts';
-import {liveLines, lockForStep, type OrderRow, stepOrder} from '../modules/orders';
+import {liveLines, lockForStep, type OrderRow, stepOrder, weighLines} from '../modules/orders';
 import {loadGoods} from '../modules/stock';
 import {giveToDriver} from './assignOrder';
 import {releaseCreditHold} from './creditHold';
-import {type LineCount, receive} from './receive';
-
-type CheckInput = RouteRequest<typeof orderRoutes.checkOrder>['body'];
+import {type CheckInput, type LineCount, receive} from './receive';
 
 async function load(ctx: Context, before: OrderRow, counts: readonly LineCount[]): Promise<OrderRow> {
   const lines = counts.map(({line, qty}) => Object.assign({}, line, {qtyLoaded: qty}));
@@ -23,10 +21,14 @@ async function load(ctx: Context, before: OrderRow, counts: readonly LineCount[]
 
 export async function checkOrder(ctx: Context, id: string, input: CheckInput): Promise<OrderRow> {
   const unchecked = await lockForStep(ctx, id, 'check', input.revision);
-  const counts = pairWithEntries(await liveLines(ctx.db, id), input.lines).map(([line, entry]) => ({
-    line,
-    qty: parseQty(entry.qtyCounted),
-  }));
+  const entries = pairWithEntries(await liveLines(ctx.db, id), input.lines);
+  const counts = await weighLines(
+    ctx,
+    entries.map(([line, entry]) => ({line, entry, qty: parseQty(entry.qtyCounted)})),
+  );
   const order = await releaseCreditHold(ctx, unchecked, input.approveOverLimit);
-  return order.type === 'purchase' ? receive(ctx, order, counts, input.expectRest) : load(ctx, order, counts);
+  if (order.type === 'purchase') return receive(ctx, order, counts, input);
+  if (input.extraLines?.length || input.lines.some(line => line.unitPrice ?? line.qtyRejected))
+    throw new DomainError('receipt_only');
+  return load(ctx, order, counts);
 }

@@ -14,4 +14,6 @@ export const migrations: Record<string, Migration> = {
   '0010_catalogue_details': await import('./0010_catalogue_details'),
   '0011_upkeep': await import('./0011_upkeep'),
   '0013_codes': await import('./0013_codes'),
+  '0013_counts': await import('./0013_counts'),
+  '0013_stocktakes': await import('./0013_stocktakes'),
 };

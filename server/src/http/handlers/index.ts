@@ -12,6 +12,7 @@ import {reportHandlers} from './reports';
 import {scanningHandlers} from './scanning';
 import {settingsHandlers} from './settings';
 import {stockHandlers} from './stock';
+import {stocktakeHandlers} from './stocktakes';
 import type {Handlers} from './types';
 
 export const handlers: Handlers<Routes> = {
@@ -20,6 +21,7 @@ export const handlers: Handlers<Routes> = {
   ...operationHandlers,
   ...catalogueHandlers,
   ...stockHandlers,
+  ...stocktakeHandlers,
   ...scanningHandlers,
   ...notificationHandlers,
   ...orderHandlers,

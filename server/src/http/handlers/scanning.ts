@@ -1,9 +1,10 @@
 import type {scanningRoutes} from '@wdm/domain';
 import {lookUpCode} from '../../views/scanning/lookUpCode';
-import {listOrderCodes} from '../../views/scanning/orderCodes';
+import {getUnorderedProduct, listOrderCodes} from '../../views/scanning/orderCodes';
 import type {Handlers} from './types';
 
 export const scanningHandlers: Handlers<typeof scanningRoutes> = {
   scan: (ctx, {body}) => lookUpCode(ctx, body.code),
-  listOrderCodes: async (ctx, {params}) => ({codes: await listOrderCodes(ctx, params.id)}),
+  listOrderCodes: (ctx, {params}) => listOrderCodes(ctx, params.id),
+  getUnorderedProduct: (ctx, {params}) => getUnorderedProduct(ctx, params.id, params.productId),
 };

@@ -33,3 +33,4 @@ export {pendingQuantities, type PendingQuantity} from './pending';
 export {lineKey, priceLines} from './pricing';
 export {attachSignature, resolveReturnLines, stepOrder} from './stepOrder';
 export type {OrderLineRow, OrderRow} from './tables';
+export {weighLines} from './weighLines';

@@ -1,4 +1,4 @@
-import {assertAmountFits, netOf, previewLines, priceDiscrepancies, sum} from '@wdm/domain';
+import {assertAmountFits, formatQty, netOf, previewLines, priceDiscrepancies, requestedQty, sum} from '@wdm/domain';
 import type {Context} from '../../context';
 import {type Db, newId, prepared, type Slots} from '../../db';
 import type {OrderLineRow, OrderRow} from './tables';
@@ -14,6 +14,10 @@ export function newLine({settings}: Context, content: LineContent): LooseLine {
   return {
     id,
     rootLineId: id,
+    qtyRequested: null,
+    qtyRejected: null,
+    rejectReason: null,
+    orderedPrice: null,
     qtyLoaded: null,
     qtyCredited: null,
     qtyDelivered: null,
@@ -31,12 +35,12 @@ export function newLine({settings}: Context, content: LineContent): LooseLine {
 }
 
 /** What a follow-up's or a return's line takes over from the line it comes from. */
-export const goodsOf = ({productId, sku, name, unit, unitPrice, rootLineId}: OrderLineRow) => ({
+export const goodsOf = ({productId, sku, name, unit, unitPrice, orderedPrice, rootLineId}: OrderLineRow) => ({
   productId,
   sku,
   name,
   unit,
-  unitPrice,
+  unitPrice: orderedPrice ?? unitPrice,
   rootLineId,
 });
 
@@ -56,19 +60,29 @@ export const liveLines = async (db: Db, orderId: string): Promise<OrderLineRow[]
 export const countedOf = (line: OrderLineRow): bigint | null =>
   ({sales: line.qtyLoaded, purchase: line.qtyDelivered, return: line.qtyCredited})[line.orderType];
 
+const isWeighed = (line: OrderLineRow): boolean => line.qtyRequested !== null;
+
 export const discrepanciesOf = (lines: readonly OrderLineRow[], currency: string) =>
   priceDiscrepancies(
     lines.map(line => ({
       id: line.id,
       unitPrice: line.unitPrice,
-      difference: (countedOf(line) ?? line.qtyOrdered) - line.qtyOrdered,
+      difference: (countedOf(line) ?? line.qtyOrdered) - requestedQty(line),
+      isWeighed: isWeighed(line),
     })),
     currency,
   );
 
+function rejectsOf(lines: readonly OrderLineRow[]): string | null {
+  const rejects = lines.flatMap(({name, unit, qtyRejected, rejectReason: reason}) =>
+    qtyRejected ? {name, unit, qty: formatQty(qtyRejected), reason} : [],
+  );
+  return rejects.length > 0 ? JSON.stringify({count: rejects.length, first: rejects.slice(0, 3)}) : null;
+}
+
 type LineFigures = Pick<
   OrderRow,
-  'total' | 'lineCount' | 'previewLines' | 'discrepancyTotal' | 'deliveredTotal' | 'shortLines'
+  'total' | 'lineCount' | 'previewLines' | 'rejects' | 'discrepancyTotal' | 'deliveredTotal' | 'shortLines'
 >;
 
 export const totalOf = (lines: readonly LooseLine[]): bigint => sum(lines.filter(isLive).map(line => line.amount));
@@ -82,13 +96,19 @@ export function figuresOf(
   const live = lines.filter(isLive);
   const total = totalOf(live);
   const discrepancyTotal =
-    order.checkedAt === null || order.type === 'return' ? null : discrepanciesOf(live, currency).net;
+    order.checkedAt === null || order.type === 'return'
+      ? null
+      : discrepanciesOf(
+          live.filter(line => !isWeighed(line)),
+          currency,
+        ).net;
   const deliveredTotal = order.deliveredAt === null ? null : sum(live.map(line => line.deliveredAmount ?? 0n));
   for (const amount of [total, discrepancyTotal, deliveredTotal]) assertAmountFits(amount ?? 0n, currency);
   return {
     total,
     lineCount: BigInt(live.length),
     previewLines: JSON.stringify(previewLines(live, currency)),
+    rejects: rejectsOf(live),
     discrepancyTotal,
     deliveredTotal,
     shortLines: BigInt(live.filter(line => (line.qtyDelivered ?? line.qtyOrdered) < line.qtyOrdered).length),

@@ -31,6 +31,8 @@ export interface OrderRow {
   lineCount: bigint;
   /** JSON of the first two lines, so that a list reads one table. */
   previewLines: string;
+  /** JSON of what a receipt rejected, for its card. */
+  rejects: string | null;
   discrepancyTotal: bigint | null;
   /** The value signed for, or received from the supplier. */
   deliveredTotal: bigint | null;
@@ -62,6 +64,11 @@ export interface OrderLineRow {
   name: string;
   unit: string;
   qtyOrdered: bigint;
+  /** What was asked for, where weighing has put another quantity in its place. */
+  qtyRequested: bigint | null;
+  /** Brought by a supplier, and not taken. */
+  qtyRejected: bigint | null;
+  rejectReason: string | null;
   /** Counted onto the van for a sale. */
   qtyLoaded: bigint | null;
   /** Signed for by a customer, or received from a supplier. */
@@ -71,6 +78,8 @@ export interface OrderLineRow {
   /** Delivered by the earlier orders of its chain. */
   qtyBefore: bigint;
   unitPrice: bigint;
+  /** Set where a receipt made `unitPrice` the price really charged. */
+  orderedPrice: bigint | null;
   amount: bigint;
   deliveredAmount: bigint | null;
   /** Set while the goods are still to leave or to arrive. */

@@ -1,4 +1,4 @@
-export {recordCounts} from './counts';
+export {recordCounts, shelvesAt} from './counts';
 export {type Movement, moveStock} from './ledger';
 export {holdStock, type StockFigures, stockFigures} from './levels';
 export {expectBack, handOver, keepLoaded, loadGoods} from './loads';

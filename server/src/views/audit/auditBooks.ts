@@ -3,9 +3,16 @@ import {auditBilling} from './billing';
 import {auditOrders} from './orders';
 import {auditProduction} from './production';
 import {auditStock} from './stock';
+import {auditStocktakes} from './stocktakes';
 
 /** Each returns the problems that it finds in the books, in words for the administrator. */
-const audits: ((db: Db) => Promise<string[]>)[] = [auditOrders, auditStock, auditBilling, auditProduction];
+const audits: ((db: Db) => Promise<string[]>)[] = [
+  auditOrders,
+  auditStock,
+  auditStocktakes,
+  auditBilling,
+  auditProduction,
+];
 
 export async function auditBooks(db: Db): Promise<string[]> {
   const problems = [];

@@ -40,13 +40,18 @@ const RULES: AuditRules = {
   'Ordered is not delivered plus open and closed remainders': sql`
     select distinct code as name from order_lines as line join orders on orders.id = line."orderId"
     where status = 'delivered' and line.id = line."rootLineId" and line."removedAt" is null
-      and line."qtyOrdered" <> (select sum("qtyDelivered") from order_lines where "rootLineId" = line.id)
+      and coalesce(line."qtyRequested", line."qtyOrdered")
+        <> (select sum("qtyDelivered" - coalesce("qtyOrdered" - "qtyRequested", 0)) from order_lines where "rootLineId" = line.id)
         + (select coalesce(sum(qty), 0) from outstanding
            where "rootLineId" = line.id and kind = 'remainder_next_day' and (outcome is null or outcome = 'closed'))`,
   'An open remainder is not on an open follow-up': sql`
     select distinct code as name from outstanding join orders on orders.id = outstanding."orderId"
     left join order_lines as next on next.id = "followUpLineId"
-    where "resolvedAt" is null and kind = 'remainder_next_day' and (next.pending is null or next."qtyOrdered" <> qty)`,
+    where "resolvedAt" is null and kind = 'remainder_next_day' and (next.pending is null or coalesce(next."qtyRequested", next."qtyOrdered") <> qty)`,
+  'A weighed line is not ordered as it was counted, or is beyond any tolerance': sql`
+    select distinct code as name from order_lines join orders on orders.id = "orderId"
+    where "qtyRequested" is not null
+      and ("qtyOrdered" <> coalesce("qtyLoaded", "qtyDelivered", 0) or 2 * abs("qtyOrdered" - "qtyRequested") > "qtyRequested")`,
   'More was returned than delivered': sql`
     select distinct code as name from outstanding as item join orders on orders.id = item."orderId"
     where kind = 'returned' and

@@ -95,6 +95,7 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
         lineId: line.id,
         difference: formatQty(line.difference),
         amount: formatAmount(net, currency),
+        weighed: line.isWeighed || undefined,
       }));
     }
     if (ctx.user.role === 'manager') {

@@ -11,7 +11,7 @@ export const summaryQuery = (db: Db) =>
     .leftJoin('users', 'users.id', 'orders.driverId')
     .leftJoin('orders as parent', 'parent.id', 'orders.parentOrderId')
     .select(['orders.id', 'orders.dueDate', 'orders.total', 'orders.shortLines'])
-    .select(['orders.deliveredTotal', 'orders.discrepancyTotal', 'orders.creditHeldAt'])
+    .select(['orders.deliveredTotal', 'orders.discrepancyTotal', 'orders.rejects', 'orders.creditHeldAt'])
     .select(({ref, fn}) =>
       asJsonText(db, {
         id: ref('orders.id'),
@@ -50,6 +50,7 @@ export function toSummary(ctx: Context, row: SummaryRow): JsonText<OrderSummary>
     deliveredTotal: ifAny(row.deliveredTotal),
     hasShortfall: row.shortLines > 0n,
     discrepancyTotal: seesReceipts(ctx) ? ifAny(row.discrepancyTotal) : undefined,
+    rejects: row.rejects === null ? undefined : JSON.parse(row.rejects),
     overCreditLimit: ctx.user.role === 'manager' ? row.creditHeldAt !== null : undefined,
   });
 }

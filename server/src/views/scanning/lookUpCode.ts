@@ -1,4 +1,4 @@
-import {DomainError, formatQty, readCode, scannedQty, type ScanResult} from '@wdm/domain';
+import {DomainError, formatQty, looksLikeOrderCode, readCode, scannedQty, type ScanResult} from '@wdm/domain';
 import type {Context} from '../../context';
 import {findByCode} from '../../modules/catalogue';
 import {codesMeantBy, findOrderByQr, visibleTo} from '../../modules/orders';
@@ -17,16 +17,16 @@ export async function lookUpCode(ctx: Context, raw: string): Promise<ScanResult>
   const found = await findByCode(ctx.db, raw);
   if (!found) {
     const order = await findOrderByCode(ctx, code.text);
-    if (!order) throw new DomainError('code_not_recognised');
+    if (!order) throw new DomainError(looksLikeOrderCode(code.text) ? 'order_not_found' : 'code_not_recognised');
     return {kind: 'order', orderId: order.id};
   }
 
-  const {productId, packQty} = found;
+  const {productId} = found;
   const {name, unit} = await ctx.db
     .selectFrom('products')
     .select(['name', 'unit'])
     .where('id', '=', productId)
     .executeTakeFirstOrThrow();
-  const qty = scannedQty(code, {unit, packQty});
+  const qty = scannedQty(code, {...found, unit});
   return {kind: 'product', productId, name, qty: qty === null ? null : formatQty(qty)};
 }

@@ -1,22 +1,35 @@
-import {DomainError, formatQty, type ProductCode} from '@wdm/domain';
+import {type CountingSheet, DomainError, formatPrice} from '@wdm/domain';
 import type {Context} from '../../context';
+import {pricedProducts} from '../../modules/catalogue';
 import {visibleTo} from '../../modules/orders';
+import {countingSheet, productsToCount} from './countingSheet';
 
-export async function listOrderCodes({db, user}: Context, orderId: string): Promise<ProductCode[]> {
-  const order = await db
-    .selectFrom('orders')
-    .select('id')
-    .where('id', '=', orderId)
-    .where(visibleTo(user))
-    .executeTakeFirst();
-  if (!order) throw new DomainError('order_not_found');
+const partyOf = ({db, user}: Context, orderId: string) =>
+  db
+    .selectFrom('parties')
+    .select(['id', 'kind'])
+    .where('id', '=', db.selectFrom('orders').select('partyId').where('id', '=', orderId).where(visibleTo(user)))
+    .executeTakeFirstOrThrow(() => new DomainError('order_not_found'));
 
-  const products = db.selectFrom('order_lines').select('productId').where('orderId', '=', orderId);
-  const codes = await db
-    .selectFrom('product_barcodes')
-    .select(['productId', 'key', 'packQty'])
-    .where('productId', 'in', products.where('removedAt', 'is', null))
-    .orderBy('id')
-    .execute();
-  return codes.map(code => ({...code, packQty: formatQty(code.packQty)}));
+export async function listOrderCodes(ctx: Context, orderId: string): Promise<CountingSheet> {
+  const {db} = ctx;
+  await partyOf(ctx, orderId);
+  const ordered = db
+    .selectFrom('order_lines')
+    .select('productId')
+    .where('orderId', '=', orderId)
+    .where('removedAt', 'is', null);
+  return countingSheet(db, await productsToCount(db).where('products.id', 'in', ordered).execute());
+}
+
+export async function getUnorderedProduct(ctx: Context, orderId: string, productId: string) {
+  const prices = await pricedProducts(ctx, await partyOf(ctx, orderId), [productId]);
+  const rows = await productsToCount(ctx.db).where('products.id', '=', productId).execute();
+  const {
+    codes,
+    products: [product],
+  } = await countingSheet(ctx.db, rows);
+  if (!product) throw new DomainError('not_found');
+  const price = prices.get(productId)?.price;
+  return {product, codes, unitPrice: price ? formatPrice(price, ctx.settings.currency) : null};
 }

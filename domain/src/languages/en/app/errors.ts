@@ -48,6 +48,12 @@ export const errors = {
 
   // Scanning
   code_not_recognised: 'Code not recognised',
+  not_sold_by_weight: 'A scale code is for a product that is sold by weight',
+  receipt_only: 'Only a receipt takes rejects, prices and goods that were not ordered',
+  nothing_to_count: 'There are no products to count there',
+  not_in_stocktake: 'That product is not in this stocktake',
+  stocktake_posted: 'This stocktake is already posted',
+  stocktake_changed: 'More counts have just come in. Look at them, and then post',
 
   // Orders and deliveries
   order_not_found: 'Order not found',

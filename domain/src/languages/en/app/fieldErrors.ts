@@ -16,6 +16,8 @@ export const fieldErrors = {
   not_zero: 'Must not be 0',
   tax_too_large: 'At most 100%',
   tolerance_too_large: 'At most 50%',
+  not_a_scale_code: 'A scale code has 7 digits',
+  more_than_arrived: 'More than arrived',
   not_whole: 'Whole units only',
   terms_days: 'Enter a whole number of days from 0 to 365',
   customer_or_supplier: 'Must be customer or supplier',

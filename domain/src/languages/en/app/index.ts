@@ -27,6 +27,7 @@ export {serverTrouble} from './serverTrouble';
 export {settings} from './settings';
 export {shop} from './shop';
 export {stock} from './stock';
+export {stocktakes} from './stocktakes';
 export {stockReport} from './stockReport';
 export {supplierOrders} from './supplierOrders';
 export {sync} from './sync';

@@ -9,6 +9,8 @@ export const stock = {
     incoming: 'On order from suppliers',
     price: 'Sale price',
     code: 'Barcode',
+    scaleCode: 'Scale code',
+    scanNext: 'Scan the next product',
     codeOf: 'Code for {{qty}}',
     archived: 'Archived: no longer on sale',
     low: 'Low stock: at or below {{qty}}',

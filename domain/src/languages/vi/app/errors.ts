@@ -46,6 +46,12 @@ export const errors: AppWords['errors'] = {
   price_date_taken: 'Sản phẩm này đã có giá từ ngày đó. Hãy sửa dòng giá ấy',
 
   code_not_recognised: 'Không nhận ra mã',
+  not_sold_by_weight: 'Mã cân chỉ dùng cho sản phẩm bán theo khối lượng',
+  receipt_only: 'Chỉ phiếu nhập mới ghi được hàng không nhận, giá và hàng không đặt',
+  nothing_to_count: 'Không có sản phẩm nào để đếm ở đó',
+  not_in_stocktake: 'Sản phẩm đó không thuộc đợt kiểm kê này',
+  stocktake_posted: 'Đợt kiểm kê này đã chốt',
+  stocktake_changed: 'Vừa có thêm số đếm mới. Hãy xem lại rồi chốt',
 
   order_not_found: 'Không tìm thấy đơn hàng',
   order_changed: 'Đơn hàng này đã thay đổi. Hãy xem lại',

@@ -17,6 +17,8 @@ export const fieldErrors: AppWords['fieldErrors'] = {
   not_zero: 'Phải khác 0',
   tax_too_large: 'Tối đa 100%',
   tolerance_too_large: 'Tối đa 50%',
+  not_a_scale_code: 'Mã cân gồm 7 chữ số',
+  more_than_arrived: 'Nhiều hơn số hàng đến',
   not_whole: 'Chỉ nhập số nguyên',
   terms_days: 'Nhập số ngày nguyên từ 0 đến 365',
   customer_or_supplier: 'Phải là khách hàng hoặc nhà cung cấp',

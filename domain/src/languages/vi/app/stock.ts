@@ -11,6 +11,8 @@ export const stock: AppWords['stock'] = {
     incoming: 'Đang đặt nhà cung cấp',
     price: 'Giá bán',
     code: 'Mã vạch',
+    scaleCode: 'Mã cân',
+    scanNext: 'Quét sản phẩm tiếp theo',
     codeOf: 'Mã cho {{qty}}',
     archived: 'Đã lưu trữ: không còn bán',
     low: 'Sắp hết hàng: từ {{qty}} trở xuống',

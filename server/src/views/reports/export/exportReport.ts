@@ -1,17 +1,12 @@
 import {BREAKDOWNS, CAUSE_KINDS, type ExportTable, type reportRoutes, type RouteRequest} from '@wdm/domain';
 import type {FileResponse} from '../../../fileResponse';
 import type {ReportContext} from '../scope';
-import {toCsv, toXlsx} from './files';
+import {spreadsheetFile} from './files';
 import {breakdownSheet, causeSheet, productionSheet, summarySheets} from './operationSheets';
 import type {Sheet} from './sheet';
 import {stockSheet} from './stockSheet';
 
 type Request = RouteRequest<typeof reportRoutes.exportReport>['query'];
-
-const CONTENT_TYPES = {
-  csv: 'text/csv; charset=utf-8',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-};
 
 async function sheetFor(ctx: ReportContext, request: Request, table: ExportTable): Promise<Sheet> {
   switch (table) {
@@ -40,10 +35,6 @@ async function workbookFor(ctx: ReportContext, request: Request): Promise<Sheet[
 
 export async function exportReport(ctx: ReportContext, request: Request): Promise<FileResponse> {
   const {table, from, to, format} = request;
-  return {
-    fileName: `${table}-${from}-${to}.${format}`,
-    contentType: CONTENT_TYPES[format],
-    bytes:
-      format === 'csv' ? toCsv(await sheetFor(ctx, request, table)) : await toXlsx(await workbookFor(ctx, request)),
-  };
+  const sheets = format === 'csv' ? [await sheetFor(ctx, request, table)] : await workbookFor(ctx, request);
+  return spreadsheetFile(`${table}-${from}-${to}`, format, sheets);
 }

@@ -1,5 +1,6 @@
 import {stringify} from 'csv-stringify/sync';
 import writeExcelFile from 'write-excel-file/node';
+import type {FileResponse} from '../../../fileResponse';
 import type {Cell, Sheet} from './sheet';
 
 const MAX_COLUMN_WIDTH = 45;
@@ -39,3 +40,19 @@ export const toCsv = ({titles, rows}: Sheet): Buffer =>
       cast: {object: cell => ({value: textOf(cell as Cell), escape_formulas: false})},
     }),
   );
+
+const CONTENT_TYPES = {
+  csv: 'text/csv; charset=utf-8',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+/** A CSV file holds only the first sheet. */
+export const spreadsheetFile = async (
+  name: string,
+  format: 'csv' | 'xlsx',
+  sheets: Sheet[],
+): Promise<FileResponse> => ({
+  fileName: `${name}.${format}`,
+  contentType: CONTENT_TYPES[format],
+  bytes: format === 'csv' && sheets[0] ? toCsv(sheets[0]) : await toXlsx(sheets),
+});

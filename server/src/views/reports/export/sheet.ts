@@ -22,12 +22,17 @@ export const percent = (rate: number | null): Cell =>
 
 export const hours = (seconds: number | null): Cell => plain(seconds === null ? null : (seconds / 3600).toFixed(1));
 
-export function money({currency}: ReportContext, amount: string): Cell {
+export function money({currency}: Pick<ReportContext, 'currency'>, amount: string): Cell {
   const decimals = '0'.repeat(currencyDecimals(currency));
   return {digits: amount, format: `#,##0${decimals && `.${decimals}`}`};
 }
 
-export const sheetOf = <Row>({locale}: ReportContext, name: Word, rows: Row[], columns: Columns<Row>): Sheet => ({
+export const sheetOf = <Row>(
+  {locale}: Pick<ReportContext, 'locale'>,
+  name: Word,
+  rows: Row[],
+  columns: Columns<Row>,
+): Sheet => ({
   name: wordsIn(locale, 'sheets')(name),
   titles: Object.keys(columns).map(title => wordsIn(locale, 'sheets')(title as Word)),
   rows: rows.map(row => Object.values(columns).map(cellOf => cellOf(row))),

@@ -1,0 +1,28 @@
+import {dayIn, formatAmount, formatQty} from '@wdm/domain';
+import {wordsIn} from '@wdm/domain/serverWords';
+import type {Context} from '../../context';
+import {readStocktake} from '../../modules/stocktakes';
+import {spreadsheetFile} from '../reports/export/files';
+import {money, plain, sheetOf} from '../reports/export/sheet';
+import {findingsOf} from './findings';
+
+export async function exportStocktake(ctx: Context, id: string, format: 'csv' | 'xlsx') {
+  const {currency, timeZone} = ctx.settings;
+  const stocktake = await readStocktake(ctx.db, id);
+  const words = wordsIn(ctx.user.locale, 'stocktakes');
+  const sheet = sheetOf(ctx.user, 'stocktake', await findingsOf(ctx, stocktake), {
+    sku: ({line}) => line.sku,
+    product: ({line}) => line.name,
+    shelf: ({line}) => line.shelf,
+    unit: ({line}) => line.unit,
+    expected: ({line}) => plain(formatQty(line.qtyExpected)),
+    counted: ({counts: [count]}) => plain(count ? formatQty(count.qtyCounted) : null),
+    difference: ({line}) => plain(formatQty(line.difference)),
+    valueAtSalePrice: ({line}) => money(ctx.settings, formatAmount(line.value, currency)),
+    finding: ({line}) => words(`finding.${line.finding}`),
+    countedBy: ({counts: [count]}) => count?.userName ?? null,
+    countedOn: ({counts: [count]}) => (count ? dayIn(new Date(count.at), timeZone) : null),
+  });
+  const day = dayIn(new Date(stocktake.postedAt ?? stocktake.startedAt), timeZone);
+  return spreadsheetFile(`stocktake-${day}-${id.slice(-4)}`, format, [sheet]);
+}

@@ -1,0 +1,70 @@
+import {
+  formatAmount,
+  formatQty,
+  isDoubtfulFigure,
+  max,
+  type Page,
+  type StocktakeFinding,
+  type StocktakeLine,
+  type StocktakeReview,
+  sum,
+} from '@wdm/domain';
+import type {Context} from '../../context';
+import type {PageRequest} from '../../db';
+import {readStocktake} from '../../modules/stocktakes';
+import {type CountedFinding, findingsOf} from './findings';
+import {describeStocktake} from './queries';
+
+function toLine({line, counts: [count, ...earlier]}: CountedFinding, currency: string): StocktakeLine {
+  const other = earlier.find(each => each.qtyCounted !== count?.qtyCounted);
+  return {
+    productId: line.productId,
+    sku: line.sku,
+    name: line.name,
+    unit: line.unit,
+    shelf: line.shelf,
+    finding: line.finding,
+    qtyCounted: count ? formatQty(count.qtyCounted) : null,
+    qtyExpected: formatQty(line.qtyExpected),
+    difference: formatQty(line.difference),
+    value: formatAmount(line.value, currency),
+    countedAt: count?.at ?? null,
+    countedByName: count?.userName ?? null,
+    disputed: other ? {qtyCounted: formatQty(other.qtyCounted), byName: other.userName} : null,
+  };
+}
+
+export async function reviewStocktake(ctx: Context, id: string): Promise<StocktakeReview> {
+  const {currency} = ctx.settings;
+  // Its revision is read first, so that it never vouches for counts that are not in these figures.
+  const stocktake = await describeStocktake(ctx, id);
+  const found = await findingsOf(ctx, await readStocktake(ctx.db, id));
+  const findings = {different: 0, uncounted: 0, matching: 0, overtaken: 0};
+  for (const {line} of found) findings[line.finding]++;
+  const total = (sign: bigint) => formatAmount(sum(found.map(({line}) => max(0n, sign * line.value))), currency);
+  const doubtful = found.filter(
+    ({line}) => !stocktake.postedAt && isDoubtfulFigure(line.qtyExpected + line.difference, line.qtyExpected),
+  );
+  return {
+    ...stocktake,
+    findings,
+    missingValue: total(-1n),
+    foundValue: total(1n),
+    doubtful: doubtful.map(each => toLine(each, currency)),
+  };
+}
+
+/** The order is by a value that is not stored, so the cursor is a place in the list. */
+export async function listStocktakeLines(
+  ctx: Context,
+  id: string,
+  {finding, limit, cursor}: PageRequest & {finding?: StocktakeFinding},
+): Promise<Page<StocktakeLine>> {
+  const all = await findingsOf(ctx, await readStocktake(ctx.db, id));
+  const found = all.filter(({line}) => !finding || line.finding === finding);
+  const start = Number(cursor) || 0;
+  return {
+    items: found.slice(start, start + limit).map(each => toLine(each, ctx.settings.currency)),
+    nextCursor: start + limit < found.length ? String(start + limit) : null,
+  };
+}
