@@ -3,14 +3,9 @@ import {useEffect, useEffectEvent} from 'react';
 import type {HardwareScannerProps} from './types';
 
 const MAX_KEY_GAP_MS = 250;
-/** In a number field only speed tells a scanner from a person: this many keys, at this average gap. */
-const BURST = {keys: 6, gapMs: 40};
-
-/** Sets the text past React's own record of it, so that the field's `onChangeText` runs. */
-function restoreText(field: HTMLInputElement, text: string) {
-  Reflect.set(HTMLInputElement.prototype, 'value', text, field);
-  field.dispatchEvent(new Event('input', {bubbles: true}));
-}
+const SHORT_NUMBER = /^\d{0,6}([.,]\d{0,4})?$/;
+/** Only speed tells a short code of digits from a typed number: this many keys, at this average gap. */
+const BURST = {keys: 3, gapMs: 40};
 
 function characterOf(event: KeyboardEvent): string {
   if (event.ctrlKey && event.key === ']') return GROUP_SEPARATOR;
@@ -18,43 +13,58 @@ function characterOf(event: KeyboardEvent): string {
   return event.key.length === 1 && !isShortcut ? event.key : '';
 }
 
-/** Hears a scanner that acts as a keyboard: quick keys that end in Enter or Tab. Text fields keep their keys. */
-export function HardwareScanner({onCode}: HardwareScannerProps) {
+/** Hears a scanner that acts as a keyboard: quick keys that end in Enter or Tab. Fields keep their keys. */
+export function HardwareScanner({onCode, onKey}: HardwareScannerProps) {
   const report = useEffectEvent(onCode);
+  /** False if nobody wants them. */
+  const passOn = useEffectEvent((keys: string[]) => {
+    for (const key of keys) onKey?.(key);
+    return onKey !== undefined;
+  });
 
   useEffect(() => {
-    let run = {code: '', startedAt: 0, lastKeyAt: 0, textBefore: ''};
+    let run = {text: '', startedAt: 0, lastKeyAt: 0};
+    let isTypingNumber = false;
+    let pause: ReturnType<typeof setTimeout>;
 
-    function onKey(event: KeyboardEvent) {
-      const field = event.target instanceof HTMLInputElement ? event.target : null;
-      if (event.target instanceof HTMLTextAreaElement || (field && field.inputMode !== 'decimal')) return;
-      if (run.code === '' || event.timeStamp - run.lastKeyAt > MAX_KEY_GAP_MS) {
-        run = {code: '', startedAt: event.timeStamp, lastKeyAt: 0, textBefore: field?.value ?? ''};
-      }
-      run.lastKeyAt = event.timeStamp;
-
-      if (event.key !== 'Enter' && event.key !== 'Tab') {
-        if (run.code === '' && event.key === ' ') return;
-        run.code += characterOf(event);
-        // A space inside a code must not press the focused button.
-        if (!field && event.key === ' ') swallow(event);
-        return;
-      }
-
-      const {code, startedAt, textBefore} = run;
-      run.code = '';
-      const isBurst = code.length >= BURST.keys && event.timeStamp - startedAt <= code.length * BURST.gapMs;
-      if (field ? !isBurst : code === '') return;
-      swallow(event);
-      if (field) {
-        restoreText(field, textBefore);
-        field.blur();
-      }
-      report(code);
+    function endByPause() {
+      if (run.text !== '' && SHORT_NUMBER.test(run.text)) isTypingNumber = passOn([...run.text]);
+      run.text = '';
     }
 
-    window.addEventListener('keydown', onKey, true);
-    return () => window.removeEventListener('keydown', onKey, true);
+    function endByKey(event: KeyboardEvent) {
+      const {text, startedAt} = run;
+      const isBurst = text.length >= BURST.keys && event.timeStamp - startedAt <= text.length * BURST.gapMs;
+      const isNumber = text === '' ? isTypingNumber : !isBurst && SHORT_NUMBER.test(text);
+      run.text = '';
+      isTypingNumber = false;
+      if (isNumber && passOn([...text, 'Enter'])) return swallow(event);
+      if (text === '') return;
+      swallow(event);
+      report(text);
+    }
+
+    function hear(event: KeyboardEvent) {
+      if (event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement) return;
+      clearTimeout(pause);
+      if (event.key === 'Backspace' || event.timeStamp - run.lastKeyAt > MAX_KEY_GAP_MS) endByPause();
+      if (event.key === 'Backspace') return void passOn([event.key]);
+      if (event.key === 'Enter' || event.key === 'Tab') return endByKey(event);
+      if (run.text === '' && event.key === ' ') return;
+      const startedAt = run.text === '' ? event.timeStamp : run.startedAt;
+      run = {text: run.text + characterOf(event), startedAt, lastKeyAt: event.timeStamp};
+      // In two halves: after the page was busy, the keys that are waiting are heard in between.
+      if (passOn([]))
+        pause = setTimeout(() => (pause = setTimeout(endByPause, MAX_KEY_GAP_MS / 2)), MAX_KEY_GAP_MS / 2);
+      // A space inside a code must not press the focused button.
+      if (event.key === ' ') swallow(event);
+    }
+
+    window.addEventListener('keydown', hear, true);
+    return () => {
+      clearTimeout(pause);
+      window.removeEventListener('keydown', hear, true);
+    };
   }, []);
 
   return null;

@@ -5,8 +5,6 @@ import {IconButton} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {ScanSheet} from '../../scanning/components/ScanSheet';
 
-const GTIN_LENGTH = 14;
-
 export function BarcodeField(field: FieldBinding<string> & {label: string}) {
   const t = useStrings('products');
   const [scanning, setScanning] = useState(false);
@@ -20,8 +18,7 @@ export function BarcodeField(field: FieldBinding<string> & {label: string}) {
         onCode={raw => {
           const code = readCode(raw);
           if (code.kind !== 'goods') return false;
-          // A GS1 label also carries a batch or a weight, and only its GTIN names the product.
-          field.onChange(code.text.length > GTIN_LENGTH ? code.keys[0] : code.text);
+          field.onChange(code.barcode);
           setScanning(false);
         }}
       />

@@ -1,13 +1,17 @@
-import {barcodeInput, gtinReadings, searchText, type GoodsCode} from '@wdm/domain';
+import {barcodeInput, parseQty, scaleKey, searchText, type CodeMatch, type GoodsCode} from '@wdm/domain';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import type {z} from 'zod';
 import {PagedList, Sheet, toast} from '../../../components/common';
-import {NumberField, SearchField, useForm} from '../../../components/form';
+import {FieldError, SearchField, useForm} from '../../../components/form';
 import {Button, Column, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiMutation, usePagedQuery} from '../../../services/queries';
 import {space} from '../../../theme';
 import {useDebounced} from '../../../utils/useDebounced';
+import {CodeKindFields, toCodeInput} from './CodeKindFields';
+
+type NewCode = z.output<typeof barcodeInput>;
 
 interface Candidate {
   id: string;
@@ -20,33 +24,31 @@ interface AttachCodeSheetProps {
   code: GoodsCode;
   /** The products to choose from. Without them, the whole catalogue is searched. */
   among?: readonly Candidate[];
-  onAttached?: (productId: string, packQty: string) => void;
+  onAttached?: (productId: string, match: CodeMatch) => void;
   onClose: () => void;
 }
 
 export function AttachCodeSheet({code, among, onAttached, onClose}: AttachCodeSheetProps) {
   const t = useStrings('scanning');
   const [product, setProduct] = useState<Candidate | null>(null);
-  // Of a GS1 label only the GTIN is kept: its lot and weight differ from box to box.
-  const barcode = gtinReadings(code.text).length > 0 ? code.text : code.keys[0];
   const attach = useApiMutation('addBarcode');
 
-  async function save({id, name}: Candidate, body: {code: string; packQty: string}) {
+  async function save({id, name}: Candidate, body: NewCode) {
     await attach.mutateAsync({params: {id}, body});
     onClose();
-    if (onAttached) onAttached(id, body.packQty);
+    if (onAttached) onAttached(id, {packQty: parseQty(body.packQty), key: body.scale ? scaleKey(body.code) : code.key});
     else toast.success(t('attach.done', {name}));
   }
 
   return (
     <Sheet fill={!product} title={t('attach.title')} onClose={onClose}>
       <Text size="small" tone="muted" numberOfLines={2} style={!product && styles.inset}>
-        {t('attach.code', {code: barcode})}
+        {t('attach.code', {code: code.barcode})}
       </Text>
       {product ? (
         <PackForm
           product={product}
-          code={barcode}
+          code={code.barcode}
           onSave={body => save(product, body)}
           onBack={() => setProduct(null)}
         />
@@ -79,24 +81,25 @@ function ProductChoice({among, onPick}: {among?: readonly Candidate[]; onPick: (
 interface PackFormProps {
   product: Candidate;
   code: string;
-  onSave: (body: {code: string; packQty: string}) => Promise<void>;
+  onSave: (body: NewCode) => Promise<void>;
   onBack: () => void;
 }
 
 function PackForm({product, code, onSave, onBack}: PackFormProps) {
   const t = useStrings('scanning');
-  const form = useForm({schema: barcodeInput, initialValues: {code, packQty: '1'}, onSubmit: onSave});
+  // GS1 keeps the codes that start with 2 for use inside a business, as on a scale.
+  const initialValues = {code, packQty: '1', scale: /^0?2/.test(code)};
+  const form = useForm({
+    schema: barcodeInput,
+    initialValues,
+    toInput: values => toCodeInput(values, product.unit),
+    onSubmit: onSave,
+  });
   return (
     <Column>
       <Text weight="bold">{product.name}</Text>
-      <NumberField
-        {...form.field('packQty')}
-        label={t('attach.packQty')}
-        hint={t('attach.packQtyHint')}
-        error={form.errorOf('packQty') ?? form.errorOf('code')}
-        suffix={product.unit}
-        selectTextOnFocus
-      />
+      <CodeKindFields code={code} unit={product.unit} packQty={form.field('packQty')} scale={form.field('scale')} />
+      <FieldError error={form.errorOf('code')} />
       <Button large label={t('attach.save')} busy={form.isSubmitting} onPress={form.submit} />
       <Button variant="plain" label={t('attach.other')} onPress={onBack} />
     </Column>

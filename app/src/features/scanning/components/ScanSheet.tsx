@@ -7,7 +7,7 @@ import {ScanView} from './ScanView';
 interface ScanSheetProps {
   visible?: boolean;
   onClose: () => void;
-  /** Gets each code as it was read. Answer false for one that was of no use, and it sounds wrong. */
+  /** Gets each code as it was read. Answer false for one that was of no use, and it sounds wrong, or null for no sound. */
   onCode: (code: string) => unknown;
   footer?: ReactNode;
 }
@@ -28,7 +28,10 @@ function SheetScanner({onCode}: Pick<ScanSheetProps, 'onCode'>) {
   return (
     <ScanView
       hint={t('hint.goods')}
-      onCode={async code => signal((await onCode(code)) === false ? 'wrong' : 'counted')}
+      onCode={async code => {
+        const answer = await onCode(code);
+        if (answer !== null) signal(answer === false ? 'wrong' : 'counted');
+      }}
     />
   );
 }

@@ -3,13 +3,14 @@ import {ScrollView, View} from 'react-native';
 import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useCameraAccess} from '../../../platform/camera/useCameraAccess';
-import {HardwareScanner} from '../../../platform/hardwareScanner/HardwareScanner';
+import type {HardwareScannerProps} from '../../../platform/hardwareScanner/types';
 import {space, themedStyles} from '../../../theme';
 import {CameraRefused} from './CameraRefused';
 import {CodeEntry} from './CodeEntry';
+import {KeyboardScans} from './KeyboardScans';
 import {Viewfinder} from './Viewfinder';
 
-interface ScanViewProps {
+interface ScanViewProps extends HardwareScannerProps {
   /** Called once for each showing to the camera, each scan of a hardware scanner, and each typed code. */
   onCode: (code: string) => void;
   /** What to point the camera at. */
@@ -25,7 +26,7 @@ interface ScanViewProps {
 }
 
 /** The three ways to give a code: the camera, a hardware scanner and the keyboard. */
-export function ScanView({onCode, hint, notice, active = true, paused, compact}: ScanViewProps) {
+export function ScanView({onCode, onKey, hint, notice, active = true, paused, compact}: ScanViewProps) {
   const t = useStrings('scanning');
   const styles = useStyles();
   const {access, ask, markUnavailable} = useCameraAccess();
@@ -53,7 +54,7 @@ export function ScanView({onCode, hint, notice, active = true, paused, compact}:
 
   return (
     <>
-      {active && !paused && <HardwareScanner onCode={onCode} />}
+      {active && !paused && <KeyboardScans onCode={onCode} onKey={onKey} />}
       {refusal || typing ? (
         withoutCamera
       ) : (

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {formatQty, parseQty, qtyField} from '@wdm/domain';
+import {toast} from '../../../components/common/toast';
+import {translate} from '../../../i18n';
 import {storedFormat} from '../../../services/storedFormat';
 import type {CountChanges} from './Tally';
 
@@ -10,7 +12,10 @@ const readCount = (text: string | null) => {
 };
 
 const prefixOf = (userId: string, orderId: string) => `count:${userId}:${orderId}:`;
-const keysUnder = async (prefix: string) => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix));
+export const keysUnder = async (prefix: string) =>
+  (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix));
+
+export const warnNotKept = () => toast.error(translate('scanning', 'check.notKept'));
 
 /** A count in progress, kept on the device. Each line has its own key, so a scan writes one small value. */
 export async function openSavedCounts(userId: string, orderId: string) {

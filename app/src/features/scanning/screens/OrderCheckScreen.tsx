@@ -4,9 +4,9 @@ import {Loaded, LoadingState, Screen, toast} from '../../../components/common';
 import {translate, useStrings} from '../../../i18n';
 import {useParams} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
-import {ClosedCheck} from '../components/ClosedCheck';
-import {OpenCheck} from '../components/OpenCheck';
-import {useTally} from '../count/useTally';
+import {ClosedCheck} from '../check/ClosedCheck';
+import {OpenCheck} from '../check/OpenCheck';
+import {useCheckDraft} from '../check/useCheckDraft';
 
 export function OrderCheckScreen() {
   const t = useStrings('scanning');
@@ -25,8 +25,9 @@ export function OrderCheckScreen() {
 /** Opens the camera only once the saved count and the order's barcodes are at hand, so that no scan is lost. */
 function Counting({order}: {order: Order}) {
   const t = useStrings('scanning');
-  const tally = useTally(order);
-  const codes = useApiQuery('listOrderCodes', {params: {id: order.id}});
+  const sheet = useApiQuery('listOrderCodes', {params: {id: order.id}});
+  const draft = useCheckDraft(order, sheet.data?.products);
+  const tally = draft?.tally;
 
   const revision = useRef(order.revision);
   useEffect(() => {
@@ -34,8 +35,9 @@ function Counting({order}: {order: Order}) {
     revision.current = order.revision;
   }, [order.revision, tally]);
 
-  if (tally && (codes.data || codes.errorUpdateCount > 0)) {
-    return <OpenCheck order={order} tally={tally} codes={codes.data?.codes} onReloadCodes={codes.refetch} />;
+  if (draft && (sheet.data || sheet.errorUpdateCount > 0)) {
+    const reload = async () => (await sheet.refetch()).data;
+    return <OpenCheck order={order} draft={draft} codes={sheet.data?.codes} onReloadCodes={reload} />;
   }
   return (
     <Screen title={t('check.title')}>

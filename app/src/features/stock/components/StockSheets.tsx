@@ -1,6 +1,6 @@
 import {adjustmentInput, formatQty, parseQty, qtyField, shelfCountInput, type ProductDetail} from '@wdm/domain';
 import {Sheet, toast} from '../../../components/common';
-import {NumberField, TextField, useForm} from '../../../components/form';
+import {confirmLargeFigures, NumberField, TextField, useForm} from '../../../components/form';
 import {Button, ValueRow} from '../../../components/ui';
 import {translate, useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
@@ -29,7 +29,10 @@ export function ShelfCountSheet({product, onClose}: StockSheetProps) {
   const form = useForm({
     schema: shelfCountInput,
     initialValues: {productId: product.id, qtyCounted: ''},
-    onSubmit: body => save.mutateAsync({body}),
+    onSubmit: async body => {
+      const figure = {...product, qty: body.qtyCounted, expected: product.onShelf};
+      if (await confirmLargeFigures([figure], format)) await save.mutateAsync({body});
+    },
   });
   const counted = qtyField.safeParse(form.values.qtyCounted).data;
   const change = counted && formatQty(parseQty(counted) - parseQty(product.onShelf));

@@ -32,10 +32,12 @@ export function StockSummary({product}: {product: ProductDetail}) {
         <ValueRow label={t('product.incoming')} value={qty(product.incoming)} />
         <Divider />
         <ValueRow label={t('product.price')} value={format.money(product.salePrice)} />
-        {product.barcodes.map(({id, code, packQty}) => (
+        {product.barcodes.map(({id, code, packQty, scale}) => (
           <ValueRow
             key={id}
-            label={packQty === '1' ? t('product.code') : t('product.codeOf', {qty: qty(packQty)})}
+            label={t(scale ? 'product.scaleCode' : packQty === '1' ? 'product.code' : 'product.codeOf', {
+              qty: qty(packQty),
+            })}
             value={code}
           />
         ))}

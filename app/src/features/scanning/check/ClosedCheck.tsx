@@ -9,8 +9,9 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {useUser} from '../../../store/session';
 import {useFormat} from '../../../store/settings';
 import {space} from '../../../theme';
-import {forgetSavedCounts} from '../count/savedCounts';
 import {CheckLine} from './CheckLine';
+import {linesToCheck} from './linesToCheck';
+import {forgetCheckDraft} from './useCheckDraft';
 
 /** An order that is already checked, or that cannot be. */
 export function ClosedCheck({order}: {order: Order}) {
@@ -20,9 +21,12 @@ export function ClosedCheck({order}: {order: Order}) {
   const userId = useUser().id;
   const {id, checkedAt, discrepancyTotal} = order;
   useEffect(() => {
-    forgetSavedCounts(userId, id);
+    forgetCheckDraft(userId, id);
   }, [userId, id]);
 
+  const counts = new Map(
+    order.lines.map(line => [line.id, line.qtyCounted === null ? null : parseQty(line.qtyCounted)]),
+  );
   const standing = (
     <Row gap="md" style={styles.standing}>
       <Text grow weight="medium">
@@ -43,11 +47,9 @@ export function ClosedCheck({order}: {order: Order}) {
       }>
       <PagedList
         look="flush"
-        source={{items: order.lines}}
+        source={{items: linesToCheck(order.lines)}}
         header={standing}
-        renderItem={line => (
-          <CheckLine line={line} counted={line.qtyCounted === null ? null : parseQty(line.qtyCounted)} />
-        )}
+        renderItem={line => <CheckLine line={line} counted={counts.get(line.id) ?? null} />}
         empty={{icon: 'inventory', title: t('check.noLines')}}
       />
     </Screen>

@@ -1,0 +1,69 @@
+import {abs, formatQty} from '@wdm/domain';
+import type {ReactNode} from 'react';
+import {Remark} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {reasonText} from '../../../i18n/reasonText';
+import {useFormat} from '../../../store/settings';
+import {CountRow} from '../components/CountRow';
+import {isAsExpected} from '../count/Tally';
+import type {LineToCheck} from './linesToCheck';
+import type {LineNote} from './receiptNotes';
+
+interface CheckLineProps {
+  line: LineToCheck;
+  counted: bigint | null;
+  note?: LineNote;
+  highlighted?: boolean;
+  children?: ReactNode;
+}
+
+function Verdict({line, counted}: CheckLineProps) {
+  const t = useStrings('scanning');
+  const format = useFormat();
+  const {expected} = line;
+  if (counted === null) return <Remark icon="radio-button-unchecked" tone="muted" text={t('line.notCounted')} />;
+  if (line.isExtra) return <Remark icon="add-circle" tone="warning" text={t('line.notOrdered')} />;
+  if (isAsExpected(line, counted)) {
+    return (
+      <Remark icon="check-circle" tone="success" text={t(counted === expected ? 'line.matches' : 'line.weighed')} />
+    );
+  }
+  const qty = format.qty(formatQty(abs(counted - expected)));
+  if (counted < expected) return <Remark icon="arrow-circle-down" tone="warning" text={t('line.short', {qty})} />;
+  return <Remark icon="arrow-circle-up" tone="danger" text={t('line.over', {qty})} />;
+}
+
+function NoteRemarks({
+  note: {qtyRejected, rejectReason, unitPrice, expectRest},
+  isShort,
+}: {
+  note: LineNote;
+  isShort: boolean;
+}) {
+  const t = useStrings('scanning');
+  const format = useFormat();
+  const rejected = qtyRejected && t('line.rejected', {qty: format.qty(qtyRejected), reason: reasonText(rejectReason)});
+  return (
+    <>
+      {rejected ? <Remark icon="block" tone="danger" text={rejected} /> : null}
+      {unitPrice ? <Remark icon="sell" tone="text" text={t('line.charged', {price: format.money(unitPrice)})} /> : null}
+      {isShort && expectRest === false && <Remark icon="event-busy" tone="muted" text={t('line.restNotExpected')} />}
+    </>
+  );
+}
+
+/** A line's expected quantity against its count. */
+export function CheckLine({line, counted, note, ...row}: CheckLineProps) {
+  const t = useStrings('scanning');
+  const format = useFormat();
+  const terms = line.isExtra
+    ? `${format.money(line.unitPrice)} / ${line.unit}`
+    : t('line.expected', {qty: format.qty(formatQty(line.expected), line.unit)});
+  const remarks = (
+    <>
+      <Verdict line={line} counted={counted} />
+      {note && <NoteRemarks note={note} isShort={(counted ?? 0n) < line.expected} />}
+    </>
+  );
+  return <CountRow {...row} line={line} terms={terms} remarks={remarks} counted={counted} />;
+}

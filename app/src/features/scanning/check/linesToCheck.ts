@@ -1,0 +1,44 @@
+import {fitsUnits, inShelfOrder, parsePercent, parseQty, type CountedProduct, type OrderLine} from '@wdm/domain';
+import type {TallyLine} from '../count/Tally';
+import type {Extra} from './receiptNotes';
+
+export interface LineToCheck extends TallyLine {
+  expected: bigint;
+  unitPrice: string;
+  isExtra: boolean;
+}
+
+/** What a line is counted against. Nothing else in Order check decides this. */
+const expectedOf = (line: OrderLine): bigint => parseQty(line.qtyOrdered);
+
+export const extraLine = ({product, unitPrice}: Extra): LineToCheck => ({
+  ...product,
+  id: `extra-${product.id}`,
+  productId: product.id,
+  expected: 0n,
+  tolerance: 0n,
+  unitPrice,
+  isExtra: true,
+});
+
+/** In shelf order, and then what was not ordered. */
+export function linesToCheck(
+  lines: readonly OrderLine[],
+  products: readonly CountedProduct[] = [],
+  extras: readonly Extra[] = [],
+): LineToCheck[] {
+  const byId = new Map(products.map(product => [product.id, product]));
+  const ordered = lines.map(line => {
+    const {shelf = '', tolerance = '0', wholeUnits = false} = byId.get(line.productId) ?? {};
+    const expected = expectedOf(line);
+    return {
+      ...line,
+      shelf,
+      expected,
+      tolerance: parsePercent(tolerance),
+      wholeUnits: wholeUnits && fitsUnits(expected, {wholeUnits}),
+      isExtra: parseQty(line.qtyOrdered) === 0n,
+    };
+  });
+  return [...inShelfOrder(ordered), ...extras.map(extraLine)];
+}
