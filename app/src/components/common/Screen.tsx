@@ -2,6 +2,7 @@ import {createContext, use, useEffect, type ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppNavigation} from '../../navigation/routes';
+import {useUser} from '../../store/session';
 import {CONTENT_WIDTH, space, themedStyles} from '../../theme';
 import {Button, Column, type ButtonProps} from '../ui';
 import {AppNotice} from './AppNotice';
@@ -9,6 +10,7 @@ import {ConnectionBanner} from './ConnectionBanner';
 import {DoubtBanner} from './DoubtBanner';
 import {FormScroll} from './FormScroll';
 import {BackHeader, TopBar, type HeaderProps} from './Headers';
+import {ServerTroubleBanner} from './ServerTroubleBanner';
 import {usePullToRefresh} from './usePullToRefresh';
 
 /** Where a screen stands, which decides its header. Each navigator sets it. */
@@ -66,12 +68,14 @@ export function ScreenBody({children, scroll, onRefresh, footer, floatingAction,
 export function Screen({title, subtitle, headerRight, ...body}: HeaderProps & ScreenBodyProps) {
   const navigation = useAppNavigation();
   const placement = use(Placement);
+  const {role} = useUser();
   const Header = placement === 'pushed' ? BackHeader : TopBar;
   useEffect(() => navigation.setOptions({title}), [navigation, title]);
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-useHomeBarRoom()} style={useStyles().page}>
       <Header title={title} subtitle={subtitle} headerRight={headerRight} />
       <ConnectionBanner />
+      {placement !== 'pushed' && role === 'manager' && <ServerTroubleBanner />}
       {placement === 'tab' && <AppNotice />}
       <DoubtBanner />
       <ScreenBody {...body} />

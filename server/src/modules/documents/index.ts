@@ -6,3 +6,4 @@ export {paperFormats} from './pdf/formats';
 export {renderPaper} from './pdf/paper';
 export {wordsIn} from './pdf/strings';
 export {fileReceiptSlip, getPickingSlip} from './slips';
+export type {Snapshot} from './snapshot';
