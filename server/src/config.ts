@@ -25,6 +25,10 @@ const variables = z.object({
     .pipe(z.array(addressOrRange))
     .optional(),
   WDM_LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  WDM_OLDEST_APP: z
+    .string()
+    .regex(/^\d{1,3}\.\d{1,3}\.\d{1,3}$/, 'expected a version such as 1.2.0')
+    .default('0.1.0'),
   WDM_WEB_DIR: z.string().default(fileURLToPath(new URL('../../app/dist', import.meta.url))),
 });
 
@@ -58,10 +62,13 @@ export interface HttpConfig {
   /** Requests a minute for each signed-in user. */
   rateLimit: number;
   tls?: {cert: Buffer; key: Buffer};
+  /** The certificate of whoever signed `tls`, offered for phones to trust. */
+  authority?: Buffer;
   /** The addresses of the proxies that end TLS. Only their forwarded headers are believed. */
   tlsProxy?: string[];
   logLevel: string;
   webDir: string;
+  oldestApp: string;
 }
 
 export function isLoopback(host: string): boolean {
@@ -94,5 +101,6 @@ export function readHttpConfig(env: Env = process.env): HttpConfig {
     tlsProxy: values.WDM_TLS_PROXY,
     logLevel: values.WDM_LOG_LEVEL,
     webDir: path.resolve(values.WDM_WEB_DIR),
+    oldestApp: values.WDM_OLDEST_APP,
   };
 }

@@ -131,3 +131,9 @@ test.runIf(process.env.CI ?? spawnSync('nginx', ['-v']).status === 0)(
     await expectEncrypted(server, `https://${address}`);
   },
 );
+
+test('every answer names the oldest app that need not update', async () => {
+  const server = await serve({WDM_OLDEST_APP: '1.10.0'});
+  expect((await fetch(`${server.url}/health`)).headers.get('wdm-oldest-app')).toBe('1.10.0');
+  expect(() => readHttpConfig({WDM_OLDEST_APP: '1.10'})).toThrow('WDM_OLDEST_APP: expected a version');
+});

@@ -11,8 +11,11 @@ const EXIT_MS = 8000;
 // `on` and not `once`: npm passes on the Ctrl-C that the terminal has already sent.
 const stopSignal = () => new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
-export async function serve({demo, firstManager}: {demo?: boolean; firstManager?: boolean} = {}): Promise<void> {
-  const config = readHttpConfig();
+type Options = Partial<Record<'demo' | 'firstManager' | 'phone', boolean>>;
+
+export async function serve({demo, firstManager, phone}: Options = {}): Promise<void> {
+  const trial = phone ? await import('./phoneTrial') : undefined;
+  const config = trial ? await trial.phoneTrialConfig() : readHttpConfig();
   const storeConfig = demo ? await (await import('./demo')).openDemo() : readStoreConfig();
   await withServedData(async ({store}) => {
     const server = await startServer(store, config);
@@ -22,6 +25,7 @@ export async function serve({demo, firstManager}: {demo?: boolean; firstManager?
     if (!demo) void keepMaintaining(server, stopping.signal);
     const packing = keepPacking(server, stopping.signal);
     if (firstManager) await addFirstManager(server.runtime);
+    if (trial) console.log(trial.phoneInstructions(server.url));
     console.log(`Open ${server.url}/app/`);
 
     await stopSignal();

@@ -19,6 +19,7 @@ program
   .description('serve the API and the web app')
   .option('--first-manager', 'if there is no account yet, create a manager and print its password')
   .option('--demo', 'serve a made-up wholesaler from a data folder of its own, and print a sign-in for each role')
+  .option('--phone', 'serve HTTPS on the local network with a certificate of its own, and print a QR code')
   .action(async options => (await import('./serve')).serve(options));
 
 addAccountCommands(program);

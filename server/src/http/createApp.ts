@@ -1,5 +1,5 @@
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
-import {DomainError, MAX_BODY_BYTES, type RouteName, routes} from '@wdm/domain';
+import {DomainError, MAX_BODY_BYTES, OLDEST_APP_HEADER, type RouteName, routes} from '@wdm/domain';
 import Fastify, {LogController, type FastifyInstance} from 'fastify';
 import type {HttpConfig} from '../config';
 import type {Runtime} from '../context';
@@ -31,6 +31,10 @@ export async function createApp(runtime: Runtime, config: HttpConfig): Promise<F
   app.setNotFoundHandler(() => Promise.reject(new DomainError('not_found')));
 
   sendSecurityHeaders(app, Boolean(config.tls ?? config.tlsProxy));
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.header(OLDEST_APP_HEADER, config.oldestApp);
+    done();
+  });
   guardRoutes(app, runtime);
   await app.register(rateLimit, {
     hook: 'preParsing',
@@ -44,6 +48,6 @@ export async function createApp(runtime: Runtime, config: HttpConfig): Promise<F
   for (const [name, handler] of Object.entries(handlers) as [RouteName, AnyHandler][]) {
     serveRoute(app, runtime, routes[name], mergingEdits(name, handler));
   }
-  await serveWebApp(app, config.webDir);
+  await serveWebApp(app, config);
   return app;
 }
