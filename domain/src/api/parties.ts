@@ -41,8 +41,20 @@ const partyProductSchema = productNameSchema.extend({
   ownPrice: z.string().nullable().describe("The customer's own price, or the supplier's price in effect today"),
   price: z.string().nullable().describe('What an order placed now would use; null if the supplier has no price'),
   stockOnHand: z.string(),
+  available: z.string().describe('What open sales orders leave of the sound stock'),
 });
 export type PartyProduct = z.infer<typeof partyProductSchema>;
+
+const orderGuideSchema = z.object({
+  usual: z
+    .array(partyProductSchema.extend({lastQty: z.string()}))
+    .describe("The products of the customer's last orders, the most often ordered first"),
+  remainders: z.array(
+    z.object({productId: z.string(), name: z.string(), unit: z.string(), qty: z.string(), dueDate: z.string()}),
+  ),
+  credit: z.object({limit: z.string(), left: z.string().describe('The limit, less debt and open orders')}).nullable(),
+});
+export type OrderGuide = z.infer<typeof orderGuideSchema>;
 
 export const partyInput = z.object({
   code: nameField(40),
@@ -103,6 +115,23 @@ export const partyRoutes = {
     params: idParams,
     query: productFilter.extend({ownPrice: flagQuery.optional().describe('Only those with, or without, an own price')}),
     response: pageOf(partyProductSchema),
+  }),
+  getOrderGuide: route({
+    method: 'GET',
+    path: '/parties/:id/order-guide',
+    roles: ['manager'],
+    summary: "For taking a customer's order: their usual products, open remainders and credit",
+    params: idParams,
+    response: orderGuideSchema,
+  }),
+  suggestProducts: route({
+    method: 'GET',
+    path: '/parties/:id/suggestions',
+    roles: ['manager'],
+    summary: "The few products likeliest meant by a text: an exact SKU or barcode, then a customer's usual ones",
+    params: idParams,
+    query: z.object({q: searchField}),
+    response: z.object({products: z.array(partyProductSchema)}),
   }),
   setCustomerPrice: route({
     method: 'PUT',

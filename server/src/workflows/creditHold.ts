@@ -1,8 +1,8 @@
-import {DomainError, sum} from '@wdm/domain';
+import {DomainError} from '@wdm/domain';
 import type {Context} from '../context';
 import {type Db, lockName, prepared, type Slots} from '../db';
-import {debtOf} from '../modules/billing';
 import {type OrderRow, stepOrder} from '../modules/orders';
+import {creditUsed} from '../views/orders/creditUsed';
 
 const partyById = prepared((db, id: Slots<string>) =>
   db.selectFrom('parties').select(['id', 'kind', 'creditLimit', 'archivedAt']).where('id', '=', id),
@@ -17,13 +17,7 @@ export async function creditHold({db, now}: Context, party: OrderParty, extra: b
   if (party.kind !== 'customer' || party.creditLimit === null) return null;
   // Two orders placed at once must not both fit under the limit.
   await lockName(db, `credit:${party.id}`);
-  const open = await db
-    .selectFrom('orders')
-    .select('total')
-    .where('partyId', '=', party.id)
-    .where('stage', 'is not', null)
-    .execute();
-  const exposure = (await debtOf(db, party.id)) + sum(open.map(order => order.total)) + extra;
+  const exposure = (await creditUsed(db, party.id)) + extra;
   return exposure > party.creditLimit ? now.toISOString() : null;
 }
 

@@ -11,7 +11,6 @@ import {
   listCatalogue,
   listCategories,
   listParties,
-  listPartyProducts,
   listPriceList,
   listPriceListProducts,
   listProducts,
@@ -22,6 +21,7 @@ import {
   updateParty,
   updatePriceListItem,
 } from '../../modules/catalogue';
+import {getOrderGuide, listProductsToOrder, suggestProducts} from '../../views/orders/orderGuide';
 import {getProduct} from '../../views/productCard';
 import {changeProduct} from '../../workflows/changeProduct';
 import {type Handlers, ok} from './types';
@@ -43,7 +43,9 @@ export const catalogueHandlers: Handlers<typeof catalogueRoutes & typeof partyRo
   getParty: (ctx, {params}) => getParty(ctx, params.id),
   createParty: (ctx, {body}) => createParty(ctx, body),
   updateParty: (ctx, {params, body}) => updateParty(ctx, params.id, body),
-  listPartyProducts: (ctx, {params, query}) => listPartyProducts(ctx, params.id, query),
+  listPartyProducts: (ctx, {params, query}) => listProductsToOrder(ctx, params.id, query),
+  getOrderGuide: (ctx, {params}) => getOrderGuide(ctx, params.id),
+  suggestProducts: (ctx, {params, query}) => suggestProducts(ctx, params.id, query.q),
   setCustomerPrice: (ctx, {params, body}) =>
     setOwnPrice(ctx, {partyId: params.id, productId: params.productId, price: body.price}),
   removeCustomerPrice: (ctx, {params}) => removeOwnPrice(ctx, params.id, params.productId).then(ok),
