@@ -25,6 +25,7 @@ function paramsFor(name, role) {
     productId: product.id,
     priceId: price.id,
     runId: run.id,
+    stocktakeId: business.stocktake.id,
     partyId: customer.user.partyId,
     from: today,
     to: today,

@@ -21,8 +21,24 @@ async function openBusiness() {
     body: {productId, plannedQty: '40', dueDate: today, managerName: 'Lan'},
   });
   await manager.startProductionOrder(at(run));
+  const stocktake = await manager.startStocktake({body: {}});
   const ink = signaturePng().toString('base64');
-  return {url, manager, driver, customer, supplier, today, product, price, order, delivered, purchase, run, ink};
+  return {
+    url,
+    manager,
+    driver,
+    customer,
+    supplier,
+    today,
+    product,
+    price,
+    order,
+    delivered,
+    purchase,
+    run,
+    stocktake,
+    ink,
+  };
 }
 
 const opener = createServer(async (_, response) => response.end(JSON.stringify(await openBusiness())));

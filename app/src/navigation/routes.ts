@@ -34,6 +34,7 @@ export type TabParams = {
 export type DrawerParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Products: undefined;
+  Stocktakes: undefined;
   Categories: undefined;
   Customers: undefined;
   Suppliers: undefined;
@@ -63,6 +64,9 @@ export type StackParams = {
   // Scanning
   OrderCheck: {orderId: string};
   Product: {productId: string};
+  /** With `productId`, opens the pad to count that product again. */
+  Stocktake: {stocktakeId: string; productId?: string};
+  StocktakeReview: {stocktakeId: string};
 
   // Deliveries and returns
   Delivery: {orderId: string};

@@ -42,6 +42,9 @@ import {CartScreen} from '../features/shop/screens/CartScreen';
 import {CatalogueScreen} from '../features/shop/screens/CatalogueScreen';
 import {MyOrdersScreen} from '../features/shop/screens/MyOrdersScreen';
 import {ProductScreen} from '../features/stock/screens/ProductScreen';
+import {StocktakeReviewScreen} from '../features/stocktakes/screens/StocktakeReviewScreen';
+import {StocktakeScreen} from '../features/stocktakes/screens/StocktakeScreen';
+import {StocktakesScreen} from '../features/stocktakes/screens/StocktakesScreen';
 import {DeliveryHistoryScreen} from '../features/supplier/screens/DeliveryHistoryScreen';
 import {OrdersToMeScreen, useNewOrderCount} from '../features/supplier/screens/OrdersToMeScreen';
 import {SyncScreen} from '../features/sync/screens/SyncScreen';
@@ -61,6 +64,7 @@ export const menuScreens: MenuScreens = {
   Sync: {component: SyncScreen, useBadge: useUnsentCount},
 
   Products: {component: ProductsScreen},
+  Stocktakes: {component: StocktakesScreen},
   Categories: {component: CategoriesScreen},
   Customers: {component: CustomersScreen},
   Suppliers: {component: SuppliersScreen},
@@ -87,6 +91,8 @@ export const pushedScreens: PushedScreens = {
   Submissions: {component: SubmissionsScreen, path: 'submissions', roles: ['manager']},
 
   OrderCheck: {component: OrderCheckScreen, path: 'orders/:orderId/check', roles: ['manager']},
+  Stocktake: {component: StocktakeScreen, path: 'stocktakes/:stocktakeId/count', roles: ['manager']},
+  StocktakeReview: {component: StocktakeReviewScreen, path: 'stocktakes/:stocktakeId', roles: ['manager']},
   Product: {component: ProductScreen, path: 'stock/:productId', roles: ['manager']},
 
   Delivery: {component: DeliveryScreen, path: 'deliveries/:orderId', roles: ['driver']},

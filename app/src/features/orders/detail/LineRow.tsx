@@ -1,4 +1,5 @@
 import {daysBetween, formatQty, parseQty, type Order, type OrderLine} from '@wdm/domain';
+import {RejectRemark} from '../../../components/order/RejectRemark';
 import {Column, CountBubble, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {reasonText} from '../../../i18n/reasonText';
@@ -34,6 +35,7 @@ export function LineRow({order, line}: LineProps) {
       </Column>
       <Quantities line={line} />
       {line.reason ? <Remark icon="assignment-return" tone="muted" text={reasonText(line.reason)} /> : null}
+      <CountRemarks line={line} />
       <StockRemark line={line} />
       <RemainderRemark order={order} line={line} />
     </Column>
@@ -63,6 +65,24 @@ function Quantities({line}: Pick<LineProps, 'line'>) {
         );
       })}
     </Row>
+  );
+}
+
+function CountRemarks({line}: Pick<LineProps, 'line'>) {
+  const t = useStrings('scanning');
+  const format = useFormat();
+  const {qtyRequested, qtyRejected, orderedPrice} = line;
+  return (
+    <>
+      {qtyRequested ? (
+        <Remark icon="scale" tone="muted" text={t('line.weighedFor', {qty: format.qty(qtyRequested, line.unit)})} />
+      ) : null}
+      {line.qtyOrdered === '0' && <Remark icon="add-circle" tone="warning" text={t('line.notOrdered')} />}
+      {qtyRejected ? <RejectRemark qty={qtyRejected} reason={line.rejectReason} /> : null}
+      {orderedPrice ? (
+        <Remark icon="sell" tone="warning" text={t('receipt.orderedAt', {price: format.money(orderedPrice)})} />
+      ) : null}
+    </>
   );
 }
 

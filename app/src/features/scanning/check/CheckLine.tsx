@@ -1,8 +1,8 @@
 import {abs, formatQty} from '@wdm/domain';
 import type {ReactNode} from 'react';
+import {RejectRemark} from '../../../components/order/RejectRemark';
 import {Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {reasonText} from '../../../i18n/reasonText';
 import {useFormat} from '../../../store/settings';
 import {CountRow} from '../components/CountRow';
 import {isAsExpected} from '../count/Tally';
@@ -42,10 +42,9 @@ function NoteRemarks({
 }) {
   const t = useStrings('scanning');
   const format = useFormat();
-  const rejected = qtyRejected && t('line.rejected', {qty: format.qty(qtyRejected), reason: reasonText(rejectReason)});
   return (
     <>
-      {rejected ? <Remark icon="block" tone="danger" text={rejected} /> : null}
+      {qtyRejected ? <RejectRemark qty={qtyRejected} reason={rejectReason} /> : null}
       {unitPrice ? <Remark icon="sell" tone="text" text={t('line.charged', {price: format.money(unitPrice)})} /> : null}
       {isShort && expectRest === false && <Remark icon="event-busy" tone="muted" text={t('line.restNotExpected')} />}
     </>

@@ -1,4 +1,4 @@
-import {parseQty, type Order} from '@wdm/domain';
+import {parseQty, type Order, type OrderLine} from '@wdm/domain';
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {PagedList, Screen} from '../../../components/common';
@@ -10,7 +10,7 @@ import {useUser} from '../../../store/session';
 import {useFormat} from '../../../store/settings';
 import {space} from '../../../theme';
 import {CheckLine} from './CheckLine';
-import {linesToCheck} from './linesToCheck';
+import {lineToCheck} from './linesToCheck';
 import {forgetCheckDraft} from './useCheckDraft';
 
 /** An order that is already checked, or that cannot be. */
@@ -24,9 +24,6 @@ export function ClosedCheck({order}: {order: Order}) {
     forgetCheckDraft(userId, id);
   }, [userId, id]);
 
-  const counts = new Map(
-    order.lines.map(line => [line.id, line.qtyCounted === null ? null : parseQty(line.qtyCounted)]),
-  );
   const standing = (
     <Row gap="md" style={styles.standing}>
       <Text grow weight="medium">
@@ -47,13 +44,20 @@ export function ClosedCheck({order}: {order: Order}) {
       }>
       <PagedList
         look="flush"
-        source={{items: linesToCheck(order.lines)}}
+        source={{items: order.lines}}
         header={standing}
-        renderItem={line => <CheckLine line={line} counted={counts.get(line.id) ?? null} />}
+        renderItem={line => <CheckedLine line={line} />}
         empty={{icon: 'inventory', title: t('check.noLines')}}
       />
     </Screen>
   );
+}
+
+function CheckedLine({line}: {line: OrderLine}) {
+  const {qtyCounted, qtyRejected, rejectReason, orderedPrice, unitPrice} = line;
+  const note = {qtyRejected, rejectReason, unitPrice: orderedPrice && unitPrice};
+  const counted = qtyCounted === null ? null : parseQty(qtyCounted);
+  return <CheckLine line={lineToCheck(line)} counted={counted} note={note} />;
 }
 
 const styles = StyleSheet.create({

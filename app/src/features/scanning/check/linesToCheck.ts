@@ -11,6 +11,19 @@ export interface LineToCheck extends TallyLine {
 /** What a line is counted against. Nothing else in Order check decides this. */
 const expectedOf = (line: OrderLine): bigint => parseQty(line.qtyOrdered);
 
+export function lineToCheck(line: OrderLine, product?: CountedProduct): LineToCheck {
+  const {shelf = '', tolerance = '0', wholeUnits = false} = product ?? {};
+  const expected = expectedOf(line);
+  return {
+    ...line,
+    shelf,
+    expected,
+    tolerance: parsePercent(tolerance),
+    wholeUnits: wholeUnits && fitsUnits(expected, {wholeUnits}),
+    isExtra: parseQty(line.qtyOrdered) === 0n,
+  };
+}
+
 export const extraLine = ({product, unitPrice}: Extra): LineToCheck => ({
   ...product,
   id: `extra-${product.id}`,
@@ -28,17 +41,6 @@ export function linesToCheck(
   extras: readonly Extra[] = [],
 ): LineToCheck[] {
   const byId = new Map(products.map(product => [product.id, product]));
-  const ordered = lines.map(line => {
-    const {shelf = '', tolerance = '0', wholeUnits = false} = byId.get(line.productId) ?? {};
-    const expected = expectedOf(line);
-    return {
-      ...line,
-      shelf,
-      expected,
-      tolerance: parsePercent(tolerance),
-      wholeUnits: wholeUnits && fitsUnits(expected, {wholeUnits}),
-      isExtra: parseQty(line.qtyOrdered) === 0n,
-    };
-  });
+  const ordered = lines.map(line => lineToCheck(line, byId.get(line.productId)));
   return [...inShelfOrder(ordered), ...extras.map(extraLine)];
 }

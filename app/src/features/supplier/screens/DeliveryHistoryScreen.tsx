@@ -1,5 +1,7 @@
+import type {OrderSummary} from '@wdm/domain';
 import {PagedList, Screen} from '../../../components/common';
 import {OrderTile} from '../../../components/order';
+import {RejectRemark} from '../../../components/order/RejectRemark';
 import {Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showOrder} from '../../../navigation/routes';
@@ -26,10 +28,25 @@ export function DeliveryHistoryScreen() {
             ) : (
               <Remark icon="check-circle" tone="success" text={t('noDiscrepancy')} />
             )}
+            {order.rejects && <Rejects {...order.rejects} />}
           </OrderTile>
         )}
         empty={{icon: 'history', title: t('noHistory'), hint: t('noHistoryHint')}}
       />
     </Screen>
+  );
+}
+
+function Rejects({count, first}: NonNullable<OrderSummary['rejects']>) {
+  const t = useStrings('scanning');
+  return (
+    <>
+      {first.map((reject, index) => (
+        <RejectRemark key={index} {...reject} />
+      ))}
+      {count > first.length && (
+        <Remark icon="block" tone="danger" text={t('line.moreRejects', {count: count - first.length})} />
+      )}
+    </>
   );
 }

@@ -17,6 +17,7 @@ export const menu = {
   PriceList: 'Price list',
   DeliveryHistory: 'Delivery history',
   Products: 'Products',
+  Stocktakes: 'Stocktakes',
   Categories: 'Categories',
   Customers: 'Customers',
   Suppliers: 'Suppliers',

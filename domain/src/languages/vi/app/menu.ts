@@ -19,6 +19,7 @@ export const menu: AppWords['menu'] = {
   PriceList: 'Bảng giá',
   DeliveryHistory: 'Lịch sử giao',
   Products: 'Sản phẩm',
+  Stocktakes: 'Kiểm kê',
   Categories: 'Danh mục',
   Customers: 'Khách hàng',
   Suppliers: 'Nhà cung cấp',
