@@ -2,6 +2,7 @@ import {inShelfOrder} from '@wdm/domain';
 import {afterAll, expect, test} from 'vitest';
 import {startTestServer} from './harness';
 import {catalogueOf} from './harness/catalogue';
+import {shopTest} from './harness/shopTest';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -190,3 +191,30 @@ test('a company is found with any apostrophe or none, and by its phone number as
   for (const q of ["lan's", 'lan’s', 'lans']) expect(await find(q)).toEqual(["Lan's Kitchen", 'Lan’s Noodles']);
   for (const q of ['+84 (28) 3822-1234', '3822 1234', '38221234']) expect(await find(q)).toEqual(["Lan's Kitchen"]);
 });
+
+test('half of what comes only whole is refused in an order, a count and an adjustment, by its name', async () => {
+  const {id: productId} = await addProduct({name: 'Olive oil', unit: 'bottle', wholeUnits: true});
+  const lines = [{productId, qty: '0.5'}];
+  const purchase = {type: 'purchase', partyId: server.supplier.user.partyId, lines: [{...lines[0], unitPrice: '3'}]};
+  for (const attempt of [
+    () => customer.createOrder({body: {lines}}),
+    () => customer.createOrder({body: {lines: [...lines, ...lines], draft: true}}),
+    () => manager.createOrder({body: purchase}),
+    () => manager.countShelf({body: {productId, qtyCounted: '10.37'}}),
+    () => manager.adjustStock({body: {productId, qty: '-0.5', reason: 'Spilt'}}),
+  ]) {
+    await expect(attempt()).rejects.toMatchObject({status: 400, message: 'Olive oil comes only in whole units'});
+  }
+});
+
+shopTest(
+  'an order and a stock with a fraction can be finished after their product has become whole',
+  async ({server: own, shop}) => {
+    const melon = await shop.product('3', '10.25');
+    const order = await shop.order(own.customer, [[melon, '2.5']]);
+    await own.manager.updateProduct({params: {id: melon.id}, body: {wholeUnits: true}});
+    await shop.deliver(order);
+    await own.manager.adjustStock({body: {productId: melon.id, qty: '-0.75', reason: 'Cut'}});
+    expect(await shop.stock(melon)).toBe('7');
+  },
+);

@@ -138,3 +138,31 @@ test('a number finds the run that has it, and the products that have it in their
   expect(await find({q, status: 'done'})).not.toContain(numbered.id);
   expect(await find({q: numbered.code})).toEqual([numbered.id]);
 });
+
+test('a run is planned and finished in whole units where its products come only whole', async () => {
+  const [jam, jar] = [
+    await addProduct({name: 'Jam', wholeUnits: true}),
+    await addProduct({name: 'Jar', wholeUnits: true}),
+  ];
+  const refusal = (product: string) => ({code: 'whole_units_only', params: {product}});
+  await expect(draft(jam, {plannedQty: '10.5'})).rejects.toMatchObject(refusal('Jam'));
+  await expect(draft(jam, {materials: [using(jar, '10.213')]})).rejects.toMatchObject(refusal('Jar'));
+  const run = await started(jam, {materials: [using(jar, '50')]});
+  const finish = (body: object) => manager.completeProductionOrder({...at(run), body});
+  await expect(finish({producedQty: '49.5'})).rejects.toMatchObject(refusal('Jam'));
+  await expect(finish({producedQty: '49', materials: [using(jar, '49.5')]})).rejects.toMatchObject(refusal('Jar'));
+  await finish({producedQty: '49'});
+  const movements = await manager.listStockMovements({query: {productId: jar.id}});
+  expect(movements.items).toMatchObject([{qty: '-50', productionOrderCode: run.code}]);
+});
+
+test('an archived material is not proposed or taken again, but a run that lists it can be finished', async () => {
+  const [bread, flour, lard] = [await addProduct(), await addProduct(), await addProduct({name: 'Lard'})];
+  const materials = [using(flour, '25'), using(lard, '1')];
+  const run = await started(bread, {materials});
+  await manager.updateProduct({...at(lard), body: {archived: true}});
+  await manager.completeProductionOrder({...at(run), body: {producedQty: '50', materials}});
+  const {lastRun} = await manager.productionSuggestions({query: {productId: bread.id}});
+  expect(lastRun).toMatchObject({materials: [using(flour, '25')], archivedMaterials: ['Lard']});
+  await expect(draft(bread, {materials})).rejects.toMatchObject({code: 'product_unavailable'});
+});

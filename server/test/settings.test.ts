@@ -1,5 +1,7 @@
 import {expect, onTestFinished, test} from 'vitest';
 import {startTestServer} from './harness';
+import {catalogueOf} from './harness/catalogue';
+import {at} from './harness/shop';
 
 async function openBusiness() {
   const server = await startTestServer();
@@ -9,12 +11,13 @@ async function openBusiness() {
 
 test('a change keeps the other settings, and every role can read them', async () => {
   const {manager, driver} = await openBusiness();
-  await manager.updateSettings({body: {cutOffTime: '16:30', deliveryDays: [5, 1, 5]}});
+  await manager.updateSettings({body: {cutOffTime: '16:30', deliveryDays: [5, 1, 5], taxRate: '8'}});
   await manager.updateSettings({body: {timeZone: 'Asia/Ho_Chi_Minh'}});
   expect(await driver.getSettings()).toMatchObject({
     currency: 'USD',
     cutOffTime: '16:30',
     deliveryDays: [1, 5],
+    taxRate: '8',
     timeZone: 'Asia/Ho_Chi_Minh',
   });
 });
@@ -31,10 +34,21 @@ test('a new currency keeps credit limits at their figure, and is refused once th
   expect(await manager.updateSettings({body: {currency: 'VND', name: 'Kho'}})).toMatchObject({name: 'Kho'});
 });
 
-test('the currency is fixed once an order exists', async () => {
-  const {manager, customer} = await openBusiness();
-  const {id: categoryId} = await manager.createCategory({body: {name: 'Goods'}});
-  const product = await manager.createProduct({body: {sku: 'A', name: 'A', categoryId, unit: 'kg', salePrice: '1'}});
-  await customer.createOrder({body: {lines: [{productId: product.id, qty: '1'}]}});
-  await expect(manager.updateSettings({body: {currency: 'VND'}})).rejects.toMatchObject({status: 409});
+test('only a real currency is taken, a draft follows it, and a placed order fixes it', async () => {
+  const server = await openBusiness();
+  const {manager, customer} = server;
+  const change = (body: object) => manager.updateSettings({body});
+  const {id: productId} = await (await catalogueOf(server)).addProduct({name: 'Rice', salePrice: '12.5'});
+  const lines = [{productId, qty: '2'}];
+  const draft = await customer.createOrder({body: {lines, draft: true}});
+  const cancelled = await customer.createOrder({body: {lines, draft: true}});
+  await customer.cancelOrder(at(cancelled));
+
+  for (const currency of ['VDN', 'USS']) await expect(change({currency})).rejects.toMatchObject({status: 400});
+  await expect(change({currency: 'VND'})).rejects.toThrow('Prices are not converted: Rice would cost 12.5 VND');
+  expect(await change({currency: 'VND', keepPrices: true})).not.toHaveProperty('keepPrices');
+  for (const order of [draft, cancelled]) expect(await customer.getOrder(at(order))).toMatchObject({total: '25'});
+
+  await customer.createOrder({body: {lines}});
+  await expect(change({currency: 'USD'})).rejects.toMatchObject({code: 'currency_fixed'});
 });

@@ -45,7 +45,13 @@ export const productionResultSchema = z.object({
     .describe("The plan's materials as the sender read them. If they have changed, the answer is 409"),
 });
 
-const namedProduct = {productId: z.string(), sku: z.string(), name: z.string(), unit: z.string()};
+const namedProduct = {
+  productId: z.string(),
+  sku: z.string(),
+  name: z.string(),
+  unit: z.string(),
+  wholeUnits: z.boolean(),
+};
 
 const productionSummarySchema = z.object({
   id: z.string(),
@@ -80,6 +86,7 @@ const lastRunSchema = z.object({
   code: z.string(),
   producedQty: z.string(),
   materials: z.array(z.object({...namedProduct, qty: z.string()})),
+  archivedMaterials: z.array(z.string()).describe('The names of those that it used and that are left out'),
 });
 
 export type ProductionPlan = z.output<typeof productionPlanSchema>;

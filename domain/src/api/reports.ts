@@ -113,6 +113,7 @@ const stockRow = z.object({
   daysOfCover: count.nullable().describe('Null when nothing was delivered or used in the range'),
   low: z.boolean(),
   negative: z.boolean(),
+  archived: z.boolean(),
 });
 
 export type FlowFigures = z.output<typeof flowFigures>;

@@ -45,7 +45,15 @@ export const settingsRoutes = {
     path: '/settings',
     roles: ['manager'],
     summary: 'Change any of the business settings',
-    body: editOf(settingsInput.partial()),
+    body: editOf(
+      settingsInput
+        .extend({
+          keepPrices: z
+            .boolean()
+            .describe('Accepts that prices with decimals keep their figures in a currency that has none'),
+        })
+        .partial(),
+    ),
     response: settingsSchema,
   }),
 };

@@ -24,6 +24,7 @@ const stockMovementSchema = z.object({
   orderCode: z.string().nullable(),
   partyName: z.string().nullable(),
   productionOrderId: z.string().nullable(),
+  productionOrderCode: z.string().nullable(),
   cause: z.enum(ADJUSTMENT_CAUSES).nullable().describe('Of an adjustment that nobody typed in by hand'),
   reason: z.string().nullable(),
   userName: z.string().nullable(),

@@ -1,4 +1,4 @@
-import {adjustmentInput, formatQty, parseQty, shelfCountInput} from '@wdm/domain';
+import {adjustmentInput, assertFitsUnits, formatQty, parseQty, shelfCountInput} from '@wdm/domain';
 import type {z} from 'zod';
 import type {AnyContext} from '../context';
 import type {Db} from '../db';
@@ -11,14 +11,19 @@ async function describeChange(db: Db, productId: string, qty: bigint) {
   return {productId, qty: formatQty(qty), stockOnHand: formatQty(onHand)};
 }
 
+async function assertCountable(db: Db, productId: string, qty: string): Promise<void> {
+  const product = await assertProductExists(db, productId);
+  assertFitsUnits(parseQty(qty), product, (await stockFigures(db, [productId]))(productId).onShelf);
+}
+
 export async function adjustStock(ctx: AnyContext, {productId, qty, reason}: z.infer<typeof adjustmentInput>) {
-  await assertProductExists(ctx.db, productId);
+  await assertCountable(ctx.db, productId, qty);
   await bookStock(ctx, [{productId, kind: 'adjustment', qty: parseQty(qty), reason}]);
   return describeChange(ctx.db, productId, parseQty(qty));
 }
 
 export async function countShelf(ctx: AnyContext, {productId, qtyCounted, reason}: z.infer<typeof shelfCountInput>) {
-  await assertProductExists(ctx.db, productId);
+  await assertCountable(ctx.db, productId, qtyCounted);
   const count = {productId, qtyCounted: parseQty(qtyCounted), reason, at: ctx.now.toISOString()};
   const differences = await recordCounts(ctx, [count]);
   await announceStockArrived(ctx, [productId]);

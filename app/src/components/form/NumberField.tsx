@@ -1,6 +1,7 @@
-import {currencyDecimals, toTypedNumber, type NumberKind} from '@wdm/domain';
+import {currencyDecimals, fitsUnits, QTY_DECIMALS, toTypedNumber, tryParseDecimal, type NumberKind} from '@wdm/domain';
 import {Platform} from 'react-native';
 import {useStrings} from '../../i18n';
+import {fieldErrorText} from '../../i18n/errorText';
 import {useSettings} from '../../store/settings';
 import {Chips, Column} from '../ui';
 import {TextField, type TextFieldProps} from './TextField';
@@ -9,6 +10,8 @@ import {useTypedNumber} from './useTypedNumber';
 interface TypedFieldProps extends TextFieldProps {
   signed?: boolean;
   initialText?: string;
+  /** Marks a fraction, which the server would refuse. */
+  wholeUnits?: boolean;
 }
 
 interface NumberFieldProps extends TypedFieldProps {
@@ -31,10 +34,18 @@ function MoneyField({isPrice, ...field}: TypedFieldProps & {isPrice: boolean}) {
   return <TypedField suffix={currency} {...field} reading={currencyDecimals(currency) === 0 ? 'whole' : reading} />;
 }
 
-function TypedField({reading, signed, initialText, error, ...field}: TypedFieldProps & {reading?: NumberKind}) {
+function TypedField({
+  reading,
+  signed,
+  initialText,
+  wholeUnits,
+  error,
+  ...field
+}: TypedFieldProps & {reading?: NumberKind}) {
   const t = useStrings('common');
   const {text, type, takeScan, readings, locale} = useTypedNumber({...field, reading, initialText});
   const asking = readings.length > 0;
+  const fits = fitsUnits(tryParseDecimal(field.value, QTY_DECIMALS) ?? 0n, {wholeUnits: wholeUnits ?? false});
   return (
     <Column gap="none">
       <TextField
@@ -44,7 +55,7 @@ function TypedField({reading, signed, initialText, error, ...field}: TypedFieldP
         onChange={type}
         onBlur={() => takeScan() || field.onBlur?.()}
         onSubmitEditing={event => takeScan(event.nativeEvent.text) || field.onSubmitEditing?.(event)}
-        error={asking ? t('whichNumber') : error}
+        error={asking ? t('whichNumber') : fits ? error : fieldErrorText('not_whole')}
       />
       {asking && (
         <Chips

@@ -1,6 +1,6 @@
 import type {Day, LastProductionRun} from '@wdm/domain';
 import {callApi} from '../../services/api';
-import {inProportionTo, scaledTo, type MaterialLine, type NamedProduct} from './materialLines';
+import {inProportionTo, named, scaledTo, type MaterialLine, type NamedProduct} from './materialLines';
 
 export interface PlanValues {
   product: NamedProduct | null;
@@ -9,8 +9,8 @@ export interface PlanValues {
   managerName: string;
   notes: string;
   materials: MaterialLine[];
-  /** The code of the run that the materials were proposed from. */
-  proposedFrom: string | null;
+  /** The run that the materials were proposed from. */
+  proposedFrom: LastProductionRun | null;
 }
 
 export async function lastRunOf(productId: string): Promise<LastProductionRun | null> {
@@ -29,15 +29,15 @@ export function withLastRun(values: PlanValues, lastRun: LastProductionRun | nul
     ...values,
     plannedQty,
     materials: scaledTo(plannedQty, [...proposed.filter(line => !isTyped.has(line.productId)), ...typed]),
-    proposedFrom: lastRun && proposed.length > 0 ? lastRun.code : null,
+    proposedFrom: lastRun && proposed.length + lastRun.archivedMaterials.length > 0 ? lastRun : null,
   };
 }
 
 async function storedPlan(id: string): Promise<PlanValues> {
   const order = await callApi('getProductionOrder', {params: {id}});
-  const {productId, name, unit, plannedQty, dueDate, managerName, notes} = order;
+  const {plannedQty, dueDate, managerName, notes} = order;
   const materials = inProportionTo(plannedQty, order.materials);
-  return {product: {productId, name, unit}, plannedQty, dueDate, managerName, notes, materials, proposedFrom: null};
+  return {product: named(order), plannedQty, dueDate, managerName, notes, materials, proposedFrom: null};
 }
 
 /** From a stored order, from a product that is running low, or empty. */
@@ -46,10 +46,13 @@ export async function loadPlan(from: {runId?: string; productId?: string}, dueDa
   const empty = {product: null, plannedQty: '', dueDate, managerName: '', notes: '', materials: [], proposedFrom: null};
   const {productId} = from;
   if (!productId) return empty;
-  const [{name, unit}, proposals, lastRun] = await Promise.all([
+  const [product, proposals, lastRun] = await Promise.all([
     callApi('getProduct', {params: {id: productId}}),
     callApi('listStockProposals', {query: {productId}}),
     lastRunOf(productId),
   ]);
-  return withLastRun({...empty, product: {productId, name, unit}, plannedQty: proposals.items[0]?.qty ?? ''}, lastRun);
+  return withLastRun(
+    {...empty, product: named({...product, productId}), plannedQty: proposals.items[0]?.qty ?? ''},
+    lastRun,
+  );
 }

@@ -31,6 +31,7 @@ export {
 } from './lines';
 export {pendingQuantities, type PendingQuantity} from './pending';
 export {lineKey, priceLines} from './pricing';
+export {restateDrafts} from './restate';
 export {attachSignature, resolveReturnLines, stepOrder} from './stepOrder';
 export type {OrderLineRow, OrderRow} from './tables';
 export {weighLines} from './weighLines';

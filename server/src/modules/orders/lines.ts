@@ -1,5 +1,5 @@
 import {assertAmountFits, formatQty, netOf, previewLines, priceDiscrepancies, requestedQty, sum} from '@wdm/domain';
-import type {Context} from '../../context';
+import type {AnyContext} from '../../context';
 import {type Db, newId, prepared, type Slots} from '../../db';
 import type {OrderLineRow, OrderRow} from './tables';
 
@@ -9,7 +9,7 @@ export type LineContent = Pick<OrderLineRow, 'productId' | 'sku' | 'name' | 'uni
 /** A line that is not yet on an order. */
 export type LooseLine = Omit<OrderLineRow, 'orderId' | 'orderType' | 'position' | 'pending'>;
 
-export function newLine({settings}: Context, content: LineContent): LooseLine {
+export function newLine({settings}: AnyContext, content: LineContent): LooseLine {
   const id = newId();
   return {
     id,
@@ -89,7 +89,7 @@ export const totalOf = (lines: readonly LooseLine[]): bigint => sum(lines.filter
 
 /** All that an order's row repeats from its lines, so that a list reads one table. */
 export function figuresOf(
-  {settings: {currency}}: Context,
+  {settings: {currency}}: AnyContext,
   order: Pick<OrderRow, 'type' | 'checkedAt' | 'deliveredAt'>,
   lines: readonly OrderLineRow[],
 ): LineFigures {

@@ -1,4 +1,5 @@
 import {
+  assertFitsUnits,
   DomainError,
   formatPrice,
   type OrderLineInput,
@@ -26,6 +27,7 @@ export async function priceLines(
 ): Promise<LineContent[]> {
   const products = await pricedProducts(ctx, party, [...new Set(inputs.map(input => input.productId))]);
   const frozenPrices = new Map(frozen.toReversed().map(line => [line.productId, line.unitPrice]));
+  const frozenQty = new Map(frozen.map(line => [lineKey(line), line.qtyOrdered]));
   const lines = new Map<string, LineContent>();
 
   for (const {productId, qty, unitPrice: override, expectedPrice} of inputs) {
@@ -44,6 +46,7 @@ export async function priceLines(
     }
 
     const key = lineKey({productId, unitPrice});
+    assertFitsUnits(parseQty(qty), product, frozenQty.get(key));
     const qtyOrdered = parseQty(qty) + (lines.get(key)?.qtyOrdered ?? 0n);
     if (qtyOrdered >= QTY_LIMIT) throw new DomainError('line_too_large', {product: name});
     const priceOverriddenAt = unitPrice === usualPrice ? null : ctx.now.toISOString();

@@ -1,4 +1,4 @@
-import type {Context} from '../../context';
+import type {AnyContext} from '../../context';
 import {type Db, insertRows, preparedCommand, type Slots} from '../../db';
 import {figuresOf, type LooseLine, pendingOf, placeLines} from './lines';
 import type {OrderLineRow, OrderRow} from './tables';
@@ -19,7 +19,7 @@ async function saveLines(db: Db, before: OrderRow, lines: readonly OrderLineRow[
 
 /** Writes what differs between `before` and `after`, with the figures that follow from any new lines. */
 export async function saveOrder(
-  ctx: Context,
+  ctx: AnyContext,
   before: OrderRow,
   after: OrderRow,
   newLines?: readonly LooseLine[],

@@ -1,4 +1,4 @@
-import {DomainError} from '@wdm/domain';
+import {assertFitsUnits, DomainError} from '@wdm/domain';
 import {type Db, insertRows} from '../../db';
 import type {ProductionMaterialRow} from './tables';
 
@@ -8,8 +8,7 @@ export const readMaterials = (db: Db, productionOrderId: string) =>
   db
     .selectFrom('production_materials')
     .innerJoin('products', 'products.id', 'production_materials.productId')
-
-    .select(['products.id as productId', 'sku', 'name', 'unit', 'qty', 'usedQty'])
+    .select(['products.id as productId', 'sku', 'name', 'unit', 'wholeUnits', 'archivedAt', 'qty', 'usedQty'])
     .where('productionOrderId', '=', productionOrderId)
     .orderBy('position')
     .execute();
@@ -26,17 +25,30 @@ export async function replaceMaterials(db: Db, productionOrderId: string, materi
   await insertRows(db, 'production_materials', rows);
 }
 
-export async function assertMaterialsValid(db: Db, outputId: string, materials: readonly {productId: string}[]) {
+/** What the run already lists may stay, even if its product has since been archived. */
+export async function assertMaterialsValid(
+  db: Db,
+  outputId: string,
+  materials: readonly Pick<Material, 'productId' | 'qty'>[],
+  listed: readonly Material[],
+): Promise<void> {
   if (materials.length === 0) return;
   const ids = materials.map(material => material.productId);
-  const products = await db.selectFrom('products').select(['id', 'name']).where('id', 'in', ids).execute();
-  const names = new Map(products.map(({id, name}) => [id, name]));
+  const rows = await db
+    .selectFrom('products')
+    .select(['id', 'name', 'wholeUnits', 'archivedAt'])
+    .where('id', 'in', ids)
+    .execute();
+  const products = new Map(rows.map(row => [row.id, row]));
+  const listedQty = new Map(listed.map(({productId, qty}) => [productId, qty]));
   const seen = new Set<string>();
-  for (const id of ids) {
-    const product = names.get(id);
+  for (const {productId: id, qty} of materials) {
+    const {name: product, wholeUnits, archivedAt} = products.get(id) ?? {};
     if (product === undefined) throw new DomainError('unknown_product');
     if (id === outputId) throw new DomainError('material_is_output');
     if (seen.has(id)) throw new DomainError('material_repeated', {product});
+    if (archivedAt && !listedQty.has(id)) throw new DomainError('product_unavailable', {product});
+    assertFitsUnits(qty, {name: product, wholeUnits: wholeUnits === 1n}, listedQty.get(id));
     seen.add(id);
   }
 }

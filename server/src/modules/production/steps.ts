@@ -1,4 +1,5 @@
 import {
+  assertFitsUnits,
   DomainError,
   parseQty,
   productionAllows,
@@ -41,14 +42,17 @@ const record = ({db, user, now}: Context, productionOrderId: string, kind: Produ
     .values({id: newId(), productionOrderId, kind, userId: user.id, at: now.toISOString()})
     .execute();
 
-async function assertCanBeMade(db: Db, productId: string): Promise<void> {
+/** `planned` is given for a run that already makes this product, and may go on even if it has since been archived. */
+async function assertCanBeMade(db: Db, productId: string, qty: string, planned?: bigint): Promise<void> {
   const product = await db
     .selectFrom('products')
-    .select(['name', 'archivedAt'])
+    .select(['name', 'wholeUnits', 'archivedAt'])
     .where('id', '=', productId)
     .executeTakeFirst();
   if (!product) throw new DomainError('unknown_product');
-  if (product.archivedAt !== null) throw new DomainError('product_unavailable', {product: product.name});
+  const {name, wholeUnits, archivedAt} = product;
+  if (archivedAt !== null && planned === undefined) throw new DomainError('product_unavailable', {product: name});
+  assertFitsUnits(parseQty(qty), {name, wholeUnits: wholeUnits === 1n}, planned);
 }
 
 async function planFields(db: Db, {productId, plannedQty, dueDate, managerName, notes = ''}: ProductionPlan) {
@@ -63,17 +67,17 @@ async function planFields(db: Db, {productId, plannedQty, dueDate, managerName, 
 }
 
 async function planMaterials(db: Db, id: string, {productId, materials}: ProductionPlan): Promise<void> {
+  const listed = await readMaterials(db, id);
   const planned =
-    materials?.map(material => ({productId: material.productId, qty: parseQty(material.qty), usedQty: null})) ??
-    (await readMaterials(db, id));
-  await assertMaterialsValid(db, productId, planned);
+    materials?.map(material => ({productId: material.productId, qty: parseQty(material.qty), usedQty: null})) ?? listed;
+  await assertMaterialsValid(db, productId, planned, listed);
   await replaceMaterials(db, id, planned);
 }
 
 /** Gives the new order's id. */
 export async function createProductionOrder(ctx: Context, plan: ProductionPlan): Promise<string> {
   const {db} = ctx;
-  await assertCanBeMade(db, plan.productId);
+  await assertCanBeMade(db, plan.productId, plan.plannedQty);
   const id = newId();
   const code = productionCode(await takeSerial(db, 'production_order'));
   await db
@@ -87,10 +91,9 @@ export async function createProductionOrder(ctx: Context, plan: ProductionPlan):
 
 export async function updateProductionOrder(ctx: Context, id: string, plan: ProductionPlan): Promise<void> {
   const order = await lockFor(ctx.db, id, 'edit');
-  if (plan.productId !== order.productId) {
-    if (order.status !== 'draft') throw new DomainError('production_product_fixed');
-    await assertCanBeMade(ctx.db, plan.productId);
-  }
+  const keepsProduct = plan.productId === order.productId;
+  if (!keepsProduct && order.status !== 'draft') throw new DomainError('production_product_fixed');
+  await assertCanBeMade(ctx.db, plan.productId, plan.plannedQty, keepsProduct ? order.plannedQty : undefined);
   await change(ctx.db, id, await planFields(ctx.db, {...plan, notes: plan.notes ?? order.notes}));
   await planMaterials(ctx.db, id, plan);
   await record(ctx, id, 'edited');
@@ -113,13 +116,14 @@ export async function startProductionOrder(ctx: Context, id: string): Promise<vo
 export async function markRunDone(ctx: Context, id: string, result: ProductionResult) {
   const {db} = ctx;
   const order = await lockFor(db, id, 'complete');
-  const reported = result.materials ?? [];
-  await assertMaterialsValid(db, order.productId, reported);
-
+  const reported = (result.materials ?? []).map(({productId, qty}) => ({productId, qty: parseQty(qty)}));
   const planned = await readMaterials(db, id);
+  await assertCanBeMade(db, order.productId, result.producedQty, order.plannedQty);
+  await assertMaterialsValid(db, order.productId, reported, planned);
+
   const used = new Map(planned.map(({productId, qty}) => [productId, {productId, qty, usedQty: qty}]));
   for (const {productId, qty} of reported) {
-    used.set(productId, {productId, qty: used.get(productId)?.qty ?? 0n, usedQty: parseQty(qty)});
+    used.set(productId, {productId, qty: used.get(productId)?.qty ?? 0n, usedQty: qty});
   }
   const materials = [...used.values()];
   const producedQty = parseQty(result.producedQty);

@@ -28,8 +28,10 @@ export async function lastRunOf(db: Db, productId: string): Promise<LastProducti
     .limit(1)
     .executeTakeFirst();
   if (!run?.producedQty) return null;
-  const materials = (await readMaterials(db, run.id)).flatMap(({productId: id, sku, name, unit, usedQty}) =>
-    usedQty ? [{productId: id, sku, name, unit, qty: formatQty(usedQty)}] : [],
+  const used = (await readMaterials(db, run.id)).filter(material => material.usedQty);
+  const materials = used.flatMap(({productId: id, sku, name, unit, wholeUnits, usedQty, archivedAt}) =>
+    archivedAt ? [] : {productId: id, sku, name, unit, wholeUnits: wholeUnits === 1n, qty: formatQty(usedQty ?? 0n)},
   );
-  return {code: run.code, producedQty: formatQty(run.producedQty), materials};
+  const archivedMaterials = used.flatMap(({name, archivedAt}) => (archivedAt ? name : []));
+  return {code: run.code, producedQty: formatQty(run.producedQty), materials, archivedMaterials};
 }

@@ -27,10 +27,11 @@ export async function describeMaterials(
   const ids = materials.map(material => material.productId);
   const stockOf = await stockFigures(db, ids);
   const claimed = await claimedByOtherRuns(db, order.id);
-  return materials.map(({qty, usedQty, ...product}) => {
+  return materials.map(({qty, usedQty, wholeUnits, archivedAt: _, ...product}) => {
     const available = stockOf(product.productId).available - (claimed.get(product.productId) ?? 0n);
     return {
       ...product,
+      wholeUnits: wholeUnits === 1n,
       qty: formatQty(qty),
       usedQty: usedQty === null ? null : formatQty(usedQty),
       available: formatQty(available),

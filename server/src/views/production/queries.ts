@@ -34,7 +34,7 @@ function withProduct(db: Db) {
     .selectFrom('production_orders as run')
     .innerJoin('products', 'products.id', 'run.productId')
     .selectAll('run')
-    .select(['sku', 'name', 'unit']);
+    .select(['sku', 'name', 'unit', 'wholeUnits']);
   return db.selectFrom(joined.as('runs')).selectAll();
 }
 
@@ -47,6 +47,7 @@ const toSummary = (row: Row, today: Day): ProductionSummary => ({
   sku: row.sku,
   name: row.name,
   unit: row.unit,
+  wholeUnits: row.wholeUnits === 1n,
   plannedQty: formatQty(row.plannedQty),
   producedQty: row.producedQty === null ? null : formatQty(row.producedQty),
   dueDate: row.dueDate,

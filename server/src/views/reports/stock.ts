@@ -31,7 +31,7 @@ export async function countStockFlags(db: Db) {
 /** An archived product is listed only if it holds stock or has moved since the range began. */
 async function matchingProducts(db: Db, {from, q, categoryId, flag}: StockFilter) {
   let products = productsWithStock(db)
-    .select(['products.id', 'sku', 'name', 'unit', 'search', 'lowStockLevel', ON_HAND.as('onHand')])
+    .select(['products.id', 'sku', 'name', 'unit', 'search', 'lowStockLevel', 'archivedAt', ON_HAND.as('onHand')])
     .select(flagged('low').as('low'))
     .where(({or, eb, exists, selectFrom}) =>
       or([
@@ -84,7 +84,7 @@ export async function reportStock(
   const stockOf = await stockFigures(db, ids);
   const daysPassed = BigInt(daysInRange({from: request.from, to: request.to < today ? request.to : today}));
 
-  return mapPage(page, ({id, sku, name, unit, onHand, lowStockLevel, low}) => {
+  return mapPage(page, ({id, sku, name, unit, onHand, lowStockLevel, low, archivedAt}) => {
     const {untilNow = 0n, gained = 0n, lost = 0n, demand = 0n} = moved.get(id) ?? {};
     const {reserved, incoming, available} = stockOf(id);
     const opening = onHand - untilNow;
@@ -105,6 +105,7 @@ export async function reportStock(
       daysOfCover: demand === 0n || daysPassed <= 0n ? null : Number(max(0n, available * daysPassed) / -demand),
       low: low === 1n,
       negative: onHand < 0n,
+      archived: archivedAt !== null,
     };
   });
 }

@@ -10,6 +10,7 @@ export async function listStockMovements(
     .selectFrom('stock_movements as m')
     .leftJoin('orders', 'orders.id', 'm.orderId')
     .leftJoin('parties', 'parties.id', 'm.partyId')
+    .leftJoin('production_orders as runs', 'runs.id', 'm.productionOrderId')
     .leftJoin('users', 'users.id', 'm.userId')
     .select([
       'm.id',
@@ -23,7 +24,12 @@ export async function listStockMovements(
       'm.at',
       'm.day',
     ])
-    .select(['orders.code as orderCode', 'parties.name as partyName', 'users.displayName as userName'])
+    .select([
+      'orders.code as orderCode',
+      'runs.code as productionOrderCode',
+      'parties.name as partyName',
+      'users.displayName as userName',
+    ])
     .where('m.productId', '=', filter.productId);
   if (filter.from) query = query.where('m.day', '>=', filter.from);
   if (filter.to) query = query.where('m.day', '<=', filter.to);

@@ -36,6 +36,7 @@ export function MaterialFields({title, hint, outputId, lines, onChange, errorOf,
             key={line.productId}
             label={line.name}
             suffix={line.unit}
+            wholeUnits={line.wholeUnits}
             selectTextOnFocus
             autoFocus={line.qty === ''}
             value={line.qty}

@@ -2,7 +2,7 @@ import {productionPlanSchema} from '@wdm/domain';
 import {useState} from 'react';
 import {Screen, toast} from '../../../components/common';
 import {DateField, NumberField, SelectField, TextField, useForm, useLeaveGuard} from '../../../components/form';
-import {Button} from '../../../components/ui';
+import {Banner, Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
 import {useAppNavigation} from '../../../navigation/routes';
@@ -76,6 +76,7 @@ export function PlanForm({title, initialValues, runId}: PlanFormProps) {
         {...form.field('plannedQty')}
         label={t('plannedQty')}
         suffix={product?.unit}
+        wholeUnits={product?.wholeUnits}
         selectTextOnFocus
         onChange={plannedQty =>
           form.setValues(values => ({...values, plannedQty, materials: scaledTo(plannedQty, values.materials)}))
@@ -84,11 +85,18 @@ export function PlanForm({title, initialValues, runId}: PlanFormProps) {
       <DateField {...form.field('dueDate')} label={t('dueDate')} />
       <ManagerNameField {...form.field('managerName')} />
       <TextField {...form.field('notes')} label={t('notes')} multiline />
+      {proposedFrom && proposedFrom.archivedMaterials.length > 0 && (
+        <Banner
+          kind="info"
+          icon="archive"
+          text={t('archivedLeftOut', {names: proposedFrom.archivedMaterials.join(', ')})}
+        />
+      )}
       <MaterialFields
         title={t('materials')}
         hint={
           proposedFrom
-            ? t('materialsScaled', {code: proposedFrom})
+            ? t('materialsScaled', {code: proposedFrom.code})
             : t(materials.some(line => line.base) ? 'materialsFollow' : 'materialsOptional')
         }
         outputId={product?.productId}

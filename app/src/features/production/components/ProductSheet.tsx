@@ -4,7 +4,7 @@ import {useStrings} from '../../../i18n';
 import {usePagedQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {useDebounced} from '../../../utils/useDebounced';
-import type {NamedProduct} from '../materialLines';
+import {named, type NamedProduct} from '../materialLines';
 
 interface ProductSheetProps {
   title: string;
@@ -29,9 +29,9 @@ export function ProductSheet({title, except = [], onPick, onClose}: ProductSheet
         subtitle: sku,
         value: format.qty(stockOnHand, unit),
       })}
-      onPick={({id, name, unit}) => {
+      onPick={product => {
         onClose();
-        onPick({productId: id, name, unit});
+        onPick(named({...product, productId: product.id}));
       }}
       onClose={onClose}
       empty={{icon: 'inventory-2', title: t('noProducts'), hint: t('noProductsHint')}}

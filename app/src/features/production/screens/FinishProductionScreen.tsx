@@ -10,7 +10,7 @@ import {ApiError} from '../../../services/ApiError';
 import {useApiMutation, useFormStart} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {MaterialFields} from '../components/MaterialFields';
-import type {MaterialLine} from '../materialLines';
+import {named, type MaterialLine} from '../materialLines';
 
 /** Half the plan too much or too little is likely a slip of the finger. Far more has a question of its own. */
 function isOffPlan(made: bigint, planned: bigint): boolean {
@@ -18,7 +18,7 @@ function isOffPlan(made: bigint, planned: bigint): boolean {
 }
 
 const linesOf = (run: ProductionOrder): MaterialLine[] =>
-  run.materials.map(({productId, name, unit, qty}) => ({productId, name, unit, qty}));
+  run.materials.map(material => ({...named(material), qty: material.qty}));
 
 const plannedQtyOf = (run: ProductionOrder, {productId}: MaterialLine) =>
   run.materials.find(material => material.productId === productId)?.qty;
@@ -86,6 +86,7 @@ function FinishForm({opened}: {opened: ProductionOrder}) {
         label={t('made')}
         hint={t('planned', {qty: planned})}
         suffix={order.unit}
+        wholeUnits={order.wholeUnits}
       />
       <MaterialFields
         title={t('materialsUsed')}

@@ -1,14 +1,15 @@
 import {settingsSchema, type Settings} from '@wdm/domain';
 import {getCalendars} from 'expo-localization';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {Screen} from '../../../components/common';
-import {FoldedFields, NumberField, TextField, useLeaveGuard} from '../../../components/form';
+import {CheckField, FoldedFields, NumberField, TextField, useLeaveGuard} from '../../../components/form';
 import {Button, Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
 import {useSettings} from '../../../store/settings';
 import {SaveButton} from '../../records/SaveButton';
 import {QUIET, useRecordForm} from '../../records/useRecordForm';
+import {CurrencyWarning} from '../components/CurrencyWarning';
 import {WeekdaysField} from '../components/WeekdaysField';
 
 const TAX_FIELDS = ['taxRate', 'taxId'] as const;
@@ -30,6 +31,7 @@ export function SettingsScreen() {
   const t = useStrings('settings');
   const settings = useSettings();
   const update = useApiMutation('updateSettings', QUIET);
+  const [keepPrices, setKeepPrices] = useState(false);
   const form = useRecordForm({
     schema: settingsSchema,
     initialValues: toValues(settings),
@@ -40,9 +42,17 @@ export function SettingsScreen() {
       paymentTermsDays: values.paymentTermsDays ? Number(values.paymentTermsDays) : undefined,
       taxRate: values.taxRate || '0',
     }),
-    save: body => update.mutateAsync({body}),
-    refusals: {currency_fixed: 'currency', amount_decimals: 'currency'},
-    onSaved: show,
+    save: body => update.mutateAsync({body: {...body, keepPrices}}),
+    refusals: {
+      currency_fixed: 'currency',
+      amount_decimals: 'currency',
+      unknown_currency: 'currency',
+      prices_not_converted: 'currency',
+    },
+    onSaved: saved => {
+      setKeepPrices(false);
+      show(saved);
+    },
   });
   useLeaveGuard(form.dirty);
 
@@ -56,6 +66,7 @@ export function SettingsScreen() {
     follow(settings);
   }, [settings]);
 
+  const currency = form.values.currency.toUpperCase();
   const deviceZone = getCalendars()[0].timeZone;
   const footer = (
     <>
@@ -75,6 +86,12 @@ export function SettingsScreen() {
         autoCorrect={false}
         {...form.field('currency')}
       />
+      {currency.length === 3 && currency !== settings.currency && !form.errorOf('currency') && (
+        <CurrencyWarning currency={currency} />
+      )}
+      {(keepPrices || update.error?.code === 'prices_not_converted') && (
+        <CheckField label={t('keepPrices')} value={keepPrices} onChange={setKeepPrices} />
+      )}
       <TextField
         label={t('timeZone')}
         hint={t('timeZoneHint')}

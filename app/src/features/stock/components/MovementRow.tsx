@@ -29,7 +29,7 @@ export function MovementRow({movement}: {movement: StockMovement}) {
   return (
     <ListRow
       icon={ICONS[kind]}
-      title={[t(`movement.${kind}`), orderCode].filter(Boolean).join(' · ')}
+      title={[t(`movement.${kind}`), orderCode ?? movement.productionOrderCode].filter(Boolean).join(' · ')}
       subtitle={[format.dateTime(at), partyName ?? userName, reasonText(reason)].filter(Boolean).join(' · ')}
       trailing={
         <Text weight="bold" tone={qty.startsWith('-') ? 'text' : 'success'}>

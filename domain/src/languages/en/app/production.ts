@@ -27,6 +27,7 @@ export const production = {
   notes: 'Notes',
   materials: 'Materials',
   materialsOptional: 'Optional. They leave stock when the run is finished.',
+  archivedLeftOut: 'Used last time, but archived and left out: {{names}}',
   materialsScaled: 'Scaled from the last run, {{code}}. A quantity that you type stays as it is.',
   materialsFollow: 'They follow the planned quantity. A quantity that you type stays as it is.',
   addMaterial: 'Add material',

@@ -29,6 +29,7 @@ export const production: AppWords['production'] = {
   notes: 'Ghi chú',
   materials: 'Nguyên liệu',
   materialsOptional: 'Không bắt buộc. Nguyên liệu được xuất kho khi hoàn thành.',
+  archivedLeftOut: 'Lần trước có dùng, nhưng đã lưu trữ nên không đề xuất: {{names}}',
   materialsScaled: 'Tính theo tỷ lệ của lệnh gần nhất, {{code}}. Số bạn tự nhập được giữ nguyên.',
   materialsFollow: 'Nguyên liệu đổi theo số lượng kế hoạch. Số bạn tự nhập được giữ nguyên.',
   addMaterial: 'Thêm nguyên liệu',
