@@ -79,6 +79,12 @@ export const errorStatuses = {
   already_resolved: 409,
   wrong_outcome: 400,
 
+  // Rounds and days
+  round_exists: 409,
+  day_is_over: 409,
+  nothing_to_print: 404,
+  too_much_to_print: 400,
+
   // Billing and documents
   already_reversed: 409,
   no_labels: 404,

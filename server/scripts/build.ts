@@ -8,7 +8,11 @@ const root = fileURLToPath(new URL('..', import.meta.url));
 fs.rmSync(`${root}dist`, {recursive: true, force: true});
 await build({
   absWorkingDir: root,
-  entryPoints: {wdm: 'src/cli/wdm.ts', reportWorker: 'src/views/reports/worker.ts'},
+  entryPoints: {
+    wdm: 'src/cli/wdm.ts',
+    reportWorker: 'src/views/reports/worker.ts',
+    pdfWorker: 'src/modules/documents/pdf/worker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   splitting: true,

@@ -1,12 +1,13 @@
 import {type Day, dayIn, type Locale, type RealtimeEvents, type Role, type Settings} from '@wdm/domain';
 import type {Db} from './db';
-import type {Store} from './db/store';
 import {isStorageFault} from './db/integrity';
+import type {Store} from './db/store';
 import {transact} from './db/transact';
+import type {PdfThread} from './modules/documents';
 import type {NotificationTable} from './modules/notifications';
 import {readSettings} from './modules/settings';
-import type {ReportThread} from './views/reports/thread';
 import {LiveTroubles} from './upkeep/LiveTroubles';
+import type {ReportThread} from './views/reports/thread';
 
 export interface Actor {
   id: string;
@@ -35,6 +36,7 @@ export type Emission = {
 export interface Context<User = Actor> {
   db: Db;
   reportThread: ReportThread | undefined;
+  pdfThread: PdfThread | undefined;
   now: Date;
   /** In the business's time zone. */
   today: Day;
@@ -55,6 +57,8 @@ export interface Runtime {
   troubles: LiveTroubles;
   /** Without one, reports run in place: no second connection can reach a store in memory. */
   reportThread?: ReportThread;
+  /** Without one, PDFs are drawn in place. */
+  pdfThread?: PdfThread;
 }
 
 /** A runtime that tells no socket, for the console. */
@@ -80,6 +84,7 @@ async function createContext<User>(runtime: Runtime, caller: Caller<User>, db: D
   return {
     db,
     reportThread: runtime.reportThread,
+    pdfThread: runtime.pdfThread,
     now,
     today: dayIn(now, settings.timeZone),
     settings,

@@ -1,4 +1,6 @@
 import {expect} from 'vitest';
+import {runsOf} from '../src/modules/documents/pdf/runs';
+import {wrap} from '../src/modules/documents/pdf/wrap';
 import type {TestUser} from './harness';
 import {catalogueOf} from './harness/catalogue';
 import {pdfPages} from './harness/pdf';
@@ -31,6 +33,43 @@ test('Vietnamese, Cyrillic, Croatian and Greek names are printed and extracted u
     for (const name of names) expect(text).toContain(name);
   }
   expect(await textOf(server.customer, 'delivery_note')).toContain('Signed by Đặng $t(total) {{time}},');
+});
+
+test('each script is printed in a font that has it, and no letter is copied as another', async ({server, shop}) => {
+  const names = [
+    'Nguyễn Thị Định',
+    'Red chilli',
+    '金龍酒家',
+    'しょうゆ',
+    'น้ำปลา',
+    '고추장',
+    'طحينة',
+    'טחינה',
+    'Prawns ≥ 20 g',
+  ];
+  const lines: [{id: string}, string][] = [];
+  for (const name of names) {
+    expect(
+      runsOf(name, false).flatMap(run => run.face.font.layout(run.text).glyphs.map(glyph => glyph.id)),
+    ).not.toContain(0);
+    lines.push([await server.manager.updateProduct({...at(await shop.product()), body: {name}}), '1']);
+  }
+  await shop.deliver(await shop.order(server.customer, lines));
+  const text = await textOf(server.customer, 'invoice');
+  for (const name of [...names, 'Invoice INV-000001']) expect(text).toContain(name);
+});
+
+test('right-to-left words run from the right, around numbers and brackets', () => {
+  const drawn = (line: string) => runsOf(line, false).map(run => run.text);
+  expect(drawn('Tahini טחינה גולמית')).toEqual(['Tahini ', 'גולמית', ' ', 'טחינה']);
+  expect(drawn('טחינה (500 גרם)')).toEqual(['(', 'גרם', ' ', '500', ') ', 'טחינה']);
+});
+
+test('a line breaks between words, also in Thai, and inside a word only if it must', () => {
+  const within = (length: number) => (line: string) => line.length <= length;
+  expect(wrap('Blue gate before ten\nRing', within(10))).toEqual(['Blue gate', 'before ten', 'Ring']);
+  expect(wrap('สำหรับร้านอาหาร', within(9))).toEqual(['สำหรับ', 'ร้านอาหาร']);
+  expect(wrap('ABCDEFG', within(3))).toEqual(['ABC', 'DEF', 'G']);
 });
 
 test('a short delivery is invoiced for what came, and its note gives the remainder', async ({server, shop}) => {
@@ -157,6 +196,21 @@ test('a picking slip shows the order as it stands, without prices', async ({serv
   const [slip] = await pdfPages(await server.manager.getPickingSlip(at(order)));
   expect(slip).toMatch(/Product 1 kg 6\n.*Back door/s);
   expect(slip).not.toContain('77');
+});
+
+test("a purchase's newest slip has its new date, and no line that was closed", async ({server, shop}) => {
+  const {manager, supplier} = server;
+  const [tea, rye] = [await shop.product(), await shop.product()];
+  const first = await shop.order(supplier, [
+    [tea, '9', '2'],
+    [rye, '9', '3'],
+  ]);
+  const rest = await shop.followUp(await shop.check(first, ['4', '4']));
+  const closed = (await shop.open(supplier)).find(row => row.productId === rye.id)!;
+  await manager.resolveOutstanding({...at(closed), body: {outcome: 'closed', reason: 'Sold out'}});
+  expect(await textOf(supplier, 'receipt_slip')).toMatch(/Product 1 kg 5 2.00 10.00\s+Total USD 10.00/);
+  await manager.rescheduleOrder({...at(rest), body: {dueDate: '2027-01-20'}});
+  expect(await textOf(supplier, 'receipt_slip')).toContain('Delivery due 20 Jan 2027');
 });
 
 test('a label sheet has a label for each code, or for the SKU of a product without one', async ({server}) => {

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {dayParams, orderIdsField, vanQuery} from './days';
 import {idField, idParams, pageOf, pageQuery} from './fields';
 import {route} from './route';
 
@@ -44,6 +45,23 @@ export const documentRoutes = {
     roles: ['manager'],
     summary: 'The picking slip of a sales order as it stands now, with its QR code',
     params: idParams,
+    response: 'file',
+  }),
+  getDayPapers: route({
+    method: 'GET',
+    path: '/days/:day/papers',
+    roles: ['manager'],
+    summary: "One PDF with each van's picking totals, its picking slips from the last stop, and its run sheet",
+    params: dayParams,
+    query: vanQuery,
+    response: 'file',
+  }),
+  getOrderPapers: route({
+    method: 'POST',
+    path: '/order-papers',
+    roles: ['manager'],
+    summary: "A day's papers for these orders only. It changes nothing",
+    body: z.object({orderIds: orderIdsField}),
     response: 'file',
   }),
   getLabelSheet: route({

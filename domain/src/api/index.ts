@@ -3,6 +3,8 @@ import {notificationRoutes} from './notifications';
 import {settingsRoutes} from './settings';
 import {billingRoutes} from './billing';
 import {deliveryRoutes} from './delivery';
+import {dayRoutes} from './days';
+import {roundRoutes} from './rounds';
 import {documentRoutes} from './documents';
 import {operationRoutes} from './operations';
 import {orderRoutes} from './orders';
@@ -18,6 +20,8 @@ import {scanningRoutes} from './scanning';
 
 export * from './billing';
 export * from './delivery';
+export * from './days';
+export * from './rounds';
 export * from './documents';
 export * from './accounts';
 export * from './fields';
@@ -44,6 +48,8 @@ export const routes = {
   ...notificationRoutes,
   ...orderRoutes,
   ...deliveryRoutes,
+  ...dayRoutes,
+  ...roundRoutes,
   ...billingRoutes,
   ...documentRoutes,
   ...outstandingRoutes,

@@ -25,6 +25,8 @@ export interface RealtimeEvents {
   'order.status_changed': {orderId: string; status: string};
   'order.changed': {orderId: string};
   'balance.changed': {partyId: string};
+  /** Rounds, or the order of a van's stops. */
+  'day.changed': Record<string, never>;
 }
 
 export const notificationRoutes = {

@@ -37,6 +37,10 @@ export const orderSummarySchema = z.object({
     .optional()
     .describe('On a receipt: how many lines had goods rejected, and the first three'),
   overCreditLimit: z.boolean().optional().describe('Manager only. True until a manager approves'),
+  van: z
+    .object({driverId: text, driverName: text, stop: z.number()})
+    .nullish()
+    .describe('Manager only, in a list that asks for `vans`'),
 });
 export type OrderSummary = z.infer<typeof orderSummarySchema>;
 
@@ -131,6 +135,7 @@ export const orderSchema = orderSummarySchema.extend({
     .array(orderSummarySchema.pick({id: true, code: true, type: true, status: true, dueDate: true, stoppedAt: true}))
     .describe('Its follow-up and returns, as far as the reader may see them'),
   qrToken: text.optional().describe('Manager and supplier only'),
+  stop: z.number().optional().describe('On an open order of GET /deliveries, its place in its day from 1'),
   discrepancies: z
     .array(
       z.object({
@@ -144,7 +149,7 @@ export const orderSchema = orderSummarySchema.extend({
   // The rest is for the manager only.
   removedLines: z.array(orderLineSchema).optional(),
   otherSignatures: z.array(signatureSchema).optional(),
-  plannedDriverId: maybe.optional().describe('Who gets a follow-up once it is checked'),
+  plannedDriverId: maybe.optional().describe('Who gets the order once it is checked'),
   shortOfStock: z.boolean().optional(),
 });
 export type Order = z.infer<typeof orderSchema>;

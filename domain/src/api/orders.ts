@@ -3,6 +3,7 @@ import {ORDER_STAGES, ORDER_STATUSES, ORDER_TYPES} from '../orderSteps';
 import {ROLES} from '../roles';
 import {
   dayField,
+  flagQuery,
   idField,
   idParams,
   linesField,
@@ -75,6 +76,7 @@ export const orderRoutes = {
       parentOrderId: idField.optional(),
       partyId: idField.optional(),
       q: searchField.describe('An order code, its number, or part of the name of a party'),
+      vans: flagQuery.optional().describe('Gives a manager the `van` of each sales order'),
     }),
     response: pageOf(orderSummarySchema),
   }),

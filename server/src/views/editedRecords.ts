@@ -4,6 +4,7 @@ import {getParty, getPriceListItem, listPartyProducts} from '../modules/catalogu
 import {readSettings} from '../modules/settings';
 import {getProduct} from './productCard';
 import {getProductionOrder} from './production/queries';
+import {getRound} from './rounds';
 
 export type EditRoute = {
   [Name in RouteName]: Routes[Name] extends {body: {shape: {was: unknown}}} ? Name : never;
@@ -16,6 +17,7 @@ export const editedRecords: Readers = {
   updateSettings: ({db}) => readSettings(db),
   updateProduct: (ctx, {params}) => getProduct(ctx, params.id),
   updateParty: (ctx, {params}) => getParty(ctx, params.id),
+  updateRound: (ctx, {params}) => getRound(ctx, params.id),
   updatePriceListItem: (ctx, {params}) => getPriceListItem(ctx, params.id),
 
   updateCategory: ({db}, {params}) =>

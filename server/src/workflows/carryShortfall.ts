@@ -21,7 +21,6 @@ export async function carryShortfall(
       type: order.type,
       partyId: order.partyId,
       parent: order,
-      plannedDriverId: order.driverId,
       note: order.note,
       dueDate: dayAfterVisit(at, ctx.now, ctx.settings),
     },

@@ -2,6 +2,7 @@ import {DomainError, pairWithEntries, parseQty} from '@wdm/domain';
 import type {Context} from '../context';
 import {isActiveDriver} from '../modules/accounts';
 import {liveLines, lockForStep, type OrderRow, stepOrder, weighLines} from '../modules/orders';
+import {plannedDriverOf} from '../modules/rounds';
 import {loadGoods} from '../modules/stock';
 import {giveToDriver} from './assignOrder';
 import {releaseCreditHold} from './creditHold';
@@ -9,8 +10,8 @@ import {type CheckInput, type LineCount, receive} from './receive';
 
 async function load(ctx: Context, before: OrderRow, counts: readonly LineCount[]): Promise<OrderRow> {
   const lines = counts.map(({line, qty}) => Object.assign({}, line, {qtyLoaded: qty}));
+  const driverId = await plannedDriverOf(ctx.db, before.id);
   const checked = await stepOrder(ctx, before, {action: 'check', at: ctx.now.toISOString(), lines});
-  const driverId = checked.plannedDriverId;
   const order =
     driverId !== null && (await isActiveDriver(ctx.db, driverId))
       ? await giveToDriver(ctx, checked, driverId)

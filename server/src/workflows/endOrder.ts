@@ -1,6 +1,7 @@
 import {isFollowUp, type StopCause} from '@wdm/domain';
 import type {Context} from '../context';
 import {closeRemaindersOn} from '../modules/delivery';
+import {fileReceiptSlip} from '../modules/documents';
 import {
   allLines,
   isLive,
@@ -45,6 +46,7 @@ export async function removeFollowUpLine(ctx: Context, before: OrderRow, lineId:
 
   await expectBack(ctx, before, removed);
   const order = await stepOrder(ctx, before, {action: 'amend', lines: [...rest, ...removed], reason});
+  if (rest.length > 0 && order.type === 'purchase') await fileReceiptSlip(ctx, order);
   if (rest.length > 0) await notifyAbout(ctx, order, partyAndDriver(order), 'lines_changed');
   else if (order.status === 'placed') await cancel(ctx, order);
   else await stop(ctx, order, reason, 'other');

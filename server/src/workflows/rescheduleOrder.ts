@@ -1,11 +1,13 @@
 import {type Day, DomainError} from '@wdm/domain';
 import type {Context} from '../context';
+import {fileReceiptSlip} from '../modules/documents';
 import {lockForStep, notifyAbout, type OrderRow, partyAndDriver, stepOrder} from '../modules/orders';
 import {dueDateProblem} from './placeOrder';
 
 export async function moveDueDate(ctx: Context, before: OrderRow, dueDate: Day): Promise<OrderRow> {
   if (dueDate === before.dueDate) return before;
   const order = await stepOrder(ctx, before, {action: 'reschedule', dueDate});
+  if (order.type === 'purchase') await fileReceiptSlip(ctx, order);
   await notifyAbout(ctx, order, partyAndDriver(order), 'date_changed');
   return order;
 }

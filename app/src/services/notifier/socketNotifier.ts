@@ -29,6 +29,7 @@ export function createSocketNotifier(): Notifier {
     socket.on('order.status_changed', change => emit({event: 'order.status_changed', ...change}));
     socket.on('order.changed', ({orderId}) => emit({event: 'order.changed', orderId}));
     socket.on('balance.changed', () => emit({event: 'resync'}));
+    socket.on('day.changed', () => emit({event: 'resync'}));
 
     // socket.io retries by itself unless the server said no. A refetch then shows whether the token has ended.
     const onRefused = () => {

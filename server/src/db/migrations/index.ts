@@ -13,6 +13,7 @@ export const migrations: Record<string, Migration> = {
   '0009_places': await import('./0009_places'),
   '0010_catalogue_details': await import('./0010_catalogue_details'),
   '0011_upkeep': await import('./0011_upkeep'),
+  '0012_rounds': await import('./0012_rounds'),
   '0013_codes': await import('./0013_codes'),
   '0013_counts': await import('./0013_counts'),
   '0013_stocktakes': await import('./0013_stocktakes'),

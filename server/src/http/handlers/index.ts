@@ -2,6 +2,7 @@ import type {Routes} from '@wdm/domain';
 import {accountHandlers} from './accounts';
 import {billingHandlers} from './billing';
 import {catalogueHandlers} from './catalogue';
+import {dayHandlers} from './days';
 import {deliveryHandlers} from './delivery';
 import {documentHandlers} from './documents';
 import {notificationHandlers} from './notifications';
@@ -26,6 +27,7 @@ export const handlers: Handlers<Routes> = {
   ...notificationHandlers,
   ...orderHandlers,
   ...deliveryHandlers,
+  ...dayHandlers,
   ...productionHandlers,
   ...reportHandlers,
   ...billingHandlers,

@@ -1,5 +1,4 @@
 import type {productionRoutes} from '@wdm/domain';
-import {pdfFile} from '../../modules/documents';
 import {
   createProductionOrder,
   deleteProductionOrder,
@@ -9,6 +8,7 @@ import {
   updateProductionOrder,
 } from '../../modules/production';
 import {countProductionOrders, getProductionOrder, listProductionOrders} from '../../views/production/queries';
+import {printProductionSlip} from '../../views/production/slip';
 import {finishRun} from '../../workflows/finishRun';
 import {type Handlers, ok} from './types';
 
@@ -34,9 +34,5 @@ export const productionHandlers: Handlers<typeof productionRoutes> = {
     await finishRun(ctx, params.id, body);
     return getProductionOrder(ctx, params.id);
   },
-  productionSlip: async (ctx, {params}) => {
-    const order = await getProductionOrder(ctx, params.id);
-    const {renderProductionSlip} = await import('../../views/production/slip');
-    return pdfFile(`production-${order.code}.pdf`, await renderProductionSlip(ctx, order));
-  },
+  productionSlip: async (ctx, {params}) => printProductionSlip(ctx, await getProductionOrder(ctx, params.id)),
 };

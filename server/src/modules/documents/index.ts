@@ -1,9 +1,8 @@
-export {pdfFile} from './download';
 export {type DocumentOrder, fileDeliveryNote, fileDocument, readAddressee, toPricedLine} from './filing';
 export {getLabelSheet} from './labelSheet';
 export {getDocumentPdf, listDocuments} from './library';
 export {paperFormats} from './pdf/formats';
-export {renderPaper} from './pdf/paper';
-export {wordsIn} from './pdf/strings';
-export {fileReceiptSlip, getPickingSlip} from './slips';
+export type {Picking, PickLine} from './picking';
+export {PdfThread, print} from './print';
+export {fileReceiptSlip} from './slips';
 export type {Snapshot} from './snapshot';

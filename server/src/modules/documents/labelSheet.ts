@@ -2,19 +2,20 @@ import {DomainError, formatQty, MAX_LABELS, parseQty, toGtin} from '@wdm/domain'
 import type {Context} from '../../context';
 import type {FileResponse} from '../../fileResponse';
 import {categoryIdsUnder} from '../catalogue';
-import {pdfFile} from './download';
+import {print} from './print';
 
 /** One label for each of a product's codes. A product without any gets its SKU, which scans as well. */
 export async function getLabelSheet(
-  {db, user, now}: Context,
+  ctx: Context,
   {productId, categoryId, copies}: {productId?: string; categoryId?: string; copies: number},
 ): Promise<FileResponse> {
-  let query = db
+  let query = ctx.db
     .selectFrom('products')
-    .leftJoin('product_barcodes', 'product_barcodes.productId', 'products.id')
+    // A scale code has no pack size, and is only the start of what the scale prints.
+    .leftJoin('product_barcodes', join => join.onRef('productId', '=', 'products.id').on('packQty', '>', 0n))
     .select(['name', 'sku', 'unit', 'code', 'packQty']);
   query = productId ? query.where('products.id', '=', productId) : query.where('archivedAt', 'is', null);
-  if (categoryId) query = query.where('categoryId', 'in', await categoryIdsUnder(db, categoryId));
+  if (categoryId) query = query.where('categoryId', 'in', await categoryIdsUnder(ctx.db, categoryId));
   const rows = await query
     .orderBy('search')
     .orderBy('packQty')
@@ -28,6 +29,5 @@ export async function getLabelSheet(
     const pack = packQty === null || packQty === parseQty('1') ? unit : `${formatQty(packQty)} × ${unit}`;
     return Array(copies).fill({name, detail: `${sku} · ${pack}`, code: gtin || (code ?? sku), isGtin: Boolean(gtin)});
   });
-  const {renderLabels} = await import('./pdf/labels');
-  return pdfFile('labels.pdf', await renderLabels(labels, user.locale, now));
+  return print(ctx, 'labels.pdf', {kind: 'labels', labels});
 }

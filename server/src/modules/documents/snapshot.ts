@@ -39,8 +39,7 @@ export type Content =
   | {kind: 'invoice'; lines: PricedLine[]; dueDate: Day; paymentDetails: string}
   | {kind: 'credit_note'; lines: PricedLine[]; invoiceNumber: string | null}
   | ({kind: 'delivery_note'} & DeliveryContent)
-  | ({kind: 'receipt_slip'} & SlipContent)
-  | ({kind: 'picking_slip'} & SlipContent);
+  | ({kind: 'receipt_slip'} & SlipContent);
 
 /** All that a document shows, as it was when issued. */
 export interface Snapshot {

@@ -20,7 +20,6 @@ export interface NewOrder {
   creditHeldAt?: string | null;
   /** The order that it follows up, or that its goods come back from. */
   parent?: OrderRow;
-  plannedDriverId?: string | null;
   /** The phone's id and time for a return. */
   entry?: {id: string | null; at: string};
 }
@@ -49,7 +48,7 @@ export async function insertOrder(ctx: Context, fields: NewOrder, looseLines: re
     parentOrderId: parent?.id ?? null,
     rootOrderId: parent?.rootOrderId ?? id,
     driverId: type === 'return' ? (parent?.driverId ?? null) : null,
-    plannedDriverId: fields.plannedDriverId ?? null,
+    plannedDriverId: null,
     note: fields.note ?? '',
     qrToken: randomUUID().replaceAll('-', ''),
     entryId: fields.entry?.id ?? null,

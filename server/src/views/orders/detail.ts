@@ -5,19 +5,18 @@ import {type Db, prepared, type Slots} from '../../db';
 import {parseJson} from '../../jsonText';
 import {filedSignatures, toSignature} from '../../modules/delivery';
 import {discrepanciesOf, isLive, linesOfOrders, type Scope, scopeOf, within} from '../../modules/orders';
+import {vanDriver} from '../../modules/rounds';
 import {lineViewer} from './lineView';
 import {seesReceipts, summaryQuery, toSummary} from './summary';
 
 export const detailQuery = (db: Db) =>
   summaryQuery(db).select([
-    'orders.type',
     'orders.status',
-    'orders.stage',
     'orders.deliveredAt',
     'orders.note',
     'orders.qrToken',
     'orders.signatureId',
-    'orders.plannedDriverId',
+    vanDriver.as('vanDriverId'),
     sql<string>`coalesce(orders."finalPartyAddress", parties.address)`.as('partyAddress'),
     'parties.phone as partyPhone',
   ]);
@@ -101,7 +100,7 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
     if (ctx.user.role === 'manager') {
       order.removedLines = linesOf(row.id).flatMap(line => (isLive(line) ? [] : viewLine(line, row)));
       order.otherSignatures = signatures.filter(signature => signature.id !== row.signatureId);
-      order.plannedDriverId = row.plannedDriverId;
+      order.plannedDriverId = row.stage === 'to_check' ? row.vanDriverId : null;
       order.shortOfStock = order.lines.some(line => line.stockAvailable?.startsWith('-'));
     }
     return order;

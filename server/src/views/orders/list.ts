@@ -26,6 +26,7 @@ import {
 } from '../../db';
 import {type JsonText, pageText} from '../../jsonText';
 import {codesMeantBy, type Scope, scopeOf, within} from '../../modules/orders';
+import {vansOfOrders} from '../days/vansOfOrders';
 import {summaryQuery, toSummary} from './summary';
 
 type OrderFilter = RouteRequest<typeof orderRoutes.listOrders>['query'];
@@ -126,5 +127,8 @@ async function findOrders(ctx: Context, {view, q, cursor, ...filter}: OrderFilte
   return toPage(rows, filter.limit, row => `${row.dueDate}_${row.id}`);
 }
 
-export const listOrders = async (ctx: Context, filter: OrderFilter): Promise<JsonText<Page<OrderSummary>>> =>
-  pageText(mapPage(await findOrders(ctx, filter), row => toSummary(ctx, row)));
+export async function listOrders(ctx: Context, {vans, ...filter}: OrderFilter): Promise<JsonText<Page<OrderSummary>>> {
+  const page = await findOrders(ctx, filter);
+  const vanOf = vans === 'true' && ctx.user.role === 'manager' ? await vansOfOrders(ctx, page.items) : undefined;
+  return pageText(mapPage(page, row => toSummary(ctx, row, vanOf?.(row.id))));
+}

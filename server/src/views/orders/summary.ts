@@ -12,6 +12,7 @@ export const summaryQuery = (db: Db) =>
     .leftJoin('orders as parent', 'parent.id', 'orders.parentOrderId')
     .select(['orders.id', 'orders.dueDate', 'orders.total', 'orders.shortLines'])
     .select(['orders.deliveredTotal', 'orders.discrepancyTotal', 'orders.rejects', 'orders.creditHeldAt'])
+    .select(['orders.type', 'orders.stage', 'orders.deliveredDay'])
     .select(({ref, fn}) =>
       asJsonText(db, {
         id: ref('orders.id'),
@@ -42,7 +43,7 @@ type SummaryRow = InferResult<ReturnType<typeof summaryQuery>>[number];
 
 export const seesReceipts = ({user}: Context): boolean => user.role === 'manager' || user.role === 'supplier';
 
-export function toSummary(ctx: Context, row: SummaryRow): JsonText<OrderSummary> {
+export function toSummary(ctx: Context, row: SummaryRow, van?: OrderSummary['van']): JsonText<OrderSummary> {
   const {currency} = ctx.settings;
   const ifAny = (amount: bigint | null) => (amount === null ? null : formatAmount(amount, currency));
   return withFields(row.shownAsStored, {
@@ -52,5 +53,6 @@ export function toSummary(ctx: Context, row: SummaryRow): JsonText<OrderSummary>
     discrepancyTotal: seesReceipts(ctx) ? ifAny(row.discrepancyTotal) : undefined,
     rejects: row.rejects === null ? undefined : JSON.parse(row.rejects),
     overCreditLimit: ctx.user.role === 'manager' ? row.creditHeldAt !== null : undefined,
+    van,
   });
 }

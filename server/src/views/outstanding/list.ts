@@ -1,7 +1,8 @@
 import {formatAmount, formatQty, type Outstanding, type Page} from '@wdm/domain';
 import {type InferResult, sql, type SqlBool} from 'kysely';
 import type {Context} from '../../context';
-import {type Db, pageById, toPage, numberMarks} from '../../db';
+import {type Db, numberMarks, pageById, toPage} from '../../db';
+import {vanDriver} from '../../modules/rounds';
 import {type Filter, filteredIds} from './filter';
 
 // Left joins keep `outstanding` the outer table, so that a page reads only its own rows.
@@ -14,7 +15,7 @@ const outstandingQuery = (db: Db) =>
     .leftJoin('stock_levels as level', 'level.productId', 'item.productId')
     .leftJoin('orders as next', 'next.id', 'item.followUpOrderId')
     .leftJoin('users as driver', join =>
-      join.on(eb => eb('driver.id', '=', eb.fn.coalesce('next.driverId', 'next.plannedDriverId'))),
+      join.on(eb => eb('driver.id', '=', sql<string>`(select ${vanDriver} from orders where orders.id = next.id)`)),
     )
     .selectAll('item')
     .select(['orders.code as orderCode', 'parties.name as partyName', 'parties.kind as partyKind', 'level.onHand'])

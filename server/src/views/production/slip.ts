@@ -1,12 +1,15 @@
 import type {ProductionOrder} from '@wdm/domain';
 import type {Context} from '../../context';
-import {paperFormats, renderPaper, wordsIn} from '../../modules/documents';
+import type {FileResponse} from '../../fileResponse';
+import {paperFormats, print} from '../../modules/documents';
+import {wordsIn} from '@wdm/domain/serverWords';
 
 const TO_FILL_IN = '__________';
 
 /** Until the run is finished, the slip leaves room to write in what was made and used. */
-export function renderProductionSlip({settings, user, now}: Context, order: ProductionOrder): Promise<Buffer> {
-  const t = wordsIn(user.locale);
+export function printProductionSlip(ctx: Context, order: ProductionOrder): Promise<FileResponse> {
+  const {settings, user} = ctx;
+  const t = wordsIn(user.locale, 'papers');
   const format = paperFormats(user.locale, settings);
   const amount = (qty: string | null) => (qty === null ? TO_FILL_IN : format.qty(qty));
   const materials = {
@@ -20,9 +23,7 @@ export function renderProductionSlip({settings, user, now}: Context, order: Prod
     ],
     rows: order.materials.map(({sku, name, unit, qty, usedQty}) => [sku, name, unit, amount(qty), amount(usedQty)]),
   };
-  return renderPaper({
-    locale: user.locale,
-    createdAt: now,
+  const paper = {
     business: settings,
     title: t('production_slip'),
     number: order.code,
@@ -36,5 +37,6 @@ export function renderProductionSlip({settings, user, now}: Context, order: Prod
     tables: materials.rows.length > 0 ? [materials] : [],
     notes: [{label: t('note'), value: order.notes}],
     signature: {caption: order.managerName},
-  });
+  };
+  return print(ctx, `production-${order.code}.pdf`, {kind: 'papers', papers: [paper]});
 }

@@ -80,6 +80,11 @@ export const errors = {
   already_resolved: 'This was already resolved',
   wrong_outcome: 'Close a remainder; restock, write off or reject a return',
 
+  round_exists: 'There is already a round named {{name}}',
+  day_is_over: 'That day is over. What it left undelivered is on today’s vans',
+  nothing_to_print: 'There are no unfinished orders to print',
+  too_much_to_print: 'At most {{limit}} lines at a time. Print one van, or fewer orders',
+
   // Billing and documents
   already_reversed: 'This payment was already reversed',
   no_labels: 'There are no products to label',

@@ -24,6 +24,8 @@ export const fieldErrors = {
   no_lines: 'Add at least one line',
   too_many_copies: 'At most 2,400',
   too_many_lines: 'At most 2,000 lines',
+  too_many_stops: 'At most 2,000 at a time',
+  repeated_stop: 'Name each customer once',
   note_too_long: 'At most 2,000 characters',
   password_too_short: 'At least 10 characters',
   not_a_currency: 'Enter a three-letter currency code, such as USD',

@@ -1,2 +1,3 @@
 export {notices} from './notices';
+export {papers} from './papers';
 export {sheets} from './sheets';

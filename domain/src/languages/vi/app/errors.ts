@@ -76,6 +76,11 @@ export const errors: AppWords['errors'] = {
   already_resolved: 'Mục này đã được xử lý',
   wrong_outcome: 'Phần giao thiếu chỉ có thể đóng; hàng trả có thể nhập lại kho, hủy hoặc từ chối',
 
+  round_exists: 'Đã có tuyến tên {{name}}',
+  day_is_over: 'Ngày đó đã qua. Các đơn chưa giao nằm trên xe hôm nay',
+  nothing_to_print: 'Không có đơn nào chưa xong để in',
+  too_much_to_print: 'Mỗi lần in tối đa {{limit}} dòng. Hãy in từng xe hoặc ít đơn hơn',
+
   already_reversed: 'Khoản thanh toán này đã được hoàn tác',
   no_labels: 'Không có sản phẩm nào để in nhãn',
   too_many_labels: 'Tối đa {{limit}} nhãn mỗi lần. Hãy chọn một danh mục',

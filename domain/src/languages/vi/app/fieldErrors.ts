@@ -25,6 +25,8 @@ export const fieldErrors: AppWords['fieldErrors'] = {
   no_lines: 'Hãy thêm ít nhất một dòng',
   too_many_copies: 'Tối đa 2.400',
   too_many_lines: 'Tối đa 2.000 dòng',
+  too_many_stops: 'Tối đa 2.000 mỗi lần',
+  repeated_stop: 'Mỗi khách hàng chỉ ghi một lần',
   note_too_long: 'Tối đa 2.000 ký tự',
   password_too_short: 'Ít nhất 10 ký tự',
   not_a_currency: 'Nhập mã tiền tệ ba chữ cái, ví dụ VND',

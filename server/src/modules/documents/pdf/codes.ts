@@ -1,20 +1,18 @@
+import {encode} from 'uqr';
 import type {Canvas} from './canvas';
 
-// Codes are drawn as shapes, so they stay sharp at any print size. The encoder is large and most papers need none.
-async function encode(symbology: string, text: string) {
-  // Not the named export `raw`: that one is a symbology.
-  const {default: bwip} = await import('bwip-js/node');
-  return bwip.raw(symbology, text, {})[0];
-}
+// Codes are drawn as shapes, so they stay sharp at any print size.
 
-export async function drawQr(canvas: Canvas, text: string, x: number, y: number, size: number): Promise<void> {
-  const symbol = await encode('qrcode', text);
-  if (!symbol || !('pixs' in symbol)) throw new Error('The QR encoder gave no matrix');
-  const cell = size / symbol.pixx;
-  symbol.pixs.forEach((dark, index) => {
-    if (dark) canvas.rect(x + (index % symbol.pixx) * cell, y + Math.floor(index / symbol.pixx) * cell, cell, cell);
+export function drawQr(canvas: Canvas, text: string, x: number, y: number, size: number): void {
+  const {data} = encode(text, {ecc: 'M', border: 0});
+  canvas
+    .save()
+    .translate(x, y)
+    .scale(size / data.length);
+  data.forEach((cells, row) => {
+    for (const bar of cells.map(Number).join('').matchAll(/1+/g)) canvas.rect(bar.index, row, bar[0].length, 1);
   });
-  canvas.fill('black');
+  canvas.fill('black').restore();
 }
 
 const WIDEST_MODULE = 1.3;
@@ -25,7 +23,9 @@ export async function drawBars(
   code: {symbology: string; text: string},
   box: {x: number; y: number; width: number; height: number},
 ): Promise<void> {
-  const symbol = await encode(code.symbology, code.text);
+  // The encoder is large, and only labels need it. Its named export `raw` is a symbology, and not this function.
+  const {default: bwip} = await import('bwip-js/node');
+  const [symbol] = bwip.raw(code.symbology, code.text, {});
   if (!symbol || !('sbs' in symbol)) throw new Error('The barcode encoder gave no bars');
   const modules = symbol.sbs.reduce((total, width) => total + width, 0);
   const module = Math.min(WIDEST_MODULE, box.width / modules);

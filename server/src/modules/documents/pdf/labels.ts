@@ -1,8 +1,9 @@
 import {setImmediate} from 'node:timers/promises';
 import type {Locale} from '@wdm/domain';
-import {drawPdf, INK, PAGE, write, writeUnbroken, type Canvas} from './canvas';
+import {drawPdf, INK, PAGE, type Canvas} from './canvas';
 import {drawBars, drawQr} from './codes';
-import {wordsIn} from './strings';
+import {wordsIn} from '@wdm/domain/serverWords';
+import {write, writeUnbroken} from './text';
 
 export interface Label {
   name: string;
@@ -31,16 +32,16 @@ async function drawLabel(canvas: Canvas, label: Label, x: number, y: number): Pr
   const centred = {size: 8, align: 'center'} as const;
   write(canvas, label.name, x, y + 11, INNER, {...centred, bold: true, maxHeight: 24});
   if (bars) await drawBars(canvas, bars, {x, y: y + 36, width: INNER, height: 36});
-  else await drawQr(canvas, label.code, x + (INNER - 36) / 2, y + 36, 36);
+  else drawQr(canvas, label.code, x + (INNER - 36) / 2, y + 36, 36);
   writeUnbroken(canvas, bars?.text ?? label.code, x, y + 73, INNER, centred);
   writeUnbroken(canvas, label.detail, x, y + 83, INNER, {...centred, color: INK.muted});
 }
 
 export const renderLabels = (labels: Label[], locale: Locale, createdAt: Date) =>
-  drawPdf({title: wordsIn(locale)('labels'), locale, createdAt}, async canvas => {
+  drawPdf({title: wordsIn(locale, 'papers')('labels'), locale, createdAt}, async canvas => {
     for (const [index, label] of labels.entries()) {
       const slot = index % (COLUMNS * ROWS);
-      if (slot === 0 && index > 0) {
+      if (slot === 0) {
         await setImmediate();
         canvas.addPage();
       }

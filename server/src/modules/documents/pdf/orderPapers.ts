@@ -1,12 +1,12 @@
 import {dayIn, formatQty, orderQrText, parseQty, type Locale} from '@wdm/domain';
 import type {DeliveryContent, Goods, PricedLine, SlipContent, Snapshot} from '../snapshot';
 import {paperFormats, type PaperFormats} from './formats';
-import {renderPaper, type Paper} from './paper';
-import {wordsIn, type Words} from './strings';
+import {renderPapers, type Paper} from './paper';
+import {wordsIn, type Words} from '@wdm/domain/serverWords';
 import type {Table} from './table';
 
 interface Sheet extends Snapshot {
-  t: Words;
+  t: Words<'papers'>;
   format: PaperFormats;
 }
 
@@ -16,7 +16,7 @@ type Body = Pick<Paper, 'facts' | 'tables' | 'qr' | 'total' | 'notes' | 'signatu
 function goodsTable<Line extends Goods>(
   {t}: Sheet,
   lines: Line[],
-  figures: [title: Parameters<Words>[0], cell: (line: Line) => string][],
+  figures: [title: Parameters<Words<'papers'>>[0], cell: (line: Line) => string][],
 ): Table {
   return {
     columns: [
@@ -57,16 +57,12 @@ function deliveryNote(sheet: Sheet, content: DeliveryContent, image?: Buffer): B
   };
 }
 
-function slip(sheet: Sheet, content: SlipContent): Body {
+function receiptSlip(sheet: Sheet, content: SlipContent): Body {
   const {t, format} = sheet;
-  const table = goodsTable(sheet, content.lines, [
-    ['ordered', line => format.qty(line.qty)],
-    ['counted', () => ''],
-  ]);
   return {
     facts: [{label: t('deliveryDue'), value: format.day(content.dueDate)}],
     qr: orderQrText(content.qrToken),
-    tables: [table],
+    ...priced(sheet, content.lines, 'total'),
     notes: [{label: t('note'), value: content.note}],
     signature: {caption: t('checkedBy')},
   };
@@ -91,21 +87,17 @@ function bodyOf(sheet: Sheet, signatureImage?: Buffer): Body {
     case 'delivery_note':
       return deliveryNote(sheet, content, signatureImage);
     case 'receipt_slip':
-      return {...slip(sheet, content), ...priced(sheet, content.lines, 'total')};
-    case 'picking_slip':
-      return slip(sheet, content);
+      return receiptSlip(sheet, content);
   }
 }
 
 export function renderSnapshot(snapshot: Snapshot, locale: Locale, signatureImage?: Buffer): Promise<Buffer> {
   const {business, party, number, remainderOf, content} = snapshot;
-  const [t, format] = [wordsIn(locale), paperFormats(locale, business)];
+  const [t, format] = [wordsIn(locale, 'papers'), paperFormats(locale, business)];
   const body = bodyOf({...snapshot, t, format}, signatureImage);
   const createdAt = new Date(snapshot.issuedAt);
-  return renderPaper({
+  const paper: Paper = {
     ...body,
-    locale,
-    createdAt,
     business,
     title: t(content.kind),
     number,
@@ -119,5 +111,6 @@ export function renderSnapshot(snapshot: Snapshot, locale: Locale, signatureImag
       ...body.facts,
       ...(remainderOf ? [{label: t('remainderOf'), value: remainderOf}] : []),
     ],
-  });
+  };
+  return renderPapers([paper], {locale, createdAt});
 }

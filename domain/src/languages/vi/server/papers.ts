@@ -1,47 +1,6 @@
-import {defineWords} from '../../../defineWords';
+import type {ServerWords} from '../../types';
 
-export const en = {
-  invoice: 'Invoice',
-  credit_note: 'Credit note',
-  delivery_note: 'Delivery note',
-  receipt_slip: 'Goods-receipt slip',
-  picking_slip: 'Picking slip',
-  labels: 'Barcode labels',
-  customer: 'Customer',
-  supplier: 'Supplier',
-  date: 'Date',
-  order: 'Order',
-  remainderOf: 'Remainder of',
-  return: 'Return',
-  paymentDue: 'Payment due',
-  deliveryDue: 'Delivery due',
-  sku: 'SKU',
-  product: 'Product',
-  unit: 'Unit',
-  qty: 'Quantity',
-  unitPrice: 'Unit price',
-  amount: 'Amount',
-  ordered: 'Ordered',
-  delivered: 'Delivered',
-  remainder: 'Remainder',
-  counted: 'Counted',
-  total: 'Total',
-  totalCredited: 'Total credited',
-  note: 'Note',
-  howToPay: 'How to pay',
-  remainderDue: 'The remainder is due on {{day}}. It is invoiced only when delivered.',
-  signedBy: 'Signed by {{name}}, {{time}}',
-  checkedBy: 'Checked by',
-  production_slip: 'Production order',
-  materials: 'Materials',
-  planned: 'Planned',
-  made: 'Made',
-  used: 'Used',
-  dueDate: 'Due date',
-  manager: 'Manager',
-};
-
-export const vi: typeof en = {
+export const papers: ServerWords['papers'] = {
   invoice: 'Hóa đơn',
   credit_note: 'Phiếu ghi có',
   delivery_note: 'Phiếu giao hàng',
@@ -80,8 +39,18 @@ export const vi: typeof en = {
   used: 'Đã dùng',
   dueDate: 'Hạn hoàn thành',
   manager: 'Người phụ trách',
+  dayPapers: 'Phiếu soạn hàng và lộ trình',
+  pickingTotals: 'Tổng hàng cần soạn',
+  runSheet: 'Lộ trình giao hàng',
+  van: 'Xe',
+  noVan: 'Chưa có xe',
+  stop: 'Điểm',
+  stops: 'Số điểm giao',
+  stopNumber: 'Điểm {{number}}',
+  shelf: 'Kệ',
+  orders: 'Số đơn',
+  products: 'Số sản phẩm',
+  picked: 'Đã lấy',
+  lines_other: '{{count}} dòng',
+  signHere: 'Họ tên và chữ ký',
 };
-
-export const wordsIn = defineWords({en, vi});
-
-export type Words = ReturnType<typeof wordsIn>;

@@ -1,0 +1,20 @@
+import type {dayRoutes, roundRoutes} from '@wdm/domain';
+import {getDay, getDaySummary} from '../../views/days/day';
+import {getRound, listRounds} from '../../views/rounds';
+import {moveToVan, planVan} from '../../workflows/moveStops';
+import {createRound, deleteRound, saveVanAsRound, updateRound} from '../../workflows/saveRound';
+import {ok, type Handlers} from './types';
+
+export const dayHandlers: Handlers<typeof roundRoutes & typeof dayRoutes> = {
+  listRounds,
+  getRound: (ctx, {params}) => getRound(ctx, params.id),
+  createRound: async (ctx, {body}) => getRound(ctx, await createRound(ctx, body)),
+  updateRound: async (ctx, {params, body}) => getRound(ctx, await updateRound(ctx, params.id, body)),
+  deleteRound: (ctx, {params}) => deleteRound(ctx, params.id).then(ok),
+
+  getDay: (ctx, {params, query}) => getDay(ctx, params.day, query.driverId),
+  getDaySummary: (ctx, {params}) => getDaySummary(ctx, params.day),
+  planVan: (ctx, {params, body}) => planVan(ctx, params, body).then(() => getDay(ctx, params.day, params.driverId)),
+  moveToVan: (ctx, {body}) => moveToVan(ctx, body.driverId, body.orderIds),
+  saveVanAsRound: async (ctx, {params, body}) => getRound(ctx, await saveVanAsRound(ctx, params, body)),
+};

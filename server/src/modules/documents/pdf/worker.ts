@@ -1,0 +1,4 @@
+import {answerJobs} from '../../../threads/answerJobs';
+import {runPdfJob} from './jobs';
+
+answerJobs(runPdfJob);

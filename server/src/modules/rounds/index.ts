@@ -1,0 +1,12 @@
+export {
+  addRound,
+  changeRound,
+  findRoundByName,
+  lockRound,
+  lockRounds,
+  partiesOnRound,
+  putOnRound,
+  removeRound,
+} from './rounds';
+export {announceVans, lockVan, markVanClosed, readVanDays, saveStopOrder, type VanKey} from './vanDays';
+export {plannedDriverOf, vanDriver} from './vanDriver';

@@ -1,0 +1,116 @@
+import {dayOf, DomainError, groupBy, isDelivered, isUnchecked, type Day, type Van} from '@wdm/domain';
+import type {Context} from '../../context';
+import {inBatches, type Db} from '../../db';
+import type {FileResponse} from '../../fileResponse';
+import {print, type Picking, type PickLine} from '../../modules/documents';
+import {getDay} from './day';
+
+/** Twenty full days. */
+const MAX_PRINTED_LINES = 30_000;
+
+type PrintedVan = Pick<Van, 'driverName' | 'roundName'> & {day: Day; stops: {stop: number; orderIds: string[]}[]};
+
+const placedSales = (db: Db, ids: string[]) =>
+  db
+    .selectFrom('orders')
+    .innerJoin('parties', 'parties.id', 'orders.partyId')
+    .innerJoin('orders as first', 'first.id', 'orders.rootOrderId')
+    .select(['orders.id', 'orders.code', 'orders.type', 'orders.status', 'orders.placedAt', 'orders.qrToken'])
+    .select(['orders.dueDate', 'orders.note', 'orders.lineCount', 'first.code as firstCode'])
+    .select(['parties.code as partyCode', 'parties.name', 'address', 'phone', 'deliveryInstructions'])
+    .where('orders.id', 'in', ids)
+    .execute()
+    .then(orders => orders.filter(order => order.type === 'sales' && order.placedAt !== null));
+
+type PrintedOrder = Awaited<ReturnType<typeof placedSales>>[number];
+
+async function readOrders(db: Db, orderIds: readonly string[]): Promise<PrintedOrder[]> {
+  const orders: PrintedOrder[] = [];
+  await inBatches([...new Set(orderIds)], async ids => orders.push(...(await placedSales(db, ids))));
+  return orders;
+}
+
+async function readLines(db: Db, orders: PrintedOrder[]): Promise<Map<string, PickLine[]>> {
+  if (orders.reduce((count, order) => count + Number(order.lineCount), 0) > MAX_PRINTED_LINES) {
+    throw new DomainError('too_much_to_print', {limit: MAX_PRINTED_LINES});
+  }
+  const lines: (PickLine & {orderId: string})[] = [];
+  const orderIds = orders.map(order => order.id);
+  await inBatches(orderIds, async ids => {
+    const rows = db
+      .selectFrom('order_lines as line')
+      .innerJoin('products', 'products.id', 'line.productId')
+      .select(['line.orderId', 'line.productId', 'line.sku', 'line.name', 'line.unit', 'qtyOrdered as qty', 'shelf'])
+      .where('line.orderId', 'in', ids)
+      .where('line.removedAt', 'is', null)
+      .orderBy('line.position');
+    lines.push(...(await rows.execute()));
+  });
+  return groupBy(lines, line => line.orderId);
+}
+
+async function gather(ctx: Context, vans: PrintedVan[], orders: PrintedOrder[], toPick: PrintedOrder[]) {
+  const byId = new Map(orders.map(order => [order.id, order]));
+  const lines = await readLines(ctx.db, toPick);
+  const toStop = ({stop, orderIds}: PrintedVan['stops'][number]) => {
+    const printed = orderIds.flatMap(id => byId.get(id) ?? []);
+    if (!printed[0]) return [];
+    const {partyCode, name, address, phone, deliveryInstructions} = printed[0];
+    return {
+      number: stop,
+      party: {code: partyCode, name, address, phone, deliveryInstructions},
+      orders: printed.map(({id, code, qrToken, dueDate, note, lineCount, firstCode}) => ({
+        code,
+        qrToken,
+        dueDate,
+        note,
+        lineCount: Number(lineCount),
+        remainderOf: firstCode === code ? null : firstCode,
+        toPick: lines.get(id) ?? [],
+      })),
+    };
+  };
+  return vans
+    .map(({day, driverName, roundName, stops}) => ({day, driverName, roundName, stops: stops.flatMap(toStop)}))
+    .filter(van => van.stops.length > 0);
+}
+
+async function vansOn(ctx: Context, days: Day[], driverId?: string): Promise<PrintedVan[]> {
+  const vans: PrintedVan[] = [];
+  for (const day of [...new Set(days)].sort()) {
+    for (const van of (await getDay(ctx, day, driverId)).vans) vans.push({...van, day});
+  }
+  return vans;
+}
+
+/** Totals and slips hold the unchecked orders, and the run sheet every unfinished one. */
+async function printVans(ctx: Context, fileName: string, onVans: PrintedVan[], orders: PrintedOrder[]) {
+  const open = orders.filter(order => !isDelivered(order));
+  const vans = await gather(ctx, onVans, open, open.filter(isUnchecked));
+  if (vans.length === 0) throw new DomainError('nothing_to_print');
+  const picking: Picking = {business: ctx.settings, parts: ['totals', 'slips', 'runSheet'], vans};
+  return print(ctx, fileName, {kind: 'picking', picking});
+}
+
+export async function getDayPapers(ctx: Context, day: Day, driverId?: string): Promise<FileResponse> {
+  const vans = await vansOn(ctx, [day], driverId);
+  const orderIds = vans.flatMap(van => van.stops).flatMap(stop => stop.orderIds);
+  return printVans(ctx, `${driverId ? 'van' : 'day'}-${day}.pdf`, vans, await readOrders(ctx.db, orderIds));
+}
+
+export async function getOrderPapers(ctx: Context, orderIds: string[]): Promise<FileResponse> {
+  const orders = await readOrders(ctx.db, orderIds);
+  const days = orders.map(order => dayOf(order, ctx.today));
+  return printVans(ctx, `orders-${ctx.today}.pdf`, await vansOn(ctx, days), orders);
+}
+
+/** Any placed sales order has a slip, checked or not. */
+export async function getPickingSlip(ctx: Context, orderId: string): Promise<FileResponse> {
+  const [order] = await readOrders(ctx.db, [orderId]);
+  if (!order) throw new DomainError('order_not_found');
+  const day = dayOf(order, ctx.today);
+  const onNoVan = {day, driverName: null, roundName: null, stops: [{stop: 1, orderIds: [orderId]}]};
+  const vans = (await gather(ctx, [...(await vansOn(ctx, [day])), onNoVan], [order], [order])).slice(0, 1);
+  const picking: Picking = {business: ctx.settings, parts: ['slips'], vans};
+  return print(ctx, `picking-slip-${order.code}.pdf`, {kind: 'picking', picking});
+}

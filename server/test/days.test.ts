@@ -1,0 +1,174 @@
+import {nextToCheck} from '@wdm/domain';
+import {expect} from 'vitest';
+import {moveStopToEnd} from '../src/workflows/moveStops';
+import {pdfPages} from './harness/pdf';
+import {at} from './harness/shop';
+import {shopTest} from './harness/shopTest';
+import {TODAY, TOMORROW, townOf} from './harness/vans';
+
+const test = shopTest.extend({town: async ({server, shop}, provide) => provide(await townOf(server, shop))});
+const vanOf = (driver, day = TODAY) => ({params: {day, driverId: driver.user.id}});
+
+test('orders follow their round, and the check alone gives them to its driver', async ({server, shop, town}) => {
+  const {manager, driver} = server;
+  const [c, d, a, secondA] = await town.order('CDAA');
+  expect([await town.stops(driver), await town.stops(null)]).toEqual(['AC', 'D']);
+  expect(await town.van(driver)).toMatchObject({roundName: 'North', state: 'to_load', stopCount: 2, orderCount: 3});
+  expect((await driver.listDeliveries()).items).toEqual([]);
+  expect(await shop.read(a)).toMatchObject({driverId: null, plannedDriverId: driver.user.id});
+  expect(nextToCheck(await town.van(driver)).order.id).toBe(c.id);
+
+  expect(await shop.check(c)).toMatchObject({status: 'assigned', driverId: driver.user.id});
+  expect(await shop.check(d)).toMatchObject({status: 'checked', driverId: null});
+  expect((await driver.listDeliveries()).items).toMatchObject([{id: c.id, stop: 2}]);
+  const {items} = await manager.listOrders({query: {vans: 'true'}});
+  const onVan = stop => ({driverId: driver.user.id, driverName: driver.user.displayName, stop});
+  expect(items.map(order => [order.id, order.van])).toEqual([
+    [secondA.id, onVan(1)],
+    [a.id, onVan(1)],
+    [d.id, null],
+    [c.id, onVan(2)],
+  ]);
+  expect((await town.customers.A.listOrders({query: {vans: 'true'}})).items[0]).not.toHaveProperty('van');
+});
+
+test("a follow-up goes to the manager's choice, else its round, else who was short", async ({server, shop, town}) => {
+  const {manager, driver} = server;
+  const followUp = await shop.followUp(await shop.deliver((await town.order('D'))[0], ['8']));
+  expect(await town.stops(driver, TOMORROW)).toBe('D');
+  await manager.createRound({body: {name: 'South', driverId: town.spare.user.id, partyIds: town.ids('D')}});
+  expect(await town.stops(town.spare, TOMORROW)).toBe('D');
+  await shop.assign(followUp, driver);
+  expect((await shop.check(followUp)).driverId).toBe(driver.user.id);
+});
+
+test('reordering changes that day alone, and raises no revision', async ({server, shop, town}) => {
+  const {manager, driver} = server;
+  const [a, b] = await town.order('ABC');
+  await town.order('ABC', TOMORROW);
+  const {revision} = await shop.check(a);
+  await manager.planVan({...vanOf(driver), body: {partyIds: town.ids('CB')}});
+  expect([await town.stops(driver), await town.stops(driver, TOMORROW)]).toEqual(['CBA', 'ABC']);
+  expect((await driver.listDeliveries()).items).toMatchObject([{stop: 3, revision}]);
+  expect((await shop.read(b)).revision).toBe(b.revision);
+});
+
+test("a reorder from a screen that is out of date does not undo another manager's move", async ({server, town}) => {
+  const {manager, driver} = server;
+  const [, b] = await town.order('ABC');
+  await manager.moveToVan({body: {driverId: town.spare.user.id, orderIds: [b.id]}});
+  await manager.planVan({...vanOf(driver), body: {partyIds: town.ids('CBA'), orderOnly: true}});
+  expect([await town.stops(driver), await town.stops(town.spare)]).toEqual(['CA', 'B']);
+});
+
+test('a van that is handed over keeps its order, and leaves what is delivered', async ({server, shop, town}) => {
+  const {manager, driver} = server;
+  const [a, b, c, d] = await town.order('ABCD');
+  const toSpare = orders => manager.moveToVan({body: {driverId: town.spare.user.id, orderIds: orders.map(o => o.id)}});
+  await toSpare([d]);
+  await shop.deliver(a);
+  await shop.check(b);
+  expect(await toSpare([c, a, b])).toEqual({moved: 2});
+  expect(await toSpare([c, a, b])).toEqual({moved: 0});
+  expect([await town.stops(driver), await town.stops(town.spare)]).toEqual(['A', 'DCB']);
+  expect((await town.spare.listDeliveries()).items).toMatchObject([{id: b.id, stop: 3}]);
+});
+
+test('a customer on two vans is joined on the one that has its goods', async ({server, shop, town}) => {
+  const {manager} = server;
+  const [first] = await town.order('A');
+  await manager.planVan({...vanOf(town.spare), body: {partyIds: town.ids('A')}});
+  await shop.check(first);
+  const [second] = await town.order('A');
+  const splits = async () => (await manager.getDaySummary({params: {day: TODAY}})).splits;
+  const [split] = await splits();
+  expect(split).toMatchObject({partyName: 'A', driverId: town.spare.user.id, orderIds: [second.id]});
+  await manager.moveToVan({body: split});
+  expect(await splits()).toEqual([]);
+});
+
+test('today holds the overdue, and stops keep their numbers as others are delivered', async ({server, shop, town}) => {
+  const {manager, driver} = server;
+  const [b] = await town.order('B');
+  const [a, c] = await town.order('AC', TOMORROW);
+  server.setClock(`${TOMORROW}T08:00:00Z`);
+  await shop.deliver(a);
+  const loaded = await shop.check(b);
+  await shop.check(c);
+  const route = async () => (await driver.listDeliveries()).items.map(order => `${order.partyName}${order.stop}`);
+  expect(await route()).toEqual(['B2', 'C3']);
+  expect(await town.van(driver, TOMORROW)).toMatchObject({state: 'on_the_road', stopsDone: 1, late: 1});
+
+  await server.run(ctx => moveStopToEnd(ctx, loaded), driver);
+  expect(await route()).toEqual(['B3', 'C2']);
+  await expect(manager.planVan({...vanOf(driver), body: {partyIds: []}})).rejects.toMatchObject({code: 'day_is_over'});
+});
+
+test("saving a day's order to the round keeps the place of who did not order", async ({server, town}) => {
+  const {manager, driver} = server;
+  await town.order('AC');
+  await manager.planVan({...vanOf(driver), body: {partyIds: town.ids('CA')}});
+  const saved = await manager.saveVanAsRound({...vanOf(driver), body: {roundId: town.round.id}});
+  expect(saved.partyIds).toEqual(town.ids('CBA'));
+
+  const fresh = await manager.saveVanAsRound({...vanOf(driver), body: {name: 'Tuesdays'}});
+  expect(fresh).toMatchObject({driverId: driver.user.id, partyIds: town.ids('CA')});
+  expect((await manager.getRound(at(town.round))).partyIds).toEqual(town.ids('B'));
+});
+
+test('a round refuses what is wrong, and a save over a change that it has not seen', async ({server, town}) => {
+  const {manager, driver, supplier} = server;
+  const add = fields => manager.createRound({body: {name: 'South', driverId: null, partyIds: [], ...fields}});
+  await expect(add({name: 'NORTH'})).rejects.toMatchObject({code: 'round_exists'});
+  await expect(add({driverId: manager.user.id})).rejects.toMatchObject({code: 'not_a_driver'});
+  await expect(add({partyIds: [supplier.user.partyId]})).rejects.toMatchObject({code: 'not_a_customer'});
+  await expect(add({partyIds: town.ids('DD')})).rejects.toMatchObject({status: 400});
+
+  await add({partyIds: town.ids('B')});
+  const stale = {partyIds: town.ids('CBA'), was: {partyIds: town.round.partyIds}};
+  await expect(manager.updateRound({...at(town.round), body: stale})).rejects.toMatchObject({code: 'edit_conflict'});
+
+  await town.order('A');
+  await manager.deleteRound(at(town.round));
+  expect([await town.stops(driver), await town.stops(null)]).toEqual(['', 'A']);
+  expect((await manager.listRounds()).items).toMatchObject([{name: 'South', stopCount: 1}]);
+});
+
+test("one print has a van's totals in shelf order, its slips from the last stop, and its run sheet", async ({
+  server,
+  shop,
+  town,
+}) => {
+  const {manager, driver} = server;
+  const near = await manager.updateProduct({...at(await shop.product()), body: {name: 'Zaatar', shelf: 'A-2'}});
+  await manager.updateProduct({...at(town.product), body: {name: 'Anise', shelf: 'A-10'}});
+  await manager.updateParty({params: {id: town.ids('B')[0]}, body: {deliveryInstructions: 'Blue gate'}});
+  const [a, b, d] = await town.order('ABD');
+  const c = await shop.order(
+    town.customers.C,
+    [
+      [town.product, '0.5'],
+      [near, '3'],
+    ],
+    {dueDate: TODAY},
+  );
+  await shop.check(b);
+
+  const print = query => manager.getDayPapers({params: {day: TODAY}, query}).then(pdfPages);
+  const [totals, ...rest] = await print({driverId: driver.user.id});
+  expect(totals).toMatch(/A-2 \S+ Zaatar kg 3 1\s+A-10 \S+ Anise kg 10.5 2/);
+  expect(rest).toEqual([
+    expect.stringMatching(new RegExp(`${c.code}.*Stop 3.*Zaatar.*Anise`, 's')),
+    expect.stringMatching(new RegExp(`${a.code}.*Stop 1`, 's')),
+    expect.stringMatching(new RegExp(`Run sheet.*${a.code}.*1 B Street\\s+Blue gate.*${b.code}.*${c.code}`, 's')),
+  ]);
+  expect((await print({})).filter(page => page.includes(d.code))).toHaveLength(2);
+
+  const chosen = await pdfPages(await manager.getOrderPapers({body: {orderIds: [c.id]}}));
+  expect(chosen).toEqual([
+    expect.stringContaining('Anise kg 0.5'),
+    expect.stringContaining('Stop 3'),
+    expect.not.stringContaining(a.code),
+  ]);
+  await expect(manager.getDayPapers({params: {day: TOMORROW}})).rejects.toMatchObject({code: 'nothing_to_print'});
+});
