@@ -1,4 +1,5 @@
 import {readHttpConfig, readStoreConfig} from '../config';
+import {PdfThread} from '../modules/documents';
 import {startServer} from '../startServer';
 import {ReportThread} from '../views/reports/thread';
 import {addFirstManager} from './firstManager';
@@ -11,16 +12,17 @@ const EXIT_MS = 8000;
 // `on` and not `once`: npm passes on the Ctrl-C that the terminal has already sent.
 const stopSignal = () => new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
-type Options = Partial<Record<'demo' | 'firstManager' | 'phone', boolean>>;
+type Options = Partial<Record<'demo' | 'fullDay' | 'firstManager' | 'phone', boolean>>;
 
-export async function serve({demo, firstManager, phone}: Options = {}): Promise<void> {
+export async function serve({demo, fullDay, firstManager, phone}: Options = {}): Promise<void> {
   const trial = phone ? await import('./phoneTrial') : undefined;
   const config = trial ? await trial.phoneTrialConfig() : readHttpConfig();
-  const storeConfig = demo ? await (await import('./demo')).openDemo() : readStoreConfig();
+  const storeConfig = demo ? await (await import('./demo')).openDemo(fullDay) : readStoreConfig();
   await withServedData(async ({store}) => {
     const server = await startServer(store, config);
     const reportThread = new ReportThread(new URL('./reportWorker.js', import.meta.url), store.location);
-    server.runtime.reportThread = reportThread;
+    const pdfThread = new PdfThread(new URL('./pdfWorker.js', import.meta.url));
+    Object.assign(server.runtime, {reportThread, pdfThread});
     const stopping = new AbortController();
     if (!demo) void keepMaintaining(server, stopping.signal);
     const packing = keepPacking(server, stopping.signal);
@@ -34,5 +36,6 @@ export async function serve({demo, firstManager, phone}: Options = {}): Promise<
     await server.close();
     await packing;
     await reportThread.close();
+    await pdfThread.close();
   }, storeConfig);
 }

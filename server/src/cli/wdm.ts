@@ -1,4 +1,4 @@
-import {Command} from 'commander';
+import {Command, Option} from 'commander';
 import {version} from '../../../package.json';
 import {loadSettingsFile} from '../settingsFile';
 import {addImportCommands} from './importCommands';
@@ -19,6 +19,7 @@ program
   .description('serve the API and the web app')
   .option('--first-manager', 'if there is no account yet, create a manager and print its password')
   .option('--demo', 'serve a made-up wholesaler from a data folder of its own, and print a sign-in for each role')
+  .addOption(new Option('--full-day', 'serve the demo with 120 orders on four vans').implies({demo: true}))
   .option('--phone', 'serve HTTPS on the local network with a certificate of its own, and print a QR code')
   .action(async options => (await import('./serve')).serve(options));
 
