@@ -7,6 +7,7 @@ export {
   type SettledLine,
   settleFollowUp,
 } from './outstanding';
+export {isWholePng} from './signatureImage';
 export {
   filedSignatures,
   fileSignature,

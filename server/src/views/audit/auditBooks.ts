@@ -1,7 +1,9 @@
 import type {Db} from '../../db';
 import {auditBilling} from './billing';
 import {auditOrders} from './orders';
+import {auditOwnership} from './ownership';
 import {auditProduction} from './production';
+import {auditProof} from './proof';
 import {auditStock} from './stock';
 import {auditStocktakes} from './stocktakes';
 
@@ -12,6 +14,8 @@ const audits: ((db: Db) => Promise<string[]>)[] = [
   auditStocktakes,
   auditBilling,
   auditProduction,
+  auditOwnership,
+  auditProof,
 ];
 
 export async function auditBooks(db: Db): Promise<string[]> {

@@ -2,7 +2,7 @@ import {partAmount, stageOf} from '@wdm/domain';
 import {sql} from 'kysely';
 import type {Db} from '../../db';
 import {readSettings} from '../../modules/settings';
-import {type AuditRules, brokenRules} from './rules';
+import {type AuditRules, brokenRules, everyRow} from './rules';
 
 const ofLines = (figure: string) =>
   sql.raw(`(select coalesce(${figure}, 0) from order_lines where "orderId" = orders.id and "removedAt" is null)`);
@@ -31,11 +31,15 @@ const RULES: AuditRules = {
   'Stock movements differ from what was received, delivered or restocked': sql`
     select distinct code as name from (
       select "orderId" from (
-        select "orderId", "productId", abs(qty) as qty from stock_movements
+        select "orderId", "productId", kind, -qty as qty, -coalesce(value, 0) as value from stock_movements
           where kind in ('receipt', 'delivery', 'restock')
-        union all select "orderId", "productId", -"qtyDelivered" from order_lines where "qtyDelivered" > 0
-        union all select "orderId", "productId", -qty from outstanding where outcome = 'restock'
-      ) as sides group by "orderId", "productId" having sum(qty) <> 0
+        union all select "orderId", "productId", 'receipt', "qtyDelivered", "deliveredAmount" from order_lines
+          where "orderType" = 'purchase' and "qtyDelivered" > 0
+        union all select "orderId", "productId", 'delivery', -"qtyDelivered", "deliveredAmount" from order_lines
+          where "orderType" = 'sales' and "qtyDelivered" > 0
+        union all select item."orderId", item."productId", 'restock', qty, line.amount
+          from outstanding as item join order_lines as line on line.id = "orderLineId" where outcome = 'restock'
+      ) as sides group by "orderId", "productId", kind having sum(qty) <> 0 or sum(value) <> 0
     ) as uneven join orders on orders.id = uneven."orderId"`,
   'Ordered is not delivered plus open and closed remainders': sql`
     select distinct code as name from order_lines as line join orders on orders.id = line."orderId"
@@ -60,31 +64,22 @@ const RULES: AuditRules = {
       > (select sum("qtyDelivered") from order_lines where "rootLineId" = item."rootLineId")`,
 };
 
-const PAGE_ROWS = 5000;
-
 /** Money is multiplied here and not in SQL, where the products could overflow. */
 async function auditLines(db: Db): Promise<string[]> {
   const {currency} = await readSettings(db);
   const problems = new Set<string>();
-  for (let after: string | undefined = ''; after !== undefined;) {
-    const lines = await db
-      .selectFrom('order_lines as line')
-      .innerJoin('orders', 'orders.id', 'line.orderId')
-      .select(['line.id', 'qtyOrdered', 'qtyBefore', 'qtyDelivered', 'unitPrice', 'amount', 'deliveredAmount'])
-      .select(['code', 'type', 'status', 'stage', 'stoppedAt'])
-      .where('line.id', '>', after as string)
-      .orderBy('line.id')
-      .limit(PAGE_ROWS)
-      .execute();
-    for (const line of lines) {
-      if (line.stage !== stageOf(line)) problems.add(`An order is on the wrong working list: ${line.code}`);
-      if (line.type === 'return') continue;
-      const worth = (qty: bigint) => partAmount(line.qtyBefore, qty, line.unitPrice, currency);
-      if (line.amount !== worth(line.qtyOrdered) || (line.deliveredAmount ?? 0n) !== worth(line.qtyDelivered ?? 0n)) {
-        problems.add(`A line's amount is not its quantity times its price: ${line.code}`);
-      }
+  const lines = db
+    .selectFrom('order_lines as line')
+    .innerJoin('orders', 'orders.id', 'line.orderId')
+    .select(['line.id', 'qtyOrdered', 'qtyBefore', 'qtyDelivered', 'unitPrice', 'amount', 'deliveredAmount'])
+    .select(['code', 'type', 'status', 'stage', 'stoppedAt']);
+  for await (const line of everyRow(lines, 'line.id')) {
+    if (line.stage !== stageOf(line)) problems.add(`An order is on the wrong working list: ${line.code}`);
+    if (line.type === 'return') continue;
+    const worth = (qty: bigint) => partAmount(line.qtyBefore, qty, line.unitPrice, currency);
+    if (line.amount !== worth(line.qtyOrdered) || (line.deliveredAmount ?? 0n) !== worth(line.qtyDelivered ?? 0n)) {
+      problems.add(`A line's amount is not its quantity times its price: ${line.code}`);
     }
-    after = lines.at(-1)?.id;
   }
   return [...problems];
 }
