@@ -1,5 +1,5 @@
 import {addProduct, button, expect, expectAccessible, field, placeOrder, sheet, shown, test} from './support';
-import {counted, expectCounting, orderFromSupplier, scanWithHardware} from './support/scanning';
+import {counted, expectCounting, orderFromSupplier, scanWithHardware, tapPad} from './support/scanning';
 
 const CAN = '5012345678900';
 const CASE = '15012345678907';
@@ -30,6 +30,12 @@ test('each hardware scan counts by its pack size or weight, and the last can be 
   await expect(shown(page, '1 too many: Coconut milk')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(counted(page, 'Coconut milk')).toHaveValue('24');
+
+  await scanWithHardware(page, CASE);
+  await button(page, '× how many').click();
+  await tapPad(page, '20');
+  await expect(counted(page, 'Coconut milk')).toHaveValue(String(24 + 240));
+  await button(page, 'Undo').click();
 
   // The scanner's Enter must not press the button that was tapped last.
   await button(page, 'Less Limes').click();
@@ -65,6 +71,49 @@ test('wrong goods are named and not counted, and an unknown code is attached and
 
   await expect(counted(page, 'Coconut milk')).toHaveValue('6');
   await expect(counted(page, 'Limes')).toHaveValue('0');
+
+  await scanWithHardware(page, 'PO-10001');
+  await expect(shown(page, 'Order not found')).toBeVisible();
+  await expect(button(page, 'Attach to a product')).toHaveCount(0);
+
+  await scanWithHardware(page, '2012345012509');
+  await button(page, 'Attach to a product').click();
+  await button(sheet(page), /^Limes/).click();
+  await expect(sheet(page)).toContainText('Every label that starts with 2012345');
+  await button(page, 'Attach code').click();
+  await expect(counted(page, 'Limes')).toHaveValue('1.25');
+});
+
+test('a receipt takes rejects, a price and goods that were not ordered, and the supplier sees why', async ({
+  server,
+  openAs,
+}) => {
+  await addProduct(server, {name: 'Fish sauce', barcode: '96385074'});
+  const {page, order} = await openReceipt({server, openAs});
+  await button(page, 'Set all to expected').click();
+  await button(page, 'Rejects and price of Coconut milk').click();
+  await field(page, 'Of which rejected').fill('4');
+  await page.getByRole('radio', {name: 'Damaged'}).click();
+  await field(page, 'Price charged').fill('2.10');
+  await button(page, 'Done').click();
+
+  await scanWithHardware(page, '96385074');
+  await button(page, 'Add it').click();
+  await field(page, 'Price charged').fill('3');
+  await button(page, 'Done').click();
+  await expect(counted(page, 'Fish sauce')).toHaveValue('1');
+  await page.reload();
+  await expect(counted(page, 'Coconut milk')).toHaveValue('20');
+  await scanWithHardware(page, '96385074');
+  await button(page, 'Confirm with 2 differences').click();
+  await expect(sheet(page)).toContainText('Value received$63.00');
+  await button(page, 'Confirm receipt').click();
+  await expect(shown(page, `${order.code} received into stock`)).toBeVisible();
+
+  expect((await server.manager.getOrder({params: {id: order.id}})).deliveredTotal).toBe('63.00');
+  await expect(
+    shown(await openAs(server.supplier, 'history'), /^4.cans of Coconut milk rejected: Damaged/),
+  ).toBeVisible();
 });
 
 test('a count made offline survives a restart, and a short receipt leaves a remainder', async ({server, openAs}) => {
@@ -99,7 +148,7 @@ test('a count that is no quantity holds Confirm, and an amended order keeps its 
   await counted(page, 'Limes').fill('7.5');
 
   const lines = [
-    {productId: milk.id, qty: '12'},
+    {productId: milk.id, qty: '12', unitPrice: '1.90'},
     {productId: limes.id, qty: '7.5'},
   ];
   await server.manager.amendOrder({params: {id: order.id}, body: {lines}});

@@ -40,17 +40,27 @@ test('an unknown code is refused, and can be attached to a product on the spot',
   expect(await server.manager.scan({body: {code: '10884912129748'}})).toMatchObject({productId: rice.id, qty: '12'});
 });
 
-test('a shelf count on the product card puts the stock right', async ({server, openAs}) => {
+test('a shelf count on the product card puts the stock right, and the next scan opens the next product', async ({
+  server,
+  openAs,
+}) => {
   const limes = await addProduct(server, {name: 'Limes', unit: 'kg', stock: '20'});
+  await addProduct(server, {name: 'Fish sauce', barcode: '96385074'});
   const page = await openAs(server.manager, `stock/${limes.id}`);
 
   await button(page, 'Count the shelf').click();
+  await field(page, 'On the shelf').focus();
+  await scanWithHardware(page, '96385074');
+  await expect(field(page, 'On the shelf')).toHaveValue('');
   await field(page, 'On the shelf').fill('15,5');
   await button(page, 'Save count').click();
 
   await expect(shown(page, /^−4\.5$/)).toBeVisible();
   expect((await server.manager.getProduct({params: {id: limes.id}})).stockOnHand).toBe('15.5');
   await expectAccessible(page);
+
+  await scanWithHardware(page, '96385074');
+  await expect(heading(page, 'Fish sauce')).toBeVisible();
 });
 
 test('the QR of an order that is already checked opens it read-only', async ({server, openAs}) => {

@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 import type {TestServer} from '../../server/test/harness';
-import {field, shown} from './screen';
+import {button, field, shown} from './screen';
 
 export const counted = (page: Page, name: string) => field(page, `Counted ${name}`);
 
@@ -8,6 +8,10 @@ export const counted = (page: Page, name: string) => field(page, `Counted ${name
 export async function scanWithHardware(page: Page, code: string) {
   await page.keyboard.type(code);
   await page.keyboard.press('Enter');
+}
+
+export async function tapPad(page: Page, digits: string) {
+  for (const digit of digits) await button(page, digit).click();
 }
 
 export const expectCounting = (page: Page) => expect(shown(page, /^\d+ of \d+ lines? match/)).toBeVisible();

@@ -1,0 +1,49 @@
+import {addProduct, button, expect, expectAccessible, sheet, shown, test} from './support';
+import {scanWithHardware, tapPad} from './support/scanning';
+
+test('two people take stock, one through a lost signal and a restart, and post the differences', async ({
+  server,
+  openAs,
+}) => {
+  const goods = [];
+  for (const name of ['Beans', 'Oil', 'Rice', 'Salt', 'Tea'])
+    goods.push(await addProduct(server, {name, stock: '100'}));
+  const page = await openAs(server.manager, 'stocktakes');
+  await button(page, 'New stocktake').click();
+  await button(page, 'Start counting').click();
+  await expect(shown(page, '0 of 5 counted')).toBeVisible();
+
+  await page.route('**/counts*', route => route.abort());
+  await scanWithHardware(page, 'RICE');
+  await tapPad(page, '97');
+  await scanWithHardware(page, 'BEANS');
+  await page.keyboard.type('100', {delay: 80});
+  await page.keyboard.press('Enter');
+  await expect(shown(page, 'How many in all (bag)?')).toBeVisible();
+  await tapPad(page, '0');
+  await expect(shown(page, /^3 counts are kept on this phone/)).toBeVisible();
+  await expectAccessible(page);
+  await page.reload();
+  await expect(shown(page, '3 of 5 counted')).toBeVisible();
+
+  const [stocktake] = (await server.manager.listStocktakes()).items;
+  const lan = await server.addUser('manager', {displayName: 'Lan'});
+  await lan.saveStocktakeCount({params: {id: stocktake.id, productId: goods[3].id}, body: {qtyCounted: '90'}});
+  await lan.adjustStock({body: {productId: goods[2].id, qty: '-30', reason: 'Taken after the count'}});
+  await page.unrouteAll();
+  await expect(shown(page, '4 of 5 counted')).toBeVisible();
+  await scanWithHardware(page, 'SALT');
+  await expect(shown(page, /^Lan counted 90.bags. Your count replaces that/)).toBeVisible();
+  await tapPad(page, '102');
+  await button(page, 'Done').click();
+
+  await button(page, 'Review').click();
+  await expect(shown(page, 'Differences 3')).toBeVisible();
+  await expect(button(page, /^(Oil|Rice|Salt)/)).toHaveText([/−\$1,250.00/, /−\$37.50/, /Lan had counted 90\+\$25.00/]);
+  await button(page, 'Post stocktake').click();
+  await expect(sheet(page)).toContainText('1 product was not counted');
+  await button(sheet(page), 'Post stocktake').click();
+  await expect(shown(page, /^Posted by/)).toBeVisible();
+  const stock = (await server.manager.listProducts()).items.map(product => product.stockOnHand);
+  expect(stock).toEqual(['100', '0', '67', '102', '100']);
+});
