@@ -9,28 +9,28 @@ import {pathToFileURL} from 'node:url';
 import {serverProcess} from '../server/test/harness/serverProcess';
 import {signaturePng, signedBody} from '../server/test/harness/shop';
 
-const NAME = 'warehouse-delivery-management';
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'wdm-package-'));
 // Where SQLite has to be compiled, optimising it would take most of this check's time.
 const QUICK_COMPILE = {...process.env, CFLAGS: '-O0', CXXFLAGS: '-O0'};
-const npm = (cwd: string, ...args: string[]): string =>
-  execFileSync('npm', args, {cwd, env: QUICK_COMPILE, encoding: 'utf8'});
+const npm = (...args: string[]): string =>
+  execFileSync('npm', args, {cwd: folder, env: QUICK_COMPILE, encoding: 'utf8'});
 
+/** With the commands of docs/operating.md, into a folder of its own. */
 function install(): string {
-  fs.writeFileSync(path.join(folder, 'package.json'), '{"private": true}');
-  if (process.argv.includes('--git')) {
-    npm(folder, 'install', `git+${pathToFileURL('.')}`);
-  } else {
-    const filename = npm('.', 'pack', '--silent', '--pack-destination', folder).trim().split('\n').at(-1);
-    npm(folder, 'install', '--prefer-offline', `./${filename}`);
-  }
-  return path.join(folder, 'node_modules', NAME, 'server/bin/wdm.js');
+  const source = process.argv.includes('--git')
+    ? ['--allow-git=all', `git+${pathToFileURL('.')}`]
+    : [path.resolve('.')];
+  const filename = npm('pack', '--silent', ...source)
+    .trim()
+    .split('\n')
+    .at(-1);
+  npm('install', '--global', '--prefix', folder, '--prefer-offline', `./${filename}`);
+  return path.join(folder, 'bin/wdm');
 }
 
 const program = install();
 const env = {...process.env, WDM_DATA_DIR: path.join(folder, 'data')};
-const wdm = (...args: string[]): string =>
-  execFileSync(path.join(folder, 'node_modules/.bin/wdm'), args, {env, encoding: 'utf8'});
+const wdm = (...args: string[]): string => execFileSync(program, args, {env, encoding: 'utf8'});
 const server = await serverProcess(env, [program, 'serve', '--first-manager']);
 
 async function signIn(identifier: string, password: string) {
@@ -75,7 +75,7 @@ try {
   assert.equal((await manager.reportSummary({query: {from: '2020-01-01', to: day}})).outboundValue, '100.00');
   assert.match(await (await fetch(`${server.url}/app/`)).text(), /<script/);
   wdm('backup', path.join(folder, 'backup.sqlite'));
-  console.log(`The installed package ran the main job. ${wdm('audit')}`);
+  console.log(`The installed package ran the main job on Node ${process.version}. ${wdm('audit')}`);
 } finally {
   await server.stop();
   fs.rmSync(folder, {recursive: true, force: true});
