@@ -75,3 +75,37 @@ test('a manager sends for review the entry of a driver who cannot sign in, and m
     code: 'already_resolved',
   });
 });
+
+test('an order that went to another driver and came back was reassigned, and its driver hears the outcome', async ({
+  server,
+  shop,
+}) => {
+  const order = await shop.dispatch(await shop.order(server.customer, [[await shop.product(), '10']]));
+  await shop.assign(order, await server.addUser('driver'));
+  await shop.assign(order);
+  await expect(shop.sign(order, ['10'], {revision: order.revision}, 'entry')).rejects.toMatchObject(conflict);
+  expect((await server.manager.listSubmissions()).items).toMatchObject([{cause: 'reassigned'}]);
+
+  const reviews = async () => (await server.driver.listDeliveryChanges({query: {inReview: order.id}})).reviews;
+  expect(await reviews()).toEqual([]);
+  await reviewOnly(server, 'dismissed');
+  expect(await reviews()).toEqual([{entryKey: 'entry', accepted: false}]);
+  expect((await server.driver.listNotifications()).items[0].body).toContain('did not book');
+});
+
+test('a failed attempt on an order since reassigned reaches the office once, and moves nothing', async ({
+  server,
+  shop,
+}) => {
+  const order = await shop.dispatch(
+    await shop.order(server.customer, [[await shop.product(), '10']], {dueDate: '2027-01-05'}),
+  );
+  await shop.assign(order, await server.addUser('driver'));
+  for (let tries = 0; tries < 2; tries++) {
+    const attempt = server.driver.recordAttempt({...at(order), body: {reason: 'closed', at: MORNING}});
+    await expect(attempt).rejects.toMatchObject({code: 'attempt_noted'});
+  }
+  const told = (await shop.notices(server.manager, order)).filter(({kind}) => kind === 'attempt_failed');
+  expect(told).toMatchObject([{body: expect.stringMatching(/Test driver2 went there.*Closed/)}]);
+  expect(await shop.read(order)).toMatchObject({dueDate: '2027-01-05', failedAttempts: 0});
+});

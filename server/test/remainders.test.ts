@@ -1,5 +1,6 @@
 import {PNG} from 'pngjs';
 import {expect} from 'vitest';
+import {pdfPages} from './harness/pdf';
 import {at, signaturePng, signedBody} from './harness/shop';
 import {MORNING, shopTest as test} from './harness/shopTest';
 
@@ -155,6 +156,28 @@ test('could not deliver moves the date, and neither bills nor changes the status
   expect(moved).toMatchObject({status: 'assigned', dueDate: '2027-01-06', revision: order.revision});
   expect((await shop.notices(server.manager, order))[0].kind).toBe('attempt_failed');
   expect(JSON.stringify(await server.customer.getOrder(at(order)))).not.toContain('Closed');
+});
+
+test('6 of 10 taken and 4 not wanted is a closed remainder with no follow-up, and the note says so', async ({
+  server,
+  shop,
+}) => {
+  const {manager, customer} = server;
+  const order = await shop.dispatch(await shop.order(customer, [[await shop.product('5', '50'), '10']]));
+  const lines = [{lineId: order.lines[0].id, qtyDelivered: '6', reason: 'refused', notWanted: true}];
+  expect(await shop.sign(order, [], {lines})).toMatchObject({
+    linkedOrders: [],
+    lines: [{remainder: {qty: '4', state: 'closed', followUpOrderId: null}}],
+  });
+  expect((await manager.listOrders()).items).toHaveLength(1);
+  expect((await manager.listOutstanding()).items).toMatchObject([
+    {qty: '4', amount: '20.00', outcome: 'closed', resolutionReason: 'not_wanted'},
+  ]);
+  expect([await shop.debt(customer), (await manager.listVanItems()).items[0].qty]).toEqual(['30.00', '4']);
+  const [note] = (await customer.listDocuments({query: {kind: 'delivery_note'}})).items;
+  expect((await pdfPages(await customer.getDocumentPdf(at(note))))[0]).toMatch(
+    /Not wanted[^]* 10 6 4\b[^]*not be sent again/i,
+  );
 });
 
 test('resolving takes a remainder off its follow-up, and ends one that is left empty', async ({server, shop}) => {

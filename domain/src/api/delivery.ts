@@ -28,16 +28,25 @@ export const signerNameField = nameField(120);
 export const signedDeliveryInput = z.object({
   signerName: signerNameField,
   signedAt: timeField,
-  lines: linesField(z.object({lineId: idField, qtyDelivered: qtyField, reason: z.enum(SHORTFALL_REASONS).nullish()})),
+  lines: linesField(
+    z.object({
+      lineId: idField,
+      qtyDelivered: qtyField,
+      reason: z.enum(SHORTFALL_REASONS).nullish(),
+      notWanted: z.boolean().optional().describe('What is short is closed at once, and gets no follow-up'),
+    }),
+  ),
   revision: revisionField,
   ...place,
 });
 export type SignedDeliveryInput = z.infer<typeof signedDeliveryInput>;
 
+export const drawnSignature = z.object({signerName: signerNameField, image: z.base64().describe('A PNG')});
+
 export const returnInput = z.object({
   lines: linesField(z.object({lineId: idField, qty: positiveQtyField, reason: reasonField})),
   at: timeField.optional(),
-  signature: z.object({signerName: signerNameField, image: z.base64().describe('A PNG')}).optional(),
+  signature: drawnSignature.optional(),
   entryId: idField.optional().describe('Made by the phone. One entry makes one return, whoever sends it'),
 });
 export type ReturnInput = z.infer<typeof returnInput>;
@@ -68,21 +77,18 @@ export type Submission = z.infer<typeof submissionSchema>;
 const driverStep = {method: 'POST', roles: ['driver'], params: idParams, response: orderSchema} as const;
 
 export const deliveryRoutes = {
-  listDeliveries: route({
-    method: 'GET',
-    path: '/deliveries',
-    roles: ['driver'],
-    summary: 'Whole orders, to keep on the phone: the open ones by due date, or the delivered ones, latest first',
-    query: pageQuery.extend({delivered: flagQuery.optional()}),
-    response: pageOf(orderSchema),
-  }),
   acceptDelivery: route({...driverStep, path: '/orders/:id/accept', summary: 'Accept a delivery', body: visitInput}),
   startDelivery: route({...driverStep, path: '/orders/:id/start', summary: 'Set off', body: visitInput}),
   recordAttempt: route({
     ...driverStep,
     path: '/orders/:id/attempts',
-    summary: 'Could not deliver: move the order to the next delivery day',
-    body: z.object({at: timeField.optional(), reason: reasonField}),
+    summary:
+      'Could not deliver: move the order to the next delivery day. On `attempt_noted` only the managers are told',
+    body: z.object({
+      at: timeField.optional(),
+      reason: reasonField,
+      laterToday: z.boolean().optional().describe('Keep its day, and make it the last stop'),
+    }),
   }),
   signDelivery: route({
     ...driverStep,

@@ -5,6 +5,8 @@ import {billingRoutes} from './billing';
 import {deliveryRoutes} from './delivery';
 import {dayRoutes} from './days';
 import {roundRoutes} from './rounds';
+import {driverDayRoutes} from './driverDay';
+import {unbookedWorkRoutes} from './unbookedWork';
 import {documentRoutes} from './documents';
 import {operationRoutes} from './operations';
 import {orderRoutes} from './orders';
@@ -20,6 +22,8 @@ import {scanningRoutes} from './scanning';
 
 export * from './billing';
 export * from './delivery';
+export * from './driverDay';
+export * from './unbookedWork';
 export * from './days';
 export * from './rounds';
 export * from './documents';
@@ -48,6 +52,8 @@ export const routes = {
   ...notificationRoutes,
   ...orderRoutes,
   ...deliveryRoutes,
+  ...driverDayRoutes,
+  ...unbookedWorkRoutes,
   ...dayRoutes,
   ...roundRoutes,
   ...billingRoutes,

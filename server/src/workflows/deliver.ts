@@ -7,12 +7,14 @@ import {notifyAbout, type OrderLineRow, type OrderRow, stepOrder} from '../modul
 import {handOver} from '../modules/stock';
 import {getOrder} from '../views/orders/getOrder';
 import {carryShortfall} from './carryShortfall';
+import {closeUnwanted} from './closeUnwanted';
 
 /** Refuses a missing line and an over-delivery. */
 export const reconcileLines = ({settings}: Context, lines: OrderLineRow[], input: SignedDeliveryInput) =>
   reconcile(
     pairWithEntries(lines, input.lines).map(([line, entry]) => ({
       shortfallReason: entry.reason ?? null,
+      notWanted: entry.notWanted ?? false,
       ...line,
       qtyDelivered: parseQty(entry.qtyDelivered),
     })),
@@ -34,6 +36,17 @@ async function tellCustomerOfRemainder(ctx: Context, order: OrderRow, short: Rec
   });
 }
 
+/** Each short line follows on the next delivery day, or is closed as not wanted. Gives the follow-up, if any. */
+async function settleShortfall(ctx: Context, order: OrderRow, lines: Reconciled['lines'], at: Date) {
+  const facts = {at, earlierShortfalls: await settleFollowUp(ctx, order, lines, 'carried')};
+  const short = lines.filter(line => line.qtyShort > 0n);
+  const [wanted, unwanted] = [short.filter(line => !line.notWanted), short.filter(line => line.notWanted)];
+  await closeUnwanted(ctx, order, unwanted, facts);
+  const followUp = await carryShortfall(ctx, order, wanted, facts);
+  if (followUp) await tellCustomerOfRemainder(ctx, order, wanted, followUp.dueDate);
+  return followUp;
+}
+
 /** Everything that a signature causes. It runs in the caller's transaction, so all of it happens or none. */
 export async function completeDelivery(
   ctx: Context,
@@ -44,9 +57,8 @@ export async function completeDelivery(
 ): Promise<Order> {
   const {at} = reportedTime(before, signature.signedAt, new Date(signature.receivedAt));
   const deliveredAt = at.toISOString();
-  const short = lines.filter(line => line.qtyShort > 0n);
 
-  const rows = lines.map(({qtyShort: _short, shortfallReason: _reason, ...row}) => row);
+  const rows = lines.map(({qtyShort: _short, shortfallReason: _reason, notWanted: _notWanted, ...row}) => row);
   const userId = before.driverId ?? ctx.user.id;
   const order = await stepOrder(ctx, before, {
     action: 'deliver',
@@ -58,10 +70,7 @@ export async function completeDelivery(
     lng,
   });
 
-  const earlierShortfalls = await settleFollowUp(ctx, order, lines, 'carried');
-  const followUp = await carryShortfall(ctx, order, short, {at, earlierShortfalls});
-  if (followUp) await tellCustomerOfRemainder(ctx, order, short, followUp.dueDate);
-
+  const followUp = await settleShortfall(ctx, order, lines, at);
   await fileDeliveryNote(ctx, {
     order,
     signatureId: signature.id,

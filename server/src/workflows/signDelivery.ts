@@ -1,4 +1,13 @@
-import {canDo, DomainError, type Order, type SignedDeliveryInput, type Submission} from '@wdm/domain';
+import {
+  canDo,
+  DomainError,
+  max,
+  netOf,
+  type Order,
+  parseQty,
+  type SignedDeliveryInput,
+  type Submission,
+} from '@wdm/domain';
 import type {Context} from '../context';
 import {isSubmitted, keepSubmission, storeSignature} from '../modules/delivery';
 import {
@@ -15,17 +24,45 @@ import {completeDelivery, reconcileLines} from './deliver';
 
 type SignedDelivery = SignedDeliveryInput & {image: Buffer | undefined};
 
-/** The lines that the driver signed against: those on the order now, and any of theirs since taken off. */
-export function linesSignedFor(lines: readonly OrderLineRow[], input: SignedDeliveryInput): OrderLineRow[] {
-  const sent = new Set(input.lines.map(entry => entry.lineId));
-  return lines.filter(line => isLive(line) || sent.has(line.id));
+/**
+ * The order as it must be for a signature against older lines to stand. A line since taken off comes back, one since
+ * lowered goes back up to what was signed for, and one since added was not delivered.
+ */
+export function asSignedFor({settings}: Context, all: readonly OrderLineRow[], signed: SignedDeliveryInput) {
+  const delivered = new Map(signed.lines.map(entry => [entry.lineId, parseQty(entry.qtyDelivered)]));
+  const lines = all
+    .filter(line => isLive(line) || delivered.has(line.id))
+    .map(line => {
+      const qty = max(line.qtyOrdered, delivered.get(line.id) ?? 0n);
+      if (isLive(line) && qty === line.qtyOrdered) return line;
+      return {...line, removedAt: null, qtyOrdered: qty, amount: netOf({...line, qty}, settings.currency)};
+    });
+  const unseen = lines.filter(line => !delivered.has(line.id)).map(line => ({lineId: line.id, qtyDelivered: '0'}));
+  return {lines, input: {...signed, lines: [...signed.lines, ...unseen]}};
 }
 
-function conflictWith(order: OrderRow, driverId: string, revision: number | undefined): Submission['cause'] | null {
+/** The events that leave an order's revision as it is. */
+const UNREVISING = ['status', 'date_changed', 'driver_accepted', 'attempt_failed', 'credit_approved'] as const;
+
+/** Whether all that happened since this revision is that the order went to other drivers and came back. */
+async function wasOnlyPassedAround({db}: Context, order: OrderRow, revision: number): Promise<boolean> {
+  const missed = Number(order.revision) - revision;
+  const events = await db
+    .selectFrom('order_events')
+    .select('kind')
+    .where('orderId', '=', order.id)
+    .where('kind', 'not in', UNREVISING)
+    .orderBy('id', 'desc')
+    .execute();
+  return missed > 0 && events.slice(0, missed).filter(({kind}) => kind === 'driver_changed').length === missed;
+}
+
+async function conflictWith(ctx: Context, order: OrderRow, driverId: string, revision = Number(order.revision)) {
   if (order.status === 'delivered') return 'already_delivered';
   if (order.stoppedAt !== null) return 'stopped';
   if (order.driverId !== driverId) return 'reassigned';
-  return isStale(order, revision) || !canDo('deliver', order, 'driver') ? 'lines_changed' : null;
+  if (!isStale(order, revision) && canDo('deliver', order, 'driver')) return null;
+  return (await wasOnlyPassedAround(ctx, order, revision)) ? 'reassigned' : 'lines_changed';
 }
 
 async function keepForReview(
@@ -38,10 +75,12 @@ async function keepForReview(
   const key = {orderId: order.id, driverId, entryKey: ctx.idempotencyKey ?? input.signedAt};
   if (await isSubmitted(ctx.db, key)) return;
 
-  // Only what could be accepted is kept. Another driver's delivery may have brought back lines that this one never saw.
-  const lines = linesSignedFor(await allLines(ctx.db, order.id), input);
-  const sent = new Set(input.lines.map(entry => entry.lineId));
-  reconcileLines(ctx, cause === 'already_delivered' ? lines.filter(line => sent.has(line.id)) : lines, input);
+  // Quantities that were wrong even for the lines that the driver saw go back to the driver to correct.
+  const signedFor =
+    input.revision === Number(order.revision)
+      ? {lines: await liveLines(ctx.db, order.id), input}
+      : asSignedFor(ctx, await allLines(ctx.db, order.id), input);
+  reconcileLines(ctx, signedFor.lines, signedFor.input);
 
   const signature = await storeSignature(ctx, order, {...input, image}, 'for_review');
   await keepSubmission(ctx.db, {...key, signatureId: signature.id, cause}, input);
@@ -52,7 +91,7 @@ async function keepForReview(
 export async function signDelivery(ctx: Context, id: string, input: SignedDelivery): Promise<Order | DomainError> {
   const order = await lockOrder(ctx, id);
   if (order.type !== 'sales') throw new DomainError('order_changed');
-  const cause = conflictWith(order, ctx.user.id, input.revision);
+  const cause = await conflictWith(ctx, order, ctx.user.id, input.revision);
   if (cause) {
     await keepForReview(ctx, order, ctx.user.id, input, cause);
     return new DomainError('delivery_conflict');
@@ -68,5 +107,6 @@ export async function submitForDriver(
 ) {
   const order = await lockOrder(ctx, id, {driverId, partyId: ''});
   if (order.type !== 'sales') throw new DomainError('order_changed');
-  await keepForReview(ctx, order, driverId, input, conflictWith(order, driverId, input.revision) ?? 'sent_by_manager');
+  const cause = await conflictWith(ctx, order, driverId, input.revision);
+  await keepForReview(ctx, order, driverId, input, cause ?? 'sent_by_manager');
 }

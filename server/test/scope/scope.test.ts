@@ -82,7 +82,7 @@ describe('roles', () => {
       {
         "all": "changePassword closeKey countUnreadNotifications getDocumentPdf getMe getOrder getSettings listDocuments listNotifications listOrders logout readAllNotifications readNotification updateMe",
         "customer": "cancelOrder createOrder editDraft getDebt getSignatureImage listCatalogue listCategories listInvoices listPayments placeDraft",
-        "driver": "acceptDelivery createReturn getSignatureImage listDeliveries recordAttempt signDelivery startDelivery",
+        "driver": "acceptDelivery createReturn getSignatureImage keepUnbookedWork listDeliveries listDeliveryChanges recordAttempt signDelivery startDelivery",
         "supplier": "acknowledgeOrder createPriceListItem deletePriceListItem getPriceListItem listPriceList listPriceListProducts updatePriceListItem",
       }
     `);

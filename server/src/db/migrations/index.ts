@@ -17,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '0013_codes': await import('./0013_codes'),
   '0013_counts': await import('./0013_counts'),
   '0013_stocktakes': await import('./0013_stocktakes'),
+  '0014_unbooked_work': await import('./0014_unbooked_work'),
 };

@@ -1,29 +1,39 @@
-import type {deliveryRoutes, outstandingRoutes} from '@wdm/domain';
+import type {deliveryRoutes, driverDayRoutes, outstandingRoutes, unbookedWorkRoutes} from '@wdm/domain';
 import {signatureImage} from '../../modules/delivery';
-import {listDeliveries} from '../../views/orders/deliveries';
+import {listDeliveryChanges} from '../../views/driver/changes';
+import {listDeliveries} from '../../views/driver/deliveries';
 import {asOrder} from '../../views/orders/getOrder';
 import {countOutstanding, getOutstanding, listOutstanding} from '../../views/outstanding/list';
 import {listVanItems} from '../../views/stock/vanItems';
 import {listSubmissions} from '../../views/submissions';
+import {getUnbookedWork, listUnbookedWork} from '../../views/unbookedWork';
 import {resolveOutstanding} from '../../workflows/resolveOutstanding';
 import {createReturn} from '../../workflows/returns';
 import {reviewSubmission} from '../../workflows/reviewSubmission';
 import {signDelivery, submitForDriver} from '../../workflows/signDelivery';
 import {settleReturnedLoad} from '../../workflows/vanItems';
+import {keepUnbookedWork, reviewUnbookedWork} from '../../workflows/unbookedWork';
 import {acceptDelivery, recordAttempt, startDelivery} from '../../workflows/visits';
 import {type Handlers, ok} from './types';
 
-export const deliveryHandlers: Handlers<typeof deliveryRoutes & typeof outstandingRoutes> = {
+export const deliveryHandlers: Handlers<
+  typeof deliveryRoutes & typeof driverDayRoutes & typeof unbookedWorkRoutes & typeof outstandingRoutes
+> = {
   listDeliveries: (ctx, {query}) => listDeliveries(ctx, query),
+  listDeliveryChanges: (ctx, {query}) => listDeliveryChanges(ctx, query),
   acceptDelivery: (ctx, {params, body}) => asOrder(ctx, acceptDelivery(ctx, params.id, body)),
   startDelivery: (ctx, {params, body}) => asOrder(ctx, startDelivery(ctx, params.id, body)),
-  recordAttempt: (ctx, {params, body}) => asOrder(ctx, recordAttempt(ctx, params.id, body)),
+  recordAttempt: (ctx, {params, body}) => recordAttempt(ctx, params.id, body),
   signDelivery: (ctx, {params, body, image}) => signDelivery(ctx, params.id, {...body, image}),
   createReturn: (ctx, {params, body}) => asOrder(ctx, createReturn(ctx, params.id, body)),
   getSignatureImage: (ctx, {params}) => signatureImage(ctx, params.id),
   submitForDriver: (ctx, {params, body, image}) => submitForDriver(ctx, params.id, {...body, image}).then(ok),
   listSubmissions: (ctx, {query}) => listSubmissions(ctx, query),
   reviewSubmission: (ctx, {params, body}) => reviewSubmission(ctx, params.id, body.outcome),
+  keepUnbookedWork: (ctx, {body}) => keepUnbookedWork(ctx, body),
+  listUnbookedWork: (ctx, {query}) => listUnbookedWork(ctx, query),
+  reviewUnbookedWork: (ctx, {params, body}) =>
+    reviewUnbookedWork(ctx, params.id, body).then(() => getUnbookedWork(ctx, params.id)),
 
   listOutstanding: (ctx, {query}) => listOutstanding(ctx, query),
   countOutstanding,

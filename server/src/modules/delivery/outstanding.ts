@@ -1,4 +1,4 @@
-import {dayIn, DomainError, isFollowUp, type OutstandingOutcome} from '@wdm/domain';
+import {dayIn, DomainError, isFollowUp, type OutstandingOutcome, type ReasonCode} from '@wdm/domain';
 import type {AnyContext, Context} from '../../context';
 import {type Db, inBatches, insertRows, newId} from '../../db';
 import {lockChain, type LooseLine, type OrderLineRow, type OrderRow} from '../orders';
@@ -20,6 +20,7 @@ export async function insertOutstanding(
   order: OrderRow,
   at: Date,
   entries: readonly [LooseLine, OutstandingContent][],
+  closedAtOnceAs?: ReasonCode,
 ): Promise<void> {
   const day = dayIn(at, ctx.settings.timeZone);
   const rows = entries.map(([line, content]) => ({
@@ -33,6 +34,7 @@ export async function insertOutstanding(
     day,
     createdAt: at.toISOString(),
     ...content,
+    ...(closedAtOnceAs && resolution(ctx, 'closed', closedAtOnceAs)),
   }));
   await insertRows(ctx.db, 'outstanding', rows);
 }

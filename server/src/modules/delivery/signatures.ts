@@ -82,8 +82,10 @@ export async function signatureImage({db, user}: Context, id: string): Promise<{
       ),
     )
     .executeTakeFirst();
-  if (!signature) throw new DomainError('not_found');
-  return {uri: `data:image/png;base64,${signature.image.toString('base64')}`};
+  const unbooked = db.selectFrom('unbooked_work').select('image').where('id', '=', id);
+  const {image} = signature ?? (user.role === 'manager' ? await unbooked.executeTakeFirst() : undefined) ?? {};
+  if (!image) throw new DomainError('not_found');
+  return {uri: `data:image/png;base64,${image.toString('base64')}`};
 }
 
 /** Makes a signature that waited for review part of its order's record. */

@@ -86,19 +86,20 @@ export interface SignedDelivery {
   signatureId: string;
   signerName: string;
   signedAt: Date;
-  lines: readonly (Goods & {qtyOrdered: bigint; qtyDelivered: bigint})[];
+  lines: readonly (Goods & {qtyOrdered: bigint; qtyDelivered: bigint; notWanted?: boolean})[];
   remainderDueDate: Day | null;
 }
 
 export async function fileDeliveryNote(ctx: Context, delivery: SignedDelivery): Promise<void> {
   const {order, signatureId, signerName, remainderDueDate} = delivery;
   const {party} = await readAddressee(ctx.db, order.partyId);
-  const lines = delivery.lines.map(({sku, name, unit, qtyOrdered, qtyDelivered}) => ({
+  const lines = delivery.lines.map(({sku, name, unit, qtyOrdered, qtyDelivered, notWanted}) => ({
     sku,
     name,
     unit,
     qtyOrdered: formatQty(qtyOrdered),
     qtyDelivered: formatQty(qtyDelivered),
+    notWanted: (notWanted && qtyDelivered < qtyOrdered) || undefined,
   }));
   await fileDocument(ctx, {
     order,

@@ -29,7 +29,7 @@ export interface SlipContent {
 }
 
 export interface DeliveryContent {
-  lines: (Goods & {qtyOrdered: string; qtyDelivered: string})[];
+  lines: (Goods & {qtyOrdered: string; qtyDelivered: string; notWanted?: true})[];
   signatureId: string;
   signerName: string;
   remainderDueDate: Day | null;

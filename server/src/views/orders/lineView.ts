@@ -13,13 +13,14 @@ async function latestRemainders(db: Db, lines: OrderLineRow[]) {
   await inBatches(lines, async batch => {
     const rows = await db
       .selectFrom('outstanding')
-      .innerJoin('orders', 'orders.id', 'outstanding.followUpOrderId')
+      .leftJoin('orders', 'orders.id', 'outstanding.followUpOrderId')
       .select(['rootLineId', 'qty', 'outcome', 'followUpOrderId', 'orders.dueDate'])
       .where(
         'rootLineId',
         'in',
         batch.map(line => line.rootLineId),
       )
+      .where('kind', '=', 'remainder_next_day')
       .orderBy('shortfallNumber')
       .execute();
     for (const {rootLineId, qty, outcome, followUpOrderId, dueDate} of rows) {

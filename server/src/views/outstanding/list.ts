@@ -131,11 +131,8 @@ export async function countOutstanding({db, today}: Context) {
     .select(['kind', 'dueDate'])
     .where('resolvedAt', 'is', null)
     .execute();
-  const submissions = await db
-    .selectFrom('submissions')
-    .select(count)
-    .where('reviewedAt', 'is', null)
-    .executeTakeFirstOrThrow();
+  const toReview = async (table: 'submissions' | 'unbooked_work') =>
+    Number((await db.selectFrom(table).select(count).where('reviewedAt', 'is', null).executeTakeFirstOrThrow()).count);
   const vanItems = await db
     .selectFrom('van_items')
     .select(count)
@@ -146,7 +143,7 @@ export async function countOutstanding({db, today}: Context) {
     remainders: open.length - returns,
     overdue: open.filter(item => item.dueDate !== null && item.dueDate < today).length,
     returns,
-    submissions: Number(submissions.count),
+    submissions: (await toReview('submissions')) + (await toReview('unbooked_work')),
     vanItems: Number(vanItems.count),
   };
 }

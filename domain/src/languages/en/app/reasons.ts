@@ -3,6 +3,7 @@ export const reasons = {
   out_of_stock: 'Out of stock',
   damaged: 'Damaged',
   refused: 'Refused',
+  not_wanted: 'Not wanted',
   expired: 'Expired',
   wrong_item: 'Wrong item',
   closed: 'Closed',

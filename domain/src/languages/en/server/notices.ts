@@ -3,10 +3,22 @@
 export const notices = {
   order_placed: {title: 'New order {{code}}', body: '{{party}}: due on {{day, day}}.'},
   status_changed: {title: '{{code}}: {{status, status}}', body: 'Order for {{party}}'},
-  shortfall: {title: 'Shortfall on {{code}}', body: '{{party}}: the remainder is due on {{day, day}}.'},
+  shortfall: {
+    title: 'Shortfall on {{code}}',
+    body: '{{party}}: the remainder is due on {{day, day}}.',
+    body_not_wanted: '{{party}} does not want goods that were short. They will not be sent again.',
+  },
   attempt_failed: {
     title: 'Could not deliver {{code}}',
     body: '{{party}}: the next attempt is on {{day, day}}. Reason: {{reason, reason}}',
+    body_later: '{{party}}: the driver will try again later today. Reason: {{reason, reason}}',
+    body_noted:
+      '{{party}}: {{driver}} went there before hearing that the order had changed. Reason: {{reason, reason}}',
+  },
+  visit_failed: {
+    title: 'We could not deliver {{code}}',
+    body: 'We will try again on {{day, day}}.',
+    body_later: 'The driver will try again later today.',
   },
   return_created: {title: 'New return {{code}}', body: '{{party}} is returning goods.'},
   credit_issued: {title: 'Credit note {{number}}', body: '{{amount, currency}} is credited to you for {{code}}.'},
@@ -21,5 +33,14 @@ export const notices = {
   order_stopped: {title: '{{code}} was stopped', body: 'The order for {{party}} will not go ahead.'},
   driver_released: {title: '{{code}} went to another driver', body: 'You no longer need to deliver it.'},
   delivery_to_review: {title: 'Signed delivery to review', body: '{{code}} for {{party}} waits in Outstanding.'},
+  delivery_reviewed: {
+    title: 'Your delivery {{code}} was reviewed',
+    body: 'The manager accepted it.',
+    body_dismissed: 'The manager did not book it. See the Sync tab.',
+  },
+  work_not_booked: {
+    title: 'A driver’s work needs booking',
+    body: '{{code}} for {{party}} was lost in the restore. It waits in Outstanding.',
+  },
   stock_arrived: {title: '{{product}} is in stock', body: '{{party}} is waiting for {{qty, number}} on {{code}}.'},
 };

@@ -27,6 +27,8 @@ export const papers = {
   totalCredited: 'Total credited',
   note: 'Note',
   howToPay: 'How to pay',
+  notWanted: 'Not wanted',
+  notWantedHint: 'These goods will not be sent again, and are not invoiced.',
   remainderDue: 'The remainder is due on {{day}}. It is invoiced only when delivered.',
   signedBy: 'Signed by {{name}}, {{time}}',
   checkedBy: 'Checked by',

@@ -4,6 +4,7 @@ export const reasons: AppWords['reasons'] = {
   out_of_stock: 'Hết hàng',
   damaged: 'Hư hỏng',
   refused: 'Khách từ chối',
+  not_wanted: 'Khách không lấy nữa',
   expired: 'Hết hạn',
   wrong_item: 'Sai hàng',
   closed: 'Đóng cửa',

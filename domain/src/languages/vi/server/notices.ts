@@ -3,10 +3,21 @@ import type {ServerWords} from '../../types';
 export const notices: ServerWords['notices'] = {
   order_placed: {title: 'Đơn hàng mới {{code}}', body: '{{party}}: giao vào {{day, day}}.'},
   status_changed: {title: '{{code}}: {{status, status}}', body: 'Đơn hàng của {{party}}'},
-  shortfall: {title: 'Đơn {{code}} giao thiếu', body: '{{party}}: phần còn lại sẽ giao vào {{day, day}}.'},
+  shortfall: {
+    title: 'Đơn {{code}} giao thiếu',
+    body: '{{party}}: phần còn lại sẽ giao vào {{day, day}}.',
+    body_not_wanted: '{{party}} không lấy phần hàng thiếu. Phần này sẽ không giao bù.',
+  },
   attempt_failed: {
     title: 'Không giao được đơn {{code}}',
     body: '{{party}}: sẽ giao lại vào {{day, day}}. Lý do: {{reason, reason}}',
+    body_later: '{{party}}: tài xế sẽ quay lại trong hôm nay. Lý do: {{reason, reason}}',
+    body_noted: '{{party}}: {{driver}} đã đến nơi trước khi biết đơn thay đổi. Lý do: {{reason, reason}}',
+  },
+  visit_failed: {
+    title: 'Chúng tôi chưa giao được đơn {{code}}',
+    body: 'Chúng tôi sẽ giao lại vào {{day, day}}.',
+    body_later: 'Tài xế sẽ quay lại trong hôm nay.',
   },
   return_created: {title: 'Đơn trả hàng mới {{code}}', body: '{{party}} trả lại hàng.'},
   credit_issued: {title: 'Phiếu ghi có {{number}}', body: 'Bạn được giảm nợ {{amount, currency}} cho đơn {{code}}.'},
@@ -21,5 +32,14 @@ export const notices: ServerWords['notices'] = {
   order_stopped: {title: 'Đơn {{code}} đã dừng', body: 'Đơn hàng của {{party}} sẽ không được thực hiện tiếp.'},
   driver_released: {title: 'Đơn {{code}} đã chuyển cho tài xế khác', body: 'Bạn không cần giao đơn này nữa.'},
   delivery_to_review: {title: 'Đơn đã ký cần xem xét', body: 'Đơn {{code}} của {{party}} đang chờ trong mục tồn đọng.'},
+  delivery_reviewed: {
+    title: 'Lần giao {{code}} của bạn đã được xem xét',
+    body: 'Quản lý đã chấp nhận.',
+    body_dismissed: 'Quản lý không ghi nhận. Xem thẻ Đồng bộ.',
+  },
+  work_not_booked: {
+    title: 'Việc của tài xế cần ghi sổ',
+    body: 'Đơn {{code}} của {{party}} bị mất khi khôi phục dữ liệu, đang chờ trong mục tồn đọng.',
+  },
   stock_arrived: {title: '{{product}} đã có hàng', body: '{{party}} đang chờ {{qty, number}} trong đơn {{code}}.'},
 };

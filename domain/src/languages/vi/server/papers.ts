@@ -29,6 +29,8 @@ export const papers: ServerWords['papers'] = {
   totalCredited: 'Tổng ghi có',
   note: 'Ghi chú',
   howToPay: 'Cách thanh toán',
+  notWanted: 'Không lấy',
+  notWantedHint: 'Số hàng này sẽ không giao bù và không tính tiền.',
   remainderDue: 'Phần còn lại sẽ giao ngày {{day}} và chỉ tính tiền khi đã giao.',
   signedBy: 'Người ký nhận: {{name}}, {{time}}',
   checkedBy: 'Người kiểm hàng',

@@ -12,12 +12,10 @@ interface Sheet extends Snapshot {
 
 type Body = Pick<Paper, 'facts' | 'tables' | 'qr' | 'total' | 'notes' | 'signature'>;
 
+type Figure<Line> = [title: Parameters<Words<'papers'>>[0], cell: (line: Line) => string];
+
 /** SKU, product and unit, followed by one numeric column for each entry of `figures`. */
-function goodsTable<Line extends Goods>(
-  {t}: Sheet,
-  lines: Line[],
-  figures: [title: Parameters<Words<'papers'>>[0], cell: (line: Line) => string][],
-): Table {
+function goodsTable<Line extends Goods>({t}: Sheet, lines: Line[], figures: Figure<Line>[]): Table {
   return {
     columns: [
       {title: t('sku'), width: 84},
@@ -41,18 +39,23 @@ function priced(sheet: Sheet, lines: PricedLine[], totalLabel: 'total' | 'totalC
 
 function deliveryNote(sheet: Sheet, content: DeliveryContent, image?: Buffer): Body {
   const {t, format} = sheet;
-  const remainder = ({qtyOrdered, qtyDelivered}: DeliveryContent['lines'][number]) =>
+  const short = ({qtyOrdered, qtyDelivered}: DeliveryContent['lines'][number]) =>
     qtyOrdered === qtyDelivered ? '' : format.qty(formatQty(parseQty(qtyOrdered) - parseQty(qtyDelivered)));
-  const table = goodsTable(sheet, content.lines, [
+  const figures: Figure<DeliveryContent['lines'][number]>[] = [
     ['ordered', line => format.qty(line.qtyOrdered)],
     ['delivered', line => format.qty(line.qtyDelivered)],
-    ['remainder', remainder],
-  ]);
+    ['remainder', line => (line.notWanted ? '' : short(line))],
+  ];
   const due = content.remainderDueDate;
+  const notes = due ? [{label: t('remainder'), value: t('remainderDue', {day: format.day(due)})}] : [];
+  if (content.lines.some(line => line.notWanted)) {
+    figures.push(['notWanted', line => (line.notWanted ? short(line) : '')]);
+    notes.push({label: t('notWanted'), value: t('notWantedHint')});
+  }
   return {
     facts: [],
-    tables: [table],
-    notes: due ? [{label: t('remainder'), value: t('remainderDue', {day: format.day(due)})}] : [],
+    tables: [goodsTable(sheet, content.lines, figures)],
+    notes,
     signature: {image, caption: t('signedBy', {name: content.signerName, time: format.time(sheet.issuedAt)})},
   };
 }
