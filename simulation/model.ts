@@ -86,6 +86,11 @@ export class Model {
     this.orders.push({id, state: 'open', driverId: null, version: 0, placedAt: now, lines: chained});
   }
 
+  /** A load within the tolerance, in percent, is what the customer is then owed. */
+  weigh(line: ModelOrder['lines'][number], weight: number, tolerance: number) {
+    if (Math.abs(weight - line.qty) * 100 <= line.qty * tolerance) line.qty = weight;
+  }
+
   assign(order: ModelOrder, driverId: string) {
     order.driverId = driverId;
     order.version++;

@@ -2,16 +2,19 @@ import assert from 'node:assert/strict';
 import type {ModelOrder} from './model';
 import {allPages, decimal, thousandths, type World} from './world';
 
-/** Sometimes only a part is loaded. */
+/** Sometimes only a part is loaded, and weighed goods are seldom just what was asked for. */
 async function checkLoad(world: World, id: string) {
   const {warehouse, model, dice} = world;
   const manager = warehouse.manager();
   const {lines} = await manager.getOrder({params: {id}});
   const counts = lines.map(({id: lineId, productId}) => {
     const line = world.orderOf(id).lines.find(each => each.chain.productId === productId)!;
+    const tolerance = Number(warehouse.products.find(product => product.id === productId)?.tolerance);
+    const spread = tolerance > 0 && world.happens('goods weighed', 0.7) ? Math.floor((line.qty * tolerance) / 80) : 0;
     const qty = world.happens('loaded in part', world.orderOf(id).promisedDay ? 0.6 : 0.15)
       ? dice.between(0, line.qty)
-      : line.qty;
+      : dice.between(line.qty - spread, line.qty + spread);
+    model.weigh(line, qty, tolerance);
     model.goods.load(line, qty, warehouse.now());
     return {lineId, qtyCounted: decimal(qty)};
   });

@@ -67,7 +67,7 @@ export function createPhone(
   function sign(order: Order, tag: string): Work {
     const lines = order.lines.map(line => {
       const ordered = thousandths(line.qtyOrdered);
-      const loaded = thousandths(line.qtyCounted ?? '0');
+      const loaded = Math.min(ordered, thousandths(line.qtyCounted ?? '0'));
       const qty = dice.pick([loaded, loaded, loaded, dice.between(0, ordered), 0]);
       return {line, qty, reason: qty < loaded && dice.chance(0.25) ? ('damaged' as const) : null};
     });

@@ -11,6 +11,8 @@ export type Warehouse = Awaited<ReturnType<typeof openWarehouse>>;
 export const OPENING_STOCK = 500;
 // Prices that leave half cents, so that rounding by parts would show.
 const PRICES = ['28.05', '0.3333', '12.5', '7.995'];
+/** In percent. Two of the products are weighed. */
+const TOLERANCES = [5, 0, 0, 20];
 
 /** The real server on a database file, with three drivers, three customers and a clock that the caller moves. */
 export async function openWarehouse(start: number) {
@@ -23,10 +25,18 @@ export async function openWarehouse(start: number) {
   const category = await manager.createCategory({body: {name: 'Groceries'}});
   const products = [];
   for (const [index, salePrice] of PRICES.entries()) {
-    const fields = {sku: `P${index}`, name: `Product ${index}`, unit: 'kg', categoryId: category.id, salePrice};
+    const tolerance = String(TOLERANCES[index]);
+    const fields = {
+      sku: `P${index}`,
+      name: `Product ${index}`,
+      unit: 'kg',
+      categoryId: category.id,
+      salePrice,
+      tolerance,
+    };
     const {id} = await manager.createProduct({body: fields});
     await manager.adjustStock({body: {productId: id, qty: String(OPENING_STOCK), reason: 'Opening stock'}});
-    products.push({id, salePrice});
+    products.push({id, salePrice, tolerance});
   }
   const drivers = [first.driver, await first.addUser('driver'), await first.addUser('driver')];
   const customers = [first.customer, await first.addUser('customer'), await first.addUser('customer')];

@@ -93,8 +93,11 @@ export async function awkwardBusiness(server: TestServer, locale: Locale) {
   const checked = await shop.check(await sale());
   const toCheck = await sale();
   await manager.updateParty({params: {id: partyId}, body: {creditLimit: '50000000000'}});
+  const stocktake = await manager.startStocktake({body: {}});
+  await manager.saveStocktakeCount({params: {id: stocktake.id, productId: rice.id}, body: {qtyCounted: '1250000'}});
 
   return {
+    stocktake,
     partyId,
     rice,
     period: `${addDays(today, -6)}/${today}`,

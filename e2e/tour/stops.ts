@@ -5,7 +5,7 @@ export type Stop = [name: string, path: string, ...presses: RegExp[]];
 
 const MORE = /^(More actions|Thao tác khác)/;
 
-const managersOrders = ({orders, partyId, rice}: AwkwardBusiness): Stop[] => [
+const managersOrders = ({stocktake, orders, partyId, rice}: AwkwardBusiness): Stop[] => [
   ['orders', `orders?order=${orders.short.id}`],
   ['orders-to-assign', 'orders?filter=to_assign'],
   ['orders-incoming', 'orders?type=purchase'],
@@ -23,10 +23,14 @@ const managersOrders = ({orders, partyId, rice}: AwkwardBusiness): Stop[] => [
   ['purchase-form', `order-form?type=purchase&partyId=${orders.bought.partyId}`],
   ['check', `orders/${orders.toCheck.id}/check`],
   ['check-confirm', `orders/${orders.bought.id}/check`, /^(Confirm|Xác nhận)/],
+  ['check-line', `orders/${orders.bought.id}/check`, /^(Rejects and price of|Hàng không nhận và giá của) Gạo/],
   ['check-closed', `orders/${orders.received.id}/check`],
   ['scan', 'scan'],
   ['stock', `stock/${rice.id}`],
   ['stock-count', `stock/${rice.id}`, /^(Count the shelf|Đếm kệ)$/],
+  ['stocktakes', 'stocktakes'],
+  ['stocktake-count', `stocktakes/${stocktake.id}/count`, /^Extra virgin/],
+  ['stocktake-review', `stocktakes/${stocktake.id}`],
   ['outstanding', 'outstanding'],
   ['outstanding-resolve', 'outstanding?list=returns', /^(Resolved|Đã xử lý):/],
   ['outstanding-returns', 'outstanding?list=returns'],

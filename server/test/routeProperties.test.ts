@@ -71,6 +71,7 @@ async function fillBusiness(server, shop) {
   ]);
   await server.manager.recordPayment({body: {partyId: server.customer.user.partyId, amount: '1'}});
   await server.supplier.createPriceListItem({body: {productId: rice.id, unitPrice: '2', effectiveFrom: '2027-01-01'}});
+  await server.manager.startStocktake({body: {}});
   await server.manager.createProductionOrder({
     body: {productId: rice.id, plannedQty: '5', dueDate: '2027-01-09', managerName: 'Shift lead'},
   });
@@ -92,6 +93,7 @@ const TABLES = {
   'price-list': 'price_list_items',
   'production-orders': 'production_orders',
   notifications: 'notifications',
+  stocktakes: 'stocktakes',
 };
 
 shopTest(

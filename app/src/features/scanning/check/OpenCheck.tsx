@@ -14,6 +14,8 @@ import type {LineToCheck} from './linesToCheck';
 import type {CheckDraft} from './useCheckDraft';
 import {useConfirmCheck} from './useConfirmCheck';
 import {useReceiptSheets} from './useReceiptSheets';
+import {useVanProgress} from './useVanProgress';
+import {VanStrip} from './VanStrip';
 
 interface OpenCheckProps {
   order: Order;
@@ -32,7 +34,8 @@ export function OpenCheck({order, draft, codes, onReloadCodes}: OpenCheckProps) 
   const [sheet, setSheet] = useState<'menu' | 'confirm' | null>(null);
   const close = () => setSheet(null);
   const counting = useCounting(tally);
-  const confirm = useConfirmCheck(order, draft);
+  const loading = useVanProgress(order);
+  const confirm = useConfirmCheck(order, draft, loading);
   const receipt = useReceiptSheets(order, draft);
   const isReceipt = order.type === 'purchase';
   const allCodes = useMemo(
@@ -77,7 +80,12 @@ export function OpenCheck({order, draft, codes, onReloadCodes}: OpenCheckProps) 
         onOrder: orderId => setParams({orderId}),
       }}
       paused={sheet !== null || receipt.sheet !== null || confirm.busy}
-      banner={!codes && <Banner flush kind="warning" text={t('check.noCodes')} action={retry} />}
+      banner={
+        <>
+          {loading && <VanStrip {...loading} partyName={order.partyName} />}
+          {!codes && <Banner flush kind="warning" text={t('check.noCodes')} action={retry} />}
+        </>
+      }
       actions={
         <CheckActions
           draft={draft}

@@ -3,22 +3,24 @@ import {toast} from '../../../components/common';
 import {confirmLargeFigures} from '../../../components/form';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
-import {useAppNavigation} from '../../../navigation/routes';
+import {useAppNavigation, useSetParams} from '../../../navigation/routes';
 import {useApiMutation} from '../../../services/queries';
 import {useUser} from '../../../store/session';
 import {useFormat} from '../../../store/settings';
 import {forgetCheckDraft, type CheckDraft} from './useCheckDraft';
+import type {VanProgress} from './useVanProgress';
 
-export function useConfirmCheck(order: Order, {tally, notes}: CheckDraft) {
+export function useConfirmCheck(order: Order, {tally, notes}: CheckDraft, loading: VanProgress) {
   const t = useStrings('scanning');
   const format = useFormat();
   const navigation = useAppNavigation();
+  const setParams = useSetParams();
   const user = useUser();
 
   function outcomeOf({type, driverName}: Order) {
     if (type === 'purchase') return 'received';
     if (!driverName) return 'loaded';
-    return 'assigned';
+    return loading && !loading.nextOrderId ? 'vanLoaded' : 'assigned';
   }
 
   const check = useApiMutation('checkOrder', {
@@ -27,8 +29,9 @@ export function useConfirmCheck(order: Order, {tally, notes}: CheckDraft) {
       forgetCheckDraft(user.id, id);
       toast.success(t(`confirm.${outcomeOf(checked)}`, {code, driver}));
       if (!navigation.isFocused()) return;
+      if (loading?.nextOrderId) setParams({orderId: loading.nextOrderId});
       // A load without a driver goes on to its order, where assigning is the next action.
-      if (stageOf(checked) === 'to_assign') navigation.popTo('Order', {orderId: id});
+      else if (stageOf(checked) === 'to_assign') navigation.popTo('Order', {orderId: id});
       else navigation.goBack();
     },
     onError: error => toast.error(error.code === 'offline' ? t('confirm.offline') : errorText(error)),
