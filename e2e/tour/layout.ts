@@ -1,14 +1,15 @@
 import type {Page} from '@playwright/test';
 
-/** Text that is cut off at the side without an ellipsis, and controls too small for a thumb. */
+/** Text that is cut off at the side without an ellipsis, and controls too small for a thumb, or at a desk for a mouse. */
 export const layoutFaults = (page: Page) =>
   page.evaluate(() => {
     const faults: string[] = [];
     const inFront = (element: Element) => element.checkVisibility() && !element.closest('[aria-hidden=true], [inert]');
 
+    const smallest = innerWidth < 900 ? 48 : 32;
     for (const control of document.querySelectorAll('[role=button], [role=tab], [role=radio], [role=checkbox]')) {
       const {offsetWidth: width, offsetHeight: height} = control as HTMLElement;
-      if (inFront(control) && Math.min(width, height) < 48) {
+      if (inFront(control) && Math.min(width, height) < smallest) {
         faults.push(`${width}×${height}: ${control.ariaLabel ?? control.textContent}`);
       }
     }

@@ -1,19 +1,21 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createDrawerNavigator} from '@react-navigation/drawer';
-import {DarkTheme, DefaultTheme, NavigationContainer, useNavigationState} from '@react-navigation/native';
+import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {CardStyleInterpolators, createStackNavigator} from '@react-navigation/stack';
-import {useMemo, type ReactNode} from 'react';
-import {Platform, StyleSheet} from 'react-native';
+import {useMemo} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
 import {Placement} from '../components/common/Screen';
 import {SyncTask} from '../features/sync/components/SyncTask';
 import {useReducedMotion} from '../platform/motion';
-import {InSight} from '../services/queries';
 import {useUser} from '../store/session';
-import {useColors, useIsDark} from '../theme';
+import {useColors, useIsDark, useIsDesk} from '../theme';
+import {DeskMenu} from './DeskMenu';
 import {DrawerMenu} from './DrawerMenu';
 import {FloatingTabBar} from './FloatingTabBar';
-import {linkingFor, screensOf} from './roleScreens';
+import {linkingFor} from './linking';
+import {screensOf} from './roleScreens';
 import {navigationRef} from './routes';
+import {menuLayout, stackLayout} from './screenLayouts';
 
 const Stack = createStackNavigator();
 const Drawer = createDrawerNavigator();
@@ -25,19 +27,15 @@ const FADE = {animation: 'timing', config: {duration: 200}} as const;
 /** A browser changes pages at once. */
 const useStill = () => useReducedMotion() || Platform.OS === 'web';
 
-function TabContent({name, children}: {name: string; children: ReactNode}) {
-  const selected = useNavigationState(state => state.routes[state.index]?.name === name);
-  return <InSight value={selected}>{children}</InSight>;
-}
-
 function Tabs() {
   const {tabs} = screensOf(useUser().role);
   const still = useStill();
+  const isDesk = useIsDesk();
   return (
-    <Placement value="tab">
+    <Placement value={isDesk ? 'drawer' : 'tab'}>
       <Tab.Navigator
-        screenLayout={({route, children}) => <TabContent name={route.name}>{children}</TabContent>}
-        tabBar={props => <FloatingTabBar {...props} tabs={tabs} />}
+        screenLayout={menuLayout}
+        tabBar={props => !isDesk && <FloatingTabBar {...props} tabs={tabs} />}
         screenOptions={{headerShown: false, ...(!still && {animation: 'fade', transitionSpec: FADE})}}>
         {tabs.map(({name, component}) => (
           <Tab.Screen key={name} name={name} component={component} />
@@ -49,11 +47,18 @@ function Tabs() {
 
 function Home() {
   const {drawer} = screensOf(useUser().role);
+  const isDesk = useIsDesk();
   return (
     <Placement value="drawer">
       <Drawer.Navigator
-        drawerContent={props => <DrawerMenu {...props} screens={drawer} />}
-        screenOptions={{headerShown: false, drawerType: 'front', drawerStyle: styles.drawer}}>
+        screenLayout={menuLayout}
+        drawerContent={props => !isDesk && <DrawerMenu {...props} screens={drawer} />}
+        screenOptions={{
+          headerShown: false,
+          swipeEnabled: Platform.OS !== 'web' && !isDesk,
+          drawerType: 'front',
+          drawerStyle: styles.drawer,
+        }}>
         <Drawer.Screen name="Tabs" component={Tabs} />
         {drawer.map(({name, component}) => (
           <Drawer.Screen key={name} name={name} component={component} />
@@ -73,30 +78,38 @@ export function RoleNavigator() {
   );
   const linking = useMemo(() => linkingFor(role), [role]);
   const still = useStill();
+  const isDesk = useIsDesk();
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
-      <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          cardStyle: styles.card,
-          ...(still
-            ? {animation: 'none'}
-            : {
-                cardStyleInterpolator: CardStyleInterpolators.forHorizontalIOS,
-                transitionSpec: {open: SLIDE, close: SLIDE},
-              }),
-        }}>
-        <Stack.Screen name="Home" component={Home} />
-        {screensOf(role).pushed.map(({name, component}) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
+    <NavigationContainer ref={navigationRef} theme={theme} {...linking}>
+      <View style={styles.beside}>
+        {isDesk && <DeskMenu />}
+        <View style={styles.card}>
+          <Stack.Navigator
+            screenLayout={stackLayout}
+            screenOptions={{
+              headerShown: false,
+              cardStyle: styles.card,
+              ...(still
+                ? {animation: 'none'}
+                : {
+                    cardStyleInterpolator: CardStyleInterpolators.forHorizontalIOS,
+                    transitionSpec: {open: SLIDE, close: SLIDE},
+                  }),
+            }}>
+            <Stack.Screen name="Home" component={Home} />
+            {screensOf(role).pushed.map(({name, component}) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+        </View>
+      </View>
       <SyncTask />
     </NavigationContainer>
   );
 }
 
 const styles = StyleSheet.create({
+  beside: {flex: 1, flexDirection: 'row'},
   drawer: {width: 280},
   // Without it, a card on the web grows with its content, and the page scrolls instead of the list.
   card: {flex: 1},

@@ -7,3 +7,7 @@ export function setPageLanguage(_locale: string) {}
 export function warnBeforeUnload(): () => void {
   return () => {};
 }
+
+export function keepTrail(_addresses: string[]) {}
+
+export const keptTrail = (): string[] => [];

@@ -1,4 +1,4 @@
-import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
+import {Platform, StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
 import {darkColors, lightColors, type Colors} from './colors';
 import {TEXT_SCALE} from './textScale';
 
@@ -9,6 +9,8 @@ export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 export const radius = {control: 10, card: 16, bar: 25, round: 999};
 export const fontSize = {caption: 12, small: 14, body: 16, title: 18, display: 24};
 export const TOUCH_TARGET = 48;
+/** A row of a desk's table or menu. A browser that wide has a mouse, and a tablet a finger. */
+export const DESK_ROW_HEIGHT = Math.max(Platform.OS === 'web' ? 36 : TOUCH_TARGET, Math.round(28 * TEXT_SCALE));
 export const BAR_HEIGHT = 60;
 export const CONTENT_WIDTH = 760;
 const DESK_WIDTH = 900;

@@ -59,7 +59,9 @@ export function flowOf(history: History, range: DayRange, narrowing: Narrowing =
 }
 
 export const deliveredOf = (history: History, range: DayRange) =>
-  history.commitments.filter(order => order.type === 'sales' && isIn(order.deliveredDay, range));
+  history.commitments.filter(
+    order => order.type === 'sales' && isIn(order.deliveredDay, range) && order.lines.some(line => line.filled > 0),
+  );
 
 export function timesOf(history: History, range: DayRange) {
   const orders = deliveredOf(history, range);

@@ -37,6 +37,29 @@ const Gap = () => <View style={styles.gap} />;
 // Otherwise a new first row is added above the visible area.
 const SHOW_NEW_ROWS = {disabled: true};
 
+export const loadMore = (source: ListSource<unknown>) =>
+  source.hasNextPage && !source.isFetchingNextPage && source.fetchNextPage?.();
+
+/** Says that the rows shown could not be refreshed. */
+export function StaleListBanner({source: {items, error, refetch}}: {source: ListSource<unknown>}) {
+  const t = useStrings('common');
+  if (!items || !error || error.code === 'offline') return null;
+  return (
+    <Banner flush kind="warning" text={errorText(error)} action={{label: t('retry'), onPress: () => refetch?.()}} />
+  );
+}
+
+export function NoRows({
+  source: {items, error, refetch},
+  empty,
+}: {
+  source: ListSource<unknown>;
+  empty: EmptyStateProps;
+}) {
+  if (items) return <EmptyState {...empty} />;
+  return error ? <ErrorState error={error} onRetry={() => refetch?.()} /> : <LoadingState />;
+}
+
 export function PagedList<Item>({
   source,
   renderItem,
@@ -47,28 +70,22 @@ export function PagedList<Item>({
   listRef,
   ...list
 }: PagedListProps<Item>) {
-  const t = useStrings('common');
-  const {items, error} = source;
-  const retry = () => source.refetch?.();
-  const waiting = error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
   return (
     <View style={styles.list}>
-      {items && error && error.code !== 'offline' && (
-        <Banner flush kind="warning" text={errorText(error)} action={{label: t('retry'), onPress: retry}} />
-      )}
+      <StaleListBanner source={source} />
       <FlashList
         keyExtractor={idOf}
         {...list}
         ref={listRef}
-        data={items}
+        data={source.items}
         renderItem={({item, index}) => renderItem(item, index)}
         CellRendererComponent={ListCell}
         ItemSeparatorComponent={look === 'cards' ? Gap : Divider}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={look === 'cards' && styles.header}
-        ListEmptyComponent={items ? <EmptyState {...empty} /> : waiting}
+        ListEmptyComponent={<NoRows source={source} empty={empty} />}
         ListFooterComponent={source.isFetchingNextPage ? <LoadingState /> : footer}
-        onEndReached={() => source.hasNextPage && !source.isFetchingNextPage && source.fetchNextPage?.()}
+        onEndReached={() => loadMore(source)}
         onEndReachedThreshold={1}
         refreshControl={usePullToRefresh(source.refetch)}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}
@@ -80,14 +97,11 @@ export function PagedList<Item>({
   );
 }
 
-// Lets the last row scroll clear of a floating button.
-const END_ROOM = 88;
-
 const styles = StyleSheet.create({
   list: {flex: 1},
   gap: {height: space.md},
   header: {paddingBottom: space.md},
-  cards: {paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: END_ROOM},
-  rows: {paddingHorizontal: space.lg, paddingBottom: END_ROOM},
+  cards: {paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.lg},
+  rows: {paddingHorizontal: space.lg, paddingBottom: space.lg},
   flush: {paddingBottom: space.lg},
 });

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppNavigation} from '../../navigation/routes';
 import {useUser} from '../../store/session';
 import {CONTENT_WIDTH, space, themedStyles} from '../../theme';
-import {Button, Column, type ButtonProps} from '../ui';
+import {Column} from '../ui';
 import {AppNotice} from './AppNotice';
 import {ConnectionBanner} from './ConnectionBanner';
 import {DoubtBanner} from './DoubtBanner';
@@ -29,13 +29,12 @@ interface ScreenBodyProps {
   onRefresh?: () => unknown;
   /** Totals and the next action, pinned at the foot. */
   footer?: ReactNode;
-  floatingAction?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
   /** Uses a desk's whole width. */
   wide?: boolean;
 }
 
 /** A screen without its header, also for use as one pane of a desk layout. */
-export function ScreenBody({children, scroll, onRefresh, footer, floatingAction, wide}: ScreenBodyProps) {
+export function ScreenBody({children, scroll, onRefresh, footer, wide}: ScreenBodyProps) {
   const styles = useStyles();
   const refreshControl = usePullToRefresh(onRefresh);
   const homeBar = {paddingBottom: useHomeBarRoom()};
@@ -44,15 +43,12 @@ export function ScreenBody({children, scroll, onRefresh, footer, floatingAction,
     <View style={[styles.fill, !footer && homeBar]}>
       <View style={[styles.fill, !scroll && width]}>
         {scroll ? (
-          <FormScroll
-            refreshControl={refreshControl}
-            contentContainerStyle={[styles.content, width, floatingAction && styles.clearOfButton]}>
+          <FormScroll refreshControl={refreshControl} contentContainerStyle={[styles.content, width]}>
             {children}
           </FormScroll>
         ) : (
           children
         )}
-        {floatingAction && <Button variant="floating" icon="add" {...floatingAction} style={styles.floating} />}
       </View>
       {footer ? (
         <View style={[styles.footer, homeBar]}>
@@ -65,7 +61,14 @@ export function ScreenBody({children, scroll, onRefresh, footer, floatingAction,
   );
 }
 
-export function Screen({title, subtitle, headerRight, ...body}: HeaderProps & ScreenBodyProps) {
+export function Screen({
+  title,
+  subtitle,
+  headerRight,
+  floatingAction,
+  addAction = floatingAction,
+  ...body
+}: HeaderProps & ScreenBodyProps & {floatingAction?: HeaderProps['addAction']}) {
   const navigation = useAppNavigation();
   const placement = use(Placement);
   const {role} = useUser();
@@ -73,7 +76,7 @@ export function Screen({title, subtitle, headerRight, ...body}: HeaderProps & Sc
   useEffect(() => navigation.setOptions({title}), [navigation, title]);
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-useHomeBarRoom()} style={useStyles().page}>
-      <Header title={title} subtitle={subtitle} headerRight={headerRight} />
+      <Header title={title} subtitle={subtitle} headerRight={headerRight} addAction={addAction} />
       <ConnectionBanner />
       {placement !== 'pushed' && role === 'manager' && <ServerTroubleBanner />}
       {placement === 'tab' && <AppNotice />}
@@ -88,8 +91,6 @@ const useStyles = themedStyles(colors => ({
   fill: {flex: 1},
   readable: {width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center'},
   content: {flexGrow: 1, gap: space.md, padding: space.lg, paddingBottom: 32},
-  clearOfButton: {paddingBottom: 88},
-  floating: {position: 'absolute', right: space.lg, bottom: space.lg},
   footer: {backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider},
   footerContent: {paddingHorizontal: space.lg, paddingVertical: space.md},
 }));

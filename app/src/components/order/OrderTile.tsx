@@ -66,7 +66,10 @@ export function OrderTile({order, pill, children, ...card}: OrderTileProps) {
       {order.lineCount > 1 && (
         <Row>
           <Text grow size="small" tone="muted">
-            {moreLines > 0 ? t('moreLines', {count: moreLines}) : t('total')}
+            {moreLines > 0 && t('moreLines', {count: moreLines})}
+          </Text>
+          <Text size="small" tone="muted">
+            {t('total')}
           </Text>
           <Text weight="bold">{format.money(order.deliveredTotal ?? order.total)}</Text>
         </Row>

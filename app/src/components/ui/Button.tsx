@@ -1,5 +1,5 @@
 import {ActivityIndicator} from 'react-native';
-import {cardShadow, radius, space, themedStyles, TOUCH_TARGET, useColors} from '../../theme';
+import {radius, space, themedStyles, TOUCH_TARGET, useColors} from '../../theme';
 import {Icon, type IconName} from './Icon';
 import {Text, type Tone} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
@@ -10,7 +10,6 @@ const TONES = {
   plain: 'actionText',
   danger: 'onFill',
   dangerOutline: 'danger',
-  floating: 'onFill',
 } satisfies Record<string, Tone>;
 
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
@@ -94,6 +93,5 @@ const useStyles = themedStyles(colors => ({
   plain: {paddingHorizontal: space.sm},
   danger: {backgroundColor: colors.dangerFill},
   dangerOutline: {borderWidth: 1.5, borderColor: colors.danger},
-  floating: {backgroundColor: colors.brandFill, borderRadius: radius.round, paddingRight: 20, ...cardShadow(colors)},
   iconButton: {width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center'},
 }));

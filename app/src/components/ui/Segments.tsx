@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {BAR_TEXT_SCALE, space, themedStyles, TOUCH_TARGET} from '../../theme';
+import {BAR_TEXT_SCALE, space, themedStyles, TOUCH_TARGET, useIsDesk} from '../../theme';
 import {choiceText, type Choice} from './Chips';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -13,8 +13,9 @@ interface SegmentsProps<Value> {
 // Not RNEUI's Tab: it hides each segment from VoiceOver, and any RNEUI import adds 130 kB of icon tables.
 export function Segments<Value>({options, value, onChange}: SegmentsProps<Value>) {
   const styles = useStyles();
+  const isDesk = useIsDesk();
   return (
-    <View role="tablist" style={styles.row}>
+    <View role="tablist" style={isDesk ? styles.deskRow : styles.row}>
       {options.map(option => {
         const active = option.value === value;
         return (
@@ -23,7 +24,7 @@ export function Segments<Value>({options, value, onChange}: SegmentsProps<Value>
             role="tab"
             aria-selected={active}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, active && styles.active]}>
+            style={[styles.segment, isDesk ? styles.own : styles.equal, active && styles.active]}>
             <Text
               align="center"
               maxFontSizeMultiplier={BAR_TEXT_SCALE}
@@ -40,13 +41,14 @@ export function Segments<Value>({options, value, onChange}: SegmentsProps<Value>
 
 const useStyles = themedStyles(colors => ({
   row: {flexDirection: 'row', backgroundColor: colors.surface},
+  deskRow: {flexDirection: 'row', paddingLeft: space.lg, paddingTop: space.xs},
+  equal: {flex: 1, paddingHorizontal: space.xs},
+  own: {paddingHorizontal: space.lg},
   segment: {
-    flex: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
     borderBottomWidth: 2,
-    borderColor: colors.surface,
+    borderColor: 'transparent',
   },
   active: {borderColor: colors.actionText},
 }));

@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {Animated, Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
+import {onKeys} from '../../platform/keys';
 import {useReducedMotion} from '../../platform/motion';
 import {useGuardedPress, type PressOptions} from './useGuardedPress';
 
@@ -20,12 +21,16 @@ export function Touchable({style, role = 'button', disabled, onPress, repeats, .
     opacity: press.interpolate({inputRange: [0, 1], outputRange: disabled ? [0.45, 0.45] : [1, 0.75]}),
     transform: [{scale: press.interpolate({inputRange: [0, 1], outputRange: [1, pressedScale]})}],
   };
+  const guardedPress = useGuardedPress({onPress, disabled, repeats});
+  // React Native for Web gives the space bar to buttons only.
+  const spaceBar = role !== 'button' && !disabled && onKeys({' ': event => guardedPress(event as never)});
   return (
     <AnimatedPressable
       {...rest}
+      {...spaceBar}
       role={role}
       disabled={disabled}
-      onPress={useGuardedPress({onPress, disabled, repeats})}
+      onPress={guardedPress}
       onPressIn={() => springTo(1)}
       onPressOut={() => springTo(0)}
       style={[style, feedback]}

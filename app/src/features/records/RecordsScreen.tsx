@@ -1,10 +1,12 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {PagedList, Screen, type EmptyStateProps} from '../../components/common';
 import {SearchField} from '../../components/form';
+import {Table, Toolbar, type TableColumn} from '../../components/table';
 import {Chips} from '../../components/ui';
 import {useStrings} from '../../i18n';
 import type {ApiInput} from '../../services/api';
 import {usePagedQuery, type ItemOf} from '../../services/queries';
+import {useIsDesk} from '../../theme';
 import {useSearch} from './useSearch';
 
 type RecordRoute = 'listProducts' | 'listCategories' | 'listParties';
@@ -15,6 +17,8 @@ interface RecordsScreenProps<Name extends RecordRoute> {
   filter?: object;
   searchLabel?: string;
   renderItem: (item: ItemOf<Name>) => ReactElement;
+  /** At a desk, the records are a table. */
+  table?: {columns: (TableColumn<ItemOf<Name>> | false)[]; onOpen: (item: ItemOf<Name>) => void};
   empty: EmptyStateProps;
   add: {label: string; onPress: () => void};
   headerRight?: ReactNode;
@@ -33,16 +37,19 @@ export function RecordsScreen<Name extends RecordRoute>(props: RecordsScreenProp
     {value: false, label: t('active')},
     {value: true, label: t('archived')},
   ];
+  const table = useIsDesk() ? props.table : undefined;
+  const list = {source: records, empty: search.noMatches ?? (archived ? noneArchived : props.empty)};
   return (
-    <Screen title={props.title} headerRight={props.headerRight} floatingAction={props.add}>
-      <SearchField label={props.searchLabel} {...search.field} />
-      <Chips label={t('show')} options={views} value={archived} onChange={setArchived} />
-      <PagedList
-        look="rows"
-        source={records}
-        renderItem={props.renderItem}
-        empty={search.noMatches ?? (archived ? noneArchived : props.empty)}
+    <Screen wide={Boolean(table)} title={props.title} headerRight={props.headerRight} addAction={props.add}>
+      <Toolbar
+        search={<SearchField label={props.searchLabel} {...search.field} />}
+        after={<Chips label={t('show')} options={views} value={archived} onChange={setArchived} />}
       />
+      {table ? (
+        <Table label={props.title} {...list} {...table} />
+      ) : (
+        <PagedList look="rows" {...list} renderItem={props.renderItem} />
+      )}
       {props.children}
     </Screen>
   );

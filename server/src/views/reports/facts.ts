@@ -113,11 +113,11 @@ function secondsBetween(db: Db, start: string, end: string) {
     : sql`max(0, unixepoch(${to}) - unixepoch(${from}))`;
 }
 
-/** First sales orders delivered in the range. */
+/** First sales orders delivered in the range. A signature for nothing is no delivery. */
 export const deliveredOrders = ({db}: ReportContext, range: DayRange): Facts<LeadTimes> => sql`
   select id as "orderId", "partyId", coalesce("driverId", '') as "driverId", "deliveredDay" as day,
     "deliveredTotal" as value,
     ${secondsBetween(db, 'placedAt', 'checkedAt')} as "secondsToCheck",
     ${secondsBetween(db, 'checkedAt', 'deliveredAt')} as "secondsToDeliver"
   from orders
-  where type = 'sales' and "parentOrderId" is null and ${within('deliveredDay', range)}`;
+  where type = 'sales' and "parentOrderId" is null and ${within('deliveredDay', range)} and "deliveredTotal" > 0`;

@@ -2,16 +2,21 @@ import type {Payment} from '@wdm/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {confirm, PagedList} from '../../../components/common';
+import {CellButton, CellText, Table} from '../../../components/table';
 import {Button, Card, Column, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {useAppNavigation} from '../../../navigation/routes';
 import {useApiMutation, usePagedQuery} from '../../../services/queries';
 import {useUser} from '../../../store/session';
 import {useFormat} from '../../../store/settings';
+import {useIsDesk} from '../../../theme';
 
 /** A manager who gives no `partyId` sees the payments of all customers. */
 export function PaymentList({partyId, header}: {partyId?: string; header?: ReactElement}) {
   const t = useStrings('billing');
+  const tc = useStrings('common');
   const format = useFormat();
+  const navigation = useAppNavigation();
   const isManager = useUser().role === 'manager';
   const ofEveryone = isManager && !partyId;
   const payments = usePagedQuery('listPayments', {query: {partyId}});
@@ -24,6 +29,13 @@ export function PaymentList({partyId, header}: {partyId?: string; header?: React
     }
   }
 
+  const reversal = (payment: Payment) => ({
+    label: t('reverse'),
+    'aria-label': t('reverseNamed', {amount: format.money(payment.amount)}),
+    onPress: () => askToReverse(payment),
+  });
+  const reversed = <Remark icon="undo" tone="danger" text={t('reversed')} />;
+
   const tile = (payment: Payment) => (
     <Card>
       <Row>
@@ -35,29 +47,43 @@ export function PaymentList({partyId, header}: {partyId?: string; header?: React
           <Text size="small" tone="muted">
             {[format.dateTime(payment.at), payment.note].filter(Boolean).join(' · ')}
           </Text>
-          {payment.reversedAt !== null && <Remark icon="undo" tone="danger" text={t('reversed')} />}
+          {payment.reversedAt !== null && reversed}
         </Column>
-        {isManager && payment.reversedAt === null && (
-          <Button
-            variant="plain"
-            label={t('reverse')}
-            aria-label={t('reverseNamed', {amount: format.money(payment.amount)})}
-            onPress={() => askToReverse(payment)}
-          />
-        )}
+        {isManager && payment.reversedAt === null && <Button variant="plain" {...reversal(payment)} />}
       </Row>
     </Card>
   );
 
   const hint = t(ofEveryone ? 'noPaymentsManagerHint' : 'noPaymentsHint');
-  return (
-    <PagedList
-      source={payments}
-      header={header}
-      renderItem={tile}
-      empty={{icon: 'payments', title: t('noPayments'), hint}}
-    />
-  );
+  const empty = {icon: 'payments', title: t('noPayments'), hint} as const;
+  if (useIsDesk() && ofEveryone) {
+    const amount = (row: Payment) => (
+      <CellText weight="medium" style={row.reversedAt !== null && styles.struck}>
+        {format.money(row.amount)}
+      </CellText>
+    );
+    return (
+      <Table
+        label={t('payments')}
+        source={payments}
+        columns={[
+          {title: t('column.recorded'), width: 160, cell: row => format.dateTime(row.at)},
+          {title: t('column.customer'), width: 160, grow: 1, cell: row => row.partyName},
+          {title: t('column.reference'), width: 100, grow: 1, cell: row => row.note},
+          {title: t('amount'), width: 130, align: 'right', cell: amount},
+          {
+            title: tc('actions'),
+            width: 130,
+            align: 'right',
+            cell: row => (row.reversedAt ? reversed : <CellButton {...reversal(row)} />),
+          },
+        ]}
+        empty={empty}
+        onOpen={row => navigation.navigate('CustomerAccount', {partyId: row.partyId})}
+      />
+    );
+  }
+  return <PagedList source={payments} header={header} renderItem={tile} empty={empty} />;
 }
 
 const styles = StyleSheet.create({

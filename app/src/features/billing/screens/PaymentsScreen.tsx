@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Screen} from '../../../components/common';
 import {Segments} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {useIsDesk} from '../../../theme';
 import {BalanceList} from '../components/BalanceList';
 import {PaymentList} from '../components/PaymentList';
 
@@ -11,7 +12,7 @@ export function PaymentsScreen() {
   const t = useStrings('billing');
   const [list, setList] = useState<(typeof LISTS)[number]>('balances');
   return (
-    <Screen title={t('payments')}>
+    <Screen wide={useIsDesk()} title={t('payments')}>
       <Segments options={LISTS.map(value => ({value, label: t(value)}))} value={list} onChange={setList} />
       {list === 'balances' ? <BalanceList /> : <PaymentList />}
     </Screen>

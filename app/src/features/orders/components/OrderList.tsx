@@ -58,17 +58,16 @@ export function OrderList({type, filter, orders, empty}: OrderListProps) {
     />
   );
   const setUp = filter === 'all' && orders.items?.length === 0 ? <SetUpSteps /> : null;
-  const floatingAction =
-    selected.length > 0
-      ? ({
-          label: t('assignSelected', {count: selected.length}),
-          icon: 'local-shipping',
-          onPress: () => setChoosingDriver(true),
-        } as const)
-      : {label: t('newOrder'), onPress: () => navigation.navigate('OrderForm', {type})};
+  const footer = selected.length > 0 && (
+    <Button
+      label={t('assignSelected', {count: selected.length})}
+      icon="local-shipping"
+      onPress={() => setChoosingDriver(true)}
+    />
+  );
 
   return (
-    <ScreenBody floatingAction={floatingAction}>
+    <ScreenBody footer={footer}>
       <PagedList
         source={orders}
         empty={empty}

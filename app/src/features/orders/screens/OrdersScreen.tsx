@@ -1,7 +1,7 @@
 import {Screen, type EmptyStateProps} from '../../../components/common';
 import {Segments} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {useParams, useSetParams} from '../../../navigation/routes';
+import {useAppNavigation, useParams, useSetParams} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
 import {OrderDesk} from '../components/OrderDesk';
 import {OrderFilterChips} from '../components/OrderFilterChips';
@@ -12,6 +12,7 @@ import {readFilter} from '../orderFilters';
 export function OrdersScreen() {
   const t = useStrings('orders');
   const tc = useStrings('common');
+  const navigation = useAppNavigation();
   const setParams = useSetParams();
   const search = useSearchBar(t('search'));
   const {type, filter, query} = readFilter(useParams<'Orders'>());
@@ -26,7 +27,11 @@ export function OrdersScreen() {
   }
 
   return (
-    <Screen wide title={t('title')} headerRight={search.button}>
+    <Screen
+      wide
+      title={t('title')}
+      headerRight={search.button}
+      addAction={{label: t('newOrder'), onPress: () => navigation.navigate('OrderForm', {type})}}>
       <OrderDesk>
         <Segments
           options={(['sales', 'purchase'] as const).map(value => ({value, label: t(`segment.${value}`)}))}

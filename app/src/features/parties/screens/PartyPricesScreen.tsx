@@ -38,7 +38,7 @@ export function PartyPricesScreen() {
     <Screen
       title={t(`${kind}.prices`)}
       subtitle={party.data?.name}
-      floatingAction={party.data && {label: t('addPrice'), onPress: () => setPicking(true)}}>
+      addAction={party.data && {label: t('addPrice'), onPress: () => setPicking(true)}}>
       <SearchField {...search.field} />
       <Loaded query={party}>
         {() => (

@@ -14,7 +14,7 @@ export function PriceListScreen() {
   const search = useSearch();
   const prices = usePagedQuery('listPriceList', {query: {q: search.q}}, {keepPrevious: true});
   return (
-    <Screen title={t('title')} floatingAction={{label: t('add'), onPress: () => navigation.navigate('PriceForm', {})}}>
+    <Screen title={t('title')} addAction={{label: t('add'), onPress: () => navigation.navigate('PriceForm', {})}}>
       <SearchField {...search.field} />
       <PagedList
         source={prices}

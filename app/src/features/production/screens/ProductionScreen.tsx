@@ -27,7 +27,7 @@ export function ProductionScreen() {
     <Screen
       title={t('title')}
       headerRight={search.button}
-      floatingAction={{label: t('newShort'), onPress: () => navigation.navigate('ProductionForm')}}>
+      addAction={{label: t('newShort'), onPress: () => navigation.navigate('ProductionForm')}}>
       {search.field}
       {!search.q && (
         <Chips

@@ -1,4 +1,6 @@
 import {parseQty, type Product} from '@wdm/domain';
+import {StockFlag} from '../../../components/common/StockFlag';
+import {CellText, type TableColumn} from '../../../components/table';
 import {Column, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
@@ -9,13 +11,16 @@ import {RecordsScreen} from '../../records/RecordsScreen';
 export function ProductsScreen() {
   const t = useStrings('products');
   const navigation = useAppNavigation();
+  const open = (product: Product) =>
+    navigation.navigate(product.archivedAt ? 'ProductForm' : 'Product', {productId: product.id});
   return (
     <RecordsScreen
       title={t('products')}
       headerRight={<LabelsButton />}
       route="listProducts"
       searchLabel={t('searchProducts')}
-      renderItem={product => <ProductRow product={product} />}
+      renderItem={product => <ProductRow product={product} onPress={() => open(product)} />}
+      table={{columns: useProductColumns(), onOpen: open}}
       empty={{icon: 'inventory-2', title: t('noProducts'), hint: t('noProductsHint')}}
       add={{label: t('newProduct'), onPress: () => navigation.navigate('ProductForm', {})}}
     />
@@ -30,10 +35,30 @@ function stockState(product: Product): keyof typeof STOCK_TONES {
   return level > 0n && onHand <= level ? 'low' : 'inStock';
 }
 
-function ProductRow({product}: {product: Product}) {
+function useProductColumns(): TableColumn<Product>[] {
   const t = useStrings('products');
   const format = useFormat();
-  const navigation = useAppNavigation();
+  const flag = (state: keyof typeof STOCK_TONES) =>
+    state !== 'inStock' && <StockFlag negative={state === 'negative'} />;
+  return [
+    {title: t('name'), width: 200, grow: 1, cell: product => <CellText weight="medium">{product.name}</CellText>},
+    {title: t('sku'), width: 130, cell: product => product.sku},
+    {title: t('barcode'), width: 150, givesWay: 1, onlyIfUsed: true, cell: product => product.barcode},
+    {title: t('column.shelf'), width: 90, givesWay: 2, onlyIfUsed: true, cell: product => product.shelf},
+    {title: t('salePrice'), width: 110, align: 'right', cell: product => format.money(product.salePrice)},
+    {
+      title: t('column.onHand'),
+      width: 130,
+      align: 'right',
+      cell: product => format.qty(product.stockOnHand, product.unit),
+    },
+    {title: t('column.flag'), width: 124, onlyIfUsed: true, cell: product => flag(stockState(product))},
+  ];
+}
+
+function ProductRow({product, onPress}: {product: Product; onPress: () => void}) {
+  const t = useStrings('products');
+  const format = useFormat();
   const state = stockState(product);
   return (
     <ListRow
@@ -47,7 +72,7 @@ function ProductRow({product}: {product: Product}) {
           </Text>
         </Column>
       }
-      onPress={() => navigation.navigate(product.archivedAt ? 'ProductForm' : 'Product', {productId: product.id})}
+      onPress={onPress}
     />
   );
 }

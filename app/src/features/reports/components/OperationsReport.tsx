@@ -17,6 +17,7 @@ import {refreshQueries} from '../../../services/queryClient';
 import {Section} from '../../orders/detail/Section';
 import type {FigureName} from '../figures';
 import {useFigureText} from '../useFigureText';
+import {Band, Pair} from './Band';
 import {TopCauses} from './Causes';
 import {VolumeCard} from './VolumeCard';
 
@@ -104,25 +105,31 @@ export function OperationsReport({range, onShowStock}: OperationsReportProps) {
         <Text size="caption" tone="muted" align="center">
           {t('against', {range: text.period(summary), count: daysInRange(summary)})}
         </Text>
-        <Row gap="md">{[figure('onTime'), figure('fill')]}</Row>
-        <Row gap="md">
-          {figure('returnRate')}
-          {lowStock}
-        </Row>
+        <Band>
+          <Pair>{[figure('onTime'), figure('fill')]}</Pair>
+          <Pair>
+            {figure('returnRate')}
+            {lowStock}
+          </Pair>
+        </Band>
         <VolumeCard summary={summary} onInterval={setInterval} />
-        <Row gap="md">{[figure('inbound'), figure('outbound')]}</Row>
-        <Row gap="md">{[figure('toCheck'), figure('toDeliver')]}</Row>
-        <Row gap="md">{[figure('onTimeInFull'), figure('production')]}</Row>
-        <Breakdowns range={range} />
-        {CAUSE_KINDS.map(of => (
-          <TopCauses key={of} of={of} range={range} />
-        ))}
+        <Band>
+          <Pair>{[figure('inbound'), figure('outbound')]}</Pair>
+          <Pair>{[figure('toCheck'), figure('toDeliver')]}</Pair>
+          <Pair>{[figure('onTimeInFull'), figure('production')]}</Pair>
+        </Band>
+        <Band>
+          <Breakdowns range={range} />
+          {CAUSE_KINDS.map(of => (
+            <TopCauses key={of} of={of} range={range} />
+          ))}
+        </Band>
       </>
     );
   }
 
   return (
-    <ScreenBody scroll onRefresh={refreshQueries}>
+    <ScreenBody wide scroll onRefresh={refreshQueries}>
       <Loaded query={query}>{report}</Loaded>
     </ScreenBody>
   );

@@ -1,21 +1,17 @@
 import type {DayRange, StockReportRow} from '@wdm/domain';
-import {Button, Card, Column, Divider, Pill, Row, Text} from '../../../components/ui';
+import {StockFlag} from '../../../components/common/StockFlag';
+import {Button, Card, Column, Divider, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
-import {useColors} from '../../../theme';
 import {ABSENT} from '../useFigureText';
+import {NOW, OVER_PERIOD, useStockActions} from '../useStockActions';
 import {Stats} from './Stats';
-
-const OVER_PERIOD = ['opening', 'in', 'out', 'closing'] as const;
-const NOW = ['onHand', 'reserved', 'available'] as const;
 
 export function StockCard({row, range}: {row: StockReportRow; range: DayRange}) {
   const t = useStrings('stockReport');
   const format = useFormat();
-  const colors = useColors();
-  const navigation = useAppNavigation();
-  const {productId, name, unit, low, negative} = row;
+  const {open, make, buy} = useStockActions(range);
+  const {name, unit, low, negative} = row;
   const stat = (figure: (typeof OVER_PERIOD | typeof NOW)[number]) => ({
     label: t(figure),
     value: format.qty(row[figure]),
@@ -30,23 +26,12 @@ export function StockCard({row, range}: {row: StockReportRow; range: DayRange}) 
   ];
   const actions = (low || negative) && (
     <>
-      <Button
-        grow
-        variant="outline"
-        label={t('make')}
-        aria-label={t('makeProduct', {name})}
-        onPress={() => navigation.navigate('ProductionForm', {productId})}
-      />
-      <Button
-        grow
-        label={t('buy')}
-        aria-label={t('buyProduct', {name})}
-        onPress={() => navigation.navigate('OrderForm', {type: 'purchase', productId})}
-      />
+      <Button grow variant="outline" {...make(row)} />
+      <Button grow {...buy(row)} />
     </>
   );
   return (
-    <Card actions={actions} onPress={() => navigation.navigate('StockMovements', {productId, ...range})}>
+    <Card actions={actions} onPress={() => open(row)}>
       <Row align="flex-start">
         <Column grow gap="none">
           <Text weight="bold">{name}</Text>
@@ -54,8 +39,7 @@ export function StockCard({row, range}: {row: StockReportRow; range: DayRange}) 
             {facts.filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        {negative && <Pill icon="error" color={colors.dangerFill} label={t('negative')} />}
-        {low && !negative && <Pill icon="warning" color={colors.warningFill} label={t('low')} />}
+        {(low || negative) && <StockFlag negative={negative} />}
       </Row>
       <Stats stats={OVER_PERIOD.map(stat)} />
       <Divider />

@@ -1,15 +1,17 @@
 import {STOCK_FLAGS, type Category, type DayRange, type StockFlag} from '@wdm/domain';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {PagedList, Sheet} from '../../../components/common';
+import {StyleSheet, View} from 'react-native';
+import {PagedList, Sheet, type EmptyStateProps} from '../../../components/common';
 import {PickerSheet, SearchField} from '../../../components/form';
+import {Toolbar} from '../../../components/table';
 import {Chips, Column, IconButton, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {usePagedQuery} from '../../../services/queries';
-import {space} from '../../../theme';
+import {space, useIsDesk} from '../../../theme';
 import {useDebounced} from '../../../utils/useDebounced';
 import {useFigureText} from '../useFigureText';
 import {StockCard} from './StockCard';
+import {StockTable} from './StockTable';
 
 type ChosenCategory = Pick<Category, 'id' | 'path'>;
 
@@ -59,14 +61,16 @@ function Filters({range, filter}: {range: DayRange; filter: StockFilter}) {
   const how = useStrings('reports')('how');
   const text = useFigureText();
   const [explaining, setExplaining] = useState(false);
-  return (
-    <Column gap="none" style={styles.filters}>
-      <Row gap="none">
-        <Column grow>
-          <SearchField label={t('search')} value={filter.search} onChange={filter.setSearch} />
-        </Column>
-        <CategoryButton filter={filter} />
-      </Row>
+  const search = (
+    <Row gap="none">
+      <Column grow>
+        <SearchField label={t('search')} value={filter.search} onChange={filter.setSearch} />
+      </Column>
+      <CategoryButton filter={filter} />
+    </Row>
+  );
+  const after = (
+    <>
       <Chips
         label={t('filter')}
         options={[undefined, ...STOCK_FLAGS].map(value => ({value, label: t(value ?? 'allProducts')}))}
@@ -74,7 +78,7 @@ function Filters({range, filter}: {range: DayRange; filter: StockFilter}) {
         onChange={filter.setFlag}
       />
       <Row style={styles.caption}>
-        <Text grow size="small" tone="muted">
+        <Text size="small" tone="muted" style={styles.period}>
           {[filter.query.categoryId && filter.category?.path, text.period(range)].filter(Boolean).join(' · ')}
         </Text>
         <IconButton icon="help-outline" tone="muted" label={how} onPress={() => setExplaining(true)} />
@@ -82,8 +86,9 @@ function Filters({range, filter}: {range: DayRange; filter: StockFilter}) {
       <Sheet visible={explaining} title={how} onClose={() => setExplaining(false)}>
         <Text>{t('how')}</Text>
       </Sheet>
-    </Column>
+    </>
   );
+  return <Toolbar search={search} after={after} />;
 }
 
 export function StockReport({range, filter}: {range: DayRange; filter: StockFilter}) {
@@ -91,17 +96,22 @@ export function StockReport({range, filter}: {range: DayRange; filter: StockFilt
   const shared = useStrings('common');
   const {query} = filter;
   const rows = usePagedQuery('reportStock', {query: {...range, ...query}}, {keepPrevious: true});
-  return (
+  const filters = <Filters range={range} filter={filter} />;
+  const empty: EmptyStateProps = query.q
+    ? {icon: 'search-off', title: shared('noMatches'), hint: shared('noMatchesHint')}
+    : {icon: 'inventory-2', title: t(`empty.${query.flag ?? 'all'}`), hint: t('empty.hint')};
+  return useIsDesk() ? (
+    <>
+      {filters}
+      <StockTable range={range} source={rows} empty={empty} />
+    </>
+  ) : (
     <PagedList
       source={rows}
       keyExtractor={row => row.productId}
-      header={<Filters range={range} filter={filter} />}
+      header={<View style={styles.filters}>{filters}</View>}
       renderItem={row => <StockCard row={row} range={range} />}
-      empty={
-        query.q
-          ? {icon: 'search-off', title: shared('noMatches'), hint: shared('noMatchesHint')}
-          : {icon: 'inventory-2', title: t(`empty.${query.flag ?? 'all'}`), hint: t('empty.hint')}
-      }
+      empty={empty}
     />
   );
 }
@@ -110,5 +120,6 @@ const styles = StyleSheet.create({
   // The search field and the chips bring their own margins.
   filters: {marginHorizontal: -space.lg, marginTop: -space.lg, marginBottom: -space.md},
   caption: {paddingLeft: space.lg, paddingRight: space.sm},
+  period: {flexGrow: 1, flexShrink: 1},
   category: {marginTop: space.sm, marginLeft: -space.sm, marginRight: space.sm},
 });

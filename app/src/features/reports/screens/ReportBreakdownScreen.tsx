@@ -1,11 +1,12 @@
-import type {Breakdown, CauseKind, DayRange} from '@wdm/domain';
+import {BREAKDOWNS, type Breakdown, type CauseKind, type DayRange} from '@wdm/domain';
 import {PagedList, Screen} from '../../../components/common';
 import {Card, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
-import {BreakdownCard} from '../components/BreakdownCard';
+import {useIsDesk} from '../../../theme';
+import {BreakdownList} from '../components/BreakdownList';
 import {CauseLine} from '../components/Causes';
 import {Explanation} from '../components/Explanation';
 import {ExportButton} from '../components/ExportButton';
@@ -14,16 +15,6 @@ import {useFigureText} from '../useFigureText';
 function useEmpty() {
   const t = useStrings('reports');
   return {icon: 'bar-chart', title: t('noData'), hint: t('noDataHint')} as const;
-}
-
-function FlowList({by, range}: {by: Breakdown; range: DayRange}) {
-  return (
-    <PagedList
-      source={usePagedQuery('reportBreakdown', {query: {...range, by}})}
-      renderItem={row => <BreakdownCard by={by} range={range} row={row} />}
-      empty={useEmpty()}
-    />
-  );
 }
 
 function CauseList({of, range}: {of: CauseKind; range: DayRange}) {
@@ -72,15 +63,17 @@ export function ReportBreakdownScreen() {
   const t = useStrings('reports');
   const {table, from, to} = useParams<'ReportBreakdown'>();
   const range = {from, to};
+  const empty = useEmpty();
 
   function list() {
     if (table === 'production') return <ProductionList range={range} />;
     if (table === 'shortfalls' || table === 'returns') return <CauseList of={table} range={range} />;
-    return <FlowList by={table} range={range} />;
+    return <BreakdownList by={table} range={range} empty={empty} />;
   }
 
   return (
     <Screen
+      wide={useIsDesk() && BREAKDOWNS.includes(table as Breakdown)}
       title={t(`table.${table}`)}
       subtitle={useFigureText().period(range)}
       headerRight={<ExportButton query={{table, ...range}} />}>

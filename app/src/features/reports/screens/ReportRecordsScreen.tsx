@@ -20,7 +20,7 @@ export function ReportRecordsScreen() {
   const figure = asked in figures ? asked : 'outbound';
   const {list = 'outbound', missed: pullsDown} = figures[figure];
   const [missed, setMissed] = useState<DueMiss | undefined>(pullsDown);
-  const records = usePagedQuery('reportRecords', {query: {...scope, list, missed}}, {keepPrevious: true});
+  const records = usePagedQuery('reportRecords', {query: {...scope, list, missed}});
   const isWhole = name === undefined;
   const summary = useApiQuery('reportSummary', {query: {from: scope.from, to: scope.to}}, {enabled: isWhole}).data;
 

@@ -1,8 +1,10 @@
 import type {StockFlag} from '@wdm/domain';
 import {Screen} from '../../../components/common';
+import {Toolbar} from '../../../components/table';
 import {Segments} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useParams, useSetParams} from '../../../navigation/routes';
+import {useIsDesk} from '../../../theme';
 import {ExportButton} from '../components/ExportButton';
 import {OperationsReport} from '../components/OperationsReport';
 import {PeriodChips, usePeriod} from '../components/PeriodChips';
@@ -25,19 +27,25 @@ export function ReportsScreen() {
     setParams({table: 'stock'});
   }
 
+  // A report starts afresh with each period, so that the last one's figures never stand under the new dates.
+  const period = range.from + range.to;
   const exported = {table, ...range, ...(table === 'stock' && stockFilter.query)};
   return (
-    <Screen title={t('title')} headerRight={<ExportButton tone="onFill" query={exported} />}>
-      <Segments
-        options={TABLES.map(value => ({value, label: t(value)}))}
-        value={table}
-        onChange={next => setParams({table: next})}
+    <Screen wide={useIsDesk()} title={t('title')} headerRight={<ExportButton tone="onFill" query={exported} />}>
+      <Toolbar
+        before={
+          <Segments
+            options={TABLES.map(value => ({value, label: t(value)}))}
+            value={table}
+            onChange={next => setParams({table: next})}
+          />
+        }
+        after={<PeriodChips />}
       />
-      <PeriodChips />
       {table === 'operations' ? (
-        <OperationsReport range={range} onShowStock={showStock} />
+        <OperationsReport key={period} range={range} onShowStock={showStock} />
       ) : (
-        <StockReport range={range} filter={stockFilter} />
+        <StockReport key={period} range={range} filter={stockFilter} />
       )}
     </Screen>
   );

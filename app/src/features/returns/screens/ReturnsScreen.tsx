@@ -20,7 +20,7 @@ export function ReturnsScreen() {
   // Without a signal there may be no list yet, and a return can be taken all the same.
   const known = sent.items || unsent.length > 0 || sent.error?.code === 'offline';
   return (
-    <Screen title={t('title')} floatingAction={{label: t('newReturn'), onPress: () => setPicking(true)}}>
+    <Screen title={t('title')} addAction={{label: t('newReturn'), onPress: () => setPicking(true)}}>
       <PagedList
         source={{...sent, items: known ? [...unsent, ...(sent.items ?? [])] : undefined}}
         getItemType={row => ('kind' in row ? 'entry' : 'order')}

@@ -5,6 +5,7 @@ export const products = {
   noProductsHint: 'Add the first one, or ask your administrator to import a spreadsheet.',
   newProduct: 'New product',
   editProduct: 'Edit product',
+  column: {shelf: 'Shelf', onHand: 'On hand', flag: 'Stock'},
   inStock: '{{qty}} in stock',
   low: 'Only {{qty}} left',
   negative: 'Negative: {{qty}}',

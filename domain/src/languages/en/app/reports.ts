@@ -48,6 +48,7 @@ export const reports = {
     production: 'Planned against made',
   },
   showAll: 'Show all',
+  dueColumn: 'Orders due',
   noDriver: 'No driver',
   noCause: 'No reason given',
   lines_one: '{{count}} line',

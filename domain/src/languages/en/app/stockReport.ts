@@ -6,6 +6,7 @@ export const stockReport = {
   category: 'Category',
   low: 'Low',
   negative: 'Below zero',
+  product: 'Product',
   opening: 'Opening',
   in: 'In',
   out: 'Out',

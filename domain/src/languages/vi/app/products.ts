@@ -7,6 +7,7 @@ export const products: AppWords['products'] = {
   noProductsHint: 'Hãy thêm sản phẩm đầu tiên, hoặc nhờ quản trị viên nhập từ bảng tính.',
   newProduct: 'Thêm sản phẩm',
   editProduct: 'Sửa sản phẩm',
+  column: {shelf: 'Kệ', onHand: 'Tồn kho', flag: 'Tình trạng'},
   inStock: 'Tồn {{qty}}',
   low: 'Sắp hết: {{qty}}',
   negative: 'Tồn âm: {{qty}}',

@@ -47,6 +47,7 @@ export const reports: AppWords['reports'] = {
     production: 'Kế hoạch và thực tế',
   },
   showAll: 'Xem tất cả',
+  dueColumn: 'Đơn đến hạn',
   noDriver: 'Chưa có tài xế',
   noCause: 'Không ghi lý do',
   lines_other: '{{count}} dòng',

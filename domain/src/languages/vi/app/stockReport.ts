@@ -8,6 +8,7 @@ export const stockReport: AppWords['stockReport'] = {
   category: 'Danh mục',
   low: 'Sắp hết',
   negative: 'Tồn âm',
+  product: 'Sản phẩm',
   opening: 'Đầu kỳ',
   in: 'Nhập',
   out: 'Xuất',

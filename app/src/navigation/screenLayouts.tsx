@@ -1,0 +1,35 @@
+import {useIsFocused, useNavigationState} from '@react-navigation/native';
+import {use, useEffect, useState, type ReactElement} from 'react';
+import {create} from 'zustand';
+import {InSight} from '../services/queries';
+
+interface LayoutProps {
+  route: {name: string};
+  children: ReactElement;
+}
+
+/** The tab or drawer screen that is in front, or that lies under the pushed screens. */
+export const useOpenMenuScreen = create<{name?: string}>(() => ({}));
+
+/** After a reload, the screens under the one in front are neither fetched nor drawn until Back reaches them. */
+function OnceSeen({children}: {children: ReactElement}) {
+  const focused = useIsFocused();
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
+  return seen ? children : null;
+}
+
+function MenuScreenLayout({route: {name}, children}: LayoutProps) {
+  const selected = useNavigationState(state => state.routes[state.index]?.name === name);
+  const inSight = use(InSight) && selected;
+  const holdsTabs = name === 'Tabs';
+  useEffect(() => {
+    if (inSight && !holdsTabs) useOpenMenuScreen.setState({name});
+  }, [inSight, holdsTabs, name]);
+  return <InSight value={inSight}>{holdsTabs ? children : <OnceSeen>{children}</OnceSeen>}</InSight>;
+}
+
+export const menuLayout = (props: LayoutProps) => <MenuScreenLayout {...props} />;
+
+export const stackLayout = ({route, children}: LayoutProps) =>
+  route.name === 'Home' ? children : <OnceSeen>{children}</OnceSeen>;

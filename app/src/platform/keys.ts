@@ -1,0 +1,5 @@
+/** By the name of the key, as in `KeyboardEvent.key`. */
+export type KeyActions = Record<string, ((held: {shiftKey: boolean}) => void) | undefined>;
+
+/** Props that give a view keys of its own in a browser. With `within`, they also work from the controls inside it. */
+export const onKeys = (_actions: KeyActions, _options?: {within: boolean}): object => ({});
