@@ -1,5 +1,5 @@
 import {installAndBuild} from './project.mjs';
 
-await installAndBuild();
+await installAndBuild({testTools: false});
 process.argv.splice(2, 0, 'serve', '--first-manager');
 await import('../server/bin/wdm.js');

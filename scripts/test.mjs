@@ -11,7 +11,7 @@ async function check(...commands) {
   }
 }
 
-await installAndBuild();
+await installAndBuild({testTools: true});
 if (!installedBrowser) await step('Fetching Chromium', 'npx playwright install chromium');
 
 // Each of these keeps only one core busy.
