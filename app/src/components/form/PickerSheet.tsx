@@ -1,8 +1,7 @@
 import {useStrings} from '../../i18n';
 import {PagedList, Sheet, type EmptyStateProps, type ListSource} from '../common';
 import {Icon, ListRow, Text} from '../ui';
-import type {FieldBinding} from './Field';
-import {SearchField} from './SearchField';
+import {SearchField, type SearchFieldProps} from './SearchField';
 
 interface PickerSheetProps<Item> {
   visible?: boolean;
@@ -12,7 +11,7 @@ interface PickerSheetProps<Item> {
   onPick: (item: Item) => void;
   onClose: () => void;
   /** The owner filters `source` by this text. */
-  search?: FieldBinding<string> & {label?: string};
+  search?: SearchFieldProps;
   empty: EmptyStateProps;
 }
 

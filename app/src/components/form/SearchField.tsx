@@ -4,13 +4,14 @@ import {space, useColors} from '../../theme';
 import {Icon, IconButton} from '../ui';
 import {useControlStyles, type FieldBinding} from './Field';
 
+export interface SearchFieldProps extends FieldBinding<string> {
+  label?: string;
+  autoFocus?: boolean;
+  onSubmit?: () => void;
+}
+
 /** Brings its own margins, to stand above a list. */
-export function SearchField({
-  value,
-  onChange,
-  label,
-  autoFocus,
-}: FieldBinding<string> & {label?: string; autoFocus?: boolean}) {
+export function SearchField({value, onChange, label, autoFocus, onSubmit}: SearchFieldProps) {
   const t = useStrings('common');
   const control = useControlStyles();
   return (
@@ -28,6 +29,7 @@ export function SearchField({
         maxLength={200}
         value={value}
         onChangeText={text => onChange(text)}
+        onSubmitEditing={onSubmit}
         style={control.input}
       />
       {value ? <IconButton icon="close" tone="muted" label={t('clearSearch')} onPress={() => onChange('')} /> : null}

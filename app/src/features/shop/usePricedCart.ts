@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
-import {formatAmount, lineAmount, parseAmount, parsePrice, parseQty, sum, type CatalogueItem} from '@wdm/domain';
+import {formatAmount, parsePrice, parseQty, priceGoods, type CatalogueItem} from '@wdm/domain';
 import {callApi} from '../../services/api';
 import type {CartLine} from '../../store/cart';
 import {useSettings} from '../../store/settings';
@@ -40,25 +40,16 @@ export function usePricedCart(cartLines: CartLine[]) {
     persister: undefined,
   });
 
-  const lines = cartLines.map((line): PricedLine => {
+  const goods = cartLines.map(line => {
     const available = products?.[line.id] !== null;
     const {name, unit, price: priceNow} = products?.[line.id] ?? line;
     const wholeUnits = products?.[line.id]?.wholeUnits ?? false;
     const unitBefore = unit === line.unit ? null : line.unit;
-    const amount = available ? lineAmount(parseQty(line.qty), parsePrice(priceNow), currency) : 0n;
     const priceChanged = parsePrice(priceNow) !== parsePrice(line.price);
-    return {
-      ...line,
-      name,
-      unit,
-      unitBefore,
-      wholeUnits,
-      priceNow,
-      priceChanged,
-      available,
-      amount: formatAmount(amount, currency),
-    };
+    const shown = {...line, name, unit, unitBefore, wholeUnits, priceNow, priceChanged, available};
+    return {shown, qty: available ? parseQty(line.qty) : 0n, unitPrice: parsePrice(priceNow)};
   });
-  const total = formatAmount(sum(lines.map(line => parseAmount(line.amount, currency))), currency);
-  return {lines, total, refetch};
+  const priced = priceGoods(goods, currency);
+  const lines = priced.lines.map(({shown, net}): PricedLine => ({...shown, amount: formatAmount(net, currency)}));
+  return {lines, total: formatAmount(priced.total, currency), refetch};
 }

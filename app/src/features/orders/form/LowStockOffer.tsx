@@ -1,7 +1,9 @@
 import type {StockProposal} from '@wdm/domain';
+import {StyleSheet} from 'react-native';
 import {Card, Column, Icon, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiQuery} from '../../../services/queries';
+import {space} from '../../../theme';
 import {lineOf} from './formValues';
 import {proposedLine} from './loadValues';
 import type {OrderFormState} from './useOrderForm';
@@ -22,7 +24,7 @@ export function LowStockOffer({state: {form}}: {state: OrderFormState}) {
   if (offers.size === 0 || (!partyId && lines.length > 0)) return null;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Text weight="bold">{t('lowStock')}</Text>
       <Column gap="none">
         {[...offers].map(([id, {name, items}]) => (
@@ -50,3 +52,7 @@ export function LowStockOffer({state: {form}}: {state: OrderFormState}) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {marginHorizontal: space.lg, marginBottom: space.lg},
+});

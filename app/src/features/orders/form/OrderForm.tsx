@@ -1,17 +1,21 @@
-import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {PagedList, ScreenBody} from '../../../components/common';
 import {DateField, FieldError, TextField} from '../../../components/form';
 import {Banner, Button, Column, Row, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
-import {space} from '../../../theme';
+import {space, useIsDesk} from '../../../theme';
+import {CreditLeft} from './CustomerStanding';
 import {FormHeader} from './FormHeader';
 import {FormLineRow} from './FormLineRow';
 import {priceOf, totalOf, withLine, type FormLine} from './formValues';
 import type {FormStart} from './loadValues';
+import {LowStockOffer} from './LowStockOffer';
 import {PriceSheet} from './PriceSheet';
 import {useOrderForm} from './useOrderForm';
+import {UsualProducts} from './UsualProducts';
 
 export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () => void}) {
   const t = useStrings('orderForm');
@@ -24,12 +28,22 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
   const [pricing, setPricing] = useState<FormLine | null>(null);
   const save = (line: FormLine) => changeLines(current => withLine(current, line));
 
+  const isDesk = useIsDesk();
+  const hasUsualPane = isDesk && start.type === 'sales';
+  const list = useRef<FlashListRef<FormLine>>(null);
+  const lineCount = useRef(lines.length);
+  useEffect(() => {
+    if (isDesk && lines.length > lineCount.current) list.current?.scrollToEnd({animated: false});
+    lineCount.current = lines.length;
+  }, [isDesk, lines.length]);
+
   const unpriced = form.submitCount > 0 && lines.find(line => priceOf(line) === null);
 
   const footer = (
     <>
       <FieldError error={form.errorOf('lines') ?? form.errorOf('dueDate') ?? form.errorOf('note')} />
       {unpriced && <FieldError error={t('needsPrice', {name: unpriced.name})} />}
+      <CreditLeft state={state} />
       <ValueRow strong label={tc('total')} value={format.money(totalOf(lines, currency))} />
       <Row align="stretch">
         {!amending && (
@@ -61,27 +75,40 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
   );
 
   return (
-    <ScreenBody footer={footer}>
-      {state.outdated && (
-        <Banner flush kind="warning" text={t('outdated')} action={{label: t('restart'), onPress: onRestart}} />
-      )}
-      <PagedList
-        look="flush"
-        source={{items: lines}}
-        header={<FormHeader state={state} />}
-        footer={amending || lines.length === 0 ? null : details}
-        empty={{
-          icon: 'add-shopping-cart',
-          title: t('noLines'),
-          hint: t(form.values.partyId ? 'noLinesHint' : `chooseFirst.${start.type}`),
-        }}
-        renderItem={line => <FormLineRow line={line} onChange={save} onEditPrice={() => setPricing(line)} />}
-      />
-      {pricing && <PriceSheet line={pricing} onSave={save} onClose={() => setPricing(null)} />}
-    </ScreenBody>
+    <View style={styles.panes}>
+      <ScreenBody wide={hasUsualPane} footer={footer}>
+        {state.outdated && (
+          <Banner flush kind="warning" text={t('outdated')} action={{label: t('restart'), onPress: onRestart}} />
+        )}
+        {isDesk && <FormHeader state={state} />}
+        <PagedList
+          listRef={list}
+          look="flush"
+          source={{items: lines}}
+          header={
+            <>
+              {!isDesk && <FormHeader state={state} />}
+              {start.type === 'purchase' && <LowStockOffer state={state} />}
+            </>
+          }
+          footer={amending || lines.length === 0 ? null : details}
+          empty={{
+            icon: 'add-shopping-cart',
+            title: t('noLines'),
+            hint: t(form.values.partyId ? 'noLinesHint' : `chooseFirst.${start.type}`),
+          }}
+          renderItem={line => (
+            <FormLineRow line={line} state={state} onChange={save} onEditPrice={() => setPricing(line)} />
+          )}
+        />
+        {pricing && <PriceSheet line={pricing} onSave={save} onClose={() => setPricing(null)} />}
+      </ScreenBody>
+      {hasUsualPane && <UsualProducts state={state} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row'},
   details: {padding: space.lg},
 });

@@ -1,8 +1,11 @@
+import type {Party} from '@wdm/domain';
 import {useState} from 'react';
 import {PickerSheet, SelectField} from '../../../components/form';
 import {ListRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {callApi} from '../../../services/api';
 import {usePagedQuery} from '../../../services/queries';
+import {useIsDesk} from '../../../theme';
 import {useDebounced} from '../../../utils/useDebounced';
 import type {OrderFormState} from './useOrderForm';
 
@@ -18,6 +21,19 @@ export function PartyField({state: {form, type, order, chooseParty}}: {state: Or
     {enabled: open, keepPrevious: true},
   );
   const label = t(`party.${type}`);
+  const isDesk = useIsDesk();
+
+  function pick(party: Party) {
+    setOpen(false);
+    chooseParty(party);
+  }
+
+  // The list may still be showing the answer to fewer letters.
+  async function pickOnlyMatch() {
+    const found = await callApi('listParties', {query: {kind, q: search, limit: 2}}).catch(() => null);
+    const [only, another] = found?.items ?? [];
+    if (only && !another) pick(only);
+  }
 
   if (order)
     return <ListRow icon={type === 'sales' ? 'storefront' : 'factory'} title={order.partyName} subtitle={label} />;
@@ -34,13 +50,10 @@ export function PartyField({state: {form, type, order, chooseParty}}: {state: Or
         visible={open}
         title={label}
         source={parties}
-        search={{value: search, onChange: setSearch}}
+        search={{value: search, onChange: setSearch, autoFocus: isDesk, onSubmit: pickOnlyMatch}}
         describe={party => ({title: party.name, subtitle: party.address, selected: party.id === form.values.partyId})}
         empty={{icon: 'storefront', title: t(`noParties.${type}`), hint: t('noPartiesHint')}}
-        onPick={party => {
-          setOpen(false);
-          chooseParty(party);
-        }}
+        onPick={pick}
         onClose={() => setOpen(false)}
       />
     </>

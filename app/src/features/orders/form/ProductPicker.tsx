@@ -1,30 +1,20 @@
-import type {PartyProduct} from '@wdm/domain';
+import {searchText, type PartyProduct} from '@wdm/domain';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {PagedList, Sheet} from '../../../components/common';
-import {SearchField, Stepper} from '../../../components/form';
-import {Button, Chips, Column, Row, Text} from '../../../components/ui';
+import {SearchField} from '../../../components/form';
+import {Button, Chips} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {usePagedQuery} from '../../../services/queries';
-import {useFormat} from '../../../store/settings';
-import {space} from '../../../theme';
 import {useDebounced} from '../../../utils/useDebounced';
-import {lineOf, newLine, withLine} from './formValues';
-import {toLineProduct} from './loadValues';
+import {ProductRow} from './ProductRow';
 import type {OrderFormState} from './useOrderForm';
 
-/** Stays open, so that a whole phone order is taken in one go. */
-export function ProductPicker({
-  state: {form, type, changeLines},
-  onClose,
-}: {
-  state: OrderFormState;
-  onClose: () => void;
-}) {
+/** Stays open, so that a whole phone order is taken in one go. The customer's usual products come first. */
+export function ProductPicker({state, onClose}: {state: OrderFormState; onClose: () => void}) {
+  const {form, type, guide} = state;
   const t = useStrings('orderForm');
   const tc = useStrings('common');
-  const format = useFormat();
-  const {partyId, lines} = form.values;
+  const {partyId} = form.values;
   const [search, setSearch] = useState('');
   const [pricedOnly, setPricedOnly] = useState(type === 'purchase');
   const q = useDebounced(search) || undefined;
@@ -34,25 +24,11 @@ export function ProductPicker({
     {keepPrevious: true},
   );
 
-  function row(product: PartyProduct) {
-    const line = lineOf(lines, product.id) ?? newLine(toLineProduct(product), '0');
-    return (
-      <Row style={styles.row}>
-        <Column grow gap="none">
-          <Text>{product.name}</Text>
-          <Text size="small" tone="muted">
-            {product.price === null ? t('noPrice') : `${format.money(product.price)} / ${product.unit}`} ·{' '}
-            {t('inStock', {qty: format.qty(product.stockOnHand)})}
-          </Text>
-        </Column>
-        <Stepper
-          name={product.name}
-          value={line.qty}
-          onChange={qty => changeLines(all => withLine(all, {...line, qty}))}
-        />
-      </Row>
-    );
-  }
+  const words = searchText(q ?? '').split(' ');
+  const matches = ({name, sku}: PartyProduct) => words.every(word => searchText(`${name} ${sku}`).includes(word));
+  const usual = guide?.usual.filter(matches) ?? [];
+  const isUsual = new Set(usual.map(product => product.id));
+  const items = products.items && [...usual, ...products.items.filter(product => !isUsual.has(product.id))];
 
   const nothingFound = q
     ? {title: tc('noMatches'), hint: tc('noMatchesHint')}
@@ -78,8 +54,8 @@ export function ProductPicker({
       )}
       <PagedList
         look="rows"
-        source={products}
-        renderItem={row}
+        source={{...products, items}}
+        renderItem={product => <ProductRow state={state} product={product} />}
         empty={{
           icon: 'search-off',
           ...nothingFound,
@@ -89,7 +65,3 @@ export function ProductPicker({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {paddingVertical: space.sm},
-});

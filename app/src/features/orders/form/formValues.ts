@@ -1,13 +1,4 @@
-import {
-  formatAmount,
-  formatQty,
-  lineAmount,
-  parsePrice,
-  parseQty,
-  sum,
-  type Day,
-  type OrderLineInput,
-} from '@wdm/domain';
+import {formatAmount, formatQty, parsePrice, parseQty, priceGoods, type Day, type OrderLineInput} from '@wdm/domain';
 
 export interface FormLine {
   /** An order may hold one product at two prices, so the product does not name the line. */
@@ -20,6 +11,9 @@ export interface FormLine {
   listPrice: string | null;
   /** The manager's own price, which replaces the list price. */
   unitPrice: string | null;
+  wholeUnits?: boolean;
+  /** What other orders leave of the stock. */
+  available?: string;
 }
 
 export interface FormValues {
@@ -31,13 +25,16 @@ export interface FormValues {
   lines: FormLine[];
 }
 
-export type LineProduct = Pick<FormLine, 'productId' | 'name' | 'unit' | 'listPrice'>;
+export type LineProduct = Pick<FormLine, 'productId' | 'name' | 'unit' | 'listPrice' | 'wholeUnits' | 'available'>;
 
 export const emptyValues: FormValues = {partyId: '', partyName: '', dueDate: '', note: '', lines: []};
 
 export const priceOf = (line: FormLine) => line.unitPrice ?? line.listPrice;
 
-export const newLine = ({productId, name, unit, listPrice}: LineProduct, qty: string): FormLine => ({
+export const newLine = (
+  {productId, name, unit, listPrice, wholeUnits, available}: LineProduct,
+  qty: string,
+): FormLine => ({
   id: productId,
   productId,
   name,
@@ -45,6 +42,8 @@ export const newLine = ({productId, name, unit, listPrice}: LineProduct, qty: st
   qty,
   listPrice,
   unitPrice: null,
+  wholeUnits,
+  available,
 });
 
 export const lineOf = (lines: FormLine[], productId: string) => lines.find(line => line.productId === productId);
@@ -62,8 +61,8 @@ export function withMore(lines: FormLine[], product: LineProduct, qty: string): 
 }
 
 export function totalOf(lines: FormLine[], currency: string): string {
-  const amounts = lines.map(line => lineAmount(parseQty(line.qty), parsePrice(priceOf(line) ?? '0'), currency));
-  return formatAmount(sum(amounts), currency);
+  const goods = lines.map(line => ({qty: parseQty(line.qty), unitPrice: parsePrice(priceOf(line) ?? '0')}));
+  return formatAmount(priceGoods(goods, currency).total, currency);
 }
 
 /** The list price goes along as `expectedPrice`, so that nothing is placed at a price that the manager did not see. */

@@ -24,11 +24,13 @@ export interface FormStart {
 /** The most ids that one request takes. */
 const IDS_A_REQUEST = 200;
 
-export const toLineProduct = ({id, name, unit, price}: PartyProduct): LineProduct => ({
+export const toLineProduct = ({id, name, unit, price, wholeUnits, available}: PartyProduct): LineProduct => ({
   productId: id,
   name,
   unit,
   listPrice: price,
+  wholeUnits,
+  available,
 });
 
 export const proposedLine = (proposal: StockProposal): FormLine =>
@@ -44,18 +46,25 @@ export async function productsFor(partyId: string, productIds: string[]): Promis
   return products;
 }
 
-/** The same lines at the party's prices of today. */
+/** The same lines with today's names, stock and prices for the party. */
 export async function repriced(lines: FormLine[], partyId: string): Promise<FormLine[]> {
   const products = await productsFor(
     partyId,
     lines.map(line => line.productId),
   );
-  return lines.map(line => ({...line, listPrice: products.get(line.productId)?.price ?? null}));
+  return lines.map(line => {
+    const product = products.get(line.productId);
+    return {...line, ...(product ? toLineProduct(product) : {listPrice: null})};
+  });
 }
 
 /** When lines are changed, each product keeps the price of its first line. */
 export const frozenPrices = ({lines}: Order) =>
   new Map([...lines].reverse().map(line => [line.productId, line.unitPrice]));
+
+/** What was asked for, not what it weighed. Of goods that came unordered, what came. */
+const qtyToRepeat = (line: OrderLine) =>
+  line.qtyRequested ?? (parseQty(line.qtyOrdered) > 0n ? line.qtyOrdered : (line.qtyCounted ?? '1'));
 
 async function startFromOrder(orderId: string, mode: FormParams['mode'], today: Day): Promise<FormStart> {
   const order = await callApi('getOrder', {params: {id: orderId}});
@@ -67,12 +76,14 @@ async function startFromOrder(orderId: string, mode: FormParams['mode'], today: 
   const hasOwnPrice = (line: OrderLine) =>
     line.priceOverridden || (mode === 'amend' && line.unitPrice !== frozen.get(line.productId));
   const lines = order.lines.map(line => ({
-    ...newLine({...line, listPrice: line.unitPrice}, line.qtyOrdered),
+    ...newLine({...line, listPrice: line.unitPrice}, changing ? line.qtyOrdered : qtyToRepeat(line)),
     id: line.id,
     unitPrice: changing && hasOwnPrice(line) ? line.unitPrice : null,
   }));
-  if (!changing) return {type, values: {...emptyValues, partyId, partyName, lines: await repriced(lines, partyId)}};
-  const priced = mode === 'amend' ? lines : await repriced(lines, partyId);
+  const current = await repriced(lines, partyId);
+  if (!changing) return {type, values: {...emptyValues, partyId, partyName, lines: current}};
+  const priced =
+    mode === 'amend' ? current.map(line => ({...line, listPrice: frozen.get(line.productId) ?? null})) : current;
   return {type, order, values: {partyId, partyName, dueDate, note, lines: priced}};
 }
 

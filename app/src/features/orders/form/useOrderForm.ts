@@ -6,7 +6,7 @@ import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
 import {useAppNavigation} from '../../../navigation/routes';
 import type {ApiError} from '../../../services/ApiError';
-import {useApiMutation} from '../../../services/queries';
+import {useApiMutation, useApiQuery} from '../../../services/queries';
 import {toLineInput, type FormLine} from './formValues';
 import {frozenPrices, repriced, type FormStart} from './loadValues';
 
@@ -55,6 +55,9 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
     },
   });
   const release = useLeaveGuard(form.dirty);
+  const customerId = type === 'sales' ? form.values.partyId : '';
+  const guide = useApiQuery('getOrderGuide', {params: {id: customerId}}, {enabled: customerId !== ''}).data;
+  const hasUnaddedLine = useRef(false);
 
   // Scans are answered out of step with rendering, so each change starts from the latest lines.
   function changeLines(change: (lines: FormLine[]) => FormLine[]) {
@@ -65,7 +68,10 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
 
   async function reprice(partyId: string) {
     const prices = new Map(
-      (await repriced(form.values.lines, partyId)).map(line => [line.id, {listPrice: line.listPrice}]),
+      (await repriced(form.values.lines, partyId)).map(line => [
+        line.id,
+        {listPrice: line.listPrice, wholeUnits: line.wholeUnits},
+      ]),
     );
     await changeLines(lines => lines.map(line => ({...line, ...prices.get(line.id)})));
   }
@@ -80,12 +86,13 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
   }
 
   function send({draft}: {draft: boolean}) {
+    if (hasUnaddedLine.current) return toast.warning(t('quick.unadded'));
     asDraft.current = draft;
     form.submit();
   }
 
   const outdated = (amend.error ?? editDraft.error)?.code === 'order_changed';
-  return {form, type, order, amending, outdated, changeLines, chooseParty, send};
+  return {form, type, order, amending, outdated, guide, hasUnaddedLine, changeLines, chooseParty, send};
 }
 
 export type OrderFormState = ReturnType<typeof useOrderForm>;

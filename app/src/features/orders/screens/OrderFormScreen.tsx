@@ -14,7 +14,7 @@ export function OrderFormScreen() {
   const {type, order} = start.data ?? {};
   const changing = order && (order.status === 'draft' ? 'edit' : 'amend');
   return (
-    <Screen title={t(`title.${changing ?? type ?? 'loading'}`)} subtitle={order?.code}>
+    <Screen wide title={t(`title.${changing ?? type ?? 'loading'}`)} subtitle={order?.code}>
       <Loaded query={start}>
         {loaded => <OrderForm key={start.dataUpdatedAt} start={loaded} onRestart={start.refetch} />}
       </Loaded>
