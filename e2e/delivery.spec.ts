@@ -9,7 +9,6 @@ import {
   expect,
   expectAccessible,
   field,
-  heading,
   orderTile,
   placeOrder,
   RICE,
@@ -79,7 +78,7 @@ test('denied location saves the step without coordinates, under a banner', async
   expect((await readOrder(server, order)).events[0]).toMatchObject({lat: null, lng: null});
 });
 
-test('a signature needs a name and ink, and a long downward stroke draws while the page stays still', async ({
+test('a signature needs a name and more than a dot, and a long downward stroke draws while the page stays still', async ({
   server,
   openAs,
 }) => {
@@ -91,6 +90,7 @@ test('a signature needs a name and ink, and a long downward stroke draws while t
   await button(page, 'Get signature').click();
   await drawSignature(page);
   await button(page, 'Clear').click();
+  await signaturePad(page).click();
   await button(page, 'Submit delivery').click();
   await expect(shown(page, 'Required')).toBeVisible();
   await expect(shown(page, 'Ask the customer to sign in the box')).toBeVisible();
@@ -109,12 +109,14 @@ test('a signature needs a name and ink, and a long downward stroke draws while t
   await expect(shown(page, 'Ask the customer to sign in the box')).toBeHidden();
   expect(await signaturePad(page).boundingBox()).toEqual(box);
   await button(page, 'Submit delivery').click();
-  await expect(heading(page, 'Delivered')).toBeVisible();
+  await statusOf(server, order).toBe('delivered');
 
   const {signature} = await readOrder(server, order);
   const {uri} = await server.manager.getSignatureImage({params: {id: signature.id}});
   const {width, height, data} = PNG.sync.read(Buffer.from(uri.split(',')[1], 'base64'));
-  const inkedRows = Array.from({length: height}, (_, y) => data[(y * width + width / 2) * 4]).filter(red => red < 128);
+  const inkedRows = Array.from({length: height}, (_, y) => data[(y * width + Math.floor(width / 2)) * 4]).filter(
+    red => red < 128,
+  );
   expect(inkedRows.length).toBeGreaterThan(height * 0.85);
 });
 

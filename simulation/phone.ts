@@ -1,12 +1,13 @@
-import {canDo, type Order, type User} from '@wdm/domain';
+import {canDo, type Delivery, type Order, type User} from '@wdm/domain';
+import {fetchDeliveryChanges} from '../app/src/services/fetchDeliveryChanges';
 import {createQueue} from '../app/src/services/queue/createQueue';
 import {draftOf} from '../app/src/services/queue/drafts';
-import {isWaiting, needsAttention, type Work} from '../app/src/services/queue/entries';
-import {withPendingWork} from '../app/src/services/queue/withPendingWork';
+import {isWaiting, isWithManager, needsAttention, type Work} from '../app/src/services/queue/entries';
+import {withAnswer, withPendingWork} from '../app/src/services/queue/withPendingWork';
 import {createApi} from '../server/test/harness';
 import type {Transport} from './network';
 import {memoryStorage} from './wire';
-import {allPages, decimal, signatureImageOf, thousandths, type World} from './world';
+import {decimal, signatureImageOf, thousandths, type World} from './world';
 
 const HOUR = 3_600_000;
 const CLOCK_ERRORS = [-30 * 24 * HOUR, -9 * HOUR, 20 * HOUR, 400 * 24 * HOUR];
@@ -27,7 +28,7 @@ export function createPhone(
   const storage = memoryStorage(disk);
   /** The tags of all that the app told the driver was saved. */
   const promised = new Set<string>();
-  let kept = new Map<string, Order>();
+  let kept: Delivery[] = [];
   let token = driver.token;
   let clockError = 0;
 
@@ -47,7 +48,7 @@ export function createPhone(
       transport: request => transportFor(token)(request),
       signedInUserId: () => user.id,
       newId: () => `entry-${world.count('entries')}`,
-      onSent: async (entry, order) => void (entry.kind !== 'return' && kept.set(order.id, order)),
+      onSent: async (entry, order) => void (kept = withAnswer(kept, entry, order)),
     });
   let queue = boot();
 
@@ -104,7 +105,7 @@ export function createPhone(
       if (world.happens('could not deliver', 0.08)) return {kind: 'attempt', body: {at: stamp(), reason: 'Closed'}};
       return dice.chance(0.6) ? sign(order, tag) : undefined;
     }
-    return canDo('return', order, 'driver') && dice.chance(0.08) ? takeBack(order, tag) : undefined;
+    return canDo('return', order, 'driver') && dice.chance(0.4 / kept.length) ? takeBack(order, tag) : undefined;
   }
 
   return {
@@ -115,7 +116,7 @@ export function createPhone(
     async work() {
       if (world.happens('phone clock went wrong', 0.06)) clockError = dice.pick(CLOCK_ERRORS);
       else if (dice.chance(0.4)) clockError = 0;
-      for (const order of withPendingWork([...kept.values()], queue.entries(), warehouse.settings)) {
+      for (const order of withPendingWork(kept, queue.entries(), warehouse.settings)) {
         const tag = `Visit ${world.count('visits')}`;
         const work = nextWork(order, tag);
         if (work) await surviving(() => queue.add(draftOf(work, order, user)).then(() => promised.add(tag)));
@@ -133,10 +134,14 @@ export function createPhone(
 
     async refresh() {
       const api = createApi(warehouse.url(), driver.token);
-      const open = await allPages(query => api.listDeliveries({query}));
-      const delivered = await api.listDeliveries({query: {delivered: 'true', limit: 3}});
-      kept = new Map([...open, ...delivered.items].map(order => [order.id, order]));
-      for (const order of kept.values()) world.versionOf(order);
+      const inReview = queue
+        .entries()
+        .filter(isWithManager)
+        .map(entry => entry.orderId);
+      const {orders, ...news} = await fetchDeliveryChanges(kept, inReview, query => api.listDeliveryChanges({query}));
+      kept = orders;
+      for (const order of kept) world.versionOf(order);
+      await surviving(() => queue.endReviews(news));
     },
 
     async handToManager() {

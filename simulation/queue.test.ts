@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {createQueue} from '../app/src/services/queue/createQueue';
-import {entryFormat} from '../app/src/services/queue/entries';
+import {entryFormat, isWithManager, needsAttention} from '../app/src/services/queue/entries';
 import {memoryStorage} from './wire';
 
 const about = orderId => ({
@@ -18,6 +18,8 @@ const signed = orderId => ({
   image: `image of ${orderId}`,
   body: {signerName: 'Lan', signedAt: '2027-01-06T10:05:00Z', lines: [{lineId: 'line', qtyDelivered: '12'}]},
 });
+const returned = orderId => ({...about(orderId), kind: 'return', body: {at: '2027-01-06T10:10:00Z', lines: []}});
+const RECEIVED = '2027-01-06T11:00:00Z';
 const failure = (status, code = 'any') => ({failure: {status, code, message: code, params: {}}});
 
 async function phoneWith(drafts, answer = _request => undefined, disk = new Map()) {
@@ -27,9 +29,10 @@ async function phoneWith(drafts, answer = _request => undefined, disk = new Map(
     storage: phone.storage,
     transport: async request => {
       phone.sent.push(request);
-      return phone.answer(request) ?? {response: {}};
+      return phone.answer(request) ?? {response: {createdAt: RECEIVED}};
     },
     signedInUserId: () => phone.userId,
+    restoreId: () => phone.restoreId,
     newId: () => `key${++serial}`,
     onRefused: (_, refusal) => phone.told.push(refusal.code),
   });
@@ -43,7 +46,7 @@ test('entries are sent in the order they were made, also after a restart', async
   const after = await phoneWith([], undefined, new Map([...before.disk].reverse()));
   await Promise.all([after.queue.send(), after.queue.send()]);
   expect(after.keysSent()).toEqual(['key1', 'key2', 'key3']);
-  expect(after.disk.size).toBe(0);
+  expect(after.queue.entries()).toEqual([]);
 });
 
 test.each([null, 401, 408, 429, 500, 503])('an entry that meets %s is tried again without limit', async status => {
@@ -89,7 +92,7 @@ test('a refused delivery keeps its signature, even when dismissed, until it is c
   await phone.queue.sendAgain('key1', correction);
   await phone.queue.send();
   expect(phone.sent[1]).toMatchObject({image: 'image of A', body: correction.body});
-  expect(phone.disk.size).toBe(0);
+  expect(phone.queue.entries()).toEqual([]);
 });
 
 test("one user's entries are never sent as another's", async () => {
@@ -122,4 +125,57 @@ test('an entry is on disk before its place is known, and is sent once, with it',
   found({lat: 10.77, lng: 106.7});
   await sending;
   expect(phone.sent).toMatchObject([{body: {lat: 10.77, lng: 106.7}}]);
+});
+
+const inConflict = ({route}) => (route === 'signDelivery' ? failure(409, 'delivery_conflict') : undefined);
+
+test('a return waits for the review of its delivery, and then follows by itself', async () => {
+  const phone = await phoneWith([signed('A'), returned('A')], inConflict);
+  await phone.queue.send();
+  await phone.queue.dismiss(phone.queue.entries()[0]);
+  await phone.queue.send();
+  expect(phone.keysSent()).toEqual(['key1']);
+
+  await phone.queue.endReviews({reviews: [{entryKey: 'key1', accepted: true}], now: RECEIVED});
+  await phone.queue.send();
+  expect([phone.keysSent(), phone.queue.entries()]).toEqual([['key1', 'key2'], []]);
+});
+
+test('a delivery that the manager dismissed asks for attention again, even once set aside', async () => {
+  const {queue} = await phoneWith([signed('A')], inConflict);
+  await queue.send();
+  await queue.dismiss(queue.entries()[0]);
+  await queue.endReviews({reviews: [{entryKey: 'key1', accepted: false}], now: RECEIVED});
+  expect([needsAttention, isWithManager].map(is => is(queue.entries()[0]))).toEqual([true, false]);
+  await queue.dismiss(queue.entries()[0]);
+  expect(queue.entries()).toEqual([]);
+});
+
+test('a restored server gets the sent work again, first and once, and the manager gets what it refuses', async () => {
+  const phone = await phoneWith([accept('A'), signed('A'), signed('B')]);
+  await phone.queue.send();
+  await phone.queue.add(returned('A'));
+  Object.assign(phone, {sent: [], restoreId: 'restore'});
+  phone.answer = ({route, params}) =>
+    route === 'signDelivery' && params.id === 'B' ? failure(404, 'order_not_found') : undefined;
+  await phone.queue.send();
+  await phone.queue.send();
+  expect(phone.keysSent()).toEqual(['key2', 'key3', 'key3.unbooked', 'key4']);
+  expect(phone.sent[2].body).toMatchObject({orderId: 'B', signature: {image: 'image of B'}});
+  expect([phone.queue.entries(), phone.told]).toEqual([[], []]);
+});
+
+test('copies go after 7 days, and before that give way to unsent work, oldest first', async () => {
+  const phone = await phoneWith([signed('A'), signed('B')]);
+  const kept = () => [...phone.disk.values()].map(text => entryFormat.read(text).orderId);
+  await phone.queue.send();
+  await phone.queue.dropExpiredCopies(Date.parse('2027-01-13T10:59:00Z'));
+  expect(kept()).toEqual(['A', 'B']);
+
+  const {setItem} = phone.storage;
+  phone.storage.setItem = (...item) => (phone.disk.size < 2 ? setItem(...item) : Promise.reject(new Error('full')));
+  await phone.queue.add(signed('C'));
+  expect(kept()).toEqual(['B', 'C']);
+  await phone.queue.dropExpiredCopies(Date.parse('2027-01-13T11:01:00Z'));
+  expect(kept()).toEqual(['C']);
 });

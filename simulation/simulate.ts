@@ -61,10 +61,13 @@ async function play(world: World, {deliveries, ordersADay, spoilTransport = tran
   }
 
   world.calm = true;
-  for (const phone of phones) await phone.sync();
+  // Twice, since a return waits for the review of its delivery.
+  for (let round = 1; round <= 2; round++) {
+    for (const phone of phones) await phone.refresh().then(phone.sync);
+    await network.deliverStragglers();
+    await doPaperwork(world);
+  }
   assert.ok(!phones.some(phone => phone.hasWaiting()), 'A queue is stuck although the network is well');
-  await network.deliverStragglers();
-  await doPaperwork(world);
   await compareBooks(world);
   await compareRecords(world, phones);
   return {...world.tally, deliveries: delivered()};

@@ -29,7 +29,7 @@ test('a queue stored by the first release is still sent, with its original times
   await queue.load();
   await queue.send();
 
-  expect(disk.size).toBe(0);
+  expect(queue.entries()).toEqual([]);
   const delivered = await server.manager.getOrder({params: {id: order.id}});
   expect(delivered).toMatchObject({
     acceptedAt: '2027-01-05T08:00:00.000Z',

@@ -13,7 +13,7 @@ const NEEDS_A_COUNT = 'Signature';
 
 function paramsFor(name, role) {
   const {order, delivered, purchase, product, price, run, customer, today} = business;
-  const shown = ['Delivered', 'ReturnForm', 'Order'].includes(name) ? delivered : order;
+  const shown = ['ReturnForm', 'Order'].includes(name) ? delivered : order;
   const ownParams = {
     OrderForm: {mode: 'repeat'},
     PartyForm: {kind: 'customer'},

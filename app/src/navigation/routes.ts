@@ -72,7 +72,6 @@ export type StackParams = {
   Delivery: {orderId: string};
   Reconcile: {orderId: string};
   Signature: {orderId: string};
-  Delivered: {orderId: string};
   /** With `entryId`, corrects a return that the server refused. */
   ReturnForm: {orderId: string; entryId?: string};
 

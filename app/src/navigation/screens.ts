@@ -3,7 +3,6 @@ import {ProfileScreen} from '../features/account/screens/ProfileScreen';
 import {CustomerAccountScreen} from '../features/billing/screens/CustomerAccountScreen';
 import {DebtScreen} from '../features/billing/screens/DebtScreen';
 import {PaymentsScreen} from '../features/billing/screens/PaymentsScreen';
-import {DeliveredScreen} from '../features/deliveries/screens/DeliveredScreen';
 import {DeliveriesScreen} from '../features/deliveries/screens/DeliveriesScreen';
 import {DeliveryScreen} from '../features/deliveries/screens/DeliveryScreen';
 import {ReconcileScreen} from '../features/deliveries/screens/ReconcileScreen';
@@ -98,7 +97,6 @@ export const pushedScreens: PushedScreens = {
   Delivery: {component: DeliveryScreen, path: 'deliveries/:orderId', roles: ['driver']},
   Reconcile: {component: ReconcileScreen, path: 'deliveries/:orderId/reconcile', roles: ['driver']},
   Signature: {component: SignatureScreen, path: 'deliveries/:orderId/signature', roles: ['driver']},
-  Delivered: {component: DeliveredScreen, path: 'deliveries/:orderId/done', roles: ['driver']},
   ReturnForm: {component: ReturnFormScreen, path: 'orders/:orderId/return', roles: ['driver', 'manager']},
 
   ProductForm: {component: ProductFormScreen, path: 'product-form', roles: ['manager']},

@@ -1,13 +1,8 @@
 import LottieView from 'lottie-react-native';
-import {StyleSheet} from 'react-native';
 import {useReducedMotion} from './motion';
 import success from '../assets/success.json';
 
-export function SuccessMark() {
+export function SuccessMark({size}: {size: number}) {
   const motion = useReducedMotion() ? {progress: 1} : {autoPlay: true};
-  return <LottieView source={success} loop={false} {...motion} style={styles.mark} />;
+  return <LottieView source={success} loop={false} {...motion} style={{width: size, height: size}} />;
 }
-
-const styles = StyleSheet.create({
-  mark: {width: 120, height: 120},
-});

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {orderSchema, type Order} from '@wdm/domain';
+import {deliverySchema, type Delivery} from '@wdm/domain';
 import {CACHE_PREFIX} from './cacheStorage';
 import {storedFormat} from './storedFormat';
 
-const orderFormat = storedFormat(orderSchema);
+const orderFormat = storedFormat(deliverySchema);
 
 // A driver's orders on disk, one to a key: Android cannot read a value above about 2 MB.
 const prefixOf = (driverId: string) => `${CACHE_PREFIX}.deliveries.${driverId}.`;
@@ -13,16 +13,16 @@ const keysOf = async (driverId: string) =>
   (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefixOf(driverId)));
 
 /** Undefined until the first fetch, which is not the same as a day without deliveries. */
-export async function readKeptOrders(driverId: string): Promise<Order[] | undefined> {
+export async function readKeptOrders(driverId: string): Promise<Delivery[] | undefined> {
   if (!(await AsyncStorage.getItem(fetchedKeyOf(driverId)))) return undefined;
   const stored = await AsyncStorage.multiGet(await keysOf(driverId));
   return stored.flatMap(([, text]) => orderFormat.read(text) ?? []);
 }
 
-export const keepOrder = (driverId: string, order: Order) =>
+export const keepOrder = (driverId: string, order: Delivery) =>
   AsyncStorage.setItem(prefixOf(driverId) + order.id, orderFormat.write(order));
 
-export async function keepOnlyOrders(driverId: string, orders: Order[]) {
+export async function keepOnlyOrders(driverId: string, orders: Delivery[]) {
   const wanted = new Map(orders.map(order => [prefixOf(driverId) + order.id, orderFormat.write(order)]));
   const stored = new Map(await AsyncStorage.multiGet(await keysOf(driverId)));
   const changed = [...wanted].filter(([key, json]) => stored.get(key) !== json);

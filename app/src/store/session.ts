@@ -9,6 +9,7 @@ import {storedFormat} from '../services/storedFormat';
 import {storedText, storedValue} from '../services/storedValues';
 
 const lastUser = storedValue('session.user', storedFormat(userSchema));
+const lastRestore = storedText('session.restore');
 const chosenServer = storedText('session.server');
 
 interface Session {
@@ -18,6 +19,8 @@ interface Session {
   user: User | null;
   /** The server ended the last sign-in, which the sign-in screen explains. */
   expired: boolean;
+  /** The server's latest restore from a backup. A restore ends every sign-in, so the next one tells of it. */
+  restoreId?: string;
 }
 
 export const useSession = create<Session>(() => ({
@@ -40,7 +43,12 @@ export async function restoreSession() {
   await setLocale(user?.locale ?? deviceLocale);
   // The iOS keychain outlives an uninstall, so a token counts only beside its user.
   const signedIn = token && user ? {token, user} : {};
-  useSession.setState({restored: true, serverUrl: server ?? builtInServerUrl, ...signedIn});
+  useSession.setState({
+    restored: true,
+    serverUrl: server ?? builtInServerUrl,
+    restoreId: await lastRestore.read(),
+    ...signedIn,
+  });
 }
 
 async function remember(user: User) {
@@ -54,6 +62,11 @@ export async function startSession(token: string, user: User) {
   await remember(user);
   await tokenStorage.write(token);
   useSession.setState({token, user, expired: false});
+}
+
+export async function noteRestore(restoreId: string) {
+  await lastRestore.write(restoreId);
+  useSession.setState({restoreId});
 }
 
 export async function updateUser(user: User) {

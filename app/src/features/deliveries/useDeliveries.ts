@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import type {Order} from '@wdm/domain';
+import type {Delivery} from '@wdm/domain';
 import {useMemo} from 'react';
 import {useApiQuery} from '../../services/queries';
 import {withPendingWork} from '../../services/queue/withPendingWork';
@@ -9,7 +9,7 @@ import {useSettings} from '../../store/settings';
 import {deliveriesQuery} from '../../services/deliveriesQuery';
 
 /** Undefined until the queue is read, so that a signed delivery never shows as open. */
-function useWithPendingWork(orders: Order[] | undefined) {
+function useWithPendingWork(orders: Delivery[] | undefined) {
   const entries = useMyEntries();
   const settings = useSettings();
   const loaded = useQueueState(state => state.loaded);

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {randomUUID} from 'expo-crypto';
 import {toast} from '../../components/common';
 import {showTab} from '../../navigation/routes';
+import {copyStorage} from '../../platform/copyStorage';
 import {refreshQueries} from '../../services/queryClient';
 import {createQueue} from '../../services/queue/createQueue';
 import {httpTransport} from '../../services/queue/httpTransport';
@@ -15,8 +16,10 @@ let answered = false;
 
 export const queue = createQueue({
   storage: AsyncStorage,
+  copyStorage,
   transport: httpTransport,
   signedInUserId: () => useSession.getState().user?.id,
+  restoreId: () => useSession.getState().restoreId,
   newId: randomUUID,
   onChange: state => useQueueState.setState({...state, loaded: true}),
   onSent: (entry, order) => {

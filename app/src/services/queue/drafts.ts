@@ -1,23 +1,25 @@
-import type {Order, User} from '@wdm/domain';
+import type {Order, User, WorkGoods} from '@wdm/domain';
 import type {Draft, Work} from './entries';
 
-function quantitiesOf(work: Work): {lineId: string; qty: string}[] {
-  if (work.kind === 'delivery') return work.body.lines.map(line => ({lineId: line.lineId, qty: line.qtyDelivered}));
+function countsOf(work: Work): (Pick<WorkGoods, 'qty' | 'reason' | 'notWanted'> & {lineId: string})[] {
+  if (work.kind === 'delivery') return work.body.lines.map(({qtyDelivered, ...line}) => ({...line, qty: qtyDelivered}));
   return work.kind === 'return' ? work.body.lines : [];
 }
 
 export function draftOf(work: Work, order: Order, user: User): Draft {
-  const quantities = new Map(quantitiesOf(work).map(({lineId, qty}) => [lineId, qty]));
+  const counts = new Map(countsOf(work).map(({lineId, ...count}) => [lineId, count]));
   return {
     ...work,
     userId: user.id,
     userName: user.displayName,
     orderId: order.id,
     orderCode: order.code,
+    parentOrderId: order.parentOrderId,
+    partyId: order.partyId,
     partyName: order.partyName,
-    goods: order.lines.flatMap(({id, name, unit}) => {
-      const qty = quantities.get(id);
-      return qty === undefined ? [] : [{name, unit, qty}];
+    goods: order.lines.flatMap(({id, name, unit, productId, unitPrice, qtyOrdered}) => {
+      const count = counts.get(id);
+      return count ? {name, unit, productId, unitPrice, qtyOrdered, ...count} : [];
     }),
   };
 }

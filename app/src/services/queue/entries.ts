@@ -1,4 +1,4 @@
-import type {ErrorParams, ReturnInput, SignedDeliveryInput, VisitInput} from '@wdm/domain';
+import type {ErrorParams, ReturnInput, SignedDeliveryInput, VisitInput, WorkGoods} from '@wdm/domain';
 import {z} from 'zod';
 import {storedFormat} from '../storedFormat';
 
@@ -10,7 +10,7 @@ export interface Place {
 /** What a driver did. Each body is sent as it stands, so it keeps its original time. */
 export type Work =
   | {kind: 'accept' | 'start'; body: VisitInput & {at: string}}
-  | {kind: 'attempt'; body: {at: string; reason: string}}
+  | {kind: 'attempt'; body: {at: string; reason: string; laterToday?: boolean}}
   | {kind: 'delivery'; body: SignedDeliveryInput; /** A PNG in base64. */ image: string}
   | {kind: 'return'; body: Omit<ReturnInput, 'entryId'> & {at: string}};
 
@@ -20,8 +20,10 @@ export type Draft = Work & {
   userName: string;
   orderId: string;
   orderCode: string;
+  parentOrderId?: string | null;
+  partyId?: string;
   partyName: string;
-  goods: {name: string; unit: string; qty: string}[];
+  goods: WorkGoods[];
 };
 
 export interface Refusal {
@@ -39,6 +41,11 @@ export type Entry = Draft & {
   refusal?: Refusal;
   /** The driver has seen the refusal and can do nothing about it. */
   setAside?: true;
+  /** The manager has reviewed it, and did not book it. */
+  dismissedAt?: string;
+  /** The server's latest restore from a backup when the entry joined the queue. */
+  restoreId?: string;
+  fromBeforeRestore?: true;
 };
 
 const text = z.string();
@@ -75,14 +82,19 @@ export const isWaiting = (entry: Entry) => !entry.refusal;
 export const needsAttention = (entry: Entry) => Boolean(entry.refusal) && !entry.setAside;
 
 /** The server refused it, but keeps a copy for the manager to review. */
-export const isWithManager = (entry: Entry) => entry.refusal?.code === 'delivery_conflict';
+export const reachedManager = (entry: Entry) => entry.refusal?.code === 'delivery_conflict';
+export const isWithManager = (entry: Entry) => reachedManager(entry) && !entry.dismissedAt;
+
+/** A return can be booked only after the delivery that it comes from. */
+export const awaitsReview = (entry: Entry, entries: readonly Entry[]) =>
+  entry.kind === 'return' && entries.some(other => other.orderId === entry.orderId && isWithManager(other));
 
 export const movesGoods = (entry: Entry): entry is EntryOf<'delivery' | 'return'> =>
   entry.kind === 'delivery' || entry.kind === 'return';
 
 /** Work that the books would miss if its driver never signed in again. */
 export const canHandOver = (entry: Entry): entry is EntryOf<'delivery' | 'return'> =>
-  entry.kind === 'delivery' ? !isWithManager(entry) : entry.kind === 'return' && isWaiting(entry);
+  entry.kind === 'delivery' ? !reachedManager(entry) : entry.kind === 'return' && isWaiting(entry);
 
 export const timeOf = (work: Work) => (work.kind === 'delivery' ? work.body.signedAt : work.body.at);
 

@@ -1,4 +1,4 @@
-import {entryFormat, type Entry} from './entries';
+import {entryFormat, type Draft, type Entry} from './entries';
 import {oneAtATime} from './oneAtATime';
 
 /** The part of AsyncStorage that the queue needs. */
@@ -18,8 +18,16 @@ export interface QueueState {
 // One key for each entry: Android cannot read a value above about 2 MB, and one bad value must not cost the rest.
 const PREFIX = 'queue.';
 
+interface Hooks {
+  onChange: (state: QueueState) => void;
+  /** Frees some storage. False once there is nothing left to free. */
+  makeRoom: () => Promise<boolean>;
+}
+
+type Unplaced = Draft & Omit<Entry, 'position'>;
+
 /** The entries on disk, and a copy in memory that changes only after the disk has. */
-export function createEntryStore(storage: QueueStorage, onChange: (state: QueueState) => void) {
+export function createEntryStore(storage: QueueStorage, {onChange, makeRoom}: Hooks) {
   let state: QueueState = {entries: [], unreadable: 0};
   const inTurn = oneAtATime();
 
@@ -36,8 +44,13 @@ export function createEntryStore(storage: QueueStorage, onChange: (state: QueueS
     return entry;
   }
 
-  async function write(entry: Entry) {
-    await storage.setItem(PREFIX + entry.id, entryFormat.write(entry));
+  async function write(entry: Entry): Promise<void> {
+    try {
+      await storage.setItem(PREFIX + entry.id, entryFormat.write(entry));
+    } catch (error) {
+      if (await makeRoom()) return write(entry);
+      throw error;
+    }
     publish([...without(entry.id), entry]);
   }
 
@@ -51,8 +64,10 @@ export function createEntryStore(storage: QueueStorage, onChange: (state: QueueS
         publish(found, keys.length - found.length);
       }),
 
-    append: (atPosition: (position: number) => Entry) =>
-      inTurn(() => write(atPosition((state.entries[state.entries.length - 1]?.position ?? 0) + 1))),
+    append: (entry: Unplaced) =>
+      inTurn(() => write({...entry, position: (state.entries[state.entries.length - 1]?.position ?? 0) + 1})),
+
+    prepend: (entry: Unplaced) => inTurn(() => write({...entry, position: (state.entries[0]?.position ?? 0) - 1})),
 
     update: (id: string, change: (entry: Entry) => Entry) =>
       inTurn(async () => {

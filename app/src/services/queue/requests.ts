@@ -1,7 +1,15 @@
-import type {Entry, EntryOf} from './entries';
+import type {UnbookedWorkInput} from '@wdm/domain';
+import {signatureOf, timeOf, type Entry, type EntryOf} from './entries';
 
 export interface QueueRequest {
-  route: 'acceptDelivery' | 'startDelivery' | 'recordAttempt' | 'signDelivery' | 'createReturn' | 'submitForDriver';
+  route:
+    | 'acceptDelivery'
+    | 'startDelivery'
+    | 'recordAttempt'
+    | 'signDelivery'
+    | 'createReturn'
+    | 'submitForDriver'
+    | 'keepUnbookedWork';
   params: {id: string};
   body: object;
   /** A PNG in base64, which makes the request multipart. */
@@ -31,3 +39,17 @@ export const handOverRequestOf = (entry: EntryOf<'delivery' | 'return'>): QueueR
   entry.kind === 'delivery'
     ? {...requestOf(entry), route: 'submitForDriver', body: {...entry.body, driverId: entry.userId}}
     : requestOf(entry);
+
+/** The same entry, told without its order, which restored books may not have. */
+export function unbookedRequestOf(entry: EntryOf<'delivery' | 'return'>): QueueRequest {
+  const {id, kind, orderId, orderCode, parentOrderId, partyId, partyName, goods} = entry;
+  const about = {kind, orderId, orderCode, parentOrderId, partyId, partyName, goods};
+  const body: UnbookedWorkInput = {
+    ...about,
+    entryId: id,
+    driverId: entry.userId,
+    at: timeOf(entry),
+    signature: signatureOf(entry),
+  };
+  return {route: 'keepUnbookedWork', params: {id: orderId}, body, idempotencyKey: `${id}.unbooked`};
+}

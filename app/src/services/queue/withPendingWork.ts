@@ -11,11 +11,13 @@ import {
   reconcile,
   sum,
   takeStep,
+  type Delivery,
   type Order,
   type OrderLine,
   type Settings,
   type Step,
 } from '@wdm/domain';
+import {afterVisit} from './afterVisit';
 import {isWaiting, timeOf, type Entry, type EntryOf} from './entries';
 
 /** What delivering these quantities comes to. None may exceed what was ordered. */
@@ -31,11 +33,17 @@ export const reconcileOrder = (order: Order, qtyOf: (line: OrderLine) => string,
     currency,
   );
 
+/** Without a day, what is short is not wanted. */
+export const remainderAtDoor = (qtyShort: bigint, dueDate: string | null): OrderLine['remainder'] =>
+  qtyShort > 0n
+    ? {qty: formatQty(qtyShort), state: dueDate ? 'coming' : 'closed', dueDate, followUpOrderId: null}
+    : null;
+
 function withSignedLines(order: Order, {body}: EntryOf<'delivery'>, dueDate: string, currency: string): Order {
-  const signed = new Map(body.lines.map(line => [line.lineId, line.qtyDelivered]));
+  const signed = new Map(body.lines.map(line => [line.lineId, line]));
   // The lines may have changed since the signature. The server then has the last word.
   const qtyOf = ({id, qtyOrdered}: OrderLine) => {
-    const qty = signed.get(id) ?? '0';
+    const qty = signed.get(id)?.qtyDelivered ?? '0';
     return parseQty(qty) > parseQty(qtyOrdered) ? qtyOrdered : qty;
   };
   const {lines} = reconcileOrder(order, qtyOf, currency);
@@ -50,7 +58,7 @@ function withSignedLines(order: Order, {body}: EntryOf<'delivery'>, dueDate: str
     lines: lines.map(({line, qtyDelivered, qtyShort}) => ({
       ...line,
       qtyDelivered: formatQty(qtyDelivered),
-      remainder: qtyShort > 0n ? {qty: formatQty(qtyShort), state: 'coming', dueDate, followUpOrderId: null} : null,
+      remainder: remainderAtDoor(qtyShort, signed.get(line.id)?.notWanted ? null : dueDate),
     })),
   };
 }
@@ -68,36 +76,45 @@ function withReturnable(orders: readonly Order[], order: Order, changeOf: (line:
   );
 }
 
-function stepOf(entry: Entry, nextDay: string): Step {
+function stepOf(entry: Entry, order: Order, nextDay: string): Step {
   return entry.kind === 'attempt'
-    ? {action: 'attempt', nextDay}
+    ? {action: 'attempt', nextDay: entry.body.laterToday ? order.dueDate : nextDay}
     : {action: entry.kind === 'delivery' ? 'deliver' : entry.kind, at: timeOf(entry)};
 }
 
 /** The orders as they will stand once the server has booked this entry. */
 function afterEntry(orders: Order[], entry: Entry, settings: Settings): Order[] {
   const before = orders.find(order => order.id === entry.orderId);
+  if (!before) return orders;
   const at = new Date(timeOf(entry));
   const nextDay = dayAfterVisit(at, at, settings);
-  const step = stepOf(entry, nextDay);
-  if (!before || !canDo(step.action, before, 'driver')) return orders;
+  const step = stepOf(entry, before, nextDay);
+  if (!canDo(step.action, before, 'driver')) return orders;
 
-  const stepped = {...before, ...takeStep(before, step)};
+  const stepped = {...afterVisit(before, entry), ...takeStep(before, step)};
   const order = entry.kind === 'delivery' ? withSignedLines(stepped, entry, nextDay, settings.currency) : stepped;
   const all = orders.map(each => (each === before ? order : each));
   if (entry.kind === 'delivery') return withReturnable(all, order, line => parseQty(line.qtyDelivered ?? '0'));
   return entry.kind === 'return' ? lessReturned(all, entry) : all;
 }
 
-export function lessReturned(orders: Order[], {orderId, body}: EntryOf<'return'>): Order[] {
+function lessReturned(orders: Order[], {orderId, body}: EntryOf<'return'>): Order[] {
   const order = orders.find(each => each.id === orderId);
   const returned = new Map(body.lines.map(line => [line.lineId, parseQty(line.qty)]));
   return order ? withReturnable(orders, order, line => -(returned.get(line.id) ?? 0n)) : orders;
 }
 
-export const withAnswer = (orders: Order[], answer: Order): Order[] =>
-  withReturnable([...orders.filter(order => order.id !== answer.id), answer], answer, () => 0n);
+function withOrder(orders: Order[], entry: Entry, answer: Order): Order[] {
+  const all = orders.map(order => (order.id === answer.id ? {...afterVisit(order, entry), ...answer} : order));
+  return withReturnable(all, answer, () => 0n);
+}
+
+/** The orders once the server has answered this entry. One that changes loses its version, and so is fetched again. */
+export function withAnswer(orders: Delivery[], entry: Entry, answer: Order): Delivery[] {
+  const after = entry.kind === 'return' ? lessReturned(orders, entry) : withOrder(orders, entry, answer);
+  return after.map((order, index) => (order === orders[index] ? order : {...order, version: undefined}));
+}
 
 /** The orders as they will stand once the waiting entries have arrived. */
-export const withPendingWork = (orders: Order[], entries: readonly Entry[], settings: Settings): Order[] =>
+export const withPendingWork = (orders: Delivery[], entries: readonly Entry[], settings: Settings): Delivery[] =>
   entries.filter(isWaiting).reduce((current, entry) => afterEntry(current, entry, settings), orders);

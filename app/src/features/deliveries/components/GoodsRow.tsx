@@ -5,7 +5,7 @@ import {useStrings} from '../../../i18n';
 import {reasonText} from '../../../i18n/reasonText';
 import {useFormat} from '../../../store/settings';
 import {space} from '../../../theme';
-import {proposedCount} from '../reconcileDraft';
+import {proposedCount} from '../counts';
 
 /** "Ordered 10 bags", and what was loaded if that differs. */
 export function useOrderedText({qtyOrdered, qtyCounted, unit}: OrderLine) {
@@ -16,9 +16,11 @@ export function useOrderedText({qtyOrdered, qtyCounted, unit}: OrderLine) {
   return t('orderedLoaded', {qty, loaded: format.qty(qtyCounted)});
 }
 
-export function RemainderRemark({qty, day}: {qty: string; day: string}) {
+/** Without a day, the rest is not wanted. */
+export function RemainderRemark({qty, day}: {qty: string; day: string | null}) {
   const t = useStrings('deliveries');
   const format = useFormat();
+  if (!day) return <Remark icon="block" tone="warning" text={t('restNotWanted', {qty: format.qty(qty)})} />;
   return <Remark icon="update" tone="warning" text={t('toDeliver', {qty: format.qty(qty), day: format.day(day)})} />;
 }
 
@@ -39,7 +41,7 @@ export function GoodsRow({line}: {line: OrderLine}) {
         <Text size="small" tone="muted">
           {reasonText(line.reason) || progress}
         </Text>
-        {remainder?.state === 'coming' && remainder.dueDate && (
+        {remainder && remainder.state !== 'delivered' && (
           <RemainderRemark qty={remainder.qty} day={remainder.dueDate} />
         )}
       </Column>

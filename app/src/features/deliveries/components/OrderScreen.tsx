@@ -1,18 +1,20 @@
-import type {Order} from '@wdm/domain';
+import type {Delivery} from '@wdm/domain';
 import type {ReactNode} from 'react';
 import {EmptyState, Loaded, Screen} from '../../../components/common';
 import {useStrings} from '../../../i18n';
 import {showTab} from '../../../navigation/routes';
 import {useUser} from '../../../store/session';
+import type {StopOrders} from '../stops';
 import type {useDelivery} from '../useDeliveries';
 
-export const subtitleOf = (order: Order) => `${order.code} · ${order.partyName}`;
+export const subtitleOf = (...orders: StopOrders) =>
+  `${orders[0].partyName} · ${orders.map(order => order.code).join(', ')}`;
 
 interface OrderScreenProps {
   title: string;
   query: ReturnType<typeof useDelivery>;
   /** Draws the whole screen once the order is there. */
-  children: (order: Order) => ReactNode;
+  children: (order: Delivery) => ReactNode;
 }
 
 export function OrderScreen({title, query, children}: OrderScreenProps) {
@@ -24,7 +26,7 @@ export function OrderScreen({title, query, children}: OrderScreenProps) {
   return (
     <Screen title={title}>
       {gone && isDriver ? (
-        <EmptyState icon="person-off" title={t('notYours')} action={back} />
+        <EmptyState icon="person-off" title={t('notYours')} hint={t('notYoursHint')} action={back} />
       ) : (
         <Loaded query={query}>{() => null}</Loaded>
       )}

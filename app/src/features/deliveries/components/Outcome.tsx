@@ -1,34 +1,34 @@
 import {parseQty, type Order, type OrderLine} from '@wdm/domain';
-import {Remark, ValueRow} from '../../../components/ui';
+import {Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
+import {isNotWanted, shortOf, type CountOf} from '../counts';
+import {useNextDeliveryDay} from '../useNextDeliveryDay';
 
-interface OutcomeProps {
-  lines: OrderLine[];
-  qtyOf: (line: OrderLine) => string;
-  /** Null once nothing more is to come. */
-  remainderDay: string | null;
-}
-
-/** A delivery in one sentence. */
-export function Outcome({lines, qtyOf, remainderDay}: OutcomeProps) {
+/** What the signer is about to agree to, in a sentence for each kind of shortfall. */
+export function Outcome({lines, countOf}: {lines: OrderLine[]; countOf: CountOf}) {
   const t = useStrings('deliveries');
-  const format = useFormat();
-  const count = lines.filter(line => parseQty(qtyOf(line)) < parseQty(line.qtyOrdered)).length;
-  if (count === 0) return <Remark icon="check-circle" tone="success" text={t('allDelivered')} />;
-  if (!remainderDay) return <Remark icon="info" tone="muted" text={t('wasShort', {count})} />;
-  const key = lines.every(line => parseQty(qtyOf(line)) === 0n) ? 'nothingDelivered' : 'linesShort';
-  return <Remark icon="update" tone="warning" text={t(key, {count, day: format.day(remainderDay)})} />;
-}
-
-export function DeliveredOutcome({order: {lines, deliveredTotal}, strong}: {order: Order; strong?: boolean}) {
-  const t = useStrings('deliveries');
-  const format = useFormat();
-  const coming = lines.find(line => line.remainder?.state === 'coming')?.remainder;
+  const day = useFormat().day(useNextDeliveryDay());
+  const short = lines.filter(line => shortOf(line, countOf(line)) > 0n);
+  if (short.length === 0) return <Remark icon="check-circle" tone="success" text={t('allDelivered')} />;
+  const notWanted = short.filter(line => isNotWanted(countOf(line))).length;
+  const toFollow = short.length - notWanted;
   return (
     <>
-      <Outcome lines={lines} qtyOf={line => line.qtyDelivered ?? '0'} remainderDay={coming?.dueDate ?? null} />
-      <ValueRow strong={strong} label={t('invoiced')} value={format.money(deliveredTotal ?? '0')} />
+      {lines.every(line => parseQty(countOf(line).qtyDelivered) === 0n) && (
+        <Remark icon="warning" tone="danger" text={t('nothing')} />
+      )}
+      {toFollow > 0 && <Remark icon="update" tone="warning" text={t('linesShort', {count: toFollow, day})} />}
+      {notWanted > 0 && <Remark icon="block" tone="warning" text={t('linesNotWanted', {count: notWanted})} />}
     </>
   );
+}
+
+const wasShort = ({qtyDelivered, qtyOrdered}: OrderLine) =>
+  qtyDelivered !== null && parseQty(qtyDelivered) < parseQty(qtyOrdered);
+
+export function ShortfallRemark({orders}: {orders: readonly Order[]}) {
+  const t = useStrings('deliveries');
+  const count = orders.flatMap(order => order.lines).filter(wasShort).length;
+  return count > 0 ? <Remark icon="info" tone="warning" text={t('wasShort', {count})} /> : null;
 }

@@ -1,14 +1,13 @@
 import {formatQty, parseQty, SHORTFALL_REASONS, type OrderLine} from '@wdm/domain';
 import {FieldError} from '../../../components/form';
-import {Chips, Remark} from '../../../components/ui';
+import {Chips, Remark, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {fieldErrorText} from '../../../i18n/errorText';
 import {reasonText} from '../../../i18n/reasonText';
-import type {LineCount} from '../reconcileDraft';
+import {useFormat} from '../../../store/settings';
+import {isNotWanted, shortOf, type LineCount} from '../counts';
 import {RemainderRemark, useOrderedText} from './GoodsRow';
 import {QuantityRow} from './QuantityRow';
-
-export const shortOf = (line: OrderLine, count: LineCount) => parseQty(line.qtyOrdered) - parseQty(count.qtyDelivered);
 
 interface ReconcileRowProps {
   line: OrderLine;
@@ -17,8 +16,40 @@ interface ReconcileRowProps {
   onChange: (count: LineCount) => void;
 }
 
-export function ReconcileRow({line, count, remainderDay, onChange}: ReconcileRowProps) {
+function Shortfall({line, count, remainderDay, onChange}: ReconcileRowProps) {
   const t = useStrings('deliveries');
+  const format = useFormat();
+  const {name} = line;
+  return (
+    <>
+      <RemainderRemark qty={formatQty(shortOf(line, count))} day={isNotWanted(count) ? null : remainderDay} />
+      <Chips
+        wrap
+        label={t('whatOfTheRest', {name})}
+        options={[
+          {value: false, label: format.relativeDay(remainderDay)},
+          {value: true, label: t('notWanted')},
+        ]}
+        value={isNotWanted(count)}
+        onChange={notWanted => onChange({...count, notWanted})}
+      />
+      <Text aria-hidden size="caption" tone="muted">
+        {t('reasonOptional')}
+      </Text>
+      <Chips
+        wrap
+        label={t('whyShort', {name})}
+        options={SHORTFALL_REASONS.map(value => ({value, label: reasonText(value)}))}
+        value={count.reason}
+        onChange={reason => onChange({...count, reason: reason === count.reason ? null : reason})}
+      />
+    </>
+  );
+}
+
+export function ReconcileRow(row: ReconcileRowProps) {
+  const t = useStrings('deliveries');
+  const {line, count, onChange} = row;
   const short = shortOf(line, count);
   const aboveLoad = line.qtyCounted !== null && parseQty(count.qtyDelivered) > parseQty(line.qtyCounted);
   return (
@@ -34,18 +65,7 @@ export function ReconcileRow({line, count, remainderDay, onChange}: ReconcileRow
       ) : (
         aboveLoad && <Remark icon="info" tone="muted" text={t('moreThanLoaded')} />
       )}
-      {short > 0n && (
-        <>
-          <RemainderRemark qty={formatQty(short)} day={remainderDay} />
-          <Chips
-            wrap
-            label={t('whyShort', {name: line.name})}
-            options={SHORTFALL_REASONS.map(value => ({value, label: reasonText(value)}))}
-            value={count.reason}
-            onChange={reason => onChange({...count, reason: reason === count.reason ? null : reason})}
-          />
-        </>
-      )}
+      {short > 0n && <Shortfall {...row} />}
     </QuantityRow>
   );
 }

@@ -3,10 +3,10 @@ import {useState} from 'react';
 import {Image, Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {z} from 'zod';
 import {FieldError, TextField, type FieldBinding} from '../../../components/form';
-import {Button, Column, Row, Text} from '../../../components/ui';
+import {Button, Chips, Column, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {MAX_PAD_WIDTH, SignaturePad} from '../../../platform/SignaturePad';
-import {radius, space, themedStyles} from '../../../theme';
+import {radius, space, themedStyles, TOUCH_TARGET} from '../../../theme';
 import {signatureColors} from '../../../theme/colors';
 import {pngUri} from '../../../utils/png';
 
@@ -17,11 +17,18 @@ export const NO_SIGNATURE: SignatureValues = {signerName: '', image: ''};
 /** What the rest of the screen needs, banners and errors included. */
 const ROOM_AROUND_PAD = 470;
 
+interface SignatureFieldsProps {
+  name: FieldBinding<string>;
+  image: FieldBinding<string>;
+  usualNames?: string[];
+}
+
 /** Never put these in anything that scrolls: a downward stroke would move the page. */
-export function SignatureFields({name, image}: {name: FieldBinding<string>; image: FieldBinding<string>}) {
+export function SignatureFields({name, image, usualNames = []}: SignatureFieldsProps) {
   const t = useStrings('deliveries');
   const styles = useStyles();
-  const windowHeight = useWindowDimensions().height;
+  const offersNames = usualNames.length > 1;
+  const windowHeight = useWindowDimensions().height - (offersNames ? TOUCH_TARGET : 0);
   // Fixed at the start, so that the keyboard cannot shrink the pad and cut what is drawn.
   const [height] = useState(Math.min(300, Math.max(140, windowHeight - ROOM_AROUND_PAD)));
   const [earlier, setEarlier] = useState(image.value);
@@ -35,7 +42,24 @@ export function SignatureFields({name, image}: {name: FieldBinding<string>; imag
 
   return (
     <Column gap="none" style={styles.fields}>
-      <TextField label={t('signerName')} autoCapitalize="words" autoComplete="off" returnKeyType="done" {...name} />
+      <TextField
+        label={t('signerName')}
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="done"
+        selectTextOnFocus={usualNames.includes(name.value)}
+        {...name}
+      />
+      {offersNames && (
+        <View style={styles.edgeToEdge}>
+          <Chips
+            label={t('usualSigners')}
+            options={usualNames.map(label => ({label, value: label}))}
+            value={name.value}
+            onChange={name.onChange}
+          />
+        </View>
+      )}
       <Row>
         <Column grow>
           {image.error ? (
@@ -62,6 +86,7 @@ export function SignatureFields({name, image}: {name: FieldBinding<string>; imag
 
 const useStyles = themedStyles(colors => ({
   fields: {width: '100%', maxWidth: MAX_PAD_WIDTH, alignSelf: 'center'},
+  edgeToEdge: {marginHorizontal: -space.lg},
   pad: {
     overflow: 'hidden',
     borderWidth: 1,

@@ -2,42 +2,48 @@ import {canDo, type Order} from '@wdm/domain';
 import {Button, type ButtonProps} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
-import {useRecordWork} from '../../sync/useRecordWork';
+import {useRecordWork} from '../useRecordWork';
 
-type StepProps = {order: Order} & Pick<ButtonProps, 'grow' | 'large'>;
+type StepProps = {orders: readonly Order[]} & Partial<Omit<ButtonProps, 'onPress'>>;
 
-const stepOf = (order: Order) => (['accept', 'start'] as const).find(step => canDo(step, order, 'driver'));
+export const isDeliverable = (order: Order) => canDo('deliver', order, 'driver');
 
-/** Accept, then Start, then nothing. */
-export function NextStepButton({order, ...look}: StepProps) {
+/** Makes the step for all the orders that still need it, and is gone when none does. */
+export function StepButton({kind, orders, ...look}: StepProps & {kind: 'accept' | 'start'}) {
   const t = useStrings('deliveries');
   const record = useRecordWork();
-  const kind = stepOf(order);
-  if (!kind) return null;
+  const due = orders.filter(order => canDo(kind, order, 'driver'));
+  if (due.length === 0) return null;
+  function step() {
+    const work = {kind, body: {at: new Date().toISOString()}};
+    record(due.map(order => ({order, work})));
+  }
   return (
-    <Button {...look} label={t(kind)} onPress={() => record(order, {kind, body: {at: new Date().toISOString()}})} />
+    <Button
+      label={kind === 'accept' && due.length > 1 ? t('acceptAll', {count: due.length}) : t(kind)}
+      {...look}
+      onPress={step}
+    />
   );
 }
 
-/** On every order. It is the filled button once no earlier step is left. */
-export function ReconcileButton({order, ...look}: StepProps) {
+export function ReconcileButton({orders, ...look}: StepProps) {
   const t = useStrings('deliveries');
   const navigation = useAppNavigation();
+  const open = orders.find(isDeliverable);
   return (
     <Button
       {...look}
-      variant={stepOf(order) ? 'outline' : 'primary'}
-      icon={look.large ? 'fact-check' : undefined}
       label={t('reconcile')}
-      disabled={!canDo('deliver', order, 'driver')}
-      onPress={() => navigation.navigate('Reconcile', {orderId: order.id})}
+      disabled={!open}
+      onPress={() => open && navigation.navigate('Reconcile', {orderId: open.id})}
     />
   );
 }
 
 /** The key of the words that say why an order cannot be delivered. */
 export function finishedReason(order: Order) {
-  if (canDo('deliver', order, 'driver')) return null;
+  if (isDeliverable(order)) return null;
   if (order.stoppedAt) return 'finished.stopped';
   return order.status === 'delivered' ? 'finished.delivered' : 'finished.other';
 }

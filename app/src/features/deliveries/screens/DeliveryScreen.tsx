@@ -1,74 +1,110 @@
-import {canDo, type Order} from '@wdm/domain';
+import {canDo, formatAmount, parseAmount, sum, type Delivery, type Order} from '@wdm/domain';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PagedList, Screen} from '../../../components/common';
-import {Button, Remark, Row, ValueRow} from '../../../components/ui';
+import {Button, Remark, Row, ValueRow, type ButtonProps} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
-import {useFormat} from '../../../store/settings';
+import {useFormat, useSettings} from '../../../store/settings';
 import {space} from '../../../theme';
 import {AttemptSheet} from '../components/AttemptSheet';
 import {DriverBanners} from '../components/DriverBanners';
 import {GoodsRow} from '../components/GoodsRow';
+import {OrderHeading} from '../components/OrderHeading';
 import {OrderScreen} from '../components/OrderScreen';
-import {finishedReason, NextStepButton, ReconcileButton} from '../components/StepButtons';
+import {finishedReason, isDeliverable, ReconcileButton, StepButton} from '../components/StepButtons';
 import {StopCard} from '../components/StopCard';
+import {lineRowsOf, lineRowType, type LineRow} from '../stopRows';
+import type {StopOrders} from '../stops';
 import {useDelivery} from '../useDeliveries';
+import {useStopOrders} from '../useStops';
 
-function Actions({order}: {order: Order}) {
+function ReturnButton({order, ...look}: {order: Order} & Pick<ButtonProps, 'variant' | 'icon'>) {
+  const t = useStrings('deliveries');
+  const navigation = useAppNavigation();
+  if (!canDo('return', order, 'driver')) return null;
+  return (
+    <Button {...look} label={t('takeReturn')} onPress={() => navigation.navigate('ReturnForm', {orderId: order.id})} />
+  );
+}
+
+function Actions({orders}: {orders: StopOrders}) {
   const t = useStrings('deliveries');
   const words = useStrings('common');
   const format = useFormat();
-  const navigation = useAppNavigation();
+  const {currency} = useSettings();
   const [attempting, setAttempting] = useState(false);
-  const finished = finishedReason(order);
-  const total = order.deliveredAt ? (order.deliveredTotal ?? '0') : order.total;
-  const takeReturn = () => navigation.navigate('ReturnForm', {orderId: order.id});
+  const [first] = orders;
+  const open = orders.filter(isDeliverable);
+  const finished = open.length === 0 && finishedReason(first);
+  const total = sum(orders.map(order => parseAmount(order.deliveredTotal ?? order.total, currency)));
+  const step = open.some(order => canDo('accept', order, 'driver')) ? 'accept' : 'start';
   return (
     <>
-      <ValueRow strong label={order.deliveredAt ? t('invoiced') : words('total')} value={format.money(total)} />
-      {canDo('return', order, 'driver') && (
-        <Button variant="outline" icon="assignment-return" label={t('takeReturn')} onPress={takeReturn} />
-      )}
+      <ValueRow
+        strong
+        label={first.deliveredAt ? t('invoiced') : words('total')}
+        value={format.money(formatAmount(total, currency))}
+      />
+      {orders.length === 1 && <ReturnButton order={first} variant="outline" icon="assignment-return" />}
       {!finished && (
         <Row align="stretch">
           <Button grow variant="dangerOutline" label={t('attempt.title')} onPress={() => setAttempting(true)} />
-          <NextStepButton grow order={order} />
+          <StepButton grow variant="outline" kind={step} orders={open} />
         </Row>
       )}
-      {order.type === 'sales' && <ReconcileButton large order={order} />}
-      {order.type === 'sales' && finished && (
+      {first.type === 'sales' && <ReconcileButton large icon="fact-check" orders={orders} />}
+      {first.type === 'sales' && finished && (
         <Row justify="center">
-          <Remark icon="info" tone={order.stoppedAt ? 'danger' : 'muted'} text={t(finished)} />
+          <Remark icon="info" tone={first.stoppedAt ? 'danger' : 'muted'} text={t(finished)} />
         </Row>
       )}
-      {attempting && <AttemptSheet order={order} onClose={() => setAttempting(false)} />}
+      {attempting && <AttemptSheet orders={open} onClose={() => setAttempting(false)} />}
     </>
+  );
+}
+
+const renderRow = ({order, line}: LineRow) =>
+  line ? (
+    <GoodsRow line={line} />
+  ) : (
+    <OrderHeading order={order}>
+      <ReturnButton order={order} variant="plain" />
+    </OrderHeading>
+  );
+
+function StopDetail({order}: {order: Delivery}) {
+  const t = useStrings('deliveries');
+  const words = useStrings('common');
+  const orders = useStopOrders(order);
+  const {refetch} = useDelivery(order.id);
+  return (
+    <Screen
+      title={orders.length > 1 ? t('day.orders', {count: orders.length}) : order.code}
+      subtitle={orders.length > 1 ? orders.map(({code}) => code).join(', ') : words(`orderType.${order.type}`)}
+      footer={<Actions orders={orders} />}>
+      <DriverBanners />
+      <PagedList
+        look="rows"
+        source={{items: lineRowsOf(orders), refetch}}
+        getItemType={lineRowType}
+        header={
+          <View style={styles.header}>
+            <StopCard orders={orders} />
+          </View>
+        }
+        renderItem={renderRow}
+        empty={{icon: 'inventory-2', title: t('finished.other')}}
+      />
+    </Screen>
   );
 }
 
 export function DeliveryScreen() {
   const t = useStrings('deliveries');
-  const words = useStrings('common');
-  const query = useDelivery(useParams<'Delivery'>().orderId);
   return (
-    <OrderScreen title={t('delivery')} query={query}>
-      {order => (
-        <Screen title={order.code} subtitle={words(`orderType.${order.type}`)} footer={<Actions order={order} />}>
-          <DriverBanners />
-          <PagedList
-            look="rows"
-            source={{items: order.lines, refetch: query.refetch}}
-            header={
-              <View style={styles.header}>
-                <StopCard order={order} />
-              </View>
-            }
-            renderItem={line => <GoodsRow line={line} />}
-            empty={{icon: 'inventory-2', title: t('finished.other')}}
-          />
-        </Screen>
-      )}
+    <OrderScreen title={t('delivery')} query={useDelivery(useParams<'Delivery'>().orderId)}>
+      {order => <StopDetail order={order} />}
     </OrderScreen>
   );
 }

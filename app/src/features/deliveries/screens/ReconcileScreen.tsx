@@ -1,89 +1,89 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {formatAmount, type Order, type OrderLine} from '@wdm/domain';
-import {useRef} from 'react';
+import type {Delivery} from '@wdm/domain';
+import {useRef, useState} from 'react';
 import {EmptyState, PagedList, Screen, toast} from '../../../components/common';
 import {Button, Remark, Touchable, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {useAppNavigation, useParams} from '../../../navigation/routes';
-import {reconcileOrder} from '../../../services/queue/withPendingWork';
-import {useMyEntries} from '../../../store/queue';
+import {showTab, useAppNavigation, useParams} from '../../../navigation/routes';
 import {useFormat, useSettings} from '../../../store/settings';
 import {TOUCH_TARGET} from '../../../theme';
+import {OrderHeading} from '../components/OrderHeading';
 import {OrderScreen, subtitleOf} from '../components/OrderScreen';
-import {ReconcileRow, shortOf} from '../components/ReconcileRow';
-import {finishedReason} from '../components/StepButtons';
-import {
-  correctableDelivery,
-  draftKeyOf,
-  proposedCount,
-  saveCount,
-  useDrafts,
-  useAgreedDelivery,
-  type LineCount,
-} from '../reconcileDraft';
+import {ReconcileRow} from '../components/ReconcileRow';
+import {finishedReason, isDeliverable} from '../components/StepButtons';
+import {StopChanges} from '../components/StopChanges';
+import {shortOf, totalsOf, type CountOf} from '../counts';
+import {saveCount, useAgreedDelivery, useDraftCounts} from '../reconcileDraft';
+import {lineRowsOf, lineRowType, type LineRow} from '../stopRows';
+import type {StopOrders} from '../stops';
 import {useDelivery} from '../useDeliveries';
 import {useNextDeliveryDay} from '../useNextDeliveryDay';
+import {useStopOrders} from '../useStops';
 
 const TARGET = {minHeight: TOUCH_TARGET, justifyContent: 'center'} as const;
 
-function Totals({order, qtyOf}: {order: Order; qtyOf: (line: OrderLine) => string}) {
+function Totals({orders, countOf}: {orders: StopOrders; countOf: CountOf}) {
   const t = useStrings('deliveries');
   const format = useFormat();
-  const {currency} = useSettings();
-  const {lines, invoiceTotal, remainderTotal} = reconcileOrder(order, qtyOf, currency);
-  const money = (amount: bigint) => format.money(formatAmount(amount, currency));
+  const {invoiced, toFollow} = totalsOf(orders, countOf, useSettings().currency);
   return (
     <>
-      {lines.some(line => line.qtyShort > 0n) && <ValueRow label={t('remainderTotal')} value={money(remainderTotal)} />}
-      <ValueRow strong label={t('invoicedToday')} value={money(invoiceTotal)} />
+      {Number(toFollow) > 0 && <ValueRow label={t('remainderTotal')} value={format.money(toFollow)} />}
+      <ValueRow strong label={t('invoicedToday')} value={format.money(invoiced)} />
     </>
   );
 }
 
-function ReconcileForm({order}: {order: Order}) {
+function ReconcileForm({opened}: {opened: Delivery}) {
   const t = useStrings('deliveries');
+  const words = useStrings('common');
   const navigation = useAppNavigation();
   const remainderDay = useNextDeliveryDay();
-  const list = useRef<FlashListRef<OrderLine>>(null);
-  const draftKey = draftKeyOf(order);
-  const typed = useDrafts(({drafts}) => drafts.find(draft => draft.key === draftKey)?.counts);
-  const refused = correctableDelivery(useMyEntries(), order.id)?.body.lines;
-
-  const countOf = (line: OrderLine): LineCount =>
-    typed?.[line.id] ?? refused?.find(({lineId}) => lineId === line.id) ?? proposedCount(line);
-  const wrong = order.lines.find(line => shortOf(line, countOf(line)) < 0n);
+  const list = useRef<FlashListRef<LineRow>>(null);
+  const orders = useStopOrders(opened).filter(isDeliverable) as StopOrders;
+  const [seen, setSeen] = useState(orders);
+  const countOf = useDraftCounts(orders);
+  const rows = lineRowsOf(orders);
+  const wrong = rows.find(({line}) => line && shortOf(line, countOf(line)) < 0n);
 
   function toSignature() {
-    useAgreedDelivery.setState({order, counts: Object.fromEntries(order.lines.map(line => [line.id, countOf(line)]))});
-    navigation.navigate('Signature', {orderId: order.id});
+    setSeen(orders);
+    useAgreedDelivery.setState({orders, countOf});
+    navigation.navigate('Signature', {orderId: opened.id});
   }
 
   const footer = (
     <>
       {wrong ? (
         <Touchable style={TARGET} onPress={() => list.current?.scrollToItem({item: wrong, animated: true})}>
-          <Remark icon="error" tone="danger" text={t('fixLine', {name: wrong.name})} />
+          <Remark icon="error" tone="danger" text={t('fixLine', {name: wrong.line?.name})} />
         </Touchable>
       ) : (
-        <Totals order={order} qtyOf={line => countOf(line).qtyDelivered} />
+        <Totals orders={orders} countOf={countOf} />
       )}
       <Button large icon="draw" label={t('getSignature')} disabled={Boolean(wrong)} onPress={toSignature} />
     </>
   );
   return (
-    <Screen title={t('reconcile')} subtitle={subtitleOf(order)} footer={footer}>
+    <Screen title={t('reconcile')} subtitle={subtitleOf(...orders)} footer={footer}>
+      <StopChanges seen={seen} action={{label: words('close'), onPress: () => setSeen(orders)}} />
       <PagedList
         look="flush"
         listRef={list}
-        source={{items: order.lines}}
-        renderItem={line => (
-          <ReconcileRow
-            line={line}
-            count={countOf(line)}
-            remainderDay={remainderDay}
-            onChange={count => saveCount(draftKey, line.id, count).catch(() => toast.warning(t('draftNotSaved')))}
-          />
-        )}
+        source={{items: rows}}
+        getItemType={lineRowType}
+        renderItem={({order, line}) =>
+          line ? (
+            <ReconcileRow
+              line={line}
+              count={countOf(line)}
+              remainderDay={remainderDay}
+              onChange={count => saveCount(order, line.id, count).catch(() => toast.warning(t('draftNotSaved')))}
+            />
+          ) : (
+            <OrderHeading inset order={order} />
+          )
+        }
         empty={{icon: 'inventory-2', title: t('finished.other')}}
       />
     </Screen>
@@ -96,10 +96,14 @@ export function ReconcileScreen() {
     <OrderScreen title={t('reconcile')} query={useDelivery(useParams<'Reconcile'>().orderId)}>
       {order => {
         const finished = finishedReason(order);
-        if (!finished) return <ReconcileForm order={order} />;
+        if (!finished) return <ReconcileForm opened={order} />;
         return (
           <Screen title={t('reconcile')} subtitle={subtitleOf(order)}>
-            <EmptyState icon="info" title={t(finished)} />
+            <EmptyState
+              icon="info"
+              title={t(finished)}
+              action={{label: t('title'), onPress: () => showTab('Deliveries')}}
+            />
           </Screen>
         );
       }}

@@ -14,7 +14,16 @@ import {
 import {useStrings} from '../../../i18n';
 import {reasonText} from '../../../i18n/reasonText';
 import {useAppNavigation} from '../../../navigation/routes';
-import {isWithManager, movesGoods, signatureOf, timeOf, type Entry} from '../../../services/queue/entries';
+import {
+  awaitsReview,
+  isWithManager,
+  movesGoods,
+  reachedManager,
+  signatureOf,
+  timeOf,
+  type Entry,
+} from '../../../services/queue/entries';
+import {useMyEntries} from '../../../store/queue';
 import {useFormat} from '../../../store/settings';
 import {pngUri} from '../../../utils/png';
 import {SignatureImage} from './SignatureImage';
@@ -38,7 +47,9 @@ function RefusalActions({entry}: {entry: Entry}) {
   const {id, orderId} = entry;
   const signed = Boolean(signatureOf(entry));
   const dismiss = () => stored(queue.dismiss(entry));
-  if (isWithManager(entry)) return <Button variant="outline" label={t('understood')} onPress={dismiss} />;
+  if (reachedManager(entry)) {
+    return entry.setAside ? null : <Button variant="outline" label={t('understood')} onPress={dismiss} />;
+  }
   const remove = async () =>
     (await confirm({title: t('removeQuestion'), message: t('removeHint'), confirmLabel: t('remove'), danger: true})) &&
     dismiss();
@@ -57,6 +68,14 @@ function RefusalActions({entry}: {entry: Entry}) {
       )}
     </>
   );
+}
+
+function Hindrance({entry}: {entry: Entry}) {
+  const t = useStrings('sync');
+  if (awaitsReview(entry, useMyEntries())) return <Remark icon="rule" tone="warning" text={t('awaitsReview')} />;
+  if (!entry.refusal) return null;
+  const text = entry.dismissedAt ? t('dismissedHint') : refusalText(entry.refusal);
+  return <Remark icon="error" tone={isWithManager(entry) ? 'warning' : 'danger'} text={text} />;
 }
 
 export function EntryCard({entry}: {entry: Entry}) {
@@ -80,9 +99,7 @@ export function EntryCard({entry}: {entry: Entry}) {
       <Text size="small" weight="medium">
         {entry.orderCode} · {entry.partyName}
       </Text>
-      {entry.refusal && (
-        <Remark icon="error" tone={isWithManager(entry) ? 'warning' : 'danger'} text={refusalText(entry.refusal)} />
-      )}
+      <Hindrance entry={entry} />
       {entry.kind === 'attempt' && <Text size="small">{reasonText(entry.body.reason)}</Text>}
       {entry.goods.length > 0 && <Divider />}
       {entry.goods.slice(0, SHOWN_LINES).map((line, index) => (

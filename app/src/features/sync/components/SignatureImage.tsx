@@ -1,6 +1,7 @@
 import {Image, StyleSheet} from 'react-native';
 import {Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {useApiQuery} from '../../../services/queries';
 import {radius} from '../../../theme';
 import {signatureColors} from '../../../theme/colors';
 
@@ -14,6 +15,11 @@ export function SignatureImage({uri, signerName}: {uri: string | undefined; sign
       {uri && <Image source={{uri}} aria-label={t('signature')} resizeMode="contain" style={styles.image} />}
     </Row>
   );
+}
+
+/** One that the server has. */
+export function FiledSignature({imageKey: id, signerName}: {imageKey: string; signerName: string}) {
+  return <SignatureImage uri={useApiQuery('getSignatureImage', {params: {id}}).data?.uri} signerName={signerName} />;
 }
 
 const styles = StyleSheet.create({

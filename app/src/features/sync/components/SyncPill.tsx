@@ -8,5 +8,5 @@ export function SyncPill({entry}: {entry: Entry}) {
   const colors = useColors();
   if (isWaiting(entry)) return <Pill icon="cloud-upload" label={t('pendingSync')} color={colors.warningFill} />;
   if (isWithManager(entry)) return <Pill icon="rule" label={t('withManager')} color={colors.neutralFill} />;
-  return <Pill icon="error" label={t('refused')} color={colors.dangerFill} />;
+  return <Pill icon="error" label={t(entry.dismissedAt ? 'dismissed' : 'refused')} color={colors.dangerFill} />;
 }

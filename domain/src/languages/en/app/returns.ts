@@ -6,6 +6,7 @@ export const returns = {
   pickOrder: 'Which order?',
   nothingDelivered: 'No delivered orders yet',
   nothingDeliveredHint: 'Goods can be returned once their order is delivered.',
+  onlyYourOwn: 'Only your own deliveries are listed. The manager can take a return from any order.',
   from: 'From {{code}}',
   returnable: 'Up to {{qty}}',
   returnQty: 'Returned quantity of {{name}}',

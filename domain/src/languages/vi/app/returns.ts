@@ -8,6 +8,7 @@ export const returns: AppWords['returns'] = {
   pickOrder: 'Trả từ đơn nào?',
   nothingDelivered: 'Chưa có đơn đã giao',
   nothingDeliveredHint: 'Chỉ trả hàng được sau khi đơn đã giao.',
+  onlyYourOwn: 'Danh sách chỉ có các đơn do bạn giao. Quản lý có thể nhận hàng trả của mọi đơn.',
   from: 'Từ {{code}}',
   returnable: 'Tối đa {{qty}}',
   returnQty: 'Số lượng trả của {{name}}',

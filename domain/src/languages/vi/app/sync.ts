@@ -6,6 +6,9 @@ export const sync: AppWords['sync'] = {
   withManager: 'Chờ duyệt',
   refused: 'Bị từ chối',
   withManagerHint: 'Khách đã ký nhận. Quản lý đang xem xét.',
+  dismissed: 'Không ghi nhận',
+  dismissedHint: 'Quản lý không ghi nhận lần giao này. Hãy hỏi cách xử lý số hàng.',
+  awaitsReview: 'Đơn trả sẽ tự gửi khi quản lý duyệt xong lần giao.',
   seeSync: 'Cần xử lý. Xem thẻ Đồng bộ.',
   group: {attention: 'Cần xử lý', waiting: 'Đang chờ gửi', aside: 'Đã để riêng, vẫn lưu trên máy'},
   kind: {

@@ -1,0 +1,58 @@
+import {StyleSheet, View} from 'react-native';
+import {Card, Column, ProgressBar, Row, Text} from '../../../components/ui';
+import {useStrings} from '../../../i18n';
+import {SuccessMark} from '../../../platform/SuccessMark';
+import {radius, space} from '../../../theme';
+import type {Stop, WorkingDay} from '../stops';
+import {signedForNothing} from './DropPill';
+import {NextStopCard} from './NextStopCard';
+import {StepButton} from './StepButtons';
+import {StopRow} from './StopRow';
+
+function DayEnd({day}: {day: WorkingDay}) {
+  const t = useStrings('deliveries');
+  return (
+    <Card>
+      <Text role="heading" size="display" weight="bold">
+        {t('day.finished')}
+      </Text>
+      <Text tone="muted">{t(day.bringBack.length > 0 ? 'day.bringBackHint' : 'day.nothingToBringBack')}</Text>
+    </Card>
+  );
+}
+
+/** How far the day has got, the proof that the last signature is kept, and where to go now. */
+export function DayHead({day, lastDrop}: {day: WorkingDay; lastDrop: Stop | undefined}) {
+  const t = useStrings('deliveries');
+  const [next] = day.ahead;
+  const done = day.done.length;
+  const count = done + day.failedCount + day.ahead.length;
+  const wholeVan = [...day.ahead, ...day.later].flatMap(stop => stop.orders);
+  const wentWell = lastDrop?.orders.some(order => order.deliveredAt && !signedForNothing(order));
+  return (
+    <Column style={styles.head}>
+      <Row gap="md">
+        {count > 0 && (
+          <Column grow gap="xs">
+            <Text size="small" weight="bold">
+              {t('day.progress', {done, count})}
+            </Text>
+            <ProgressBar total={count} parts={[{count: done, tone: 'success'}]} />
+          </Column>
+        )}
+        <StepButton kind="accept" orders={wholeVan} />
+      </Row>
+      {lastDrop && (
+        <View key={lastDrop.id} aria-live="polite" style={styles.lastDrop}>
+          <StopRow stop={lastDrop} mark={wentWell ? <SuccessMark size={36} /> : undefined} />
+        </View>
+      )}
+      {next ? <NextStopCard stop={next} /> : <DayEnd day={day} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {paddingHorizontal: space.lg, paddingVertical: space.md},
+  lastDrop: {overflow: 'hidden', borderRadius: radius.card},
+});
