@@ -21,8 +21,9 @@ export function useErrorRef() {
 }
 
 /** The scrolling part of a screen or a sheet. */
-export function FormScroll({children, ...scroll}: ScrollViewProps) {
-  const scroller = useRef<ScrollView>(null);
+export function FormScroll({children, ref, ...scroll}: ScrollViewProps & {ref?: RefObject<ScrollView | null>}) {
+  const ownRef = useRef<ScrollView>(null);
+  const scroller = ref ?? ownRef;
   const content = useRef<View>(null) as RefObject<View>;
   const [errors] = useState(() => new Set<View>());
 
