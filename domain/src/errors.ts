@@ -81,6 +81,13 @@ export const errorStatuses = {
   return_too_large: 409,
   already_resolved: 409,
   wrong_outcome: 400,
+  load_required: 400,
+
+  // Corrections
+  nothing_to_correct: 409,
+  only_load_correctable: 409,
+  less_than_returned: 409,
+  already_credited: 409,
 
   // Rounds and days
   round_exists: 409,

@@ -98,7 +98,7 @@ const statusTable: Record<OrderType, Record<OrderStatus, StatusRule | null>> = {
       leads: {acknowledge: 'acknowledged', check: 'checked', cancel: 'cancelled'},
       stays: OPEN,
     },
-    acknowledged: {stage: 'to_check', leads: {check: 'checked'}, stays: UNDER_WAY},
+    acknowledged: {stage: 'to_check', leads: {check: 'checked'}, stays: [...UNDER_WAY, 'acknowledge']},
     checked: {stage: null, stays: ['correct']},
     assigned: null,
     accepted: null,
@@ -142,15 +142,16 @@ export const rolesFor = (action: OrderAction, type: OrderType): readonly Role[] 
 const conditions: Partial<Record<OrderAction, (order: OrderState) => boolean>> = {
   amend: order => !isFollowUp(order),
   planDriver: isFollowUp,
+  acknowledge: order => order.acceptedAt === null,
   accept: order => order.acceptedAt === null,
   start: order => order.acceptedAt !== null,
 };
 
 type Standing = Pick<OrderState, 'type' | 'status' | 'stoppedAt'>;
 
-/** Null when the step is not possible. A stopped order can only be resumed. */
+/** Null when the step is not possible. A stopped order can only be resumed or corrected. */
 export function statusAfter(action: OrderAction, order: Standing): OrderStatus | null {
-  if ((order.stoppedAt !== null) !== (action === 'resume')) return null;
+  if (action !== 'correct' && (order.stoppedAt !== null) !== (action === 'resume')) return null;
   const rule = statusTable[order.type][order.status];
   return rule?.leads?.[action] ?? (rule?.stays?.includes(action) ? order.status : null);
 }

@@ -14,6 +14,7 @@ export interface Progress extends OrderState {
 }
 
 interface StepFacts {
+  acknowledge: {at: string};
   check: {at: string};
   planDriver: {driverId: string | null};
   assign: {driverId: string};
@@ -42,6 +43,10 @@ const REVISING: readonly OrderAction[] = [
 
 function effectOf(order: Progress, step: Step): Partial<Progress> {
   switch (step.action) {
+    case 'acknowledge':
+      return order.type === 'purchase' ? {acceptedAt: step.at} : {};
+    case 'amend':
+      return order.type === 'purchase' ? {acceptedAt: null} : {};
     case 'check':
       return {checkedAt: step.at, deliveredAt: order.type === 'purchase' ? step.at : null};
     case 'planDriver':

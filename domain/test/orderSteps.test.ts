@@ -51,7 +51,7 @@ test('a purchase and a return take exactly these steps', () => {
   expect(tableOf('purchase')).toEqual({
     draft: 'null: edit place>placed cancel>cancelled',
     placed: 'to_check: acknowledge>acknowledged cancel>cancelled amend check>checked reschedule',
-    acknowledged: 'to_check: amend check>checked reschedule stop',
+    acknowledged: 'to_check: acknowledge amend check>checked reschedule stop',
     checked: 'null: correct',
   });
   expect(tableOf('return')).toEqual({placed: 'null: resolve>checked reject>cancelled'});
@@ -73,10 +73,10 @@ test('every other step than these is the manager’s alone', () => {
   expect([sharedSteps('purchase'), sharedSteps('return')]).toEqual([['acknowledge supplier,manager'], []]);
 });
 
-test('a stopped order is on no list, and can only be resumed', () => {
+test('a stopped order is on no list, and can only be resumed or corrected', () => {
   const stopped = orderIn('sales', 'accepted', {stoppedAt: '2027-01-05'});
   expect(stageOf(stopped)).toBeNull();
-  expect(ACTIONS.filter(action => ROLES.some(role => canDo(action, stopped, role)))).toEqual(['resume']);
+  expect(ACTIONS.filter(action => ROLES.some(role => canDo(action, stopped, role)))).toEqual(['resume', 'correct']);
 });
 
 test('a new driver must accept again, and the status stays', () => {

@@ -2,6 +2,7 @@ import {accountRoutes} from './accounts';
 import {notificationRoutes} from './notifications';
 import {settingsRoutes} from './settings';
 import {billingRoutes} from './billing';
+import {correctionRoutes} from './corrections';
 import {deliveryRoutes} from './delivery';
 import {dayRoutes} from './days';
 import {roundRoutes} from './rounds';
@@ -21,6 +22,8 @@ import {reportRoutes} from './reports';
 import {scanningRoutes} from './scanning';
 
 export * from './billing';
+export * from './changes';
+export * from './corrections';
 export * from './delivery';
 export * from './driverDay';
 export * from './unbookedWork';
@@ -66,6 +69,7 @@ export const routes = {
   ...stocktakeRoutes,
   ...scanningRoutes,
   ...productionRoutes,
+  ...correctionRoutes,
   ...reportRoutes,
 };
 

@@ -24,6 +24,7 @@ export interface RealtimeEvents {
   'notification.created': Notification;
   'order.status_changed': {orderId: string; status: string};
   'order.changed': {orderId: string};
+  'stock.changed': Record<string, never>;
   'balance.changed': {partyId: string};
   /** Rounds, or the order of a van's stops. */
   'day.changed': Record<string, never>;

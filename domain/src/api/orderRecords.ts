@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {ORDER_STATUSES, ORDER_TYPES} from '../orderSteps';
+import {changeSchema} from './changes';
 
 const text = z.string();
 const maybe = z.string().nullable();
@@ -15,7 +16,7 @@ export const orderSummarySchema = z.object({
   createdAt: text,
   dueDate: text,
   checkedAt: maybe,
-  acceptedAt: maybe,
+  acceptedAt: maybe.describe('When its present driver accepted it, or its supplier acknowledged its present lines'),
   deliveredAt: maybe,
   stoppedAt: maybe,
   revision: z.number(),
@@ -93,6 +94,7 @@ export const ORDER_EVENT_KINDS = [
   'stopped',
   'resumed',
   'signature_filed',
+  'corrected',
 ] as const;
 export type OrderEventKind = (typeof ORDER_EVENT_KINDS)[number];
 
@@ -110,6 +112,7 @@ export const orderEventSchema = z.object({
   lat: z.number().nullable().optional(),
   lng: z.number().nullable().optional(),
   reason: maybe.optional(),
+  changes: z.array(changeSchema).optional(),
 });
 export type OrderEvent = z.infer<typeof orderEventSchema>;
 

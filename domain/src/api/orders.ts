@@ -120,8 +120,16 @@ export const orderRoutes = {
     method: 'PUT',
     path: '/orders/:id/lines',
     roles: ['manager'],
-    summary: 'Replace the lines of an order before its check. Products already on it keep their price',
-    body: z.object({lines: linesField(orderLineInput), revision: revisionField}),
+    summary: 'Replace the lines of an order until it is delivered or received. Products already on it keep their price',
+    body: approval.extend({
+      lines: linesField(
+        orderLineInput.extend({
+          qtyCounted: qtyField
+            .optional()
+            .describe('What is loaded. After the check, each new or changed line needs it'),
+        }),
+      ),
+    }),
   }),
   acknowledgeOrder: route({
     ...orderStep,

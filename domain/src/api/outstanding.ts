@@ -67,6 +67,7 @@ export const vanItemSchema = z.object({
   driverName: maybe,
   reason: maybe.describe("The driver's shortfall reason. With `damaged` the goods are not available"),
   createdAt: text,
+  outcome: z.enum(VAN_ITEM_OUTCOMES).optional(),
 });
 export type VanItem = z.infer<typeof vanItemSchema>;
 
@@ -107,7 +108,7 @@ export const outstandingRoutes = {
     path: '/van-items',
     roles: ['manager'],
     summary: 'Goods that were loaded and not delivered, and are still to come back',
-    query: pageQuery,
+    query: pageQuery.extend({settled: flagQuery.optional().describe('Lists those that have an outcome instead')}),
     response: pageOf(vanItemSchema),
   }),
   settleVanItem: route({

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {editOf} from '../edits';
 import {PRODUCTION_STATUSES} from '../production';
+import {changeSchema} from './changes';
 import {
   dayField,
   idField,
@@ -18,7 +19,7 @@ import {
 import {route} from './route';
 
 export const MAX_MANAGER_NAME_LENGTH = 80;
-export const PRODUCTION_EVENT_KINDS = ['created', 'edited', 'started', 'finished'] as const;
+export const PRODUCTION_EVENT_KINDS = ['created', 'edited', 'started', 'finished', 'corrected'] as const;
 export type ProductionEventKind = (typeof PRODUCTION_EVENT_KINDS)[number];
 
 const materialsField = (qty: typeof qtyField) =>
@@ -78,7 +79,14 @@ const productionMaterialSchema = z.object({
 const productionOrderSchema = productionSummarySchema.extend({
   materials: z.array(productionMaterialSchema),
   events: z.array(
-    z.object({id: z.string(), kind: z.enum(PRODUCTION_EVENT_KINDS), userName: z.string(), at: z.string()}),
+    z.object({
+      id: z.string(),
+      kind: z.enum(PRODUCTION_EVENT_KINDS),
+      userName: z.string(),
+      at: z.string(),
+      reason: z.string().nullable(),
+      changes: z.array(changeSchema),
+    }),
   ),
 });
 

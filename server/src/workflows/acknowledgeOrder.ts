@@ -9,5 +9,5 @@ export async function acknowledgeOrder(
 ) {
   const placed = await lockForStep(ctx, id, 'acknowledge', input.revision);
   const approved = await releaseCreditHold(ctx, placed, input.approveOverLimit);
-  return stepOrder(ctx, approved, {action: 'acknowledge'});
+  return stepOrder(ctx, approved, {action: 'acknowledge', at: ctx.now.toISOString()});
 }

@@ -1,20 +1,32 @@
-import {DomainError, groupedBy, type OrderLineInput} from '@wdm/domain';
+import {DomainError, groupedBy, netOf, orderRoutes, parseQty, type RouteRequest} from '@wdm/domain';
 import type {Context} from '../context';
 import {fileReceiptSlip} from '../modules/documents';
 import {
+  lineChanges,
   lineKey,
   liveLines,
   lockForStep,
   type LooseLine,
   newLine,
-  notifyAbout,
+  notifyOfChanges,
   type OrderLineRow,
-  partyAndDriver,
+  type OrderRow,
+  placeLines,
   priceLines,
   stepOrder,
   totalOf,
+  weighLines,
 } from '../modules/orders';
-import {creditHold, readParty} from './creditHold';
+import {expectBack, reload} from '../modules/stock';
+import {creditHold, readParty, releaseCreditHold} from './creditHold';
+
+type Amendment = RouteRequest<typeof orderRoutes.amendOrder>['body'];
+
+/** A weighed line is unchanged whether it is sent as requested or as weighed. */
+const quantitiesOf = (line: OrderLineRow, qtyOrdered: bigint) =>
+  qtyOrdered === line.qtyOrdered || qtyOrdered === line.qtyRequested
+    ? {}
+    : {qtyOrdered, qtyRequested: null, qtyLoaded: null};
 
 /** A line stays the same line when its quantity or its price changes, so that a count in progress still belongs to it. */
 function keepingLines(current: readonly OrderLineRow[], fresh: readonly LooseLine[]): LooseLine[] {
@@ -25,32 +37,65 @@ function keepingLines(current: readonly OrderLineRow[], fresh: readonly LooseLin
     line => line.productId,
   );
   return fresh.map(line => {
-    const {qtyOrdered, amount, unitPrice, priceOverriddenAt} = line;
+    const {qtyOrdered, unitPrice, priceOverriddenAt} = line;
     const same = atSamePrice.get(lineKey(line));
-    if (same) return {...same, qtyOrdered, amount};
+    if (same) return {...same, ...quantitiesOf(same, qtyOrdered)};
     const other = repriced(line.productId).shift();
-    return other ? {...other, qtyOrdered, amount, unitPrice, priceOverriddenAt} : line;
+    return other ? {...other, ...quantitiesOf(other, qtyOrdered), unitPrice, priceOverriddenAt} : line;
   });
 }
 
-export async function amendOrder(ctx: Context, id: string, input: {lines: OrderLineInput[]; revision?: number}) {
+/** After the check, a new or changed line says in the same step what is on the van for it. */
+async function withLoads(ctx: Context, lines: OrderLineRow[], input: Amendment): Promise<OrderLineRow[]> {
+  const entriesOf = groupedBy(input.lines, entry => entry.productId);
+  const counts = lines.map(line => {
+    const given = entriesOf(line.productId).shift()?.qtyCounted;
+    const qty = given === undefined ? line.qtyLoaded : parseQty(given);
+    if (qty === null) throw new DomainError('load_required', {product: line.name});
+    return {line, qty};
+  });
+  const weighed = await weighLines(
+    ctx,
+    counts.filter(({line, qty}) => qty !== line.qtyLoaded),
+  );
+  const recounted = new Map(weighed.map(({line, qty}) => [line.id, {...line, qtyLoaded: qty}]));
+  return lines.map(line => recounted.get(line.id) ?? line);
+}
+
+export async function amendOrder(ctx: Context, id: string, input: Amendment): Promise<OrderRow> {
   const before = await lockForStep(ctx, id, 'amend', input.revision);
   const party = await readParty(ctx.db, before.partyId);
   if (!party) throw new DomainError('wrong_party');
   const current = await liveLines(ctx.db, id);
   const fresh = (await priceLines(ctx, party, input.lines, current)).map(content => newLine(ctx, content));
-  const wanted = keepingLines(current, fresh);
+  const isLoaded = before.checkedAt !== null;
+  const kept = placeLines(keepingLines(current, fresh), before);
+  const wanted = (isLoaded ? await withLoads(ctx, kept, input) : kept).map(line => ({
+    ...line,
+    amount: netOf({...line, qty: line.qtyOrdered}, ctx.settings.currency),
+  }));
   const keptIds = new Set(wanted.map(line => line.id));
   const removed = current
     .filter(line => !keptIds.has(line.id))
     .map(line => ({...line, removedAt: ctx.now.toISOString()}));
 
+  const changes = lineChanges(ctx, current, [...wanted, ...removed]);
+  if (changes.length === 0) return before;
+
   // An approval covers the total that was approved, and a smaller order may now fit.
   const extra = totalOf(wanted) - before.total;
   const needsCreditCheck = extra > 0n || before.creditHeldAt !== null;
   const creditHeldAt = needsCreditCheck ? await creditHold(ctx, party, extra) : null;
-  const order = await stepOrder(ctx, before, {action: 'amend', lines: [...wanted, ...removed], creditHeldAt});
+  let order = await stepOrder(ctx, before, {action: 'amend', lines: [...wanted, ...removed], creditHeldAt, changes});
+  if (isLoaded) {
+    // No later step of the manager's would ask for the approval.
+    order = await releaseCreditHold(ctx, order, input.approveOverLimit);
+    const loads = new Map(current.map(line => [line.id, line.qtyLoaded]));
+    for (const line of wanted)
+      await reload(ctx, line, loads.get(line.id) ?? 0n, line.qtyLoaded ?? 0n, ctx.now.toISOString());
+    await expectBack(ctx, order, removed);
+  }
   if (order.type === 'purchase') await fileReceiptSlip(ctx, order);
-  await notifyAbout(ctx, order, partyAndDriver(order), 'lines_changed');
+  await notifyOfChanges(ctx, order, 'lines_changed', changes);
   return order;
 }

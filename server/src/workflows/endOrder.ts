@@ -3,11 +3,12 @@ import type {Context} from '../context';
 import {closeRemaindersOn} from '../modules/delivery';
 import {fileReceiptSlip} from '../modules/documents';
 import {
-  allLines,
-  isLive,
+  lineChanges,
   liveLines,
   lockForStep,
   notifyAbout,
+  notifyOfChanges,
+  type OrderLineRow,
   type OrderRow,
   partyAndDriver,
   stepOrder,
@@ -38,16 +39,35 @@ export async function stopOrder(
   return stop(ctx, await lockForStep(ctx, id, 'stop', input.revision), input.reason, input.cause);
 }
 
-/** Takes a closed remainder off its follow-up, and ends a follow-up that is left empty. */
-export async function removeFollowUpLine(ctx: Context, before: OrderRow, lineId: string, reason: string | null) {
-  const lines = await allLines(ctx.db, before.id);
-  const rest = lines.filter(line => isLive(line) && line.id !== lineId);
-  const removed = lines.filter(line => line.id === lineId).map(line => ({...line, removedAt: ctx.now.toISOString()}));
+interface FollowUpChange {
+  before: readonly OrderLineRow[];
+  lines: readonly OrderLineRow[];
+  removing?: ReadonlySet<string>;
+  reason: string | null;
+}
 
-  await expectBack(ctx, before, removed);
-  const order = await stepOrder(ctx, before, {action: 'amend', lines: [...rest, ...removed], reason});
+/** Takes a closed remainder off its follow-up. */
+export async function removeFollowUpLine(ctx: Context, followUp: OrderRow, lineId: string, reason: string | null) {
+  const lines = await liveLines(ctx.db, followUp.id);
+  await changeFollowUp(ctx, followUp, {before: lines, lines, removing: new Set([lineId]), reason});
+}
+
+/** Gives a follow-up the lines of its remainders as they now are, and ends it if none is left. */
+export async function changeFollowUp(
+  ctx: Context,
+  followUp: OrderRow,
+  {before, lines, removing, reason}: FollowUpChange,
+): Promise<void> {
+  const rest = lines.filter(line => !removing?.has(line.id));
+  const removed = lines
+    .filter(line => removing?.has(line.id))
+    .map(line => ({...line, removedAt: ctx.now.toISOString()}));
+  const changes = lineChanges(ctx, before, [...rest, ...removed]);
+
+  await expectBack(ctx, followUp, removed);
+  const order = await stepOrder(ctx, followUp, {action: 'amend', lines: [...rest, ...removed], reason, changes});
   if (rest.length > 0 && order.type === 'purchase') await fileReceiptSlip(ctx, order);
-  if (rest.length > 0) await notifyAbout(ctx, order, partyAndDriver(order), 'lines_changed');
+  if (rest.length > 0) await notifyOfChanges(ctx, order, 'lines_changed', changes);
   else if (order.status === 'placed') await cancel(ctx, order);
   else await stop(ctx, order, reason, 'other');
 }

@@ -25,7 +25,7 @@ export interface LineCount {
   qty: bigint;
 }
 
-export const receiptOf = (order: OrderRow, {line, qty}: LineCount, value: bigint): Movement => ({
+export const receiptOf = (order: OrderRow, {line, qty}: LineCount, value: bigint, at?: string): Movement => ({
   productId: line.productId,
   kind: 'receipt',
   qty,
@@ -33,7 +33,7 @@ export const receiptOf = (order: OrderRow, {line, qty}: LineCount, value: bigint
   orderId: order.id,
   orderLineId: line.id,
   partyId: order.partyId,
-  at: order.deliveredAt ?? undefined,
+  at,
 });
 
 function received({settings}: Context, line: OrderLineRow, entry: CountInput & {unitPrice?: string}) {

@@ -16,6 +16,8 @@ import {
   readOrder,
   resolveReturnLines,
 } from '../modules/orders';
+import type {Movement} from '../modules/stock';
+import {type LineCount, receiptOf} from './receive';
 import {bookStock} from './stockArrivals';
 
 async function returnedLines(ctx: Context, orderId: string, entries: ReturnInput['lines']) {
@@ -67,6 +69,11 @@ export async function createReturn(ctx: Context, id: string, input: ReturnInput)
   return attachSignature(ctx, order, (await storeSignature(ctx, order, signing, 'filed')).id);
 }
 
+export const restockOf = (order: OrderRow, goods: LineCount, value: bigint): Movement => ({
+  ...receiptOf(order, goods, value),
+  kind: 'restock',
+});
+
 export async function resolveReturn(
   ctx: Context,
   returned: OutstandingRow,
@@ -85,7 +92,6 @@ export async function resolveReturn(
   const order = await resolveReturnLines(ctx, before, lines);
   if (outcome === 'reject') return;
 
-  const source = {orderId: order.id, orderLineId: line.id, partyId: order.partyId, productId: line.productId};
-  if (outcome === 'restock') await bookStock(ctx, [{...source, kind: 'restock', qty, value: amount}]);
+  if (outcome === 'restock') await bookStock(ctx, [restockOf(order, {line, qty}, amount)]);
   await issueCreditNote(ctx, {order, invoicedOrderId: before.parentOrderId, lines: [credit]});
 }

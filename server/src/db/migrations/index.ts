@@ -18,4 +18,5 @@ export const migrations: Record<string, Migration> = {
   '0013_counts': await import('./0013_counts'),
   '0013_stocktakes': await import('./0013_stocktakes'),
   '0014_unbooked_work': await import('./0014_unbooked_work'),
+  '0017_corrections': await import('./0017_corrections'),
 };

@@ -2,6 +2,7 @@ import type {Routes} from '@wdm/domain';
 import {accountHandlers} from './accounts';
 import {billingHandlers} from './billing';
 import {catalogueHandlers} from './catalogue';
+import {correctionHandlers} from './corrections';
 import {dayHandlers} from './days';
 import {deliveryHandlers} from './delivery';
 import {documentHandlers} from './documents';
@@ -29,6 +30,7 @@ export const handlers: Handlers<Routes> = {
   ...deliveryHandlers,
   ...dayHandlers,
   ...productionHandlers,
+  ...correctionHandlers,
   ...reportHandlers,
   ...billingHandlers,
   ...documentHandlers,

@@ -3,7 +3,7 @@ import type {Context} from '../../context';
 import {currentMark, type Db, insertRows, newId, preparedRow, type Slots} from '../../db';
 import {type DocumentOrder, fileDocument, readAddressee, toPricedLine} from '../documents';
 import {notify} from '../notifications';
-import {changeBalance, insertCredit, settle} from './ledger';
+import {announceBalance, changeBalance, insertCredit, settle} from './ledger';
 
 export interface BilledLine extends GoodsToPrice {
   sku: string;
@@ -31,7 +31,7 @@ async function nextNumber(db: Db, prefix: string): Promise<string> {
 
 function bill(allLines: readonly BilledLine[], currency: string) {
   const {lines, total} = priceGoods(
-    allLines.filter(line => line.qty > 0n),
+    allLines.filter(line => line.qty !== 0n),
     currency,
   );
   return {lines: lines.map(line => toPricedLine(Object.assign(line, {amount: line.net}), currency)), total};
@@ -40,7 +40,7 @@ function bill(allLines: readonly BilledLine[], currency: string) {
 /** Lines of quantity 0 are left out, and with nothing delivered there is no invoice. */
 export async function issueInvoice(
   ctx: Context,
-  {order, issuedAt, ...input}: {order: DocumentOrder; lines: readonly BilledLine[]; issuedAt: Date},
+  {order, issuedAt, ...input}: {order: DocumentOrder; lines: readonly BilledLine[]; issuedAt: Date; corrects?: boolean},
 ): Promise<void> {
   const {db, settings} = ctx;
   const {lines, total} = bill(input.lines, settings.currency);
@@ -59,6 +59,7 @@ export async function issueInvoice(
       number,
       partyId: order.partyId,
       orderId: order.id,
+      signedOrderId: input.corrects ? null : order.id,
       orderCode: order.code,
       documentId,
       total,
@@ -69,9 +70,10 @@ export async function issueInvoice(
     },
   ]);
   await settle(db, balance);
+  announceBalance(ctx, order.partyId);
 }
 
-/** `order` is the return; `invoicedOrderId` is the delivery whose invoice is credited first. */
+/** `order` is the return, or the corrected delivery; `invoicedOrderId` is the delivery whose invoice is credited first. */
 export async function issueCreditNote(
   ctx: Context,
   {order, invoicedOrderId, ...input}: {order: DocumentOrder; invoicedOrderId: string; lines: readonly BilledLine[]},
@@ -84,6 +86,7 @@ export async function issueCreditNote(
     .selectFrom('invoices')
     .select(['id', 'number'])
     .where('orderId', '=', invoicedOrderId)
+    .orderBy('seniority')
     .executeTakeFirst();
 
   const balance = await changeBalance(db, order.partyId, {credit: total});
@@ -101,6 +104,7 @@ export async function issueCreditNote(
     createdBy: ctx.user.id,
   });
   await settle(db, balance, invoice?.id);
+  announceBalance(ctx, order.partyId);
   const params = {number, code: order.code, amount: formatAmount(total, currency), currency};
   await notify(ctx, {to: {partyId: order.partyId}, kind: 'credit_issued', params, orderId: order.id});
 }

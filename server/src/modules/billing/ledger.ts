@@ -1,6 +1,7 @@
 import {min, sum} from '@wdm/domain';
 import {sql} from 'kysely';
-import {newId, preparedRow, type Db, type Slots} from '../../db';
+import type {AnyContext} from '../../context';
+import {type Db, newId, preparedRow, type Slots} from '../../db';
 import type {BalanceRow, CreditRow} from './tables';
 
 const addToBalance = preparedRow((db, {partyId, debt, credit}: Slots<BalanceRow>) =>
@@ -78,3 +79,6 @@ export function insertCredit(db: Db, credit: Omit<CreditRow, 'id' | 'unapplied' 
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+export const announceBalance = (ctx: AnyContext, partyId: string): void =>
+  ctx.emit({to: {managers: true, partyId}, event: 'balance.changed', payload: {partyId}});

@@ -1,9 +1,9 @@
-import {parseAmount, type Day, type Invoice} from '@wdm/domain';
+import {type Day, type Invoice, parseAmount} from '@wdm/domain';
 import type {Context} from '../../context';
-import {newId, type Db} from '../../db';
+import {type Db, newId} from '../../db';
 import {requireCustomer} from './customers';
 import {toInvoice} from './invoices';
-import {changeBalance, settle, unsettle} from './ledger';
+import {announceBalance, changeBalance, settle, unsettle} from './ledger';
 
 export const openingBalanceOf = (db: Db, partyId: string) =>
   db.selectFrom('invoices').selectAll().where('partyId', '=', partyId).where('orderId', 'is', null);
@@ -32,6 +32,6 @@ export async function setOpeningBalance(
       .execute();
   }
   await settle(db, await changeBalance(db, partyId, {debt: total - (earlier?.total ?? 0n) + freed, credit: freed}));
-  ctx.emit({to: {managers: true, partyId}, event: 'balance.changed', payload: {partyId}});
+  announceBalance(ctx, partyId);
   return toInvoice(ctx, await openingBalanceOf(db, partyId).executeTakeFirstOrThrow());
 }

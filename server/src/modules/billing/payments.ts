@@ -1,8 +1,9 @@
-import {DomainError, formatAmount, parseAmount, type Page, type Payment} from '@wdm/domain';
+import {DomainError, formatAmount, type Page, parseAmount, type Payment} from '@wdm/domain';
 import type {Context} from '../../context';
-import {pageById, type Db, type PageRequest} from '../../db';
+import {type Db, pageById, type PageRequest} from '../../db';
+import {notify} from '../notifications';
 import {readableParty, requireCustomer} from './customers';
-import {changeBalance, insertCredit, settle, unsettle} from './ledger';
+import {announceBalance, changeBalance, insertCredit, settle, unsettle} from './ledger';
 import type {CreditRow} from './tables';
 
 const payments = (db: Db) =>
@@ -44,7 +45,7 @@ export async function recordPayment(
     createdBy: ctx.user.id,
   });
   await settle(db, balance);
-  ctx.emit({to: {managers: true, partyId}, event: 'balance.changed', payload: {partyId}});
+  announceBalance(ctx, partyId);
   return toPayment(ctx, {...row, partyName: party.name});
 }
 
@@ -65,6 +66,15 @@ export async function reversePayment(ctx: Context, id: string): Promise<Payment>
     .executeTakeFirst();
   if (!reversed) throw new DomainError('already_reversed');
   await settle(db, await changeBalance(db, partyId, {debt: owedAgain, credit: owedAgain - payment.amount}));
-  ctx.emit({to: {managers: true, partyId}, event: 'balance.changed', payload: {partyId}});
+  announceBalance(ctx, partyId);
+  const {currency} = ctx.settings;
+  const params = {amount: formatAmount(payment.amount, currency), currency, party: payment.partyName};
+  await notify(ctx, {
+    to: {managers: true, partyId},
+    kind: 'payment_reversed',
+    params,
+    orderId: null,
+    authorId: ctx.user.id,
+  });
   return toPayment(ctx, {...payment, ...reversed});
 }

@@ -4,6 +4,8 @@ export interface InvoiceRow {
   partyId: string;
   /** Null on an opening balance, as are `orderCode` and `documentId`. */
   orderId: string | null;
+  /** Set on the one invoice that a signature issues, and not on those of corrections. */
+  signedOrderId: string | null;
   orderCode: string | null;
   documentId: string | null;
   total: bigint;

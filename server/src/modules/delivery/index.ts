@@ -4,6 +4,7 @@ export {
   markStockAnnounced,
   readOutstanding,
   resolveItem,
+  restateOutstanding,
   type SettledLine,
   settleFollowUp,
 } from './outstanding';

@@ -13,7 +13,8 @@ const resolution = (ctx: Context, outcome: OutstandingOutcome, resolutionReason:
   resolvedBy: ctx.user.id,
 });
 
-type OutstandingContent = Pick<OutstandingRow, 'kind' | 'qty' | 'amount' | 'reason'> & Partial<OutstandingRow>;
+type OutstandingContent = Pick<OutstandingRow, 'kind' | 'qty' | 'amount' | 'reason'> &
+  Partial<Pick<OutstandingRow, 'shortfallNumber' | 'followUpOrderId' | 'followUpLineId'>>;
 
 export async function insertOutstanding(
   ctx: Context,
@@ -105,3 +106,10 @@ export const readOutstanding = (db: Db, id: string): Promise<OutstandingRow> =>
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new DomainError('not_found'));
+
+/** Stores what a correction worked out. A remainder of nothing never was one. */
+export async function restateOutstanding(db: Db, rows: readonly OutstandingRow[]): Promise<void> {
+  await insertRows(db, 'outstanding', rows, ['qty', 'amount', 'outcome']);
+  const emptied = rows.filter(row => row.qty === 0n).map(row => row.id);
+  await inBatches(emptied, ids => db.deleteFrom('outstanding').where('id', 'in', ids).execute());
+}

@@ -35,7 +35,8 @@ async function notifyOfStatus(ctx: Context, order: OrderRow): Promise<void> {
   if (isNew && order.type === 'purchase') return notifyAbout(ctx, order, partyAndDriver(order), 'order_placed');
   const checkedAs = {sales: 'checked', purchase: 'received', return: 'resolved'}[order.type];
   const status = order.status === 'checked' ? checkedAs : order.status;
-  await notifyAbout(ctx, order, partyAndDriver(order), 'status_changed', {status});
+  const managers = order.status === 'cancelled';
+  await notifyAbout(ctx, order, {managers, ...partyAndDriver(order)}, 'status_changed', {status});
 }
 
 /** Refreshes the open apps that show the order, and sends the notices of a new status. */

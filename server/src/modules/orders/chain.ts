@@ -1,4 +1,6 @@
-import {inBatches, prepared, type Db, type Slots} from '../../db';
+import {groupedBy, sum} from '@wdm/domain';
+import {type Db, inBatches, prepared, type Slots} from '../../db';
+import type {OrderLineRow} from './tables';
 
 export interface ChainTotals {
   delivered: bigint;
@@ -17,24 +19,20 @@ const linesOfChains = prepared((db, rootLineIds: Slots<string[]>) =>
     .where('rootLineId', 'in', rootLineIds),
 );
 
+type ChainPart = Pick<OrderLineRow, 'rootLineId' | 'orderType' | 'qtyOrdered' | 'qtyDelivered' | 'qtyCredited'>;
+
+export const addUpChain = (parts: readonly ChainPart[]): ChainTotals => ({
+  delivered: sum(parts.map(part => part.qtyDelivered ?? 0n)),
+  returned: sum(parts.map(part => (part.orderType === 'return' ? (part.qtyCredited ?? part.qtyOrdered) : 0n))),
+  credited: sum(parts.map(part => part.qtyCredited ?? 0n)),
+});
+
 /** Adds up each line's first order, follow-ups and returns. */
 export async function chainTotals(db: Db, lines: readonly ChainLine[]): Promise<(line: ChainLine) => ChainTotals> {
-  const chains = new Map<string, ChainTotals>();
-  const totalsOf = ({rootLineId}: ChainLine): ChainTotals => {
-    const totals = chains.get(rootLineId) ?? {delivered: 0n, returned: 0n, credited: 0n};
-    chains.set(rootLineId, totals);
-    return totals;
-  };
-  await inBatches([...new Set(lines.map(line => line.rootLineId))], async rootLineIds => {
-    for (const row of await linesOfChains(db, rootLineIds)) {
-      const totals = totalsOf(row);
-      if (row.orderType !== 'return') {
-        totals.delivered += row.qtyDelivered ?? 0n;
-      } else {
-        totals.returned += row.qtyCredited ?? row.qtyOrdered;
-        totals.credited += row.qtyCredited ?? 0n;
-      }
-    }
-  });
-  return totalsOf;
+  const parts: ChainPart[] = [];
+  await inBatches([...new Set(lines.map(line => line.rootLineId))], async ids =>
+    parts.push(...(await linesOfChains(db, ids))),
+  );
+  const partsOf = groupedBy(parts, part => part.rootLineId);
+  return line => addUpChain(partsOf(line.rootLineId));
 }

@@ -1,11 +1,13 @@
-import type {OrderEventKind} from '@wdm/domain';
+import type {Change, OrderEventKind} from '@wdm/domain';
 import type {Context} from '../../context';
 import {insertRows, newId} from '../../db';
 import {announceOrder} from './announce';
 import type {OrderEventRow, OrderRow} from './tables';
 
 /** Who, when, where and why, as far as they differ from the caller and now. */
-export type EventDetails = Partial<Pick<OrderEventRow, 'at' | 'userId' | 'lat' | 'lng' | 'reason'>>;
+export type EventDetails = Partial<Pick<OrderEventRow, 'at' | 'userId' | 'lat' | 'lng' | 'reason'>> & {
+  changes?: readonly Change[];
+};
 
 export type EventInput = EventDetails & {kind: OrderEventKind};
 
@@ -22,6 +24,7 @@ export async function recordEvents(ctx: Context, order: OrderRow, events: readon
     lng: event.lng ?? null,
     dueDate: event.kind === 'date_changed' ? order.dueDate : null,
     reason: event.reason ?? null,
+    changes: event.changes ? JSON.stringify(event.changes) : null,
   }));
   await insertRows(ctx.db, 'order_events', rows);
 }

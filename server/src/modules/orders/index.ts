@@ -11,7 +11,8 @@ export {
   within,
 } from './access';
 export {notifyAbout, partyAndDriver} from './announce';
-export {chainTotals} from './chain';
+export {addUpChain, chainTotals, type ChainTotals} from './chain';
+export {lineChanges, notifyOfChanges} from './changes';
 export {codesMeantBy, findOrderByQr} from './codes';
 export {type EventInput, noteOnOrder} from './events';
 export {insertOrder} from './insertOrder';
@@ -32,6 +33,6 @@ export {
 export {pendingQuantities, type PendingQuantity} from './pending';
 export {lineKey, priceLines} from './pricing';
 export {restateDrafts} from './restate';
-export {attachSignature, resolveReturnLines, stepOrder} from './stepOrder';
+export {attachSignature, resolveReturnLines, restateLines, stepOrder} from './stepOrder';
 export type {OrderLineRow, OrderRow} from './tables';
 export {weighLines} from './weighLines';

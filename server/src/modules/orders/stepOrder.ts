@@ -39,6 +39,8 @@ const EVENT_KINDS: Partial<Record<OrderAction, OrderEventKind>> = {
   edit: 'lines_changed',
   amend: 'lines_changed',
   approveCredit: 'credit_approved',
+  acknowledge: 'status',
+  correct: 'corrected',
   planDriver: 'driver_planned',
   assign: 'driver_changed',
   stop: 'stopped',
@@ -101,13 +103,17 @@ async function afterStep(ctx: Context, before: OrderRow, step: OrderStep): Promi
 export async function stepOrder(ctx: Context, before: OrderRow, step: OrderStep): Promise<OrderRow> {
   const order = await saveOrder(ctx, before, await afterStep(ctx, before, step), step.lines);
   const kind = order.status === before.status ? EVENT_KINDS[step.action] : 'status';
-  const {at, userId, lat, lng, reason} = step;
-  const events: EventInput[] = kind ? [{kind, at, userId, lat, lng, reason}] : [];
+
+  const events: EventInput[] = kind ? [{kind, ...step}] : [];
   if (order.dueDate !== before.dueDate && before.status !== 'draft') events.push({kind: 'date_changed'});
   await recordEvents(ctx, order, events);
   await announceOrder(ctx, order, before);
   return order;
 }
+
+/** Stores figures of an order's lines that follow from something else than a step of its own. */
+export const restateLines = async (ctx: Context, order: OrderRow, lines: readonly OrderLineRow[]): Promise<OrderRow> =>
+  noteOnOrder(ctx, await saveOrder(ctx, order, order, lines));
 
 /** Stores how some lines of a return were resolved. The last of them ends it. */
 export async function resolveReturnLines(
@@ -115,8 +121,7 @@ export async function resolveReturnLines(
   before: OrderRow,
   lines: readonly OrderLineRow[],
 ): Promise<OrderRow> {
-  if (lines.some(line => line.qtyCredited === null))
-    return noteOnOrder(ctx, await saveOrder(ctx, before, before, lines));
+  if (lines.some(line => line.qtyCredited === null)) return restateLines(ctx, before, lines);
   return stepOrder(ctx, before, {action: lines.some(line => line.qtyCredited) ? 'resolve' : 'reject', lines});
 }
 

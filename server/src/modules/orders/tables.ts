@@ -102,6 +102,8 @@ export interface OrderEventRow {
   lng: number | null;
   dueDate: string | null;
   reason: string | null;
+  /** JSON of each figure, old and new. */
+  changes: string | null;
 }
 
 declare module '../../db/tables' {

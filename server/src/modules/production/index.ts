@@ -1,4 +1,5 @@
 export {readMaterials} from './materials';
+export {restateRun} from './restateRun';
 export {
   createProductionOrder,
   deleteProductionOrder,

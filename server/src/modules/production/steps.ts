@@ -21,14 +21,16 @@ const REFUSALS = {
 
 export const productionCode = ({mark, value}: Serial): string => `MO-${mark}${String(value).padStart(4, '0')}`;
 
-async function lockFor(db: Db, id: string, step: ProductionStep): Promise<ProductionOrderRow> {
-  const order = await db
+export const lockRun = (db: Db, id: string): Promise<ProductionOrderRow> =>
+  db
     .selectFrom('production_orders')
     .selectAll()
     .where('id', '=', id)
     .$call(lockRows(db))
-    .executeTakeFirst();
-  if (!order) throw new DomainError('not_found');
+    .executeTakeFirstOrThrow(() => new DomainError('not_found'));
+
+async function lockFor(db: Db, id: string, step: ProductionStep): Promise<ProductionOrderRow> {
+  const order = await lockRun(db, id);
   if (!productionAllows(order.status, step)) throw new DomainError(REFUSALS[order.status]);
   return order;
 }
@@ -36,10 +38,15 @@ async function lockFor(db: Db, id: string, step: ProductionStep): Promise<Produc
 const change = (db: Db, id: string, fields: Partial<ProductionOrderRow>) =>
   db.updateTable('production_orders').set(fields).where('id', '=', id).execute();
 
-const record = ({db, user, now}: Context, productionOrderId: string, kind: ProductionEventKind) =>
+export const recordRunEvent = (
+  {db, user, now}: Context,
+  productionOrderId: string,
+  kind: ProductionEventKind,
+  correction?: {reason: string; changes: string},
+) =>
   db
     .insertInto('production_events')
-    .values({id: newId(), productionOrderId, kind, userId: user.id, at: now.toISOString()})
+    .values({id: newId(), productionOrderId, kind, userId: user.id, at: now.toISOString(), ...correction})
     .execute();
 
 /** `planned` is given for a run that already makes this product, and may go on even if it has since been archived. */
@@ -85,7 +92,7 @@ export async function createProductionOrder(ctx: Context, plan: ProductionPlan):
     .values({id, code, status: 'draft', ...(await planFields(db, plan))})
     .execute();
   await planMaterials(db, id, plan);
-  await record(ctx, id, 'created');
+  await recordRunEvent(ctx, id, 'created');
   return id;
 }
 
@@ -96,7 +103,7 @@ export async function updateProductionOrder(ctx: Context, id: string, plan: Prod
   await assertCanBeMade(ctx.db, plan.productId, plan.plannedQty, keepsProduct ? order.plannedQty : undefined);
   await change(ctx.db, id, await planFields(ctx.db, {...plan, notes: plan.notes ?? order.notes}));
   await planMaterials(ctx.db, id, plan);
-  await record(ctx, id, 'edited');
+  await recordRunEvent(ctx, id, 'edited');
 }
 
 export async function deleteProductionOrder({db}: Context, id: string): Promise<void> {
@@ -110,7 +117,7 @@ export async function deleteProductionOrder({db}: Context, id: string): Promise<
 export async function startProductionOrder(ctx: Context, id: string): Promise<void> {
   await lockFor(ctx.db, id, 'start');
   await change(ctx.db, id, {status: 'in_progress'});
-  await record(ctx, id, 'started');
+  await recordRunEvent(ctx, id, 'started');
 }
 
 export async function markRunDone(ctx: Context, id: string, result: ProductionResult) {
@@ -130,6 +137,6 @@ export async function markRunDone(ctx: Context, id: string, result: ProductionRe
 
   await replaceMaterials(db, id, materials);
   await change(db, id, {status: 'done', producedQty, finishedAt: ctx.now.toISOString(), finishedDay: ctx.today});
-  await record(ctx, id, 'finished');
+  await recordRunEvent(ctx, id, 'finished');
   return {productId: order.productId, producedQty, materials};
 }

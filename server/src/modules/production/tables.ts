@@ -38,6 +38,9 @@ export interface ProductionEventRow {
   kind: ProductionEventKind;
   userId: string;
   at: string;
+  reason: string | null;
+  /** JSON of each corrected figure, old and new. */
+  changes: string | null;
 }
 
 declare module '../../db/tables' {

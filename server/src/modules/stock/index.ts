@@ -1,5 +1,6 @@
 export {recordCounts, shelvesAt} from './counts';
 export {type Movement, moveStock} from './ledger';
-export {holdStock, type StockFigures, stockFigures} from './levels';
-export {expectBack, handOver, keepLoaded, loadGoods} from './loads';
+export {holdStock, stockFigures, type StockFigures} from './levels';
+export {deliveryOf, expectBack, handOver, keepLoaded, loadGoods} from './loads';
+export {loadedAt, recountTrip, redeliver, reload, resettleVanItem} from './recounts';
 export {settleVanItems} from './vanItems';

@@ -128,6 +128,8 @@ async function countDifferencesFor(ctx: AnyContext, entries: readonly StockEntry
 /** The only way in which stock or its places change. Entries of nothing are dropped. */
 export async function moveStock(ctx: AnyContext, entries: readonly StockEntry[]): Promise<void> {
   const moving = entries.filter(entry => entry.qty !== 0n || (isMovement(entry) && entry.value));
+  if (moving.length === 0) return;
+  ctx.emit({to: {managers: true}, event: 'stock.changed', payload: {}});
   await write(ctx, moving);
   await write(ctx, await countDifferencesFor(ctx, moving));
 }

@@ -7,7 +7,7 @@ import type {Place} from './tables';
 import {entryFor, placeOf, settlePart, vanItemsOfChains} from './vanItems';
 
 type Line = Pick<OrderLineRow, 'id' | 'rootLineId' | 'productId'>;
-type Carrier = Pick<OrderRow, 'id' | 'partyId' | 'driverId'>;
+export type Carrier = Pick<OrderRow, 'id' | 'partyId' | 'driverId'>;
 
 export interface Load {
   line: Line;
@@ -54,7 +54,7 @@ export async function loadGoods(ctx: Context, loads: readonly Load[], at = ctx.n
 
 type LeftOver = Load & {reason?: ShortfallReason | null};
 
-async function listToComeBack(
+export async function listToComeBack(
   db: Db,
   order: Carrier,
   leftOvers: readonly LeftOver[],

@@ -1,4 +1,4 @@
-import {partAmount, stageOf} from '@wdm/domain';
+import {netOf, stageOf} from '@wdm/domain';
 import {sql} from 'kysely';
 import type {Db} from '../../db';
 import {readSettings} from '../../modules/settings';
@@ -6,6 +6,10 @@ import {type AuditRules, brokenRules, everyRow} from './rules';
 
 const ofLines = (figure: string) =>
   sql.raw(`(select coalesce(${figure}, 0) from order_lines where "orderId" = orders.id and "removedAt" is null)`);
+
+// A correction bills for its whole family of orders at once.
+const UNCORRECTED = sql`"rootOrderId" not in (
+  select "rootOrderId" from order_events join orders on orders.id = "orderId" where kind = 'corrected')`;
 
 const RULES: AuditRules = {
   "An order's totals differ from its lines": sql`
@@ -21,13 +25,21 @@ const RULES: AuditRules = {
   'What was invoiced differs from what was signed for': sql`
     select code as name from orders
     where (select coalesce(sum(total), 0) from invoices where "orderId" = orders.id)
-      <> case when status = 'delivered' then "deliveredTotal" else 0 end`,
+      <> case when status = 'delivered' then "deliveredTotal" else 0 end and ${UNCORRECTED}`,
   'What was credited differs from what was returned': sql`
     select code as name from orders left join (
       select "orderId", sum(amount) as credited from credits where kind = 'credit_note' group by "orderId"
     ) as notes on notes."orderId" = orders.id
     where type = 'return'
-      and coalesce(credited, 0) <> ${ofLines('sum(case when "qtyCredited" > 0 then amount end)')}`,
+      and coalesce(credited, 0) <> ${ofLines('sum(case when "qtyCredited" > 0 then amount end)')} and ${UNCORRECTED}`,
+  'What was billed after a correction differs from what was delivered and kept': sql`
+    select code as name from orders where id in (
+      select "rootOrderId" from (
+        select "orderId", total as amount from invoices
+        union all select "orderId", -amount from credits where kind = 'credit_note'
+        union all select "orderId", case when "qtyCredited" > 0 then amount else -"deliveredAmount" end
+          from order_lines where "orderType" <> 'purchase'
+      ) as sides join orders on orders.id = "orderId" group by "rootOrderId" having sum(amount) <> 0)`,
   'Stock movements differ from what was received, delivered or restocked': sql`
     select distinct code as name from (
       select "orderId" from (
@@ -76,7 +88,7 @@ async function auditLines(db: Db): Promise<string[]> {
   for await (const line of everyRow(lines, 'line.id')) {
     if (line.stage !== stageOf(line)) problems.add(`An order is on the wrong working list: ${line.code}`);
     if (line.type === 'return') continue;
-    const worth = (qty: bigint) => partAmount(line.qtyBefore, qty, line.unitPrice, currency);
+    const worth = (qty: bigint) => netOf({qty, qtyBefore: line.qtyBefore, unitPrice: line.unitPrice}, currency);
     if (line.amount !== worth(line.qtyOrdered) || (line.deliveredAmount ?? 0n) !== worth(line.qtyDelivered ?? 0n)) {
       problems.add(`A line's amount is not its quantity times its price: ${line.code}`);
     }

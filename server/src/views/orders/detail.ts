@@ -38,12 +38,16 @@ const allEvents = prepared((db, ids: Slots<string[]>) =>
   eventsOfOrders(db, ids)
     .innerJoin('users as author', 'author.id', 'event.userId')
     .leftJoin('users as driver', 'driver.id', 'event.driverId')
-    .select(['event.lat', 'event.lng', 'event.reason', 'event.driverId'])
+    .select(['event.lat', 'event.lng', 'event.reason', 'event.changes', 'event.driverId'])
     .select(['author.displayName as byName', 'driver.displayName as driverName']),
 );
 
-const visibleEvents = ({db, user}: Context, ids: string[]): Promise<OrderEvent[]> =>
-  (user.role === 'manager' ? allEvents : publicEvents)(db, ids);
+async function visibleEvents({db, user}: Context, ids: string[]): Promise<OrderEvent[]> {
+  if (user.role !== 'manager') return publicEvents(db, ids);
+  return (await allEvents(db, ids)).map(event =>
+    Object.assign(event, {changes: JSON.parse(event.changes ?? 'null') ?? undefined}),
+  );
+}
 
 const childrenInScope = prepared((db, {ids, scope}: Slots<{ids: string[]; scope: Scope}>) =>
   db

@@ -125,9 +125,13 @@ export async function getProductionOrder({db, today}: Context, id: string): Prom
   const events = await db
     .selectFrom('production_events')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['production_events.id', 'kind', 'displayName as userName', 'at'])
+    .select(['production_events.id', 'kind', 'displayName as userName', 'at', 'reason', 'changes'])
     .where('productionOrderId', '=', id)
     .orderBy('production_events.id', 'desc')
     .execute();
-  return {...toSummary(row, today), materials: await describeMaterials(db, row), events};
+  return {
+    ...toSummary(row, today),
+    materials: await describeMaterials(db, row),
+    events: events.map(event => ({...event, changes: JSON.parse(event.changes ?? '[]')})),
+  };
 }

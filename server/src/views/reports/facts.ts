@@ -23,7 +23,7 @@ const within = (column: string, {from, to}: DayRange) => sql`${sql.ref(column)} 
 /** Goods received from suppliers, or signed for by customers. */
 export const movedGoods = (kind: 'receipt' | 'delivery', range: DayRange): Facts<{qty: bigint}> => sql`
   select "orderId", "partyId", coalesce("driverId", '') as "driverId", "productId", day,
-    abs(coalesce(value, 0)) as value, abs(qty) as qty
+    coalesce(value, 0) as value, ${sql.raw(kind === 'delivery' ? '-qty' : 'qty')} as qty
   from stock_movements
   where kind = ${kind} and ${within('day', range)}`;
 

@@ -55,8 +55,15 @@ async function matchingProducts(db: Db, {from, q, categoryId, flag}: StockFilter
 async function movedSince(db: Db, productIds: string[], {from, to}: DayRange) {
   const total = (condition: RawBuilder<unknown>) =>
     sql<bigint>`sum(case when day <= ${to} and ${condition} then qty else 0 end)`;
-  const rows = await db
+  // A correction has the time of its mistake, and the two count as one movement.
+  const netted = db
     .selectFrom('stock_movements')
+    .select(({fn}) => ['productId', 'day', 'kind', fn.sum<bigint>('qty').as('qty')])
+    .where('productId', 'in', productIds)
+    .where('day', '>=', from)
+    .groupBy(['productId', 'day', 'kind', sql`case when kind = 'adjustment' and cause is null then id else at end`]);
+  const rows = await db
+    .selectFrom(netted.as('netted'))
     .select(({fn}) => [
       'productId',
       fn.sum<bigint>('qty').as('untilNow'),
@@ -64,8 +71,6 @@ async function movedSince(db: Db, productIds: string[], {from, to}: DayRange) {
       total(sql`qty < 0`).as('lost'),
       total(sql`kind in ('delivery', 'production_use')`).as('demand'),
     ])
-    .where('productId', 'in', productIds)
-    .where('day', '>=', from)
     .groupBy('productId')
     .execute();
   return new Map(rows.map(row => [row.productId, row]));

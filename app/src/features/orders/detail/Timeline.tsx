@@ -1,5 +1,6 @@
 import type {Order, OrderEvent, OrderEventKind} from '@wdm/domain';
 import {View} from 'react-native';
+import {ChangeList} from '../../../components/correction/ChangeList';
 import {statusIcons, statusKey} from '../../../components/order';
 import {Column, Icon, Row, Text, type IconName} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
@@ -19,6 +20,7 @@ const ICONS: Record<Exclude<OrderEventKind, 'status'>, IconName> = {
   stopped: 'block',
   resumed: 'play-arrow',
   signature_filed: 'draw',
+  corrected: 'history',
 };
 
 /** About a metre. */
@@ -64,6 +66,7 @@ function Step({order, event, oldest}: {order: Order; event: OrderEvent; oldest: 
         <Text size="small" tone="muted">
           {[format.dateTime(event.at), event.byName].filter(Boolean).join(' · ')}
         </Text>
+        <ChangeList changes={event.changes} />
         {event.reason ? <Text size="small">{reasonText(event.reason)}</Text> : null}
         {typeof lat === 'number' && typeof lng === 'number' && (
           <Text selectable size="small" tone="muted">

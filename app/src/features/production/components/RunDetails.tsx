@@ -1,12 +1,21 @@
 import {parseQty, type ProductionMaterial, type ProductionOrder} from '@wdm/domain';
+import {Fragment} from 'react';
+import {ChangeList} from '../../../components/correction/ChangeList';
 import {Button, Column, ListRow, Remark, Row, Text, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {reasonText} from '../../../i18n/reasonText';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {Section} from '../../orders/detail/Section';
 import {RunCard} from './RunCard';
 
-const EVENT_ICONS = {created: 'edit-note', edited: 'edit', started: 'play-arrow', finished: 'check-circle'} as const;
+const EVENT_ICONS = {
+  created: 'edit-note',
+  edited: 'edit',
+  started: 'play-arrow',
+  finished: 'check-circle',
+  corrected: 'history',
+} as const;
 
 export const isShort = (material: ProductionMaterial) => material.shortQty !== '0';
 
@@ -63,13 +72,16 @@ export function RunDetails({order}: {order: ProductionOrder}) {
       <Section title={t('history')}>
         <ValueRow label={t('dueDate')} value={format.date(order.dueDate)} />
         <Column gap="none">
-          {order.events.map(({id, kind, userName, at}) => (
-            <ListRow
-              key={id}
-              icon={EVENT_ICONS[kind]}
-              title={t(`event.${kind}`)}
-              subtitle={`${format.dateTime(at)} · ${userName}`}
-            />
+          {order.events.map(({id, kind, userName, at, reason, changes}) => (
+            <Fragment key={id}>
+              <ListRow
+                icon={EVENT_ICONS[kind]}
+                title={t(`event.${kind}`)}
+                subtitle={`${format.dateTime(at)} · ${userName}`}
+              />
+              <ChangeList changes={changes} />
+              {reason ? <Text size="small">{reasonText(reason)}</Text> : null}
+            </Fragment>
           ))}
         </Column>
       </Section>

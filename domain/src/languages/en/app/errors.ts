@@ -81,6 +81,11 @@ export const errors = {
   not_on_order: '{{product}} is not on that order. Choose another',
   return_too_large: 'Only {{qty}} of {{product}} can be returned',
   already_resolved: 'This was already resolved',
+  load_required: 'This order is loaded already. Say how much {{product}} is on the van.',
+  nothing_to_correct: 'Nothing has been confirmed here that could be corrected.',
+  only_load_correctable: 'Until the signature, only the load can be corrected. Use Change lines for the rest.',
+  less_than_returned: 'The customer has returned {{qty}} of {{product}}, so at least that much was delivered.',
+  already_credited: 'These goods have their credit note, so they can no longer be rejected.',
   wrong_outcome: 'Close a remainder; restock, write off or reject a return',
 
   round_exists: 'There is already a round named {{name}}',

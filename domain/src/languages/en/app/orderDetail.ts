@@ -41,6 +41,7 @@ export const orderDetail = {
   position: 'At {{latitude}}, {{longitude}}',
   event: {
     assigned: 'Assigned to {{name}}',
+    corrected: 'Corrected',
     date_changed: 'Moved to {{day}}',
     driver_changed: 'Handed over to {{name}}',
     driver_planned: 'Planned for {{name}}',

@@ -44,7 +44,7 @@ export const production = {
   buy: 'Buy',
   buyProduct: 'Buy {{name}}',
   history: 'History',
-  event: {created: 'Drafted', edited: 'Edited', started: 'Started', finished: 'Finished'},
+  event: {created: 'Drafted', edited: 'Edited', started: 'Started', finished: 'Finished', corrected: 'Corrected'},
   more: 'More actions',
   slip: 'Print slip',
   start: 'Start production',

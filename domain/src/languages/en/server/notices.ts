@@ -28,7 +28,21 @@ export const notices = {
     body_several:
       '{{product}}: {{delivered, number}} of {{ordered, number}} delivered, {{remainder, number}} coming on {{day, day}}. Other lines that follow with it: {{others}}.',
   },
-  lines_changed: {title: '{{code}} was changed', body: 'The lines of the order for {{party}} have changed.'},
+  lines_changed: {
+    title: '{{code}} was changed',
+    body: 'The lines of the order for {{party}} have changed.',
+    body_listed: '{{changes, changes}}',
+    body_more: '{{changes, changes}}. Other changes: {{others}}.',
+  },
+  order_corrected: {
+    title: '{{code}} was corrected',
+    body: '{{changes, changes}}',
+    body_more: '{{changes, changes}}. Other changes: {{others}}.',
+  },
+  payment_reversed: {
+    title: 'A payment was reversed',
+    body: '{{amount, currency}} no longer counts as paid by {{party}}.',
+  },
   date_changed: {title: '{{code}} has a new date', body: '{{party}}: now due on {{day, day}}.'},
   order_stopped: {title: '{{code}} was stopped', body: 'The order for {{party}} will not go ahead.'},
   driver_released: {title: '{{code}} went to another driver', body: 'You no longer need to deliver it.'},

@@ -77,6 +77,11 @@ export const errors: AppWords['errors'] = {
   not_on_order: 'Đơn đó không có {{product}}. Hãy chọn đơn khác',
   return_too_large: 'Chỉ có thể trả {{qty}} {{product}}',
   already_resolved: 'Mục này đã được xử lý',
+  load_required: 'Đơn này đã xếp xe. Hãy nhập số {{product}} đang có trên xe.',
+  nothing_to_correct: 'Ở đây chưa có số liệu nào được xác nhận để sửa.',
+  only_load_correctable: 'Trước khi ký nhận chỉ sửa được số xếp xe. Hãy sửa các dòng của đơn cho phần còn lại.',
+  less_than_returned: 'Khách đã trả {{qty}} {{product}}, nên số đã giao không thể ít hơn.',
+  already_credited: 'Số hàng này đã có phiếu ghi có nên không thể từ chối nữa.',
   wrong_outcome: 'Phần giao thiếu chỉ có thể đóng; hàng trả có thể nhập lại kho, hủy hoặc từ chối',
 
   round_exists: 'Đã có tuyến tên {{name}}',

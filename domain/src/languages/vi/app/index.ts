@@ -1,6 +1,7 @@
 export {account} from './account';
 export {billing} from './billing';
 export {common} from './common';
+export {corrections} from './corrections';
 export {deliveries} from './deliveries';
 export {device} from './device';
 export {documents} from './documents';

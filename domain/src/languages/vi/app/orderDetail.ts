@@ -38,6 +38,7 @@ export const orderDetail: AppWords['orderDetail'] = {
   position: 'Tại {{latitude}}, {{longitude}}',
   event: {
     assigned: 'Phân công cho {{name}}',
+    corrected: 'Đã sửa sai',
     date_changed: 'Chuyển sang {{day}}',
     driver_changed: 'Chuyển cho {{name}}',
     driver_planned: 'Dự kiến giao cho {{name}}',

@@ -27,7 +27,21 @@ export const notices: ServerWords['notices'] = {
     body_several:
       '{{product}}: đã giao {{delivered, number}} trên {{ordered, number}}, còn {{remainder, number}} sẽ giao vào {{day, day}}, cùng {{others}} mặt hàng khác.',
   },
-  lines_changed: {title: 'Đơn {{code}} đã thay đổi', body: 'Các mặt hàng trong đơn của {{party}} đã thay đổi.'},
+  lines_changed: {
+    title: 'Đơn {{code}} đã thay đổi',
+    body: 'Các mặt hàng trong đơn của {{party}} đã thay đổi.',
+    body_listed: '{{changes, changes}}',
+    body_more: '{{changes, changes}}, cùng {{others}} thay đổi khác.',
+  },
+  order_corrected: {
+    title: 'Đơn {{code}} đã được sửa sai',
+    body: '{{changes, changes}}',
+    body_more: '{{changes, changes}}, cùng {{others}} thay đổi khác.',
+  },
+  payment_reversed: {
+    title: 'Một khoản thanh toán đã bị hoàn tác',
+    body: '{{amount, currency}} không còn được tính là {{party}} đã trả.',
+  },
   date_changed: {title: 'Đơn {{code}} có ngày giao mới', body: '{{party}}: sẽ giao vào {{day, day}}.'},
   order_stopped: {title: 'Đơn {{code}} đã dừng', body: 'Đơn hàng của {{party}} sẽ không được thực hiện tiếp.'},
   driver_released: {title: 'Đơn {{code}} đã chuyển cho tài xế khác', body: 'Bạn không cần giao đơn này nữa.'},
