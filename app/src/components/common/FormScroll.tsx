@@ -12,12 +12,16 @@ const useFailedSaves = create(() => ({count: 0}));
 export const revealFirstError = () => useFailedSaves.setState(({count}) => ({count: count + 1}));
 
 /** The ref of an error's view, which a failed save scrolls to. */
-export function useErrorRef() {
+export function useErrorRef(isShown: boolean) {
   const errors = use(ShownErrors);
-  return (view: View) => {
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    const view = ref.current;
+    if (!isShown || !view) return;
     errors?.add(view);
     return () => void errors?.delete(view);
-  };
+  }, [errors, isShown]);
+  return ref;
 }
 
 /** The scrolling part of a screen or a sheet. */
@@ -35,7 +39,7 @@ export function FormScroll({children, ref, ...scroll}: ScrollViewProps & {ref?: 
       const first = Math.min(...(await Promise.all([...errors].map(topOf))));
       scroller.current?.scrollTo({y: Math.max(0, first - ROOM_ABOVE)});
     });
-  }, [errors]);
+  }, [errors, scroller]);
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" {...scroll} ref={scroller} innerViewRef={content}>

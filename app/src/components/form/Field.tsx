@@ -19,7 +19,7 @@ export interface FieldLabels {
 }
 
 export function FieldError({error}: {error: string | undefined}) {
-  const ref = useErrorRef();
+  const ref = useErrorRef(Boolean(error));
   if (!error) return null;
   return (
     <View ref={ref} role="alert" collapsable={false}>

@@ -1,6 +1,6 @@
-import {formatQty, max, ONE_UNIT, parseQty} from '@wdm/domain';
+import {formatQty, max, ONE_UNIT, parseQty, toTypedNumber} from '@wdm/domain';
 import {TextInput, View} from 'react-native';
-import {useStrings} from '../../i18n';
+import {useLocale, useStrings} from '../../i18n';
 import {fieldErrorText} from '../../i18n/errorText';
 import {BAR_TEXT_SCALE, fontSize, radius, scaledText, TEXT_SCALE, themedStyles, TOUCH_TARGET} from '../../theme';
 import {Button, IconButton} from '../ui';
@@ -33,6 +33,7 @@ export const Stepper = (props: StepperProps) => <Counter key={props.name} {...pr
 function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action', firstQty, wholeUnits}: StepperProps) {
   const t = useStrings('common');
   const styles = useStyles();
+  const locale = useLocale();
   const typing = useTypedQuantity({name, value, onChange, alwaysOpen, wholeUnits});
   const {problem} = typing;
   // A fraction from before the product came only whole goes with the first step.
@@ -46,7 +47,7 @@ function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action'
     return (
       <Button
         variant="outline"
-        label={t('add')}
+        label={firstQty ? t('addItem', {name: toTypedNumber(firstQty, locale)}) : t('add')}
         aria-label={t('addItem', {name})}
         onPress={() => typing.set(firstQty ?? '1')}
         style={styles.add}

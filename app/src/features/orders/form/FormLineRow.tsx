@@ -17,6 +17,7 @@ interface FormLineRowProps {
 function Supply({line, state: {order, amending, guide}}: Pick<FormLineRowProps, 'line' | 'state'>) {
   const t = useStrings('orderForm');
   const format = useFormat();
+  const styles = useStyles();
   const isThis = ({productId}: {productId: string}) => productId === line.productId;
   const inWords = (qty: bigint) => ({qty: format.qty(formatQty(qty), line.unit)});
   const coming = sum((guide?.remainders ?? []).filter(isThis).map(({qty}) => parseQty(qty)));
@@ -24,7 +25,7 @@ function Supply({line, state: {order, amending, guide}}: Pick<FormLineRowProps, 
   if (line.available === undefined) return null;
   const available = parseQty(line.available) + sum(reservedHere);
   return (
-    <Row wrap>
+    <Row wrap gap="none" style={styles.remarks}>
       {parseQty(line.qty) > available ? (
         <Remark
           icon="warning"
@@ -107,6 +108,7 @@ export function FormLineRow({line, state, onChange, onEditPrice}: FormLineRowPro
 
 const useStyles = themedStyles(colors => ({
   line: {paddingHorizontal: space.lg, paddingVertical: space.md, backgroundColor: colors.surface},
+  remarks: {columnGap: space.md},
   dense: {paddingVertical: space.xs},
   price: {minHeight: TOUCH_TARGET, justifyContent: 'center'},
   rest: {flex: 1},

@@ -1,12 +1,12 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {PagedList, ScreenBody} from '../../../components/common';
 import {DateField, FieldError, TextField} from '../../../components/form';
-import {Banner, Button, Column, Row, ValueRow} from '../../../components/ui';
+import {Banner, Button, Column, Divider, Row, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
-import {space, useIsDesk} from '../../../theme';
+import {space, themedStyles, useIsDesk} from '../../../theme';
 import {CreditLeft} from './CustomerStanding';
 import {FormHeader} from './FormHeader';
 import {FormLineRow} from './FormLineRow';
@@ -29,7 +29,7 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
   const save = (line: FormLine) => changeLines(current => withLine(current, line));
 
   const isDesk = useIsDesk();
-  const hasUsualPane = isDesk && start.type === 'sales';
+  const styles = useStyles();
   const list = useRef<FlashListRef<FormLine>>(null);
   const lineCount = useRef(lines.length);
   useEffect(() => {
@@ -67,16 +67,18 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
     </>
   );
 
-  const details = (
+  const details = !amending && (
     <Column style={styles.details}>
       <DateField label={t('dueDate')} hint={t('dueDateHint')} min={format.today()} {...form.field('dueDate')} />
-      <TextField multiline label={tc('note')} hint={t(`noteHint.${start.type}`)} {...form.field('note')} />
+      <TextField multiline={!isDesk} label={tc('note')} hint={t(`noteHint.${start.type}`)} {...form.field('note')} />
     </Column>
   );
 
+  const lowStock = start.type === 'purchase' && <LowStockOffer state={state} />;
+
   return (
     <View style={styles.panes}>
-      <ScreenBody wide={hasUsualPane} footer={footer}>
+      <ScreenBody wide footer={footer}>
         {state.outdated && (
           <Banner flush kind="warning" text={t('outdated')} action={{label: t('restart'), onPress: onRestart}} />
         )}
@@ -86,12 +88,14 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
           look="flush"
           source={{items: lines}}
           header={
-            <>
-              {!isDesk && <FormHeader state={state} />}
-              {start.type === 'purchase' && <LowStockOffer state={state} />}
-            </>
+            isDesk ? null : (
+              <>
+                <FormHeader state={state} />
+                {lowStock}
+              </>
+            )
           }
-          footer={amending || lines.length === 0 ? null : details}
+          footer={(!isDesk && lines.length > 0 && details) || null}
           empty={{
             icon: 'add-shopping-cart',
             title: t('noLines'),
@@ -103,12 +107,24 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
         />
         {pricing && <PriceSheet line={pricing} onSave={save} onClose={() => setPricing(null)} />}
       </ScreenBody>
-      {hasUsualPane && <UsualProducts state={state} />}
+      {isDesk && (
+        <View style={styles.side}>
+          {lowStock ? (
+            <ScrollView contentContainerStyle={styles.offers}>{lowStock}</ScrollView>
+          ) : (
+            <UsualProducts state={state} />
+          )}
+          <Divider />
+          {details}
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
+  side: {width: '38%', maxWidth: 480, borderLeftWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface},
+  offers: {paddingTop: space.lg},
   panes: {flex: 1, flexDirection: 'row'},
   details: {padding: space.lg},
-});
+}));

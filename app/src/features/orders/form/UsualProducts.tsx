@@ -1,15 +1,14 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {PagedList} from '../../../components/common';
 import {SectionHeading} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {space, themedStyles} from '../../../theme';
+import {space} from '../../../theme';
 import {ProductRow} from './ProductRow';
 import type {OrderFormState} from './useOrderForm';
 
 /** Beside the order at a desk, to read down with the customer. */
 export function UsualProducts({state}: {state: OrderFormState}) {
   const t = useStrings('orderForm');
-  const styles = useStyles();
   const usual = state.guide?.usual ?? [];
   return (
     <View role="region" aria-label={t('usual')} style={styles.pane}>
@@ -28,7 +27,7 @@ export function UsualProducts({state}: {state: OrderFormState}) {
   );
 }
 
-const useStyles = themedStyles(colors => ({
-  pane: {width: '38%', maxWidth: 480, borderLeftWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface},
+const styles = StyleSheet.create({
+  pane: {flex: 1},
   heading: {paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs},
-}));
+});

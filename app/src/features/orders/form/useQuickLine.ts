@@ -29,6 +29,7 @@ export function useQuickLine({form, guide, changeLines, hasUnaddedLine}: OrderFo
   const t = useStrings('orderForm');
   const [entry, setEntry] = useState(EMPTY);
   const [notAdded, setNotAdded] = useState<string[]>([]);
+  const [linesWaiting, setLinesWaiting] = useState(0);
   const earlierLines = useRef<Promise<unknown>>(Promise.resolve());
 
   const params = {id: form.values.partyId};
@@ -44,11 +45,11 @@ export function useQuickLine({form, guide, changeLines, hasUnaddedLine}: OrderFo
   const areCurrent = q === text && !query.isPlaceholderData;
 
   useEffect(() => {
-    hasUnaddedLine.current = text !== '';
+    hasUnaddedLine.current = text !== '' || linesWaiting > 0;
     return () => {
       hasUnaddedLine.current = false;
     };
-  }, [hasUnaddedLine, text]);
+  }, [hasUnaddedLine, text, linesWaiting]);
 
   const proposedQty = ({id}: PartyProduct, lines: FormLine[]) =>
     lineOf(lines, id)?.qty ?? guide?.usual.find(usual => usual.id === id)?.lastQty ?? '1';
@@ -73,6 +74,7 @@ export function useQuickLine({form, guide, changeLines, hasUnaddedLine}: OrderFo
   }
 
   function addWhenFound({product, problem}: Found, qty: string) {
+    setLinesWaiting(count => count - 1);
     const qtyProblem = product && qty && quantityProblem(qty, product.wholeUnits);
     if (!product || qtyProblem) {
       const why = qtyProblem ? fieldErrorText(qtyProblem) : problem;
@@ -92,6 +94,7 @@ export function useQuickLine({form, guide, changeLines, hasUnaddedLine}: OrderFo
     if (qtyProblem) return false;
     if (text === '' || entry.found?.problem) return true;
     const lookUp = choose();
+    setLinesWaiting(count => count + 1);
     earlierLines.current = earlierLines.current.then(async () => addWhenFound(await lookUp, entry.qty));
     setEntry(EMPTY);
     return true;
