@@ -92,6 +92,7 @@ export const errorStatuses = {
   // Rounds and days
   round_exists: 409,
   day_is_over: 409,
+  van_changed: 409,
   nothing_to_print: 404,
   too_much_to_print: 400,
 

@@ -21,9 +21,12 @@ export function nextToCheck({stops}: {stops: readonly VanStop[]}): {stop: VanSto
   return null;
 }
 
-export function vanState(orders: readonly WithStatus[], needsClosing: boolean): VanState {
+export function vanState(
+  orders: readonly WithStatus[],
+  {hasSetOff, needsClosing}: Record<'hasSetOff' | 'needsClosing', boolean>,
+): VanState {
   if (orders.every(isDelivered)) return needsClosing ? 'to_close' : 'done';
-  if (orders.some(order => isDelivered(order) || order.status === 'in_transit')) return 'on_the_road';
+  if (hasSetOff || orders.some(isDelivered)) return 'on_the_road';
   if (orders.every(isUnchecked)) return 'to_load';
   return orders.some(isUnchecked) ? 'loading' : 'loaded';
 }

@@ -29,14 +29,14 @@ test.for([
   ['placed acknowledged', 'to_load'],
   ['placed assigned', 'loading'],
   ['accepted assigned', 'loaded'],
-  ['placed in_transit', 'on_the_road'],
+  ['placed in_transit', 'loading'],
   ['delivered assigned', 'on_the_road'],
   ['delivered', 'to_close'],
 ])('a van with orders %s and goods to come back is %s', ([statuses, state]) => {
   expect(
     vanState(
       statuses.split(' ').map(status => ({status})),
-      true,
+      {hasSetOff: false, needsClosing: true},
     ),
   ).toBe(state);
 });

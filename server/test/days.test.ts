@@ -172,3 +172,68 @@ test("one print has a van's totals in shelf order, its slips from the last stop,
   ]);
   await expect(manager.getDayPapers({params: {day: TOMORROW}})).rejects.toMatchObject({code: 'nothing_to_print'});
 });
+
+test("a customer's form puts it last on a round, and leaves its place alone otherwise", async ({server, town}) => {
+  const {manager, supplier} = server;
+  const roundId = town.round.id;
+  const edit = (name, body) => manager.updateParty({params: {id: town.ids(name)[0]}, body});
+  expect(await edit('D', {roundId})).toMatchObject({roundId, roundName: 'North'});
+  await edit('A', {roundId, phone: '1'});
+  await edit('B', {roundId: null});
+  await edit('D', {roundId: null, phone: '2', was: {roundId: null, phone: ''}});
+  expect((await manager.getRound(at(town.round))).partyIds).toEqual(town.ids('ACD'));
+  const ofSupplier = {params: {id: supplier.user.partyId}, body: {roundId}};
+  await expect(manager.updateParty(ofSupplier)).rejects.toMatchObject({code: 'not_a_customer'});
+});
+
+test('closing a van settles its goods and returns at once, and leaves the undelivered loaded', async ({
+  server,
+  shop,
+  town,
+}) => {
+  const {manager, driver} = server;
+  const [a, b, c, missed] = await town.order('ABCC');
+  for (const order of [a, b, c, missed]) await shop.check(order);
+  await driver.acceptDelivery({...at(missed), body: {}});
+  await driver.startDelivery({...at(missed), body: {}});
+  expect((await town.van(driver)).state).toBe('on_the_road');
+  const signShort = (order, reason) =>
+    shop.sign(order, [], {lines: [{lineId: order.lines[0].id, qtyDelivered: '7', reason}]});
+  await signShort(a, 'damaged');
+  await signShort(b, 'refused');
+  const giveBack = (taker, order) =>
+    taker.createReturn({...at(order), body: {lines: [{lineId: order.lines[0].id, qty: '2', reason: 'Too many'}]}});
+  await giveBack(driver, a);
+  await giveBack(manager, b);
+  await driver.recordAttempt({...at(missed), body: {reason: 'Shut'}});
+  expect(await town.van(driver)).toMatchObject({state: 'on_the_road', missed: 1, toSettle: 3});
+
+  const params = {driverId: driver.user.id};
+  const {undelivered, goods, returns} = await manager.getVanClosing({params});
+  expect(undelivered).toMatchObject([
+    {id: missed.id, reason: 'Shut', newDay: TOMORROW, goods: [{qty: '10'}]},
+    {id: c.id, reason: null, newDay: TOMORROW},
+  ]);
+  expect(goods).toMatchObject([
+    {partyName: 'A', qty: '3', reason: 'damaged'},
+    {partyName: 'B', reason: 'refused'},
+  ]);
+  expect(returns).toMatchObject([{partyName: 'A', qty: '2'}]);
+
+  const body = {
+    orderIds: undelivered.map(order => order.id),
+    goods: [
+      {...goods[0], outcome: 'written_off'},
+      {...goods[1], outcome: 'shelved'},
+    ],
+    returns: [{...returns[0], outcome: 'restock'}],
+  };
+  const stale = {...body, goods: [{...body.goods[0], qty: '4'}]};
+  await expect(manager.closeVan({params, body: stale})).rejects.toMatchObject({code: 'van_changed'});
+  expect(await manager.closeVan({params, body})).toMatchObject({goods: [], returns: []});
+  await expect(manager.closeVan({params, body})).rejects.toMatchObject({code: 'van_changed'});
+
+  expect(await town.van(driver)).toMatchObject({state: 'done', toSettle: 0});
+  expect(await town.van(driver, TOMORROW)).toMatchObject({state: 'loading', orderCount: 4, ordersLoaded: 2});
+  expect([await shop.stock(town.product), await shop.debt(town.customers.A)]).toEqual(['485', '50.00']);
+});

@@ -25,7 +25,7 @@ export function DrawerMenu({screens, state, navigation}: DrawerContentComponentP
         {rows.map(({name, icon}) => {
           const active = name === state.routes[state.index]?.name;
           const open = () => {
-            navigation.navigate(name);
+            navigation.navigate(name as string);
             navigation.closeDrawer();
           };
           return <MenuRow key={name} label={t(name)} icon={icon} active={active} onPress={open} />;

@@ -33,6 +33,7 @@ export type TabParams = {
 
 export type DrawerParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Vans: {day?: string} | undefined;
   Products: undefined;
   Stocktakes: undefined;
   Categories: undefined;
@@ -60,6 +61,12 @@ export type StackParams = {
     mode?: 'edit' | 'amend' | 'repeat';
   };
   Submissions: undefined;
+
+  // The day
+  Van: {day: string; driverId: string};
+  CloseVan: {driverId: string};
+  Rounds: undefined;
+  RoundForm: {roundId?: string} | undefined;
 
   // Scanning
   OrderCheck: {orderId: string};

@@ -47,6 +47,11 @@ import {StocktakesScreen} from '../features/stocktakes/screens/StocktakesScreen'
 import {DeliveryHistoryScreen} from '../features/supplier/screens/DeliveryHistoryScreen';
 import {OrdersToMeScreen, useNewOrderCount} from '../features/supplier/screens/OrdersToMeScreen';
 import {SyncScreen} from '../features/sync/screens/SyncScreen';
+import {RoundFormScreen} from '../features/rounds/screens/RoundFormScreen';
+import {RoundsScreen} from '../features/rounds/screens/RoundsScreen';
+import {CloseVanScreen} from '../features/vans/screens/CloseVanScreen';
+import {VanScreen} from '../features/vans/screens/VanScreen';
+import {VansScreen} from '../features/vans/screens/VansScreen';
 import {useCartSize} from '../store/cart';
 import {useUnsentCount} from '../store/queue';
 import type {MenuScreens, PushedScreens} from './entries';
@@ -55,6 +60,7 @@ export const menuScreens: MenuScreens = {
   Profile: {component: ProfileScreen},
   Orders: {component: OrdersScreen},
   Outstanding: {component: OutstandingScreen, useBadge: useOutstandingBadge},
+  Vans: {component: VansScreen},
 
   Scan: {component: ScannerScreen},
 
@@ -88,6 +94,11 @@ export const pushedScreens: PushedScreens = {
   Order: {component: OrderScreen, path: 'orders/:orderId', roles: ['manager', 'customer', 'supplier']},
   OrderForm: {component: OrderFormScreen, path: 'order-form', roles: ['manager']},
   Submissions: {component: SubmissionsScreen, path: 'submissions', roles: ['manager']},
+
+  Van: {component: VanScreen, path: 'vans/:day/:driverId', roles: ['manager']},
+  CloseVan: {component: CloseVanScreen, path: 'close-van/:driverId', roles: ['manager']},
+  Rounds: {component: RoundsScreen, path: 'rounds', roles: ['manager']},
+  RoundForm: {component: RoundFormScreen, path: 'round-form', roles: ['manager']},
 
   OrderCheck: {component: OrderCheckScreen, path: 'orders/:orderId/check', roles: ['manager']},
   Stocktake: {component: StocktakeScreen, path: 'stocktakes/:stocktakeId/count', roles: ['manager']},

@@ -5,6 +5,7 @@ import {billingRoutes} from './billing';
 import {correctionRoutes} from './corrections';
 import {deliveryRoutes} from './delivery';
 import {dayRoutes} from './days';
+import {closingRoutes} from './closing';
 import {roundRoutes} from './rounds';
 import {driverDayRoutes} from './driverDay';
 import {unbookedWorkRoutes} from './unbookedWork';
@@ -28,6 +29,7 @@ export * from './delivery';
 export * from './driverDay';
 export * from './unbookedWork';
 export * from './days';
+export * from './closing';
 export * from './rounds';
 export * from './documents';
 export * from './accounts';
@@ -58,6 +60,7 @@ export const routes = {
   ...driverDayRoutes,
   ...unbookedWorkRoutes,
   ...dayRoutes,
+  ...closingRoutes,
   ...roundRoutes,
   ...billingRoutes,
   ...documentRoutes,

@@ -30,6 +30,8 @@ const partySchema = z.object({
   creditLimit: z.string().nullable(),
   paymentTermsDays: z.number().nullable().describe("Null follows the business's terms"),
   deliveryInstructions: z.string(),
+  roundId: z.string().nullish(),
+  roundName: z.string().nullish(),
   taxId: z.string(),
   taxExempt: z.boolean(),
   archivedAt: z.string().nullable(),
@@ -65,6 +67,7 @@ export const partyInput = z.object({
   creditLimit: amountField.nullish(),
   paymentTermsDays: z.int('terms_days').min(0, 'terms_days').max(365, 'terms_days').nullish(),
   deliveryInstructions: textField(500).optional().describe('What a driver should know on every visit'),
+  roundId: idField.nullish().describe('A customer joins a round as its last stop'),
   taxId: taxIdField.optional(),
   taxExempt: z.boolean().optional(),
 });

@@ -4,7 +4,7 @@ import {getParty, getPriceListItem, listPartyProducts} from '../modules/catalogu
 import {readSettings} from '../modules/settings';
 import {getProduct} from './productCard';
 import {getProductionOrder} from './production/queries';
-import {getRound} from './rounds';
+import {getRound, withRound} from './rounds';
 
 export type EditRoute = {
   [Name in RouteName]: Routes[Name] extends {body: {shape: {was: unknown}}} ? Name : never;
@@ -16,7 +16,7 @@ type Readers = {[Name in EditRoute]: (ctx: Context, input: RouteRequest<Routes[N
 export const editedRecords: Readers = {
   updateSettings: ({db}) => readSettings(db),
   updateProduct: (ctx, {params}) => getProduct(ctx, params.id),
-  updateParty: (ctx, {params}) => getParty(ctx, params.id),
+  updateParty: async (ctx, {params}) => withRound(ctx, await getParty(ctx, params.id)),
   updateRound: (ctx, {params}) => getRound(ctx, params.id),
   updatePriceListItem: (ctx, {params}) => getPriceListItem(ctx, params.id),
 

@@ -1,4 +1,4 @@
-import {DomainError, type Page, type Round, type RoundSummary} from '@wdm/domain';
+import {DomainError, type Page, type Party, type Round, type RoundSummary} from '@wdm/domain';
 import type {AnyContext} from '../context';
 import type {Db} from '../db';
 
@@ -31,3 +31,21 @@ export async function getRound({db}: AnyContext, id: string): Promise<Round> {
   const partyIds = stops.map(stop => stop.partyId);
   return {...round, stopCount: stops.length, partyIds, stops};
 }
+
+/** Adds its round to each company of a page. */
+export async function withRounds({db}: AnyContext, page: Page<Party>): Promise<Page<Party>> {
+  if (page.items.length === 0) return page;
+  const partyIds = page.items.map(party => party.id);
+  const stops = await db
+    .selectFrom('round_stops')
+    .innerJoin('rounds', 'rounds.id', 'round_stops.roundId')
+    .select(['partyId', 'roundId', 'name as roundName'])
+    .where('partyId', 'in', partyIds)
+    .execute();
+  const rounds = new Map(stops.map(({partyId, ...round}) => [partyId, round]));
+  const items = page.items.map(party => ({...party, roundId: null, roundName: null, ...rounds.get(party.id)}));
+  return {...page, items};
+}
+
+export const withRound = async (ctx: AnyContext, party: Party): Promise<Party> =>
+  (await withRounds(ctx, {items: [party], nextCursor: null})).items[0] ?? party;

@@ -23,7 +23,9 @@ import {
 } from '../../modules/catalogue';
 import {getOrderGuide, listProductsToOrder, suggestProducts} from '../../views/orders/orderGuide';
 import {getProduct} from '../../views/productCard';
+import {withRound, withRounds} from '../../views/rounds';
 import {changeProduct} from '../../workflows/changeProduct';
+import {saveParty} from '../../workflows/saveParty';
 import {type Handlers, ok} from './types';
 
 export const catalogueHandlers: Handlers<typeof catalogueRoutes & typeof partyRoutes & typeof priceListRoutes> = {
@@ -39,10 +41,10 @@ export const catalogueHandlers: Handlers<typeof catalogueRoutes & typeof partyRo
   removeBarcode: (ctx, {params}) => removeBarcode(ctx, params.id, params.barcodeId).then(ok),
   listCatalogue: (ctx, {query}) => listCatalogue(ctx, query),
 
-  listParties: (ctx, {query}) => listParties(ctx, query),
-  getParty: (ctx, {params}) => getParty(ctx, params.id),
-  createParty: (ctx, {body}) => createParty(ctx, body),
-  updateParty: (ctx, {params, body}) => updateParty(ctx, params.id, body),
+  listParties: async (ctx, {query}) => withRounds(ctx, await listParties(ctx, query)),
+  getParty: async (ctx, {params}) => withRound(ctx, await getParty(ctx, params.id)),
+  createParty: (ctx, {body}) => saveParty(ctx, createParty(ctx, body), body.roundId),
+  updateParty: (ctx, {params, body}) => saveParty(ctx, updateParty(ctx, params.id, body), body.roundId),
   listPartyProducts: (ctx, {params, query}) => listProductsToOrder(ctx, params.id, query),
   getOrderGuide: (ctx, {params}) => getOrderGuide(ctx, params.id),
   suggestProducts: (ctx, {params, query}) => suggestProducts(ctx, params.id, query.q),

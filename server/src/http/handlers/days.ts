@@ -1,11 +1,13 @@
-import type {dayRoutes, roundRoutes} from '@wdm/domain';
+import type {closingRoutes, dayRoutes, roundRoutes} from '@wdm/domain';
+import {getVanClosing} from '../../views/days/closing';
 import {getDay, getDaySummary} from '../../views/days/day';
 import {getRound, listRounds} from '../../views/rounds';
+import {closeVan} from '../../workflows/closeVan';
 import {moveToVan, planVan} from '../../workflows/moveStops';
 import {createRound, deleteRound, saveVanAsRound, updateRound} from '../../workflows/saveRound';
-import {ok, type Handlers} from './types';
+import {type Handlers, ok} from './types';
 
-export const dayHandlers: Handlers<typeof roundRoutes & typeof dayRoutes> = {
+export const dayHandlers: Handlers<typeof roundRoutes & typeof dayRoutes & typeof closingRoutes> = {
   listRounds,
   getRound: (ctx, {params}) => getRound(ctx, params.id),
   createRound: async (ctx, {body}) => getRound(ctx, await createRound(ctx, body)),
@@ -17,4 +19,7 @@ export const dayHandlers: Handlers<typeof roundRoutes & typeof dayRoutes> = {
   planVan: (ctx, {params, body}) => planVan(ctx, params, body).then(() => getDay(ctx, params.day, params.driverId)),
   moveToVan: (ctx, {body}) => moveToVan(ctx, body.driverId, body.orderIds),
   saveVanAsRound: async (ctx, {params, body}) => getRound(ctx, await saveVanAsRound(ctx, params, body)),
+
+  getVanClosing: (ctx, {params}) => getVanClosing(ctx, params.driverId),
+  closeVan: (ctx, {params: {driverId}, body}) => closeVan(ctx, driverId, body).then(() => getVanClosing(ctx, driverId)),
 };

@@ -6,6 +6,7 @@ import {
   isDelivered,
   isUnchecked,
   NO_VAN,
+  startOfDayIn,
   type SplitStop,
   type StopOrder,
   type Van,
@@ -91,6 +92,7 @@ async function readVans(ctx: AnyContext, day: Day): Promise<Van[]> {
   const customers = await readCustomers(ctx.db, layouts);
   const drivers = await readDrivers(ctx.db);
   const plans = await readVanDays(ctx.db, day);
+  const dawn = startOfDayIn(day, ctx.settings.timeZone).toISOString();
 
   const vans = layouts.map(({driverId, stops: laidOut}): Van => {
     const stops = laidOut.map(({partyId, round, orders}, index) => ({
@@ -102,6 +104,8 @@ async function readVans(ctx: AnyContext, day: Day): Promise<Van[]> {
       orderIds: orders.map(order => order.id),
       orders: orders.map(order => toStopOrder(order, ctx.today)),
     }));
+    const vanOrders = laidOut.flatMap(stop => stop.orders);
+    const hasSetOff = vanOrders.some(({startedAt}) => startedAt !== null && startedAt >= dawn);
     const {missed, toSettle} = back.get(driverId) ?? NOTHING_BACK;
     const needsClosing = toSettle > 0 || (missed > 0 && !plans.get(driverId)?.closedAt);
     const round = driverId === null ? undefined : mainRound(laidOut);
@@ -111,10 +115,7 @@ async function readVans(ctx: AnyContext, day: Day): Promise<Van[]> {
       driverDisabled: driverId !== null && drivers.get(driverId)?.disabledAt !== null,
       roundId: round?.id ?? null,
       roundName: round?.name ?? null,
-      state: vanState(
-        stops.flatMap(stop => stop.orders),
-        needsClosing,
-      ),
+      state: vanState(vanOrders, {hasSetOff, needsClosing}),
       ...progressOf(stops),
       missed,
       toSettle,

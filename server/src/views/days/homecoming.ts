@@ -1,39 +1,36 @@
 import {startOfDayIn} from '@wdm/domain';
+import {sql, type SqlBool} from 'kysely';
 import type {AnyContext} from '../../context';
 import {unindexed, type Db} from '../../db';
 
-// What vans bring back. Each query has a `driverId`, which says whose van.
+const ITEM = ['item.id', 'item.orderLineId', 'item.qty', 'item.reason'] as const;
 
 export const goodsToComeBack = (db: Db) =>
-  db.selectFrom('van_items as item').select('item.driverId').where('item.settledAt', 'is', null);
+  db
+    .selectFrom('van_items as item')
+    .select([...ITEM, 'item.driverId'])
+    .where('item.settledAt', 'is', null);
 
 export const openReturns = (db: Db) =>
   db
     .selectFrom('outstanding as item')
     .leftJoin('orders', 'orders.id', 'item.orderId')
-    .select('orders.driverId')
+    .select([...ITEM, 'orders.driverId'])
     .where('item.resolvedAt', 'is', null)
     // A return that a manager took is at the counter, and not on a van.
     .where(eb => unindexed(eb('item.kind', '=', 'returned').and('orders.createdBy', '=', eb.ref('orders.driverId'))));
 
-/** Tried in vain today, and now due on a later day. */
-export const missedToday = ({db, today, settings}: AnyContext) =>
-  db
-    .selectFrom('orders')
-    .select('orders.driverId')
-    .where('orders.stage', 'is not', null)
-    .where('orders.dueDate', '>', today)
-    .where('orders.failedAttempts', '>', 0n)
-    .where(eb =>
-      eb.exists(
-        eb
-          .selectFrom('order_events')
-          .select('id')
-          .whereRef('orderId', '=', 'orders.id')
-          .where('kind', '=', 'attempt_failed')
-          .where('at', '>=', startOfDayIn(today, settings.timeZone).toISOString()),
-      ),
-    );
+/** The reason of today's last failed visit for a row of `orders`, or null. */
+export const lastAttemptToday = ({today, settings}: AnyContext) => sql<string | null>`(
+  select reason from order_events
+  where "orderId" = orders.id and kind = 'attempt_failed'
+    and at >= ${startOfDayIn(today, settings.timeZone).toISOString()}
+  order by id desc limit 1)`;
+
+/** True for a row of `orders` that was tried in vain today, and is now due on a later day. */
+export const missedToday = (ctx: AnyContext) => sql<SqlBool>`(
+  orders.stage is not null and orders."dueDate" > ${ctx.today}
+  and orders."failedAttempts" > 0 and ${lastAttemptToday(ctx)} is not null)`;
 
 export const NOTHING_BACK = {missed: 0, toSettle: 0};
 
@@ -48,6 +45,6 @@ export async function countHomecoming(ctx: AnyContext): Promise<Map<string | nul
   };
   add('toSettle', await goodsToComeBack(ctx.db).execute());
   add('toSettle', await openReturns(ctx.db).execute());
-  add('missed', await missedToday(ctx).execute());
+  add('missed', await ctx.db.selectFrom('orders').select('driverId').where(missedToday(ctx)).execute());
   return counts;
 }

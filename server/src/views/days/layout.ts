@@ -12,6 +12,11 @@ export const openOnDay = (day: Day, today: Day) => sql<SqlBool>`(
 export const deliveredOnDay = (day: Day) =>
   sql<SqlBool>`(orders."deliveredDay" = ${day} and ${unindexed(sql`orders.type = 'sales'`)})`;
 
+/** When its present driver set off with it. An order that stays loaded overnight is still in transit. */
+const startedAt = sql<string | null>`case when orders.status = 'in_transit' then (
+  select max(at) from order_events
+  where "orderId" = orders.id and kind = 'status' and order_events."driverId" = orders."driverId") end`;
+
 const dayOrders = (db: Db) =>
   db
     .selectFrom('orders')
@@ -20,7 +25,7 @@ const dayOrders = (db: Db) =>
     .select(['orders.id', 'orders.code', 'orders.status', 'orders.partyId', 'orders.dueDate', 'orders.lineCount'])
     .select(['orders.parentOrderId', 'orders.creditHeldAt', 'orders.shortLines', 'orders.deliveredAt'])
     .select(['roundId', 'rounds.name as roundName', 'rounds.driverId as roundDriverId', vanDriver.as('vanDriverId')])
-    .select('round_stops.position');
+    .select(['round_stops.position', startedAt.as('startedAt')]);
 
 export type DayOrder = InferResult<ReturnType<typeof dayOrders>>[number];
 

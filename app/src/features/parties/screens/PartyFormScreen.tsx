@@ -2,6 +2,7 @@ import {partyInput, type Party, type PartyKind} from '@wdm/domain';
 import {Screen} from '../../../components/common';
 import {CheckField, FoldedFields, NumberField, TextField, useLeaveGuard} from '../../../components/form';
 import {Card, Icon, ListRow} from '../../../components/ui';
+import {RoundField} from '../../../components/van';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useApiMutation, useApiQuery} from '../../../services/queries';
@@ -42,6 +43,7 @@ function PartyForm({party, kind}: {party?: Party; kind: PartyKind}) {
       paymentTermsDays: String(party?.paymentTermsDays ?? ''),
       creditLimit: party?.creditLimit ?? '',
       deliveryInstructions: party?.deliveryInstructions ?? '',
+      roundId: party?.roundId ?? null,
       taxId: party?.taxId ?? '',
       taxExempt: party?.taxExempt ?? false,
     },
@@ -84,6 +86,7 @@ function PartyForm({party, kind}: {party?: Party; kind: PartyKind}) {
       <TextField label={t('phone')} keyboardType="phone-pad" {...form.field('phone')} />
       {kind === 'customer' && (
         <>
+          <RoundField {...form.field('roundId')} />
           <NumberField
             label={t('terms')}
             hint={t('termsHint', {days: paymentTermsDays})}

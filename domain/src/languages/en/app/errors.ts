@@ -90,6 +90,7 @@ export const errors = {
 
   round_exists: 'There is already a round named {{name}}',
   day_is_over: 'That day is over. What it left undelivered is on today’s vans',
+  van_changed: 'What is on this van has changed. Look at it again',
   nothing_to_print: 'There are no unfinished orders to print',
   too_much_to_print: 'At most {{limit}} lines at a time. Print one van, or fewer orders',
 

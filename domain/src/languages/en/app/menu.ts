@@ -16,6 +16,7 @@ export const menu = {
   OrdersToMe: 'Orders to me',
   PriceList: 'Price list',
   DeliveryHistory: 'Delivery history',
+  Vans: 'Vans',
   Products: 'Products',
   Stocktakes: 'Stocktakes',
   Categories: 'Categories',

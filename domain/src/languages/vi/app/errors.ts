@@ -86,6 +86,7 @@ export const errors: AppWords['errors'] = {
 
   round_exists: 'Đã có tuyến tên {{name}}',
   day_is_over: 'Ngày đó đã qua. Các đơn chưa giao nằm trên xe hôm nay',
+  van_changed: 'Hàng trên xe này đã thay đổi. Hãy xem lại',
   nothing_to_print: 'Không có đơn nào chưa xong để in',
   too_much_to_print: 'Mỗi lần in tối đa {{limit}} dòng. Hãy in từng xe hoặc ít đơn hơn',
 

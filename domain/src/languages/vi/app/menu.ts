@@ -18,6 +18,7 @@ export const menu: AppWords['menu'] = {
   OrdersToMe: 'Đơn đặt hàng',
   PriceList: 'Bảng giá',
   DeliveryHistory: 'Lịch sử giao',
+  Vans: 'Xe giao hàng',
   Products: 'Sản phẩm',
   Stocktakes: 'Kiểm kê',
   Categories: 'Danh mục',

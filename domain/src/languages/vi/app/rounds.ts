@@ -1,0 +1,32 @@
+import type {AppWords} from '../../types';
+
+export const rounds: AppWords['rounds'] = {
+  title: 'Tuyến giao hàng',
+  purpose: 'Xe và thứ tự giao thường ngày của từng khách',
+  round: 'Tuyến',
+  roundHint: 'Khách mới vào tuyến sẽ là điểm giao cuối.',
+  noRound: 'Không theo tuyến',
+  new: 'Tuyến mới',
+  edit: 'Sửa tuyến',
+  none: 'Chưa có tuyến nào',
+  noneHint: 'Mỗi tuyến gồm một tài xế và các khách theo thứ tự giao. Tạo ở đây, hoặc lưu từ xe của một ngày.',
+  name: 'Tên',
+  driver: 'Tài xế thường chạy',
+  noDriver: 'Chưa có tài xế',
+  customers_other: '{{count}} khách hàng',
+  addCustomers: 'Thêm khách hàng',
+  noCustomers: 'Chưa có khách hàng',
+  onRound: 'Đang ở tuyến {{name}}',
+  takeOff: 'Bỏ khỏi tuyến này',
+  delete: 'Xóa tuyến',
+  deleteTitle: 'Xóa tuyến {{name}}?',
+  deleteEffect: 'Khách hàng vẫn còn. Đơn của họ sẽ phải chọn xe bằng tay.',
+  deleted: 'Đã xóa tuyến',
+  fromVan: {
+    title: 'Lưu thành tuyến',
+    effect: 'Đây sẽ là thứ tự giao thường ngày. Khách hôm nay không đặt hàng vẫn giữ nguyên vị trí.',
+    newEffect: 'Đơn của những khách này sẽ lên xe của {{name}}, theo thứ tự này.',
+    takes_other: '{{count}} khách sẽ rời tuyến hiện tại',
+    done: 'Đã lưu thành tuyến {{name}}',
+  },
+};

@@ -1,0 +1,62 @@
+import {dayAfterVisit, DomainError, formatQty, groupedBy} from '@wdm/domain';
+import type {GoodsBack, Undelivered, VanClosing} from '@wdm/domain';
+import type {AliasableExpression, InferResult} from 'kysely';
+import type {Context} from '../../context';
+import {inBatches, unindexed} from '../../db';
+import {isLive, linesOfOrders, type OrderLineRow} from '../../modules/orders';
+import {vanDriver} from '../../modules/rounds';
+import {goodsToComeBack, lastAttemptToday, missedToday, openReturns} from './homecoming';
+import {openOnDay, readDrivers} from './layout';
+
+async function undeliveredOrders(ctx: Context, driverId: string): Promise<Undelivered[]> {
+  const onVan = ctx.db
+    .selectFrom('orders')
+    .leftJoin('parties', 'parties.id', 'orders.partyId')
+    .select(['orders.id', 'orders.code', 'orders.dueDate', 'parties.name', lastAttemptToday(ctx).as('reason')])
+    .where(vanDriver, '=', driverId);
+  const orders = [
+    ...(await onVan.where(missedToday(ctx)).execute()),
+    ...(await onVan.where(openOnDay(ctx.today, ctx.today)).execute()),
+  ];
+  const lines: OrderLineRow[][] = [];
+  const orderIds = orders.map(order => order.id);
+  await inBatches(orderIds, async ids => lines.push(await linesOfOrders(ctx.db, ids)));
+  const linesOf = groupedBy(lines.flat().filter(isLive), line => line.orderId);
+  return orders.map(({id, code, dueDate, name, reason}) => ({
+    id,
+    code,
+    partyName: name ?? '',
+    reason,
+    newDay: dueDate > ctx.today ? dueDate : dayAfterVisit(ctx.now, ctx.now, ctx.settings),
+    goods: linesOf(id).flatMap(line =>
+      line.qtyLoaded ? {id: line.id, name: line.name, unit: line.unit, qty: formatQty(line.qtyLoaded)} : [],
+    ),
+  }));
+}
+
+type Item = InferResult<ReturnType<typeof openReturns>>[number];
+
+async function describeGoods(ctx: Context, items: AliasableExpression<Item>, driverId: string) {
+  const rows = await ctx.db
+    .selectFrom(items.as('item'))
+    .leftJoin('order_lines as line', 'line.id', 'item.orderLineId')
+    .leftJoin('orders', 'orders.id', 'line.orderId')
+    .leftJoin('parties', 'parties.id', 'orders.partyId')
+    .select(['item.id', 'item.qty', 'item.reason', 'line.name', 'line.unit'])
+    .select(['orders.code as orderCode', 'parties.name as partyName'])
+    .where(eb => unindexed(eb('item.driverId', '=', driverId)))
+    .$narrowType<Record<'name' | 'unit' | 'orderCode' | 'partyName', string>>()
+    .execute();
+  return rows.sort((a, b) => (a.id < b.id ? -1 : 1)).map((row): GoodsBack => ({...row, qty: formatQty(row.qty)}));
+}
+
+export async function getVanClosing(ctx: Context, driverId: string): Promise<VanClosing> {
+  const driver = (await readDrivers(ctx.db)).get(driverId);
+  if (!driver) throw new DomainError('not_found');
+  return {
+    driverName: driver.displayName,
+    undelivered: await undeliveredOrders(ctx, driverId),
+    goods: await describeGoods(ctx, goodsToComeBack(ctx.db), driverId),
+    returns: await describeGoods(ctx, openReturns(ctx.db), driverId),
+  };
+}

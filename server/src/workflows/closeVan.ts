@@ -1,0 +1,28 @@
+import {type CloseVanInput, DomainError, parseQty} from '@wdm/domain';
+import type {Context} from '../context';
+import {lockForStep} from '../modules/orders';
+import {markVanClosed} from '../modules/rounds';
+import {getVanClosing} from '../views/days/closing';
+import {moveDueDate} from './rescheduleOrder';
+import {resolveOutstanding} from './resolveOutstanding';
+import {settleReturnedLoad} from './vanItems';
+
+const byId = <Item extends {id: string}>(items: Item[]) => new Map(items.map(item => [item.id, item]));
+
+/** Settles what the manager saw, and refuses if any of it has changed. What has come since stays on the van. */
+export async function closeVan(ctx: Context, driverId: string, seen: CloseVanInput): Promise<void> {
+  const van = await getVanClosing(ctx, driverId);
+  const [undelivered, goods, returns] = [byId(van.undelivered), byId(van.goods), byId(van.returns)];
+  const isAsSeen =
+    seen.orderIds.every(id => undelivered.has(id)) &&
+    seen.goods.every(({id, qty}) => goods.has(id) && parseQty(goods.get(id)?.qty ?? '0') === parseQty(qty)) &&
+    seen.returns.every(({id}) => returns.has(id));
+  if (!isAsSeen) throw new DomainError('van_changed');
+
+  for (const {id, newDay} of seen.orderIds.toSorted().flatMap(orderId => undelivered.get(orderId) ?? [])) {
+    await moveDueDate(ctx, await lockForStep(ctx, id, 'reschedule'), newDay);
+  }
+  await settleReturnedLoad(ctx, seen.goods);
+  for (const {id, outcome} of seen.returns) await resolveOutstanding(ctx, id, {outcome});
+  await markVanClosed(ctx, {day: ctx.today, driverId});
+}
