@@ -49,8 +49,7 @@ test('a scan that lands in a count field is counted, not typed', async ({server,
   const {page} = await openReceipt({server, openAs});
   await counted(page, 'Limes').fill('0,5');
 
-  // Sent without waiting for each key, which is as fast as a scanner.
-  await Promise.all([...CAN, 'Enter'].map(key => page.keyboard.down(key)));
+  await scanWithHardware(page, CAN);
 
   await expect(counted(page, 'Coconut milk')).toHaveValue('1');
   await expect(counted(page, 'Limes')).toHaveValue('0,5');

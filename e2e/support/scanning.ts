@@ -4,10 +4,11 @@ import {button, field, shown} from './screen';
 
 export const counted = (page: Page, name: string) => field(page, `Counted ${name}`);
 
-/** What a keyboard-style scanner sends. */
+/** What a keyboard-style scanner sends. Like a real one, it does not wait for the page. */
 export async function scanWithHardware(page: Page, code: string) {
-  await page.keyboard.type(code);
-  await page.keyboard.press('Enter');
+  const keys = [...code, 'Enter'];
+  await Promise.all(keys.map(key => page.keyboard.down(key)));
+  await Promise.all([...new Set(keys)].map(key => page.keyboard.up(key)));
 }
 
 export async function tapPad(page: Page, digits: string) {
