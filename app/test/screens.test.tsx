@@ -25,6 +25,8 @@ function paramsFor(name, role) {
     productId: product.id,
     priceId: price.id,
     runId: run.id,
+    day: order.dueDate,
+    driverId: order.driverId,
     stocktakeId: business.stocktake.id,
     partyId: customer.user.partyId,
     from: today,

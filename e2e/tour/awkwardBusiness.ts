@@ -96,7 +96,12 @@ export async function awkwardBusiness(server: TestServer, locale: Locale) {
   const stocktake = await manager.startStocktake({body: {}});
   await manager.saveStocktakeCount({params: {id: stocktake.id, productId: rice.id}, body: {qtyCounted: '1250000'}});
 
+  const driverId = driver.user.id;
+  const name = 'Tuyến Bình Tân, Bình Chánh và các khu công nghiệp phía tây';
+  const round = await manager.createRound({body: {name, driverId, partyIds: [partyId]}});
+
   return {
+    van: {today, tomorrow: checked.dueDate, driverId, roundId: round.id},
     stocktake,
     partyId,
     rice,

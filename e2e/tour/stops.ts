@@ -5,7 +5,7 @@ export type Stop = [name: string, path: string, ...presses: RegExp[]];
 
 const MORE = /^(More actions|Thao tác khác)/;
 
-const managersOrders = ({stocktake, orders, partyId, rice}: AwkwardBusiness): Stop[] => [
+const managersOrders = ({stocktake, orders, partyId, rice, van}: AwkwardBusiness): Stop[] => [
   ['orders', `orders?order=${orders.short.id}`],
   ['orders-to-assign', 'orders?filter=to_assign'],
   ['orders-incoming', 'orders?type=purchase'],
@@ -36,6 +36,13 @@ const managersOrders = ({stocktake, orders, partyId, rice}: AwkwardBusiness): St
   ['outstanding-returns', 'outstanding?list=returns'],
   ['outstanding-vans', 'outstanding?list=vanItems'],
   ['submissions', 'submissions'],
+  ['vans', 'vans'],
+  ['van', `vans/${van.today}/${van.driverId}`],
+  ['van-stop', `vans/${van.today}/${van.driverId}`, /^1 Nhà hàng/],
+  ['no-van', `vans/${van.tomorrow}/none`],
+  ['close-van', `close-van/${van.driverId}`],
+  ['rounds', 'rounds'],
+  ['round-form', `round-form?roundId=${van.roundId}`],
 ];
 
 const managersOffice = ({runs, partyId, rice, period}: AwkwardBusiness): Stop[] => [
