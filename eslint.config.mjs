@@ -4,12 +4,23 @@ import reactNative from '@react-native/eslint-config/flat';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import {noCircleRule} from './scripts/noCircleRule.mjs';
 
 const forbid = (message, ...group) => ({group, message});
 const imports = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]});
 const noServer = forbid('Only the server imports the server.', '@wdm/server', '**/server/src/**');
 const noApp = forbid('Only the app imports the app.', '@wdm/app', '**/app/src/**');
 const domainByName = forbid('Import @wdm/domain.', '**/domain/src/**');
+const noServerWords = forbid('It would put every language into the bundle.', '@wdm/domain/serverWords');
+const throughIndex = regex => ({regex, message: 'Import a module through its index.'});
+const moduleByIndex = throughIndex('/modules/[^/]+/');
+const noneAbove = (...layers) =>
+  forbid('Imports point down: doors, workflows, views, modules.', ...layers.map(layer => `../**/${layer}/**`));
+const noCircle = root => ({
+  files: [`${root}/**/*.{ts,tsx}`],
+  plugins: {wdm: {rules: {'no-circle': noCircleRule}}},
+  rules: {'wdm/no-circle': ['error', `${import.meta.dirname}/${root}`]},
+});
 const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/test/**'];
 
 export default defineConfig(
@@ -59,11 +70,30 @@ export default defineConfig(
       ],
     },
   },
-  {files: ['server/src/**/*.ts'], rules: imports(noApp, domainByName)},
-  {files: ['app/src/**/*.{ts,tsx}'], rules: imports(noServer, domainByName)},
+  {files: ['server/src/**/*.ts'], rules: imports(noApp, domainByName, moduleByIndex)},
+  {
+    files: ['server/src/workflows/**/*.ts'],
+    rules: imports(noApp, domainByName, moduleByIndex, noneAbove('http', 'cli')),
+  },
+  {
+    files: ['server/src/views/**/*.ts'],
+    rules: imports(noApp, domainByName, moduleByIndex, noneAbove('http', 'cli', 'workflows')),
+  },
+  ...[1, 2].map(depth => ({
+    files: [`server/src/modules/${'*/'.repeat(depth)}*.ts`],
+    rules: imports(
+      noApp,
+      domainByName,
+      throughIndex(`^(\\.\\./){${depth}}\\w+/`),
+      noneAbove('http', 'cli', 'workflows', 'views'),
+    ),
+  })),
+  noCircle('server/src/modules'),
+  noCircle('app/src/features'),
+  {files: ['app/src/**/*.{ts,tsx}'], rules: imports(noServer, noServerWords, domainByName)},
   {
     files: ['app/src/{components,i18n,platform,services,store,theme,utils}/**/*.{ts,tsx}'],
-    rules: imports(noServer, domainByName, forbid('Shared parts know no feature.', '**/features/**')),
+    rules: imports(noServer, noServerWords, domainByName, forbid('Shared parts know no feature.', '**/features/**')),
   },
   {
     files: ['app/src/{components,features,navigation}/**/*.{ts,tsx}'],

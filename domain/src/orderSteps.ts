@@ -166,3 +166,22 @@ export const stageOf = (order: Standing): OrderStage | null =>
 
 export const isLate = (order: OrderState & {dueDate: Day}, today: Day): boolean =>
   stageOf(order) !== null && order.dueDate < today;
+
+export interface ShownState extends Pick<OrderState, 'type' | 'status'> {
+  stoppedAt?: string | null;
+  deliveredTotal?: string | bigint | null;
+  awaitingApproval?: boolean;
+}
+
+const CHECKED_AS = {sales: 'checked', purchase: 'received', return: 'resolved'} as const;
+
+/** What people are told of where an order stands, on screen and in notifications. */
+export function statusName({type, status, stoppedAt, deliveredTotal, awaitingApproval}: ShownState) {
+  if (stoppedAt) return 'stopped';
+  if (awaitingApproval) return 'awaiting_approval';
+  if (status === 'delivered' && Number(deliveredTotal ?? 1) === 0) return 'nothing_delivered';
+  if (status === 'cancelled' && type === 'return') return 'rejected';
+  return status === 'checked' ? CHECKED_AS[type] : status;
+}
+
+export type StatusName = ReturnType<typeof statusName>;

@@ -37,6 +37,7 @@ export const orderSummarySchema = z.object({
     .object({count: z.number(), first: z.array(z.object({name: text, unit: text, qty: text, reason: maybe}))})
     .optional()
     .describe('On a receipt: how many lines had goods rejected, and the first three'),
+  awaitingApproval: z.boolean().optional().describe('Customer only. True until a manager approves'),
   overCreditLimit: z.boolean().optional().describe('Manager only. True until a manager approves'),
   van: z
     .object({driverId: text, driverName: text, stop: z.number()})
@@ -67,6 +68,7 @@ export const orderLineSchema = z.object({
   unitPrice: text,
   amount: text,
   reason: maybe.describe('Why a returned line came back'),
+  rejection: z.object({reason: maybe}).optional().describe('On a returned line that was rejected'),
   remainder: z
     .object({
       qty: text.describe('Still to come or called off, wherever the chain has got to'),
@@ -135,7 +137,11 @@ export const orderSchema = orderSummarySchema.extend({
   events: z.array(orderEventSchema).describe('Newest first'),
   signature: signatureSchema.nullable(),
   linkedOrders: z
-    .array(orderSummarySchema.pick({id: true, code: true, type: true, status: true, dueDate: true, stoppedAt: true}))
+    .array(
+      orderSummarySchema
+        .pick({id: true, code: true, type: true, status: true, dueDate: true, stoppedAt: true})
+        .extend({deliveredTotal: maybe.optional()}),
+    )
     .describe('Its follow-up and returns, as far as the reader may see them'),
   qrToken: text.optional().describe('Manager and supplier only'),
   stop: z.number().optional().describe('On an open order of GET /deliveries, its place in its day from 1'),

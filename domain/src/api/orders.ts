@@ -1,7 +1,9 @@
 import {z} from 'zod';
 import {ORDER_STAGES, ORDER_STATUSES, ORDER_TYPES} from '../orderSteps';
 import {ROLES} from '../roles';
+import {NO_VAN, orderIdsField, vanQuery} from './days';
 import {
+  amountField,
   dayField,
   flagQuery,
   idField,
@@ -63,6 +65,15 @@ export type CountInput = z.infer<typeof countInput>;
 const approval = z.object({approveOverLimit: z.boolean().optional(), revision: revisionField});
 const orderStep = {method: 'POST', params: idParams, response: orderSchema} as const;
 
+const severalOrders = {
+  method: 'POST',
+  roles: ['manager'],
+  response: z.object({
+    changed: z.number(),
+    left: z.array(z.string()).describe('The codes of those it did not apply to'),
+  }),
+} as const;
+
 export const orderRoutes = {
   listOrders: route({
     method: 'GET',
@@ -75,7 +86,12 @@ export const orderRoutes = {
       view: z.enum(ORDER_VIEWS).optional(),
       parentOrderId: idField.optional(),
       partyId: idField.optional(),
-      q: searchField.describe('An order code, its number, or part of the name of a party'),
+      stopped: z.literal('true').optional().describe('Only stopped orders'),
+      day: dayField.optional().describe("Manager only. That day's sales orders, van by van in stop order"),
+      driverId: vanQuery.shape.driverId.describe(`Manager only. One van of that day or of today, or "${NO_VAN}"`),
+      q: searchField.describe(
+        "An order's code or part of it, an invoice number, or words of a company or, for a manager, a product",
+      ),
       vans: flagQuery.optional().describe('Gives a manager the `van` of each sales order'),
     }),
     response: pageOf(orderSummarySchema),
@@ -200,6 +216,24 @@ export const orderRoutes = {
     roles: ['manager'],
     summary: 'Change the due date',
     body: z.object({dueDate: dayField, fromDate: dayField.optional().describe('The date that the sender saw')}),
+  }),
+  approveOrders: route({
+    ...severalOrders,
+    path: '/approvals',
+    summary: 'Approve each of these sales orders that waits for it',
+    body: z.object({
+      orderIds: orderIdsField,
+      overLimit: z
+        .record(idField, amountField)
+        .optional()
+        .describe('By order id, the total that the manager saw and approves over the credit limit'),
+    }),
+  }),
+  rescheduleOrders: route({
+    ...severalOrders,
+    path: '/date-changes',
+    summary: 'Change the due date of each of these orders that is unfinished',
+    body: z.object({orderIds: orderIdsField, dueDate: dayField}),
   }),
   listDrivers: route({
     method: 'GET',

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {ORDER_STATUSES} from '../orderSteps';
-import {flagQuery, idField, idParams, okResponse, pageOf, pageQuery, searchField} from './fields';
-import {OUTSTANDING_OUTCOMES} from './orderRecords';
+import {flagQuery, idField, idParams, linesField, okResponse, pageOf, pageQuery, searchField} from './fields';
+import {orderSchema, OUTSTANDING_OUTCOMES} from './orderRecords';
 import {reasonField} from './orders';
 import {route} from './route';
 
@@ -71,6 +71,15 @@ export const vanItemSchema = z.object({
 });
 export type VanItem = z.infer<typeof vanItemSchema>;
 
+export const RETURN_OUTCOMES = ['restock', 'write_off', 'reject'] as const;
+export type ReturnOutcome = (typeof RETURN_OUTCOMES)[number];
+
+const returnResolution = z.object({
+  lines: linesField(z.object({lineId: idField, outcome: z.enum(RETURN_OUTCOMES)})),
+  reason: reasonField.optional().describe('The customer reads it on each rejected line'),
+});
+export type ReturnResolution = z.infer<typeof returnResolution>;
+
 export const outstandingRoutes = {
   listOutstanding: route({
     method: 'GET',
@@ -100,8 +109,17 @@ export const outstandingRoutes = {
     roles: ['manager'],
     summary: 'Close a remainder, or restock, write off or reject returned goods',
     params: idParams,
-    body: z.object({outcome: z.enum(['closed', 'restock', 'write_off', 'reject']), reason: reasonField.optional()}),
+    body: z.object({outcome: z.enum(['closed', ...RETURN_OUTCOMES]), reason: reasonField.optional()}),
     response: outstandingSchema,
+  }),
+  resolveReturn: route({
+    method: 'POST',
+    path: '/orders/:id/resolve',
+    roles: ['manager'],
+    summary: 'Restock, write off or reject lines of a return at once, with one credit note',
+    params: idParams,
+    body: returnResolution,
+    response: orderSchema,
   }),
   listVanItems: route({
     method: 'GET',

@@ -1,7 +1,6 @@
 import type {Locale, Role, User} from '@wdm/domain';
 import type {AnyContext} from '../context';
 import {
-  changeAccess,
   companyIdByCode,
   createUser,
   editDetails,
@@ -12,6 +11,7 @@ import {
   unlock,
 } from '../modules/accounts';
 import {Refusal} from '../refusal';
+import {changeAccess} from '../workflows/changeAccess';
 import {administer, inspect} from './openData';
 import {type OutputOptions, printTable, report} from './output';
 import {choosePassword, passwordLines, type PasswordOptions} from './passwords';

@@ -5,9 +5,8 @@ import {type Context, runRead, type Runtime, runWrite} from '../context';
 import type {FileResponse} from '../fileResponse';
 import type {Content} from '../idempotency/fingerprint';
 import {oncePerKey} from '../idempotency/firstAnswers';
-import type {Session} from '../modules/accounts';
+import type {Call, Session} from '../modules/accounts';
 import {readMultipart} from './bodies';
-import type {Call} from './handlers/types';
 import {idempotencyHeader} from './idempotency';
 
 type Input = ReturnType<typeof parseInput>;

@@ -1,5 +1,5 @@
 import type {Context} from '../context';
-import {lockForStep, stepOrder} from '../modules/orders';
+import {assertStep, lockOrder, stepOrder} from '../modules/orders';
 import {releaseCreditHold} from './creditHold';
 
 export async function acknowledgeOrder(
@@ -7,7 +7,10 @@ export async function acknowledgeOrder(
   id: string,
   input: {approveOverLimit?: boolean; revision?: number},
 ) {
-  const placed = await lockForStep(ctx, id, 'acknowledge', input.revision);
-  const approved = await releaseCreditHold(ctx, placed, input.approveOverLimit);
-  return stepOrder(ctx, approved, {action: 'acknowledge', at: ctx.now.toISOString()});
+  const order = await lockOrder(ctx, id);
+  // An order that was acknowledged, and then raised past the limit, needs only that approved.
+  const onlyCredit = order.status === 'acknowledged' && order.creditHeldAt !== null;
+  assertStep(ctx, order, onlyCredit ? 'approveCredit' : 'acknowledge', input.revision);
+  const approved = await releaseCreditHold(ctx, order, input.approveOverLimit);
+  return onlyCredit ? approved : stepOrder(ctx, approved, {action: 'acknowledge', at: ctx.now.toISOString()});
 }

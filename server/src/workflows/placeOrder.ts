@@ -1,36 +1,21 @@
-import {
-  type Day,
-  defaultDueDate,
-  DomainError,
-  formatPrice,
-  formatQty,
-  type OrderContentInput,
-  weekdayOf,
-} from '@wdm/domain';
+import {defaultDueDate, DomainError, formatPrice, formatQty, type OrderContentInput} from '@wdm/domain';
 import type {Context} from '../context';
 import {fileReceiptSlip} from '../modules/documents';
 import {
+  dueDateOfDraft,
+  dueDateProblem,
   insertOrder,
   liveLines,
   lockForStep,
   newLine,
-  type OrderRow,
   priceLines,
   stepOrder,
   totalOf,
+  type OrderRow,
 } from '../modules/orders';
 import {creditHold, type OrderParty, readParty} from './creditHold';
 
 type OrderHeader = {type?: OrderRow['type']; partyId?: string};
-
-/** A manager may promise any day from today on. A customer is held to the delivery days and the cut-off. */
-export function dueDateProblem(ctx: Context, dueDate: Day): DomainError | null {
-  if (dueDate < ctx.today) return new DomainError('date_in_past');
-  if (ctx.user.role === 'manager') return null;
-  const earliest = defaultDueDate(ctx.now, ctx.settings);
-  if (dueDate < earliest) return new DomainError('date_too_soon', {earliest});
-  return ctx.settings.deliveryDays.includes(weekdayOf(dueDate)) ? null : new DomainError('not_a_delivery_day');
-}
 
 async function orderingParty({db, user}: Context, {type = 'sales', partyId}: OrderHeader): Promise<OrderParty> {
   if (user.role !== 'manager' && (type !== 'sales' || (partyId ?? user.partyId) !== user.partyId)) {
@@ -89,7 +74,5 @@ export async function placeDraft(
       expectedPrice: expectDraftPrices ? price : undefined,
     };
   });
-  const wished = draft.promisedDate;
-  const dueDate = wished !== null && dueDateProblem(ctx, wished) === null ? wished : undefined;
-  return rewriteDraft(ctx, draft, {lines, note: draft.note, dueDate});
+  return rewriteDraft(ctx, draft, {lines, note: draft.note, dueDate: dueDateOfDraft(ctx, draft)});
 }

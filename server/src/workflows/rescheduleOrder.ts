@@ -1,8 +1,7 @@
 import {type Day, DomainError} from '@wdm/domain';
 import type {Context} from '../context';
 import {fileReceiptSlip} from '../modules/documents';
-import {lockForStep, notifyAbout, type OrderRow, partyAndDriver, stepOrder} from '../modules/orders';
-import {dueDateProblem} from './placeOrder';
+import {dueDateProblem, lockForStep, notifyAbout, partyAndDriver, stepOrder, type OrderRow} from '../modules/orders';
 
 export async function moveDueDate(ctx: Context, before: OrderRow, dueDate: Day): Promise<OrderRow> {
   if (dueDate === before.dueDate) return before;

@@ -11,9 +11,12 @@ export async function resolveOutstanding(ctx: Context, id: string, {outcome, rea
   const item = await readOutstanding(ctx.db, id);
   if ((outcome === 'closed') !== (item.kind === 'remainder_next_day')) throw new DomainError('wrong_outcome');
 
-  await resolveItem(ctx, item, outcome, reason);
+  if (outcome !== 'closed') {
+    await resolveReturn(ctx, item.orderId, {lines: [{lineId: item.orderLineId, outcome}], reason});
+    return;
+  }
 
-  if (outcome !== 'closed') return resolveReturn(ctx, item, outcome);
+  await resolveItem(ctx, item, outcome, reason);
   if (item.followUpOrderId === null || item.followUpLineId === null)
     throw new Error(`Remainder ${id} has no follow-up`);
   await removeFollowUpLine(ctx, await readOrder(ctx.db, item.followUpOrderId), item.followUpLineId, reason ?? null);

@@ -1,7 +1,15 @@
-import {DomainError, formatQty, netOf, pairWithEntries, parseQty, type ReturnInput} from '@wdm/domain';
+import {
+  DomainError,
+  formatQty,
+  netOf,
+  pairWithEntries,
+  parseQty,
+  type ReturnInput,
+  type ReturnResolution,
+} from '@wdm/domain';
 import type {Context} from '../context';
 import {issueCreditNote} from '../modules/billing';
-import {insertOutstanding, type OutstandingRow, reportedTime, storeSignature} from '../modules/delivery';
+import {insertOutstanding, reportedTime, resolveReturned, storeSignature} from '../modules/delivery';
 import {
   assertStep,
   attachSignature,
@@ -13,7 +21,6 @@ import {
   newLine,
   notifyAbout,
   type OrderRow,
-  readOrder,
   resolveReturnLines,
 } from '../modules/orders';
 import type {Movement} from '../modules/stock';
@@ -74,24 +81,41 @@ export const restockOf = (order: OrderRow, goods: LineCount, value: bigint): Mov
   kind: 'restock',
 });
 
+/** Whatever of these lines is restocked or written off is credited on one note. */
 export async function resolveReturn(
   ctx: Context,
-  returned: OutstandingRow,
-  outcome: 'restock' | 'write_off' | 'reject',
-) {
-  const before = await readOrder(ctx.db, returned.orderId);
-  const lines = await liveLines(ctx.db, before.id);
-  const line = lines.find(each => each.id === returned.orderLineId);
-  if (!line || before.parentOrderId === null) throw new Error(`Return ${before.code} has lost its line or its order`);
+  id: string,
+  {lines: decisions, reason}: ReturnResolution,
+): Promise<OrderRow> {
+  const before = await lockOrder(ctx, id);
+  if (before.type !== 'return' || before.parentOrderId === null) throw new DomainError('wrong_outcome');
+  const lines = await liveLines(ctx.db, id);
+  const picked = new Set(decisions.map(decision => decision.lineId));
+  const decided = pairWithEntries(
+    lines.filter(line => picked.has(line.id)),
+    decisions,
+  );
+  await resolveReturned(ctx, decisions, reason);
 
-  const qty = outcome === 'reject' ? 0n : line.qtyOrdered;
-  const {credited} = (await chainTotals(ctx.db, [line]))(line);
-  const credit = {...line, qty, qtyBefore: credited};
-  const amount = netOf(credit, ctx.settings.currency);
-  Object.assign(line, {qtyCredited: qty, amount});
+  const totalsOf = await chainTotals(
+    ctx.db,
+    decided.map(([line]) => line),
+  );
+  const credits = decided.map(([line, {outcome}]) => {
+    const qty = outcome === 'reject' ? 0n : line.qtyOrdered;
+    const credit = {...line, qty, qtyBefore: totalsOf(line).credited};
+    Object.assign(line, {qtyCredited: qty, amount: netOf(credit, ctx.settings.currency)});
+    return {line, qty, outcome, credit};
+  });
   const order = await resolveReturnLines(ctx, before, lines);
-  if (outcome === 'reject') return;
 
-  if (outcome === 'restock') await bookStock(ctx, [restockOf(order, {line, qty}, amount)]);
-  await issueCreditNote(ctx, {order, invoicedOrderId: before.parentOrderId, lines: [credit]});
+  const restocked = credits.filter(({outcome}) => outcome === 'restock');
+  if (restocked.length > 0)
+    await bookStock(
+      ctx,
+      restocked.map(goods => restockOf(order, goods, goods.line.amount)),
+    );
+  const credited = credits.flatMap(({qty, credit}) => (qty > 0n ? credit : []));
+  if (credited.length > 0) await issueCreditNote(ctx, {order, invoicedOrderId: before.parentOrderId, lines: credited});
+  return order;
 }

@@ -18,5 +18,6 @@ export const migrations: Record<string, Migration> = {
   '0013_counts': await import('./0013_counts'),
   '0013_stocktakes': await import('./0013_stocktakes'),
   '0014_unbooked_work': await import('./0014_unbooked_work'),
+  '0016_order_search': await import('./0016_order_search'),
   '0017_corrections': await import('./0017_corrections'),
 };

@@ -8,7 +8,7 @@ import {listVanItems} from '../../views/stock/vanItems';
 import {listSubmissions} from '../../views/submissions';
 import {getUnbookedWork, listUnbookedWork} from '../../views/unbookedWork';
 import {resolveOutstanding} from '../../workflows/resolveOutstanding';
-import {createReturn} from '../../workflows/returns';
+import {createReturn, resolveReturn} from '../../workflows/returns';
 import {reviewSubmission} from '../../workflows/reviewSubmission';
 import {signDelivery, submitForDriver} from '../../workflows/signDelivery';
 import {settleReturnedLoad} from '../../workflows/vanItems';
@@ -39,6 +39,7 @@ export const deliveryHandlers: Handlers<
   countOutstanding,
   resolveOutstanding: (ctx, {params, body}) =>
     resolveOutstanding(ctx, params.id, body).then(() => getOutstanding(ctx, params.id)),
+  resolveReturn: (ctx, {params, body}) => asOrder(ctx, resolveReturn(ctx, params.id, body)),
   listVanItems: (ctx, {query}) => listVanItems(ctx, query),
   settleVanItem: (ctx, {params, body}) => settleReturnedLoad(ctx, [{id: params.id, outcome: body.outcome}]).then(ok),
 };

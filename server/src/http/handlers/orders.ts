@@ -6,6 +6,7 @@ import {listOrders} from '../../views/orders/list';
 import {acknowledgeOrder} from '../../workflows/acknowledgeOrder';
 import {amendOrder} from '../../workflows/amendOrder';
 import {assignOrder, assignOrders} from '../../workflows/assignOrder';
+import {approveOrders, rescheduleOrders} from '../../workflows/changeSeveralOrders';
 import {checkOrder} from '../../workflows/checkOrder';
 import {cancelOrder, stopOrder} from '../../workflows/endOrder';
 import {createOrder, editDraft, placeDraft} from '../../workflows/placeOrder';
@@ -27,5 +28,7 @@ export const orderHandlers: Handlers<typeof orderRoutes> = {
   assignOrder: (ctx, {params, body}) => asOrder(ctx, assignOrder(ctx, params.id, body)),
   assignOrders: (ctx, {body}) => assignOrders(ctx, body.driverId, body.orders),
   rescheduleOrder: (ctx, {params, body}) => asOrder(ctx, rescheduleOrder(ctx, params.id, body)),
+  approveOrders: (ctx, {body}) => approveOrders(ctx, body.orderIds, body.overLimit),
+  rescheduleOrders: (ctx, {body}) => rescheduleOrders(ctx, body.orderIds, body.dueDate),
   listDrivers: async ctx => ({items: await listDrivers(ctx), nextCursor: null}),
 };

@@ -1,8 +1,8 @@
 import type {DomainError, RouteDefinition, RouteRequest, RouteResponse} from '@wdm/domain';
-import type {Context, Runtime} from '../../context';
+import type {Context} from '../../context';
 import type {FileResponse} from '../../fileResponse';
 import type {JsonText} from '../../jsonText';
-import type {Session} from '../../modules/accounts';
+import type {Call, Session} from '../../modules/accounts';
 
 type Input<R extends RouteDefinition> = RouteRequest<R> & (R extends {multipart: true} ? {image?: Buffer} : unknown);
 type Output<R extends RouteDefinition> = R['response'] extends 'file'
@@ -11,12 +11,6 @@ type Output<R extends RouteDefinition> = R['response'] extends 'file'
 
 /** Throwing a `DomainError` rolls back. Returning one commits, refuses, and leaves the idempotency key unused. */
 export type Handler<R extends RouteDefinition> = (ctx: Context, input: Input<R>) => Promise<Output<R> | DomainError>;
-
-export interface Call<SessionOrNull> {
-  runtime: Runtime;
-  address: string;
-  session: SessionOrNull;
-}
 
 /** For routes about signing in. They run their own transactions, and no answer or password of theirs is stored. */
 export interface DirectHandler<R extends RouteDefinition> {

@@ -3,7 +3,6 @@ import type {Updateable} from 'kysely';
 import type {AnyContext} from '../../context';
 import {type Db, lockRows} from '../../db';
 import {Refusal} from '../../refusal';
-import {clearInbox} from '../notifications';
 import {logAccountEvent} from './accountLog';
 import {assertCompanyFits, companyIdByCode, hasCompany} from './companies';
 import {accountDetails, assertIdentifierFree} from './createUser';
@@ -56,22 +55,20 @@ export async function unlock(ctx: AnyContext, identifier: string): Promise<User>
 }
 
 /** Changes the role, the company or both. What is not given stays, where it still fits. */
-export async function changeAccess(ctx: AnyContext, identifier: string, to: {role?: Role; partyCode?: string}) {
+export async function changePosition(ctx: AnyContext, identifier: string, to: {role?: Role; partyCode?: string}) {
   const {db} = ctx;
   const user = await lockUser(db, identifier);
   const role = to.role ?? user.role;
   const keptPartyId = hasCompany(role) && role === user.role ? user.partyId : null;
   const partyId = to.partyCode === undefined ? keptPartyId : await companyIdByCode(db, to.partyCode);
-  if (role === user.role && partyId === user.partyId) return readUser(db, user.id);
+  if (role === user.role && partyId === user.partyId) return {user: await readUser(db, user.id), isChanged: false};
 
   await assertCompanyFits(db, role, partyId);
   await endSessions(db, user.id);
-  // They tell of orders that the account may no longer see.
-  await clearInbox(db, user.id);
   const changed = await saveUser(db, user.id, {role, partyId});
   const detail = changed.partyName ? `${role} at ${changed.partyName}` : role;
   await logAccountEvent(ctx, {userId: user.id, kind: 'changed', detail});
-  return changed;
+  return {user: changed, isChanged: true};
 }
 
 export async function editDetails(ctx: AnyContext, identifier: string, input: {displayName?: string; email?: string}) {

@@ -2,13 +2,18 @@ import {normalizeIP} from '@fastify/rate-limit';
 import {DomainError} from '@wdm/domain';
 import {type AnyContext, type Runtime, runWrite} from '../../context';
 import {type Db, lockRows} from '../../db';
-import type {Call} from '../../http/handlers/types';
 import {logAccountEvent} from './accountLog';
 import {assertMayTry, type Attempt, settleAttempt} from './guessing';
 import {digest, generateToken, hashPassword, passwordMatches} from './secrets';
 import {endSessions, openSession, type Session} from './sessions';
 import type {UserTable} from './tables';
 import {findUser, readUser} from './users';
+
+export interface Call<SessionOrNull> {
+  runtime: Runtime;
+  address: string;
+  session: SessionOrNull;
+}
 
 /** The account, if the password was right and was not reset while it was being checked. */
 async function confirmedAccount(ctx: AnyContext, attempt: Attempt, matched: UserTable | undefined) {

@@ -4,6 +4,7 @@ export {
   markStockAnnounced,
   readOutstanding,
   resolveItem,
+  resolveReturned,
   restateOutstanding,
   type SettledLine,
   settleFollowUp,

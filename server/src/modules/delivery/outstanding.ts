@@ -1,4 +1,12 @@
-import {dayIn, DomainError, isFollowUp, type OutstandingOutcome, type ReasonCode} from '@wdm/domain';
+import {
+  dayIn,
+  DomainError,
+  isFollowUp,
+  RETURN_OUTCOMES,
+  type OutstandingOutcome,
+  type ReasonCode,
+  type ReturnResolution,
+} from '@wdm/domain';
 import type {AnyContext, Context} from '../../context';
 import {type Db, inBatches, insertRows, newId} from '../../db';
 import {lockChain, type LooseLine, type OrderLineRow, type OrderRow} from '../orders';
@@ -98,6 +106,22 @@ export async function resolveItem(ctx: Context, item: OutstandingRow, outcome: O
     .where('outcome', 'is', null)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) throw new DomainError('already_resolved');
+}
+
+/** Refuses if someone has resolved any of these returned lines meanwhile. The caller holds their chain. */
+export async function resolveReturned(ctx: Context, decisions: ReturnResolution['lines'], reason?: string) {
+  for (const outcome of RETURN_OUTCOMES) {
+    const lineIds = decisions.flatMap(decision => (decision.outcome === outcome ? decision.lineId : []));
+    await inBatches(lineIds, async batch => {
+      const {numUpdatedRows} = await ctx.db
+        .updateTable('outstanding')
+        .set(resolution(ctx, outcome, reason))
+        .where('orderLineId', 'in', batch)
+        .where('outcome', 'is', null)
+        .executeTakeFirstOrThrow();
+      if (numUpdatedRows < batch.length) throw new DomainError('already_resolved');
+    });
+  }
 }
 
 export const readOutstanding = (db: Db, id: string): Promise<OutstandingRow> =>

@@ -1,3 +1,4 @@
+import {statusName} from '@wdm/domain';
 import type {Audience, Context} from '../../context';
 import {prepared, type Slots} from '../../db';
 import {selectActiveUsers} from '../accounts';
@@ -33,10 +34,8 @@ async function notifyOfStatus(ctx: Context, order: OrderRow): Promise<void> {
   // Managers hear of a follow-up as a shortfall, and of a return by its own notice.
   if (isNew && order.parentOrderId === null) await notifyAbout(ctx, order, {managers: true}, 'order_placed');
   if (isNew && order.type === 'purchase') return notifyAbout(ctx, order, partyAndDriver(order), 'order_placed');
-  const checkedAs = {sales: 'checked', purchase: 'received', return: 'resolved'}[order.type];
-  const status = order.status === 'checked' ? checkedAs : order.status;
   const managers = order.status === 'cancelled';
-  await notifyAbout(ctx, order, {managers, ...partyAndDriver(order)}, 'status_changed', {status});
+  await notifyAbout(ctx, order, {managers, ...partyAndDriver(order)}, 'status_changed', {status: statusName(order)});
 }
 
 /** Refreshes the open apps that show the order, and sends the notices of a new status. */

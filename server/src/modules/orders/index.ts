@@ -14,6 +14,7 @@ export {notifyAbout, partyAndDriver} from './announce';
 export {addUpChain, chainTotals, type ChainTotals} from './chain';
 export {lineChanges, notifyOfChanges} from './changes';
 export {codesMeantBy, findOrderByQr} from './codes';
+export {dueDateOfDraft, dueDateProblem} from './dueDates';
 export {type EventInput, noteOnOrder} from './events';
 export {insertOrder} from './insertOrder';
 export {

@@ -52,7 +52,7 @@ async function visibleEvents({db, user}: Context, ids: string[]): Promise<OrderE
 const childrenInScope = prepared((db, {ids, scope}: Slots<{ids: string[]; scope: Scope}>) =>
   db
     .selectFrom('orders')
-    .select(['id', 'parentOrderId', 'code', 'type', 'status', 'dueDate', 'stoppedAt'])
+    .select(['id', 'parentOrderId', 'code', 'type', 'status', 'dueDate', 'stoppedAt', 'deliveredTotal'])
     .where('parentOrderId', 'in', ids)
     .where(within(scope)),
 );
@@ -90,7 +90,10 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
       lines: live.map(line => viewLine(line, row)),
       events: eventsOf(row.id),
       signature: signatures.find(signature => signature.id === row.signatureId) ?? null,
-      linkedOrders: linksOf(row.id),
+      linkedOrders: linksOf(row.id).map(({parentOrderId, deliveredTotal, ...link}) => ({
+        ...link,
+        deliveredTotal: deliveredTotal === null ? null : formatAmount(deliveredTotal, currency),
+      })),
     });
     if (seesReceipts(ctx) && row.type !== 'return') {
       order.qrToken = row.qrToken;

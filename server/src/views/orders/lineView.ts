@@ -36,6 +36,20 @@ async function latestRemainders(db: Db, lines: OrderLineRow[]) {
   return latest;
 }
 
+async function rejectionsOf(db: Db, returns: DetailRow[]) {
+  const rejected = db
+    .selectFrom('outstanding')
+    .select(['orderLineId', 'resolutionReason'])
+    .where(
+      'orderId',
+      'in',
+      returns.map(order => order.id),
+    )
+    .where('outcome', '=', 'reject');
+  const rows = returns.length > 0 ? await rejected.execute() : [];
+  return new Map(rows.map(row => [row.orderLineId, {reason: row.resolutionReason}]));
+}
+
 const formatStock = ({onHand, available}: StockFigures) => ({
   stockOnHand: formatQty(onHand),
   stockAvailable: formatQty(available),
@@ -53,6 +67,10 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
   const linesWhere = (test: (order: DetailRow) => boolean) => orders.filter(test).flatMap(order => linesOf(order.id));
 
   const remainders = await latestRemainders(ctx.db, linesWhere(order => order.shortLines > 0n).filter(isShort));
+  const rejections = await rejectionsOf(
+    ctx.db,
+    orders.filter(order => order.type === 'return'),
+  );
   const totalsOf = await chainTotals(ctx.db, linesWhere(() => true).filter(isReturnable));
   const stockOf = await stockFigures(
     ctx.db,
@@ -78,6 +96,7 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
     unitPrice: formatPrice(line.unitPrice, currency),
     amount: formatAmount(line.amount, currency),
     reason: line.reason,
+    rejection: rejections.get(line.id),
     remainder: (isShort(line) && remainders.get(line.rootLineId)) || null,
     qtyReturnable: isReturnable(line) ? formatQty(totalsOf(line).delivered - totalsOf(line).returned) : undefined,
     priceOverridden: isManager ? line.priceOverriddenAt !== null : undefined,

@@ -1,134 +1,80 @@
-import {
-  ORDER_STATUSES,
-  ORDER_TYPES,
-  type orderRoutes,
-  type OrderStage,
-  type OrderSummary,
-  type Page,
-  type RouteRequest,
-} from '@wdm/domain';
-import {expressionBuilder, sql, type SqlBool} from 'kysely';
+import {NO_VAN, type OrderSummary, type OrderView, type Page} from '@wdm/domain';
+import {sql, type SqlBool} from 'kysely';
 import type {Context} from '../../context';
-import {
-  type Db,
-  Fixed,
-  mapPage,
-  matchesPatterns,
-  newestIds,
-  numberMarks,
-  oneMoreThan,
-  prepared,
-  type Slots,
-  type Tables,
-  toPage,
-  unindexed,
-  wordPatterns,
-} from '../../db';
+import {Fixed, mapPage, oneMoreThan, pageById, prepared, type Slots, toPage} from '../../db';
 import {type JsonText, pageText} from '../../jsonText';
-import {codesMeantBy, type Scope, scopeOf, within} from '../../modules/orders';
+import {scopeOf} from '../../modules/orders';
+import {deliveredOnDay, openOnDay} from '../days/layout';
 import {vansOfOrders} from '../days/vansOfOrders';
+import {searchOrders} from './search';
+import {isSelected, newestOf, type OrderFilter, partiesOf, type Selection} from './selection';
 import {summaryQuery, toSummary} from './summary';
 
-type OrderFilter = RouteRequest<typeof orderRoutes.listOrders>['query'];
+type Orders = ReturnType<typeof summaryQuery>;
 
-interface Place<Text = string> {
-  value: Text;
-  id: Text;
-}
-
-function placeOf(cursor: string): Place {
-  const [value = '', id = ''] = cursor.split('_');
-  return {value, id};
-}
-
-const past = (column: string, direction: '<' | '>', {value, id}: Place<unknown>) =>
-  sql<SqlBool>`(${sql.ref(column)}, orders.id) ${sql.raw(direction)} (${value}, ${id})`;
-
-interface Selection extends Pick<OrderFilter, 'type' | 'status' | 'parentOrderId' | 'partyId'> {
-  limit: Fixed;
-  scope: Scope;
-  ids?: string[];
-  partyPatterns?: string[];
-}
-
-const namesParties = ({scope, partyId, partyPatterns}: Slots<Selection>) =>
-  Boolean(partyId ?? partyPatterns ?? (!scope.driverId && scope.partyId));
-
-function partiesOf(db: Db, {scope, partyId, partyPatterns}: Slots<Selection>) {
-  let parties = db.selectFrom('parties').select('id as value');
-  if (scope.partyId && !scope.driverId) parties = parties.where('id', '=', scope.partyId);
-  if (partyId) parties = parties.where('id', '=', partyId);
-  return partyPatterns ? parties.where(matchesPatterns('search', partyPatterns)) : parties;
-}
-
-/** Only a code or a parent is left to find rows. Without one, the caller says which index to start from. */
-function selectOrders(db: Db, selection: Slots<Selection>) {
-  const {scope, type, status, parentOrderId, ids, limit} = selection;
-  let query = summaryQuery(db).where(within(scope)).limit(oneMoreThan(limit.fixed));
-  if (ids) query = query.where('orders.id', 'in', ids);
-  if (parentOrderId) query = query.where('orders.parentOrderId', '=', parentOrderId);
-  if (type) query = query.where(eb => unindexed(eb('orders.type', '=', type)));
-  if (status) query = query.where(eb => unindexed(eb('orders.status', '=', status)));
-  if (!namesParties(selection)) return query;
-  return query.where(eb => unindexed(eb('orders.partyId', 'in', partiesOf(db, selection))));
-}
-
-const newestFirst = prepared((db, {selection, cursor}: Slots<{selection: Selection; cursor?: string}>) => {
-  const {scope, type, status, parentOrderId, ids, limit} = selection;
-  let query = selectOrders(db, selection).orderBy('orders.id', 'desc');
+const newestFirst = prepared((db, selection: Slots<Selection>) => {
+  const {scope, type, status, parentOrderId, partyId, limit, cursor} = selection;
+  let query = summaryQuery(db)
+    .where(isSelected(selection))
+    .orderBy('orders.id', 'desc')
+    .limit(oneMoreThan(limit.fixed));
   if (cursor) query = query.where('orders.id', '<', cursor);
-  const byParty = namesParties(selection) || scope.driverId !== null;
-  if (ids || parentOrderId || !(byParty || type || status)) return query;
+  const byParty = Boolean(partyId ?? scope.driverId ?? scope.partyId);
+  if (parentOrderId || !(byParty || type || status)) return query;
   if (type && !byParty && !status) return query.where('orders.type', '=', type);
-
-  const groups = {
-    ...(scope.driverId && {driverId: [scope.driverId]}),
-    ...(byParty && {partyId: partiesOf(db, selection)}),
-    type: type ? [type] : ORDER_TYPES,
-    status: status ? [status] : ORDER_STATUSES,
-  };
-  const where = within(scope)(expressionBuilder<Tables, 'orders'>());
-  return query.where('orders.id', 'in', newestIds(db, {table: 'orders', groups, where, limit: limit.fixed, cursor}));
+  return query.where('orders.id', 'in', newestOf(db, selection, byParty ? partiesOf(db, selection) : undefined));
 });
 
-type WorkingList = {selection: Selection; stage?: OrderStage; dueBefore?: string; after?: Place};
-
-const dueFirst = prepared((db, {selection, stage, dueBefore, after}: Slots<WorkingList>) => {
-  let query = selectOrders(db, selection).where('orders.stage', 'is not', null);
-  if (stage) query = query.where('orders.stage', '=', stage);
-  if (dueBefore) query = query.where('orders.dueDate', '<', dueBefore);
-  if (after) query = query.where(past('orders.dueDate', '>', after));
-  return query.orderBy('orders.dueDate').orderBy('orders.id');
-});
-
-async function matchSearch({db}: Context, q: string): Promise<Pick<Selection, 'ids' | 'partyPatterns'>> {
-  const codes = codesMeantBy(q, await numberMarks(db));
-  const byCode =
-    codes.length > 0 ? await db.selectFrom('orders').select('id').where('code', 'in', codes).execute() : [];
-  return byCode.length > 0 ? {ids: byCode.map(order => order.id)} : {partyPatterns: wordPatterns(q)};
+async function dueFirst({today}: Context, orders: Orders, view: OrderView, {limit, cursor}: OrderFilter) {
+  let query = orders.where('orders.stage', 'is not', null);
+  if (view === 'late') query = query.where('orders.dueDate', '<', today);
+  else if (view !== 'open') query = query.where('orders.stage', '=', view);
+  const [dueDate, id = ''] = cursor?.split('_') ?? [];
+  if (cursor) query = query.where(sql<SqlBool>`(orders."dueDate", orders.id) > (${dueDate}, ${id})`);
+  const rows = await query.orderBy('orders.dueDate').orderBy('orders.id').limit(oneMoreThan(limit)).execute();
+  return toPage(rows, limit, row => `${row.dueDate}_${row.id}`);
 }
 
-async function findOrders(ctx: Context, {view, q, cursor, ...filter}: OrderFilter) {
-  const selection = {
-    scope: scopeOf(ctx.user),
-    ...filter,
-    limit: new Fixed(filter.limit),
-    ...(q && (await matchSearch(ctx, q))),
-  };
-  if (!view) {
-    return toPage(await newestFirst(ctx.db, {selection, cursor: cursor || undefined}), filter.limit, row => row.id);
-  }
-  const rows = await dueFirst(ctx.db, {
-    selection,
-    stage: view === 'open' || view === 'late' ? undefined : view,
-    dueBefore: view === 'late' ? ctx.today : undefined,
-    after: cursor ? placeOf(cursor) : undefined,
-  });
-  return toPage(rows, filter.limit, row => `${row.dueDate}_${row.id}`);
+/** Van by van and stop by stop, after what has no van. That order is not stored, so the day is read whole. */
+async function inStopOrder(ctx: Context, orders: Orders, filter: OrderFilter) {
+  const {day = ctx.today, driverId, view, limit, cursor} = filter;
+  const ids = sql<string>`(
+    select id from orders where ${openOnDay(day, ctx.today)} union all select id from orders where ${deliveredOnDay(day)})`;
+  const rows = await orders.where('orders.id', 'in', ids).orderBy('orders.id').execute();
+  const vanOf = await vansOfOrders(ctx, rows);
+  const listed = rows
+    .filter(
+      ({stage, dueDate}) =>
+        !view || (stage && (view === 'late' ? dueDate < ctx.today : [stage, 'open'].includes(view))),
+    )
+    .map(row => ({row, driverId: NO_VAN, driverName: '', stop: 0, ...vanOf(row.id)}))
+    .filter(place => !driverId || place.driverId === driverId)
+    .sort((a, b) => a.driverName.localeCompare(b.driverName) || a.driverId.localeCompare(b.driverId) || a.stop - b.stop)
+    .map(place => place.row);
+  const start = Math.max(0, Number(cursor) || 0);
+  return toPage(listed.slice(start), limit, () => String(start + limit));
 }
 
-export async function listOrders(ctx: Context, {vans, ...filter}: OrderFilter): Promise<JsonText<Page<OrderSummary>>> {
+async function findOrders(ctx: Context, filter: OrderFilter) {
+  const {db, user} = ctx;
+  const {type, status, parentOrderId, partyId, q, view, limit} = filter;
+  const cursor = filter.cursor || undefined;
+  const selection = {scope: scopeOf(user), type, status, parentOrderId, partyId, cursor, limit: new Fixed(limit)};
+  const onVans = user.role === 'manager' && (filter.day ?? filter.driverId);
+  const stopped = filter.stopped === 'true';
+  if (!(q || view || onVans || stopped)) return toPage(await newestFirst(db, selection), limit, row => row.id);
+
+  const search = q ? await searchOrders(ctx, selection, q) : undefined;
+  let orders = summaryQuery(db).where(isSelected(selection));
+  if (stopped) orders = orders.where('orders.stoppedAt', 'is not', null);
+  if (search)
+    orders = view || onVans || stopped ? orders.where(search.fits) : orders.where('orders.id', 'in', search.newest);
+  if (onVans) return inStopOrder(ctx, orders, filter);
+  return view ? dueFirst(ctx, orders, view, filter) : pageById(orders, filter, 'orders.id');
+}
+
+export async function listOrders(ctx: Context, filter: OrderFilter): Promise<JsonText<Page<OrderSummary>>> {
   const page = await findOrders(ctx, filter);
-  const vanOf = vans === 'true' && ctx.user.role === 'manager' ? await vansOfOrders(ctx, page.items) : undefined;
+  const vanOf = filter.vans === 'true' && ctx.user.role === 'manager' ? await vansOfOrders(ctx, page.items) : undefined;
   return pageText(mapPage(page, row => toSummary(ctx, row, vanOf?.(row.id))));
 }

@@ -3,6 +3,7 @@ import type {InferResult} from 'kysely';
 import type {Context} from '../../context';
 import {asJsonText, storedJson, type Db} from '../../db';
 import {withFields, type JsonText} from '../../jsonText';
+import {dueDateOfDraft} from '../../modules/orders';
 
 export const summaryQuery = (db: Db) =>
   db
@@ -12,7 +13,7 @@ export const summaryQuery = (db: Db) =>
     .leftJoin('orders as parent', 'parent.id', 'orders.parentOrderId')
     .select(['orders.id', 'orders.dueDate', 'orders.total', 'orders.shortLines'])
     .select(['orders.deliveredTotal', 'orders.discrepancyTotal', 'orders.rejects', 'orders.creditHeldAt'])
-    .select(['orders.type', 'orders.stage', 'orders.deliveredDay'])
+    .select(['orders.type', 'orders.stage', 'orders.deliveredDay', 'orders.status', 'orders.promisedDate'])
     .select(({ref, fn}) =>
       asJsonText(db, {
         id: ref('orders.id'),
@@ -23,7 +24,6 @@ export const summaryQuery = (db: Db) =>
         partyName: fn.coalesce('orders.finalPartyName', 'parties.name').$notNull(),
         createdBy: ref('orders.createdBy'),
         createdAt: ref('orders.createdAt'),
-        dueDate: ref('orders.dueDate'),
         checkedAt: ref('orders.checkedAt'),
         acceptedAt: ref('orders.acceptedAt'),
         deliveredAt: ref('orders.deliveredAt'),
@@ -47,12 +47,14 @@ export function toSummary(ctx: Context, row: SummaryRow, van?: OrderSummary['van
   const {currency} = ctx.settings;
   const ifAny = (amount: bigint | null) => (amount === null ? null : formatAmount(amount, currency));
   return withFields(row.shownAsStored, {
+    dueDate: row.status === 'draft' ? dueDateOfDraft(ctx, row) : row.dueDate,
     total: formatAmount(row.total, currency),
     deliveredTotal: ifAny(row.deliveredTotal),
     hasShortfall: row.shortLines > 0n,
     discrepancyTotal: seesReceipts(ctx) ? ifAny(row.discrepancyTotal) : undefined,
     rejects: row.rejects === null ? undefined : JSON.parse(row.rejects),
     overCreditLimit: ctx.user.role === 'manager' ? row.creditHeldAt !== null : undefined,
+    awaitingApproval: (ctx.user.role === 'customer' && row.creditHeldAt !== null) || undefined,
     van,
   });
 }

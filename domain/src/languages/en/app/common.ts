@@ -69,6 +69,9 @@ export const common = {
     cancelled: 'Cancelled',
     received: 'Received',
     resolved: 'Resolved',
+    rejected: 'Rejected',
+    nothing_delivered: 'Nothing delivered',
+    awaiting_approval: 'Waiting for approval',
     stopped: 'Stopped',
   },
 };

@@ -68,6 +68,9 @@ export const common: AppWords['common'] = {
     cancelled: 'Đã hủy',
     received: 'Đã nhập kho',
     resolved: 'Đã xử lý',
+    rejected: 'Bị từ chối',
+    nothing_delivered: 'Chưa giao được gì',
+    awaiting_approval: 'Đang chờ duyệt',
     stopped: 'Đã dừng',
   },
 };
