@@ -15,7 +15,11 @@ test('two people take stock, one through a lost signal and a restart, and post t
 
   await page.route('**/counts*', route => route.abort());
   await scanWithHardware(page, 'RICE');
-  await tapPad(page, '97');
+  // A camera can see the code again at any moment.
+  await scanWithHardware(page, 'RICE');
+  await tapPad(page, '9');
+  await scanWithHardware(page, 'RICE');
+  await tapPad(page, '7');
   await scanWithHardware(page, 'BEANS');
   await page.keyboard.type('100', {delay: 80});
   await page.keyboard.press('Enter');
@@ -46,4 +50,24 @@ test('two people take stock, one through a lost signal and a restart, and post t
   await expect(shown(page, /^Posted by/)).toBeVisible();
   const stock = (await server.manager.listProducts()).items.map(product => product.stockOnHand);
   expect(stock).toEqual(['100', '0', '67', '102', '100']);
+});
+
+test('a count that comes after the posting goes into a new stocktake, which can be exported', async ({
+  server,
+  openAs,
+}) => {
+  await addProduct(server, {name: 'Rice', stock: '100'});
+  const {id} = await server.manager.startStocktake({body: {}});
+  const page = await openAs(server.manager, `stocktakes/${id}/count`);
+  await page.route('**/counts', route => route.abort());
+  await button(page, /^Rice/).click();
+  await tapPad(page, '96');
+  await server.manager.postStocktake({params: {id}, body: {}});
+  await page.unrouteAll();
+
+  await button(page, 'Use in a new one').click();
+  await expect(shown(page, /^Counted 96, expected 100/)).toBeVisible();
+  await button(page, 'More actions').click();
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, /XLSX/).click()]);
+  expect(file.suggestedFilename()).toMatch(/^stocktake-.*\.xlsx$/);
 });

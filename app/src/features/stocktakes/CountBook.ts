@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {formatQty, MAX_LINES, qtyField} from '@wdm/domain';
+import {formatQty, MAX_LINES, qtyField, type StocktakeCount} from '@wdm/domain';
 import {z} from 'zod';
 import {callApi} from '../../services/api';
 import {storedFormat} from '../../services/storedFormat';
@@ -85,6 +85,11 @@ export class CountBook {
   async fetchChanges(): Promise<{productIds: string[]; isPosted: boolean}> {
     const input = {params: {id: this.stocktakeId}, query: {after: this.revision}};
     const {counts, revision, postedAt, now} = await callApi('listStocktakeCounts', input);
+    if (revision < this.revision) {
+      this.revision = 0;
+      return this.fetchChanges();
+    }
+    if (this.revision === 0) this.resendLost(counts);
     const clockAhead = Date.now() - Date.parse(now);
     for (const {productId, userId, userName, qtyCounted, at} of counts) {
       if (userId === this.userId && this.waiting.has(productId)) continue;
@@ -98,6 +103,15 @@ export class CountBook {
   async forget(): Promise<void> {
     this.waiting.clear();
     await AsyncStorage.multiRemove(await keysUnder(this.prefix));
+  }
+
+  /** A server that was restored from a backup lacks counts that it once took. */
+  private resendLost(stored: readonly StocktakeCount[]): void {
+    const kept = new Set(stored.filter(count => count.userId === this.userId).map(count => count.productId));
+    for (const [productId, byUser] of this.counts) {
+      const own = byUser.get(this.userId);
+      if (own?.qty && !kept.has(productId)) this.note(productId, this.userId, {...own, isSent: false});
+    }
   }
 
   private get prefix(): string {

@@ -1,9 +1,12 @@
 import type {StoreLocation} from '../../db/store';
 import {JobThread} from '../../threads/JobThread';
+import type {spreadsheetFile} from './export/files';
 import type {ReportJob, ReportName, ReportResult} from './reports';
 
+export type ReportThreadJob = ReportJob | {spreadsheet: Parameters<typeof spreadsheetFile>};
+
 /** SQLite calls block their thread, and so does building a workbook, so reports get a thread and a connection. */
-export class ReportThread extends JobThread<ReportJob<ReportName>> {
+export class ReportThread extends JobThread<ReportThreadJob> {
   constructor(script: URL, location: StoreLocation) {
     super(script, {workerData: location});
   }
@@ -11,4 +14,7 @@ export class ReportThread extends JobThread<ReportJob<ReportName>> {
   run<Name extends ReportName>(job: ReportJob<Name>): Promise<ReportResult<Name>> {
     return this.ask(job) as Promise<ReportResult<Name>>;
   }
+
+  spreadsheetFile: typeof spreadsheetFile = (...spreadsheet) =>
+    this.ask({spreadsheet}) as ReturnType<typeof spreadsheetFile>;
 }

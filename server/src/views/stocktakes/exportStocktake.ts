@@ -2,7 +2,6 @@ import {dayIn, formatAmount, formatQty} from '@wdm/domain';
 import {wordsIn} from '@wdm/domain/serverWords';
 import type {Context} from '../../context';
 import {readStocktake} from '../../modules/stocktakes';
-import {spreadsheetFile} from '../reports/export/files';
 import {money, plain, sheetOf} from '../reports/export/sheet';
 import {findingsOf} from './findings';
 
@@ -24,5 +23,6 @@ export async function exportStocktake(ctx: Context, id: string, format: 'csv' | 
     countedOn: ({counts: [count]}) => (count ? dayIn(new Date(count.at), timeZone) : null),
   });
   const day = dayIn(new Date(stocktake.postedAt ?? stocktake.startedAt), timeZone);
+  const {spreadsheetFile} = ctx.reportThread ?? (await import('../reports/export/files'));
   return spreadsheetFile(`stocktake-${day}-${id.slice(-4)}`, format, [sheet]);
 }

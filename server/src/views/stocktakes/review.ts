@@ -10,8 +10,9 @@ import {
   sum,
 } from '@wdm/domain';
 import type {Context} from '../../context';
-import type {PageRequest} from '../../db';
+import {mapPage, type PageRequest} from '../../db';
 import {readStocktake} from '../../modules/stocktakes';
+import {pageOfRanked} from '../reports/scope';
 import {type CountedFinding, findingsOf} from './findings';
 import {describeStocktake} from './queries';
 
@@ -54,17 +55,12 @@ export async function reviewStocktake(ctx: Context, id: string): Promise<Stockta
   };
 }
 
-/** The order is by a value that is not stored, so the cursor is a place in the list. */
 export async function listStocktakeLines(
   ctx: Context,
   id: string,
-  {finding, limit, cursor}: PageRequest & {finding?: StocktakeFinding},
+  {finding, ...request}: PageRequest & {finding?: StocktakeFinding},
 ): Promise<Page<StocktakeLine>> {
   const all = await findingsOf(ctx, await readStocktake(ctx.db, id));
   const found = all.filter(({line}) => !finding || line.finding === finding);
-  const start = Number(cursor) || 0;
-  return {
-    items: found.slice(start, start + limit).map(each => toLine(each, ctx.settings.currency)),
-    nextCursor: start + limit < found.length ? String(start + limit) : null,
-  };
+  return mapPage(pageOfRanked(found, request), each => toLine(each, ctx.settings.currency));
 }

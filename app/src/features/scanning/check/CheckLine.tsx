@@ -14,6 +14,7 @@ interface CheckLineProps {
   counted: bigint | null;
   note?: LineNote;
   highlighted?: boolean;
+  action?: ReactNode;
   children?: ReactNode;
 }
 

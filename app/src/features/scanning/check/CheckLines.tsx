@@ -49,8 +49,11 @@ function CountField({
   const t = useStrings('scanning');
   const counted = useTallyValue(tally, () => tally.countOf(line.id));
   const {name} = line;
+  const action = onDetails && (
+    <IconButton icon="edit-note" tone="actionText" label={t('receipt.open', {name})} onPress={() => onDetails(line)} />
+  );
   return (
-    <CheckLine line={line} counted={counted} note={notes.lines[line.id]} highlighted={highlighted}>
+    <CheckLine line={line} counted={counted} note={notes.lines[line.id]} highlighted={highlighted} action={action}>
       <Stepper
         key={line.id}
         alwaysOpen
@@ -61,20 +64,10 @@ function CountField({
         value={formatQty(counted ?? 0n)}
         onChange={qty => tally.set([[line.id, parseQty(qty)]])}
       />
-      {onDetails && (
-        <IconButton
-          icon="edit-note"
-          tone="actionText"
-          label={t('receipt.open', {name})}
-          onPress={() => onDetails(line)}
-          style={styles.details}
-        />
-      )}
     </CheckLine>
   );
 }
 
 const styles = StyleSheet.create({
   note: {paddingHorizontal: space.lg, paddingVertical: space.sm},
-  details: {marginLeft: -space.xs, marginRight: -space.lg},
 });

@@ -123,7 +123,7 @@ function CheckActions({draft: {tally}, busy, onSetAll, onConfirm}: CheckActionsP
       <Button
         large
         grow
-        icon="inventory"
+        icon={isStarted && differences > 0 ? undefined : 'inventory'}
         label={isStarted && differences > 0 ? t('check.confirmWith', {count: differences}) : t('check.confirm')}
         busy={busy}
         onPress={onConfirm}

@@ -61,7 +61,7 @@ function Display({entry}: {entry: PadEntry}) {
   const format = useFormat();
   const styles = useStyles();
   const reading = readPadEntry(entry, useLocale());
-  const {line, text, each} = entry;
+  const {line, text, each, scans} = entry;
   const question =
     each === undefined
       ? t('pad.count', {unit: line.unit})
@@ -72,7 +72,7 @@ function Display({entry}: {entry: PadEntry}) {
         {reading.problem ? t(`pad.${reading.problem}`) : question}
       </Text>
       <Text size="display" weight="bold" tone={reading.problem ? 'danger' : text ? 'text' : 'muted'} numberOfLines={1}>
-        {text || (each === undefined ? '–' : '1')}
+        {text || String(scans ?? '–')}
       </Text>
     </View>
   );

@@ -27,6 +27,12 @@ export interface Addition {
   parts: ReadonlyMap<string, bigint>;
 }
 
+export function together(first: Addition, second: Addition): Addition {
+  const parts = new Map(first.parts);
+  for (const [lineId, qty] of second.parts) parts.set(lineId, qty + (parts.get(lineId) ?? 0n));
+  return {...second, parts};
+}
+
 export const isAsExpected = ({expected, tolerance}: TallyLine, counted: bigint | null): boolean =>
   counted !== null && (expected === null || isWithinTolerance(counted, expected, tolerance));
 

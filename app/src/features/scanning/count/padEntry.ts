@@ -7,6 +7,8 @@ export interface PadEntry {
   text: string;
   /** What the scan counted once. */
   each?: bigint;
+  /** How often it was scanned, which stands until a number is typed. */
+  scans?: bigint;
 }
 
 export type PadReading = {qty: bigint | null; problem?: undefined} | {problem: 'unclear' | 'notWhole'};
@@ -18,10 +20,10 @@ export function afterKey(text: string, key: string): string {
   return (text === '' && /[.,]/.test(key) ? `0${key}` : text + key).slice(0, MAX_LENGTH);
 }
 
-/** With nothing typed, a scan counts once and a line is not counted. */
+/** The quantity is null while nothing is typed. */
 export function readPadEntry({line, text, each}: PadEntry, locale: Locale): PadReading {
   const typed = readTypedNumber(text.replace(/[.,]$/, ''), locale);
-  if (typed.kind === 'empty') return {qty: each ?? null};
+  if (typed.kind === 'empty') return {qty: null};
   if (typed.kind !== 'number' || !qtyField.safeParse(typed.value).success) return {problem: 'unclear'};
   const product = parseQty(typed.value) * (each ?? ONE_UNIT);
   const qty = product / ONE_UNIT;

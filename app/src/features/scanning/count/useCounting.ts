@@ -5,7 +5,7 @@ import {useLocale, useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {useScanFeedback} from '../useScanFeedback';
 import {afterKey, readPadEntry, type PadEntry} from './padEntry';
-import type {Addition, CountChanges, Tally, TallyLine} from './Tally';
+import {together, type Addition, type CountChanges, type Tally, type TallyLine} from './Tally';
 
 export interface ScanNotice {
   kind: 'success' | 'warning' | 'danger' | 'info';
@@ -13,9 +13,18 @@ export interface ScanNotice {
   action?: {label: string; onPress: () => void};
 }
 
+/** Scans of one code in a row. A number that is typed replaces them all, since a camera may well have seen it twice. */
+interface ScanRun {
+  each: bigint;
+  /** 0 once a number has been typed. */
+  scans: bigint;
+  added: Addition;
+  countedAfter: bigint | null;
+}
+
 interface CountingState {
   notice: ScanNotice | null;
-  lastScan: {each: bigint; added: Addition} | null;
+  lastScan: ScanRun | null;
   pad: PadEntry | null;
 }
 
@@ -54,16 +63,22 @@ export function useCounting(tally: Tally, {typeAfterScan, warningFor}: CountingO
     return {label: t('check.undo'), onPress};
   }
 
-  function add({productId, name}: TallyLine, each: bigint, qty: bigint, inPlaceOf?: Addition) {
+  function add({productId, name}: TallyLine, qty: bigint, inPlaceOf?: Addition) {
     const added = tally.add(productId, qty, inPlaceOf);
-    if (!added) return;
+    if (!added) return null;
     const words = {name, qty: format.qty(formatQty(qty)), excess: format.qty(formatQty(added.excess))};
     const notice: ScanNotice = {
       kind: added.excess > 0n ? 'warning' : 'success',
       text: t(added.excess > 0n ? 'check.addedOver' : 'check.added', words),
       action: undoWith(() => tally.takeBack(added), t('check.tookBack', words)),
     };
-    setState({notice, lastScan: {each, added}});
+    return {notice, added, countedAfter: tally.countOf(added.line.id)};
+  }
+
+  /** The last scans, unless their line has been changed by hand since. */
+  function openRun(): ScanRun | null {
+    const run = getState().lastScan;
+    return run && tally.countOf(run.added.line.id) === run.countedAfter ? run : null;
   }
 
   function reword(shown: ScanNotice | null, better: Partial<ScanNotice>) {
@@ -73,11 +88,22 @@ export function useCounting(tally: Tally, {typeAfterScan, warningFor}: CountingO
   function count(code: GoodsCode, {line, ...match}: CodeMatch & {line: TallyLine}) {
     const each = scannedQty(code, {...match, unit: line.unit});
     if (each === null || !fitsUnits(each, line)) return void refuse(t('check.unusableLabel', {name: line.name}));
+    const last = openRun();
+    const run = last?.each === each && last.added.line.productId === line.productId ? last : null;
+    // The code has come back into view while its number is being typed.
+    if (run && getState().pad?.text) return;
     const warning = warningFor?.(line);
-    add(line, each, each);
-    if (warning) reword(getState().notice, {kind: 'warning', text: warning});
-    signal(getState().notice?.kind === 'warning' ? 'over' : 'counted');
-    setState({pad: typeAfterScan ? {line, each, text: ''} : null});
+    const scan = add(line, each);
+    if (!scan) return;
+    const notice: ScanNotice = warning ? {...scan.notice, kind: 'warning', text: warning} : scan.notice;
+    const scans = (run?.scans ?? 0n) + 1n;
+    const added = run?.scans ? together(run.added, scan.added) : scan.added;
+    signal(notice.kind === 'warning' ? 'over' : 'counted');
+    setState({
+      notice,
+      lastScan: {each, scans, added, countedAfter: scan.countedAfter},
+      pad: typeAfterScan ? {line, each, scans, text: ''} : null,
+    });
   }
 
   /** False, with the sound of a mistake, while the pad holds something that is no count. */
@@ -95,13 +121,15 @@ export function useCounting(tally: Tally, {typeAfterScan, warningFor}: CountingO
     setState({pad});
     const reading = readPadEntry(pad, locale);
     const qty = reading.problem ? null : reading.qty;
-    if (pad.each === undefined) tally.set([[pad.line.id, qty]]);
-    else add(pad.line, pad.each, qty ?? pad.each, lastScan?.added);
+    const {line, each, scans = 1n} = pad;
+    if (each === undefined) return tally.set([[line.id, qty]]);
+    const typed = add(line, qty ?? each * scans, lastScan?.added);
+    if (typed) setState({notice: typed.notice, lastScan: {...typed, each, scans: pad.text ? 0n : scans}});
   }
 
   function multiply() {
-    const {pad, lastScan} = getState();
-    if (lastScan && !pad) setState({pad: {line: lastScan.added.line, each: lastScan.each, text: ''}});
+    const {pad, lastScan: run} = getState();
+    if (run && !pad) setState({pad: {line: run.added.line, each: run.each, scans: run.scans || 1n, text: ''}});
   }
 
   /** Opens the pad for a line's whole count, or closes it. */
