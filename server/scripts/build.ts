@@ -12,6 +12,7 @@ await build({
     wdm: 'src/cli/wdm.ts',
     reportWorker: 'src/views/reports/worker.ts',
     pdfWorker: 'src/modules/documents/pdf/worker.ts',
+    sheetWorker: 'src/workflows/import/worker.ts',
   },
   outdir: 'dist',
   bundle: true,

@@ -7,6 +7,7 @@ import type {PdfThread} from './modules/documents';
 import type {NotificationTable} from './modules/notifications';
 import {readSettings} from './modules/settings';
 import {LiveTroubles} from './upkeep/LiveTroubles';
+import type {JobThread} from './threads/JobThread';
 import type {ReportThread} from './views/reports/thread';
 
 export interface Actor {
@@ -37,6 +38,7 @@ export interface Context<User = Actor> {
   db: Db;
   reportThread: ReportThread | undefined;
   pdfThread: PdfThread | undefined;
+  sheetThread: JobThread<object> | undefined;
   now: Date;
   /** In the business's time zone. */
   today: Day;
@@ -59,6 +61,7 @@ export interface Runtime {
   reportThread?: ReportThread;
   /** Without one, PDFs are drawn in place. */
   pdfThread?: PdfThread;
+  sheetThread?: JobThread<object>;
 }
 
 /** A runtime that tells no socket, for the console. */
@@ -85,6 +88,7 @@ async function createContext<User>(runtime: Runtime, caller: Caller<User>, db: D
     db,
     reportThread: runtime.reportThread,
     pdfThread: runtime.pdfThread,
+    sheetThread: runtime.sheetThread,
     now,
     today: dayIn(now, settings.timeZone),
     settings,

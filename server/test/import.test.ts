@@ -1,22 +1,21 @@
+import {LIST_KINDS, type ListKind} from '@wdm/domain';
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
-import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
-import {afterAll, afterEach, beforeEach, expect, test} from 'vitest';
+import {afterEach, beforeEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
+import {describeFinding} from '../src/cli/importReport';
 import {auditBooks} from '../src/views/audit/auditBooks';
-import {importFile, type ImportKind} from '../src/workflows/import/importFile';
+import {finishIdleImports, importList} from '../src/workflows/import/importList';
+import {productList} from '../src/workflows/import/products';
 import {startTestServer, type TestServer} from './harness';
 
-const folder = mkdtempSync(join(tmpdir(), 'wdm-import-'));
-afterAll(() => rmSync(folder, {recursive: true}));
 let server: TestServer;
-beforeEach(async () => void (server = await startTestServer()));
+beforeEach(async () => void (server = await startTestServer({now: '2027-03-10T09:00:00Z'})));
 afterEach(() => server.close());
 
 const HEADER = 'sku,name,category,unit,price,barcode,stock\n';
 const workbook = (...rows: unknown[][]) => writeWorkbook(rows).toBuffer();
 const products = async () => (await server.manager.listProducts()).items;
+const company = async (q: string) => (await server.manager.listParties({query: {q}})).items[0];
 
 const SHEET = 'xl/worksheets/sheet1.xml';
 
@@ -26,10 +25,18 @@ function withSheetXml(book: Buffer, search: RegExp | string, replacement: string
   return zipSync({...parts, [SHEET]: strToU8(strFromU8(parts[SHEET]).replace(search, replacement))});
 }
 
-function load(content: string | Uint8Array, options = {}, kind: ImportKind = 'products') {
-  const file = join(folder, 'file');
-  writeFileSync(file, content);
-  return importFile(server.runtime, kind, file, options);
+/** Rejects with the problems as the console prints them. */
+async function load(upload: string | Uint8Array, query = {}, kind: ListKind = 'products', manager = server.manager) {
+  const report = await manager.importList({params: {kind}, query, upload});
+  const lines = (list: string) => report[list].first.map(describeFinding);
+  if (report.problems.count > 0) throw new Error(lines('problems').join('\n'));
+  return {
+    added: report.added.count,
+    updated: report.updated.count,
+    unchanged: report.unchanged,
+    warnings: lines('warnings'),
+    notes: lines('notes'),
+  };
 }
 
 test('a barcode keeps its leading zero, and one that a spreadsheet shortened stops the whole import', async () => {
@@ -43,7 +50,7 @@ test('a barcode keeps its leading zero, and one that a spreadsheet shortened sto
 
 test('a second import updates and does not double, and never overwrites stock that has moved', async () => {
   const file = `${HEADER}R5,Rice,Food / Grain,bag,12.5,4006381333931,40\n`;
-  expect(await load(file, {dryRun: true})).toMatchObject({added: 1});
+  expect(await load(file, {dryRun: 'true'})).toMatchObject({added: 1});
   expect(await products()).toEqual([]);
   await load(file);
   expect(await load(file)).toMatchObject({added: 0, updated: 0, unchanged: 1});
@@ -102,16 +109,16 @@ test('a file that cannot be read safely is refused with the cause', async () => 
     [Buffer.from(HEADER, 'utf16le'), 'not UTF-8'],
     ['', 'No header row'],
     [HEADER, 'no rows'],
-    ['sku,name,category,unit\nA,Tea,Food,kg', 'no column named price'],
-    ['sku,name,category,unit,price,Price\nA,Tea,Food,kg,1,2', 'two columns are named price'],
-    ['\nsku,name,category,unit,price\n\n,,,,\nA,Tea,Food,kg,1,50', 'Row 5: more cells'],
-    [`${HEADER}A,Tea,Food,kg,1,,\n\nB,"Tea,Food,kg,1,,`, 'Row 4: a quotation mark'],
-    [`${HEADER}A,Tea,Food,kg,1,,\nB,Tea,Food,kg,1,50,,`, 'Row 3: more cells'],
+    ['sku,name,category,unit\nA,Tea,Food,kg', 'no column named Price'],
+    ['sku,name,category,unit,price,Price\nA,Tea,Food,kg,1,2', '"price" and "Price" could both be the column Price'],
+    ['\nsku,name,category,unit,price\n\n,,,,\nA,Tea,Food,kg,1,50', 'Row 5: More cells'],
+    [`${HEADER}A,Tea,Food,kg,1,,\n\nB,"Tea,Food,kg,1,,`, 'Row 4: A quotation mark'],
+    [`${HEADER}A,Tea,Food,kg,1,,\nB,Tea,Food,kg,1,50,,`, 'Row 3: More cells'],
     [HEADER + ','.repeat(200_000), 'longer than 100,000 characters'],
     [withSheetXml(book, '</sheetData>', strayCell), 'column XFD and row 1048576'],
     [zipSync({[SHEET]: new Uint8Array(101 * 2 ** 20)}, {level: 1}), 'more than 100 MB'],
     [HEADER + 'A,,,,,,\n'.repeat(100_001), 'limit of 100,000 rows'],
-    [Buffer.alloc(21 * 2 ** 20, 'a'), 'limit of 20 MB'],
+    [Buffer.alloc(21 * 2 ** 20, 'a'), 'limit is 20 MB'],
     [zipSync({'notes.txt': Buffer.from('tea')}), 'not an .xlsx'],
   ];
   for (const [content, cause] of cases) await expect(load(content)).rejects.toThrow(cause);
@@ -170,4 +177,187 @@ test('companies and their own prices are imported by code', async () => {
   await expect(load('customer,sku,price\nK1,B,4', {}, 'prices')).rejects.toThrow('No product has this SKU');
   await load('customer,sku,price\nK1,a,4.2', {}, 'prices');
   expect((await server.manager.listPartyProducts({params: {id: shop.id}})).items).toMatchObject([{price: '4.20'}]);
+});
+
+test('a unit in use is not changed by a file', async () => {
+  await load(`${HEADER}OIL,Oil,Food,bottle,4,,108\nNEW,Salt,Food,bag,1,,`);
+  const changed = `${HEADER}NEW,Salt,Food,sack,9,,\n`;
+  await expect(load(`${changed}OIL,Oil,Food,case,48,,`)).rejects.toThrow(
+    /^Row 3, column unit \("case"\).*by the bottle/,
+  );
+  expect(await products()).toMatchObject([{unit: 'bottle'}, {unit: 'bag'}]);
+  expect(await load(changed)).toMatchObject({updated: 1});
+});
+
+test('a Vietnamese sheet in dong needs no matching, and its reader is answered in Vietnamese', async () => {
+  await server.manager.updateSettings({body: {currency: 'VND'}});
+  const manager = await server.addUser('manager', {locale: 'vi'});
+  const header = 'STT;Mã hàng;Tên hàng;Nhóm hàng;ĐVT;Giá bán (VNĐ);Giá vốn;Tồn kho;Vị trí;Thuế suất;Dung sai\n';
+  const rows =
+    '1;NM;Nước mắm;Gia vị>>Nước chấm;chai;185.000;150,000 đ;24;A-2;8%;\n2;BO;Bò;Thịt;kg;320.000;0;7,5;;5;2,5';
+  await expect(load(`${header}1;X;;Thịt;kg;1;;;;;`, {}, 'products', manager)).rejects.toThrow(
+    'column Tên hàng: Bắt buộc',
+  );
+  await load(header + rows, {}, 'products', manager);
+  expect(await products()).toMatchObject([
+    {salePrice: '320000', unitCost: null, stockOnHand: '7.5', wholeUnits: false, taxRate: '5', tolerance: '2.5'},
+    {salePrice: '185000', unitCost: '150000', shelf: 'A-2', wholeUnits: true, taxRate: '8', tolerance: '0'},
+  ]);
+  expect((await server.manager.listCategories()).items.map(({path}) => path)).toContain('Gia vị / Nước chấm');
+});
+
+test('columns are found by their usual headings, and any other is matched by hand', async () => {
+  const file = 'Item code,Item name,Description,Group,UOM,Retail,Trade,Location\nA,Tea,Loose leaf,Food,tin,9,7,Leeds';
+  await expect(load(file)).rejects.toThrow('no column named Price');
+  await expect(load(file.replace('Trade', 'Price (EUR)'))).rejects.toThrow('no column named Price');
+  await expect(load(file, {columns: 'price=Trade\ncost=Trade'})).rejects.toThrow('"Trade" is matched to two columns');
+  await expect(load(file, {columns: 'colour=Trade'})).rejects.toThrow('no column called colour');
+  await load(file, {columns: 'price=Trade\nshelf='});
+  expect(await products()).toMatchObject([{sku: 'A', name: 'Tea', salePrice: '7.00', shelf: ''}]);
+});
+
+test('a preview says what each row would change, and a file keeps the details that it leaves out', async () => {
+  await load('sku,name,category,unit,price,shelf,cost,tax,whole units,listed\nA,Tea,Food,tin,5,B-1,3,15,no,no');
+  const upload = `${HEADER}a,Tea,Food,tin,5.50,,\n`;
+  const report = await server.manager.importList({params: {kind: 'products'}, query: {dryRun: 'true'}, upload});
+  expect(report).toMatchObject({saved: false, updated: {count: 1, first: [{row: 2, title: 'Tea'}]}});
+  expect(report.updated.first[0].cells).toEqual([
+    {label: 'SKU', from: 'A', to: 'a'},
+    {label: 'Price', from: '5', to: '5.5'},
+  ]);
+  await load(upload);
+  expect(await products()).toMatchObject([
+    {salePrice: '5.50', shelf: 'B-1', unitCost: '3.00', taxRate: '15', wholeUnits: false, listed: false},
+  ]);
+});
+
+test('a rate of 10% is never taken for 0.1%', async () => {
+  const header = ['sku', 'name', 'category', 'unit', 'price', 'VAT %'];
+  await expect(load(`${header}\nA,Tea,Food,kg,5,0.1`)).rejects.toThrow('Could be 0.1% or 10%');
+  const row = (sku: string, value: number, format: string) => [sku, sku, 'Food', 'kg', 5, {value, format}];
+  await load(await workbook(header, row('A', 0.1, '0%'), row('B', 0.08875, '0.000%'), row('C', 7, '0"%"')));
+  expect((await products()).map(product => product.taxRate)).toEqual(['10', '8.875', '7']);
+});
+
+test('customers are put on their rounds in stop order, and a later file keeps those that it leaves out', async () => {
+  const customers = (rows: string) => load(`code,name,round,stop,instructions\n${rows}`, {}, 'customers');
+  async function stops() {
+    const [{id}] = (await server.manager.listRounds()).items;
+    return (await server.manager.getRound({params: {id}})).stops.map(stop => stop.name).join(' ');
+  }
+  const first = await customers('C,Cedar,North,30,\nA,Alder,north,10,Blue gate\nB,Birch,North,20,');
+  expect([first.notes, await stops()]).toEqual([[expect.stringContaining('New round: North')], 'Alder Birch Cedar']);
+  expect(await company('alder')).toMatchObject({kind: 'customer', deliveryInstructions: 'Blue gate'});
+  await customers('E,Elm,North,,\nD,Damson,North,2,');
+  expect(await stops()).toBe('Alder Damson Birch Cedar Elm');
+  await expect(customers('A,Alder,North,1,\nB,Birch,North,1,')).rejects.toThrow('column stop ("1"): Already in row 2');
+  await expect(customers('F,Fir,,3,')).rejects.toThrow('A stop needs a round');
+});
+
+test('a case barcode counts its pack, and no code goes to two products', async () => {
+  await load(`${HEADER}A,Cola,Drinks,can,1,4006381333931,\nB,Soda,Drinks,can,1,,`);
+  const barcodes = (rows: string) => load(`sku,case barcode,units per case\n${rows}`, {}, 'barcodes');
+  await expect(barcodes('B,04006381333931,6')).rejects.toThrow('Already a code of the product A');
+  await barcodes('A,14006381333938,12');
+  expect(await barcodes('A,14006381333938,24')).toMatchObject({updated: 1});
+  expect(await server.manager.scan({body: {code: '14006381333938'}})).toMatchObject({name: 'Cola', qty: '24'});
+});
+
+test('an opening balance is set and never added to, and a date that can be read two ways is not guessed', async () => {
+  await load('code,name\nA,Alder\nB,Birch\nC,Cedar', {}, 'customers');
+  const balances = (rows: string, query = {}) => load(`customer,balance,due\n${rows}`, query, 'balances');
+  const debt = async () => server.manager.getDebt({query: {partyId: (await company('alder')).id}});
+  await expect(balances('A,100,01/02/2027')).rejects.toThrow('Could be 2027-02-01 or 2027-01-02');
+  await balances('A,100,01/02/2027', {dates: 'month-first'});
+  expect(await debt()).toMatchObject({total: '100.00', invoices: [{dueDate: '2027-01-02'}]});
+  expect(await balances('A,$120.50,1.2.27\nB,5,28.2.27\nC,0,')).toMatchObject({added: 1, updated: 1, unchanged: 1});
+  expect(await debt()).toMatchObject({total: '120.50', invoices: [{dueDate: '2027-02-01'}]});
+  await expect(balances('A,-5,\nB,0.005,\nC,1,31/02/2027')).rejects.toThrow(/0 or more\n.*decimals.*\n.*Enter a date/);
+  expect(await auditBooks(server.db)).toEqual([]);
+});
+
+const MOVING_IN = {
+  products:
+    'sku,name,category,unit,price,barcode,stock,shelf,cost,tax,tolerance\n007,=Tea,Food / Leaf,kg,1.1250,036000291452,2.1250,01-02,0.9,0.5%,5',
+  customers:
+    'code,name,address,phone,credit limit,round,stop,tax number,tax exempt\n001,-Café,"1 Quay\nLeeds",+84 90 1,500,North,1,0312,yes',
+  suppliers: 'code,name\nS,Mill',
+  barcodes: 'sku,barcode,pack size\n007,14006381333938,12',
+  prices: 'customer,sku,price\n001,007,1.0050',
+  'supplier-prices': 'supplier,sku,price,valid from\nS,007,0.8,\nS,007,0.85,1 Apr 2027',
+  balances: 'customer,amount,due date\n001,99.5,2027-04-01',
+};
+
+test.each([
+  ['csv', 'en'],
+  ['csv', 'vi'],
+  ['xlsx', 'vi'],
+])('a business exported as %s in %s moves into another store whole', async (format, locale) => {
+  const other = await startTestServer({now: '2027-03-10T09:00:00Z'});
+  onTestFinished(other.close);
+  const manager = await server.addUser('manager', {locale});
+  for (const [kind, file] of Object.entries(MOVING_IN)) await load(file, {}, kind);
+  for (const kind of LIST_KINDS) {
+    const file = await manager.exportList({params: {kind}, query: {format}});
+    expect(await load(file, {}, kind), kind).toMatchObject({added: 0, updated: 0, warnings: []});
+    await load(file, {}, kind, other.manager);
+    const asText = async ({manager: reader}) =>
+      String(await reader.exportList({params: {kind}, query: {format: 'csv'}}));
+    expect(await asText(other)).toBe(await asText(server));
+  }
+  expect((await other.manager.listProducts()).items).toMatchObject([
+    {sku: '007', name: '=Tea', salePrice: '1.125', taxRate: '0.5'},
+  ]);
+});
+
+test('a repeat with the same key gets the first answer, and undoes no later change', async () => {
+  const send = (upload: string) => server.manager.importList({params: {kind: 'products'}, upload, idempotencyKey: 'k'});
+  const first = await send(`${HEADER}A,Tea,Food,kg,5,,`);
+  await load(`${HEADER}A,Tea,Food,kg,6,,`);
+  expect(await send(`${HEADER}A,Tea,Food,kg,5,,`)).toEqual(first);
+  await expect(send(`${HEADER}A,Tea,Food,kg,7,,`)).rejects.toMatchObject({code: 'idempotency_mismatch'});
+  expect(await products()).toMatchObject([{salePrice: '6.00'}]);
+});
+
+describe('a file of several batches', () => {
+  const file = HEADER + Array.from({length: 1100}, (_, index) => `P${index},Tea ${index},Food,kg,5,,1`).join('\n');
+  const count = async (table: string) => (await server.db.selectFrom(table).select('id').execute()).length;
+  const {planner, save} = productList;
+  afterEach(() => void vi.restoreAllMocks());
+
+  /** Does something after the file has been checked against the store, and before it is saved. */
+  const meanwhile = (act: () => Promise<unknown>) =>
+    vi.spyOn(productList, 'planner').mockImplementationOnce(async ctx => {
+      const {plan} = await planner(ctx);
+      return {plan: async row => (await Promise.all([await plan(row), row.number === 1101 && act()]))[0]};
+    });
+
+  test('is finished by the server if its process ends halfway, and the catalogue waits for that', async () => {
+    vi.spyOn(productList, 'save').mockImplementationOnce(save).mockRejectedValueOnce(new Error('Ended'));
+    const importing = importList(server.runtime, null, {kind: 'products', bytes: Buffer.from(file), options: {}});
+    await expect(importing).rejects.toThrow('Ended');
+    const addCategory = () => server.manager.createCategory({body: {name: 'Drinks'}});
+    await expect(addCategory()).rejects.toMatchObject({code: 'import_under_way'});
+
+    server.setClock('2027-03-10T09:01:00Z');
+    await finishIdleImports(server.runtime);
+    expect([await count('products'), await count('stock_movements'), await count('import_batches')]).toEqual([
+      1100, 1100, 0,
+    ]);
+    await addCategory();
+  });
+
+  test('is checked again if the catalogue changes meanwhile, and when refused then leaves nothing', async () => {
+    meanwhile(() => load(`${HEADER}OTHER,Salt,Spices,kg,1,P1099,`));
+    await expect(load(file)).rejects.toThrow('Row 1101, column sku ("P1099"): Already a code of the product OTHER');
+    expect([await count('products'), await count('imports'), await count('import_batches')]).toEqual([1, 0, 0]);
+  });
+
+  test('leaves the unit of a product that is ordered meanwhile', async () => {
+    await load(`${HEADER}P0,Tea,Food,tin,5,,`);
+    const [{id: productId}] = await products();
+    meanwhile(() => server.customer.createOrder({body: {lines: [{productId, qty: '12'}]}}));
+    expect((await load(file)).warnings).toEqual([expect.stringContaining('P0 was left as it was')]);
+    expect(await server.manager.getProduct({params: {id: productId}})).toMatchObject({unit: 'tin', stockOnHand: '0'});
+  });
 });

@@ -11,6 +11,7 @@ import {driverDayRoutes} from './driverDay';
 import {unbookedWorkRoutes} from './unbookedWork';
 import {documentRoutes} from './documents';
 import {operationRoutes} from './operations';
+import {importRoutes} from './imports';
 import {orderRoutes} from './orders';
 import {outstandingRoutes} from './outstanding';
 import {catalogueRoutes} from './catalogue';
@@ -34,6 +35,7 @@ export * from './rounds';
 export * from './documents';
 export * from './accounts';
 export * from './fields';
+export * from './imports';
 export * from './notifications';
 export * from './operations';
 export * from './orderRecords';
@@ -68,6 +70,7 @@ export const routes = {
   ...catalogueRoutes,
   ...partyRoutes,
   ...priceListRoutes,
+  ...importRoutes,
   ...stockRoutes,
   ...stocktakeRoutes,
   ...scanningRoutes,

@@ -12,6 +12,8 @@ export interface RouteDefinition {
   body?: z.ZodType;
   /** The body is sent as multipart fields, those that are not text as JSON, beside a PNG file named `image`. */
   multipart?: true;
+  /** The body is a file's bytes. */
+  upload?: {maxBytes: number};
   /** A schema for JSON, or `file` for a download. */
   response: z.ZodType | 'file';
 }

@@ -1,5 +1,6 @@
 import {LOCALES, PARTY_KINDS, ROLES} from '@wdm/domain';
 import {Argument, InvalidArgumentError, Option, type Command} from 'commander';
+import {withSheetOptions} from './importCommands';
 
 const users = () => import('./users');
 const signIns = () => import('./signIns');
@@ -32,13 +33,20 @@ function addUserCommands(user: Command): void {
     .addHelpText('after', '\nExample:\n  wdm user add --username lan --name "Lan Pham" --role customer --party CAFE')
     .action(async options => (await users()).add(options));
 
+  withSheetOptions(user.command('import <file>'))
+    .description('create accounts from a sheet with the columns name, username, role, company, email, language')
+    .requiredOption('--address <url>', 'where phones reach this server, for the QR code on each card')
+    .option('--cards <file>', 'a new PDF for the sign-in cards, the only copy of the passwords', 'sign-in-cards.pdf')
+    .addOption(new Option('--language <code>', 'for rows that name none').choices(LOCALES).default('en'))
+    .action(async (file, options) => (await import('./importUsers')).importUsers(file, options));
+
   subcommand(user, 'list', 'list accounts')
     .addOption(new Option('--role <role>', 'only this role').choices(ROLES))
     .action(async options => (await users()).list(options));
 
   onAccount('edit', 'change a name or an email')
     .option('--name <name>', 'the name that others see')
-    .option('--email <email>', 'also works for signing in')
+    .option('--email <email>', 'also works for signing in; "" removes it')
     .action(async (account, options) => (await users()).edit(account, options));
 
   onAccount('disable', 'sign an account out and refuse its sign-ins').action(async (account, options) =>

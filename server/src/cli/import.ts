@@ -1,27 +1,22 @@
-import {Refusal} from '../refusal';
-import {SheetError, summarise} from '../sheets/SheetError';
-import {importFile, type ImportKind} from '../workflows/import/importFile';
-import type {ImportOptions} from '../workflows/import/importer';
-import {withData} from './openData';
-import {printable} from './output';
+import type {ListKind, Locale} from '@wdm/domain';
+import {exportList} from '../workflows/import/exportList';
+import {finishIdleImports, importList} from '../workflows/import/importList';
+import {openSheet, printImport, type SheetOptions} from './importReport';
+import {writeNewFile} from './newFile';
+import {inspect, withData} from './openData';
 
-const PROGRESS_ROWS = 10_000;
-
-function onProgress(saved: number, total: number): void {
-  if (saved % PROGRESS_ROWS === 0) console.error(`Writing: ${saved} of ${total} rows`);
+export async function importFromFile(kind: ListKind, file: string, options: SheetOptions): Promise<void> {
+  const sheet = await openSheet(file, options);
+  const report = await withData(async runtime => {
+    await finishIdleImports(runtime);
+    return importList(runtime, null, {kind, ...sheet});
+  });
+  printImport(kind, report);
 }
 
-export async function importFromFile(kind: ImportKind, file: string, options: ImportOptions): Promise<void> {
-  try {
-    const result = await withData(runtime => importFile(runtime, kind, file, {...options, onProgress}));
-    if (result.warnings.length > 0)
-      console.error(summarise(result.warnings.map(warning => printable(`warning: ${warning}`))));
-    if (result.notes.length > 0) console.log(summarise(result.notes.map(printable)));
-    const counts = `${result.added} added, ${result.updated} updated, ${result.unchanged} unchanged`;
-    console.log(
-      options.dryRun ? `Dry run, nothing was saved. It would be: ${counts}.` : `Imported ${kind}: ${counts}.`,
-    );
-  } catch (error) {
-    throw error instanceof SheetError ? new Refusal(`Nothing was imported.\n${error.message}`) : error;
-  }
+export async function exportToFile(kind: ListKind, file: string, {language}: {language: Locale}): Promise<void> {
+  const format = /\.xlsx$/i.test(file) ? 'xlsx' : 'csv';
+  const {bytes} = await inspect(ctx => exportList(ctx, {kind, format, locale: language}));
+  await writeNewFile(file, bytes);
+  console.log(`Exported ${kind} to ${file}.`);
 }

@@ -1,13 +1,15 @@
 import {readHttpConfig, readStoreConfig} from '../config';
 import {PdfThread} from '../modules/documents';
 import {startServer} from '../startServer';
+import {JobThread} from '../threads/JobThread';
 import {ReportThread} from '../views/reports/thread';
 import {addFirstManager} from './firstManager';
 import {withServedData} from './openData';
-import {keepMaintaining, keepPacking} from './upkeepSchedule';
+import {keepFinishingImports, keepMaintaining, keepPacking} from './upkeepSchedule';
 
 // Whatever still hangs by then is left behind. Nothing is answered before it is on disk, so that loses nothing.
 const EXIT_MS = 8000;
+const SHEET_IDLE_MS = 60_000;
 
 // `on` and not `once`: npm passes on the Ctrl-C that the terminal has already sent.
 const stopSignal = () => new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
@@ -22,10 +24,15 @@ export async function serve({demo, fullDay, firstManager, phone}: Options = {}):
     const server = await startServer(store, config);
     const reportThread = new ReportThread(new URL('./reportWorker.js', import.meta.url), store.location);
     const pdfThread = new PdfThread(new URL('./pdfWorker.js', import.meta.url));
-    Object.assign(server.runtime, {reportThread, pdfThread});
+    const sheetThread = new JobThread(new URL('./sheetWorker.js', import.meta.url), {
+      workerData: store.location,
+      idleMs: SHEET_IDLE_MS,
+    });
+    Object.assign(server.runtime, {reportThread, pdfThread, sheetThread});
     const stopping = new AbortController();
     if (!demo) void keepMaintaining(server, stopping.signal);
     const packing = keepPacking(server, stopping.signal);
+    const finishing = keepFinishingImports(server, stopping.signal);
     if (firstManager) await addFirstManager(server.runtime);
     if (trial) console.log(trial.phoneInstructions(server.url));
     console.log(`Open ${server.url}/app/`);
@@ -35,7 +42,9 @@ export async function serve({demo, fullDay, firstManager, phone}: Options = {}):
     stopping.abort();
     await server.close();
     await packing;
+    await finishing;
     await reportThread.close();
     await pdfThread.close();
+    await sheetThread.close();
   }, storeConfig);
 }

@@ -5,11 +5,13 @@ import {timeSinceBackup} from '../backup/backupFolder';
 import {readStoreConfig} from '../config';
 import {packAnswers} from '../idempotency/packs';
 import type {RunningServer} from '../startServer';
+import {finishIdleImports} from '../workflows/import/importList';
 
 const FIRST_MS = 60_000;
 // Short of an hour, so that the next backup is whole before the last one is an hour old.
 const EVERY_MS = 50 * 60_000;
 const PACK_EVERY_MS = 5000;
+const IMPORTS_EVERY_MS = 5000;
 
 const waited = (ms: number, signal: AbortSignal): Promise<boolean> => pause(ms, true, {signal}).catch(() => false);
 
@@ -43,5 +45,12 @@ export async function keepMaintaining({log, runtime}: RunningServer, signal: Abo
 export async function keepPacking({log, runtime}: RunningServer, signal: AbortSignal): Promise<void> {
   while (await waited(PACK_EVERY_MS, signal)) {
     await packAnswers(runtime.store, {signal}).catch(error => log.error(error, 'could not pack answers'));
+  }
+}
+
+/** An import that was accepted is saved whole, also if the command or the server that began it has ended. */
+export async function keepFinishingImports({log, runtime}: RunningServer, signal: AbortSignal): Promise<void> {
+  while (await waited(IMPORTS_EVERY_MS, signal)) {
+    await finishIdleImports(runtime).catch(error => log.error(error, 'could not finish an import'));
   }
 }

@@ -1,5 +1,12 @@
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
-import {DomainError, MAX_BODY_BYTES, OLDEST_APP_HEADER, type RouteName, routes} from '@wdm/domain';
+import {
+  DomainError,
+  MAX_BODY_BYTES,
+  OLDEST_APP_HEADER,
+  type RouteDefinition,
+  type RouteName,
+  routes,
+} from '@wdm/domain';
 import Fastify, {LogController, type FastifyInstance} from 'fastify';
 import type {HttpConfig} from '../config';
 import type {Runtime} from '../context';
@@ -11,6 +18,7 @@ import {handlers} from './handlers';
 import {admitOnlyProxies} from './proxies';
 import {sendSecurityHeaders} from './securityHeaders';
 import {type AnyHandler, serveRoute} from './serveRoute';
+import {serveUpload, type UploadHandler} from './serveUpload';
 import {serveWebApp} from './webApp';
 
 // Everyone in the warehouse signs in and probes /health from one address.
@@ -45,8 +53,10 @@ export async function createApp(runtime: Runtime, config: HttpConfig): Promise<F
   });
   await acceptBodies(app);
 
-  for (const [name, handler] of Object.entries(handlers) as [RouteName, AnyHandler][]) {
-    serveRoute(app, runtime, routes[name], mergingEdits(name, handler));
+  for (const [name, handler] of Object.entries(handlers) as [RouteName, unknown][]) {
+    const route: RouteDefinition = routes[name];
+    if (route.upload) serveUpload(app, runtime, route, handler as UploadHandler);
+    else serveRoute(app, runtime, route, mergingEdits(name, handler as AnyHandler));
   }
   await serveWebApp(app, config);
   return app;

@@ -26,7 +26,8 @@ function parameters(place: 'path' | 'query' | 'header', schema: z.ZodObject | un
 
 const asJson = (schema: object) => ({'application/json': {schema}});
 
-function requestBody({body, multipart}: RouteDefinition) {
+function requestBody({body, multipart, upload}: RouteDefinition) {
+  if (upload) return {content: {'application/octet-stream': {}}};
   if (!body) return undefined;
   const schema = jsonSchemaOf(body);
   if (!multipart) return {content: asJson(schema)};

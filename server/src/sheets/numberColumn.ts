@@ -1,19 +1,19 @@
-import {cellText, type Cell} from './header';
-
-export const DECIMAL_MARKS = ['point', 'comma'] as const;
-export type DecimalMark = (typeof DECIMAL_MARKS)[number];
-
-export type Reading = {value: string} | {problem: string};
+import {DECIMAL_MARKS, type DecimalMark} from '@wdm/domain';
+import {cellText, type Cell} from './cell';
+import type {Reading} from './SheetError';
 
 const SPELLINGS: Record<DecimalMark, RegExp> = {
   point: /^([-+]?)(\d*|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.(\d+))?$/,
   comma: /^([-+]?)(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d+))?$/,
 };
 
+/** Without needless zeros, so that equal numbers are equal texts. */
 function readAs(mark: DecimalMark, text: string): string | null {
-  const [, sign, whole = '', fraction] = SPELLINGS[mark].exec(text) ?? [];
-  if (!whole && !fraction) return null;
-  return `${sign === '-' ? sign : ''}${whole.replace(/\D/g, '') || '0'}${fraction ? `.${fraction}` : ''}`;
+  const [, sign, whole = '', fraction = ''] = SPELLINGS[mark].exec(text) ?? [];
+  if ((!whole && !fraction) || text.length > 60) return null;
+  const decimals = fraction.replace(/0+$/, '');
+  const value = `${whole.replace(/^0+|\D/g, '') || '0'}${decimals && `.${decimals}`}`;
+  return sign === '-' && value !== '0' ? sign + value : value;
 }
 
 function withoutSymbol(text: string, symbols: readonly string[]): string {
@@ -28,25 +28,56 @@ export function currencySymbols(currency: string): string[] {
   return [currency, ...symbols, ...(currency === 'VND' ? ['đ', 'VNĐ'] : [])];
 }
 
+/** The one way of reading that a column's cells agree on, where any of them allows only one. */
+export function agreedWay<Way>(column: readonly Cell[], waysThatFit: (text: string) => Way[]): Way | undefined {
+  const shown = new Set<Way>();
+  for (const cell of column) {
+    const [way, other] = typeof cell === 'string' ? waysThatFit(cell) : [];
+    if (way && !other) shown.add(way);
+  }
+  return shown.size === 1 ? [...shown][0] : undefined;
+}
+
+interface NumberRules {
+  stated?: DecimalMark;
+  symbols?: readonly string[];
+  /** As in dong, where 25.000 and 25,000 are both thousands. */
+  wholeMoney?: boolean;
+}
+
 /**
  * A reader for the numbers of one column. `1,250` alone could be either of two numbers, so it is read with the mark
  * that was stated, or that the column's other cells all agree on, and is otherwise refused.
  */
-export function numberReader(column: readonly Cell[], stated: DecimalMark | undefined, symbols: readonly string[]) {
-  const marksThatFit = (text: string) => DECIMAL_MARKS.filter(mark => readAs(mark, text) !== null);
-  const fits = column.map(cell => (typeof cell === 'string' ? marksThatFit(withoutSymbol(cell, symbols)) : []));
-  const shown = new Set(fits.filter(marks => marks.length === 1).flat());
-  const columnMark = stated ?? (shown.size === 1 ? [...shown][0] : undefined);
+export function numberReader(column: readonly Cell[], {stated, symbols = [], wholeMoney}: NumberRules) {
+  const marksThatFit = (text: string) =>
+    /[.,]/.test(text) ? DECIMAL_MARKS.filter(mark => readAs(mark, withoutSymbol(text, symbols)) !== null) : [];
+  const columnMark = stated ?? (wholeMoney ? undefined : agreedWay(column, marksThatFit));
 
   return (cell: Cell): Reading => {
-    if (cell instanceof Date) return {problem: 'The spreadsheet made this a date. Format the column as numbers'};
-    if (typeof cell !== 'string') return {value: cellText(cell)};
+    if (cell instanceof Date) return {code: 'number_is_date'};
+    if (typeof cell !== 'string') return cell.number;
     const text = withoutSymbol(cell, symbols);
-    if (/\dE[-+]?\d/i.test(text)) return {problem: 'This notation may hide digits. Format the column as plain numbers'};
-    const marks = columnMark ? [columnMark] : DECIMAL_MARKS;
-    const [value, other] = new Set(marks.flatMap(mark => readAs(mark, text) ?? []));
-    if (value === undefined) return {problem: `Not a number${stated ? ` with a decimal ${stated}` : ''}`};
-    if (other === undefined) return {value};
-    return {problem: `Could be ${Number(value)} or ${Number(other)}. Add --decimal point or --decimal comma`};
+    if (/\dE[-+]?\d/i.test(text)) return {code: 'number_shortened'};
+    const value = readAs(columnMark ?? 'point', text);
+    const other = columnMark ? null : readAs('comma', text);
+    if (value === null || other === null || value === other) {
+      return value ?? other ?? {code: stated ? `no_number_with_${stated}` : 'no_number'};
+    }
+    if (wholeMoney) return value.includes('.') ? other : value;
+    return {code: 'two_numbers', params: {value, other}};
+  };
+}
+
+/** A program that drops the sign of 10% may write 0.1, so a bare fraction needs a bare 1 or more in its column. */
+export function percentReader(column: readonly Cell[]) {
+  const readEither = (text: string) => readAs(text.includes(',') ? 'comma' : 'point', text);
+  const inPercent = column.some(cell => Number(readEither(cellText(cell))) >= 1);
+  return (cell: Cell): Reading => {
+    const text = cellText(cell);
+    const value = readEither(withoutSymbol(text, ['%']));
+    if (value === null) return {code: cell instanceof Date ? 'number_is_date' : 'no_number'};
+    if (inPercent || text.includes('%') || !value.startsWith('0.')) return value;
+    return {code: 'two_percents', params: {value, other: Number(`${value}e2`)}};
   };
 }

@@ -19,7 +19,7 @@ function unpack(bytes: Buffer): Unzipped {
       if (!/\.(xml|rels)$/.test(name)) return false;
       total += originalSize;
       if (total <= MAX_UNPACKED_MB * 2 ** 20) return true;
-      throw new SheetError(`The workbook unpacks to more than ${MAX_UNPACKED_MB} MB. Save the one sheet as CSV`);
+      throw new SheetError({code: 'unpacks_too_large'});
     },
   });
 }
@@ -36,39 +36,45 @@ function assertModest(sheet: string): void {
     if (column.padStart(3) > lastColumn.padStart(3)) lastColumn = column;
   }
   if (Number(lastRow) * columnNumber(lastColumn) > MAX_GRID_CELLS) {
-    throw new SheetError(
-      `A sheet reaches to column ${lastColumn} and row ${lastRow}. Delete what is outside the table`,
-    );
+    throw new SheetError({code: 'stray_cell', params: {lastColumn, lastRow}});
   }
 }
 
-/** For each cell style, the length to which it pads a number with zeros: 5 for the format `00000`. */
-function paddedLengths(styles: string): number[] {
+const BUILT_IN_PERCENTS = ['9', '10'];
+
+/** For each cell style, its number format if that shows another value than is stored: `%`, or zeros such as `00000`. */
+function misleadingFormats(styles: string): string[] {
   const tagsIn = (xml: string, name: string) => xml.match(new RegExp(`<(\\w+:)?${name}\\b[^<>]*`, 'g')) ?? [];
-  const formats = new Map(
-    tagsIn(styles, 'numFmt').map(tag => [attribute(tag, 'numFmtId'), attribute(tag, 'formatCode')]),
-  );
+  const formats = new Map([
+    ...BUILT_IN_PERCENTS.map(id => [id, '0%'] as const),
+    ...tagsIn(styles, 'numFmt').map(tag => [attribute(tag, 'numFmtId'), attribute(tag, 'formatCode')] as const),
+  ]);
   const cellStyles = tagsIn(styles.split('cellXfs')[1] ?? '', 'xf');
-  return cellStyles.map(tag => formats.get(attribute(tag, 'numFmtId'))?.match(/^0+$/)?.[0].length ?? 0);
+  // A sign that is quoted or escaped is only drawn, and does not multiply by 100.
+  return cellStyles.map(tag => formats.get(attribute(tag, 'numFmtId'))?.match(/^0+$|(?<!\\)%(?!&quot;)/)?.[0] ?? '');
 }
 
-/** The reader gives `#N/A` as an empty cell, and 123 for a code that shows as 00123. As text, both survive. */
-const withShownText = (sheet: string, lengths: number[]): string =>
+function shownAs(format: string, stored: string): string {
+  if (format === '%') return stored && `${Number((Number(stored) * 100).toPrecision(15))}%`;
+  return /^\d+$/.test(stored) ? stored.padStart(format.length, '0') : stored;
+}
+
+/** The reader gives `#N/A` as an empty cell, 123 for 00123 and 0.1 for 10%. As text, they all survive. */
+const withShownText = (sheet: string, formats: string[]): string =>
   sheet.replace(CELL_VALUE, (cell, tag: string, opening: string, value: string) => {
     const type = attribute(tag, 't') ?? 'n';
-    const length = type === 'n' && /^\d+$/.test(value) ? (lengths[Number(attribute(tag, 's'))] ?? 0) : 0;
-    if (type !== 'e' && length <= value.length) return cell;
-    return `${tag.replace(/ t="\w+"/, '')} t="str"${opening}${value.padStart(length, '0')}`;
+    const shown = type === 'n' ? shownAs(formats[Number(attribute(tag, 's'))] ?? '', value) : value;
+    return type !== 'e' && shown === value ? cell : `${tag.replace(/ t="\w+"/, '')} t="str"${opening}${shown}`;
   });
 
 /** The workbook as the reader may have it: within the limits, and with nothing that it would misread. */
 export function prepareWorkbook(bytes: Buffer): Buffer {
   const parts = unpack(bytes);
-  const lengths = paddedLengths(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
+  const formats = misleadingFormats(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
   for (const [name, part] of Object.entries(parts).filter(([path]) => WORKSHEET.test(path))) {
     const sheet = strFromU8(part);
     assertModest(sheet);
-    if (lengths.some(Boolean) || sheet.includes(' t="e"')) parts[name] = strToU8(withShownText(sheet, lengths));
+    if (formats.some(Boolean) || sheet.includes(' t="e"')) parts[name] = strToU8(withShownText(sheet, formats));
   }
   return Buffer.from(zipSync(parts, {level: 0}).buffer);
 }

@@ -1,6 +1,7 @@
 import {isUtf8} from 'node:buffer';
 import {CsvError, parse, type Options} from 'csv-parse/sync';
-import {findHeader, TITLE_ROWS, type Columns, type Grid} from './header';
+import type {Grid} from './cell';
+import {findHeader, TITLE_ROWS, type WantedColumn} from './header';
 import {MAX_ROWS, SheetError, tooManyRows} from './SheetError';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -19,19 +20,17 @@ const AS_PEOPLE_SAVE_IT: Options = {
 };
 
 /** The separator is the one that makes the expected header appear. */
-function findSeparator(bytes: Buffer, columns: Columns): string {
+function findSeparator(bytes: Buffer, columns: readonly WantedColumn[]): string {
   const readings = SEPARATORS.map(delimiter => ({
     delimiter,
     grid: parse(bytes, {...AS_PEOPLE_SAVE_IT, delimiter, to: TITLE_ROWS, skip_records_with_error: true}),
   }));
-  return findHeader(readings, columns).reading.delimiter;
+  return findHeader(readings, columns).source.delimiter;
 }
 
 /** Empty rows are holes in the grid, so that the others keep their numbers. */
-export function readCsv(bytes: Buffer, columns: Columns): Grid {
-  if (!isUtf8(bytes) || bytes.includes(0)) {
-    throw new SheetError('The file is not UTF-8 text or an .xlsx workbook. Save it as "CSV UTF-8" or .xlsx');
-  }
+export function readCsv(bytes: Buffer, columns: readonly WantedColumn[]): Grid {
+  if (!isUtf8(bytes) || bytes.includes(0)) throw new SheetError({code: 'not_utf8'});
   const grid: Grid = [];
   let filled = 0;
   try {
@@ -49,11 +48,7 @@ export function readCsv(bytes: Buffer, columns: Columns): Grid {
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const row = Number(error.records) + Number(error.empty_lines) + 1;
-    const orLong =
-      error.code === 'CSV_MAX_RECORD_SIZE'
-        ? `, or the row is longer than ${MAX_ROW_LENGTH.toLocaleString('en')} characters`
-        : '';
-    throw new SheetError(`Row ${row}: a quotation mark is opened and not properly closed${orLong}`);
+    throw new SheetError({code: error.code === 'CSV_MAX_RECORD_SIZE' ? 'row_too_long' : 'open_quote', row});
   }
   return grid;
 }

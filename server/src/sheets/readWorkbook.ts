@@ -1,5 +1,6 @@
 import readSheets from 'read-excel-file/node';
-import {findHeader, type Cell, type Columns, type Grid} from './header';
+import type {Cell, Grid} from './cell';
+import {findHeader, type WantedColumn} from './header';
 import {prepareWorkbook} from './prepareWorkbook';
 import {SheetError} from './SheetError';
 
@@ -14,15 +15,13 @@ async function readGrids(bytes: Buffer) {
       grid: data.map(cells => cells.map(cell => (typeof cell === 'boolean' ? String(cell) : (cell ?? '')) as Cell)),
     }));
   } catch (error) {
-    throw error instanceof SheetError ? error : new SheetError('The file is damaged, or is not an .xlsx workbook');
+    throw error instanceof SheetError ? error : new SheetError({code: 'damaged'});
   }
 }
 
 /** The one sheet that has the expected header. */
-export async function readWorkbook(bytes: Buffer, columns: Columns): Promise<Grid> {
-  const {reading, rivals} = findHeader(await readGrids(bytes), columns);
-  if (rivals[0]) {
-    throw new SheetError(`Sheets "${reading.name}" and "${rivals[0].name}" both have these columns. Keep one`);
-  }
-  return reading.grid;
+export async function readWorkbook(bytes: Buffer, columns: readonly WantedColumn[]): Promise<Grid> {
+  const {source, rival} = findHeader(await readGrids(bytes), columns);
+  if (rival) throw new SheetError({code: 'two_sheets', params: {sheet: source.name, other: rival.name}});
+  return source.grid;
 }

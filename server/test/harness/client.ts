@@ -7,7 +7,7 @@ import {
   type Routes,
 } from '@wdm/domain';
 
-type Extras = {image?: Uint8Array; idempotencyKey?: string};
+type Extras = {image?: Uint8Array; upload?: string | Buffer<ArrayBuffer>; idempotencyKey?: string};
 type Args<Name extends RouteName> = [input?: Partial<RouteInput<Routes[Name]>> & Extras];
 type Answer<Name extends RouteName> = Routes[Name]['response'] extends 'file' ? Buffer : RouteResponse<Routes[Name]>;
 export type Parts = Extras & {params?: object; query?: object; body?: unknown};
@@ -56,7 +56,7 @@ export function buildRequest(baseUrl: string, token: string | null, route: Route
       ...(isJson && {'content-type': 'application/json'}),
       ...(parts.idempotencyKey && {'idempotency-key': parts.idempotencyKey}),
     },
-    body: route.multipart ? multipartBody(parts) : JSON.stringify(parts.body),
+    body: route.multipart ? multipartBody(parts) : (parts.upload ?? JSON.stringify(parts.body)),
   };
 }
 

@@ -12,6 +12,7 @@ export const migrations: Record<string, Migration> = {
   '0008_reports': await import('./0008_reports'),
   '0009_places': await import('./0009_places'),
   '0010_catalogue_details': await import('./0010_catalogue_details'),
+  '0010_imports': await import('./0010_imports'),
   '0011_upkeep': await import('./0011_upkeep'),
   '0012_rounds': await import('./0012_rounds'),
   '0013_codes': await import('./0013_codes'),

@@ -6,6 +6,7 @@ import {correctionHandlers} from './corrections';
 import {dayHandlers} from './days';
 import {deliveryHandlers} from './delivery';
 import {documentHandlers} from './documents';
+import {importHandlers} from './imports';
 import {notificationHandlers} from './notifications';
 import {operationHandlers} from './operations';
 import {orderHandlers} from './orders';
@@ -22,6 +23,7 @@ export const handlers: Handlers<Routes> = {
   ...settingsHandlers,
   ...operationHandlers,
   ...catalogueHandlers,
+  ...importHandlers,
   ...stockHandlers,
   ...stocktakeHandlers,
   ...scanningHandlers,

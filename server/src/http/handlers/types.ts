@@ -4,7 +4,9 @@ import type {FileResponse} from '../../fileResponse';
 import type {JsonText} from '../../jsonText';
 import type {Call, Session} from '../../modules/accounts';
 
-type Input<R extends RouteDefinition> = RouteRequest<R> & (R extends {multipart: true} ? {image?: Buffer} : unknown);
+type Input<R extends RouteDefinition> = RouteRequest<R> &
+  (R extends {multipart: true} ? {image?: Buffer} : unknown) &
+  (R extends {upload: object} ? {upload: Buffer} : unknown);
 type Output<R extends RouteDefinition> = R['response'] extends 'file'
   ? FileResponse
   : RouteResponse<R> | JsonText<RouteResponse<R>>;
@@ -12,7 +14,7 @@ type Output<R extends RouteDefinition> = R['response'] extends 'file'
 /** Throwing a `DomainError` rolls back. Returning one commits, refuses, and leaves the idempotency key unused. */
 export type Handler<R extends RouteDefinition> = (ctx: Context, input: Input<R>) => Promise<Output<R> | DomainError>;
 
-/** For routes about signing in. They run their own transactions, and no answer or password of theirs is stored. */
+/** Runs its own transactions: for uploads, and for signing in, where no answer or password may be stored. */
 export interface DirectHandler<R extends RouteDefinition> {
   direct(call: Call<R['roles'] extends 'anyone' ? null : Session>, input: Input<R>): Promise<Output<R>>;
 }

@@ -71,16 +71,20 @@ export async function changePosition(ctx: AnyContext, identifier: string, to: {r
   return {user: changed, isChanged: true};
 }
 
+/** An empty email removes it. */
 export async function editDetails(ctx: AnyContext, identifier: string, input: {displayName?: string; email?: string}) {
   const user = await lockUser(ctx.db, identifier);
-  const {displayName = user.displayName, email} = accountDetails.partial().parse(input);
+  const {displayName = user.displayName, email} = accountDetails
+    .partial()
+    .parse({...input, email: input.email || undefined});
+  const removesEmail = input.email === '';
   await assertIdentifierFree(ctx.db, email, user.id);
   await logAccountEvent(ctx, {
     userId: user.id,
     kind: 'changed',
-    detail: [displayName, email].filter(Boolean).join(', '),
+    detail: [displayName, removesEmail ? 'no email' : email].filter(Boolean).join(', '),
   });
-  return saveUser(ctx.db, user.id, {displayName, email});
+  return saveUser(ctx.db, user.id, {displayName, email: removesEmail ? null : email});
 }
 
 /** Ends one sign-in, or all of the account's. Returns how many ended. */

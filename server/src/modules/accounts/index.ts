@@ -1,6 +1,6 @@
 export {changePosition, editDetails, endSignIns, requireUser, resetPassword, setActive, unlock} from './administration';
-export {companyIdByCode} from './companies';
-export {createUser} from './createUser';
+export {companyIdByCode, hasCompany} from './companies';
+export {accountDetails, createUser} from './createUser';
 export {activeDrivers, isActiveDriver} from './drivers';
 export {listAccountEvents, listOpenDeliveries, listSignIns, listUsers} from './listings';
 export {generatePassword, hashPassword} from './secrets';

@@ -1,11 +1,11 @@
 import {formatAmount, type Invoice, type Page} from '@wdm/domain';
-import type {Context} from '../../context';
+import type {AnyContext, Context} from '../../context';
 import {oneMoreThan, pageById, toPage, type Db, type PageRequest} from '../../db';
 import {readableParty} from './customers';
 import {unpaidInvoices} from './ledger';
 import type {InvoiceRow} from './tables';
 
-export function toInvoice({settings: {currency}, today}: Context, row: InvoiceRow): Invoice {
+export function toInvoice({settings: {currency}, today}: AnyContext, row: InvoiceRow): Invoice {
   const {id, number, partyId, orderId, orderCode, issuedAt, dueDate} = row;
   return {
     id,

@@ -1,5 +1,5 @@
 import {type Day, type Invoice, parseAmount} from '@wdm/domain';
-import type {Context} from '../../context';
+import type {AnyContext} from '../../context';
 import {type Db, newId} from '../../db';
 import {requireCustomer} from './customers';
 import {toInvoice} from './invoices';
@@ -10,7 +10,7 @@ export const openingBalanceOf = (db: Db, partyId: string) =>
 
 /** It is no issued document, so a mistake can be corrected. What had paid it is spent afresh, oldest first. */
 export async function setOpeningBalance(
-  ctx: Context,
+  ctx: AnyContext,
   partyId: string,
   {amount, dueDate}: {amount: string; dueDate: Day},
 ): Promise<Invoice> {

@@ -2,13 +2,13 @@ export {addBarcode, findByCode, removeBarcode} from './barcodes';
 export {createCategory, listCategories, updateCategory} from './categories';
 export {categoryIdsUnder, readCategoryTree} from './categoryTree';
 export {lockCatalogue} from './changes';
-export {removeOwnPrice, saveCustomerPrices, setOwnPrice} from './ownPrices';
+export {addCategories, type ImportedBarcode, saveBarcodes, saveParties, saveProducts} from './imported';
+export {removeOwnPrice, saveCustomerPrices, saveSupplierPrices, setOwnPrice} from './ownPrices';
 export {
   createParty,
   findPartyByCode,
   getParty,
   listParties,
-  partyColumns,
   restateCreditLimits,
   toParty,
   updateParty,
@@ -33,5 +33,5 @@ export {
   selectProducts,
   withStock,
 } from './productQueries';
-export {createProduct, productColumns, updateProduct} from './products';
+export {createProduct, updateProduct} from './products';
 export type {BarcodeRow, CategoryRow, CustomerPriceRow, PartyRow, ProductRow} from './tables';

@@ -6,3 +6,4 @@ export type {Picking, PickLine} from './picking';
 export {PdfThread, print} from './print';
 export {fileReceiptSlip} from './slips';
 export type {Snapshot} from './snapshot';
+export {printSignInCards} from './signInCards';

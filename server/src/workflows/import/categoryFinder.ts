@@ -1,43 +1,57 @@
-import {codeKey, MAX_CATEGORY_DEPTH} from '@wdm/domain';
-import {type Db, newId} from '../../db';
-import type {Reading} from '../../sheets/numberColumn';
-import {type CategoryRow, readCategoryTree} from '../../modules/catalogue';
+import {categoryInput, codeKey, MAX_CATEGORY_DEPTH, type FieldErrorCode} from '@wdm/domain';
+import {newId, type Db} from '../../db';
+import {readCategoryTree, type CategoryRow} from '../../modules/catalogue';
+import type {Finding} from '../../sheets/SheetError';
 
-const PATH_SEPARATOR = / \/ |\s*>\s*/;
+const PATH_SEPARATOR = / \/ |\s*>+\s*/;
 
-const pathOf = (names: readonly string[]) => names.join(' / ');
+/** From the top category down. */
+type Lineage = CategoryRow[];
 
-/** Finds categories by name, or by a path such as `Food / Rice`, and lists those that have yet to be made. */
+export const pathOf = (lineage: readonly {name: string}[]): string => lineage.map(({name}) => name).join(' / ');
+
+/** Finds categories by name, or by a path such as `Food / Rice`. `added` are those that no row needed before. */
 export async function categoryFinder(db: Db) {
   const tree = await readCategoryTree(db);
-  const byPath = new Map<string, CategoryRow>(
-    tree.map(node => [codeKey(pathOf(node.lineage.map(above => above.name))), node]),
-  );
-  const nestedByName = new Map<string, CategoryRow[]>();
-  for (const node of tree.filter(({parentId, archivedAt}) => parentId && !archivedAt)) {
-    nestedByName.set(codeKey(node.name), [...(nestedByName.get(codeKey(node.name)) ?? []), node]);
+  const byPath = new Map(tree.map(({lineage}) => [codeKey(pathOf(lineage)), lineage]));
+  const nestedByName = new Map<string, Lineage[]>();
+  for (const {name, lineage} of tree.filter(({parentId, archivedAt}) => parentId && !archivedAt)) {
+    nestedByName.set(codeKey(name), [lineage, ...(nestedByName.get(codeKey(name))?.slice(0, 1) ?? [])]);
   }
-  const missing: CategoryRow[] = [];
 
-  function find(text: string): Reading {
+  function lineageOf(text: string, added: CategoryRow[]): Lineage | Finding {
+    const exact = byPath.get(codeKey(text));
+    const [nested, rival] = nestedByName.get(codeKey(text)) ?? [];
+    if (exact) return exact;
+    if (nested) return rival ? {code: 'category_unclear'} : nested;
+
     const names = text.split(PATH_SEPARATOR).filter(Boolean);
-    const key = codeKey(pathOf(names));
-    const [nested, rival] = byPath.has(key) ? [] : (nestedByName.get(key) ?? []);
-    if (rival) return {problem: 'Several categories have this name. Write it as Parent / Name'};
-    if (nested) return {value: nested.id};
-    if (names.length > MAX_CATEGORY_DEPTH) return {problem: `At most ${MAX_CATEGORY_DEPTH} levels`};
-
-    let parentId: string | null = null;
-    for (const [depth, name] of names.entries()) {
-      const path = codeKey(pathOf(names.slice(0, depth + 1)));
-      const category: CategoryRow = byPath.get(path) ?? {id: newId(), name, parentId, archivedAt: null};
-      if (category.archivedAt) return {problem: `The category ${category.name} is archived. Restore it first`};
-      if (!byPath.has(path)) missing.push(category);
-      byPath.set(path, category);
-      parentId = category.id;
+    if (names.length > MAX_CATEGORY_DEPTH) return {code: 'category_too_deep', params: {levels: MAX_CATEGORY_DEPTH}};
+    let lineage: Lineage = [];
+    for (const name of names) {
+      const path = codeKey(pathOf([...lineage, {name}]));
+      const found = byPath.get(path);
+      if (found) {
+        lineage = found;
+        continue;
+      }
+      const issue = categoryInput.shape.name.safeParse(name).error?.issues[0];
+      if (issue) return {code: issue.message as FieldErrorCode};
+      const category = {id: newId(), name, parentId: lineage.at(-1)?.id ?? null, archivedAt: null};
+      added.push(category);
+      lineage = [...lineage, category];
+      byPath.set(path, lineage);
     }
-    return parentId ? {value: parentId} : {problem: 'Required'};
+    return lineage;
   }
 
-  return {find, missing};
+  return (text: string): Finding | {id: string; path: string; added: CategoryRow[]} => {
+    const added: CategoryRow[] = [];
+    const lineage = lineageOf(text, added);
+    if ('code' in lineage) return lineage;
+    const archived = lineage.find(category => category.archivedAt);
+    if (archived) return {code: 'category_archived', params: {name: archived.name}};
+    const id = lineage.at(-1)?.id;
+    return id ? {id, path: pathOf(lineage), added} : {code: 'required'};
+  };
 }

@@ -1,75 +1,116 @@
-import {codeKey, currencyDecimals, partyInput, type PartyKind, tryParseDecimal} from '@wdm/domain';
+import {codeKey, currencyDecimals, partyInput, roundNameField, tryParseDecimal, type PartyKind} from '@wdm/domain';
 import {z} from 'zod';
+import type {AnyContext} from '../../context';
 import {newId} from '../../db';
-import {currencySymbols} from '../../sheets/numberColumn';
-import {partyColumns, type PartyRow, toParty} from '../../modules/catalogue';
-import {type Importer, type Outcome, outcomeOf} from './importer';
+import {saveParties} from '../../modules/catalogue';
+import {YES_OR_NO, yesOrNo, type Columns, type Values} from '../../sheets/columns';
+import {plainMoney, type List, type Planner} from './list';
 import {lostZerosFinder} from './lostZeros';
-import {upsertById} from './upsert';
-
-const columns = {
-  required: ['code', 'kind', 'name'],
-  optional: ['address', 'phone', 'credit limit', 'payment terms'],
-} as const;
-
-type Name = (typeof columns)[keyof typeof columns][number];
+import {partyCodeColumn} from './references';
+import {readStops, saveRoundStops, stopPlanner, type RoundStops} from './rounds';
 
 const {shape} = partyInput;
-const termsText = z.string().transform(Number).pipe(shape.paymentTermsDays.unwrap().unwrap()).transform(String);
 
-export const companyImporter: Importer<Name, {outcome: Outcome; party: PartyRow}> = {
-  columns,
-  async plan({db, settings: {currency}}, rows, cells) {
-    const stored = await db.selectFrom('parties').selectAll().execute();
-    const byCode = new Map(stored.map(party => [party.codeKey, party]));
-    const lostZeros = lostZerosFinder(stored);
-    const decimals = currencyDecimals(currency);
-    const read = {
-      code: cells.code('code', shape.code),
-      kind: cells.text('kind', z.string('required').toLowerCase().pipe(shape.kind)),
-      name: cells.text('name', shape.name),
-      address: cells.text('address', shape.address.optional()),
-      phone: cells.code('phone', shape.phone),
-      limit: cells.number('credit limit', shape.creditLimit, currencySymbols(currency)),
-      terms: cells.number('payment terms', termsText.optional()),
+const columnsFor = (kind?: PartyKind) =>
+  ({
+    code: {...partyCodeColumn, heading: 'companyCode'},
+    kind: {heading: 'kind', holds: kind ? [kind] : ['customer', 'supplier'], required: kind === undefined},
+    name: {heading: 'companyName', holds: 'text', required: true, schema: shape.name},
+    address: {heading: 'address', holds: 'lines', schema: shape.address},
+    phone: {heading: 'phone', holds: 'code', schema: shape.phone},
+    creditLimit: {heading: 'creditLimit', holds: 'money', schema: shape.creditLimit},
+    paymentTerms: {heading: 'paymentTerms', holds: 'number', schema: z.preprocess(Number, shape.paymentTermsDays)},
+    round: {heading: 'round', holds: 'text', schema: roundNameField},
+    stop: {heading: 'stop', holds: 'number', schema: z.preprocess(Number, z.number().positive('not_positive'))},
+    instructions: {heading: 'instructions', holds: 'lines', schema: shape.deliveryInstructions},
+    taxId: {heading: 'taxId', holds: 'code', schema: shape.taxId},
+    taxExempt: {heading: 'taxExempt', holds: YES_OR_NO},
+  }) as const satisfies Columns;
+
+export type CompanyColumns = ReturnType<typeof columnsFor>;
+type CompanyValues = Values<CompanyColumns> & {kind: PartyKind};
+type Change = {id: string; input: z.infer<typeof partyInput>} | RoundStops;
+
+/** Every company as its row in a sheet. */
+async function storedCompanies({db, settings}: AnyContext) {
+  const stops = await readStops(db);
+  const parties = await db.selectFrom('parties').selectAll().orderBy('codeKey').execute();
+  return parties.map(party => {
+    const values: CompanyValues = {
+      code: party.code,
+      kind: party.kind,
+      name: party.name,
+      address: party.address,
+      phone: party.phone,
+      creditLimit:
+        party.creditLimit === null ? undefined : plainMoney(party.creditLimit, currencyDecimals(settings.currency)),
+      paymentTerms: party.paymentTermsDays?.toString(),
+      instructions: party.deliveryInstructions,
+      taxId: party.taxId,
+      taxExempt: yesOrNo(party.taxExempt),
+      ...stops.get(party.id),
     };
+    return {id: party.id, archived: party.archivedAt !== null, values};
+  });
+}
 
-    const changes = rows.flatMap(row => {
-      const [code, kind, name] = [read.code(row), read.kind(row) as PartyKind | undefined, read.name(row)];
-      const [address, phone, limit, terms] = [read.address(row), read.phone(row), read.limit(row), read.terms(row)];
-      if (!code || !cells.isFirst(row, 'code', codeKey(code)) || !kind || !name) return [];
-      const before = byCode.get(codeKey(code));
-      const shortened = !before && lostZeros(code, name);
-      if (shortened) return cells.refuse(row, 'code', shortened) ?? [];
-      if (before && before.kind !== kind) return cells.refuse(row, 'kind', `${before.name} is a ${before.kind}`) ?? [];
-      if (limit && tryParseDecimal(limit, decimals) === null) {
-        return cells.refuse(row, 'credit limit', `At most ${decimals} decimals in ${currency}`) ?? [];
+const toInput = ({code, kind, name, address = '', phone, creditLimit, taxId, ...values}: CompanyValues) => ({
+  code,
+  kind,
+  name,
+  address,
+  phone,
+  creditLimit,
+  paymentTermsDays: values.paymentTerms ? Number(values.paymentTerms) : null,
+  deliveryInstructions: values.instructions,
+  taxId,
+  taxExempt: values.taxExempt === 'yes',
+});
+
+async function planner(ctx: AnyContext, onlyKind?: PartyKind): Promise<Planner<CompanyColumns, Change>> {
+  const stored = await storedCompanies(ctx);
+  const byCode = new Map(stored.map(party => [codeKey(party.values.code), party]));
+  const lostZeros = lostZerosFinder(stored.map(party => party.values));
+  const stops = await stopPlanner(ctx.db);
+  const decimals = currencyDecimals(ctx.settings.currency);
+  return {
+    plan(row) {
+      const {code, name, creditLimit} = row.values;
+      const kind = (row.values.kind ?? onlyKind) as PartyKind;
+      if (!row.isFirst('code', codeKey(code))) return undefined;
+      const {id = newId(), values: before} = byCode.get(codeKey(code)) ?? {};
+      const fullCode = !before && lostZeros(code, name);
+      if (fullCode) return row.refuse('code', 'zeros_lost', {name, stored: fullCode});
+      if (before && before.kind !== kind) return row.refuse('code', `is_${before.kind}`, {name: before.name});
+      if (creditLimit && tryParseDecimal(creditLimit, decimals) === null)
+        row.refuse('creditLimit', 'currency_decimals');
+      for (const column of ['phone', 'taxId'] as const) {
+        const full = before?.[column];
+        if (full?.startsWith('0') && full.replace(/^0+/, '') === row.values[column])
+          row.refuse(column, 'zeros_lost', {name, stored: full});
       }
-      const kept = before && toParty(before, currency);
-      const input = {
-        code,
-        kind,
-        name,
-        address: address ?? kept?.address ?? '',
-        phone: phone ?? kept?.phone,
-        creditLimit: limit ?? kept?.creditLimit,
-        paymentTermsDays: terms ? Number(terms) : kept?.paymentTermsDays,
-      };
-      const party = {
-        id: before?.id ?? newId(),
-        archivedAt: before?.archivedAt ?? null,
-        ...partyColumns(input, currency),
-      };
-      return {outcome: outcomeOf(before, party), party};
-    });
-    return {
-      changes,
-      save: batch =>
-        upsertById(
-          db,
-          'parties',
-          batch.map(change => change.party),
-        ),
-    };
+      const after: CompanyValues = Object.assign({}, before, row.values, {kind});
+      after.round = stops.plan(row, {id, kind, round: before?.round, stop: before?.stop});
+      return {title: name, before, after, change: {id, input: toInput(after)}};
+    },
+    conclude: stops.changes,
+  };
+}
+
+/** Customers, suppliers, or both with a column that tells them apart. */
+export const companyList = (kind?: PartyKind): List<CompanyColumns, Change> => ({
+  columns: columnsFor(kind),
+  batchSize: 500,
+  rows: async ctx =>
+    (await storedCompanies(ctx)).flatMap(({archived, values}) =>
+      !archived && values.kind === (kind ?? values.kind) ? values : [],
+    ),
+  planner: ctx => planner(ctx, kind),
+  async save(ctx, changes) {
+    await saveParties(
+      ctx,
+      changes.filter(change => 'input' in change),
+    );
+    for (const round of changes.filter(change => 'stops' in change)) await saveRoundStops(ctx, round);
   },
-};
+});

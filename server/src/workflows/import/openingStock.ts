@@ -8,20 +8,19 @@ export const openingMovement = (productId: string, qty: bigint): Movement => ({
   cause: 'opening',
 });
 
-/** For each product that has moved: its stock, and whether anything but an opening figure has changed it. */
-export async function readOpenedStock(db: Db) {
+/** The products whose stock anything but an opening figure has changed. */
+export async function tradedProducts(db: Db): Promise<Set<string>> {
   const levels = await db
     .selectFrom('stock_levels')
-    .select(({exists, selectFrom}) => [
-      'productId',
-      'onHand',
+    .select('productId')
+    .where(({exists, selectFrom}) =>
       exists(
         selectFrom('stock_movements')
           .select('id')
           .whereRef('stock_movements.productId', '=', 'stock_levels.productId')
           .where('cause', 'is distinct from', 'opening'),
-      ).as('traded'),
-    ])
+      ),
+    )
     .execute();
-  return new Map(levels.map(level => [level.productId, level]));
+  return new Set(levels.map(level => level.productId));
 }

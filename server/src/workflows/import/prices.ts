@@ -1,39 +1,113 @@
-import {codeKey, parsePrice, partyInput, priceField, productInput} from '@wdm/domain';
-import {currencySymbols} from '../../sheets/numberColumn';
-import {type CustomerPriceRow, saveCustomerPrices} from '../../modules/catalogue';
-import {type Importer, type Outcome, outcomeOf} from './importer';
+import {dayField, parsePrice, priceField} from '@wdm/domain';
+import {isReplacedBy, saveCustomerPrices, saveSupplierPrices} from '../../modules/catalogue';
+import type {Columns} from '../../sheets/columns';
+import {plainMoney, type List} from './list';
+import {partyCodeColumn, partyFinder, productFinder, productNameRemark, skuColumn} from './references';
 
-export const priceImporter: Importer<'customer' | 'sku' | 'price', {outcome: Outcome; own: CustomerPriceRow}> = {
-  columns: {required: ['customer', 'sku', 'price'], optional: []},
-  async plan({db, settings}, rows, cells) {
-    const customers = await db.selectFrom('parties').select(['codeKey', 'id']).where('kind', '=', 'customer').execute();
-    const products = await db.selectFrom('products').select(['skuKey', 'id']).execute();
+const priceColumn = {holds: 'money', required: true, schema: priceField} as const;
+
+const customerColumns = {
+  customer: {...partyCodeColumn, heading: 'customer'},
+  sku: skuColumn,
+  name: productNameRemark,
+  price: {...priceColumn, heading: 'ownPrice'},
+} as const satisfies Columns;
+
+export const customerPriceList: List<typeof customerColumns, {partyId: string; productId: string; price: string}> = {
+  columns: customerColumns,
+  batchSize: 1000,
+
+  async rows({db}) {
+    const prices = await db
+      .selectFrom('customer_prices')
+      .innerJoin('parties', 'parties.id', 'partyId')
+      .innerJoin('products', 'products.id', 'productId')
+      .select(['code as customer', 'sku', 'products.name', 'price'])
+      .where(eb => eb.and({'parties.archivedAt': null, 'products.archivedAt': null}))
+      .orderBy('codeKey')
+      .orderBy('skuKey')
+      .execute();
+    return prices.map(({price, ...names}) => ({price: plainMoney(price), ...names}));
+  },
+
+  async planner({db}) {
+    const [findCustomer, findProduct] = [await partyFinder(db, 'customer'), await productFinder(db)];
     const stored = await db.selectFrom('customer_prices').selectAll().execute();
-    const customerIds = new Map(customers.map(customer => [customer.codeKey, customer.id]));
-    const productIds = new Map(products.map(product => [product.skuKey, product.id]));
-    const byPair = new Map(stored.map(own => [own.partyId + own.productId, own]));
-    const read = {
-      customer: cells.code('customer', partyInput.shape.code),
-      sku: cells.code('sku', productInput.shape.sku),
-      price: cells.number('price', priceField, currencySymbols(settings.currency)),
-    };
-
-    const changes = rows.flatMap(row => {
-      const [code, sku, price] = [read.customer(row), read.sku(row), read.price(row)];
-      const partyId =
-        code && (customerIds.get(codeKey(code)) ?? cells.refuse(row, 'customer', 'No customer has this code'));
-      const productId = sku && (productIds.get(codeKey(sku)) ?? cells.refuse(row, 'sku', 'No product has this SKU'));
-      if (!partyId || !productId || !cells.isFirst(row, 'sku', partyId + productId) || !price) return [];
-      const own = {partyId, productId, price: parsePrice(price)};
-      return {outcome: outcomeOf(byPair.get(partyId + productId), own), own};
-    });
+    const byPair = new Map(stored.map(own => [own.partyId + own.productId, {price: plainMoney(own.price)}]));
     return {
-      changes,
-      save: batch =>
-        saveCustomerPrices(
-          db,
-          batch.map(change => change.own),
-        ),
+      plan(row) {
+        const [customer, product, {price}] = [findCustomer(row), findProduct(row), row.values];
+        if (!customer || !product || !row.isFirst('sku', customer.id + product.id)) return undefined;
+        return {
+          title: `${customer.name} · ${product.name}`,
+          before: byPair.get(customer.id + product.id),
+          after: {price},
+          change: {partyId: customer.id, productId: product.id, price},
+        };
+      },
     };
   },
+
+  save: ({db}, changes) =>
+    saveCustomerPrices(
+      db,
+      changes.map(({price, ...pair}) => ({price: parsePrice(price), ...pair})),
+    ),
+};
+
+const supplierColumns = {
+  supplier: {...partyCodeColumn, heading: 'supplier'},
+  sku: skuColumn,
+  name: productNameRemark,
+  price: {...priceColumn, heading: 'supplierPrice'},
+  effectiveFrom: {heading: 'effectiveFrom', holds: 'day', schema: dayField},
+} as const satisfies Columns;
+
+type SupplierPrice = {supplierId: string; productId: string; price: string; effectiveFrom: string};
+
+export const supplierPriceList: List<typeof supplierColumns, SupplierPrice> = {
+  columns: supplierColumns,
+  batchSize: 1000,
+
+  async rows({db, today}) {
+    const prices = await db
+      .selectFrom('price_list_items')
+      .innerJoin('parties', 'parties.id', 'supplierId')
+      .innerJoin('products', 'products.id', 'productId')
+      .select(['code as supplier', 'sku', 'products.name', 'unitPrice', 'effectiveFrom'])
+      .where(eb => eb.and({'parties.archivedAt': null, 'products.archivedAt': null}).and(eb.not(isReplacedBy(today))))
+      .orderBy('codeKey')
+      .orderBy('skuKey')
+      .orderBy('effectiveFrom')
+      .execute();
+    return prices.map(({unitPrice, ...rest}) => ({price: plainMoney(unitPrice), ...rest}));
+  },
+
+  async planner({db, today}) {
+    const [findSupplier, findProduct] = [await partyFinder(db, 'supplier'), await productFinder(db)];
+    // By supplier, product and day. Without a day, it gives the price in effect.
+    const stored = new Map<string, {price: string}>();
+    for (const item of await db.selectFrom('price_list_items').selectAll().orderBy('effectiveFrom').execute()) {
+      const [pair, price] = [item.supplierId + item.productId, plainMoney(item.unitPrice)];
+      stored.set(pair + item.effectiveFrom, {price});
+      if (item.effectiveFrom <= today) stored.set(pair, {price});
+    }
+    return {
+      plan(row) {
+        const [supplier, product, {price, effectiveFrom}] = [findSupplier(row), findProduct(row), row.values];
+        if (!supplier || !product) return undefined;
+        const change = {supplierId: supplier.id, productId: product.id, price, effectiveFrom: effectiveFrom ?? today};
+        if (!row.isFirst('sku', supplier.id + product.id + change.effectiveFrom)) return undefined;
+        const before = stored.get(supplier.id + product.id + (effectiveFrom ?? ''));
+        const after = before ? {price} : {price, effectiveFrom: change.effectiveFrom};
+        return {title: `${supplier.name} · ${product.name}`, before, after, change};
+      },
+    };
+  },
+
+  save: ({db}, changes) =>
+    saveSupplierPrices(
+      db,
+      changes.map(({price, ...item}) => ({unitPrice: parsePrice(price), ...item})),
+    ),
 };

@@ -1,35 +1,19 @@
 import {barcodeKey, codeKey, toGtin} from '@wdm/domain';
 import type {Db} from '../../db';
-import type {ProductRow} from '../../modules/catalogue';
+import type {Column} from '../../sheets/columns';
+import type {Row} from '../../sheets/Row';
 
-type Owner = Pick<ProductRow, 'id' | 'sku'>;
-
-/** Who owns each SKU and barcode, in the store and in the rows read so far. */
-export async function productCodes(db: Db, products: readonly ProductRow[]) {
-  const stored = await db
-    .selectFrom('product_barcodes')
-    .innerJoin('products', 'products.id', 'productId')
-    .select(['key', 'products.id', 'sku'])
-    .execute();
-  const barcodes = new Map<string, Owner>(stored.map(row => [row.key, row]));
-  const skus = new Map<string, Owner>(products.map(product => [product.skuKey, product]));
-
-  const otherOwner = (code: string, {id}: Owner) =>
-    [barcodes.get(barcodeKey(code)), skus.get(codeKey(code))].find(owner => owner && owner.id !== id);
-
-  return {
-    otherOwner,
-    claimSku: (product: Owner) => skus.set(codeKey(product.sku), product),
-    /** True if the code is new. */
-    claimBarcode(code: string, product: Owner): boolean {
-      const isNew = !barcodes.has(barcodeKey(code));
-      barcodes.set(barcodeKey(code), product);
-      return isNew;
-    },
-  };
+interface Owner {
+  id: string;
+  sku: string;
 }
 
+type RowWithBarcode = Pick<Row<{barcode: Column}>, 'cell' | 'refuse' | 'warn'>;
+
 const isGtin = (code: string): boolean => toGtin(code) !== null || barcodeKey(code) !== code;
+
+/** Would be a UPC code with zeros in front. */
+const lacksZeros = (code: string): boolean => /^\d{9,11}$/.test(code) && isGtin(code.padStart(12, '0'));
 
 /** An EAN or UPC code without the spaces of its printed form, or the grouping and decimals of a number format. */
 export function plainBarcode(code: string): string {
@@ -37,8 +21,36 @@ export function plainBarcode(code: string): string {
   return /^\d+$/.test(digits) && (isGtin(digits) || lacksZeros(digits)) ? digits : code;
 }
 
-/** Looks like an EAN or UPC code, but is none. */
-export const isFaultyGtin = (code: string): boolean => /^\d{7,14}$/.test(code) && !isGtin(code);
+/** Says where a new code looks like an EAN or UPC code, but is none. */
+export function checkNewBarcode(row: RowWithBarcode, code: string): void {
+  if (lacksZeros(code)) {
+    if (typeof row.cell('barcode') === 'string') row.warn('barcode', 'barcode_may_lack_zeros');
+    else row.refuse('barcode', 'barcode_zeros_lost');
+  } else if (/^\d{7,14}$/.test(code) && !isGtin(code)) {
+    row.warn('barcode', 'barcode_faulty');
+  }
+}
 
-/** Would be a UPC code with zeros in front. */
-export const lacksZeros = (code: string): boolean => /^\d{9,11}$/.test(code) && isGtin(code.padStart(12, '0'));
+/** Who owns each SKU and barcode, in the store and in the rows read so far. */
+export async function productCodes(db: Db) {
+  const products = await db.selectFrom('products').select(['id', 'sku']).execute();
+  const stored = await db
+    .selectFrom('product_barcodes')
+    .innerJoin('products', 'products.id', 'productId')
+    .select(['key', 'products.id', 'sku'])
+    .execute();
+  const barcodes = new Map<string, Owner>(stored.map(row => [row.key, row]));
+  const skus = new Map(products.map(product => [codeKey(product.sku), product]));
+
+  return {
+    otherOwner: (code: string, {id}: Owner) =>
+      [barcodes.get(barcodeKey(code)), skus.get(codeKey(code))].find(owner => owner && owner.id !== id),
+    claimSku: (product: Owner) => skus.set(codeKey(product.sku), product),
+    /** True if the code is new. */
+    claimBarcode(key: string, product: Owner): boolean {
+      const isNew = !barcodes.has(key);
+      barcodes.set(key, product);
+      return isNew;
+    },
+  };
+}

@@ -1,145 +1,141 @@
-import {barcodeKey, codeKey, formatQty, nameField, ONE_UNIT, parseQty, productInput, qtyField} from '@wdm/domain';
+import {barcodeKey, codeKey, fitsUnits, formatQty, isCountedWhole, parseQty} from '@wdm/domain';
 import type {AnyContext} from '../../context';
-import {insertRows, newId} from '../../db';
-import type {CellChecker} from '../../sheets/CellChecker';
-import {currencySymbols} from '../../sheets/numberColumn';
-import type {SheetRow} from '../../sheets/readSheet';
-import {type BarcodeRow, productColumns, type ProductRow} from '../../modules/catalogue';
-import type {Movement} from '../../modules/stock';
+import {newId} from '../../db';
+import {addCategories, saveBarcodes, saveProducts, type CategoryRow} from '../../modules/catalogue';
+import {yesOrNo} from '../../sheets/columns';
+import type {Row} from '../../sheets/Row';
+import {productsInUse} from '../../views/productUse';
 import {bookStock} from '../stockArrivals';
 import {categoryFinder} from './categoryFinder';
-import {type Importer, type Outcome, outcomeOf} from './importer';
+import type {List, Planner} from './list';
 import {lostZerosFinder} from './lostZeros';
-import {openingMovement, readOpenedStock} from './openingStock';
-import {isFaultyGtin, lacksZeros, plainBarcode, productCodes} from './productCodes';
-import {upsertById} from './upsert';
+import {openingMovement, tradedProducts} from './openingStock';
+import {checkNewBarcode, plainBarcode, productCodes} from './productCodes';
+import {columns, storedProducts, toProductInput, type ProductValues} from './productColumns';
 
-const columns = {
-  required: ['sku', 'name', 'category', 'unit', 'price'],
-  optional: ['barcode', 'stock', 'low stock level'],
-} as const;
-
-type Name = (typeof columns)[keyof typeof columns][number];
-type Row = SheetRow<Name>;
+type ProductRow = Row<typeof columns>;
 
 interface Change {
-  outcome: Outcome;
-  product: ProductRow;
-  barcode?: BarcodeRow;
-  movement?: Movement;
+  id: string;
+  input: ReturnType<typeof toProductInput>;
+  newCategories: CategoryRow[];
+  newBarcode?: string;
+  stockChange: string;
+  changesUnit: boolean;
 }
 
-const detailsOf = ({shelf, shelfKey, wholeUnits, tolerance, taxRate, openingCost}: ProductRow) => ({
-  shelf,
-  shelfKey,
-  wholeUnits,
-  tolerance,
-  taxRate,
-  openingCost,
-});
-
-async function rowPlanner({db, settings}: AnyContext, cells: CellChecker<Name>) {
-  const stored = await db.selectFrom('products').selectAll().execute();
-  const bySku = new Map(stored.map(product => [product.skuKey, product]));
-  const lostZeros = lostZerosFinder(stored.map(({sku, name}) => ({code: sku, name})));
-  const codes = await productCodes(db, stored);
-  const categories = await categoryFinder(db);
-  const stock = await readOpenedStock(db);
-  const {shape} = productInput;
-  const read = {
-    sku: cells.code('sku', shape.sku),
-    name: cells.text('name', shape.name),
-    category: cells.text('category', nameField(100)),
-    unit: cells.text('unit', shape.unit),
-    price: cells.number('price', shape.salePrice, currencySymbols(settings.currency)),
-    barcode: cells.code('barcode', shape.barcode),
-    stock: cells.number('stock', qtyField.optional()),
-    lowLevel: cells.number('low stock level', shape.lowStockLevel),
-  };
-
-  function categoryIdOf(row: Row): string | undefined {
-    const text = read.category(row);
-    if (!text) return undefined;
-    const found = categories.find(text);
-    return 'problem' in found ? cells.refuse(row, 'category', found.problem) : found.value;
+/** The cell is an opening stock, so it counts only until something else has moved the product. */
+function settleStock(row: ProductRow, after: ProductValues, onHand: string, hasTraded: boolean): void {
+  if (after.stock === undefined || after.stock === onHand) return;
+  const stock = parseQty(after.stock);
+  if (hasTraded) {
+    row.warn('stock', 'stock_has_moved', {qty: onHand});
+    after.stock = onHand;
+  } else if (stock < 0n) {
+    row.refuse('stock', 'negative');
+  } else if (!fitsUnits(stock, {wholeUnits: after.wholeUnits === 'yes'})) {
+    row.refuse('stock', 'not_whole');
   }
+}
 
-  function newBarcode(row: Row, product: ProductRow, code: string): BarcodeRow | undefined {
+/** A business that holds 2.5 boxes does split them. */
+const startsWhole = ({unit, stock = '0'}: ProductValues): boolean =>
+  isCountedWhole(unit) && fitsUnits(parseQty(stock), {wholeUnits: true});
+
+async function planner({db}: AnyContext): Promise<Planner<typeof columns, Change>> {
+  const stored = await storedProducts(db);
+  const lostZeros = lostZerosFinder([...stored.values()].map(({values}) => ({code: values.sku, name: values.name})));
+  const [codes, findCategory, traded] = [await productCodes(db), await categoryFinder(db), await tradedProducts(db)];
+  let inUse: Promise<Set<string>> | undefined;
+
+  function newBarcodeOf(row: ProductRow, product: {id: string; sku: string}): string | undefined {
+    if (!row.values.barcode) return undefined;
+    const code = plainBarcode(row.values.barcode);
     const owner = codes.otherOwner(code, product);
-    if (owner) return cells.refuse(row, 'barcode', `Already a code of the product ${owner.sku}`);
-    if (!codes.claimBarcode(code, product)) return undefined;
-    if (lacksZeros(code)) {
-      const isNumberCell = typeof row.cells.barcode !== 'string';
-      if (isNumberCell) return cells.refuse(row, 'barcode', 'Its leading zeros are lost. Format the column as text');
-      cells.warn(row, 'barcode', 'Its leading zeros seem to be lost. It will match only as written');
-    } else if (isFaultyGtin(code)) {
-      cells.warn(row, 'barcode', 'Not a valid EAN or UPC code. It will match only as written');
+    if (owner) return row.refuse('barcode', 'code_taken', {sku: owner.sku});
+    if (!codes.claimBarcode(barcodeKey(code), product)) return undefined;
+    checkNewBarcode(row, code);
+    return code;
+  }
+
+  async function plan(row: ProductRow) {
+    const {sku, name, unit, cost} = row.values;
+    if (!row.isFirst('sku', codeKey(sku))) return undefined;
+    const known = stored.get(codeKey(sku));
+    const [id, before] = [known?.id ?? newId(), known?.values];
+    const fullSku = !before && lostZeros(sku, name);
+    if (fullSku) return row.refuse('sku', 'zeros_lost', {name, stored: fullSku});
+    const owner = codes.otherOwner(sku, {id, sku});
+    if (owner) return row.refuse('sku', 'code_taken', {sku: owner.sku});
+    codes.claimSku({id, sku});
+    if (known?.archived) row.warn('sku', 'product_archived');
+
+    const category = findCategory(row.values.category);
+    if ('code' in category) return row.refuse('category', category.code, category.params);
+    for (const added of category.added) row.note('new_category', {name: added.name});
+
+    const changesUnit = before !== undefined && codeKey(unit) !== codeKey(before.unit);
+    if (changesUnit) {
+      inUse ??= productsInUse(
+        db,
+        [...stored.values()].map(product => product.id),
+      );
+      if ((await inUse).has(id)) return row.refuse('unit', 'unit_in_use', {unit: before.unit});
     }
-    return {id: newId(), productId: product.id, code, key: barcodeKey(code), packQty: ONE_UNIT};
-  }
 
-  function stockChange(row: Row, productId: string, opening: bigint): Movement | undefined {
-    const {onHand = 0n, traded = false} = stock.get(productId) ?? {};
-    if (opening === onHand) return undefined;
-    if (!traded) return openingMovement(productId, opening - onHand);
-    cells.warn(row, 'stock', `Left at ${formatQty(onHand)}, since its stock has moved. Enter a shelf count in the app`);
-    return undefined;
-  }
-
-  function planRow(row: Row): Change | undefined {
-    const [sku, name, categoryId, unit] = [read.sku(row), read.name(row), categoryIdOf(row), read.unit(row)];
-    const [salePrice, code, opening, lowLevel] = [
-      read.price(row),
-      read.barcode(row),
-      read.stock(row),
-      read.lowLevel(row),
-    ];
-    if (!sku || !cells.isFirst(row, 'sku', codeKey(sku)) || !name || !categoryId || !unit || !salePrice)
-      return undefined;
-
-    const before = bySku.get(codeKey(sku));
-    const shortened = !before && lostZeros(sku, name);
-    if (shortened) return cells.refuse(row, 'sku', shortened);
-    const lowStockLevel = lowLevel ?? formatQty(before?.lowStockLevel ?? 0n);
-    const product = {
-      id: before?.id ?? newId(),
-      archivedAt: before?.archivedAt ?? null,
-      ...productColumns({sku, name, categoryId, unit, salePrice, lowStockLevel, listed: before?.listed !== 0n}),
-      ...(before && detailsOf(before)),
-    };
-    const owner = codes.otherOwner(sku, product);
-    if (owner) return cells.refuse(row, 'sku', `Already a barcode of the product ${owner.sku}`);
-    codes.claimSku(product);
-    if (product.archivedAt) cells.warn(row, 'sku', 'This product is archived, and stays so');
-
-    const barcode = code ? newBarcode(row, product, plainBarcode(code)) : undefined;
-    const movement = opening ? stockChange(row, product.id, parseQty(opening)) : undefined;
-    const outcome = before && (barcode || movement) ? 'updated' : outcomeOf(before, product);
-    return {outcome, product, barcode, movement};
-  }
-
-  return {planRow, newCategories: categories.missing};
-}
-
-async function saveChanges(ctx: AnyContext, changes: Change[]): Promise<void> {
-  const products = changes.map(change => change.product);
-  const barcodes = changes.flatMap(change => change.barcode ?? []);
-  const movements = changes.flatMap(change => change.movement ?? []);
-  await upsertById(ctx.db, 'products', products);
-  await insertRows(ctx.db, 'product_barcodes', barcodes);
-  await bookStock(ctx, movements);
-}
-
-export const productImporter: Importer<Name, Change> = {
-  columns,
-  async plan(ctx, rows, cells) {
-    const {planRow, newCategories} = await rowPlanner(ctx, cells);
-    const changes = rows.flatMap(row => planRow(row) ?? []);
+    const newBarcode = newBarcodeOf(row, {id, sku});
+    const after: ProductValues = Object.assign({}, before, row.values, {
+      category: category.path,
+      barcode: newBarcode,
+      // Other programs write 0 for a cost that they do not know.
+      cost: cost && cost !== '0' ? cost : before?.cost,
+    });
+    after.wholeUnits ??= yesOrNo(startsWhole(after));
+    settleStock(row, after, before?.stock ?? '0', traded.has(id));
+    const stockChange = formatQty(parseQty(after.stock ?? '0') - parseQty(before?.stock ?? '0'));
+    const input = toProductInput(after, category.id);
     return {
-      changes,
-      notes: newCategories.map(category => `New category: ${category.name}`),
-      prepare: () => insertRows(ctx.db, 'categories', newCategories),
-      save: batch => saveChanges(ctx, batch),
+      title: name,
+      // A barcode is added to those that the product has.
+      before: before && newBarcode ? {...before, barcode: undefined} : before,
+      after,
+      change: {id, input, newCategories: category.added, newBarcode, stockChange, changesUnit},
     };
-  },
+  }
+  return {plan};
+}
+
+async function save(ctx: AnyContext, planned: Change[]): Promise<string[]> {
+  const {db} = ctx;
+  await addCategories(
+    db,
+    planned.flatMap(change => change.newCategories),
+  );
+  // Trade goes on during an import, so a product may have been ordered since its new unit was checked.
+  const used = await productsInUse(
+    db,
+    planned.flatMap(({id, changesUnit}) => (changesUnit ? id : [])),
+  );
+  const changes = planned.filter(({id}) => !used.has(id));
+  await saveProducts(db, changes);
+  await saveBarcodes(
+    db,
+    changes.flatMap(({id, newBarcode: code}) =>
+      code ? {productId: id, code, key: barcodeKey(code), packQty: '1'} : [],
+    ),
+  );
+  await bookStock(
+    ctx,
+    changes.map(({id, stockChange}) => openingMovement(id, parseQty(stockChange))),
+  );
+  return planned.flatMap(({id, input}) => (used.has(id) ? input.sku : []));
+}
+
+export const productList: List<typeof columns, Change> = {
+  columns,
+  batchSize: 500,
+  rows: async ({db}) =>
+    [...(await storedProducts(db)).values()].flatMap(({archived, values}) => (archived ? [] : values)),
+  planner,
+  save,
 };

@@ -28,6 +28,7 @@ export {scanning} from './scanning';
 export {serverTrouble} from './serverTrouble';
 export {settings} from './settings';
 export {shop} from './shop';
+export {spreadsheets} from './spreadsheets';
 export {stock} from './stock';
 export {stocktakes} from './stocktakes';
 export {stockReport} from './stockReport';

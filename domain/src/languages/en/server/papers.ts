@@ -4,6 +4,13 @@ export const papers = {
   delivery_note: 'Delivery note',
   receipt_slip: 'Goods-receipt slip',
   picking_slip: 'Picking slip',
+  card: {
+    title: 'Sign-in cards',
+    username: 'Username',
+    password: 'Password',
+    howTo: 'Point your phone’s camera at the code, or open',
+    change: 'Keep this card private. Change the password under Profile.',
+  },
   labels: 'Barcode labels',
   customer: 'Customer',
   supplier: 'Supplier',

@@ -6,6 +6,13 @@ export const papers: ServerWords['papers'] = {
   delivery_note: 'Phiếu giao hàng',
   receipt_slip: 'Phiếu nhập kho',
   picking_slip: 'Phiếu soạn hàng',
+  card: {
+    title: 'Thẻ đăng nhập',
+    username: 'Tên đăng nhập',
+    password: 'Mật khẩu',
+    howTo: 'Dùng camera điện thoại quét mã, hoặc mở',
+    change: 'Hãy giữ kín thẻ này. Đổi mật khẩu trong mục Hồ sơ.',
+  },
   labels: 'Nhãn mã vạch',
   customer: 'Khách hàng',
   supplier: 'Nhà cung cấp',

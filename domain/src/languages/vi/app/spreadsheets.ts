@@ -1,0 +1,76 @@
+import type {AppWords} from '../../types';
+
+export const spreadsheets: AppWords['spreadsheets'] = {
+  title: 'Nhập và xuất tệp',
+  group: {first: 'Bắt đầu từ đây', later: 'Sau đó, nếu có'},
+  products: {
+    title: 'Sản phẩm',
+    hint: 'Kèm giá, tồn kho và kệ',
+    columns:
+      'Mỗi dòng cần có mã hàng, tên hàng, nhóm hàng, ĐVT và giá bán. Có thể thêm mã vạch, tồn kho, tồn tối thiểu, kệ, giá vốn, thuế suất và dung sai.',
+  },
+  customers: {
+    title: 'Khách hàng',
+    hint: 'Kèm địa chỉ, hạn thanh toán và tuyến',
+    columns:
+      'Mỗi dòng cần có mã và tên. Có thể thêm địa chỉ, điện thoại, hạn mức công nợ, số ngày được nợ, tuyến, thứ tự giao, hướng dẫn giao hàng và mã số thuế.',
+  },
+  suppliers: {
+    title: 'Nhà cung cấp',
+    hint: 'Kèm địa chỉ và số điện thoại',
+    columns: 'Mỗi dòng cần có mã và tên. Có thể thêm địa chỉ, điện thoại và mã số thuế.',
+  },
+  barcodes: {
+    title: 'Mã vạch thùng',
+    hint: 'Để mỗi lần quét tính cả thùng',
+    columns: 'Mỗi dòng cần có mã hàng, mã vạch và số lượng mỗi lần quét.',
+  },
+  prices: {
+    title: 'Giá riêng của khách',
+    hint: 'Giá đã thỏa thuận, thay cho giá bán',
+    columns: 'Mỗi dòng cần có mã khách hàng, mã hàng và giá riêng.',
+  },
+  'supplier-prices': {
+    title: 'Giá nhà cung cấp',
+    hint: 'Giá bạn mua từng sản phẩm',
+    columns:
+      'Mỗi dòng cần có mã nhà cung cấp, mã hàng và giá nhập. Nếu không có “Áp dụng từ ngày”, giá áp dụng từ hôm nay.',
+  },
+  balances: {
+    title: 'Nợ đầu kỳ',
+    hint: 'Số tiền khách còn nợ trước khi dùng ứng dụng',
+    columns: 'Mỗi dòng cần có mã khách hàng và số tiền. Nếu không có hạn thanh toán, khoản nợ đến hạn hôm nay.',
+  },
+  import: 'Nhập từ tệp',
+  importHint: 'Tệp Excel (.xlsx) hoặc CSV có dòng tiêu đề. Bạn được xem trước mọi thay đổi rồi mới lưu.',
+  export: 'Xuất ra tệp',
+  exportHint: 'Danh sách hiện tại. Bạn có thể điền thêm hoặc sửa rồi nhập lại.',
+  format: {xlsx: 'Excel', csv: 'CSV'},
+  choose: 'Chọn tệp',
+  chooseAgain: 'Chọn lại tệp',
+  chooseAnother: 'Chọn tệp khác',
+  unreadable: 'Không mở được tệp này. Hãy lưu một bản sao vào máy rồi chọn bản đó.',
+  added: 'Mới',
+  updated: 'Thay đổi',
+  unchanged: 'Như cũ',
+  nothingNew: 'Mọi thứ trong tệp này đều đã có.',
+  refused_other: 'Cần sửa {{count}} lỗi thì mới nhập được tệp.',
+  problems: 'Lỗi',
+  warnings: 'Nên xem lại',
+  notes: 'Được tạo kèm theo',
+  row: 'Dòng {{row}}',
+  showMore: 'Xem thêm',
+  andMore: 'và {{more}} mục khác',
+  question: {decimal: 'Tệp này viết số theo kiểu nào?', dates: 'Tệp này viết ngày theo kiểu nào?'},
+  answer: {point: '1,234.50', comma: '1.234,50', 'day-first': '31/12/2027', 'month-first': '12/31/2027'},
+  columns: 'Ghép cột',
+  columnsHint: 'Đã ghép {{matched}} trong {{all}} tiêu đề ở dòng {{row}}',
+  notImported: 'Không nhập',
+  chooseColumn: 'Hãy chọn cột chứa thông tin này',
+  noHeadings: 'Tệp không có tiêu đề',
+  importRows_other: 'Nhập {{count}} dòng',
+  noAnswer: 'Máy chủ không trả lời nên chưa rõ tệp đã được lưu hay chưa. Nhập lại lần nữa cũng không sao.',
+  checkAgain: 'Kiểm tra',
+  imported: 'Đã nhập xong',
+  importedCounts: 'Mới: {{added}}. Thay đổi: {{updated}}.',
+};

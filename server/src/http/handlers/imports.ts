@@ -1,0 +1,16 @@
+import type {importRoutes} from '@wdm/domain';
+import {parseMatches} from '../../sheets/matches';
+import {importList} from '../../workflows/import/importList';
+import {offThread} from '../../workflows/import/thread';
+import type {Handlers} from './types';
+
+export const importHandlers: Handlers<typeof importRoutes> = {
+  importList: {
+    direct({runtime, session}, {params: {kind}, query, upload}) {
+      const options = {...query, dryRun: query.dryRun === 'true', columns: parseMatches(query.columns?.split('\n'))};
+      return importList(runtime, session.user, {kind, bytes: upload, options});
+    },
+  },
+  exportList: (ctx, {params, query}) =>
+    offThread(ctx, {name: 'export', input: {...params, ...query, locale: ctx.user.locale}}),
+};

@@ -1,0 +1,2 @@
+export {acceptImport, beginImport, dropImport, idleImports, lockCatalogue, stageBatch, takeBatch} from './imports';
+export type {ImportRow} from './tables';

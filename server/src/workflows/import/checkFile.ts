@@ -1,0 +1,75 @@
+import type {ImportedRow, ImportOptions, ImportReport, Locale} from '@wdm/domain';
+import type {AnyContext} from '../../context';
+import {cellIn, type Columns} from '../../sheets/columns';
+import {Findings, FirstFew} from '../../sheets/Findings';
+import {readTable} from '../../sheets/readTable';
+import {findingIn, headingIn} from '../../sheets/words';
+import type {List, PlannedRow} from './list';
+
+export interface FileToCheck {
+  bytes: Uint8Array;
+  options: ImportOptions;
+  locale: Locale;
+}
+
+type AnyRow = PlannedRow<Columns, unknown>;
+
+const differs = ({before, after}: AnyRow, name: string) => after[name] !== undefined && after[name] !== before?.[name];
+
+function describe(columns: Columns, locale: Locale, row: AnyRow & {number: number}): ImportedRow {
+  const cells = Object.entries(columns)
+    .filter(([name]) => differs(row, name) && (row.before || row.after[name] !== row.title))
+    .map(([name, column]) => ({
+      label: headingIn(locale, column.heading),
+      from: cellIn(locale, column, row.before?.[name]),
+      to: cellIn(locale, column, row.after[name]),
+    }));
+  return {row: row.number, title: row.title, cells};
+}
+
+/** Says what a file would do, and changes nothing. `batches` hold its changes as JSON, unless it has a problem. */
+export async function checkFile(
+  ctx: AnyContext,
+  {columns, batchSize, planner}: Pick<List, 'columns' | 'batchSize' | 'planner'>,
+  {bytes, options, locale}: FileToCheck,
+): Promise<{report: ImportReport; batches: string[]}> {
+  const findings = new Findings();
+  const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  const {layout, rows} = await readTable(
+    file,
+    columns,
+    {...options, locale, currency: ctx.settings.currency},
+    findings,
+  );
+  const {plan, conclude} = await planner(ctx);
+
+  const [added, updated] = [new FirstFew<AnyRow & {number: number}>(), new FirstFew<AnyRow & {number: number}>()];
+  let unchanged = 0;
+  const batches: string[] = [];
+  const waiting: unknown[] = [];
+  for (const row of rows) {
+    const planned = await plan(row);
+    if (!planned || row.refused) continue;
+    if (!Object.keys(planned.after).some(name => differs(planned, name))) {
+      unchanged++;
+      continue;
+    }
+    (planned.before ? updated : added).add({number: row.number, ...planned});
+    if (!options.dryRun && waiting.push(planned.change) === batchSize) batches.push(JSON.stringify(waiting.splice(0)));
+  }
+  if (waiting.length > 0) batches.push(JSON.stringify(waiting));
+  for (const change of conclude?.() ?? []) batches.push(JSON.stringify([change]));
+
+  const worded = (list: keyof Findings) => findings[list].map(finding => findingIn(locale, finding));
+  const report = {
+    saved: false,
+    ...layout,
+    added: added.map(row => describe(columns, locale, row)),
+    updated: updated.map(row => describe(columns, locale, row)),
+    unchanged,
+    problems: worded('problems'),
+    warnings: worded('warnings'),
+    notes: worded('notes'),
+  };
+  return {report, batches: findings.problems.count > 0 ? [] : batches};
+}
