@@ -3,6 +3,7 @@ import path from 'node:path';
 import {afterAll, expect, test} from 'vitest';
 import {createConsole, listen, onPostgres, startTestServer} from './harness';
 import {serve} from './harness/desk';
+import {pdfPages} from './harness/pdf';
 
 const {wdm, dir, location, remove} = await createConsole();
 const server = await startTestServer({location});
@@ -114,4 +115,33 @@ test.skipIf(onPostgres)('the data folder and its files are readable by their own
   await serve({env: {WDM_DATA_DIR: data}});
   expect(fs.statSync(data).mode & 0o777).toBe(0o700);
   expect(fs.statSync(path.join(data, 'wdm.sqlite')).mode & 0o777).toBe(0o600);
+});
+
+test('a sheet makes accounts whose cards sign in, all or none, and an email can be removed', async () => {
+  const [sheet, cards] = ['people.csv', 'cards.pdf'].map(name => path.join(dir, name));
+  const rows = [
+    'Họ tên;Username;Role;Company;Email;Language',
+    `Quán Đào;;;${await codeOf(server.customer)};;vi`,
+    'Van two;van2;Driver;;Van2@example.test;',
+  ];
+  function importRows(...more: string[]) {
+    fs.writeFileSync(sheet, [...rows, ...more].join('\n'));
+    return wdm(['user', 'import', sheet, '--address', 'orders.example.test', '--cards', cards]);
+  }
+  expect(await importRows('Kiosk;;;NOPE;;')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('Row 4, column Company'),
+  });
+  expect(fs.existsSync(cards)).toBe(false);
+
+  expect((await importRows()).stdout).toContain('2 added');
+  expect(fs.statSync(cards).mode & 0o077).toBe(0);
+  const [page] = await pdfPages(fs.readFileSync(cards));
+  expect(page).toMatch(/Quán Đào[^]*Mật khẩu[^]*Van two[^]*Password[^]*https:\/\/orders.example.test\/app\//);
+  const [first, second] = page.match(/\w{4}-\w{4}-\w{4}-\w{4}/g);
+  expect((await signIn(await codeOf(server.customer), first)).user).toMatchObject({role: 'customer', locale: 'vi'});
+
+  expect((await importRows()).stdout).toContain('0 added, 0 updated, 2 unchanged');
+  expect((await signIn('van2@example.test', second)).user).toMatchObject({role: 'driver'});
+  expect(await json('user', 'edit', 'van2', '--email', '')).toMatchObject({email: null});
 });

@@ -57,6 +57,10 @@ export const orderLineSchema = z.object({
   sku: text,
   name: text,
   unit: text,
+  wholeUnits: z
+    .boolean()
+    .optional()
+    .describe('For whoever hands it over or takes it back: true if it has no fractions'),
   qtyOrdered: text,
   qtyRequested: text.optional().describe('What was asked for, where a weight within the tolerance became `qtyOrdered`'),
   qtyRejected: text.optional().describe('On a receipt: what came and was not taken'),

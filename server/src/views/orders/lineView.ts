@@ -1,4 +1,4 @@
-import {formatAmount, formatPrice, formatQty, type OrderLine} from '@wdm/domain';
+import {fitsUnits, formatAmount, formatPrice, formatQty, type OrderLine} from '@wdm/domain';
 import type {Context} from '../../context';
 import {type Db, inBatches} from '../../db';
 import {chainTotals, countedOf, type OrderLineRow} from '../../modules/orders';
@@ -50,6 +50,15 @@ async function rejectionsOf(db: Db, returns: DetailRow[]) {
   return new Map(rows.map(row => [row.orderLineId, {reason: row.resolutionReason}]));
 }
 
+async function wholeProducts(db: Db, lines: OrderLineRow[]): Promise<Set<string>> {
+  const whole = new Set<string>();
+  await inBatches([...new Set(lines.map(line => line.productId))], async ids => {
+    const products = db.selectFrom('products').select('id').where('id', 'in', ids).where('wholeUnits', '=', 1n);
+    for (const {id} of await products.execute()) whole.add(id);
+  });
+  return whole;
+}
+
 const formatStock = ({onHand, available}: StockFigures) => ({
   stockOnHand: formatQty(onHand),
   stockAvailable: formatQty(available),
@@ -66,6 +75,11 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
     isManager && order.type === 'sales' && (order.stage !== null || order.status === 'draft');
   const linesWhere = (test: (order: DetailRow) => boolean) => orders.filter(test).flatMap(order => linesOf(order.id));
 
+  const isHandedOver = (order: DetailRow) => ctx.user.role === 'driver' || (isManager && order.status === 'delivered');
+  const whole = await wholeProducts(ctx.db, linesWhere(isHandedOver));
+  const staysWhole = (line: OrderLineRow) =>
+    whole.has(line.productId) &&
+    [line.qtyOrdered, line.qtyLoaded, line.qtyDelivered].every(qty => fitsUnits(qty ?? 0n, {wholeUnits: true}));
   const remainders = await latestRemainders(ctx.db, linesWhere(order => order.shortLines > 0n).filter(isShort));
   const rejections = await rejectionsOf(
     ctx.db,
@@ -85,6 +99,7 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
     sku: line.sku,
     name: line.name,
     unit: line.unit,
+    wholeUnits: staysWhole(line) || undefined,
     qtyOrdered: formatQty(line.qtyOrdered),
     qtyRequested: formatOptional(line.qtyRequested) ?? undefined,
     qtyRejected: formatOptional(line.qtyRejected) ?? undefined,

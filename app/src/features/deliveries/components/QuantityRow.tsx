@@ -25,7 +25,14 @@ export function QuantityRow({line, caption, invalid, children, ...stepper}: Quan
             {caption}
           </Text>
         </Column>
-        <Stepper key={line.id} alwaysOpen name={line.name} tone={invalid ? 'danger' : 'action'} {...stepper} />
+        <Stepper
+          key={line.id}
+          alwaysOpen
+          name={line.name}
+          wholeUnits={line.wholeUnits}
+          tone={invalid ? 'danger' : 'action'}
+          {...stepper}
+        />
       </Row>
       {children}
     </Column>

@@ -24,7 +24,7 @@ export function StockCard({row, range}: {row: StockReportRow; range: DayRange}) 
     low && t('lowLevel', {qty: format.qty(row.lowStockLevel)}),
     row.incoming !== '0' && t('incoming', {qty: format.qty(row.incoming)}),
   ];
-  const actions = (low || negative) && (
+  const actions = (low || negative) && !row.archived && (
     <>
       <Button grow variant="outline" {...make(row)} />
       <Button grow {...buy(row)} />

@@ -58,7 +58,8 @@ export function StockTable({range, ...list}: StockTableProps) {
       align: 'right',
       onlyIfUsed: true,
       cell: row =>
-        isFlagged(row) && (
+        isFlagged(row) &&
+        !row.archived && (
           <>
             <CellButton {...make(row)} />
             <CellButton {...buy(row)} />

@@ -1,4 +1,12 @@
-import {adjustmentInput, formatQty, parseQty, qtyField, shelfCountInput, type ProductDetail} from '@wdm/domain';
+import {
+  adjustmentInput,
+  fitsUnits,
+  formatQty,
+  parseQty,
+  qtyField,
+  shelfCountInput,
+  type ProductDetail,
+} from '@wdm/domain';
 import {Sheet, toast} from '../../../components/common';
 import {confirmLargeFigures, NumberField, TextField, useForm} from '../../../components/form';
 import {Button, ValueRow} from '../../../components/ui';
@@ -11,6 +19,9 @@ interface StockSheetProps {
   product: ProductDetail;
   onClose: () => void;
 }
+
+/** A fraction that is already on the shelf can be counted, or taken away. */
+const staysWhole = (product: ProductDetail) => product.wholeUnits && fitsUnits(parseQty(product.onShelf), product);
 
 function useStockChange<Name extends 'countShelf' | 'adjustStock'>(name: Name, {product, onClose}: StockSheetProps) {
   const format = useFormat();
@@ -49,6 +60,7 @@ export function ShelfCountSheet({product, onClose}: StockSheetProps) {
         label={t('product.onShelf')}
         hint={parseQty(product.loaded) > 0n ? t('product.leaveOutLoaded', {qty: loaded}) : undefined}
         suffix={product.unit}
+        wholeUnits={staysWhole(product)}
         onSubmitEditing={form.submit}
       />
       <ValueRow label={t('product.expectedOnShelf')} value={format.qty(product.onShelf, product.unit)} />
@@ -78,6 +90,7 @@ export function AdjustmentSheet({product, onClose}: StockSheetProps) {
         label={t('product.change')}
         hint={t('product.changeHint')}
         suffix={product.unit}
+        wholeUnits={staysWhole(product)}
       />
       <TextField {...form.field('reason')} label={t('product.reason')} onSubmitEditing={form.submit} />
     </Sheet>

@@ -15,6 +15,7 @@ function stockWarning({stockOnHand, lowStockLevel}: ProductDetail) {
 
 export function StockSummary({product}: {product: ProductDetail}) {
   const t = useStrings('stock');
+  const tp = useStrings('products');
   const format = useFormat();
   const qty = (value: string) => format.qty(value, product.unit);
   const warning = stockWarning(product);
@@ -31,6 +32,7 @@ export function StockSummary({product}: {product: ProductDetail}) {
         <ValueRow label={t('product.loaded')} value={qty(product.loaded)} />
         <ValueRow label={t('product.incoming')} value={qty(product.incoming)} />
         <Divider />
+        {product.shelf ? <ValueRow label={tp('shelf')} value={product.shelf} /> : null}
         <ValueRow label={t('product.price')} value={format.money(product.salePrice)} />
         {product.barcodes.map(({id, code, packQty, scale}) => (
           <ValueRow

@@ -23,6 +23,7 @@ export const menu = {
   Customers: 'Customers',
   Suppliers: 'Suppliers',
   Payments: 'Payments',
+  Spreadsheets: 'Import and export',
   Settings: 'Settings',
   Profile: 'Profile',
 };

@@ -23,7 +23,7 @@ export const parties = {
     noPrices: 'No prices yet',
     noPricesHint: 'Add what you pay here. A supplier with an account can also keep them.',
   },
-  noneHint: 'Add the first one, or ask your administrator to import a spreadsheet.',
+  noneHint: 'Add the first one, or bring them all in from a spreadsheet.',
   search: 'Name, code or phone',
   name: 'Name',
   code: 'Code',

@@ -2,7 +2,7 @@ export const products = {
   products: 'Products',
   searchProducts: 'Name, SKU or barcode',
   noProducts: 'No products yet',
-  noProductsHint: 'Add the first one, or ask your administrator to import a spreadsheet.',
+  noProductsHint: 'Add the first one, or bring them all in from a spreadsheet.',
   newProduct: 'New product',
   editProduct: 'Edit product',
   column: {shelf: 'Shelf', onHand: 'On hand', flag: 'Stock'},

@@ -4,6 +4,7 @@ export const records = {
   archived: 'Archived',
   noneArchived: 'Nothing is archived',
   noneArchivedHint: 'What you archive waits here, and can be restored.',
+  import: 'Import a spreadsheet',
   archive: 'Archive',
   archiveTitle: 'Archive {{name}}?',
   restore: 'Restore',

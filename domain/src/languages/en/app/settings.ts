@@ -32,7 +32,7 @@ export const settings = {
     Settings: 'Name, currency and time zone',
     SettingsHint: 'The first order fixes the currency.',
     Products: 'Add products',
-    ProductsHint: 'Your administrator can also import a spreadsheet.',
+    ProductsHint: 'One by one, or from a spreadsheet.',
     Customers: 'Add customers',
     CustomersHint: 'Your administrator then gives them accounts.',
   },

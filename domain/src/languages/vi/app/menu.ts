@@ -25,6 +25,7 @@ export const menu: AppWords['menu'] = {
   Customers: 'Khách hàng',
   Suppliers: 'Nhà cung cấp',
   Payments: 'Thanh toán',
+  Spreadsheets: 'Nhập và xuất tệp',
   Settings: 'Cài đặt',
   Profile: 'Hồ sơ',
 };

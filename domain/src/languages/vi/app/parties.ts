@@ -25,7 +25,7 @@ export const parties: AppWords['parties'] = {
     noPrices: 'Chưa có giá',
     noPricesHint: 'Hãy thêm giá mua tại đây. Nhà cung cấp có tài khoản cũng có thể tự cập nhật.',
   },
-  noneHint: 'Hãy thêm mục đầu tiên, hoặc nhờ quản trị viên nhập từ bảng tính.',
+  noneHint: 'Hãy thêm mục đầu tiên, hoặc nhập tất cả từ bảng tính.',
   search: 'Tên, mã hoặc số điện thoại',
   name: 'Tên',
   code: 'Mã',

@@ -4,7 +4,7 @@ export const products: AppWords['products'] = {
   products: 'Sản phẩm',
   searchProducts: 'Tên, SKU hoặc mã vạch',
   noProducts: 'Chưa có sản phẩm',
-  noProductsHint: 'Hãy thêm sản phẩm đầu tiên, hoặc nhờ quản trị viên nhập từ bảng tính.',
+  noProductsHint: 'Hãy thêm sản phẩm đầu tiên, hoặc nhập tất cả từ bảng tính.',
   newProduct: 'Thêm sản phẩm',
   editProduct: 'Sửa sản phẩm',
   column: {shelf: 'Kệ', onHand: 'Tồn kho', flag: 'Tình trạng'},

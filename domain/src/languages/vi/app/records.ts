@@ -6,6 +6,7 @@ export const records: AppWords['records'] = {
   archived: 'Đã lưu trữ',
   noneArchived: 'Chưa lưu trữ mục nào',
   noneArchivedHint: 'Những mục đã lưu trữ nằm ở đây và có thể khôi phục.',
+  import: 'Nhập từ bảng tính',
   archive: 'Lưu trữ',
   archiveTitle: 'Lưu trữ {{name}}?',
   restore: 'Khôi phục',

@@ -34,7 +34,7 @@ export const settings: AppWords['settings'] = {
     Settings: 'Tên, tiền tệ và múi giờ',
     SettingsHint: 'Không đổi được tiền tệ sau đơn đầu tiên.',
     Products: 'Thêm sản phẩm',
-    ProductsHint: 'Quản trị viên cũng có thể nhập từ bảng tính.',
+    ProductsHint: 'Thêm từng sản phẩm, hoặc nhập từ bảng tính.',
     Customers: 'Thêm khách hàng',
     CustomersHint: 'Sau đó quản trị viên cấp tài khoản cho họ.',
   },
