@@ -61,8 +61,10 @@ test.for(['manager', 'customer', 'driver'])("each filter of a %s's orders pages 
       driver: order => order.driverId === user.id,
     }[role],
   );
+  const teaLines = (await stored('order_lines')).filter(line => role === 'manager' && line.productId === tea.id);
+  const isFound = order => order.partyId === lotus || teaLines.some(line => line.orderId === order.id);
   for (const {q, ...fields} of combinations({type: ORDER_TYPES, status: ORDER_STATUSES, q: ['lotus']})) {
-    const expected = idsWhere(own, order => hasFields(order, fields) && (!q || order.partyId === lotus));
+    const expected = idsWhere(own, order => hasFields(order, fields) && (!q || isFound(order)));
     expect(await idsInSmallPages(listOrders, {q, ...fields}), JSON.stringify({q, fields})).toEqual(expected);
   }
 });

@@ -51,3 +51,39 @@ test('one entry makes one return whoever sends it, and keeps its signature', asy
     status: 404,
   });
 });
+
+test('a whole return is resolved at once, with one credit note', async ({server, shop}) => {
+  const {manager, customer, driver} = server;
+  const products = [await shop.product('5', '9'), await shop.product('7', '9'), await shop.product('11', '9')];
+  const order = await shop.deliver(
+    await shop.order(
+      customer,
+      products.map(product => [product, '2']),
+    ),
+  );
+  const lines = order.lines.map(line => ({lineId: line.id, qty: '2', reason: 'damaged'}));
+  const returned = await driver.createReturn({...at(order), body: {lines}});
+  const outcomes = ['restock', 'write_off', 'reject'];
+  const body = {lines: returned.lines.map((line, i) => ({lineId: line.id, outcome: outcomes[i]})), reason: 'Opened'};
+
+  expect((await manager.resolveReturn({...at(returned), body})).status).toBe('checked');
+  await expect(manager.resolveReturn({...at(returned), body})).rejects.toThrow('already resolved');
+  const notes = (await customer.listDocuments({query: {kind: 'credit_note'}})).items;
+  expect([notes.map(note => note.total), await shop.debt(customer)]).toEqual([['24.00'], '22.00']);
+  expect(await Promise.all(products.map(shop.stock))).toEqual(['9', '7', '7']);
+  const seen = await customer.getOrder(at(returned));
+  expect(seen.lines.map(line => line.rejection?.reason)).toEqual([undefined, undefined, 'Opened']);
+});
+
+test('a preset reason and its words in any language are one cause', async ({server, shop}) => {
+  const order = await shop.deliver(await shop.order(server.customer, [[await shop.product('5'), '8']]));
+  for (const reason of ['damaged', 'Damaged', 'Hư hỏng', 'Too salty']) {
+    await server.driver.createReturn({...at(order), body: {lines: [{lineId: order.lines[0].id, qty: '1', reason}]}});
+  }
+  const day = order.deliveredAt.slice(0, 10);
+  const {items} = await server.manager.reportCauses({query: {from: day, to: day, of: 'returns'}});
+  expect(items.map(({cause, lines}) => [cause, lines])).toEqual([
+    ['damaged', 3],
+    ['Too salty', 1],
+  ]);
+});

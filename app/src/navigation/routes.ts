@@ -9,7 +9,7 @@ import type {PartyKind, Breakdown, CauseKind, DayRange, Role} from '@wdm/domain'
 import type {FigureName, RecordScope} from '../features/reports/figures';
 
 export type TabParams = {
-  Orders: {type?: string; filter?: string; order?: string} | undefined;
+  Orders: {type?: string; filter?: string; day?: string; van?: string; order?: string} | undefined;
   Outstanding: {list?: string; filter?: string; order?: string} | undefined;
   Scan: undefined;
   Production: undefined;

@@ -1,9 +1,9 @@
-import type {OrderStatus, OrderSummary} from '@wdm/domain';
+import {statusName, type ShownState, type StatusName} from '@wdm/domain';
 import {useStrings} from '../../i18n';
 import {statusColors} from '../../theme';
 import {Pill, type IconName} from '../ui';
 
-export const statusIcons: Record<OrderStatus, IconName> = {
+export const statusIcons: Record<StatusName, IconName> = {
   draft: 'edit-note',
   placed: 'receipt',
   acknowledged: 'thumb-up',
@@ -13,20 +13,28 @@ export const statusIcons: Record<OrderStatus, IconName> = {
   in_transit: 'local-shipping',
   delivered: 'check-circle',
   cancelled: 'cancel',
+  received: 'inventory',
+  resolved: 'inventory',
+  stopped: 'block',
+  rejected: 'block',
+  nothing_delivered: 'report',
+  awaiting_approval: 'hourglass-top',
 };
 
-type Standing = Pick<OrderSummary, 'type' | 'status'> & {stoppedAt?: string | null};
-
-const CHECKED = {sales: 'checked', purchase: 'received', return: 'resolved'} as const;
+const COLOURED_AS: Partial<Record<StatusName, keyof typeof statusColors>> = {
+  stopped: 'cancelled',
+  nothing_delivered: 'placed',
+  awaiting_approval: 'draft',
+};
 
 /** The key in the common strings that words an order's status. */
-export function statusKey({type, status, stoppedAt}: Standing) {
-  if (stoppedAt) return 'status.stopped';
-  return `status.${status === 'checked' ? CHECKED[type] : status}` as const;
-}
+export const statusKey = (order: ShownState) => `status.${statusName(order)}` as const;
 
-export function StatusPill({order}: {order: Standing}) {
-  const label = useStrings('common')(statusKey(order));
-  if (order.stoppedAt) return <Pill label={label} icon="block" color={statusColors.cancelled} />;
-  return <Pill label={label} icon={statusIcons[order.status]} color={statusColors[order.status]} />;
+export const statusLook = (order: ShownState) => ({
+  icon: statusIcons[statusName(order)],
+  color: statusColors[COLOURED_AS[statusName(order)] ?? order.status],
+});
+
+export function StatusPill({order}: {order: ShownState}) {
+  return <Pill label={useStrings('common')(statusKey(order))} {...statusLook(order)} />;
 }

@@ -8,6 +8,7 @@ import type {Selection} from './useSelection';
 
 export interface TableSelection<Item> extends Selection<Item> {
   nameOf: (item: Item) => string;
+  canTick: (item: Item) => boolean;
   /** Whether the whole list is ticked, with the pages that are not loaded. */
   all: boolean;
   setAll: (ticked: boolean) => void;
@@ -50,7 +51,8 @@ export function Table<Item>({
   const items = source.items ?? NO_ITEMS;
 
   const table = useMemo((): RowBehaviour<Item> => {
-    const run = (from: number, to: number) => items.slice(Math.min(from, to), Math.max(from, to) + 1);
+    const run = (from: number, to: number) =>
+      items.slice(Math.min(from, to), Math.max(from, to) + 1).filter(item => selection?.canTick(item));
     const move = (from: number, steps: number) => (held: {shiftKey: boolean}) => {
       const index = Math.max(0, Math.min(items.length - 1, from + steps));
       if (held.shiftKey) selection?.set(run(from, index), true);
@@ -63,7 +65,7 @@ export function Table<Item>({
         columns.filter(column => column !== false).filter(column => !column.onlyIfUsed || items.some(column.cell)),
         width - 2 * space.sm - (selection ? DESK_ROW_HEIGHT : 0),
       ),
-      nameOf: selection?.nameOf,
+      selection,
       open: onOpen,
       tick(index, {shiftKey}) {
         selection?.set(run(shiftKey ? lastTicked.current : index, index), !run(index, index).some(selection.has));

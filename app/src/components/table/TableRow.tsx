@@ -54,7 +54,7 @@ export function HeaderRow({columns, all}: {columns: TableColumn<never>[]; all?: 
 /** What all rows share. It stays the same while the arrow keys move, so that only two rows are drawn again. */
 export interface RowBehaviour<Item> {
   columns: TableColumn<Item>[];
-  nameOf?: (item: Item) => string;
+  selection?: {nameOf: (item: Item) => string; canTick: (item: Item) => boolean};
   open: (item: Item) => void;
   tick: (index: number, held: {shiftKey?: boolean}) => void;
   keysAt: (index: number) => KeyActions;
@@ -77,7 +77,7 @@ function BodyRow<Item>({item, index, table, reached, shown, ticked}: TableRowPro
   const styles = useStyles();
   const row = useRef<View>(null);
   const [hovered, setHovered] = useState(false);
-  const {focusWanted} = table;
+  const {focusWanted, selection} = table;
   useEffect(() => {
     if (!reached || !focusWanted.current) return;
     focusWanted.current = false;
@@ -96,15 +96,22 @@ function BodyRow<Item>({item, index, table, reached, shown, ticked}: TableRowPro
       accessible={false}
       aria-selected={ticked}
       tabIndex={reached ? 0 : -1}
-      {...onKeys({...table.keysAt(index), ' ': ticked === undefined ? undefined : onTick})}
+      {...onKeys({...table.keysAt(index), ' ': selection && onTick})}
       onFocus={() => table.onReached(index)}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       onPress={useGuardedPress({onPress: () => table.open(item)})}
       style={[styles.row, hovered && styles.hovered, (ticked || shown) && styles.ticked, shown && styles.shown]}>
-      {ticked !== undefined && (
-        <View role="cell">
-          <Tick label={t('select', {name: table.nameOf?.(item)})} ticked={ticked} onTick={onTick} tabIndex={-1} />
+      {selection && (
+        <View role="cell" style={styles.tickCell}>
+          {selection.canTick(item) && (
+            <Tick
+              label={t('select', {name: selection.nameOf(item)})}
+              ticked={Boolean(ticked)}
+              onTick={onTick}
+              tabIndex={-1}
+            />
+          )}
         </View>
       )}
       <RowTabIndex value={reached ? 0 : -1}>
@@ -137,5 +144,6 @@ const useStyles = themedStyles(colors => ({
   ticked: {backgroundColor: colors.bubble},
   shown: {boxShadow: `inset 3px 0 0 ${colors.accent}`},
   cell: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm, overflow: 'hidden'},
+  tickCell: {width: DESK_ROW_HEIGHT},
   tick: {flex: 1, width: DESK_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center'},
 }));

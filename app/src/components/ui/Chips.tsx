@@ -1,5 +1,7 @@
+import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {radius, space, themedStyles, TOUCH_TARGET, useIsDesk} from '../../theme';
+import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -15,17 +17,23 @@ interface ChipProps {
   label: string;
   selected: boolean;
   onPress: () => void;
-  role?: 'radio' | 'checkbox';
+  /** A button opens a sheet of choices. */
+  role?: 'radio' | 'checkbox' | 'button';
 }
 
 export function Chip({label, selected, onPress, role = 'radio'}: ChipProps) {
   const styles = useStyles();
   return (
-    <Touchable role={role} aria-checked={selected} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, selected && styles.selected]}>
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={onPress}
+      style={styles.target}>
+      <View style={[styles.chip, role === 'button' && styles.opens, selected && styles.selected]}>
         <Text size="small" tone={selected ? 'onFill' : 'text'} weight={selected ? 'medium' : 'regular'}>
           {label}
         </Text>
+        {role === 'button' && <Icon name="arrow-drop-down" size={18} tone={selected ? 'onFill' : 'muted'} />}
       </View>
     </Touchable>
   );
@@ -39,22 +47,27 @@ interface ChipsProps<Value> {
   onChange: (value: Value) => void;
   /** Wraps, for use inside a form or card. Otherwise the chips scroll from edge to edge. */
   wrap?: boolean;
+  /** Further chips in the same row, which are no part of the choice. */
+  children?: ReactNode;
 }
 
-export function Chips<Value>({label, options, value, onChange, wrap}: ChipsProps<Value>) {
+export function Chips<Value>({label, options, value, onChange, wrap, children}: ChipsProps<Value>) {
   const styles = useStyles();
   // A mouse cannot drag chips sideways.
   const wraps = useIsDesk() || wrap;
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, wraps && styles.wrap, !wrap && styles.inset]}>
-      {options.map(option => (
-        <Chip
-          key={String(option.value)}
-          label={choiceText(option)}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+    <View style={[styles.group, wraps && styles.wrap, !wrap && styles.inset]}>
+      <View role="radiogroup" aria-label={label} style={[styles.group, wraps && [styles.wrap, styles.narrows]]}>
+        {options.map(option => (
+          <Chip
+            key={String(option.value)}
+            label={choiceText(option)}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+      {children}
     </View>
   );
   if (wraps) return group;
@@ -73,6 +86,8 @@ const useStyles = themedStyles(colors => ({
   scroller: {flexGrow: 0, flexShrink: 0},
   group: {flexDirection: 'row', columnGap: space.sm},
   wrap: {flexWrap: 'wrap'},
+  narrows: {flexShrink: 1},
+  opens: {flexDirection: 'row', paddingRight: 6},
   inset: {paddingHorizontal: space.lg, paddingTop: space.xs},
   target: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, flexShrink: 1, justifyContent: 'center'},
   chip: {

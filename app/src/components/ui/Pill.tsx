@@ -8,7 +8,7 @@ export function Pill({label, icon, color}: {label: string; icon: IconName; color
   return (
     <View style={[useStyles().pill, {backgroundColor: color}]}>
       <Icon name={icon} size={14} tone="onFill" />
-      <Text size="caption" weight="medium" tone="onFill">
+      <Text size="caption" weight="medium" tone="onFill" numberOfLines={1} style={useStyles().label}>
         {label}
       </Text>
     </View>
@@ -26,7 +26,9 @@ export function CountBubble({count}: {count: string}) {
 }
 
 const useStyles = themedStyles(colors => ({
+  label: {flexShrink: 1},
   pill: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

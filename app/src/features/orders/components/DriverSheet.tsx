@@ -9,11 +9,10 @@ interface DriverSheetProps {
   orders: {id: string; revision: number; driverId: string | null}[];
   /** A follow-up that is not yet checked only names who will get it. */
   planning?: boolean;
-  onAssigned?: () => void;
   onClose: () => void;
 }
 
-export function DriverSheet({orders, planning, onAssigned, onClose}: DriverSheetProps) {
+export function DriverSheet({orders, planning, onClose}: DriverSheetProps) {
   const t = useStrings('orders');
   const drivers = useApiQuery('listDrivers', {});
   // Held from the moment of opening, so that another manager's change meanwhile is noticed.
@@ -24,7 +23,6 @@ export function DriverSheet({orders, planning, onAssigned, onClose}: DriverSheet
     onSuccess: (_, {body}) => {
       const name = drivers.data?.items.find(driver => driver.id === body.driverId)?.displayName;
       onClose();
-      onAssigned?.();
       toast.success(t(planning ? 'driver.planned' : 'driver.assigned', {name}));
     },
     onError: closeOnConflict(onClose),

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {ActionSheet} from '../../../components/common';
 import {statusIcons, statusKey} from '../../../components/order';
 import {Chips, type Choice, type IconName} from '../../../components/ui';
@@ -10,10 +10,11 @@ interface OrderFilterChipsProps {
   type: Direction;
   value: OrderFilter;
   onChange: (filter: OrderFilter) => void;
+  children?: ReactNode;
 }
 
 /** The working lists are chips. The many statuses share the last chip, which opens a sheet. */
-export function OrderFilterChips({type, value, onChange}: OrderFilterChipsProps) {
+export function OrderFilterChips({type, value, onChange, children}: OrderFilterChipsProps) {
   const t = useStrings('orders');
   const tc = useStrings('common');
   const [choosing, setChoosing] = useState(false);
@@ -24,6 +25,7 @@ export function OrderFilterChips({type, value, onChange}: OrderFilterChipsProps)
       label: tc(statusKey({type, status})),
       icon: statusIcons[status],
     })),
+    {value: 'stopped', label: tc('status.stopped'), icon: statusIcons.stopped},
     ...(type === 'sales' ? [{value: 'returns', label: t('view.returns'), icon: 'assignment-return'} as const] : []),
   ];
   const chosenStatus = statuses.find(status => status.value === value);
@@ -39,8 +41,9 @@ export function OrderFilterChips({type, value, onChange}: OrderFilterChipsProps)
         label={t('filter')}
         options={options}
         value={chosenStatus ? 'status' : value}
-        onChange={next => (next === 'status' ? setChoosing(true) : onChange(next))}
-      />
+        onChange={next => (next === 'status' ? setChoosing(true) : onChange(next))}>
+        {children}
+      </Chips>
       {choosing && (
         <ActionSheet
           title={t('status')}

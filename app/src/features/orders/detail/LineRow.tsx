@@ -35,6 +35,13 @@ export function LineRow({order, line}: LineProps) {
       </Column>
       <Quantities line={line} />
       {line.reason ? <Remark icon="assignment-return" tone="muted" text={reasonText(line.reason)} /> : null}
+      {line.rejection && (
+        <Remark
+          icon="block"
+          tone="danger"
+          text={[t('rejected'), reasonText(line.rejection.reason)].filter(Boolean).join(': ')}
+        />
+      )}
       <CountRemarks line={line} />
       <StockRemark line={line} />
       <RemainderRemark order={order} line={line} />

@@ -49,6 +49,7 @@ export function OrderDetail({order, onRefresh, onOpenOrder}: OrderDetailProps) {
   return (
     <ScreenBody scroll onRefresh={onRefresh} footer={footer}>
       {isOpen && order.overCreditLimit && <CreditBanner partyId={order.partyId} />}
+      {order.awaitingApproval && <Banner kind="info" icon="hourglass-top" text={t('awaitingApproval')} />}
       {isOpen && order.shortOfStock && <Banner kind="warning" text={t('shortOfStock')} />}
       <OrderFacts order={order} onChange={setSheet} />
       <OrderLines order={order} />

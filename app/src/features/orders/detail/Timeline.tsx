@@ -1,12 +1,12 @@
 import type {Order, OrderEvent, OrderEventKind} from '@wdm/domain';
 import {View} from 'react-native';
 import {ChangeList} from '../../../components/correction/ChangeList';
-import {statusIcons, statusKey} from '../../../components/order';
+import {statusKey, statusLook} from '../../../components/order';
 import {Column, Icon, Row, Text, type IconName} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {reasonText} from '../../../i18n/reasonText';
 import {useFormat} from '../../../store/settings';
-import {radius, space, statusColors, themedStyles} from '../../../theme';
+import {radius, space, themedStyles} from '../../../theme';
 import {Section} from './Section';
 
 const ICONS: Record<Exclude<OrderEventKind, 'status'>, IconName> = {
@@ -46,18 +46,20 @@ function Step({order, event, oldest}: {order: Order; event: OrderEvent; oldest: 
   const styles = useStyles();
   const {kind, status, driverName, dueDate, lat, lng} = event;
   const isStatus = kind === 'status';
+  const reached = {type: order.type, status, deliveredTotal: order.deliveredTotal};
+  const {icon, color} = statusLook(reached);
 
   function title() {
     if (!isStatus) return t(`event.${kind}`, {name: driverName, day: dueDate && format.day(dueDate)});
     if (status === 'assigned' && driverName) return t('event.assigned', {name: driverName});
-    return tc(statusKey({type: order.type, status}));
+    return tc(statusKey(reached));
   }
 
   return (
     <Row role="listitem" gap="md" align="stretch">
       <Column gap="none" align="center">
-        <View style={[styles.dot, isStatus && {backgroundColor: statusColors[status]}]}>
-          <Icon name={isStatus ? statusIcons[status] : ICONS[kind]} size={16} tone={isStatus ? 'onFill' : 'muted'} />
+        <View style={[styles.dot, isStatus && {backgroundColor: color}]}>
+          <Icon name={isStatus ? icon : ICONS[kind]} size={16} tone={isStatus ? 'onFill' : 'muted'} />
         </View>
         {!oldest && <View style={styles.rail} />}
       </Column>

@@ -27,7 +27,7 @@ export function availableActions(order: Order, role: Role): ActionName[] {
   const firstAssignment = can('assign') && order.driverId === null;
   const offered: Record<ActionName, boolean> = {
     place: can('place'),
-    approveCredit: can('acknowledge') && creditHold,
+    approveCredit: can('approveCredit') && creditHold,
     check: can('check'),
     approve: can('acknowledge') && !creditHold && order.type === 'sales',
     acknowledge: can('acknowledge') && order.type === 'purchase',

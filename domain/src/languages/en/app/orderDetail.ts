@@ -3,6 +3,8 @@ export const orderDetail = {
   more: 'More actions',
   overLimit: 'This order takes the customer past their credit limit. It needs your approval.',
   creditFigures: 'The limit is {{limit}}. Besides open orders they owe {{debt}}, of which {{overdue}} is overdue.',
+  awaitingApproval: 'The warehouse has to approve this order before it goes out.',
+  rejected: 'Rejected, with no credit',
   deliverTo: 'Deliver to {{name}}',
   shortOfStock: 'Stock does not cover this order.',
   driver: 'Driver',

@@ -5,6 +5,8 @@ export const orderDetail: AppWords['orderDetail'] = {
   more: 'Thao tác khác',
   overLimit: 'Đơn này làm khách vượt hạn mức công nợ và cần bạn duyệt.',
   creditFigures: 'Hạn mức là {{limit}}. Ngoài các đơn đang mở, khách nợ {{debt}}, trong đó {{overdue}} quá hạn.',
+  awaitingApproval: 'Kho cần duyệt đơn này trước khi giao.',
+  rejected: 'Bị từ chối, không được giảm nợ',
   deliverTo: 'Giao đến {{name}}',
   shortOfStock: 'Tồn kho không đủ cho đơn này.',
   driver: 'Tài xế',
