@@ -37,7 +37,7 @@ export async function compareRecords({warehouse, model, signings, handbacks}: Wo
   const manager = warehouse.manager();
   for (const tag of phones.flatMap(phone => [...phone.promised])) {
     const signing = signings.get(tag);
-    assert.ok(!signing || signing.booked || signing.review, `The signed delivery ${tag} was lost`);
+    assert.ok(!signing || signing.booked || signing.review || signing.unbooked, `The signed delivery ${tag} was lost`);
     const handback = handbacks.get(tag);
     assert.ok(!handback || handback.arrived, `The return ${tag} was lost`);
   }
@@ -63,5 +63,11 @@ export async function compareRecords({warehouse, model, signings, handbacks}: Wo
     const {uri} = await manager.getSignatureImage({params: {id: signature.id}});
     assert.ok(uri.endsWith(signatureImageOf(signing.tag)), 'Two signatures were crossed');
   }
+  const unbooked = await allPages(paging => manager.listUnbookedWork({query: {...paging, reviewed: 'true'}}));
+  sameItems(
+    unbooked.map(({signature, goods}) => String(signature?.signerName ?? goods[0]?.reason)),
+    [...signings.values(), ...handbacks.values()].filter(work => work.unbooked).map(work => work.tag),
+    'work that a restore left unbooked',
+  );
   assert.deepEqual(await auditBooks(warehouse.db()), []);
 }

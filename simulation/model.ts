@@ -19,12 +19,17 @@ export interface ModelOrder {
   id: string;
   state: 'open' | 'stopped' | 'delivered';
   driverId: string | null;
+  /** All who have had it. */
+  drivers: string[];
+  /** Who gets a follow-up once it is loaded. */
+  plannedDriverId?: string;
   /** Counts the changes that make a driver's copy out of date. */
   version: number;
   placedAt: number;
   /** Set on a follow-up. */
   promisedDay?: string;
-  lines: {chain: Chain; qty: number; loaded: number; removed?: true}[];
+  /** `owed` is the remainder that a follow-up's line carries, whatever it then weighs. */
+  lines: {chain: Chain; qty: number; owed?: number; loaded: number; removed?: true}[];
   signing?: Signing;
   followUp?: ModelOrder;
 }
@@ -39,9 +44,13 @@ export interface Signing {
   quantities: Map<string, number>;
   /** The products whose shortfall the driver put down to damage. */
   damaged: Set<string>;
+  /** The products whose rest the customer does not want. */
+  notWanted: Set<string>;
   receivedAt?: number;
   booked?: true;
   review?: 'waiting' | 'done';
+  /** Restored books refused it, and it has reached the manager. */
+  unbooked?: true;
 }
 
 /** Goods handed back. `tag` is the reason given, which is unique. */
@@ -53,6 +62,7 @@ export interface Handback {
   qty: number;
   arrived?: true;
   booked?: true;
+  unbooked?: true;
 }
 
 const cents = (qty: number, price: number) => Math.floor((qty * price + 50_000) / 100_000);
@@ -67,6 +77,11 @@ function remainderDay(signing: Signing, now: number): string {
   const day = Math.max(dayNumber(bookedTime(signing)) + 1, dayNumber(now));
   return new Date((new Date(day * DAY).getUTCDay() === 0 ? day + 1 : day) * DAY).toISOString().slice(0, 10);
 }
+
+const fitsItsOrder = ({order, quantities}: Signing) =>
+  order.lines.every(({chain: {productId}, qty, removed}) =>
+    removed ? !quantities.has(productId) : (quantities.get(productId) ?? Infinity) <= qty,
+  );
 
 const chainOf = ({order, productId}: Handback) => order.lines.find(line => line.chain.productId === productId)!.chain;
 
@@ -83,7 +98,7 @@ export class Model {
       chain: {...goods, partyId, delivered: 0, returned: 0, credited: 0},
     }));
     this.chains.push(...chained.map(line => line.chain));
-    this.orders.push({id, state: 'open', driverId: null, version: 0, placedAt: now, lines: chained});
+    this.orders.push({id, state: 'open', driverId: null, drivers: [], version: 0, placedAt: now, lines: chained});
   }
 
   /** A load within the tolerance, in percent, is what the customer is then owed. */
@@ -93,6 +108,15 @@ export class Model {
 
   assign(order: ModelOrder, driverId: string) {
     order.driverId = driverId;
+    order.drivers.push(driverId);
+    order.version++;
+  }
+
+  /** Moving a stop within its own van changes no order. */
+  moveToVan(order: ModelOrder, driverId: string) {
+    if (order.state !== 'open' || (order.driverId ?? order.plannedDriverId) === driverId) return;
+    if (order.driverId !== null) return this.assign(order, driverId);
+    order.plannedDriverId = driverId;
     order.version++;
   }
 
@@ -115,6 +139,8 @@ export class Model {
     if (signing.booked && sentBy === 'driver') return;
     const {order} = signing;
     const current = order.state === 'open' && order.driverId === signing.driverId && order.version === signing.version;
+    // Only after a restore can a driver hold an order that was never theirs, or that never had these lines.
+    if (!order.drivers.includes(signing.driverId) || (current && !fitsItsOrder(signing))) return;
     // The driver's own request can arrive after the manager sent it for them. It is then an ordinary delivery.
     const books = current && sentBy === 'driver';
     if (books || !signing.review) signing.receivedAt = now;
@@ -131,19 +157,32 @@ export class Model {
     const {order, driverId} = signing;
     signing.booked = true;
     Object.assign(order, {state: 'delivered', driverId, signing});
+    order.drivers.push(driverId);
     const short = order.lines.flatMap(line => {
       const {chain, qty} = line;
-      const delivered = signing.quantities.get(chain.productId);
+      const delivered = signing.quantities.get(chain.productId) ?? (line.removed ? undefined : 0);
       if (delivered === undefined) return [];
+      delete line.removed;
       chain.delivered += delivered;
       this.goods.keepLoaded(line);
       this.goods.handOver(line, delivered, signing.damaged.has(chain.productId), bookedTime(signing));
-      return delivered < qty ? [{chain, qty: qty - delivered, loaded: 0}] : [];
+      const follows = delivered < qty && !signing.notWanted.has(chain.productId);
+      return follows ? [{chain, qty: qty - delivered, owed: qty - delivered, loaded: 0}] : [];
     });
     if (short.length === 0) return;
     const promisedDay = remainderDay(signing, now);
     // Its id is the server's to give.
-    order.followUp = {id: '', state: 'open', driverId: null, version: 0, placedAt: now, promisedDay, lines: short};
+    order.followUp = {
+      id: '',
+      state: 'open',
+      driverId: null,
+      drivers: [],
+      plannedDriverId: driverId,
+      version: 0,
+      placedAt: now,
+      promisedDay,
+      lines: short,
+    };
     this.orders.push(order.followUp);
   }
 
@@ -152,7 +191,7 @@ export class Model {
     const chain = chainOf(handback);
     handback.arrived = true;
     const allowed = order.state === 'delivered' && (sentBy === 'manager' || order.driverId === handback.driverId);
-    const onTheOrder = order.signing?.quantities.has(handback.productId);
+    const onTheOrder = order.lines.some(line => line.chain === chain && !line.removed);
     if (handback.booked || !allowed || !onTheOrder || chain.returned + qty > chain.delivered) return;
     handback.booked = true;
     chain.returned += qty;
@@ -180,7 +219,9 @@ export class Model {
     return this.orders
       .filter(order => order.promisedDay && order.state === 'open')
       .flatMap(order =>
-        order.lines.filter(line => !line.removed).map(({chain, qty}) => ({order, productId: chain.productId, qty})),
+        order.lines
+          .filter(line => !line.removed)
+          .map(({chain, owed}) => ({order, productId: chain.productId, qty: owed})),
       );
   }
 }

@@ -1,4 +1,4 @@
-import type {Order, ReturnInput, SignedDeliveryInput} from '@wdm/domain';
+import type {Order, ReturnInput, SignedDeliveryInput, UnbookedWorkInput} from '@wdm/domain';
 import assert from 'node:assert/strict';
 import type {Answer} from '../app/src/services/queue/createQueue';
 import type {QueueRequest} from '../app/src/services/queue/requests';
@@ -11,7 +11,12 @@ const failure = (status: number | null): Answer => ({failure: {status, code: 'un
 
 /** The model learns what arrived from the signer's name or the reason, never from the idempotency key. */
 function tellModel({model, signings, handbacks, warehouse}: World, request: QueueRequest, token: string) {
-  const sentBy = token === warehouse.managerToken ? 'manager' : 'driver';
+  if (request.route === 'keepUnbookedWork') {
+    const {signature, goods} = request.body as UnbookedWorkInput;
+    (signings.get(signature?.signerName ?? '') ?? handbacks.get(goods[0]?.reason ?? ''))!.unbooked = true;
+    return;
+  }
+  const sentBy = token === warehouse.managerToken() ? 'manager' : 'driver';
   const {signerName = '', lines} = request.body as Partial<SignedDeliveryInput> & Partial<ReturnInput>;
   const signing = signings.get(signerName);
   if (signing) model.signingArrives(signing, warehouse.now(), sentBy);
@@ -25,7 +30,7 @@ async function arrive(world: World, token: string, request: QueueRequest): Promi
   const sending = () => sendRequest(warehouse.url(), token, request);
   const [answer] = await Promise.all([sending(), world.happens('request repeated at once', 0.08) && sending()]);
   if ('failure' in answer) assert.ok(Number(answer.failure.status) < 500, answer.failure.message);
-  else if (request.route !== 'createReturn' && request.route !== 'submitForDriver') {
+  else if ((answer.response as Order).id === request.params.id) {
     world.versionOf(answer.response as Order);
   }
   const {id, followUp} = world.orderOf(request.params.id);
@@ -48,6 +53,9 @@ export function createNetwork(world: World) {
       const answer = await arrive(world, token, request);
       return world.happens('answer lost', 0.15) ? failure(world.dice.pick([null, 502])) : answer;
     },
+
+    /** A restore ends the sign-ins that they were sent with. */
+    dropStragglers: () => stragglers.splice(0),
 
     async deliverStragglers() {
       for (const deliver of stragglers.splice(0)) await deliver();

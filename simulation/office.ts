@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
-import type {ModelOrder} from './model';
+import {UTC_OFFSET, type ModelOrder} from './model';
+import {reviewUnbookedWork} from './restore';
 import {allPages, decimal, thousandths, type World} from './world';
+
+const todayOf = ({warehouse}: World) => new Date(warehouse.now() + UTC_OFFSET).toISOString().slice(0, 10);
 
 /** Sometimes only a part is loaded, and weighed goods are seldom just what was asked for. */
 async function checkLoad(world: World, id: string) {
-  const {warehouse, model, dice} = world;
+  const {warehouse, dice} = world;
   const manager = warehouse.manager();
   const {lines} = await manager.getOrder({params: {id}});
   const counts = lines.map(({id: lineId, productId}) => {
@@ -14,8 +17,7 @@ async function checkLoad(world: World, id: string) {
     const qty = world.happens('loaded in part', world.orderOf(id).promisedDay ? 0.6 : 0.15)
       ? dice.between(0, line.qty)
       : dice.between(line.qty - spread, line.qty + spread);
-    model.weigh(line, qty, tolerance);
-    model.goods.load(line, qty, warehouse.now());
+    world.load(line, qty);
     return {lineId, qtyCounted: decimal(qty)};
   });
   return manager.checkOrder({params: {id}, body: {lines: counts}});
@@ -37,7 +39,12 @@ export async function takeOrder(world: World) {
     qty: dice.chance(0.5) ? dice.between(1, 12) * 1000 : dice.between(1, 9000),
   }));
   const {id} = await warehouse.manager().createOrder({
-    body: {type: 'sales', partyId, lines: lines.map(({productId, qty}) => ({productId, qty: decimal(qty)}))},
+    body: {
+      type: 'sales',
+      partyId,
+      dueDate: todayOf(world),
+      lines: lines.map(({productId, qty}) => ({productId, qty: decimal(qty)})),
+    },
   });
   model.place(id, partyId, lines, warehouse.now());
   await checkLoad(world, id);
@@ -46,18 +53,31 @@ export async function takeOrder(world: World) {
 
 /** One loading check puts a remainder back on the van that was short. */
 export async function loadFollowUps(world: World) {
-  for (const {followUp, driverId} of world.model.orders) {
+  for (const {followUp} of world.model.orders) {
     if (followUp?.state !== 'open' || followUp.driverId !== null) continue;
+    const driverId = followUp.plannedDriverId;
     const checked = await checkLoad(world, followUp.id);
     assert.deepEqual([checked.driverId, checked.dueDate], [driverId, followUp.promisedDay], 'a loaded follow-up');
     world.model.assign(followUp, String(driverId));
   }
 }
 
+/** Puts a customer first on one of today's vans, which may be the one that they are on. */
+async function moveStop(world: World) {
+  const {warehouse, model, dice} = world;
+  const day = todayOf(world);
+  const [partyId, driverId] = [dice.pick(warehouse.partyIds), dice.pick(warehouse.drivers).user.id];
+  const {vans} = await warehouse.manager().getDay({params: {day}});
+  await warehouse.manager().planVan({params: {day, driverId}, body: {partyIds: [partyId]}});
+  const stops = vans.flatMap(van => van.stops).filter(stop => stop.partyId === partyId);
+  for (const id of stops.flatMap(stop => stop.orderIds)) model.moveToVan(world.orderOf(id), driverId);
+}
+
 /** Changes orders behind the drivers' backs. */
 export async function meddle(world: World) {
   const {warehouse, model} = world;
   const manager = warehouse.manager();
+  if (world.happens('stop moved', 0.25)) await moveStop(world);
   for (const order of model.orders.filter(({state, driverId}) => state === 'open' && driverId !== null)) {
     if (world.happens('order reassigned', 0.06)) await assign(world, order);
     else if (world.happens('order stopped', 0.03)) {
@@ -78,6 +98,7 @@ export async function meddle(world: World) {
 export async function doPaperwork(world: World) {
   const {warehouse, model, dice} = world;
   const manager = warehouse.manager();
+  await reviewUnbookedWork(world);
   for (const {id, signature} of await allPages(query => manager.listSubmissions({query}))) {
     const signing = world.signings.get(signature.signerName);
     assert.equal(signing?.review, 'waiting', `${signature.signerName} is up for review, and should not be`);

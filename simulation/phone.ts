@@ -29,13 +29,18 @@ export function createPhone(
   /** The tags of all that the app told the driver was saved. */
   const promised = new Set<string>();
   let kept: Delivery[] = [];
-  let token = driver.token;
+  /** The model's version of each order, as it was when this phone got it. */
+  const versions = new Map<string, number>();
+  let tokenOf = () => driver.token;
+  let restoreId: string | undefined;
+  let isDead = false;
   let clockError = 0;
 
   async function mortal(write: () => Promise<void>) {
-    if (world.happens('phone died before a write', 0.02)) throw new Killed();
-    await write();
-    if (world.happens('phone died after a write', 0.02)) throw new Killed();
+    isDead ||= world.happens('phone died before a write', 0.02);
+    if (!isDead) await write();
+    isDead ||= world.happens('phone died after a write', 0.02);
+    if (isDead) throw new Killed();
   }
 
   const boot = () =>
@@ -45,10 +50,14 @@ export function createPhone(
         setItem: (key, value) => mortal(() => storage.setItem(key, value)),
         removeItem: key => mortal(() => storage.removeItem(key)),
       },
-      transport: request => transportFor(token)(request),
+      transport: request => transportFor(tokenOf())(request),
       signedInUserId: () => user.id,
+      restoreId: () => restoreId,
       newId: () => `entry-${world.count('entries')}`,
-      onSent: async (entry, order) => void (kept = withAnswer(kept, entry, order)),
+      async onSent(entry, order) {
+        kept = withAnswer(kept, entry, order);
+        if (order.id === entry.orderId) versions.set(order.id, world.versionOf(order));
+      },
     });
   let queue = boot();
 
@@ -57,11 +66,14 @@ export function createPhone(
       await use();
     } catch (error) {
       if (!(error instanceof Killed)) throw error;
+      isDead = false;
       queue = boot();
       await queue.load();
     }
   }
 
+  // Until it has a signal, a phone knows nothing of a restore.
+  const signIn = () => (restoreId = warehouse.restoreId());
   const time = () => warehouse.now() + clockError;
   const stamp = () => new Date(time()).toISOString();
 
@@ -70,22 +82,24 @@ export function createPhone(
       const ordered = thousandths(line.qtyOrdered);
       const loaded = Math.min(ordered, thousandths(line.qtyCounted ?? '0'));
       const qty = dice.pick([loaded, loaded, loaded, dice.between(0, ordered), 0]);
-      return {line, qty, reason: qty < loaded && dice.chance(0.25) ? ('damaged' as const) : null};
+      const notWanted = qty < ordered && world.happens('rest not wanted', 0.2);
+      return {line, qty, notWanted, reason: qty < loaded && dice.chance(0.25) ? ('damaged' as const) : null};
     });
     world.signings.set(tag, {
       tag,
       order: world.orderOf(order.id),
       driverId: user.id,
-      version: world.versionOf(order),
+      version: Number(versions.get(order.id)),
       signedAt: time(),
       quantities: new Map(lines.map(({line, qty}) => [line.productId, qty])),
       damaged: new Set(lines.flatMap(({line, reason}) => (reason ? line.productId : []))),
+      notWanted: new Set(lines.flatMap(({line, notWanted}) => (notWanted ? line.productId : []))),
     });
     const body = {
       signerName: tag,
       signedAt: stamp(),
       revision: order.revision,
-      lines: lines.map(({line, qty, reason}) => ({lineId: line.id, qtyDelivered: decimal(qty), reason})),
+      lines: lines.map(({line, qty, ...rest}) => ({lineId: line.id, qtyDelivered: decimal(qty), ...rest})),
     };
     return {kind: 'delivery', body, image: signatureImageOf(tag)};
   }
@@ -102,7 +116,8 @@ export function createPhone(
     const step = (['accept', 'start'] as const).find(action => canDo(action, order, 'driver'));
     if (step && dice.chance(0.4)) return {kind: step, body: {at: stamp()}};
     if (canDo('deliver', order, 'driver')) {
-      if (world.happens('could not deliver', 0.08)) return {kind: 'attempt', body: {at: stamp(), reason: 'Closed'}};
+      if (world.happens('could not deliver', 0.08))
+        return {kind: 'attempt', body: {at: stamp(), reason: 'closed', laterToday: dice.chance(0.5)}};
       return dice.chance(0.6) ? sign(order, tag) : undefined;
     }
     return canDo('return', order, 'driver') && dice.chance(0.4 / kept.length) ? takeBack(order, tag) : undefined;
@@ -124,6 +139,7 @@ export function createPhone(
     },
 
     async sync() {
+      signIn();
       for (let tries = dice.between(1, 20); tries > 0; tries--) await surviving(() => queue.send());
       for (const entry of queue.entries().filter(needsAttention)) {
         await surviving(() =>
@@ -133,6 +149,7 @@ export function createPhone(
     },
 
     async refresh() {
+      signIn();
       const api = createApi(warehouse.url(), driver.token);
       const inReview = queue
         .entries()
@@ -140,14 +157,16 @@ export function createPhone(
         .map(entry => entry.orderId);
       const {orders, ...news} = await fetchDeliveryChanges(kept, inReview, query => api.listDeliveryChanges({query}));
       kept = orders;
-      for (const order of kept) world.versionOf(order);
+      for (const order of kept) versions.set(order.id, world.versionOf(order));
       await surviving(() => queue.endReviews(news));
+      await surviving(() => queue.dropExpiredCopies(Math.min(Date.parse(news.now), time())));
     },
 
     async handToManager() {
-      token = warehouse.managerToken;
+      signIn();
+      tokenOf = warehouse.managerToken;
       await surviving(() => queue.handOver());
-      token = driver.token;
+      tokenOf = () => driver.token;
     },
   };
 }

@@ -4,6 +4,7 @@ import {createDice} from './dice';
 import {createNetwork, type Transport} from './network';
 import {doPaperwork, loadFollowUps, meddle, takeOrder} from './office';
 import {createPhone} from './phone';
+import {compareNumbers, takeBackup} from './restore';
 import {countShelves, unloadVans} from './stockroom';
 import {OPENING_STOCK, openWarehouse, type Warehouse} from './warehouse';
 import {World} from './world';
@@ -18,16 +19,22 @@ export interface Run {
   /** The run ends on the evening of the day on which this many orders have been delivered. */
   deliveries: number;
   ordersADay: number;
+  /** For each quarter of a day. */
+  restoreChance?: number;
   /** Faults planted on purpose, to show that the run would notice. */
   spoilTransport?: (transport: Transport) => Transport;
   spoilServer?: (warehouse: Warehouse) => Promise<unknown>;
 }
 
-async function play(world: World, {deliveries, ordersADay, spoilTransport = transport => transport}: Run) {
+async function play(
+  world: World,
+  {deliveries, ordersADay, restoreChance = 0.04, spoilTransport = transport => transport}: Run,
+) {
   const {warehouse, model} = world;
   const network = createNetwork(world);
   const transportFor = (token: string) => spoilTransport(request => network.send(token, request));
   const phones = warehouse.drivers.map(driver => createPhone(world, driver, transportFor));
+  let restoreBackup: (() => Promise<void>) | undefined;
   const delivered = () => model.orders.filter(order => order.state === 'delivered').length;
   for (const {id} of warehouse.products) model.goods.changeShelf(id, OPENING_STOCK * 1000);
 
@@ -44,6 +51,10 @@ async function play(world: World, {deliveries, ordersADay, spoilTransport = tran
       for (const phone of phones) await phone.work();
       await meddle(world);
       if (world.happens('server restarted', 0.04)) await warehouse.restart();
+      if (restoreBackup && world.happens('backup restored', restoreChance)) {
+        await restoreBackup();
+        network.dropStragglers();
+      } else if (!restoreBackup || world.happens('backup taken', 0.2)) restoreBackup = await takeBackup(world);
       for (const phone of inRange) {
         if (world.dice.chance(0.7)) await phone.sync();
         if (world.dice.chance(0.25)) await phone.refresh();
@@ -61,8 +72,8 @@ async function play(world: World, {deliveries, ordersADay, spoilTransport = tran
   }
 
   world.calm = true;
-  // Twice, since a return waits for the review of its delivery.
-  for (let round = 1; round <= 2; round++) {
+  // More than once, since a return waits for the review of its delivery.
+  for (let round = 1; round <= 3; round++) {
     for (const phone of phones) await phone.refresh().then(phone.sync);
     await network.deliverStragglers();
     await doPaperwork(world);
@@ -70,6 +81,7 @@ async function play(world: World, {deliveries, ordersADay, spoilTransport = tran
   assert.ok(!phones.some(phone => phone.hasWaiting()), 'A queue is stuck although the network is well');
   await compareBooks(world);
   await compareRecords(world, phones);
+  await compareNumbers(world);
   return {...world.tally, deliveries: delivered()};
 }
 

@@ -41,3 +41,22 @@ test('the simulation notices a server that loads a follow-up only from the order
     );
   await expect(simulate({...longer, deliveries: 200, spoilServer})).rejects.toThrow('differ on places');
 });
+
+const unlucky = {...size, seed: 1, deliveries: 25, restoreChance: 0.2};
+
+test('restores in mid-run lose no signature and repeat no number', async () => {
+  const tally = await simulate(unlucky);
+  for (const mishap of ['backup restored', 'lost work booked', 'stop moved', 'rest not wanted']) {
+    expect(tally[mishap], mishap).toBeGreaterThan(0);
+  }
+});
+
+test('the simulation notices phones that do not hear of a restore', async () => {
+  const spoilServer = async warehouse => (warehouse.restoreId = () => undefined);
+  await expect(simulate({...unlucky, spoilServer})).rejects.toThrow('was lost');
+});
+
+test('the simulation notices a restore that goes on with the old numbers', async () => {
+  const spoilServer = async warehouse => (warehouse.restore = warehouse.restore.bind(null, {continueNumbers: true}));
+  await expect(simulate({...unlucky, spoilServer})).rejects.toThrow('was issued twice');
+});

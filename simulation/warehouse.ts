@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import {backUp} from '../server/src/backup/backUp';
+import {restore, type RestoreOptions} from '../server/src/backup/restore';
 import {readHttpConfig} from '../server/src/config';
 import {openStore} from '../server/src/db/store';
 import {startServer} from '../server/src/startServer';
@@ -18,6 +20,7 @@ const TOLERANCES = [5, 0, 0, 20];
 export async function openWarehouse(start: number) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'wdm-simulation-'));
   const location = {kind: 'sqlite', file: path.join(folder, 'books.db')} as const;
+  const backupFile = path.join(folder, 'backup.db');
   const first = await startTestServer({location, now: new Date(start)});
   const {manager} = first;
 
@@ -41,18 +44,31 @@ export async function openWarehouse(start: number) {
   const drivers = [first.driver, await first.addUser('driver'), await first.addUser('driver')];
   const customers = [first.customer, await first.addUser('customer'), await first.addUser('customer')];
 
+  const accounts = [manager, ...drivers].map(({user, token}) => ({user, token}));
+  const managerToken = () => accounts[0]!.token;
   let running = {url: first.url, db: first.db, close: first.close};
   let now = start;
+  let restoreId: string | undefined;
+
+  async function startAgain() {
+    const store = await openStore(location);
+    const config = readHttpConfig({WDM_PORT: '0', WDM_LOG_LEVEL: 'error', WDM_RATE_LIMIT: '1000000'});
+    const {url, close} = await startServer(store, config, () => new Date(now));
+    running = {url, db: store.db, close: () => close().then(() => store.db.destroy())};
+  }
+
   return {
     products,
-    drivers: drivers.map(({user, token}) => ({user, token})),
+    drivers: accounts.slice(1),
     partyIds: customers.map(({user}) => String(user.partyId)),
-    managerToken: manager.token,
+    managerToken,
     settings: await manager.getSettings(),
     url: () => running.url,
     db: () => running.db,
-    manager: () => createApi(running.url, manager.token),
+    manager: () => createApi(running.url, managerToken()),
     now: () => now,
+    /** As a sign-in tells it. */
+    restoreId: () => restoreId,
 
     setClock(time: number) {
       now = time;
@@ -60,12 +76,25 @@ export async function openWarehouse(start: number) {
     },
 
     /** Nothing but the database file is carried over. */
-    async restart() {
+    restart: () => running.close().then(startAgain),
+
+    /** Takes the place of the backup before it. */
+    async backUp() {
+      fs.rmSync(backupFile, {force: true});
+      await backUp(location, backupFile, new Date(now));
+    },
+
+    async restore(options?: RestoreOptions) {
       await running.close();
-      const store = await openStore(location);
-      const config = readHttpConfig({WDM_PORT: '0', WDM_LOG_LEVEL: 'error', WDM_RATE_LIMIT: '1000000'});
-      const {url, close} = await startServer(store, config, () => new Date(now));
-      running = {url, db: store.db, close: () => close().then(() => store.db.destroy())};
+      for (const ending of ['', '-wal', '-shm']) fs.rmSync(location.file + ending, {force: true});
+      await restore(location, backupFile, {now: new Date(now), ...options});
+      await startAgain();
+      for (const account of accounts) {
+        const body = {identifier: account.user.username, password: manager.password};
+        const signedIn = await createApi(running.url, null).login({body});
+        account.token = signedIn.accessToken;
+        restoreId = signedIn.restore?.id;
+      }
     },
 
     async close() {

@@ -24,16 +24,23 @@ export async function allPages<Item>(read: (paging: {limit: number; cursor?: str
   return items;
 }
 
+/** The part of the world that a backup holds. */
+export type Books = Pick<World, 'model' | 'signings' | 'handbacks' | 'versions'>;
+
 /** What the office, the phones and the network of one run share. */
 export class World {
-  readonly model = new Model();
-  readonly signings = new Map<string, Signing>();
-  readonly handbacks = new Map<string, Handback>();
+  model = new Model();
+  signings = new Map<string, Signing>();
+  handbacks = new Map<string, Handback>();
+  versions = new Map<string, number>();
+  /** Orders that a restore took out of the books, and that a phone may still hold. */
+  readonly lostOrders: ModelOrder[] = [];
+  /** The record that each number was given to. */
+  readonly numbers = new Map<string, string>();
   /** How often each mishap happened, to show that a run was no quiet one. */
   readonly tally: Record<string, number> = {};
   /** While true, nothing goes wrong. */
   calm = false;
-  private readonly versions = new Map<string, number>();
 
   constructor(
     readonly warehouse: Warehouse,
@@ -49,9 +56,16 @@ export class World {
   }
 
   orderOf(id: string): ModelOrder {
-    const order = this.model.orders.findLast(candidate => candidate.id === id);
+    const isIt = (candidate: ModelOrder) => candidate.id === id;
+    const order = this.model.orders.findLast(isIt) ?? this.lostOrders.find(isIt);
     if (!order) throw new Error(`The server has an order that the model does not: ${id}`);
     return order;
+  }
+
+  load(line: ModelOrder['lines'][number], qty: number) {
+    const product = this.warehouse.products.find(({id}) => id === line.chain.productId);
+    this.model.weigh(line, qty, Number(product?.tolerance));
+    this.model.goods.load(line, qty, this.warehouse.now());
   }
 
   /** The model's version of an order when a copy with this revision first left the server. */

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {expect} from 'vitest';
+import {recordRestore} from '../src/db/restores';
 import {tableNames} from '../src/db/tableNames';
 import {auditBooks} from '../src/views/audit/auditBooks';
 import {onPostgres} from './harness';
@@ -28,6 +29,7 @@ const DAMAGE = {
     'set "orderId" = (select max(id) from orders)': "is another order's",
   },
   submissions: {delete: 'nor in a review', "set content = '{}'": 'goods of a signature in review'},
+  unbooked_work: {"set content = '{}'": 'kept after a restore', 'set image = null': 'kept after a restore'},
   outstanding: {
     "delete where kind = 'remainder_next_day'": 'Ordered is not delivered',
     "set qty = qty * 10 where kind = 'returned'": 'More was returned',
@@ -79,15 +81,19 @@ const HOLD_NO_GOODS_MONEY_OR_PROOF = [
   ...['users', 'sessions', 'account_events', 'sign_in_failures', 'known_devices', 'notifications', 'settings'],
   ...['categories', 'products', 'product_barcodes', 'parties', 'customer_prices', 'price_list_items'],
   ...['idempotency_keys', 'packed_keys', 'answer_packs', 'restores', 'upkeep_results', 'serials'],
-  ...['production_subjects', 'rounds', 'round_stops', 'van_days'],
+  ...['production_subjects', 'rounds', 'round_stops', 'van_days', 'imports', 'import_batches'],
 ];
 
 /** Puts something into each of the tables that are damaged above. */
-async function trade({manager, customer, supplier}, shop) {
+async function trade({db, manager, customer, supplier, driver}, shop) {
   const [rice, bags] = [await shop.product('5', '20'), await shop.product('1', '20')];
   await shop.check(await shop.order(supplier, [[rice, '5', '2']]));
   const order = await shop.deliver(await shop.order(customer, [[rice, '10']]), ['8']);
   await shop.sign(order).catch(() => 'kept for review');
+  await recordRestore(db, {now: new Date(), backupAt: new Date(), continueNumbers: true});
+  const lost = {kind: 'delivery', entryId: 'lost', orderId: 'lost', orderCode: '', partyName: '', at: order.createdAt};
+  const signature = {signerName: 'Lan', image: signaturePng().toString('base64')};
+  await driver.keepUnbookedWork({body: {...lost, signature, goods: [{name: 'Rice', unit: 'kg', qty: '1'}]}});
   await manager.createReturn({...at(order), body: {lines: [{lineId: order.lines[0].id, qty: '1', reason: 'Torn'}]}});
   await manager.resolveOutstanding({...at((await shop.open(customer))[0]), body: {outcome: 'restock'}});
   await manager.recordPayment({body: {partyId: customer.user.partyId, amount: '10'}});

@@ -56,6 +56,7 @@ export const unbookedWorkSchema = z.object({
   partyId: z.string().nullable().describe('Null if the store does not have that customer'),
   signature: z.object({signerName: z.string(), imageKey: z.string().describe('For GET /signatures/{id}')}).nullable(),
   likelyOrder: orderName.nullable().describe('The order that it was signed for, or the follow-up that took its place'),
+  alreadyDelivered: z.boolean().describe('Another signature has delivered its order'),
   outcome: z.enum(['booked', 'dismissed']).nullable(),
   bookedOrder: orderName.nullable(),
 });

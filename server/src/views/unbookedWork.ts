@@ -23,17 +23,20 @@ async function standIn(db: Db, orderId: string): Promise<string> {
   return booked.find(order => order.type === 'sales')?.id ?? orderId;
 }
 
-async function likelyOrder(db: Db, {kind, orderId, parentOrderId}: WorkContent): Promise<UnbookedWork['likelyOrder']> {
+async function whereItBelongs(db: Db, {kind, orderId, parentOrderId}: WorkContent) {
   const orders = db.selectFrom('orders').select(['id', 'code', 'stage', 'status']);
   const same = await orders.where('id', '=', await standIn(db, orderId)).execute();
   // A delivery that was booked again has made its follow-up again, under another id.
   const followUps = parentOrderId
     ? await orders.where('parentOrderId', '=', await standIn(db, parentOrderId)).execute()
     : [];
-  const found = [...same, ...followUps].find(order =>
-    kind === 'delivery' ? order.stage : order.status === 'delivered',
-  );
-  return found ? {id: found.id, code: found.code} : null;
+  const candidates = [...same, ...followUps];
+  const delivered = candidates.find(order => order.status === 'delivered');
+  const likely = kind === 'delivery' ? candidates.find(order => order.stage !== null) : delivered;
+  return {
+    likelyOrder: likely ? {id: likely.id, code: likely.code} : null,
+    alreadyDelivered: !likely && Boolean(delivered),
+  };
 }
 
 async function toUnbookedWork(db: Db, row: InferResult<ReturnType<typeof workQuery>>[number]): Promise<UnbookedWork> {
@@ -46,7 +49,7 @@ async function toUnbookedWork(db: Db, row: InferResult<ReturnType<typeof workQue
     driverName: row.driverName ?? '',
     partyId: party?.id ?? null,
     signature: signerName === null ? null : {signerName, imageKey: id},
-    likelyOrder: outcome ? null : await likelyOrder(db, work),
+    ...(outcome ? {likelyOrder: null, alreadyDelivered: false} : await whereItBelongs(db, work)),
     bookedOrder: bookedOrderId && bookedCode ? {id: bookedOrderId, code: bookedCode} : null,
   };
 }

@@ -35,7 +35,16 @@ export function asSignedFor({settings}: Context, all: readonly OrderLineRow[], s
     .map(line => {
       const qty = max(line.qtyOrdered, delivered.get(line.id) ?? 0n);
       if (isLive(line) && qty === line.qtyOrdered) return line;
-      return {...line, removedAt: null, qtyOrdered: qty, amount: netOf({...line, qty}, settings.currency)};
+      // A follow-up's chain still adds up to what was owed, as with weighed goods.
+      const qtyRequested =
+        line.qtyRequested ?? (line.id === line.rootLineId || qty === line.qtyOrdered ? null : line.qtyOrdered);
+      return {
+        ...line,
+        removedAt: null,
+        qtyRequested,
+        qtyOrdered: qty,
+        amount: netOf({...line, qty}, settings.currency),
+      };
     });
   const unseen = lines.filter(line => !delivered.has(line.id)).map(line => ({lineId: line.id, qtyDelivered: '0'}));
   return {lines, input: {...signed, lines: [...signed.lines, ...unseen]}};
@@ -75,9 +84,9 @@ async function keepForReview(
   const key = {orderId: order.id, driverId, entryKey: ctx.idempotencyKey ?? input.signedAt};
   if (await isSubmitted(ctx.db, key)) return;
 
-  // Quantities that were wrong even for the lines that the driver saw go back to the driver to correct.
+  // On an unchanged order, wrong quantities go back to the phone to be corrected.
   const signedFor =
-    input.revision === Number(order.revision)
+    cause === 'sent_by_manager'
       ? {lines: await liveLines(ctx.db, order.id), input}
       : asSignedFor(ctx, await allLines(ctx.db, order.id), input);
   reconcileLines(ctx, signedFor.lines, signedFor.input);

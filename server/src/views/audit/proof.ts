@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import type {Db, Tables} from '../../db';
 import {contentOf, isWholePng} from '../../modules/delivery';
 import type {Snapshot} from '../../modules/documents';
+import {workOf} from '../../modules/unbookedWork';
 import {type AuditRules, brokenRules, everyRow} from './rules';
 
 const RULES: AuditRules = {
@@ -76,6 +77,11 @@ export async function auditProof(db: Db): Promise<string[]> {
       everyRow(signatures, 'signatures.id'),
       ({signerName, image}) => signerName !== '' && isWholePng(image),
       ({code, id}) => `A signature's name or image is damaged: ${code ?? id}`,
+    )),
+    ...(await unsound(
+      everyRow(db.selectFrom('unbooked_work').select(['id', 'content', 'signerName', 'image'])),
+      work => workOf(work).goods.length > 0 && (work.signerName === null || Boolean(work.image?.length)),
+      ({id}) => `The goods or signature of work kept after a restore are damaged: ${id}`,
     )),
     ...(await unsound(
       everyRow(db.selectFrom('submissions').select(['id', 'content'])),
