@@ -1,3 +1,4 @@
+import {text} from 'node:stream/consumers';
 import {addProduct, button, expect, expectAccessible, field, openFromMenu, sheet, shown, test} from './support';
 
 test('a manager adds a first product with its category and a case code, then archives it', async ({server, openAs}) => {
@@ -69,4 +70,52 @@ test('a manager sets up the business, a subcategory and a customer with an own p
   await button(sheet(page), 'Save').click();
   await expect(button(page, /Jasmine rice.*\$11\.00/)).toBeVisible();
   expect((await server.manager.listParties({query: {q: 'harbour'}})).items).toMatchObject([{creditLimit: '1500.00'}]);
+});
+
+test('a manager moves in from a sheet, exports it, and cannot turn its bottles into cases', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(server.manager, 'products');
+  async function choose(label: string, ...rows: string[]) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
+    const buffer = Buffer.from(['Mã hàng;Tên hàng;Nhóm hàng;ĐVT;Trade;Tồn kho;Kệ', ...rows].join('\n'));
+    await chooser.setFiles({name: 'goods.csv', mimeType: 'text/csv', buffer});
+  }
+  await button(page, 'Import a spreadsheet').click();
+  await choose('Choose a file', 'OIL;Olive oil;Food;botle;1,250;108;A-2', 'LIME;;Fresh;kg;2;7,5;');
+  await button(page, 'Price: Choose').click();
+  await button(sheet(page), /^Trade/).click();
+  await expect(shown(page, 'Could be 1250 or 1.25')).toBeVisible();
+  await page.getByRole('radio', {name: '1.234,50'}).click();
+  await expect(shown(page, 'Problems · 1')).toBeVisible();
+  await expect(shown(page, 'Row 3 · Tên hàng')).toBeVisible();
+
+  await choose('Choose a file again', 'OIL;Olive oil;Food;botle;1,250;108;A-2', 'LIME;Limes;Fresh;kg;2;7,5;');
+  await expect(shown(page, /Price: 1.25 · Stock: 108/)).toBeVisible();
+  await expectAccessible(page);
+  expect((await server.manager.listProducts()).items).toEqual([]);
+  await button(page, 'Import 2 rows').click();
+  await button(page, 'Done').click();
+
+  await button(page, /Olive oil/).click();
+  await button(page, 'Edit product').click();
+  await expect(field(page, 'Shelf')).toHaveValue('A-2');
+  await field(page, 'Unit').fill('case');
+  await button(page, 'Save').click();
+  await expect(shown(page, /already has stock, orders or prices by the botle/)).toBeVisible();
+  await field(page, 'Unit').fill('bottle');
+  await page.getByRole('checkbox', {name: /the same unit/}).click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Count the shelf')).toBeVisible();
+
+  await page.goto('import/products');
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'CSV').click()]);
+  expect(await text(await download.createReadStream())).toContain('"OIL","Olive oil","Food","bottle",1.25,,108');
+
+  const shop = await openAs(server.customer);
+  await shop.getByRole('searchbox').fill('oil');
+  await button(shop, 'Add Olive oil').click();
+  await field(shop, 'Quantity of Olive oil').fill('0.5');
+  await expect(shown(shop, 'Whole units only')).toBeVisible();
 });

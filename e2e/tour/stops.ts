@@ -67,6 +67,8 @@ const managersOffice = ({runs, partyId, rice, period}: AwkwardBusiness): Stop[] 
   ['suppliers', 'suppliers'],
   ['company-form', `company-form?kind=customer&partyId=${partyId}`],
   ['company-prices', `companies/${partyId}/prices`],
+  ['spreadsheets', 'import'],
+  ['import', 'import/products'],
   ['payments', 'payments'],
   ['account', `payments/${partyId}`],
   ['payment-form', `payments/${partyId}`, /^(Record payment|Ghi nhận thanh toán)$/],

@@ -54,7 +54,7 @@ export function FloatingTabBar({tabs, state, navigation, insets}: BottomTabBarPr
             key={tab.name}
             tab={tab}
             active={index === state.index}
-            onPress={() => navigation.navigate(tab.name)}
+            onPress={() => navigation.navigate<string>(tab.name)}
           />
         ))}
       </View>

@@ -59,6 +59,7 @@ export const drawerByRole: Record<Role, MenuEntry[]> = {
     {name: 'Customers', path: 'customers', icon: 'storefront'},
     {name: 'Suppliers', path: 'suppliers', icon: 'factory'},
     {name: 'Payments', path: 'payments', icon: 'payments'},
+    {name: 'Spreadsheets', path: 'import', icon: 'import-export'},
     {name: 'Settings', path: 'settings', icon: 'settings'},
     profile,
   ],

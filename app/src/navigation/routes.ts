@@ -40,6 +40,7 @@ export type DrawerParams = {
   Customers: undefined;
   Suppliers: undefined;
   Payments: undefined;
+  Spreadsheets: undefined;
   Settings: undefined;
   Profile: undefined;
 };
@@ -87,6 +88,7 @@ export type StackParams = {
   ProductForm: {productId?: string; barcode?: string} | undefined;
   PartyForm: {kind: PartyKind; partyId?: string} | undefined;
   PartyPrices: {partyId: string};
+  Import: {kind: string};
   PriceForm: {priceId?: string} | undefined;
 
   // Billing

@@ -8,6 +8,8 @@ import {DeliveryScreen} from '../features/deliveries/screens/DeliveryScreen';
 import {ReconcileScreen} from '../features/deliveries/screens/ReconcileScreen';
 import {SignatureScreen} from '../features/deliveries/screens/SignatureScreen';
 import {DocumentsScreen} from '../features/documents/screens/DocumentsScreen';
+import {ImportScreen} from '../features/imports/screens/ImportScreen';
+import {SpreadsheetsScreen} from '../features/imports/screens/SpreadsheetsScreen';
 import {NotificationsScreen} from '../features/notifications/screens/NotificationsScreen';
 import {OrderFormScreen} from '../features/orders/screens/OrderFormScreen';
 import {OrderScreen} from '../features/orders/screens/OrderScreen';
@@ -73,6 +75,7 @@ export const menuScreens: MenuScreens = {
   Categories: {component: CategoriesScreen},
   Customers: {component: CustomersScreen},
   Suppliers: {component: SuppliersScreen},
+  Spreadsheets: {component: SpreadsheetsScreen},
   Settings: {component: SettingsScreen},
   PriceList: {component: PriceListScreen},
 
@@ -113,6 +116,7 @@ export const pushedScreens: PushedScreens = {
   ProductForm: {component: ProductFormScreen, path: 'product-form', roles: ['manager']},
   PartyForm: {component: PartyFormScreen, path: 'company-form', roles: ['manager']},
   PartyPrices: {component: PartyPricesScreen, path: 'companies/:partyId/prices', roles: ['manager']},
+  Import: {component: ImportScreen, path: 'import/:kind', roles: ['manager']},
   PriceForm: {component: PriceFormScreen, path: 'price-form', roles: ['supplier']},
 
   CustomerAccount: {component: CustomerAccountScreen, path: 'payments/:partyId', roles: ['manager']},

@@ -3,6 +3,7 @@ import {Icon, ListRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {RecordsScreen} from '../../records/RecordsScreen';
+import {useImportAction} from '../../records/useImportAction';
 
 export const CustomersScreen = () => <PartiesScreen kind="customer" />;
 export const SuppliersScreen = () => <PartiesScreen kind="supplier" />;
@@ -24,7 +25,12 @@ function PartiesScreen({kind}: {kind: PartyKind}) {
           onPress={() => navigation.navigate('PartyForm', {kind, partyId: party.id})}
         />
       )}
-      empty={{icon: kind === 'customer' ? 'storefront' : 'factory', title: t(`${kind}.none`), hint: t('noneHint')}}
+      empty={{
+        icon: kind === 'customer' ? 'storefront' : 'factory',
+        title: t(`${kind}.none`),
+        hint: t('noneHint'),
+        action: useImportAction(`${kind}s`),
+      }}
       add={{label: t(`${kind}.new`), onPress: () => navigation.navigate('PartyForm', {kind})}}
     />
   );

@@ -7,12 +7,12 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {LabelsButton} from '../components/LabelsButton';
 import {RecordsScreen} from '../../records/RecordsScreen';
+import {useImportAction} from '../../records/useImportAction';
 
 export function ProductsScreen() {
   const t = useStrings('products');
   const navigation = useAppNavigation();
-  const open = (product: Product) =>
-    navigation.navigate(product.archivedAt ? 'ProductForm' : 'Product', {productId: product.id});
+  const open = (product: Product) => navigation.navigate('Product', {productId: product.id});
   return (
     <RecordsScreen
       title={t('products')}
@@ -21,7 +21,12 @@ export function ProductsScreen() {
       searchLabel={t('searchProducts')}
       renderItem={product => <ProductRow product={product} onPress={() => open(product)} />}
       table={{columns: useProductColumns(), onOpen: open}}
-      empty={{icon: 'inventory-2', title: t('noProducts'), hint: t('noProductsHint')}}
+      empty={{
+        icon: 'inventory-2',
+        title: t('noProducts'),
+        hint: t('noProductsHint'),
+        action: useImportAction('products'),
+      }}
       add={{label: t('newProduct'), onPress: () => navigation.navigate('ProductForm', {})}}
     />
   );

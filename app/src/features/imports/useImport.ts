@@ -1,0 +1,75 @@
+import {useMutation} from '@tanstack/react-query';
+import {MAX_IMPORT_BYTES, type ImportOptions, type ImportReport, type ListKind} from '@wdm/domain';
+import {useState} from 'react';
+import {toast} from '../../components/common';
+import {translate} from '../../i18n';
+import {errorText} from '../../i18n/errorText';
+import {pickFile} from '../../platform/pickFile';
+import {http, requestFor} from '../../services/api';
+import {refreshQueries} from '../../services/queryClient';
+
+const TIMEOUT_MS = 300_000;
+
+interface Upload {
+  name: string;
+  /** Kept, so that what is saved is what was previewed, whatever happens to the file meanwhile. */
+  bytes: ArrayBuffer;
+  options: ImportOptions;
+}
+
+async function send(kind: ListKind, {bytes, options}: Upload, dryRun: boolean): Promise<ImportReport> {
+  const columns = Object.entries(options.columns ?? {})
+    .map(match => match.join('='))
+    .join('\n');
+  const query = {...options, columns, dryRun: `${dryRun}`} as const;
+  const {data} = await http.request<ImportReport>({
+    ...requestFor('importList', {params: {kind}, query}),
+    data: bytes,
+    headers: {'Content-Type': 'application/octet-stream'},
+    timeout: TIMEOUT_MS,
+  });
+  return data;
+}
+
+/** A file on its way in: picked, previewed as often as its options change, and then saved. */
+export function useImport(kind: ListKind) {
+  const [shown, setShown] = useState<{upload: Upload; report: ImportReport}>();
+  const preview = useMutation({
+    mutationFn: (upload: Upload) => send(kind, upload, true),
+    onSuccess: (report, upload) => {
+      setShown({upload, report});
+      saving.reset();
+    },
+    onError: error => toast.error(errorText(error)),
+  });
+  const saving = useMutation({
+    mutationFn: (upload: Upload) => send(kind, upload, false),
+    onSuccess: (report, upload) => setShown({upload, report}),
+    onSettled: () => void refreshQueries(),
+  });
+
+  async function pick(): Promise<void> {
+    const file = await pickFile();
+    if (!file) return;
+    if (file.size > MAX_IMPORT_BYTES) return toast.error(translate('errors', 'too_large', {limit: '20 MB'}));
+    const bytes = await file.arrayBuffer().catch(() => toast.error(translate('spreadsheets', 'unreadable')));
+    // A file that was mended and picked again keeps its matched columns.
+    const options = file.name === shown?.upload.name && !shown.report.saved ? shown.upload.options : {};
+    if (bytes) preview.mutate({name: file.name, bytes, options});
+  }
+
+  return {
+    fileName: shown?.upload.name,
+    options: shown?.upload.options ?? {},
+    report: shown?.report,
+    checking: preview.isPending,
+    saving: saving.isPending,
+    failure: saving.error,
+    pick,
+    choose(changes: ImportOptions) {
+      if (shown && !preview.isPending)
+        preview.mutate({...shown.upload, options: {...shown.upload.options, ...changes}});
+    },
+    save: () => shown && saving.mutate(shown.upload),
+  };
+}
