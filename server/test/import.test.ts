@@ -198,6 +198,7 @@ test('a Vietnamese sheet in dong needs no matching, and its reader is answered i
   await expect(load(`${header}1;X;;Thịt;kg;1;;;;;`, {}, 'products', manager)).rejects.toThrow(
     'column Tên hàng: Bắt buộc',
   );
+  await expect(load(header + rows.replace('320.000', '12.5'))).rejects.toThrow('Could be 185 or 185000');
   await load(header + rows, {}, 'products', manager);
   expect(await products()).toMatchObject([
     {salePrice: '320000', unitCost: null, stockOnHand: '7.5', wholeUnits: false, taxRate: '5', tolerance: '2.5'},

@@ -41,7 +41,7 @@ export function agreedWay<Way>(column: readonly Cell[], waysThatFit: (text: stri
 interface NumberRules {
   stated?: DecimalMark;
   symbols?: readonly string[];
-  /** As in dong, where 25.000 and 25,000 are both thousands. */
+  /** As in dong, where 25.000 and 25,000 are both thousands, unless the column also has decimals with that mark. */
   wholeMoney?: boolean;
 }
 
@@ -52,7 +52,8 @@ interface NumberRules {
 export function numberReader(column: readonly Cell[], {stated, symbols = [], wholeMoney}: NumberRules) {
   const marksThatFit = (text: string) =>
     /[.,]/.test(text) ? DECIMAL_MARKS.filter(mark => readAs(mark, withoutSymbol(text, symbols)) !== null) : [];
-  const columnMark = stated ?? (wholeMoney ? undefined : agreedWay(column, marksThatFit));
+  const agreed = agreedWay(column, marksThatFit);
+  const columnMark = stated ?? (wholeMoney ? undefined : agreed);
 
   return (cell: Cell): Reading => {
     if (cell instanceof Date) return {code: 'number_is_date'};
@@ -64,7 +65,8 @@ export function numberReader(column: readonly Cell[], {stated, symbols = [], who
     if (value === null || other === null || value === other) {
       return value ?? other ?? {code: stated ? `no_number_with_${stated}` : 'no_number'};
     }
-    if (wholeMoney) return value.includes('.') ? other : value;
+    const [markIfGrouped, thousands] = text.includes('.') ? ['comma', other] : ['point', value];
+    if (wholeMoney && markIfGrouped === (agreed ?? markIfGrouped)) return thousands;
     return {code: 'two_numbers', params: {value, other}};
   };
 }
