@@ -11,7 +11,7 @@ interface PickerSheetProps<Item> {
   onPick: (item: Item) => void;
   onClose: () => void;
   /** The owner filters `source` by this text. */
-  search?: SearchFieldProps;
+  search?: SearchFieldProps & {noMatchHint?: string};
   empty: EmptyStateProps;
 }
 
@@ -29,7 +29,11 @@ export function PickerSheet<Item>({source, describe, onPick, search, empty, ...s
         look="rows"
         source={source}
         renderItem={renderItem}
-        empty={search?.value ? {icon: 'search-off', title: t('noMatches'), hint: t('noMatchesHint')} : empty}
+        empty={
+          search?.value
+            ? {icon: 'search-off', title: t('noMatches'), hint: search.noMatchHint ?? t('noMatchesHint')}
+            : empty
+        }
       />
     </Sheet>
   );

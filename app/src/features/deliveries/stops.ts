@@ -2,7 +2,7 @@ import {dayIn, dayOf, stageOf, type BroughtBack, type Day, type Delivery} from '
 import {isWaiting, isWithManager, type Entry} from '../../services/queue/entries';
 import {loadedOf} from '../../services/queue/afterVisit';
 
-/** One customer's orders of one day, oldest first. */
+/** One customer's orders of one day, or under one signature, oldest first. */
 export type StopOrders = [Delivery, ...Delivery[]];
 
 export interface Stop {
@@ -47,7 +47,7 @@ export function stopsOf(orders: readonly Delivery[], entries: readonly Entry[], 
     const state = stateOf(order, entries, calendar);
     if (!state) continue;
     const day = state === 'open' ? dayOf(order, calendar.today) : calendar.today;
-    const id = [state, day, order.partyId].join();
+    const id = [state, day, order.partyId, order.signature?.signedAt ?? order.deliveredAt].join();
     const stop = byId.get(id);
     if (stop) stop.orders.push(order);
     else byId.set(id, {id, state, day, number: 0, orders: [order]});
@@ -74,6 +74,8 @@ const wholeLoad = ({lines}: Delivery): BroughtBack[] =>
     .map(line => ({name: line.name, unit: line.unit, qty: loadedOf(line), cause: 'not_delivered' as const}))
     .filter(({qty}) => Number(qty) > 0);
 
+const customersAt = (stops: Stop[]) => new Set(stops.map(stop => stop.orders[0].partyId)).size;
+
 const signedAt = (stop: Stop) => stop.orders[0].deliveredAt ?? '';
 
 /** The day that the driver is working: today, or the next one if today holds nothing. */
@@ -91,13 +93,15 @@ export function workingDay(orders: readonly Delivery[], entries: readonly Entry[
     ...orders.map(order => ({order, goods: order.bringBack ?? []})),
     ...postponed.flatMap(stop => stop.orders.filter(failedToday)).map(order => ({order, goods: wholeLoad(order)})),
   ];
+  const ahead = open.filter(stop => stop.day === day);
+  const stopCount = customersAt([...done, ...ahead, ...postponed]);
   return {
-    day,
-    ahead: open.filter(stop => stop.day === day),
+    stopCount,
+    doneCount: stopCount - customersAt([...ahead, ...postponed]),
+    ahead,
     later: open.filter(stop => stop.day !== day),
     done,
     stopped: stops.filter(stop => stop.state === 'stopped'),
-    failedCount: postponed.length,
     bringBack: bringBack.filter(({goods}) => goods.length > 0),
   };
 }

@@ -25,8 +25,7 @@ function DayEnd({day}: {day: WorkingDay}) {
 export function DayHead({day, lastDrop}: {day: WorkingDay; lastDrop: Stop | undefined}) {
   const t = useStrings('deliveries');
   const [next] = day.ahead;
-  const done = day.done.length;
-  const count = done + day.failedCount + day.ahead.length;
+  const {doneCount: done, stopCount: count} = day;
   const wholeVan = [...day.ahead, ...day.later].flatMap(stop => stop.orders);
   const wentWell = lastDrop?.orders.some(order => order.deliveredAt && !signedForNothing(order));
   return (

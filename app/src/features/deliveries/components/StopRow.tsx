@@ -46,9 +46,12 @@ export function StopRow({stop, mark = <StopMark stop={stop} />}: {stop: Stop; ma
         <Row gap="md">
           {mark}
           <Column grow gap="none">
-            <Text weight="bold" numberOfLines={2}>
-              {partyName}
-            </Text>
+            <Row>
+              <Text grow weight="bold" numberOfLines={2}>
+                {partyName}
+              </Text>
+              {state === 'done' && <DropPill orders={orders} />}
+            </Row>
             <Text size="small" tone="muted" numberOfLines={1}>
               {details.filter(Boolean).join(' · ')}
             </Text>
@@ -56,7 +59,6 @@ export function StopRow({stop, mark = <StopMark stop={stop} />}: {stop: Stop; ma
             {state === 'done' && <ShortfallRemark orders={orders} />}
             <StopWarnings orders={orders} />
           </Column>
-          {state === 'done' && <DropPill orders={orders} />}
         </Row>
       </Touchable>
       {state === 'open' && (

@@ -27,7 +27,7 @@ export function DeliveredOrderPicker({onPick, onClose}: {onPick: (orderId: strin
     <PickerSheet<OrderSummary>
       title={t('pickOrder')}
       source={asksServer && found.items ? found : {items: kept, error, refetch}}
-      search={{value: search, onChange: setSearch}}
+      search={{value: search, onChange: setSearch, noMatchHint: t('onlyYourOwn')}}
       describe={order => ({
         title: order.partyName,
         subtitle: `${order.code} · ${format.dateTime(order.deliveredAt ?? order.createdAt)}`,

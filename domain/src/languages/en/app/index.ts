@@ -34,4 +34,5 @@ export {stocktakes} from './stocktakes';
 export {stockReport} from './stockReport';
 export {supplierOrders} from './supplierOrders';
 export {sync} from './sync';
+export {unbookedWork} from './unbookedWork';
 export {vans} from './vans';

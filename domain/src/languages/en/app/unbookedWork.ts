@@ -1,0 +1,18 @@
+export const unbookedWork = {
+  delivery: 'Delivered by {{name}} · {{time}}',
+  return: 'Return taken by {{name}} · {{time}}',
+  cause: 'The restore lost this. It came again from the driver’s phone, and could not be booked by itself.',
+  short: '{{qty}} of {{ordered}}',
+  restNotWanted: '{{qty}} of {{ordered}}, the rest not wanted',
+  bookOn: 'Book on {{code}}',
+  bookAsNew: 'Book as a new order',
+  chooseOrder: 'Choose an order',
+  noOrders: 'This customer has no order that could take it',
+  noCustomer: 'The backup lacks this customer too. Add them and enter the order by hand, then dismiss this.',
+  alreadyDelivered: 'Another signature has delivered this order. Book it only if the goods were handed over twice.',
+  booked: 'Booked as {{code}}',
+  dismiss: 'Dismiss',
+  dismissTitle: 'Dismiss without booking?',
+  dismissHint: 'Stock and debt stay as they are. Its goods and signature stay under Reviewed.',
+  dismissed: 'Dismissed',
+};
