@@ -62,7 +62,7 @@ export const forms: Form[] = [
   },
   {
     name: "Change an order's date",
-    files: ['DueDateSheet'],
+    files: ['DaySheet'],
     edits: true,
     async open(scene) {
       const {page, server, shop, visit} = scene;

@@ -1,5 +1,5 @@
 import {createContext, use, useEffect, useRef, useState, type RefObject} from 'react';
-import {ScrollView, type ScrollViewProps, type View} from 'react-native';
+import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
 import {create} from 'zustand';
 
 // An error stands under its field, and the field's label above that.
@@ -24,26 +24,31 @@ export function useErrorRef(isShown: boolean) {
   return ref;
 }
 
+const topOf = (view: View) => new Promise<number>(resolve => view.measureInWindow((_left, top) => resolve(top)));
+
 /** The scrolling part of a screen or a sheet. */
 export function FormScroll({children, ref, ...scroll}: ScrollViewProps & {ref?: RefObject<ScrollView | null>}) {
   const ownRef = useRef<ScrollView>(null);
   const scroller = ref ?? ownRef;
-  const content = useRef<View>(null) as RefObject<View>;
+  const start = useRef<View>(null);
   const [errors] = useState(() => new Set<View>());
 
   useEffect(() => {
-    const topOf = (error: View) =>
-      new Promise<number>(resolve => error.measureLayout(content.current, (_left, top) => resolve(top)));
     return useFailedSaves.subscribe(async () => {
-      if (errors.size === 0) return;
-      const first = Math.min(...(await Promise.all([...errors].map(topOf))));
-      scroller.current?.scrollTo({y: Math.max(0, first - ROOM_ABOVE)});
+      if (errors.size === 0 || !start.current) return;
+      const [top = 0, ...tops] = await Promise.all([start.current, ...errors].map(topOf));
+      scroller.current?.scrollTo({y: Math.max(0, Math.min(...tops) - top - ROOM_ABOVE)});
     });
   }, [errors, scroller]);
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" {...scroll} ref={scroller} innerViewRef={content}>
+    <ScrollView keyboardShouldPersistTaps="handled" {...scroll} ref={scroller}>
       <ShownErrors value={errors}>{children}</ShownErrors>
+      <View ref={start} collapsable={false} style={styles.start} />
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  start: {position: 'absolute', top: 0},
+});
