@@ -1,13 +1,4 @@
-import {
-  abs,
-  AMOUNT_DIGITS,
-  divideRounded,
-  formatDecimal,
-  parseDecimal,
-  PRICE_DECIMALS,
-  QTY_DECIMALS,
-  tryParseDecimal,
-} from './decimal';
+import {abs, AMOUNT_DIGITS, formatDecimal, parseDecimal, PRICE_DECIMALS, tryParseDecimal} from './decimal';
 import {DomainError} from './errors';
 
 // ISO 4217 minor units. Intl is not asked: its answers differ between engines, and the books must not.
@@ -42,10 +33,3 @@ export function assertAmountFits(amount: bigint, currency: string): void {
     throw new DomainError('total_too_large');
   }
 }
-
-export const lineAmount = (qty: bigint, unitPrice: bigint, currency: string): bigint =>
-  divideRounded(qty * unitPrice, BigInt(10 ** (QTY_DECIMALS + PRICE_DECIMALS - currencyDecimals(currency))));
-
-/** The amount for `qty` more after `qtyBefore` was billed, so that the parts add up to the whole. */
-export const partAmount = (qtyBefore: bigint, qty: bigint, unitPrice: bigint, currency: string): bigint =>
-  lineAmount(qtyBefore + qty, unitPrice, currency) - lineAmount(qtyBefore, unitPrice, currency);

@@ -171,15 +171,17 @@ export interface ShownState extends Pick<OrderState, 'type' | 'status'> {
   stoppedAt?: string | null;
   deliveredTotal?: string | bigint | null;
   awaitingApproval?: boolean;
+  acceptedAt?: string | null;
 }
 
 const CHECKED_AS = {sales: 'checked', purchase: 'received', return: 'resolved'} as const;
 
 /** What people are told of where an order stands, on screen and in notifications. */
-export function statusName({type, status, stoppedAt, deliveredTotal, awaitingApproval}: ShownState) {
+export function statusName({type, status, stoppedAt, deliveredTotal, awaitingApproval, acceptedAt}: ShownState) {
   if (stoppedAt) return 'stopped';
   if (awaitingApproval) return 'awaiting_approval';
   if (status === 'delivered' && Number(deliveredTotal ?? 1) === 0) return 'nothing_delivered';
+  if (status === 'acknowledged' && type === 'purchase' && acceptedAt === null) return 'changed';
   if (status === 'cancelled' && type === 'return') return 'rejected';
   return status === 'checked' ? CHECKED_AS[type] : status;
 }

@@ -1,5 +1,5 @@
-import {divideRounded, sum} from './decimal';
-import {lineAmount} from './money';
+import {divideRounded, PRICE_DECIMALS, QTY_DECIMALS, sum} from './decimal';
+import {currencyDecimals} from './money';
 import {HUNDRED_PERCENT} from './percent';
 
 export interface GoodsToPrice {
@@ -28,6 +28,9 @@ export interface Priced<Line> {
   /** Null if any line's cost is unknown. */
   cost: bigint | null;
 }
+
+const lineAmount = (qty: bigint, unitPrice: bigint, currency: string): bigint =>
+  divideRounded(qty * unitPrice, BigInt(10 ** (QTY_DECIMALS + PRICE_DECIMALS - currencyDecimals(currency))));
 
 /** One line's amount before tax. */
 export const netOf = ({qty, unitPrice, qtyBefore = 0n}: GoodsToPrice, currency: string): bigint =>

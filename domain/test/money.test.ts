@@ -4,7 +4,7 @@ import {
   formatAmount,
   formatPrice,
   formatQty,
-  lineAmount,
+  netOf,
   parseAmount,
   parsePrice,
   parseQty,
@@ -50,7 +50,7 @@ test.for([
   ['0.5', '25001', 'VND', '12501'],
   ['999999999.999', '999.9999', 'USD', '999999899999.00'],
 ])('%s at %s %s rounds half up to %s', ([quantity, unitPrice, code, amount]) => {
-  expect(formatAmount(lineAmount(parseQty(quantity), parsePrice(unitPrice), code), code)).toBe(amount);
+  expect(formatAmount(netOf({qty: parseQty(quantity), unitPrice: parsePrice(unitPrice)}, code), code)).toBe(amount);
 });
 
 test('however an order is split, its invoices add up to its total and nothing is left', () => {
@@ -63,7 +63,7 @@ test('however an order is split, its invoices add up to its total and nothing is
         billed += invoiceTotal;
         line = {qtyOrdered: lines[0].qtyShort, qtyBefore: line.qtyBefore + qtyDelivered, unitPrice};
       }
-      expect([billed, line.qtyOrdered]).toEqual([lineAmount(sum(parts), unitPrice, code), 0n]);
+      expect([billed, line.qtyOrdered]).toEqual([netOf({qty: sum(parts), unitPrice}, code), 0n]);
     }),
   );
 });

@@ -51,6 +51,11 @@ export const returnInput = z.object({
 });
 export type ReturnInput = z.infer<typeof returnInput>;
 
+const reviewOutcome = z
+  .enum(['accepted', 'dismissed', 'corrected'])
+  .describe('`corrected` makes the delivery that stands agree with this signature');
+export type ReviewOutcome = z.infer<typeof reviewOutcome>;
+
 export const submissionSchema = z.object({
   id: z.string(),
   orderId: z.string(),
@@ -68,9 +73,14 @@ export const submissionSchema = z.object({
       unit: z.string(),
       qtyOrdered: z.string(),
       qtyDelivered: z.string(),
+      qtyBooked: z.string().optional().describe('On the delivery that stands'),
     }),
   ),
-  outcome: z.enum(['accepted', 'dismissed']).nullable(),
+  booked: z
+    .object({signature: signatureSchema, driverName: z.string()})
+    .optional()
+    .describe('The delivery that stands, if there is one'),
+  outcome: reviewOutcome.nullable(),
 });
 export type Submission = z.infer<typeof submissionSchema>;
 
@@ -137,7 +147,7 @@ export const deliveryRoutes = {
     roles: ['manager'],
     summary: 'Accept or dismiss a signed delivery that arrived in conflict',
     params: idParams,
-    body: z.object({outcome: z.enum(['accepted', 'dismissed'])}),
+    body: z.object({outcome: reviewOutcome}),
     response: orderSchema,
   }),
 };

@@ -1,7 +1,7 @@
 import {formatQty, type Page, parseQty, type Submission} from '@wdm/domain';
 import type {Context} from '../context';
 import {pageById, type PageRequest} from '../db';
-import {contentOf, toSignature} from '../modules/delivery';
+import {contentOf, filedSignatures, toSignature} from '../modules/delivery';
 import {allLines} from '../modules/orders';
 
 export async function listSubmissions(
@@ -14,8 +14,16 @@ export async function listSubmissions(
     .innerJoin('parties', 'parties.id', 'orders.partyId')
     .innerJoin('users', 'users.id', 'submissions.driverId')
     .innerJoin('signatures', 'signatures.id', 'submissions.signatureId')
+    .leftJoin('users as present', 'present.id', 'orders.driverId')
     .selectAll('submissions')
-    .select(['orders.code', 'orders.status', 'parties.name as partyName', 'users.displayName as driverName'])
+    .select('present.displayName as bookedBy')
+    .select([
+      'orders.code',
+      'orders.status',
+      'orders.signatureId as bookedId',
+      'parties.name as partyName',
+      'users.displayName as driverName',
+    ])
     .select(['signerName', 'signedAt', 'receivedAt', 'clockFlaggedAt'])
     .where('reviewedAt', request.reviewed === 'true' ? 'is not' : 'is', null);
   const page = await pageById(query, request, 'submissions.id');
@@ -23,14 +31,18 @@ export async function listSubmissions(
   const items: Submission[] = [];
   for (const row of page.items) {
     const delivered = new Map(contentOf(row).lines.map(entry => [entry.lineId, parseQty(entry.qtyDelivered)]));
-    const lines = (await allLines(db, row.orderId)).flatMap(({id, name, unit, qtyOrdered}) => {
+    const lines = (await allLines(db, row.orderId)).flatMap(({id, name, unit, qtyOrdered, qtyDelivered}) => {
       const qty = delivered.get(id);
       if (qty === undefined) return [];
-      return {lineId: id, name, unit, qtyOrdered: formatQty(qtyOrdered), qtyDelivered: formatQty(qty)};
+      const qtyBooked = row.bookedId === null ? undefined : formatQty(qtyDelivered ?? 0n);
+      return {lineId: id, name, unit, qtyOrdered: formatQty(qtyOrdered), qtyDelivered: formatQty(qty), qtyBooked};
     });
     const {id, orderId, partyName, driverId, driverName, cause, outcome} = row;
     const signature = toSignature({...row, id: row.signatureId});
     const alreadyDelivered = row.status === 'delivered';
+    const booked = (await filedSignatures(db, [orderId])).find(
+      each => each.id === row.bookedId && each.id !== row.signatureId,
+    );
     items.push({
       id,
       orderId,
@@ -43,6 +55,7 @@ export async function listSubmissions(
       alreadyDelivered,
       signature,
       lines,
+      booked: booked && {signature: toSignature(booked), driverName: row.bookedBy ?? ''},
     });
   }
   return {...page, items};

@@ -1,7 +1,7 @@
 import {expect} from 'vitest';
 import {pdfPages} from '../harness/pdf';
-import {at} from '../harness/shop';
-import {shopTest as test} from '../harness/shopTest';
+import {at, signaturePng, signedBody} from '../harness/shop';
+import {MORNING, shopTest as test} from '../harness/shopTest';
 
 const DAY = {from: '2027-01-05', to: '2027-01-05'};
 const bodyOf = (order, line) => ({reason: 'mistyped', lines: [{lineId: order.lines[0].id, ...line}]});
@@ -204,4 +204,26 @@ test('managers hear of a cancellation, and a customer of a reversed payment', as
   const payment = await server.manager.recordPayment({body: {partyId: order.partyId, amount: '5'}});
   await server.manager.reversePayment(at(payment));
   expect((await server.customer.listNotifications()).items[0].kind).toBe('payment_reversed');
+});
+
+test('a delivery signed for 0 is corrected to another signature for 10', async ({server, shop}) => {
+  const product = await shop.product('2', '30');
+  const order = await shop.dispatch(await shop.order(server.customer, [[product, '10']]));
+  const second = await server.addUser('driver');
+  await shop.assign(order, second);
+  await second.signDelivery({...at(order), body: signedBody(order, ['0'], {signedAt: MORNING}), image: signaturePng()});
+  await expect(shop.sign(order)).rejects.toMatchObject({code: 'delivery_conflict'});
+
+  const [submission] = (await server.manager.listSubmissions()).items;
+  expect(submission).toMatchObject({
+    booked: {driverName: second.user.displayName},
+    lines: [{qtyBooked: '0', qtyDelivered: '10'}],
+  });
+  await server.manager.reviewSubmission({...at(submission), body: {outcome: 'corrected'}});
+  expect([await shop.debt(server.customer), await shop.open(server.customer), await places(server, product)]).toEqual([
+    '20.00',
+    [],
+    [20, 20, 0],
+  ]);
+  expect(await numbersOf(server, 'delivery_note')).toHaveLength(2);
 });

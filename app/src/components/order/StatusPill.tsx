@@ -19,12 +19,14 @@ export const statusIcons: Record<StatusName, IconName> = {
   rejected: 'block',
   nothing_delivered: 'report',
   awaiting_approval: 'hourglass-top',
+  changed: 'edit',
 };
 
 const COLOURED_AS: Partial<Record<StatusName, keyof typeof statusColors>> = {
   stopped: 'cancelled',
   nothing_delivered: 'placed',
   awaiting_approval: 'draft',
+  changed: 'placed',
 };
 
 /** The key in the common strings that words an order's status. */

@@ -10,8 +10,12 @@ import {translate} from '../../i18n';
 let chime: (() => void) | undefined;
 
 function newWork(message: NotifierMessage, role: Role): {title: string; orderId: string | null} | null {
-  if (message.event === 'notification.created' && message.notification.kind === 'order_placed')
-    return message.notification.read ? null : message.notification;
+  if (message.event === 'notification.created') {
+    const {kind, read} = message.notification;
+    return !read && (kind === 'order_placed' || (kind === 'lines_changed' && role === 'supplier'))
+      ? message.notification
+      : null;
+  }
   if (message.event === 'order.status_changed' && message.status === 'assigned' && role === 'driver') {
     return {title: translate('notifications', 'newDelivery'), orderId: message.orderId};
   }

@@ -28,8 +28,8 @@ export function createSocketNotifier(): Notifier {
     socket.on('notification.created', notification => emit({event: 'notification.created', notification}));
     socket.on('order.status_changed', change => emit({event: 'order.status_changed', ...change}));
     socket.on('order.changed', ({orderId}) => emit({event: 'order.changed', orderId}));
-    socket.on('balance.changed', () => emit({event: 'resync'}));
-    socket.on('day.changed', () => emit({event: 'resync'}));
+    for (const event of ['balance.changed', 'day.changed', 'stock.changed'] as const)
+      socket.on(event, () => emit({event: 'resync'}));
 
     // socket.io retries by itself unless the server said no. A refetch then shows whether the token has ended.
     const onRefused = () => {

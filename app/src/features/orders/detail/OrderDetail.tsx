@@ -9,6 +9,7 @@ import {DueDateSheet} from '../components/DueDateSheet';
 import {SignatureView} from '../components/SignatureView';
 import {CreditBanner} from './CreditBanner';
 import {LinkedOrders} from './LinkedOrders';
+import {OrderCorrection} from './OrderCorrection';
 import {OrderFacts} from './OrderFacts';
 import {OrderLines} from './OrderLines';
 import {Section} from './Section';
@@ -31,17 +32,19 @@ export function OrderDetail({order, onRefresh, onOpenOrder}: OrderDetailProps) {
   const signatures = [...(order.signature ? [order.signature] : []), ...(order.otherSignatures ?? [])];
   const isOpen = stageOf(order) !== null;
 
-  const footer = next && (
-    <Row>
-      <Button
-        large
-        grow
-        variant={next.danger ? 'dangerOutline' : 'primary'}
-        icon={next.icon}
-        label={next.label}
-        busy={busy}
-        onPress={next.onPress}
-      />
+  const footer = (next || others.length > 0) && (
+    <Row justify="flex-end">
+      {next && (
+        <Button
+          large
+          grow
+          variant={next.danger ? 'dangerOutline' : 'primary'}
+          icon={next.icon}
+          label={next.label}
+          busy={busy}
+          onPress={next.onPress}
+        />
+      )}
       {others.length > 0 && <IconButton icon="more-vert" label={t('more')} onPress={() => setSheet('more')} />}
     </Row>
   );
@@ -66,6 +69,7 @@ export function OrderDetail({order, onRefresh, onOpenOrder}: OrderDetailProps) {
 
       {sheet === 'more' && <ActionSheet title={order.code} actions={others} onClose={close} />}
       {sheet === 'date' && <DueDateSheet order={order} onClose={close} />}
+      {sheet === 'correct' && <OrderCorrection order={order} onClose={close} />}
       {sheet === 'stop' && <StopSheet order={order} onClose={close} />}
       {sheet === 'driver' && (
         <DriverSheet

@@ -1,4 +1,4 @@
-import {isFollowUp, type Order} from '@wdm/domain';
+import {canDo, isFollowUp, type Order} from '@wdm/domain';
 import {confirm, toast, type SheetAction} from '../../../components/common';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
@@ -9,11 +9,12 @@ import {useUser} from '../../../store/session';
 import {openInCart, placeFromCart} from '../../shop/openInCart';
 import {availableActions, type ActionName} from './orderActions';
 
-export type OrderSheet = 'driver' | 'date' | 'stop';
+export type OrderSheet = 'driver' | 'date' | 'stop' | 'correct';
 
 export function useOrderActions(order: Order, openSheet: (sheet: OrderSheet) => void) {
   const t = useStrings('orderDetail');
   const tl = useStrings('orders');
+  const tr = useStrings('corrections');
   const navigation = useAppNavigation();
   const {role} = useUser();
   const {id: orderId, code, revision} = order;
@@ -78,9 +79,10 @@ export function useOrderActions(order: Order, openSheet: (sheet: OrderSheet) => 
     ...actions[name],
     label: name === 'check' ? tl(`check.${type}`) : t(`action.${name}`),
   }));
+  const correct: SheetAction = {icon: 'history', label: tr('correct'), onPress: () => openSheet('correct')};
   return {
     next: offered.at(0),
-    others: offered.slice(1),
+    others: [...offered.slice(1), ...(canDo('correct', order, role) ? [correct] : [])],
     busy: place.isPending || cancel.isPending || acknowledge.isPending,
   };
 }

@@ -82,14 +82,30 @@ export function FormLineRow({line, state, onChange, onEditPrice}: FormLineRowPro
       {price !== null && format.money(totalOf([line], currency))}
     </Text>
   );
+  const isAsLoaded = state.order?.lines.some(({id, qtyOrdered}) => id === line.id && qtyOrdered === line.qty);
+  const load = state.isLoaded && !isAsLoaded && (
+    <Row>
+      <Remark icon="local-shipping" tone="warning" text={t('onTheVan')} />
+      <Stepper
+        alwaysOpen
+        name={t('loadOf', {name: line.name})}
+        wholeUnits={line.wholeUnits}
+        value={line.loaded ?? line.qty}
+        onChange={loaded => onChange({...line, loaded})}
+      />
+    </Row>
+  );
   if (isDesk) {
     return (
-      <Row gap="md" style={[styles.line, styles.dense]}>
-        {goods}
-        {priceButton}
-        {stepper}
-        {amount}
-      </Row>
+      <Column gap="xs" style={[styles.line, styles.dense]}>
+        <Row gap="md">
+          {goods}
+          {priceButton}
+          {stepper}
+          {amount}
+        </Row>
+        {load}
+      </Column>
     );
   }
   return (
@@ -102,6 +118,7 @@ export function FormLineRow({line, state, onChange, onEditPrice}: FormLineRowPro
         {priceButton}
         {stepper}
       </Row>
+      {load}
     </Column>
   );
 }

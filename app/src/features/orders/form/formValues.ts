@@ -14,6 +14,8 @@ export interface FormLine {
   wholeUnits?: boolean;
   /** What other orders leave of the stock. */
   available?: string;
+  /** On an order that is loaded already. It follows the quantity until it is set. */
+  loaded?: string;
 }
 
 export interface FormValues {
@@ -52,7 +54,9 @@ export const lineOf = (lines: FormLine[], productId: string) => lines.find(line 
 export function withLine(lines: FormLine[], changed: FormLine): FormLine[] {
   if (parseQty(changed.qty) === 0n) return lines.filter(line => line.id !== changed.id);
   if (!lines.some(line => line.id === changed.id)) return [...lines, changed];
-  return lines.map(line => (line.id === changed.id ? changed : line));
+  return lines.map(line =>
+    line.id === changed.id ? {...changed, loaded: line.qty === changed.qty ? changed.loaded : undefined} : line,
+  );
 }
 
 export function withMore(lines: FormLine[], product: LineProduct, qty: string): FormLine[] {

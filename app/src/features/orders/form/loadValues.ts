@@ -78,6 +78,7 @@ async function startFromOrder(orderId: string, mode: FormParams['mode'], today: 
   const lines = order.lines.map(line => ({
     ...newLine({...line, listPrice: line.unitPrice}, changing ? line.qtyOrdered : qtyToRepeat(line)),
     id: line.id,
+    loaded: line.qtyCounted ?? undefined,
     unitPrice: changing && hasOwnPrice(line) ? line.unitPrice : null,
   }));
   const current = await repriced(lines, partyId);

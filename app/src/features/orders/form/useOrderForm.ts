@@ -1,6 +1,6 @@
 import {idField, routes, type Order} from '@wdm/domain';
 import {useRef} from 'react';
-import {toast} from '../../../components/common';
+import {confirm, toast} from '../../../components/common';
 import {useForm, useLeaveGuard} from '../../../components/form';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
@@ -16,7 +16,9 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
   const t = useStrings('orderForm');
   const navigation = useAppNavigation();
   const amending = order !== undefined && order.status !== 'draft';
+  const isLoaded = amending && order.checkedAt !== null;
   const asDraft = useRef(false);
+  const overLimitApproved = useRef(false);
   const showError = (error: unknown) => toast.error(errorText(error));
 
   const outcome = {
@@ -28,6 +30,7 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
       toast.success(t(`done.${saved.status === 'draft' ? 'draft' : placed}`, {code: saved.code}));
     },
     onError: (error: ApiError) => {
+      if (error.code === 'over_credit_limit') return void offerApproval(error);
       showError(error);
       if (error.code === 'date_in_past') form.setFieldError('dueDate', errorText(error));
       if (error.code === 'price_changed') reprice(form.values.partyId).catch(showError);
@@ -50,7 +53,11 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
       const draft = asDraft.current;
       if (!order) return create.mutateAsync({body: {...content, type, partyId, draft}});
       const {id, revision} = order;
-      if (amending) return amend.mutateAsync({params: {id}, body: {lines: content.lines, revision}});
+      const lines = content.lines.map((line, index) =>
+        isLoaded ? {...line, qtyCounted: loadOf(index) ?? line.qty} : line,
+      );
+      if (amending)
+        return amend.mutateAsync({params: {id}, body: {lines, revision, approveOverLimit: overLimitApproved.current}});
       return editDraft.mutateAsync({params: {id}, body: {...content, draft, revision}});
     },
   });
@@ -58,6 +65,14 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
   const customerId = type === 'sales' ? form.values.partyId : '';
   const guide = useApiQuery('getOrderGuide', {params: {id: customerId}}, {enabled: customerId !== ''}).data;
   const hasUnaddedLine = useRef(false);
+
+  const loadOf = (index: number): string | undefined => form.values.lines[index]?.loaded;
+
+  async function offerApproval(refusal: ApiError): Promise<void> {
+    const approved = await confirm({title: errorText(refusal), confirmLabel: t('approveAndSave')});
+    overLimitApproved.current = approved;
+    if (approved) await form.submitForm();
+  }
 
   // Scans are answered out of step with rendering, so each change starts from the latest lines.
   function changeLines(change: (lines: FormLine[]) => FormLine[]) {
@@ -92,7 +107,7 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
   }
 
   const outdated = (amend.error ?? editDraft.error)?.code === 'order_changed';
-  return {form, type, order, amending, outdated, guide, hasUnaddedLine, changeLines, chooseParty, send};
+  return {form, type, order, amending, isLoaded, outdated, guide, hasUnaddedLine, changeLines, chooseParty, send};
 }
 
 export type OrderFormState = ReturnType<typeof useOrderForm>;

@@ -1,5 +1,6 @@
 import {formatQty, parseQty, type Outstanding} from '@wdm/domain';
 import type {ReactNode} from 'react';
+import {OutcomeCorrection} from '../../../components/correction/OutcomeCorrection';
 import {Column, CountBubble, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {reasonText} from '../../../i18n/reasonText';
@@ -35,6 +36,7 @@ export function OutstandingRow({row, trailing}: {row: Outstanding; trailing?: Re
           <Standing row={row} />
         </Column>
         {trailing}
+        {row.kind === 'returned' && row.resolved && <OutcomeCorrection subject="returned" item={row} />}
       </Row>
     </Column>
   );

@@ -1,4 +1,4 @@
-import type {Submission} from '@wdm/domain';
+import type {ReviewOutcome, Submission} from '@wdm/domain';
 import {confirm, toast} from '../../../components/common';
 import {Button, Card, Divider, Icon, ListRow, Remark, Text, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
@@ -6,14 +6,20 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {useApiMutation} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {SignatureView} from '../../orders/components/SignatureView';
+import {TwoSignatures} from './TwoSignatures';
 
 export function SubmissionCard({submission}: {submission: Submission}) {
   const t = useStrings('outstanding');
   const format = useFormat();
   const navigation = useAppNavigation();
-  const {id, orderId, outcome, alreadyDelivered} = submission;
+  const {id, orderId, outcome, alreadyDelivered, booked} = submission;
+  const tr = useStrings('corrections');
+  const disagrees = booked && !outcome && submission.lines.some(line => line.qtyBooked !== line.qtyDelivered);
+  const outcomeText = (chosen: ReviewOutcome) =>
+    chosen === 'corrected' ? tr('signatures.corrected') : t(`review.outcome.${chosen}`);
+  const advice = disagrees ? tr('signatures.disagree') : t(alreadyDelivered ? 'review.filesOnly' : 'review.delivers');
   const review = useApiMutation('reviewSubmission', {
-    onSuccess: (_, {body}) => toast.success(`${submission.orderCode}: ${t(`review.outcome.${body.outcome}`)}`),
+    onSuccess: (_, {body}) => toast.success(`${submission.orderCode}: ${outcomeText(body.outcome)}`),
   });
 
   async function dismiss() {
@@ -28,7 +34,8 @@ export function SubmissionCard({submission}: {submission: Submission}) {
       <Button grow variant="outline" label={t('review.dismiss')} disabled={review.isPending} onPress={dismiss} />
       <Button
         grow
-        label={t('review.accept')}
+        variant={disagrees ? 'outline' : 'primary'}
+        label={disagrees ? tr('signatures.fileOnly') : t('review.accept')}
         busy={review.isPending}
         onPress={() => review.mutate({params: {id}, body: {outcome: 'accepted'}})}
       />
@@ -45,19 +52,35 @@ export function SubmissionCard({submission}: {submission: Submission}) {
       />
       <Remark icon="warning" tone="warning" text={t(`review.cause.${submission.cause}`)} />
       <Divider />
-      {submission.lines.map(line => (
-        <ValueRow
-          key={line.lineId}
-          label={line.name}
-          value={t('progress.customer', {arrived: format.qty(line.qtyDelivered), ordered: format.qty(line.qtyOrdered)})}
-        />
-      ))}
-      <Divider />
-      <SignatureView signature={submission.signature} />
+      {booked ? (
+        <TwoSignatures submission={submission} booked={booked} />
+      ) : (
+        <>
+          {submission.lines.map(line => (
+            <ValueRow
+              key={line.lineId}
+              label={line.name}
+              value={t('progress.customer', {
+                arrived: format.qty(line.qtyDelivered),
+                ordered: format.qty(line.qtyOrdered),
+              })}
+            />
+          ))}
+          <Divider />
+          <SignatureView signature={submission.signature} />
+        </>
+      )}
       <Divider />
       <Text size="small" weight="medium">
-        {outcome ? t(`review.outcome.${outcome}`) : t(alreadyDelivered ? 'review.filesOnly' : 'review.delivers')}
+        {outcome ? outcomeText(outcome) : advice}
       </Text>
+      {disagrees && (
+        <Button
+          label={tr('signatures.correct')}
+          disabled={review.isPending}
+          onPress={() => review.mutate({params: {id}, body: {outcome: 'corrected'}})}
+        />
+      )}
     </Card>
   );
 }

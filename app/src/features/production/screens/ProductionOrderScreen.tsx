@@ -7,6 +7,7 @@ import {useAppNavigation, useParams} from '../../../navigation/routes';
 import {useDownload} from '../../../services/downloads';
 import {useApiMutation, useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
+import {RunCorrection} from '../components/RunCorrection';
 import {isShort, RunDetails} from '../components/RunDetails';
 
 function StartButton({order}: {order: ProductionOrder}) {
@@ -36,7 +37,9 @@ function RunMenu({order}: {order: ProductionOrder}) {
   const t = useStrings('production');
   const shared = useStrings('common');
   const navigation = useAppNavigation();
-  const [open, setOpen] = useState(false);
+  const tr = useStrings('corrections');
+  const [sheet, setSheet] = useState<'more' | 'correct' | null>(null);
+  const close = () => setSheet(null);
   const {id, code, status} = order;
   const slip = useDownload('productionSlip');
   const remove = useApiMutation('deleteProductionOrder', {
@@ -59,13 +62,15 @@ function RunMenu({order}: {order: ProductionOrder}) {
       onPress: () => navigation.navigate('ProductionForm', {runId: id}),
     });
   }
+  if (status === 'done') actions.push({label: tr('correct'), icon: 'edit', onPress: () => setSheet('correct')});
   if (productionAllows(status, 'delete')) {
     actions.push({label: t('deleteDraft'), icon: 'delete', danger: true, onPress: askAndDelete});
   }
   return (
     <>
-      <IconButton icon="more-vert" label={t('more')} onPress={() => setOpen(true)} />
-      {open && <ActionSheet title={code} actions={actions} onClose={() => setOpen(false)} />}
+      <IconButton icon="more-vert" label={t('more')} onPress={() => setSheet('more')} />
+      {sheet === 'more' && <ActionSheet title={code} actions={actions} onClose={close} />}
+      {sheet === 'correct' && <RunCorrection run={order} onClose={close} />}
     </>
   );
 }

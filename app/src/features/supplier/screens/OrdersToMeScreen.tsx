@@ -1,4 +1,4 @@
-import {canDo} from '@wdm/domain';
+import {canDo, type OrderSummary} from '@wdm/domain';
 import {useState} from 'react';
 import {PagedList, Screen} from '../../../components/common';
 import {Chips} from '../../../components/ui';
@@ -6,11 +6,14 @@ import {useStrings} from '../../../i18n';
 import {useApiQuery, usePagedQuery} from '../../../services/queries';
 import {PurchaseTile} from '../components/PurchaseTile';
 
-const FILTERS = {open: {view: 'open'}, new: {view: 'open', status: 'placed'}, all: {}} as const;
+const FILTERS = {open: {view: 'open'}, new: {view: 'open', limit: 200}, all: {}} as const;
+
+/** An order whose lines have changed is new again. */
+const isNew = (order: OrderSummary): boolean => canDo('acknowledge', order, 'supplier');
 
 export function useNewOrderCount(): number {
-  const orders = useApiQuery('listOrders', {query: {...FILTERS.new, limit: 100}}).data?.items ?? [];
-  return orders.filter(order => canDo('acknowledge', order, 'supplier')).length;
+  const orders = useApiQuery('listOrders', {query: FILTERS.new}).data?.items ?? [];
+  return orders.filter(isNew).length;
 }
 
 export function OrdersToMeScreen() {
@@ -27,7 +30,7 @@ export function OrdersToMeScreen() {
     <Screen title={t('orders')}>
       <Chips label={t('filter')} options={options} value={filter} onChange={setFilter} />
       <PagedList
-        source={orders}
+        source={filter === 'new' ? {...orders, items: orders.items?.filter(isNew)} : orders}
         renderItem={order => <PurchaseTile order={order} />}
         empty={{icon: 'receipt-long', title: t('noOrders'), hint: t('noOrdersHint')}}
       />

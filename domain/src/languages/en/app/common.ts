@@ -71,6 +71,7 @@ export const common = {
     resolved: 'Resolved',
     rejected: 'Rejected',
     nothing_delivered: 'Nothing delivered',
+    changed: 'Changed',
     awaiting_approval: 'Waiting for approval',
     stopped: 'Stopped',
   },

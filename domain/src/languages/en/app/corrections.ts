@@ -23,6 +23,15 @@ export const corrections = {
     used: 'Used',
     rest: 'What is short',
   },
+  cameBack: {label: 'Show', waiting: 'Waiting', settled: 'Settled', none: 'No goods have come back yet.'},
+  signatures: {
+    booked: 'In the books',
+    this: 'This signature',
+    correct: 'Correct the delivery to this signature',
+    fileOnly: 'Only file it',
+    disagree: 'The two signatures disagree. Correcting bills the difference and puts stock and the remainder right.',
+    corrected: 'The delivery was corrected to this signature',
+  },
   rest: {follows: 'The rest follows', notWanted: 'Not wanted'},
   outcome: {
     restock: 'Restocked',

@@ -10,6 +10,7 @@ export const reasons = {
   nobody_there: 'Nobody there',
   wrong_address: 'Wrong address',
   out_of_time: 'Out of time',
+  other_signature: 'Another signature',
   mistyped: 'Mistyped',
   miscounted: 'Miscounted',
   agreed_price: 'Agreed price',

@@ -70,6 +70,7 @@ export const common: AppWords['common'] = {
     resolved: 'Đã xử lý',
     rejected: 'Bị từ chối',
     nothing_delivered: 'Chưa giao được gì',
+    changed: 'Đã thay đổi',
     awaiting_approval: 'Đang chờ duyệt',
     stopped: 'Đã dừng',
   },

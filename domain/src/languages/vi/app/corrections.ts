@@ -25,6 +25,16 @@ export const corrections: AppWords['corrections'] = {
     used: 'Đã dùng',
     rest: 'Phần thiếu',
   },
+  cameBack: {label: 'Hiển thị', waiting: 'Đang chờ', settled: 'Đã xử lý', none: 'Chưa có hàng nào về kho.'},
+  signatures: {
+    booked: 'Đang ghi sổ',
+    this: 'Chữ ký này',
+    correct: 'Sửa lần giao theo chữ ký này',
+    fileOnly: 'Chỉ lưu chữ ký',
+    disagree:
+      'Hai chữ ký không khớp nhau. Khi sửa, phần chênh lệch được tính tiền, tồn kho và phần giao thiếu được điều chỉnh.',
+    corrected: 'Lần giao đã được sửa theo chữ ký này',
+  },
   rest: {follows: 'Giao bù phần thiếu', notWanted: 'Không lấy nữa'},
   outcome: {
     restock: 'Nhập lại kho',

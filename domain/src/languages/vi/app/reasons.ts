@@ -11,6 +11,7 @@ export const reasons: AppWords['reasons'] = {
   nobody_there: 'Không có người nhận',
   wrong_address: 'Sai địa chỉ',
   out_of_time: 'Không kịp giờ',
+  other_signature: 'Theo chữ ký khác',
   mistyped: 'Gõ nhầm',
   miscounted: 'Đếm nhầm',
   agreed_price: 'Giá đã thỏa thuận',
