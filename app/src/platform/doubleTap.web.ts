@@ -2,8 +2,8 @@ import type {GestureResponderEvent} from 'react-native';
 import {DOUBLE_TAP} from './doubleTap.types';
 
 /** Covers the tapped spot for a moment, so that the second half of a double tap reaches nothing. */
-export function admitTap({nativeEvent}: GestureResponderEvent): boolean {
-  if (!(nativeEvent instanceof MouseEvent) || nativeEvent.detail === 0) return true;
+export function admitTap({nativeEvent}: GestureResponderEvent, repeats = false): boolean {
+  if (repeats || !(nativeEvent instanceof MouseEvent) || nativeEvent.detail === 0) return true;
   const {ms, reach} = DOUBLE_TAP;
   const cover = document.body.appendChild(document.createElement('div'));
   Object.assign(cover.style, {

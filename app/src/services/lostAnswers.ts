@@ -46,7 +46,8 @@ function nextChance(): Promise<void> {
 
 /** Asks until the server answers, whose "not saved" is final. Null if the user signs out first. */
 export async function findOut(attempt: Attempt): Promise<Outcome | null> {
-  const {token} = useSession.getState();
+  const {token, user} = useSession.getState();
+  if (user?.id !== attempt.userId) return null;
   useDoubts.setState(({attempts}) => ({attempts: [...attempts, attempt]}));
   try {
     for (let late = false; useSession.getState().token === token; late = true) {

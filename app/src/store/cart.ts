@@ -1,4 +1,5 @@
 import {parseQty, priceField, qtyField, type Order, type User} from '@wdm/domain';
+import {useEffect} from 'react';
 import {z} from 'zod';
 import {create} from 'zustand';
 import {persist} from 'zustand/middleware';
@@ -43,7 +44,12 @@ function cartOf(carts: Record<string, Cart>, user: User | null): Cart {
 
 export function useCart(): Cart {
   const user = useUser();
-  return useCarts(carts => cartOf(carts, user));
+  const cart = useCarts(carts => cartOf(carts, user));
+  const lacksCompany = cart.lines.length > 0 && cart.partyId === undefined;
+  useEffect(() => {
+    if (lacksCompany) changeCart({});
+  }, [lacksCompany]);
+  return cart;
 }
 
 export const useCartSize = () => useCart().lines.length;

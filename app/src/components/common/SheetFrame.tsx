@@ -5,6 +5,7 @@ import {useStrings} from '../../i18n';
 import {SheetWindow} from '../../platform/SheetWindow';
 import {radius, space, themedStyles, useIsDesk} from '../../theme';
 import {Column, IconButton, Row, SlideIn, Text} from '../ui';
+import {useGuardedPress} from '../ui/useGuardedPress';
 import {DoubtBanner} from './DoubtBanner';
 import {FormScroll} from './FormScroll';
 
@@ -33,7 +34,12 @@ export function SheetFrame({title, onClose, children, footer, fill, overlay}: Sh
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, isDesk && styles.centred, {paddingTop: insets.top + space.xl}]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={useGuardedPress({onPress: onClose})}
+          style={StyleSheet.absoluteFill}
+        />
         <SlideIn
           from={120}
           style={[

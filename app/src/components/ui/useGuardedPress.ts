@@ -17,7 +17,7 @@ export function useGuardedPress({onPress, disabled, repeats}: PressOptions) {
   }, [waiting]);
 
   return (event: GestureResponderEvent) => {
-    if (event && !repeats && !admitTap(event)) return;
+    if (event && !admitTap(event, repeats)) return;
     const typing = finishTyping();
     if (typing === 'settled') setWaiting({event});
     else if (typing !== 'asking') onPress?.(event);
