@@ -48,11 +48,18 @@ test('each hardware scan counts by its pack size or weight, and the last can be 
 test('a scan that lands in a count field is counted, not typed', async ({server, openAs}) => {
   const {page} = await openReceipt({server, openAs});
   await counted(page, 'Limes').fill('0,5');
+  // The time that it takes to pick up the scanner.
+  await page.waitForTimeout(400);
 
   await scanWithHardware(page, CAN);
 
   await expect(counted(page, 'Coconut milk')).toHaveValue('1');
   await expect(counted(page, 'Limes')).toHaveValue('0,5');
+
+  await field(page, 'Barcode, SKU or order code').fill('010088491212974110LOT7');
+  await page.keyboard.press('Control+]');
+  await scanWithHardware(page, '3103002500');
+  await expect(counted(page, 'Limes')).toHaveValue('3');
 });
 
 test('wrong goods are named and not counted, and an unknown code is attached and counted', async ({server, openAs}) => {

@@ -45,7 +45,11 @@ export function HardwareScanner({onCode, onKey}: HardwareScannerProps) {
     }
 
     function hear(event: KeyboardEvent) {
-      if (event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement) return;
+      if (event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement) {
+        // A field would drop a GS1 label's separator, and its weight would then read as part of its lot.
+        if (characterOf(event) === GROUP_SEPARATOR) document.execCommand('insertText', false, GROUP_SEPARATOR);
+        return;
+      }
       clearTimeout(pause);
       if (event.key === 'Backspace' || event.timeStamp - run.lastKeyAt > MAX_KEY_GAP_MS) endByPause();
       if (event.key === 'Backspace') return void passOn([event.key]);
