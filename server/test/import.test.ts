@@ -210,7 +210,8 @@ test('a Vietnamese sheet in dong needs no matching, and its reader is answered i
 test('columns are found by their usual headings, and any other is matched by hand', async () => {
   const file = 'Item code,Item name,Description,Group,UOM,Retail,Trade,Location\nA,Tea,Loose leaf,Food,tin,9,7,Leeds';
   await expect(load(file)).rejects.toThrow('no column named Price');
-  await expect(load(file.replace('Trade', 'Price (EUR)'))).rejects.toThrow('no column named Price');
+  for (const other of ['Price (EUR)', 'Price €', 'Price %'])
+    await expect(load(file.replace('Trade', other))).rejects.toThrow('no column named Price');
   await expect(load(file, {columns: 'price=Trade\ncost=Trade'})).rejects.toThrow('"Trade" is matched to two columns');
   await expect(load(file, {columns: 'colour=Trade'})).rejects.toThrow('no column called colour');
   await load(file, {columns: 'price=Trade\nshelf='});

@@ -44,7 +44,7 @@ export function cellIn(locale: Locale, {holds}: Column, value = ''): string {
 
 /** A money column's heading may end in the business's currency, but in no other. */
 export function headingKeys({heading, holds}: Column, currency: string): string[][] {
-  const endings = holds === 'money' ? ['', ...currencySymbols(currency)] : [''];
+  const endings = holds === 'money' ? ['', ...currencySymbols(currency)] : holds === 'percent' ? ['', '%'] : [''];
   return rankedHeadings(heading).map(rank => rank.flatMap(text => endings.map(ending => wordKey(text + ending))));
 }
 

@@ -12,8 +12,8 @@ export interface WantedColumn {
   chosen?: string;
 }
 
-/** The same for any case, accents, spacing and punctuation. A currency sign counts. */
-export const wordKey = (text: string): string => searchText(text).replace(/[^\p{L}\p{N}\p{Sc}]/gu, '');
+/** The same for any case, accents, spacing and punctuation. Signs count: “Stock #” is no stock, nor “Cost %” a cost. */
+export const wordKey = (text: string): string => searchText(text).replace(/[^\p{L}\p{N}\p{Sc}#%]/gu, '');
 
 /** For each wanted column, the places in a row that name it: one, unless it is missing or named twice. */
 function matchHeadings(cells: readonly Cell[], wanted: readonly WantedColumn[]): number[][] {

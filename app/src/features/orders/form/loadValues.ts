@@ -8,6 +8,8 @@ import {
   type PartyProduct,
   type StockProposal,
 } from '@wdm/domain';
+import {toast} from '../../../components/common';
+import {translate} from '../../../i18n';
 import type {StackParams} from '../../../navigation/routes';
 import {callApi} from '../../../services/api';
 import {emptyValues, newLine, type FormLine, type FormValues, type LineProduct} from './formValues';
@@ -66,6 +68,13 @@ export const frozenPrices = ({lines}: Order) =>
 const qtyToRepeat = (line: OrderLine) =>
   line.qtyRequested ?? (parseQty(line.qtyOrdered) > 0n ? line.qtyOrdered : (line.qtyCounted ?? '1'));
 
+/** `repriced` finds every product but an archived one, and gives it its stock. */
+function withoutArchived(lines: FormLine[]): FormLine[] {
+  const names = lines.flatMap(line => (line.available === undefined ? line.name : []));
+  if (names.length > 0) toast.warning(translate('orderForm', 'archivedLeftOut', {names: names.join(', ')}));
+  return lines.filter(line => line.available !== undefined);
+}
+
 async function startFromOrder(orderId: string, mode: FormParams['mode'], today: Day): Promise<FormStart> {
   const order = await callApi('getOrder', {params: {id: orderId}});
   const {partyId, partyName, note} = order;
@@ -82,7 +91,7 @@ async function startFromOrder(orderId: string, mode: FormParams['mode'], today: 
     unitPrice: changing && hasOwnPrice(line) ? line.unitPrice : null,
   }));
   const current = await repriced(lines, partyId);
-  if (!changing) return {type, values: {...emptyValues, partyId, partyName, lines: current}};
+  if (!changing) return {type, values: {...emptyValues, partyId, partyName, lines: withoutArchived(current)}};
   const priced =
     mode === 'amend' ? current.map(line => ({...line, listPrice: frozen.get(line.productId) ?? null})) : current;
   return {type, order, values: {partyId, partyName, dueDate, note, lines: priced}};

@@ -15,6 +15,7 @@ export const orderForm = {
   },
   noLines: 'No products yet',
   noLinesHint: 'Search for products, or scan their barcodes.',
+  archivedLeftOut: 'Archived, and left out: {{names}}',
   addProducts: 'Add products',
   scan: 'Scan',
   scanned: '+{{qty}} {{name}}',

@@ -1,7 +1,7 @@
 export const imports = {
   // The headings that name each column. Exports write the first. Where a file has several, those before a ; win.
   heading: {
-    sku: 'SKU; Product code, Item code, Stock code, Item no, Item number, Product ID, Article number, Part number; Code',
+    sku: 'SKU; Product code, Item code, Stock code, Item no, Item #, Item number, Product ID, Article number, Part number; Code',
     productName: 'Name; Product name, Item name; Product, Item, Description, Item description, Product description',
     category: 'Category; Category name, Product category, Product group, Item group; Group',
     unit: 'Unit; Unit of measure, UOM, Sales unit',

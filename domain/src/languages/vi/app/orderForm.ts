@@ -14,6 +14,7 @@ export const orderForm: AppWords['orderForm'] = {
   chooseFirst: {sales: 'Chọn khách hàng trước để có đúng giá.', purchase: 'Chọn nhà cung cấp trước để có đúng giá.'},
   noLines: 'Chưa có sản phẩm',
   noLinesHint: 'Tìm sản phẩm hoặc quét mã vạch.',
+  archivedLeftOut: 'Đã lưu trữ nên không đưa vào đơn: {{names}}',
   addProducts: 'Thêm sản phẩm',
   scan: 'Quét mã',
   scanned: '+{{qty}} {{name}}',
