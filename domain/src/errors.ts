@@ -98,6 +98,10 @@ export const errorStatuses = {
 
   // Billing and documents
   already_reversed: 409,
+  paid_in_future: 400,
+  not_their_invoice: 400,
+  cash_changed: 409,
+  too_much_to_export: 400,
   no_labels: 404,
   too_many_labels: 400,
 

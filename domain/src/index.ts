@@ -28,3 +28,4 @@ export * from './reconcile';
 export * from './scanning/weight';
 export * from './weighing';
 export * from './vans';
+export * from './tax';

@@ -10,13 +10,16 @@ export interface PricedLine {
   /** Delivered by earlier orders of the chain. */
   qtyBefore: bigint;
   unitPrice: bigint;
+  taxRate?: bigint;
 }
 
 export type ReconciledLine<Line> = Line & {qtyShort: bigint; deliveredAmount: bigint};
 
 export interface Reconciliation<Line> {
   lines: ReconciledLine<Line>[];
+  /** With its tax. */
   invoiceTotal: bigint;
+  invoiceTax: bigint;
   /** What follows on the next delivery day. It is never debt. */
   remainderTotal: bigint;
 }
@@ -27,16 +30,18 @@ export const proposedDelivery = (qtyOrdered: bigint, qtyCounted: bigint | null):
 
 type DeliveredLine = PricedLine & {qtyDelivered: bigint};
 
-export const handedOver = ({qtyDelivered, qtyBefore, unitPrice}: DeliveredLine) => ({
+export const handedOver = ({qtyDelivered, qtyBefore, unitPrice, taxRate}: DeliveredLine) => ({
   qty: qtyDelivered,
   qtyBefore,
   unitPrice,
+  taxRate,
 });
 
-export const stillOwed = ({qtyOrdered, qtyDelivered, qtyBefore, unitPrice}: DeliveredLine) => ({
+export const stillOwed = ({qtyOrdered, qtyDelivered, qtyBefore, unitPrice, taxRate}: DeliveredLine) => ({
   qty: qtyOrdered - qtyDelivered,
   qtyBefore: qtyBefore + qtyDelivered,
   unitPrice,
+  taxRate,
 });
 
 export function reconcile<Line extends DeliveredLine>(
@@ -48,10 +53,12 @@ export function reconcile<Line extends DeliveredLine>(
     const figures = {qtyShort: line.qtyOrdered - line.qtyDelivered, deliveredAmount: netOf(handedOver(line), currency)};
     return Object.assign({}, line, figures);
   });
+  const invoice = priceGoods(lines.map(handedOver), currency);
   return {
     lines,
-    invoiceTotal: priceGoods(lines.map(handedOver), currency).total,
-    remainderTotal: priceGoods(lines.map(stillOwed), currency).net,
+    invoiceTotal: invoice.total,
+    invoiceTax: invoice.tax,
+    remainderTotal: priceGoods(lines.map(stillOwed), currency).total,
   };
 }
 

@@ -65,7 +65,11 @@ const productDetailSchema = productSchema.extend({
 });
 export type ProductDetail = z.infer<typeof productDetailSchema>;
 
-const catalogueItemSchema = productNameSchema.extend({categoryId: z.string(), price: z.string()});
+const catalogueItemSchema = productNameSchema.extend({
+  categoryId: z.string(),
+  price: z.string(),
+  taxRate: z.string().optional().describe('In percent. Absent where no tax is charged'),
+});
 export type CatalogueItem = z.infer<typeof catalogueItemSchema>;
 
 export const categoryInput = z.object({name: nameField(100), parentId: idField.nullish()});

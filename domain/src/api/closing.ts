@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {cashCount} from './cash';
 import {idField, MAX_LINES, qtyField} from './fields';
 import {VAN_ITEM_OUTCOMES} from './outstanding';
 import {route} from './route';
@@ -26,6 +27,7 @@ const vanClosingSchema = z.object({
   undelivered: z.array(undeliveredSchema),
   goods: z.array(goodsBackSchema).describe('Loaded, and not handed over'),
   returns: z.array(goodsBackSchema).describe('Returns that this driver took, by their Outstanding'),
+  cash: maybe.describe('What the driver has to hand in, if anything'),
 });
 export type VanClosing = z.infer<typeof vanClosingSchema>;
 
@@ -37,6 +39,7 @@ const closeVanInput = z.object({
   orderIds: some(idField).describe('The undelivered orders, which go to their new day'),
   goods: some(z.object({id: idField, qty: qtyField.describe('As it was seen'), outcome: z.enum(VAN_ITEM_OUTCOMES)})),
   returns: some(z.object({id: idField, outcome: z.enum(RETURN_DECISIONS)})),
+  cash: cashCount.optional(),
 });
 export type CloseVanInput = z.infer<typeof closeVanInput>;
 

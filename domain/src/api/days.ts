@@ -54,6 +54,7 @@ const vanSummarySchema = z.object({
   late: count,
   missed: count.describe('Orders that could not be delivered today, and stay loaded for another day'),
   toSettle: count.describe('Lines of goods to come back and of returns'),
+  cash: text.optional().describe('What its driver has yet to hand in. Today only'),
 });
 export type VanSummary = z.infer<typeof vanSummarySchema>;
 

@@ -23,6 +23,24 @@ export const deliverySchema = orderSchema.extend({
   lastSigners: z.array(z.string()).optional().describe('Who signed for this driver there, latest first'),
   lastAttemptAt: z.string().optional(),
   bringBack: z.array(broughtBackSchema).optional().describe('Its goods on this van that are due at the warehouse'),
+  collect: z
+    .object({
+      prepaid: z.string().optional().describe('Until it is delivered: what the customer has paid ahead'),
+      unpaid: z.string().optional().describe('Once it is delivered'),
+    })
+    .optional()
+    .describe('For a customer on terms of 0 days'),
+  payments: z
+    .array(
+      z.object({
+        entryId: z.string(),
+        amount: z.string(),
+        held: z.boolean().describe('Cash that is not handed in yet'),
+        isNew: z.boolean().optional().describe('Set by the phone on one that `collect` does not allow for yet'),
+      }),
+    )
+    .optional()
+    .describe('What this driver took for it'),
 });
 /** An order as its driver's phone keeps it. */
 export type Delivery = z.infer<typeof deliverySchema>;
@@ -40,6 +58,7 @@ const deliveryChangesSchema = z.object({
     .array(z.number().nullable())
     .describe('For each of `known`: its stop, 0 if it has none, or null if no order of this page has that version'),
   reviews: z.array(z.object({entryKey: z.string(), accepted: z.boolean()})),
+  otherCash: z.string().optional().describe('Cash to hand in for orders that the phone does not keep'),
   now: z.string(),
   nextCursor: z.string().nullable(),
 });

@@ -2,6 +2,7 @@ import {accountRoutes} from './accounts';
 import {notificationRoutes} from './notifications';
 import {settingsRoutes} from './settings';
 import {billingRoutes} from './billing';
+import {cashRoutes} from './cash';
 import {correctionRoutes} from './corrections';
 import {deliveryRoutes} from './delivery';
 import {dayRoutes} from './days';
@@ -24,6 +25,7 @@ import {reportRoutes} from './reports';
 import {scanningRoutes} from './scanning';
 
 export * from './billing';
+export * from './cash';
 export * from './changes';
 export * from './corrections';
 export * from './delivery';
@@ -65,6 +67,7 @@ export const routes = {
   ...closingRoutes,
   ...roundRoutes,
   ...billingRoutes,
+  ...cashRoutes,
   ...documentRoutes,
   ...outstandingRoutes,
   ...catalogueRoutes,

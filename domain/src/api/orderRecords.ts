@@ -25,7 +25,7 @@ export const orderSummarySchema = z.object({
   parentOrderId: maybe.describe('The short order that this one follows up, or the order that a return came from'),
   parentOrderCode: maybe,
   total: text,
-  deliveredTotal: maybe.describe('The value signed for and invoiced, or received from the supplier'),
+  deliveredTotal: maybe.describe('The value signed for before tax, or received from the supplier'),
   lineCount: z.number(),
   previewLines: z
     .array(z.object({name: text, unit: text, qty: text, outOf: text.optional(), amount: text}))
@@ -70,6 +70,7 @@ export const orderLineSchema = z.object({
   qtyDelivered: maybe,
   qtyBefore: text.describe('Delivered by earlier orders of the chain'),
   unitPrice: text,
+  taxRate: text.optional().describe('In percent, as it was when placed. Absent where no tax is charged'),
   amount: text,
   reason: maybe.describe('Why a returned line came back'),
   rejection: z.object({reason: maybe}).optional().describe('On a returned line that was rejected'),

@@ -42,6 +42,7 @@ const partyProductSchema = productNameSchema.extend({
   salePrice: z.string(),
   ownPrice: z.string().nullable().describe("The customer's own price, or the supplier's price in effect today"),
   price: z.string().nullable().describe('What an order placed now would use; null if the supplier has no price'),
+  taxRate: z.string().optional().describe('In percent. Absent where no tax is charged'),
   stockOnHand: z.string(),
   available: z.string().describe('What open sales orders leave of the sound stock'),
 });

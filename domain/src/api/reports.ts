@@ -21,6 +21,12 @@ export type StockFlag = (typeof STOCK_FLAGS)[number];
 export const EXPORT_TABLES = ['operations', 'stock', ...BREAKDOWNS, ...CAUSE_KINDS, 'production'] as const;
 export type ExportTable = (typeof EXPORT_TABLES)[number];
 
+export const ACCOUNT_TABLES = ['invoices', 'creditNotes', 'billedLines', 'payments', 'taxes', 'accounts'] as const;
+export type AccountTable = (typeof ACCOUNT_TABLES)[number];
+
+/** A quarter of full days. */
+export const MAX_EXPORTED_LINES = 150_000;
+
 export const EXPORT_FORMATS = ['xlsx', 'csv'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
@@ -183,6 +189,20 @@ export const reportRoutes = {
     path: '/reports/export',
     summary: 'A report as a spreadsheet. As XLSX, `operations` has a sheet for each breakdown',
     query: z.object({...range, ...stockFilter, table: z.enum(EXPORT_TABLES), format: z.enum(EXPORT_FORMATS)}),
+    response: 'file',
+  }),
+  exportAccounts: route({
+    ...report,
+    path: '/reports/accounts',
+    summary: "For the accountant: a period's invoices, credit notes, their lines, payments, tax by rate and balances",
+    query: z.object({
+      ...range,
+      format: z.enum(EXPORT_FORMATS),
+      table: z
+        .enum(ACCOUNT_TABLES)
+        .optional()
+        .describe('Only this sheet. A CSV file holds one, by default the invoices'),
+    }),
     response: 'file',
   }),
 };

@@ -1,10 +1,11 @@
 import {z} from 'zod';
+import {doorMoney} from './cash';
 import {drawnSignature} from './delivery';
 import {
   flagQuery,
   idField,
   idParams,
-  linesField,
+  MAX_LINES,
   pageOf,
   pageQuery,
   priceField,
@@ -29,22 +30,25 @@ const goodsSchema = z.object({
 export type WorkGoods = z.infer<typeof goodsSchema>;
 
 const workFields = {
-  kind: z.enum(['delivery', 'return']),
+  kind: z.enum(['delivery', 'return', 'payment']),
   orderCode: textField(200),
   partyName: textField(200),
   at: timeField,
-  goods: linesField(goodsSchema),
+  goods: z.array(goodsSchema).max(MAX_LINES, 'too_many_lines'),
+  payment: doorMoney.optional(),
 };
 
-export const unbookedWorkInput = z.object({
-  ...workFields,
-  entryId: idField.describe('Made by the phone. One entry is kept once'),
-  driverId: idField.optional().describe('Whose work it is, when a manager sends it'),
-  orderId: idField,
-  parentOrderId: idField.nullish(),
-  partyId: idField.optional(),
-  signature: drawnSignature.optional(),
-});
+export const unbookedWorkInput = z
+  .object({
+    ...workFields,
+    entryId: idField.describe('Made by the phone. One entry is kept once'),
+    driverId: idField.optional().describe('Whose work it is, when a manager sends it'),
+    orderId: idField,
+    parentOrderId: idField.nullish(),
+    partyId: idField.optional(),
+    signature: drawnSignature.optional(),
+  })
+  .refine(work => (work.kind === 'payment' ? work.payment : work.goods.length > 0), 'required');
 export type UnbookedWorkInput = z.infer<typeof unbookedWorkInput>;
 
 const orderName = z.object({id: z.string(), code: z.string()});
@@ -67,7 +71,7 @@ export const unbookedWorkRoutes = {
     method: 'POST',
     path: '/unbooked-work',
     roles: ['driver', 'manager'],
-    summary: 'After a restore, keep for the manager a delivery or return that the restored books refuse',
+    summary: 'After a restore, keep for the manager a delivery, return or payment that the restored books refuse',
     body: unbookedWorkInput,
     response: z.object({createdAt: z.string()}),
   }),

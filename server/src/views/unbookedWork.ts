@@ -41,11 +41,11 @@ async function whereItBelongs(db: Db, {kind, orderId, parentOrderId}: WorkConten
 
 async function toUnbookedWork(db: Db, row: InferResult<ReturnType<typeof workQuery>>[number]): Promise<UnbookedWork> {
   const work = workOf(row);
-  const {kind, orderCode, partyName, at, goods, partyId = ''} = work;
+  const {kind, orderCode, partyName, at, goods, payment, partyId = ''} = work;
   const {id, outcome, signerName, bookedOrderId, bookedCode} = row;
   const party = await db.selectFrom('parties').select('id').where('id', '=', partyId).executeTakeFirst();
   return {
-    ...{id, kind, orderCode, partyName, at, goods, outcome},
+    ...{id, kind, orderCode, partyName, at, goods, payment, outcome},
     driverName: row.driverName ?? '',
     partyId: party?.id ?? null,
     signature: signerName === null ? null : {signerName, imageKey: id},

@@ -14,7 +14,7 @@ import {
   placeLines,
   priceLines,
   stepOrder,
-  totalOf,
+  totalWithTax,
   weighLines,
 } from '../modules/orders';
 import {expectBack, reload} from '../modules/stock';
@@ -83,7 +83,7 @@ export async function amendOrder(ctx: Context, id: string, input: Amendment): Pr
   if (changes.length === 0) return before;
 
   // An approval covers the total that was approved, and a smaller order may now fit.
-  const extra = totalOf(wanted) - before.total;
+  const extra = totalWithTax(ctx, wanted) - before.total - before.tax;
   const needsCreditCheck = extra > 0n || before.creditHeldAt !== null;
   const creditHeldAt = needsCreditCheck ? await creditHold(ctx, party, extra) : null;
   let order = await stepOrder(ctx, before, {action: 'amend', lines: [...wanted, ...removed], creditHeldAt, changes});

@@ -1,5 +1,6 @@
 import {type CloseVanInput, DomainError, parseQty} from '@wdm/domain';
 import type {Context} from '../context';
+import {handInCash} from '../modules/billing';
 import {lockForStep} from '../modules/orders';
 import {markVanClosed} from '../modules/rounds';
 import {getVanClosing} from '../views/days/closing';
@@ -24,5 +25,6 @@ export async function closeVan(ctx: Context, driverId: string, seen: CloseVanInp
   }
   await settleReturnedLoad(ctx, seen.goods);
   for (const {id, outcome} of seen.returns) await resolveOutstanding(ctx, id, {outcome});
+  if (seen.cash) await handInCash(ctx, driverId, seen.cash);
   await markVanClosed(ctx, {day: ctx.today, driverId});
 }

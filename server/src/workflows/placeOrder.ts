@@ -10,7 +10,7 @@ import {
   newLine,
   priceLines,
   stepOrder,
-  totalOf,
+  totalWithTax,
   type OrderRow,
 } from '../modules/orders';
 import {creditHold, type OrderParty, readParty} from './creditHold';
@@ -34,7 +34,7 @@ async function workOutContent(ctx: Context, party: OrderParty, content: OrderCon
 
   const dueDate = content.dueDate ?? defaultDueDate(ctx.now, ctx.settings);
   const promisedDate = content.draft ? (content.dueDate ?? null) : dueDate;
-  const creditHeldAt = content.draft ? null : await creditHold(ctx, party, totalOf(lines));
+  const creditHeldAt = content.draft ? null : await creditHold(ctx, party, totalWithTax(ctx, lines));
   return {lines, creditHeldAt, draft: {dueDate, promisedDate, note: content.note ?? ''}};
 }
 

@@ -1,5 +1,6 @@
 import {DomainError, isFollowUp, type Order, parseQty, type ReviewOutcome} from '@wdm/domain';
 import type {Context} from '../context';
+import {releaseDoorPayments} from '../modules/billing';
 import {contentOf, fileSignature, markReviewed, reportedTime, type SubmissionRow} from '../modules/delivery';
 import {fileDeliveryNote} from '../modules/documents';
 import {notify} from '../modules/notifications';
@@ -75,6 +76,9 @@ export async function reviewSubmission(ctx: Context, id: string, outcome: Review
   // The notice has no order behind it, since the driver may no longer open that.
   const params = {code: order.code, context: outcome};
   await notify(ctx, {to: {userIds: [submission.driverId]}, kind: 'delivery_reviewed', params, orderId: null});
-  if (outcome === 'accepted') return accept(ctx, order, submission);
-  return asOrder(ctx, outcome === 'corrected' ? correctTo(ctx, order, submission) : noteOnOrder(ctx, order));
+  const reviewed = await (outcome === 'accepted'
+    ? accept(ctx, order, submission)
+    : asOrder(ctx, outcome === 'corrected' ? correctTo(ctx, order, submission) : noteOnOrder(ctx, order)));
+  await releaseDoorPayments(ctx, order.partyId, id);
+  return reviewed;
 }

@@ -1,16 +1,18 @@
 import {
+  bookedTime,
   DomainError,
   groupBy,
+  parsePrice,
   returnInput,
   routes,
   SHORTFALL_REASONS,
-  parsePrice,
   type UnbookedWork,
   type UnbookedWorkInput,
   type WorkGoods,
 } from '@wdm/domain';
 import type {Context} from '../context';
 import {latestRestore} from '../db';
+import {bookDoorPayment, requireCustomer} from '../modules/billing';
 import {storeSignature} from '../modules/delivery';
 import {notify} from '../modules/notifications';
 import {liveLines, lockOrder, type OrderLineRow, type OrderRow} from '../modules/orders';
@@ -99,12 +101,25 @@ async function bookReturn(ctx: Context, row: UnbookedWorkRow, orderId = ''): Pro
   return (await createReturn(ctx, orderId, returnInput.parse({lines, at: work.at, entryId, signature}))).id;
 }
 
+/** Money stands without its order. */
+async function bookPayment(ctx: Context, row: UnbookedWorkRow, orderId: string | null = null): Promise<string | null> {
+  const work = workOf(row);
+  const {partyId = '', payment} = work;
+  if (!payment) throw new DomainError('wrong_outcome');
+  if (orderId) await lockCustomersOrder(ctx, orderId, work);
+  else await requireCustomer(ctx.db, partyId);
+  const restore = await latestRestore(ctx.db);
+  const takenAt = bookedTime(new Date(work.at), new Date(row.receivedAt), new Date(restore?.backupAt ?? 0)).at;
+  await bookDoorPayment(ctx, {...payment, partyId, orderId, driverId: row.driverId, entryId: row.entryId, takenAt});
+  return orderId;
+}
+
 export function reviewUnbookedWork(
   ctx: Context,
   id: string,
   {outcome, orderId}: {outcome: UnbookedWork['outcome']; orderId?: string},
 ): Promise<void> {
   const book = (row: UnbookedWorkRow) =>
-    ({delivery: bookDelivery, return: bookReturn})[workOf(row).kind](ctx, row, orderId);
+    ({delivery: bookDelivery, return: bookReturn, payment: bookPayment})[workOf(row).kind](ctx, row, orderId);
   return settleUnbookedWork(ctx, id, outcome === 'booked' ? book : null);
 }

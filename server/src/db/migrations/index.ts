@@ -21,4 +21,5 @@ export const migrations: Record<string, Migration> = {
   '0014_unbooked_work': await import('./0014_unbooked_work'),
   '0016_order_search': await import('./0016_order_search'),
   '0017_corrections': await import('./0017_corrections'),
+  '0018_money': await import('./0018_money'),
 };

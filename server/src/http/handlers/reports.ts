@@ -19,4 +19,5 @@ export const reportHandlers: Handlers<typeof reportRoutes> = {
   reportRecords: serve('reportRecords'),
   reportStock: serve('reportStock'),
   exportReport: serve('exportReport'),
+  exportAccounts: serve('exportAccounts'),
 };

@@ -1,4 +1,4 @@
-import {formatAmount, type Invoice, type Page} from '@wdm/domain';
+import {formatAmount, formatTaxes, type Invoice, type Page} from '@wdm/domain';
 import type {AnyContext, Context} from '../../context';
 import {oneMoreThan, pageById, toPage, type Db, type PageRequest} from '../../db';
 import {readableParty} from './customers';
@@ -15,6 +15,10 @@ export function toInvoice({settings: {currency}, today}: AnyContext, row: Invoic
     orderId,
     orderCode,
     total: formatAmount(row.total, currency),
+    tax: formatAmount(row.tax, currency),
+    taxes: row.taxes
+      ? JSON.parse(row.taxes)
+      : formatTaxes(orderId ? [{rate: 0n, net: row.total, tax: 0n}] : [], currency),
     paid: formatAmount(row.paid, currency),
     unpaid: formatAmount(row.total - row.paid, currency),
     issuedAt,

@@ -1,9 +1,23 @@
-import {addDays, dayIn, formatAmount, type GoodsToPrice, priceGoods} from '@wdm/domain';
+import {
+  addDays,
+  dayIn,
+  formatAmount,
+  formatPercent,
+  formatTaxes,
+  type GoodsToPrice,
+  parseTaxes,
+  type Priced,
+  priceGoods,
+  sum,
+  taxToCredit,
+} from '@wdm/domain';
 import type {Context} from '../../context';
 import {currentMark, type Db, insertRows, newId, preparedRow, type Slots} from '../../db';
 import {type DocumentOrder, fileDocument, readAddressee, toPricedLine} from '../documents';
 import {notify} from '../notifications';
-import {announceBalance, changeBalance, insertCredit, settle} from './ledger';
+import {announceBalance, changeBalance, insertCredit, settle, spend} from './ledger';
+import {claimDoorPayments} from './doorPayments';
+import {type TaxColumns} from './tables';
 
 export interface BilledLine extends GoodsToPrice {
   sku: string;
@@ -29,28 +43,65 @@ async function nextNumber(db: Db, prefix: string): Promise<string> {
   return `${prefix}-${mark}${String(value).padStart(6, '0')}`;
 }
 
-function bill(allLines: readonly BilledLine[], currency: string) {
-  const {lines, total} = priceGoods(
-    allLines.filter(line => line.qty !== 0n),
+type PricedBill = Pick<Priced<BilledLine>, 'lines' | 'net' | 'taxes'>;
+
+const price = (lines: readonly BilledLine[], currency: string): PricedBill =>
+  priceGoods(
+    lines.filter(line => line.qty !== 0n),
     currency,
   );
-  return {lines: lines.map(line => toPricedLine(Object.assign(line, {amount: line.net}), currency)), total};
+
+const isTaxed = ({taxes}: PricedBill) => taxes.some(({rate}) => rate > 0n);
+
+/** What a bill's document shows, and what its row keeps of that. Without a rate, neither speaks of tax. */
+function bill({settings}: Context, order: DocumentOrder, priced: PricedBill, partyTaxId: string) {
+  const {currency} = settings;
+  const taxes = isTaxed(priced) ? formatTaxes(priced.taxes, currency) : undefined;
+  const tax = sum(priced.taxes.map(each => each.tax));
+  const lines = priced.lines.map(line =>
+    Object.assign(toPricedLine(Object.assign(line, {amount: line.net}), currency), {
+      taxRate: taxes && formatPercent(line.taxRate ?? 0n),
+    }),
+  );
+  const columns: TaxColumns = taxes
+    ? {tax, taxes: JSON.stringify(taxes), rootOrderId: order.rootOrderId}
+    : {tax, taxes: null, rootOrderId: null};
+  const shown = {lines, taxes, businessTaxId: settings.taxId || undefined, partyTaxId: partyTaxId || undefined};
+  return {total: priced.net + tax, shown, columns};
+}
+
+async function priceCredit(ctx: Context, order: DocumentOrder, lines: readonly BilledLine[]): Promise<PricedBill> {
+  const {currency} = ctx.settings;
+  const priced = price(lines, currency);
+  if (!isTaxed(priced)) return priced;
+  const taxesIn = async (table: 'invoices' | 'credits') => {
+    const bills = await ctx.db.selectFrom(table).select('taxes').where('rootOrderId', '=', order.rootOrderId).execute();
+    return bills.flatMap(({taxes}) => parseTaxes(JSON.parse(taxes ?? '[]'), currency));
+  };
+  const [charged, credited] = await Promise.all([taxesIn('invoices'), taxesIn('credits')]);
+  return {...priced, taxes: priced.taxes.map(each => taxToCredit(each, charged, credited))};
+}
+
+interface InvoiceRequest {
+  order: DocumentOrder & {driverId: string | null};
+  lines: readonly BilledLine[];
+  issuedAt: Date;
+  corrects?: boolean;
 }
 
 /** Lines of quantity 0 are left out, and with nothing delivered there is no invoice. */
-export async function issueInvoice(
-  ctx: Context,
-  {order, issuedAt, ...input}: {order: DocumentOrder; lines: readonly BilledLine[]; issuedAt: Date; corrects?: boolean},
-): Promise<void> {
+export async function issueInvoice(ctx: Context, {order, issuedAt, ...input}: InvoiceRequest): Promise<void> {
   const {db, settings} = ctx;
-  const {lines, total} = bill(input.lines, settings.currency);
-  if (lines.length === 0) return;
-  const {party, paymentTermsDays} = await readAddressee(db, order.partyId);
-  const dueDate = addDays(dayIn(issuedAt, settings.timeZone), Number(paymentTermsDays ?? settings.paymentTermsDays));
+  const priced = price(input.lines, settings.currency);
+  if (priced.lines.length === 0) return;
+  const {party, paymentTermsDays, taxId} = await readAddressee(db, order.partyId);
+  const {total, shown, columns} = bill(ctx, order, priced, taxId);
+  const day = dayIn(issuedAt, settings.timeZone);
+  const dueDate = addDays(day, Number(paymentTermsDays ?? settings.paymentTermsDays));
 
   const balance = await changeBalance(db, order.partyId, {debt: total});
   const number = await nextNumber(db, NUMBER_PREFIXES.invoice);
-  const content = {kind: 'invoice', lines, dueDate, paymentDetails: settings.paymentDetails} as const;
+  const content = {kind: 'invoice', ...shown, dueDate, paymentDetails: settings.paymentDetails} as const;
   const documentId = await fileDocument(ctx, {order, party, number, total, issuedAt, content});
   const id = newId();
   await insertRows(db, 'invoices', [
@@ -67,9 +118,12 @@ export async function issueInvoice(
       issuedAt: issuedAt.toISOString(),
       dueDate,
       seniority: issuedAt.toISOString() + id,
+      day,
+      ...columns,
     },
   ]);
   await settle(db, balance);
+  if (!input.corrects) await claimDoorPayments(db, order, day);
   announceBalance(ctx, order.partyId);
 }
 
@@ -80,8 +134,8 @@ export async function issueCreditNote(
 ): Promise<void> {
   const {db, now} = ctx;
   const {currency} = ctx.settings;
-  const {lines, total} = bill(input.lines, currency);
-  const {party} = await readAddressee(db, order.partyId);
+  const {party, taxId} = await readAddressee(db, order.partyId);
+  const {total, shown, columns} = bill(ctx, order, await priceCredit(ctx, order, input.lines), taxId);
   const invoice = await db
     .selectFrom('invoices')
     .select(['id', 'number'])
@@ -91,9 +145,11 @@ export async function issueCreditNote(
 
   const balance = await changeBalance(db, order.partyId, {credit: total});
   const number = await nextNumber(db, NUMBER_PREFIXES.creditNote);
-  const content = {kind: 'credit_note', lines, invoiceNumber: invoice?.number ?? null} as const;
+  const content = {kind: 'credit_note', ...shown, invoiceNumber: invoice?.number ?? null} as const;
   await fileDocument(ctx, {order, party, number, total, issuedAt: now, content});
-  await insertCredit(db, {
+  const credit = await insertCredit(db, {
+    ...columns,
+    day: ctx.today,
     kind: 'credit_note',
     number,
     orderId: order.id,
@@ -103,7 +159,7 @@ export async function issueCreditNote(
     at: now.toISOString(),
     createdBy: ctx.user.id,
   });
-  await settle(db, balance, invoice?.id);
+  await settle(db, await spend(db, balance, credit, invoice ? [invoice.id] : []));
   announceBalance(ctx, order.partyId);
   const params = {number, code: order.code, amount: formatAmount(total, currency), currency};
   await notify(ctx, {to: {partyId: order.partyId}, kind: 'credit_issued', params, orderId: order.id});

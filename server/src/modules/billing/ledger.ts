@@ -1,8 +1,8 @@
 import {min, sum} from '@wdm/domain';
-import {sql} from 'kysely';
+import {type Insertable, sql} from 'kysely';
 import type {AnyContext} from '../../context';
 import {type Db, newId, preparedRow, type Slots} from '../../db';
-import type {BalanceRow, CreditRow} from './tables';
+import type {BalanceRow, CreditRow, InvoiceRow} from './tables';
 
 const addToBalance = preparedRow((db, {partyId, debt, credit}: Slots<BalanceRow>) =>
   db
@@ -23,6 +23,12 @@ export const changeBalance = (db: Db, partyId: string, {debt = 0n, credit = 0n} 
 
 export const unpaidInvoices = (db: Db) => db.selectFrom('invoices').whereRef('paid', '<', 'total');
 
+export const sumOf = (expression: string) => sql<bigint>`cast(coalesce(sum(${sql.raw(expression)}), 0) as bigint)`;
+
+type Owed = Pick<InvoiceRow, 'id' | 'total' | 'paid'>;
+
+const owed = (db: Db) => unpaidInvoices(db).select(['id', 'total', 'paid']);
+
 async function transfer(db: Db, creditId: string, invoiceId: string, amount: bigint): Promise<void> {
   await db
     .updateTable('invoices')
@@ -36,33 +42,51 @@ async function transfer(db: Db, creditId: string, invoiceId: string, amount: big
     .execute();
 }
 
-/** Spends credit on invoices until one of them runs out: on `firstInvoiceId`, then on the oldest. */
-export async function settle(db: Db, {partyId, debt, credit}: BalanceRow, firstInvoiceId?: string): Promise<void> {
-  const payable = min(debt, credit);
-  if (payable === 0n) return;
-  const unpaid = unpaidInvoices(db).select(['id', 'total', 'paid']);
-  const oldest = unpaid.where('partyId', '=', partyId).orderBy('seniority').limit(1);
-  const oldestCredit = db
-    .selectFrom('credits')
-    .select(['id', 'unapplied'])
-    .where('partyId', '=', partyId)
-    .where('unapplied', '>', sql.lit(0n))
-    .orderBy('id')
-    .limit(1);
+async function allocate(db: Db, creditId: string, available: bigint, invoice: Owed): Promise<bigint> {
+  const amount = min(invoice.total - invoice.paid, available);
+  await db.insertInto('allocations').values({id: newId(), creditId, invoiceId: invoice.id, amount}).execute();
+  await transfer(db, creditId, invoice.id, amount);
+  return amount;
+}
 
-  let preferred = firstInvoiceId ? await unpaid.where('id', '=', firstInvoiceId).executeTakeFirst() : undefined;
-  for (let left = payable; left > 0n; preferred = undefined) {
-    const invoice = preferred ?? (await oldest.executeTakeFirstOrThrow());
-    const source = await oldestCredit.executeTakeFirstOrThrow();
-    const amount = min(invoice.total - invoice.paid, source.unapplied);
-    await db
-      .insertInto('allocations')
-      .values({id: newId(), creditId: source.id, invoiceId: invoice.id, amount})
-      .execute();
-    await transfer(db, source.id, invoice.id, amount);
-    left -= amount;
+/** Spends a credit that has paid nothing yet on these invoices, in their order. Gives the balance afterwards. */
+export async function spend(
+  db: Db,
+  balance: BalanceRow,
+  credit: Pick<CreditRow, 'id' | 'amount'>,
+  invoiceIds: readonly string[],
+): Promise<BalanceRow> {
+  let spent = 0n;
+  for (const id of new Set(invoiceIds)) {
+    if (spent === credit.amount) break;
+    const invoice = await owed(db).where('id', '=', id).executeTakeFirst();
+    if (invoice) spent += await allocate(db, credit.id, credit.amount - spent, invoice);
   }
-  await changeBalance(db, partyId, {debt: -payable, credit: -payable});
+  return spent === 0n ? balance : changeBalance(db, balance.partyId, {debt: -spent, credit: -spent});
+}
+
+/** Spends credit on the oldest invoices until one of them runs out. What waits for a review is left alone. */
+export async function settle(db: Db, {partyId, debt, credit}: BalanceRow): Promise<void> {
+  let spent = 0n;
+  while (spent < min(debt, credit)) {
+    const source = await db
+      .selectFrom('credits')
+      .select(['id', 'unapplied'])
+      .where('partyId', '=', partyId)
+      .where('unapplied', '>', sql.lit(0n))
+      .where('submissionId', 'is', null)
+      .orderBy('id')
+      .limit(1)
+      .executeTakeFirst();
+    if (!source) break;
+    const oldest = await owed(db)
+      .where('partyId', '=', partyId)
+      .orderBy('seniority')
+      .limit(1)
+      .executeTakeFirstOrThrow();
+    spent += await allocate(db, source.id, source.unapplied, oldest);
+  }
+  if (spent > 0n) await changeBalance(db, partyId, {debt: -spent, credit: -spent});
 }
 
 /** Undoes what one credit paid, or what paid one invoice, and returns the amount. The caller adjusts the balance. */
@@ -72,10 +96,12 @@ export async function unsettle(db: Db, side: 'creditId' | 'invoiceId', id: strin
   return sum(undone.map(allocation => allocation.amount));
 }
 
-export function insertCredit(db: Db, credit: Omit<CreditRow, 'id' | 'unapplied' | 'reversedAt' | 'reversedBy'>) {
+export type NewCredit = Omit<Insertable<CreditRow>, 'id' | 'unapplied' | 'tax'> & {tax?: bigint};
+
+export function insertCredit(db: Db, credit: NewCredit) {
   return db
     .insertInto('credits')
-    .values({...credit, id: newId(), unapplied: credit.amount})
+    .values({tax: 0n, ...credit, id: newId(), unapplied: credit.amount})
     .returningAll()
     .executeTakeFirstOrThrow();
 }

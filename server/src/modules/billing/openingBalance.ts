@@ -28,7 +28,18 @@ export async function setOpeningBalance(
     const issuedAt = ctx.now.toISOString();
     await db
       .insertInto('invoices')
-      .values({id, number: `OPENING-${id}`, partyId, total, paid: 0n, issuedAt, dueDate, seniority: `0${id}`})
+      .values({
+        id,
+        number: `OPENING-${id}`,
+        partyId,
+        total,
+        tax: 0n,
+        paid: 0n,
+        issuedAt,
+        day: '',
+        dueDate,
+        seniority: `0${id}`,
+      })
       .execute();
   }
   await settle(db, await changeBalance(db, partyId, {debt: total - (earlier?.total ?? 0n) + freed, credit: freed}));

@@ -1,4 +1,14 @@
-export interface InvoiceRow {
+import type {Day, PaymentMethod} from '@wdm/domain';
+
+export interface TaxColumns {
+  /** Part of the total. */
+  tax: bigint;
+  /** JSON of the net and tax at each rate. Null where no line has a rate, as is `rootOrderId`. */
+  taxes: string | null;
+  rootOrderId: string | null;
+}
+
+export interface InvoiceRow extends TaxColumns {
   id: string;
   number: string;
   partyId: string;
@@ -11,17 +21,19 @@ export interface InvoiceRow {
   total: bigint;
   paid: bigint;
   issuedAt: string;
+  /** Empty on an opening balance, which so comes before every period. */
+  day: Day;
   dueDate: string;
   /** Sorts oldest first: an opening balance, then invoices by the time of their delivery. */
   seniority: string;
 }
 
 /** Whatever lowers a debt. */
-export interface CreditRow {
+export interface CreditRow extends TaxColumns {
   id: string;
   kind: 'payment' | 'credit_note';
-  /** A credit note's number and return order. */
   number: string | null;
+  /** What a credit note is for, or where a driver took a payment. */
   orderId: string | null;
   partyId: string;
   amount: bigint;
@@ -32,6 +44,32 @@ export interface CreditRow {
   createdBy: string;
   reversedAt: string | null;
   reversedBy: string | null;
+  /** The day of issue, or of paying. */
+  day: Day;
+  method: PaymentMethod | null;
+  /** A reversal is an entry of its own on a statement. */
+  reversalId: string | null;
+  reversedOn: Day | null;
+  /** Set where it was reversed by a correction. */
+  reversalReason: string | null;
+  correctsId: string | null;
+  /** The rest is for what a driver took at the door. */
+  driverId: string | null;
+  takenAt: string | null;
+  entryId: string | null;
+  handInId: string | null;
+  /** The signature in review that it waits for. */
+  submissionId: string | null;
+}
+
+export interface HandInRow {
+  id: string;
+  driverId: string;
+  amount: bigint;
+  /** The amount less its payments, as they stand now. */
+  difference: bigint;
+  at: string;
+  createdBy: string;
 }
 
 export interface AllocationRow {
@@ -54,6 +92,7 @@ declare module '../../db/tables' {
     credits: CreditRow;
     allocations: AllocationRow;
     balances: BalanceRow;
+    hand_ins: HandInRow;
     billing_counters: {prefix: string; value: bigint};
   }
 }

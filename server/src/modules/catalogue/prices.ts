@@ -1,5 +1,14 @@
-import {type CatalogueItem, formatPrice, formatQty, type Page, type PartyKind, type ProductFilter} from '@wdm/domain';
-import {expressionBuilder} from 'kysely';
+import {
+  type CatalogueItem,
+  formatPrice,
+  formatQty,
+  formatTaxRate,
+  type Page,
+  parseTaxRate,
+  type PartyKind,
+  type ProductFilter,
+} from '@wdm/domain';
+import {expressionBuilder, sql} from 'kysely';
 import type {AnyContext, Context} from '../../context';
 import {mapPage, pageInOrder, prepared, type Slots, type Tables} from '../../db';
 import {getParty} from './parties';
@@ -19,8 +28,8 @@ export interface PricedProduct {
   listed: boolean;
   wholeUnits: boolean;
   tolerance: bigint;
-  /** Null follows the business's rate. */
-  taxRate: bigint | null;
+  /** What this party is charged. */
+  taxRate: bigint;
 }
 
 /** For each row of `products`: a customer's own price, or a supplier's price in effect on `day`. */
@@ -47,6 +56,13 @@ export function ownPriceOf(party: {id: string | Slots<string>; kind: PartyKind},
 const priceFor = ({kind}: PricedFor, row: {ownPrice: bigint | null; salePrice: bigint}) =>
   row.ownPrice ?? (kind === 'customer' ? row.salePrice : null);
 
+/** 1 for a customer who pays tax. No tax is kept on purchases. */
+const paysTax = (partyId: string | Slots<string>) =>
+  sql<bigint | null>`(select 1 - "taxExempt" from parties where id = ${partyId} and kind = 'customer')`.as('paysTax');
+
+const taxRateOf = ({settings}: AnyContext, row: {paysTax: bigint | null; taxRate: bigint | null}): bigint =>
+  row.paysTax ? (row.taxRate ?? parseTaxRate(settings.taxRate)) : 0n;
+
 const withOwnPrices = prepared(
   (
     db,
@@ -63,6 +79,7 @@ const withOwnPrices = prepared(
         'listed',
         'tolerance',
         'taxRate',
+        paysTax(id),
         ownPriceOf({id, kind: isCustomer ? 'customer' : 'supplier'}, today).as('ownPrice'),
       ])
       .where('products.id', 'in', productIds),
@@ -70,11 +87,12 @@ const withOwnPrices = prepared(
 
 /** What an order placed today would pay for each product. Unknown ids are left out. */
 export async function pricedProducts(
-  {db, today}: AnyContext,
+  ctx: AnyContext,
   party: PricedFor,
   productIds: readonly string[],
 ): Promise<Map<string, PricedProduct>> {
   if (productIds.length === 0) return new Map();
+  const {db, today} = ctx;
   const rows = await withOwnPrices(db, {id: party.id, isCustomer: party.kind === 'customer', today, productIds});
   return new Map(
     rows.map(row => [
@@ -88,7 +106,7 @@ export async function pricedProducts(
         listed: row.listed === 1n,
         wholeUnits: row.wholeUnits === 1n,
         tolerance: row.tolerance,
-        taxRate: row.taxRate,
+        taxRate: taxRateOf(ctx, row),
       },
     ]),
   );
@@ -97,10 +115,13 @@ export async function pricedProducts(
 export async function listCatalogue(ctx: Context, filter: ProductFilter): Promise<Page<CatalogueItem>> {
   const {query} = await matchingProducts(ctx.db, filter);
   const ownPrice = ownPriceOf({id: ctx.user.partyId ?? '', kind: 'customer'}, ctx.today);
-  const listed = query.where('products.listed', '=', 1n).select(ownPrice.as('ownPrice'));
+  const listed = query
+    .where('products.listed', '=', 1n)
+    .select([ownPrice.as('ownPrice'), 'taxRate', paysTax(ctx.user.partyId ?? '')]);
   return mapPage(await pageInOrder(listed, filter, BY_NAME), row => ({
     categoryId: row.categoryId,
     price: formatPrice(row.ownPrice ?? row.salePrice, ctx.settings.currency),
+    taxRate: formatTaxRate(taxRateOf(ctx, row)),
     ...productName(row),
   }));
 }
@@ -110,7 +131,7 @@ export async function listPartyProducts(ctx: Context, partyId: string, filter: P
   const ownPrice = ownPriceOf(party, ctx.today);
   const {query} = await matchingProducts(ctx.db, filter);
   const priced = withStock(query)
-    .select(ownPrice.as('ownPrice'))
+    .select([ownPrice.as('ownPrice'), 'taxRate', paysTax(partyId)])
     .$if(filter.ownPrice !== undefined, some =>
       some.where(ownPrice, filter.ownPrice === 'true' ? 'is not' : 'is', null),
     );
@@ -119,6 +140,7 @@ export async function listPartyProducts(ctx: Context, partyId: string, filter: P
     salePrice: formatPrice(row.salePrice, ctx.settings.currency),
     ownPrice: format(row.ownPrice),
     price: format(priceFor(party, row)),
+    taxRate: formatTaxRate(taxRateOf(ctx, row)),
     stockOnHand: formatQty(row.onHand ?? 0n),
     ...productName(row),
   }));

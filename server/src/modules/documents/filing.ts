@@ -32,12 +32,15 @@ export interface Draft<Kind = Content['kind']> {
 }
 
 const addresseeRow = preparedRow((db, id: Slots<string>) =>
-  db.selectFrom('parties').select(['code', 'name', 'address', 'phone', 'paymentTermsDays']).where('id', '=', id),
+  db
+    .selectFrom('parties')
+    .select(['code', 'name', 'address', 'phone', 'paymentTermsDays', 'taxId'])
+    .where('id', '=', id),
 );
 
 export async function readAddressee(db: Db, partyId: string) {
-  const {paymentTermsDays, ...party} = await addresseeRow(db, partyId);
-  return {party, paymentTermsDays};
+  const {paymentTermsDays, taxId, ...party} = await addresseeRow(db, partyId);
+  return {party, paymentTermsDays, taxId};
 }
 
 async function firstOrderCode(db: Db, {rootOrderId}: DocumentOrder): Promise<string> {

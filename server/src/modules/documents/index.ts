@@ -5,5 +5,5 @@ export {paperFormats} from './pdf/formats';
 export type {Picking, PickLine} from './picking';
 export {PdfThread, print} from './print';
 export {fileReceiptSlip} from './slips';
-export type {Snapshot} from './snapshot';
+export type {BillContent, Snapshot} from './snapshot';
 export {printSignInCards} from './signInCards';

@@ -25,6 +25,8 @@ export interface PickStop {
   number: number;
   party: Addressee & {deliveryInstructions: string};
   orders: PickOrder[];
+  /** What the customer pays at the door. */
+  collect?: string;
 }
 
 export interface PickVan {

@@ -1,4 +1,4 @@
-import type {Day} from '@wdm/domain';
+import type {Day, TaxRow} from '@wdm/domain';
 
 // Issued documents keep these shapes for good: add optional fields, and change none. Numbers are decimal strings.
 
@@ -35,9 +35,17 @@ export interface DeliveryContent {
   remainderDueDate: Day | null;
 }
 
+export interface BillContent {
+  lines: (PricedLine & {taxRate?: string})[];
+  /** Absent where no line has a rate. */
+  taxes?: TaxRow[];
+  businessTaxId?: string;
+  partyTaxId?: string;
+}
+
 export type Content =
-  | {kind: 'invoice'; lines: PricedLine[]; dueDate: Day; paymentDetails: string}
-  | {kind: 'credit_note'; lines: PricedLine[]; invoiceNumber: string | null}
+  | ({kind: 'invoice'; dueDate: Day; paymentDetails: string} & BillContent)
+  | ({kind: 'credit_note'; invoiceNumber: string | null} & BillContent)
   | ({kind: 'delivery_note'} & DeliveryContent)
   | ({kind: 'receipt_slip'} & SlipContent);
 

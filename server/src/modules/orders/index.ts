@@ -29,7 +29,7 @@ export {
   newLine,
   pendingOf,
   placeLines,
-  totalOf,
+  totalWithTax,
 } from './lines';
 export {pendingQuantities, type PendingQuantity} from './pending';
 export {lineKey, priceLines} from './pricing';

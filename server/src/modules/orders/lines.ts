@@ -1,10 +1,19 @@
-import {assertAmountFits, formatQty, netOf, previewLines, priceDiscrepancies, requestedQty, sum} from '@wdm/domain';
+import {
+  assertAmountFits,
+  formatQty,
+  netOf,
+  previewLines,
+  priceDiscrepancies,
+  priceGoods,
+  requestedQty,
+  sum,
+} from '@wdm/domain';
 import type {AnyContext} from '../../context';
 import {type Db, newId, prepared, type Slots} from '../../db';
 import type {OrderLineRow, OrderRow} from './tables';
 
 export type LineContent = Pick<OrderLineRow, 'productId' | 'sku' | 'name' | 'unit' | 'qtyOrdered' | 'unitPrice'> &
-  Partial<Pick<OrderLineRow, 'rootLineId' | 'qtyBefore' | 'amount' | 'reason' | 'priceOverriddenAt'>>;
+  Partial<Pick<OrderLineRow, 'rootLineId' | 'qtyBefore' | 'amount' | 'reason' | 'priceOverriddenAt' | 'taxRate'>>;
 
 /** A line that is not yet on an order. */
 export type LooseLine = Omit<OrderLineRow, 'orderId' | 'orderType' | 'position' | 'pending'>;
@@ -22,6 +31,7 @@ export function newLine({settings}: AnyContext, content: LineContent): LooseLine
     qtyCredited: null,
     qtyDelivered: null,
     qtyBefore: 0n,
+    taxRate: 0n,
     amount: netOf(
       {qty: content.qtyOrdered, unitPrice: content.unitPrice, qtyBefore: content.qtyBefore},
       settings.currency,
@@ -35,12 +45,13 @@ export function newLine({settings}: AnyContext, content: LineContent): LooseLine
 }
 
 /** What a follow-up's or a return's line takes over from the line it comes from. */
-export const goodsOf = ({productId, sku, name, unit, unitPrice, orderedPrice, rootLineId}: OrderLineRow) => ({
+export const goodsOf = ({productId, sku, name, unit, unitPrice, orderedPrice, taxRate, rootLineId}: OrderLineRow) => ({
   productId,
   sku,
   name,
   unit,
   unitPrice: orderedPrice ?? unitPrice,
+  taxRate,
   rootLineId,
 });
 
@@ -82,10 +93,21 @@ function rejectsOf(lines: readonly OrderLineRow[]): string | null {
 
 type LineFigures = Pick<
   OrderRow,
-  'total' | 'lineCount' | 'previewLines' | 'rejects' | 'discrepancyTotal' | 'deliveredTotal' | 'shortLines'
+  'total' | 'tax' | 'lineCount' | 'previewLines' | 'rejects' | 'discrepancyTotal' | 'deliveredTotal' | 'shortLines'
 >;
 
-export const totalOf = (lines: readonly LooseLine[]): bigint => sum(lines.filter(isLive).map(line => line.amount));
+const totalOf = (lines: readonly LooseLine[]): bigint => sum(lines.map(line => line.amount));
+
+const taxOn = (lines: readonly LooseLine[], currency: string): bigint =>
+  priceGoods(
+    lines.flatMap(({qtyOrdered: qty, qtyBefore, unitPrice, taxRate}) =>
+      taxRate > 0n ? {qty, qtyBefore, unitPrice, taxRate} : [],
+    ),
+    currency,
+  ).tax;
+
+export const totalWithTax = ({settings}: AnyContext, lines: readonly LooseLine[]): bigint =>
+  totalOf(lines) + taxOn(lines, settings.currency);
 
 /** All that an order's row repeats from its lines, so that a list reads one table. */
 export function figuresOf(
@@ -95,6 +117,7 @@ export function figuresOf(
 ): LineFigures {
   const live = lines.filter(isLive);
   const total = totalOf(live);
+  const tax = taxOn(live, currency);
   const discrepancyTotal =
     order.checkedAt === null || order.type === 'return'
       ? null
@@ -103,9 +126,10 @@ export function figuresOf(
           currency,
         ).net;
   const deliveredTotal = order.deliveredAt === null ? null : sum(live.map(line => line.deliveredAmount ?? 0n));
-  for (const amount of [total, discrepancyTotal, deliveredTotal]) assertAmountFits(amount ?? 0n, currency);
+  for (const amount of [total + tax, discrepancyTotal, deliveredTotal]) assertAmountFits(amount ?? 0n, currency);
   return {
     total,
+    tax,
     lineCount: BigInt(live.length),
     previewLines: JSON.stringify(previewLines(live, currency)),
     rejects: rejectsOf(live),

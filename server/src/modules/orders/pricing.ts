@@ -33,7 +33,7 @@ export async function priceLines(
   for (const {productId, qty, unitPrice: override, expectedPrice} of inputs) {
     const product = products.get(productId);
     if (!product) throw new DomainError('unknown_product');
-    const {sku, name, unit} = product;
+    const {sku, name, unit, taxRate} = product;
     const withheld = product.archived || (!product.listed && ctx.user.role !== 'manager');
     if (withheld && !frozenPrices.has(productId)) throw new DomainError('product_unavailable', {product: name});
     if (override !== undefined && ctx.user.role !== 'manager') throw new DomainError('forbidden');
@@ -50,7 +50,7 @@ export async function priceLines(
     const qtyOrdered = parseQty(qty) + (lines.get(key)?.qtyOrdered ?? 0n);
     if (qtyOrdered >= QTY_LIMIT) throw new DomainError('line_too_large', {product: name});
     const priceOverriddenAt = unitPrice === usualPrice ? null : ctx.now.toISOString();
-    lines.set(key, {productId, sku, name, unit, qtyOrdered, unitPrice, priceOverriddenAt});
+    lines.set(key, {productId, sku, name, unit, qtyOrdered, unitPrice, taxRate, priceOverriddenAt});
   }
   return [...lines.values()];
 }

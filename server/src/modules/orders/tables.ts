@@ -28,6 +28,8 @@ export interface OrderRow {
   /** The date first promised. On a draft, the date asked for, if any. */
   promisedDate: string | null;
   total: bigint;
+  /** On `total`, for the credit limit. */
+  tax: bigint;
   lineCount: bigint;
   /** JSON of the first two lines, so that a list reads one table. */
   previewLines: string;
@@ -78,6 +80,8 @@ export interface OrderLineRow {
   /** Delivered by the earlier orders of its chain. */
   qtyBefore: bigint;
   unitPrice: bigint;
+  /** A percent, frozen like the price. */
+  taxRate: bigint;
   /** Set where a receipt made `unitPrice` the price really charged. */
   orderedPrice: bigint | null;
   amount: bigint;

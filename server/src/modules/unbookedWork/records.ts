@@ -34,7 +34,7 @@ export async function insertUnbookedWork(
 export async function settleUnbookedWork(
   {db, now, user}: Context,
   id: string,
-  book: ((work: UnbookedWorkRow) => Promise<string>) | null,
+  book: ((work: UnbookedWorkRow) => Promise<string | null>) | null,
 ): Promise<void> {
   const row = db.updateTable('unbooked_work').where('id', '=', id);
   const work = await row

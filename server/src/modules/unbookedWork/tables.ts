@@ -1,6 +1,6 @@
 import type {UnbookedWork} from '@wdm/domain';
 
-/** A driver's delivery or return that restored books refused. */
+/** A driver's delivery, return or payment that restored books refused. */
 export interface UnbookedWorkRow {
   id: string;
   driverId: string;

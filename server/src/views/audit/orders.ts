@@ -19,24 +19,28 @@ const RULES: AuditRules = {
   'Reserved or incoming stock differs from the open orders': sql`
     select distinct code as name from order_lines join orders on orders.id = "orderId"
     where coalesce(pending, '') <> case when stage is not null and "removedAt" is null then type else '' end`,
+  'A follow-up or return has another tax rate than its first order': sql`
+    select distinct code as name from order_lines as line join orders on orders.id = line."orderId"
+    join order_lines as root on root.id = line."rootLineId" where line."taxRate" <> root."taxRate"`,
+
   'A delivered order has no signature': sql`
     select code as name from orders left join signatures on signatures.id = "signatureId"
     where status = 'delivered' and "filedAt" is null`,
   'What was invoiced differs from what was signed for': sql`
     select code as name from orders
-    where (select coalesce(sum(total), 0) from invoices where "orderId" = orders.id)
+    where (select coalesce(sum(total - tax), 0) from invoices where "orderId" = orders.id)
       <> case when status = 'delivered' then "deliveredTotal" else 0 end and ${UNCORRECTED}`,
   'What was credited differs from what was returned': sql`
     select code as name from orders left join (
-      select "orderId", sum(amount) as credited from credits where kind = 'credit_note' group by "orderId"
+      select "orderId", sum(amount - tax) as credited from credits where kind = 'credit_note' group by "orderId"
     ) as notes on notes."orderId" = orders.id
     where type = 'return'
       and coalesce(credited, 0) <> ${ofLines('sum(case when "qtyCredited" > 0 then amount end)')} and ${UNCORRECTED}`,
   'What was billed after a correction differs from what was delivered and kept': sql`
     select code as name from orders where id in (
       select "rootOrderId" from (
-        select "orderId", total as amount from invoices
-        union all select "orderId", -amount from credits where kind = 'credit_note'
+        select "orderId", total - tax as amount from invoices
+        union all select "orderId", tax - amount from credits where kind = 'credit_note'
         union all select "orderId", case when "qtyCredited" > 0 then amount else -"deliveredAmount" end
           from order_lines where "orderType" <> 'purchase'
       ) as sides join orders on orders.id = "orderId" group by "rootOrderId" having sum(amount) <> 0)`,

@@ -2,7 +2,7 @@ import {formatAmount, parseAmount, sum} from '@wdm/domain';
 import {sql} from 'kysely';
 import type {Db, Tables} from '../../db';
 import {contentOf, isWholePng} from '../../modules/delivery';
-import type {Snapshot} from '../../modules/documents';
+import type {BillContent, Snapshot} from '../../modules/documents';
 import {workOf} from '../../modules/unbookedWork';
 import {type AuditRules, brokenRules, everyRow} from './rules';
 
@@ -33,6 +33,9 @@ const RULES: AuditRules = {
       and not exists (select 1 from stock_counts where "productId" = products.id)`,
 };
 
+const totalOf = ({lines, taxes = []}: BillContent, currency: string): bigint =>
+  sum([...lines.map(line => line.amount), ...taxes.map(each => each.tax)].map(amount => parseAmount(amount, currency)));
+
 function agreesWithSnapshot(document: Tables['documents']): boolean {
   const {business, party, number, orderCode, issuedAt, total, content}: Snapshot = JSON.parse(document.snapshot);
   const isBill = content.kind === 'invoice' || content.kind === 'credit_note';
@@ -44,7 +47,7 @@ function agreesWithSnapshot(document: Tables['documents']): boolean {
     total === (document.total === null ? null : formatAmount(document.total, business.currency)) &&
     party.name !== '' &&
     (content.lines.length > 0 || content.kind === 'receipt_slip') &&
-    (!isBill || sum(content.lines.map(line => parseAmount(line.amount, business.currency))) === document.total)
+    (!isBill || totalOf(content, business.currency) === document.total)
   );
 }
 
@@ -80,7 +83,9 @@ export async function auditProof(db: Db): Promise<string[]> {
     )),
     ...(await unsound(
       everyRow(db.selectFrom('unbooked_work').select(['id', 'content', 'signerName', 'image'])),
-      work => workOf(work).goods.length > 0 && (work.signerName === null || Boolean(work.image?.length)),
+      work =>
+        Boolean(workOf(work).payment ?? workOf(work).goods.length) &&
+        (work.signerName === null || Boolean(work.image?.length)),
       ({id}) => `The goods or signature of work kept after a restore are damaged: ${id}`,
     )),
     ...(await unsound(

@@ -5,7 +5,7 @@ import type {Context} from '../../context';
 import {inBatches, unindexed} from '../../db';
 import {isLive, linesOfOrders, type OrderLineRow} from '../../modules/orders';
 import {vanDriver} from '../../modules/rounds';
-import {goodsToComeBack, lastAttemptToday, missedToday, openReturns} from './homecoming';
+import {cashOnVans, goodsToComeBack, lastAttemptToday, missedToday, openReturns} from './homecoming';
 import {openOnDay, readDrivers} from './layout';
 
 async function undeliveredOrders(ctx: Context, driverId: string): Promise<Undelivered[]> {
@@ -58,5 +58,6 @@ export async function getVanClosing(ctx: Context, driverId: string): Promise<Van
     undelivered: await undeliveredOrders(ctx, driverId),
     goods: await describeGoods(ctx, goodsToComeBack(ctx.db), driverId),
     returns: await describeGoods(ctx, openReturns(ctx.db), driverId),
+    cash: (await cashOnVans(ctx)).get(driverId) ?? null,
   };
 }

@@ -16,7 +16,7 @@ import {
 import type {AnyContext} from '../../context';
 import {type Db, inBatches} from '../../db';
 import {readVanDays} from '../../modules/rounds';
-import {countHomecoming, NOTHING_BACK} from './homecoming';
+import {cashOnVans, countHomecoming, NOTHING_BACK} from './homecoming';
 import {type DayOrder, layOutDay, readDrivers, type StopLayout, type VanLayout} from './layout';
 
 const toStopOrder = (order: DayOrder, today: Day): StopOrder => ({
@@ -85,8 +85,9 @@ const titleOf = (van: Van) => (van.driverId === null ? '' : `${van.roundName ?? 
 async function readVans(ctx: AnyContext, day: Day): Promise<Van[]> {
   const layouts = await layOutDay(ctx, day);
   const back = day === ctx.today ? await countHomecoming(ctx) : new Map<string | null, typeof NOTHING_BACK>();
+  const cash = day === ctx.today ? await cashOnVans(ctx) : new Map<string | null, string>();
   // A van with no stops today may still hold yesterday's goods.
-  for (const driverId of back.keys()) {
+  for (const driverId of [...back.keys(), ...cash.keys()]) {
     if (!layouts.some(van => van.driverId === driverId)) layouts.push({driverId, stops: []});
   }
   const customers = await readCustomers(ctx.db, layouts);
@@ -107,7 +108,7 @@ async function readVans(ctx: AnyContext, day: Day): Promise<Van[]> {
     const vanOrders = laidOut.flatMap(stop => stop.orders);
     const hasSetOff = vanOrders.some(({startedAt}) => startedAt !== null && startedAt >= dawn);
     const {missed, toSettle} = back.get(driverId) ?? NOTHING_BACK;
-    const needsClosing = toSettle > 0 || (missed > 0 && !plans.get(driverId)?.closedAt);
+    const needsClosing = toSettle > 0 || cash.has(driverId) || (missed > 0 && !plans.get(driverId)?.closedAt);
     const round = driverId === null ? undefined : mainRound(laidOut);
     return {
       driverId,
@@ -119,6 +120,7 @@ async function readVans(ctx: AnyContext, day: Day): Promise<Van[]> {
       ...progressOf(stops),
       missed,
       toSettle,
+      cash: cash.get(driverId),
       stops,
     };
   });

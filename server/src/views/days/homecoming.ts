@@ -1,7 +1,8 @@
-import {startOfDayIn} from '@wdm/domain';
+import {formatAmount, startOfDayIn} from '@wdm/domain';
 import {sql, type SqlBool} from 'kysely';
 import type {AnyContext} from '../../context';
 import {unindexed, type Db} from '../../db';
+import {heldByDrivers} from '../../modules/billing';
 
 const ITEM = ['item.id', 'item.orderLineId', 'item.qty', 'item.reason'] as const;
 
@@ -47,4 +48,10 @@ export async function countHomecoming(ctx: AnyContext): Promise<Map<string | nul
   add('toSettle', await openReturns(ctx.db).execute());
   add('missed', await ctx.db.selectFrom('orders').select('driverId').where(missedToday(ctx)).execute());
   return counts;
+}
+
+/** By driver. */
+export async function cashOnVans({db, settings}: AnyContext): Promise<Map<string | null, string>> {
+  const held = await heldByDrivers(db).execute();
+  return new Map(held.map(({driverId, amount}) => [driverId, formatAmount(amount, settings.currency)]));
 }

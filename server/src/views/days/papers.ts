@@ -1,8 +1,9 @@
-import {dayOf, DomainError, groupBy, isDelivered, isUnchecked, type Day, type Van} from '@wdm/domain';
+import {type Day, dayOf, DomainError, formatAmount, groupBy, isDelivered, isUnchecked, type Van} from '@wdm/domain';
 import type {Context} from '../../context';
 import {inBatches, type Db} from '../../db';
 import type {FileResponse} from '../../fileResponse';
 import {print, type Picking, type PickLine} from '../../modules/documents';
+import {amountToCollect, customersWhoPayAtDoor} from '../doorMoney';
 import {getDay} from './day';
 
 /** Twenty full days. */
@@ -16,7 +17,7 @@ const placedSales = (db: Db, ids: string[]) =>
     .innerJoin('parties', 'parties.id', 'orders.partyId')
     .innerJoin('orders as first', 'first.id', 'orders.rootOrderId')
     .select(['orders.id', 'orders.code', 'orders.type', 'orders.status', 'orders.placedAt', 'orders.qrToken'])
-    .select(['orders.dueDate', 'orders.note', 'orders.lineCount', 'first.code as firstCode'])
+    .select(['orders.partyId', 'orders.dueDate', 'orders.note', 'orders.lineCount', 'first.code as firstCode'])
     .select(['parties.code as partyCode', 'parties.name', 'address', 'phone', 'deliveryInstructions'])
     .where('orders.id', 'in', ids)
     .execute()
@@ -49,15 +50,41 @@ async function readLines(db: Db, orders: PrintedOrder[]): Promise<Map<string, Pi
   return groupBy(lines, line => line.orderId);
 }
 
+/** For each stop where the customer pays at the door, by its first order. */
+async function amountsToCollect(ctx: Context, stops: PrintedOrder[][]): Promise<Map<string, string>> {
+  const prepaid = await customersWhoPayAtDoor(
+    ctx,
+    stops.flat().map(order => order.partyId),
+  );
+  const amounts = new Map<string, string>();
+  for (const orders of stops) {
+    const [first] = orders;
+    if (!first || !prepaid.has(first.partyId)) continue;
+    const due = await amountToCollect(
+      ctx,
+      orders.map(order => order.id),
+      prepaid.get(first.partyId) ?? 0n,
+    );
+    if (due > 0n) amounts.set(first.id, formatAmount(due, ctx.settings.currency));
+  }
+  return amounts;
+}
+
 async function gather(ctx: Context, vans: PrintedVan[], orders: PrintedOrder[], toPick: PrintedOrder[]) {
   const byId = new Map(orders.map(order => [order.id, order]));
   const lines = await readLines(ctx.db, toPick);
+  const ordersAt = (orderIds: string[]) => orderIds.flatMap(id => byId.get(id) ?? []);
+  const toCollect = await amountsToCollect(
+    ctx,
+    vans.flatMap(van => van.stops).map(stop => ordersAt(stop.orderIds)),
+  );
   const toStop = ({stop, orderIds}: PrintedVan['stops'][number]) => {
-    const printed = orderIds.flatMap(id => byId.get(id) ?? []);
+    const printed = ordersAt(orderIds);
     if (!printed[0]) return [];
     const {partyCode, name, address, phone, deliveryInstructions} = printed[0];
     return {
       number: stop,
+      collect: toCollect.get(printed[0].id),
       party: {code: partyCode, name, address, phone, deliveryInstructions},
       orders: printed.map(({id, code, qrToken, dueDate, note, lineCount, firstCode}) => ({
         code,

@@ -2,6 +2,7 @@ import type {DeliveryChanges, driverDayRoutes, RouteRequest} from '@wdm/domain';
 import {startOfDayIn} from '@wdm/domain';
 import type {Context} from '../../context';
 import {inBatches, toPage, unindexed} from '../../db';
+import {cashForOtherOrders} from '../doorMoney';
 import {howManyFitAPage, ownOrders, toDeliveries} from './deliveries';
 import {goodsToBringBack} from './extras';
 
@@ -60,6 +61,10 @@ export async function listDeliveryChanges(
     items: deliveries.filter(({version}) => !held.has(version)),
     knownStops: versions.map(version => stops.get(version) ?? null),
     reviews,
+    otherCash: await cashForOtherOrders(
+      ctx,
+      all.map(row => row.id),
+    ),
     now: ctx.now.toISOString(),
     nextCursor,
   };

@@ -3,6 +3,7 @@ import {createHash} from 'node:crypto';
 import type {Context} from '../../context';
 import {pageInOrder, type PageRequest} from '../../db';
 import {vansOfOrders} from '../days/vansOfOrders';
+import {moneyOfDeliveries} from '../doorMoney';
 import {detailQuery, toDetails} from '../orders/detail';
 import {goodsToBringBack, lastAttempts, lastSigners} from './extras';
 
@@ -47,6 +48,7 @@ export async function toDeliveries(
     ctx,
     open.filter(row => row.failedAttempts > 0n).map(row => row.id),
   );
+  const moneyOf = await moneyOfDeliveries(ctx, rows);
   const bringBackOf = groupedBy(toBringBack, item => item.orderId);
 
   return orders.map((order, index) => {
@@ -56,6 +58,7 @@ export async function toDeliveries(
       lastSigners: isOpen ? signers.get(order.partyId) : undefined,
       lastAttemptAt: attempts.get(order.id),
       bringBack: bringBackOf(order.id).map(item => item.goods),
+      ...moneyOf(order),
     });
     // Moving one stop renumbers the others, which must not make a phone fetch them again.
     const version = createHash('sha256').update(JSON.stringify(delivery)).digest('base64url').slice(0, 10);

@@ -1,4 +1,4 @@
-import {fitsUnits, formatAmount, formatPrice, formatQty, type OrderLine} from '@wdm/domain';
+import {fitsUnits, formatAmount, formatPrice, formatQty, formatTaxRate, type OrderLine} from '@wdm/domain';
 import type {Context} from '../../context';
 import {type Db, inBatches} from '../../db';
 import {chainTotals, countedOf, type OrderLineRow} from '../../modules/orders';
@@ -109,6 +109,7 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
     qtyDelivered: formatOptional(line.qtyDelivered),
     qtyBefore: formatQty(line.qtyBefore),
     unitPrice: formatPrice(line.unitPrice, currency),
+    taxRate: formatTaxRate(line.taxRate),
     amount: formatAmount(line.amount, currency),
     reason: line.reason,
     rejection: rejections.get(line.id),

@@ -12,7 +12,7 @@ import {summarise} from './summary';
 type Routes = typeof reportRoutes;
 export type ReportName = keyof Routes;
 export type ReportQuery<Name extends ReportName> = RouteRequest<Routes[Name]>['query'];
-export type ReportResult<Name extends ReportName> = Name extends 'exportReport'
+export type ReportResult<Name extends ReportName> = Routes[Name]['response'] extends 'file'
   ? FileResponse
   : RouteResponse<Routes[Name]>;
 
@@ -30,6 +30,7 @@ const reports: {[Name in ReportName]: (ctx: ReportContext, query: ReportQuery<Na
   reportRecords: listRecords,
   reportStock,
   exportReport: async (ctx, query) => (await import('./export/exportReport')).exportReport(ctx, query),
+  exportAccounts: async (ctx, query) => (await import('./export/accountSheets')).exportAccounts(ctx, query),
 };
 
 /** All of a report's queries see the books at one moment. */

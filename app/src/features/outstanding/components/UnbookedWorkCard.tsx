@@ -40,7 +40,8 @@ function Decisions({work}: {work: UnbookedWork}) {
   const [choosing, setChoosing] = useState(false);
   const {id, likelyOrder, partyId, alreadyDelivered} = work;
   const review = useApiMutation('reviewUnbookedWork', {
-    onSuccess: ({bookedOrder}) => toast.success(bookedOrder ? t('booked', bookedOrder) : t('dismissed')),
+    onSuccess: ({bookedOrder, outcome}) =>
+      toast.success(bookedOrder ? t('booked', bookedOrder) : t(outcome === 'booked' ? 'bookedOnAccount' : 'dismissed')),
   });
   function book(orderId?: string) {
     setChoosing(false);
@@ -53,14 +54,14 @@ function Decisions({work}: {work: UnbookedWork}) {
       review.mutate({params: {id}, body: {outcome: 'dismissed'}});
     }
   }
-  const canBeNew = work.kind === 'delivery' && partyId !== null && !likelyOrder && !alreadyDelivered;
+  const canBeNew = work.kind !== 'return' && partyId !== null && !likelyOrder && !alreadyDelivered;
   const {isPending: busy} = review;
   return (
     <>
       {!partyId && <Remark icon="warning" tone="warning" text={t('noCustomer')} />}
       {alreadyDelivered && <Remark icon="warning" tone="warning" text={t('alreadyDelivered')} />}
       {likelyOrder && <Button busy={busy} label={t('bookOn', likelyOrder)} onPress={() => book(likelyOrder.id)} />}
-      {canBeNew && <Button busy={busy} label={t('bookAsNew')} onPress={book} />}
+      {canBeNew && <Button busy={busy} label={t(work.payment ? 'bookOnAccount' : 'bookAsNew')} onPress={book} />}
       <Row>
         <Button grow variant="outline" disabled={busy} label={t('dismiss')} onPress={dismiss} />
         {partyId && (
@@ -76,7 +77,8 @@ export function UnbookedWorkCard({work}: {work: UnbookedWork}) {
   const t = useStrings('unbookedWork');
   const format = useFormat();
   const navigation = useAppNavigation();
-  const {signature, bookedOrder} = work;
+  const billing = useStrings('billing');
+  const {signature, bookedOrder, payment} = work;
   return (
     <Card testID={`unbooked-${work.kind}-${work.orderCode}`}>
       <ListRow
@@ -85,6 +87,7 @@ export function UnbookedWorkCard({work}: {work: UnbookedWork}) {
       />
       <Remark icon="settings-backup-restore" tone="warning" text={t('cause')} />
       <Divider />
+      {payment && <ValueRow strong label={billing(`methods.${payment.method}`)} value={format.money(payment.amount)} />}
       {work.goods.map(({name, unit, qty, qtyOrdered = qty, notWanted}, index) => {
         const counts = {qty: format.qty(qty), ordered: format.qty(qtyOrdered, unit)};
         const isShort = work.kind === 'delivery' && Number(qty) < Number(qtyOrdered);
@@ -100,6 +103,7 @@ export function UnbookedWorkCard({work}: {work: UnbookedWork}) {
       {signature && <FiledSignature {...signature} />}
       {work.outcome === null && <Decisions work={work} />}
       {work.outcome === 'dismissed' && <Remark icon="block" tone="muted" text={t('dismissed')} />}
+      {work.outcome === 'booked' && !bookedOrder && <Remark icon="check" tone="success" text={t('bookedOnAccount')} />}
       {bookedOrder && (
         <Button
           variant="plain"

@@ -43,4 +43,8 @@ export const billing = {
   reversed: 'Reversed',
   openingHint: 'What they owed before you began using this app. 0 clears it.',
   dueDate: 'Due date',
+  statement: 'Statement',
+  broughtForward: 'Brought forward',
+  entry: {invoice: 'Invoice', credit_note: 'Credit note', payment: 'Payment', reversal: 'Payment reversed'},
+  methods: {cash: 'Cash', transfer: 'Transfer', card: 'Card', cheque: 'Cheque'},
 };

@@ -107,4 +107,8 @@ export const errors = {
   material_repeated: '{{product}} is listed twice among the materials',
   material_is_output: 'A product cannot be a material of itself',
   range_reversed: 'The end date is before the start date',
+  paid_in_future: 'A payment cannot be dated in the future.',
+  not_their_invoice: 'One of those invoices is not this customer’s.',
+  cash_changed: 'This driver’s cash has changed meanwhile. Check the new figure.',
+  too_much_to_export: 'That period has more than {{limit}} invoice lines. Export a shorter one.',
 };

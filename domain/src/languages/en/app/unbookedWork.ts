@@ -15,4 +15,7 @@ export const unbookedWork = {
   dismissTitle: 'Dismiss without booking?',
   dismissHint: 'Stock and debt stay as they are. Its goods and signature stay under Reviewed.',
   dismissed: 'Dismissed',
+  payment: 'Payment taken by {{name}}, {{time}}',
+  bookOnAccount: 'Book on their account',
+  bookedOnAccount: 'Booked on their account',
 };

@@ -57,4 +57,8 @@ export const notices = {
     body: '{{code}} for {{party}} was lost in the restore. It waits in Outstanding.',
   },
   stock_arrived: {title: '{{product}} is in stock', body: '{{party}} is waiting for {{qty, number}} on {{code}}.'},
+  payment_corrected: {
+    title: 'A payment was corrected',
+    body: '{{party}} paid {{right, currency}}, and not {{amount, currency}}.',
+  },
 };

@@ -45,4 +45,8 @@ export const billing: AppWords['billing'] = {
   reversed: 'Đã hoàn tác',
   openingHint: 'Số tiền khách nợ trước khi bạn dùng ứng dụng này. Nhập 0 để xóa.',
   dueDate: 'Hạn trả',
+  statement: 'Sao kê',
+  broughtForward: 'Số dư đầu kỳ',
+  entry: {invoice: 'Hóa đơn', credit_note: 'Phiếu ghi có', payment: 'Thanh toán', reversal: 'Hoàn tác thanh toán'},
+  methods: {cash: 'Tiền mặt', transfer: 'Chuyển khoản', card: 'Thẻ', cheque: 'Séc'},
 };

@@ -101,4 +101,8 @@ export const errors: AppWords['errors'] = {
   material_repeated: '{{product}} xuất hiện hai lần trong nguyên liệu',
   material_is_output: 'Sản phẩm không thể là nguyên liệu của chính nó',
   range_reversed: 'Ngày kết thúc ở trước ngày bắt đầu',
+  paid_in_future: 'Ngày thanh toán không được ở tương lai.',
+  not_their_invoice: 'Có hóa đơn không phải của khách hàng này.',
+  cash_changed: 'Tiền mặt của tài xế này vừa thay đổi. Hãy xem lại số mới.',
+  too_much_to_export: 'Kỳ này có hơn {{limit}} dòng hóa đơn. Hãy xuất kỳ ngắn hơn.',
 };

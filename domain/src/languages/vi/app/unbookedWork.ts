@@ -17,4 +17,7 @@ export const unbookedWork: AppWords['unbookedWork'] = {
   dismissTitle: 'Bỏ qua mà không ghi sổ?',
   dismissHint: 'Tồn kho và công nợ không đổi. Hàng và chữ ký vẫn được lưu trong mục đã xem xét.',
   dismissed: 'Đã bỏ qua',
+  payment: '{{name}} đã thu tiền, {{time}}',
+  bookOnAccount: 'Ghi vào công nợ của khách',
+  bookedOnAccount: 'Đã ghi vào công nợ của khách',
 };

@@ -56,4 +56,8 @@ export const notices: ServerWords['notices'] = {
     body: 'Đơn {{code}} của {{party}} bị mất khi khôi phục dữ liệu, đang chờ trong mục tồn đọng.',
   },
   stock_arrived: {title: '{{product}} đã có hàng', body: '{{party}} đang chờ {{qty, number}} trong đơn {{code}}.'},
+  payment_corrected: {
+    title: 'Một khoản thanh toán đã được sửa',
+    body: '{{party}} đã trả {{right, currency}}, không phải {{amount, currency}}.',
+  },
 };

@@ -93,7 +93,7 @@ const pickingSlips = (sheet: Sheet, van: PickVan): Paper[] =>
     );
 
 function runSheet(sheet: Sheet, van: PickVan): Paper[] {
-  const {t} = sheet;
+  const {t, format} = sheet;
   const table: Table = {
     columns: [
       {title: t('stop'), width: 36, bold: true},
@@ -102,12 +102,13 @@ function runSheet(sheet: Sheet, van: PickVan): Paper[] {
       {title: t('signHere'), width: 140, fixed: true},
     ],
     leastRowHeight: 30,
-    rows: van.stops.map(({number, party, orders}) => [
+    rows: van.stops.map(({number, party, orders, collect}) => [
       String(number),
       [
         [party.name, {bold: true}],
         [party.address],
         [party.phone, MUTED],
+        [collect ? t('collect', {amount: format.money(collect)}) : '', {bold: true}],
         [party.deliveryInstructions, {bold: true, color: INK.brand, maxHeight: 130}],
         [[...new Set(orders.map(order => order.note))].join(' ').trim(), {maxHeight: 130}],
       ],

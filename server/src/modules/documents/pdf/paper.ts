@@ -24,6 +24,7 @@ export interface Paper {
   facts: Fact[];
   qr?: string;
   tables: Table[];
+  subtotals?: Fact[];
   total?: Fact;
   notes?: Fact[];
   /** Without an image, a line to sign on. */
@@ -33,7 +34,7 @@ export interface Paper {
 const GAP = 18;
 const QR_SIZE = 100;
 const CAPTION = {size: 8.5, color: INK.muted};
-const ROOM_FOR = {total: 30, noteLabel: 12, signatureImage: 90, signingByHand: 24, signatureCaption: 34};
+const ROOM_FOR = {subtotal: 15, total: 30, noteLabel: 12, signatureImage: 90, signingByHand: 24, signatureCaption: 34};
 
 function drawLetterhead(canvas: Canvas, {business, title, number}: Paper): number {
   const nameEnd = write(canvas, business.name, PAGE.left, PAGE.top, 280, {size: 14, bold: true, color: INK.brand});
@@ -68,6 +69,13 @@ function drawParticulars(canvas: Canvas, {subject, facts, qr}: Paper, top: numbe
   }
   if (qr) drawQr(canvas, qr, PAGE.right - QR_SIZE, top, QR_SIZE);
   return Math.max(left, right, qr ? top + QR_SIZE : top);
+}
+
+function drawSubtotal(canvas: Canvas, {label, value}: Fact, top: number): number {
+  const y = roomFor(canvas, top, ROOM_FOR.subtotal);
+  writeUnbroken(canvas, label, PAGE.right - 420, y, 260, {color: INK.muted, align: 'right'});
+  writeUnbroken(canvas, value, PAGE.right - 155, y, 150, {align: 'right'});
+  return y + ROOM_FOR.subtotal;
 }
 
 function drawTotal(canvas: Canvas, {label, value}: Fact, top: number): number {
@@ -111,8 +119,9 @@ function numberPages(canvas: Canvas, heading: string): void {
 }
 
 /** A total or a signature on a page without goods proves nothing, so it takes the last line along. */
-function closingHeight(canvas: Canvas, {total, notes = [], signature}: Paper): number {
+function closingHeight(canvas: Canvas, {subtotals = [], total, notes = [], signature}: Paper): number {
   const parts = [
+    subtotals.length * ROOM_FOR.subtotal,
     total ? ROOM_FOR.total : 0,
     ...notes.map(({value}) => (value ? GAP + ROOM_FOR.noteLabel + heightOf(canvas, value, CONTENT_WIDTH) : 0)),
     signature ? GAP + signatureHeight(signature.image) + ROOM_FOR.signatureCaption : 0,
@@ -128,7 +137,10 @@ async function drawPaper(canvas: Canvas, paper: Paper): Promise<void> {
   if (paper.banner) y = drawBanner(canvas, paper.banner, y);
   y = drawParticulars(canvas, paper, y + GAP);
   for (const table of paper.tables) y = await drawTable(canvas, table, y + GAP, closingHeight(canvas, paper));
-  if (paper.total) y = drawTotal(canvas, paper.total, y + 10);
+  if (paper.total) {
+    y = (paper.subtotals ?? []).reduce((top, subtotal) => drawSubtotal(canvas, subtotal, top), y + 10);
+    y = drawTotal(canvas, paper.total, y);
+  }
   for (const note of paper.notes ?? []) if (note.value) y = drawNote(canvas, note, y + GAP);
   if (paper.signature) drawSignature(canvas, paper.signature, y + GAP);
   numberPages(canvas, [titleOf(paper), paper.footnote].filter(Boolean).join(' · '));
