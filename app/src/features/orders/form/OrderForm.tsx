@@ -1,12 +1,12 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {PagedList, ScreenBody} from '../../../components/common';
 import {DateField, FieldError, TextField} from '../../../components/form';
 import {Banner, Button, Column, Divider, Row, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
-import {space, themedStyles, useIsDesk} from '../../../theme';
+import {space, TEXT_SCALE, themedStyles, useIsDesk} from '../../../theme';
 import {CreditLeft} from './CustomerStanding';
 import {FormHeader} from './FormHeader';
 import {FormLineRow} from './FormLineRow';
@@ -16,6 +16,8 @@ import {LowStockOffer} from './LowStockOffer';
 import {PriceSheet} from './PriceSheet';
 import {useOrderForm} from './useOrderForm';
 import {UsualProducts} from './UsualProducts';
+
+const WIDTH_FOR_SIDE_PANE = 1250 * TEXT_SCALE;
 
 export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () => void}) {
   const t = useStrings('orderForm');
@@ -29,6 +31,7 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
   const save = (line: FormLine) => changeLines(current => withLine(current, line));
 
   const isDesk = useIsDesk();
+  const hasSidePane = useWindowDimensions().width >= WIDTH_FOR_SIDE_PANE;
   const styles = useStyles();
   const list = useRef<FlashListRef<FormLine>>(null);
   const lineCount = useRef(lines.length);
@@ -67,10 +70,15 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
     </>
   );
 
+  const sideBySide = isDesk && !hasSidePane;
   const details = !amending && (
-    <Column style={styles.details}>
-      <DateField label={t('dueDate')} hint={t('dueDateHint')} min={format.today()} {...form.field('dueDate')} />
-      <TextField multiline={!isDesk} label={tc('note')} hint={t(`noteHint.${start.type}`)} {...form.field('note')} />
+    <Column style={[styles.details, sideBySide && styles.sideBySide]}>
+      <Column grow={sideBySide}>
+        <DateField label={t('dueDate')} hint={t('dueDateHint')} min={format.today()} {...form.field('dueDate')} />
+      </Column>
+      <Column grow={sideBySide}>
+        <TextField multiline={!isDesk} label={tc('note')} hint={t(`noteHint.${start.type}`)} {...form.field('note')} />
+      </Column>
     </Column>
   );
 
@@ -88,14 +96,14 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
           look="flush"
           source={{items: lines}}
           header={
-            isDesk ? null : (
+            hasSidePane ? null : (
               <>
-                <FormHeader state={state} />
+                {!isDesk && <FormHeader state={state} />}
                 {lowStock}
               </>
             )
           }
-          footer={(!isDesk && lines.length > 0 && details) || null}
+          footer={(!hasSidePane && lines.length > 0 && details) || null}
           empty={{
             icon: 'add-shopping-cart',
             title: t('noLines'),
@@ -107,7 +115,7 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
         />
         {pricing && <PriceSheet line={pricing} onSave={save} onClose={() => setPricing(null)} />}
       </ScreenBody>
-      {isDesk && (
+      {hasSidePane && (
         <View style={styles.side}>
           {lowStock ? (
             <ScrollView contentContainerStyle={styles.offers}>{lowStock}</ScrollView>
@@ -126,5 +134,6 @@ const useStyles = themedStyles(colors => ({
   side: {width: '38%', maxWidth: 480, borderLeftWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface},
   offers: {paddingTop: space.lg},
   panes: {flex: 1, flexDirection: 'row'},
+  sideBySide: {flexDirection: 'row'},
   details: {padding: space.lg},
 }));

@@ -63,7 +63,12 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
   });
   const release = useLeaveGuard(form.dirty);
   const customerId = type === 'sales' ? form.values.partyId : '';
-  const guide = useApiQuery('getOrderGuide', {params: {id: customerId}}, {enabled: customerId !== ''}).data;
+  // Not while saving: the order would be counted against the credit twice.
+  const guide = useApiQuery(
+    'getOrderGuide',
+    {params: {id: customerId}},
+    {enabled: customerId !== '' && !form.isSubmitting},
+  ).data;
   const hasUnaddedLine = useRef(false);
 
   const loadOf = (index: number): string | undefined => form.values.lines[index]?.loaded;
