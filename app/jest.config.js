@@ -7,7 +7,6 @@ const TRANSPILED = [
   '@shopify',
   '@dr.pogodin',
   'lottie',
-  'gifted-charts',
 ];
 
 // No worklet runs in these tests, and they are slow to compile.

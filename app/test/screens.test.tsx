@@ -1,6 +1,6 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
 import {ROLES} from '@wdm/domain';
-import VolumeBars from '../src/features/reports/components/VolumeBars';
+import {VolumeBars} from '../src/features/reports/components/VolumeBars';
 import {screensOf} from '../src/navigation/roleScreens';
 import {navigationRef, showDrawerScreen, showTab} from '../src/navigation/routes';
 import {queryClient} from '../src/services/queryClient';
@@ -63,7 +63,7 @@ test.each(ROLES)('every screen of a %s loads, and holds only what a phone can dr
 
 test('the volume chart holds only what a phone can draw', () => {
   const volume = [{from: '2027-01-04', to: '2027-01-04', inboundValue: '27.00', outboundValue: '0.00'}];
-  render(<VolumeBars volume={volume} width={320} height={140} />);
+  render(<VolumeBars volume={volume} highest="27.00" />);
   expect(screen.getByTestId('volume-bars')).not.toBeEmptyElement();
   expect(nativeFaults()).toEqual([]);
 });

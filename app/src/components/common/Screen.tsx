@@ -38,6 +38,7 @@ export function ScreenBody({children, scroll, onRefresh, footer, wide}: ScreenBo
   const styles = useStyles();
   const refreshControl = usePullToRefresh(onRefresh);
   const homeBar = {paddingBottom: useHomeBarRoom()};
+  const overTabs = use(Placement) === 'tab';
   const width = !wide && styles.readable;
   return (
     <View style={[styles.fill, !footer && homeBar]}>
@@ -52,7 +53,7 @@ export function ScreenBody({children, scroll, onRefresh, footer, wide}: ScreenBo
       </View>
       {footer ? (
         <View style={[styles.footer, homeBar]}>
-          <Column gap="sm" style={[styles.footerContent, width]}>
+          <Column gap="sm" style={[styles.footerContent, width, overTabs && styles.clearOfScan]}>
             {footer}
           </Column>
         </View>
@@ -61,14 +62,7 @@ export function ScreenBody({children, scroll, onRefresh, footer, wide}: ScreenBo
   );
 }
 
-export function Screen({
-  title,
-  subtitle,
-  headerRight,
-  floatingAction,
-  addAction = floatingAction,
-  ...body
-}: HeaderProps & ScreenBodyProps & {floatingAction?: HeaderProps['addAction']}) {
+export function Screen({title, subtitle, headerRight, addAction, ...body}: HeaderProps & ScreenBodyProps) {
   const navigation = useAppNavigation();
   const placement = use(Placement);
   const {role} = useUser();
@@ -92,5 +86,6 @@ const useStyles = themedStyles(colors => ({
   readable: {width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center'},
   content: {flexGrow: 1, gap: space.md, padding: space.lg, paddingBottom: 32},
   footer: {backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider},
+  clearOfScan: {paddingBottom: space.xl},
   footerContent: {paddingHorizontal: space.lg, paddingVertical: space.md},
 }));

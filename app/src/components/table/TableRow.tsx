@@ -1,7 +1,7 @@
 import {memo, useEffect, useRef, useState, type RefObject} from 'react';
 import {Pressable, View} from 'react-native';
 import {useStrings} from '../../i18n';
-import {onKeys, type KeyActions} from '../../platform/keys';
+import {isFromInside, onKeys, type KeyActions} from '../../platform/keys';
 import {DESK_ROW_HEIGHT, space, themedStyles} from '../../theme';
 import {Icon, Touchable} from '../ui';
 import {useGuardedPress} from '../ui/useGuardedPress';
@@ -100,7 +100,7 @@ function BodyRow<Item>({item, index, table, reached, shown, ticked}: TableRowPro
       onFocus={() => table.onReached(index)}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
-      onPress={useGuardedPress({onPress: () => table.open(item)})}
+      onPress={useGuardedPress({onPress: event => isFromInside(event) && table.open(item)})}
       style={[styles.row, hovered && styles.hovered, (ticked || shown) && styles.ticked, shown && styles.shown]}>
       {selection && (
         <View role="cell" style={styles.tickCell}>

@@ -17,7 +17,7 @@ export function FigureCard({label, value, note, noteTone = 'muted', onPress}: Fi
       <Text size="small" tone="muted" align="center">
         {label}
       </Text>
-      <Text size={value.length > 10 ? 'title' : 'display'} weight="bold" align="center" style={styles.value}>
+      <Text size={value.length > 8 ? 'title' : 'display'} weight="bold" align="center" style={styles.value}>
         {value}
       </Text>
       {note ? (

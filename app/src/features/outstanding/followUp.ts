@@ -1,4 +1,4 @@
-import {canDo, type OrderAction, type Outstanding} from '@wdm/domain';
+import {canDo, parseQty, type OrderAction, type Outstanding} from '@wdm/domain';
 
 /** The follow-up of an open remainder, as an order that the steps table can judge. */
 export function followUpOf({resolved, followUp, followUpOrderId, orderId, partyKind}: Outstanding) {
@@ -14,3 +14,7 @@ export function followUpOf({resolved, followUp, followUpOrderId, orderId, partyK
 }
 
 export type FollowUp = NonNullable<ReturnType<typeof followUpOf>>;
+
+/** A customer's remainder that stock does not cover. */
+export const isLacking = (row: Outstanding) =>
+  row.partyKind === 'customer' && parseQty(row.stockOnHand) < parseQty(row.qty);

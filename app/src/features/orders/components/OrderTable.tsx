@@ -1,7 +1,7 @@
 import {isFollowUp, isLate, stageOf, type OrderSummary} from '@wdm/domain';
 import {StyleSheet} from 'react-native';
 import {StatusPill} from '../../../components/order';
-import {CellButton, CellText, Table} from '../../../components/table';
+import {CellButton, CellNote, CellText, Table} from '../../../components/table';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {useOrderDesk} from './OrderDesk';
@@ -38,13 +38,7 @@ export function OrderTable({step, ...list}: OrderListProps) {
     const failed = count > 0 && stageOf(order) && ({tone: 'danger', text: tc('failedAttempts', {count})} as const);
     const first =
       warningOf(order) || failed || (isFollowUp(order) && ({tone: 'warning', text: t('remainder')} as const));
-    return (
-      first && (
-        <CellText size="caption" weight="medium" tone={first.tone} numberOfLines={2}>
-          {first.text}
-        </CellText>
-      )
-    );
+    return first && <CellNote {...first} />;
   }
 
   return (

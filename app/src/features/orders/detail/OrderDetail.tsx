@@ -6,6 +6,7 @@ import {useStrings} from '../../../i18n';
 import {OrderDocuments} from '../../documents/components/OrderDocuments';
 import {DriverSheet} from '../components/DriverSheet';
 import {DueDateSheet} from '../components/DueDateSheet';
+import {ReturnSheet} from '../components/ReturnSheet';
 import {SignatureView} from '../components/SignatureView';
 import {CreditBanner} from './CreditBanner';
 import {LinkedOrders} from './LinkedOrders';
@@ -70,6 +71,7 @@ export function OrderDetail({order, onRefresh, onOpenOrder}: OrderDetailProps) {
       {sheet === 'more' && <ActionSheet title={order.code} actions={others} onClose={close} />}
       {sheet === 'date' && <DueDateSheet order={order} onClose={close} />}
       {sheet === 'correct' && <OrderCorrection order={order} onClose={close} />}
+      {sheet === 'resolve' && <ReturnSheet id={order.id} code={order.code} onClose={close} />}
       {sheet === 'stop' && <StopSheet order={order} onClose={close} />}
       {sheet === 'driver' && (
         <DriverSheet

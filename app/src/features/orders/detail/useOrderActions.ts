@@ -2,14 +2,14 @@ import {canDo, isFollowUp, type Order} from '@wdm/domain';
 import {confirm, toast, type SheetAction} from '../../../components/common';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
-import {showTab, useAppNavigation} from '../../../navigation/routes';
+import {useAppNavigation} from '../../../navigation/routes';
 import {apiQuery, useApiMutation} from '../../../services/queries';
 import {queryClient} from '../../../services/queryClient';
 import {useUser} from '../../../store/session';
 import {openInCart, placeFromCart} from '../../shop/openInCart';
 import {availableActions, type ActionName} from './orderActions';
 
-export type OrderSheet = 'driver' | 'date' | 'stop' | 'correct';
+export type OrderSheet = 'driver' | 'date' | 'stop' | 'resolve' | 'correct';
 
 export function useOrderActions(order: Order, openSheet: (sheet: OrderSheet) => void) {
   const t = useStrings('orderDetail');
@@ -65,7 +65,7 @@ export function useOrderActions(order: Order, openSheet: (sheet: OrderSheet) => 
     acknowledge: {icon: 'thumb-up', onPress: () => acknowledge.mutate(step)},
     assign: {icon: 'local-shipping', onPress: () => openSheet('driver')},
     reassign: {icon: 'local-shipping', onPress: () => openSheet('driver')},
-    resolve: {icon: 'pending-actions', onPress: () => showTab('Outstanding', {list: 'returns'})},
+    resolve: {icon: 'pending-actions', onPress: () => openSheet('resolve')},
     edit: {icon: 'edit', onPress: openForm('edit')},
     amend: {icon: 'edit', onPress: openForm('amend')},
     reschedule: {icon: 'event', onPress: () => openSheet('date')},

@@ -6,19 +6,20 @@ import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
 import {TOUCH_TARGET, useColors} from '../../../theme';
 import {useOrderDesk} from '../../orders/components/OrderDesk';
-import {followUpOf, type FollowUp} from '../followUp';
+import {followUpOf, isLacking, type FollowUp} from '../followUp';
 import type {Group} from '../groupBy';
 import {useFollowUpActions, type FollowUpSheet} from './FollowUpSheets';
 import {OutstandingRow} from './OutstandingRow';
 
-interface OrderGroupProps {
-  rows: Group<Outstanding>['items'];
+export interface RowActions {
   onResolve: (row: Outstanding) => void;
+  /** For the whole return that the row belongs to. */
+  onResolveAll: (row: Outstanding) => void;
   onSheet: (sheet: FollowUpSheet) => void;
 }
 
 /** What one order left outstanding. Its remainders share one follow-up, and so one next step. */
-export function OrderGroup({rows, onResolve, onSheet}: OrderGroupProps) {
+export function OrderGroup({rows, onResolve, onResolveAll, onSheet}: RowActions & {rows: Group<Outstanding>['items']}) {
   const t = useStrings('outstanding');
   const tc = useStrings('common');
   const format = useFormat();
@@ -29,7 +30,7 @@ export function OrderGroup({rows, onResolve, onSheet}: OrderGroupProps) {
   const age = daysBetween(dayIn(new Date(first.createdAt), useSettings().timeZone), format.today());
   const alone = rows.length === 1;
   const canLoad = first.partyKind === 'supplier' || rows.some(row => parseQty(row.stockOnHand) > 0n);
-  const lacking = rows.filter(row => row.partyKind === 'customer' && parseQty(row.stockOnHand) < parseQty(row.qty));
+  const lacking = rows.filter(isLacking);
   const actions = followUp && actionsFor(followUp);
   const next = actions && (followUp.can('check') && canLoad ? actions.check : actions.date);
 
@@ -59,6 +60,13 @@ export function OrderGroup({rows, onResolve, onSheet}: OrderGroupProps) {
           </Text>
         </Touchable>
         {followUp && <DuePill followUp={followUp} />}
+        {first.kind === 'returned' && !first.resolved && !alone && (
+          <Button
+            label={t('whole.open')}
+            aria-label={`${t('whole.open')}: ${first.orderCode}`}
+            onPress={() => onResolveAll(first)}
+          />
+        )}
       </Row>
       {rows.map(row => (
         <OutstandingRow key={row.id} row={row} trailing={!alone && resolveButton(row)} />

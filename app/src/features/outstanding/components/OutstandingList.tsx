@@ -5,10 +5,14 @@ import {Card, Chips, Divider, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useParams, useSetParams} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
+import {useIsDesk} from '../../../theme';
+import {OrderDesk} from '../../orders/components/OrderDesk';
+import {ReturnSheet} from '../../orders/components/ReturnSheet';
 import {groupBy} from '../groupBy';
 import {useOutstandingCounts} from '../useOutstandingCounts';
 import {FollowUpSheets, type FollowUpSheet} from './FollowUpSheets';
 import {OrderGroup} from './OrderGroup';
+import {OutstandingTable} from './OutstandingTable';
 import {ResolveSheet} from './ResolveSheet';
 
 const QUERIES = {
@@ -30,6 +34,8 @@ export function OutstandingList({list, q}: {list: keyof typeof LISTS; q: string 
   const setParams = useSetParams();
   const counts = useOutstandingCounts();
   const [resolving, setResolving] = useState<Outstanding | null>(null);
+  const [resolvingAll, setResolvingAll] = useState<Outstanding | null>(null);
+  const isDesk = useIsDesk();
   const [sheet, setSheet] = useState<FollowUpSheet | null>(null);
   const {kind, filters} = LISTS[list];
   const asked = useParams<'Outstanding'>()?.filter;
@@ -47,6 +53,7 @@ export function OutstandingList({list, q}: {list: keyof typeof LISTS; q: string 
     return {icon: 'task-alt', title: t(`empty.${list}`), hint: t(`empty.${list}Hint`)};
   }
 
+  const actions = {onResolve: setResolving, onResolveAll: setResolvingAll, onSheet: setSheet};
   return (
     <>
       <Chips
@@ -59,24 +66,33 @@ export function OutstandingList({list, q}: {list: keyof typeof LISTS; q: string 
         value={filter}
         onChange={next => setParams({filter: next})}
       />
-      <PagedList
-        key={filter}
-        source={{...rows, items: cards}}
-        empty={emptyState()}
-        renderItem={({items}) => (
-          <Card testID={`outstanding-${items[0].partyName}`}>
-            <Text role="heading" aria-level={2} weight="bold">
-              {items[0].partyName}
-            </Text>
-            {groupBy(items, row => row.orderId).map(group => (
-              <Fragment key={group.id}>
-                <Divider />
-                <OrderGroup rows={group.items} onResolve={setResolving} onSheet={setSheet} />
-              </Fragment>
-            ))}
-          </Card>
+      <OrderDesk>
+        {isDesk ? (
+          <OutstandingTable key={filter} source={rows} empty={emptyState()} {...actions} />
+        ) : (
+          <PagedList
+            key={filter}
+            source={{...rows, items: cards}}
+            empty={emptyState()}
+            renderItem={({items}) => (
+              <Card testID={`outstanding-${items[0].partyName}`}>
+                <Text role="heading" aria-level={2} weight="bold">
+                  {items[0].partyName}
+                </Text>
+                {groupBy(items, row => row.orderId).map(group => (
+                  <Fragment key={group.id}>
+                    <Divider />
+                    <OrderGroup rows={group.items} {...actions} />
+                  </Fragment>
+                ))}
+              </Card>
+            )}
+          />
         )}
-      />
+      </OrderDesk>
+      {resolvingAll && (
+        <ReturnSheet id={resolvingAll.orderId} code={resolvingAll.orderCode} onClose={() => setResolvingAll(null)} />
+      )}
       {resolving && <ResolveSheet row={resolving} onClose={() => setResolving(null)} />}
       {sheet && <FollowUpSheets {...sheet} onSheet={setSheet} />}
     </>

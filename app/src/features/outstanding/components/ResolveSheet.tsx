@@ -1,4 +1,4 @@
-import {reasonField, routes, type Outstanding} from '@wdm/domain';
+import {reasonField, RETURN_OUTCOMES, routes, type Outstanding, type ReturnOutcome} from '@wdm/domain';
 import {Sheet, toast} from '../../../components/common';
 import {Field, TextField, useForm} from '../../../components/form';
 import {Button, Chips, Text, ValueRow} from '../../../components/ui';
@@ -8,8 +8,7 @@ import {useApiMutation} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {closeOnConflict} from '../../orders/components/closeOnConflict';
 
-const RETURN_OUTCOMES = ['restock', 'write_off', 'reject'] as const;
-type Outcome = 'closed' | (typeof RETURN_OUTCOMES)[number];
+type Outcome = 'closed' | ReturnOutcome;
 
 const returnSchema = routes.resolveOutstanding.body;
 // Goods that were promised are not dropped without saying why.
@@ -56,6 +55,7 @@ export function ResolveSheet({row, onClose}: {row: Outstanding; onClose: () => v
       <TextField
         multiline
         label={t(isReturn ? 'resolve.optionalReason' : 'resolve.reason')}
+        hint={outcome === 'reject' ? t('whole.reasonHint') : undefined}
         {...form.field('reason')}
       />
     </Sheet>

@@ -1,8 +1,9 @@
 import {Screen} from '../../../components/common';
+import {Toolbar} from '../../../components/table';
 import {Banner, Segments} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams, useSetParams} from '../../../navigation/routes';
-import {OrderDesk} from '../../orders/components/OrderDesk';
+import {useIsDesk} from '../../../theme';
 import {useSearchBar} from '../../orders/components/useSearchBar';
 import {OutstandingList} from '../components/OutstandingList';
 import {VanList} from '../components/VanList';
@@ -20,7 +21,7 @@ export function OutstandingScreen() {
   const list = LISTS.find(name => name === params?.list) ?? 'remainders';
 
   return (
-    <Screen wide title={t('title')} headerRight={list !== 'vanItems' && search.button}>
+    <Screen wide={useIsDesk()} title={t('title')} headerRight={list !== 'vanItems' && search.button}>
       {counts && counts.submissions > 0 && (
         <Banner
           flush
@@ -30,21 +31,17 @@ export function OutstandingScreen() {
           action={{label: t('review.open'), onPress: () => navigation.navigate('Submissions')}}
         />
       )}
-      <OrderDesk>
-        <Segments
-          options={LISTS.map(name => ({value: name, label: t(`list.${name}`), count: counts?.[name] || undefined}))}
-          value={list}
-          onChange={next => setParams({list: next, filter: undefined})}
-        />
-        {list === 'vanItems' ? (
-          <VanList />
-        ) : (
-          <>
-            {search.field}
-            <OutstandingList key={list} list={list} q={search.q} />
-          </>
-        )}
-      </OrderDesk>
+      <Toolbar
+        before={
+          <Segments
+            options={LISTS.map(name => ({value: name, label: t(`list.${name}`), count: counts?.[name] || undefined}))}
+            value={list}
+            onChange={next => setParams({list: next, filter: undefined})}
+          />
+        }
+        search={list !== 'vanItems' && search.field}
+      />
+      {list === 'vanItems' ? <VanList /> : <OutstandingList key={list} list={list} q={search.q} />}
     </Screen>
   );
 }

@@ -1,51 +1,38 @@
 import type {ReportSummary} from '@wdm/domain';
 import {View} from 'react-native';
-import {BarChart} from 'react-native-gifted-charts/dist/BarChart';
-import {useColors} from '../../../theme';
+import {themedStyles} from '../../../theme';
 
-const MAX_BAR_WIDTH = 18;
-
-interface VolumeBarsProps {
-  volume: ReportSummary['volume'];
-  width: number;
-  height: number;
-}
-
-/** A pair of bars in the middle of each period's equal share of the width. */
-export default function VolumeBars({volume, width, height}: VolumeBarsProps) {
-  const colors = useColors();
-  const slot = width / volume.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, slot * 0.34);
-  const inner = barWidth / 6;
-  const outer = slot - 2 * barWidth - inner;
-  const bars = volume.flatMap(({inboundValue, outboundValue}) => [
-    {value: Number(inboundValue), frontColor: colors.success, spacing: inner},
-    {value: Number(outboundValue), frontColor: colors.actionText, spacing: outer},
-  ]);
+/** A pair of bars in the middle of each period's equal share of the width, which is where its label stands. */
+export function VolumeBars({volume, highest}: {volume: ReportSummary['volume']; highest: string}) {
+  const styles = useStyles();
+  const heightOf = (value: string) => ({
+    height: `${Math.max(0, (100 * Number(value)) / (Number(highest) || 1))}%` as const,
+  });
   return (
-    <View testID="volume-bars">
-      <BarChart
-        data={bars}
-        width={width}
-        height={height}
-        maxValue={Math.max(...bars.map(bar => bar.value)) || 1}
-        noOfSections={2}
-        barWidth={barWidth}
-        barBorderTopLeftRadius={barWidth / 4}
-        barBorderTopRightRadius={barWidth / 4}
-        initialSpacing={outer / 2}
-        endSpacing={0}
-        hideYAxisText
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        yAxisExtraHeight={0}
-        xAxisLabelsHeight={0}
-        xAxisColor={colors.border}
-        rulesColor={colors.divider}
-        rulesType="solid"
-        disableScroll
-        disablePress
-      />
+    <View style={styles.chart}>
+      <View style={styles.halfway} />
+      {volume.map(({from, inboundValue, outboundValue}) => (
+        <View key={from} testID="volume-bars" style={styles.period}>
+          <View style={[styles.bar, styles.inbound, heightOf(inboundValue)]} />
+          <View style={[styles.bar, styles.outbound, heightOf(outboundValue)]} />
+        </View>
+      ))}
     </View>
   );
 }
+
+const useStyles = themedStyles(colors => ({
+  chart: {
+    height: 140,
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  halfway: {position: 'absolute', top: '50%', left: 0, right: 0, height: 1, backgroundColor: colors.divider},
+  period: {flex: 1, flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 1},
+  bar: {width: '34%', maxWidth: 24, borderTopLeftRadius: 4, borderTopRightRadius: 4},
+  inbound: {backgroundColor: colors.success},
+  outbound: {backgroundColor: colors.actionText},
+}));

@@ -1,5 +1,5 @@
 import {intervalsFor, languages, type ReportInterval, type ReportSummary} from '@wdm/domain';
-import {lazy, Suspense, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PagedList, Sheet} from '../../../components/common';
 import {Card, Chips, Column, Icon, Row, Text, Touchable} from '../../../components/ui';
@@ -8,10 +8,8 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {useFigureText} from '../useFigureText';
 import {Stats} from './Stats';
+import {VolumeBars} from './VolumeBars';
 
-const VolumeBars = lazy(() => import('./VolumeBars'));
-
-const CHART_HEIGHT = 140;
 const LABEL_WIDTH = 44;
 const LEGEND = [
   {word: 'in', figure: 'inbound', tone: 'success'},
@@ -121,9 +119,7 @@ export function VolumeCard({
         <Text size="caption" tone="muted">
           {format.money(highest)}
         </Text>
-        <View style={styles.bars}>
-          <Suspense>{width > 0 && <VolumeBars volume={summary.volume} width={width} height={CHART_HEIGHT} />}</Suspense>
-        </View>
+        <VolumeBars volume={summary.volume} highest={highest} />
         {width > 0 && <AxisLabels summary={summary} width={width} />}
       </Touchable>
       <Chips
@@ -139,7 +135,6 @@ export function VolumeCard({
 }
 
 const styles = StyleSheet.create({
-  bars: {height: CHART_HEIGHT + 4, overflow: 'hidden', pointerEvents: 'none'},
   axis: {height: 18},
   label: {position: 'absolute', width: LABEL_WIDTH},
   period: {width: '30%'},

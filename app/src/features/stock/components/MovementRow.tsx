@@ -15,11 +15,15 @@ const ICONS: Record<StockMovement['kind'], IconName> = {
   adjustment: 'tune',
 };
 
+// Format 1 stored these words for a cause.
+const FORMAT_1_REASON = /^(Opening stock|Shelf count|Lost from \S+)$/;
+
 export function MovementRow({movement}: {movement: StockMovement}) {
   const t = useStrings('stock');
   const format = useFormat();
   const navigation = useAppNavigation();
-  const {kind, qty, productionOrderId: runId, orderId, orderCode, partyName, reason, userName, at} = movement;
+  const {kind, qty, productionOrderId: runId, orderId, orderCode, partyName, cause, reason, userName, at} = movement;
+  const typedReason = cause && FORMAT_1_REASON.test(reason ?? '') ? null : reasonText(reason);
 
   function openSource() {
     if (orderId) return () => navigation.push('Order', {orderId});
@@ -30,7 +34,9 @@ export function MovementRow({movement}: {movement: StockMovement}) {
     <ListRow
       icon={ICONS[kind]}
       title={[t(`movement.${kind}`), orderCode ?? movement.productionOrderCode].filter(Boolean).join(' · ')}
-      subtitle={[format.dateTime(at), partyName ?? userName, reasonText(reason)].filter(Boolean).join(' · ')}
+      subtitle={[format.dateTime(at), partyName ?? userName, reasonText(cause), typedReason]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={
         <Text weight="bold" tone={qty.startsWith('-') ? 'text' : 'success'}>
           {signedQty(format, qty)}

@@ -14,7 +14,7 @@ export function StocktakesScreen() {
   const t = useStrings('stocktakes');
   const [starting, setStarting] = useState(false);
   return (
-    <Screen title={t('list')} floatingAction={{label: t('new'), onPress: () => setStarting(true)}}>
+    <Screen title={t('list')} addAction={{label: t('new'), onPress: () => setStarting(true)}}>
       <PagedList
         source={usePagedQuery('listStocktakes', {})}
         renderItem={stocktake => <StocktakeCard stocktake={stocktake} />}

@@ -62,7 +62,7 @@ export const orderDetail = {
     acknowledge: 'Acknowledge',
     assign: 'Assign a driver',
     reassign: 'Change driver',
-    resolve: 'Resolve in Outstanding',
+    resolve: 'Resolve the return',
     edit: 'Edit draft',
     amend: 'Change lines',
     reschedule: 'Change date',

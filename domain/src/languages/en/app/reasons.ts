@@ -15,6 +15,7 @@ export const reasons = {
   miscounted: 'Miscounted',
   agreed_price: 'Agreed price',
   lost: 'Lost',
-  shelf_count: 'Shelf count',
-  opening_stock: 'Opening stock',
+  written_off: 'Written off',
+  count: 'Shelf count',
+  opening: 'Opening stock',
 };

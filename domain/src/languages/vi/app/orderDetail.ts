@@ -59,7 +59,7 @@ export const orderDetail: AppWords['orderDetail'] = {
     acknowledge: 'Xác nhận',
     assign: 'Phân công tài xế',
     reassign: 'Đổi tài xế',
-    resolve: 'Xử lý trong Tồn đọng',
+    resolve: 'Xử lý hàng trả',
     edit: 'Sửa đơn nháp',
     amend: 'Sửa dòng hàng',
     reschedule: 'Đổi ngày',

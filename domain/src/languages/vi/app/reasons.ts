@@ -16,6 +16,7 @@ export const reasons: AppWords['reasons'] = {
   miscounted: 'Đếm nhầm',
   agreed_price: 'Giá đã thỏa thuận',
   lost: 'Thất lạc',
-  shelf_count: 'Kiểm đếm kệ',
-  opening_stock: 'Tồn đầu kỳ',
+  written_off: 'Đã hủy bỏ',
+  count: 'Kiểm đếm kệ',
+  opening: 'Tồn đầu kỳ',
 };
