@@ -30,6 +30,7 @@ export function CorrectionSheet({code, onClose, ...props}: CorrectionSheetProps)
   const [{goods, toTrial}] = useState(props);
   const [search, setSearch] = useState('');
   const [opened, setOpened] = useState(goods.length === 1 ? goods : []);
+  const [isChoosing, setChoosing] = useState(goods.length > 1);
   const figures = useMemo(() => goods.flatMap(each => each.figures), [goods]);
   const schema = useMemo(() => schemaOf(figures), [figures]);
   const save = useSaveCorrection(onClose, () => toast.success(t('saved', {code})));
@@ -52,28 +53,40 @@ export function CorrectionSheet({code, onClose, ...props}: CorrectionSheetProps)
   const trial = readable && Object.keys(changed).length > 0 ? toTrial(changed, PRESETS[0], readable) : null;
   const found = new Set(goods.filter(each => searchText(each.name).includes(searchText(search))).slice(0, MOST_ROWS));
 
+  const presets = PRESETS.filter(code => code !== 'agreed_price' || figures.some(({figure}) => figure === 'price'));
+
+  function open(chosen: Correctable) {
+    setOpened([...opened, chosen]);
+    setChoosing(false);
+  }
+
   return (
     <Sheet
       title={t('title', {code})}
       dirty={form.dirty}
       onClose={onClose}
       footer={<Button large label={t('save')} busy={form.isSubmitting} onPress={form.submit} />}>
-      <Text tone="muted">{t(goods.length > 1 ? 'chooseLine' : 'hint')}</Text>
-      {goods.length >= SEARCH_FROM && <SearchField label={t('search')} value={search} onChange={setSearch} />}
+      <Text tone="muted">{t(isChoosing ? 'chooseLine' : 'hint')}</Text>
+      {isChoosing && goods.length >= SEARCH_FROM && (
+        <SearchField label={t('search')} value={search} onChange={setSearch} />
+      )}
       {goods
-        .filter(each => found.has(each) || opened.includes(each))
+        .filter(each => (isChoosing && found.has(each)) || opened.includes(each))
         .map(each => (
           <CorrectableRow
             key={each.id}
             goods={each}
             typed={form.values}
             field={form.field}
-            onOpen={opened.includes(each) ? undefined : () => setOpened([...opened, each])}
+            onOpen={opened.includes(each) ? undefined : () => open(each)}
           />
         ))}
+      {!isChoosing && opened.length < goods.length && (
+        <Button variant="plain" icon="add" label={t('anotherLine')} onPress={() => setChoosing(true)} />
+      )}
       {trial && <Effect trial={trial} />}
       {opened.length > 0 && (
-        <ReasonField presets={PRESETS} presetsLabel={t('usualReasons')} label={t('why')} {...form.field('reason')} />
+        <ReasonField presets={presets} presetsLabel={t('usualReasons')} label={t('why')} {...form.field('reason')} />
       )}
     </Sheet>
   );
