@@ -19,8 +19,10 @@ function buildInsert(db: Db, table: string, columns: string[], count: number, ov
 
 const compileInsert = compiledOnce();
 
-/** Inserts any number of rows, with null for a field that only others have.
- * With `overwrite`, a row whose id exists updates those columns. */
+/**
+ * Inserts any number of rows, with null for a field that only others have.
+ * With `overwrite`, a row whose id exists updates those columns.
+ */
 export function insertRows<Table extends keyof Tables>(
   db: Db,
   table: Table,

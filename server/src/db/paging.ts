@@ -16,20 +16,11 @@ export function toPage<Row>(rows: Row[], limit: number, cursorOf: (row: Row) => 
   return {items, nextCursor: rows.length > limit && last !== undefined ? cursorOf(last) : null};
 }
 
-/** One page of a query, newest first. With a join, name the id column with its table. */
-export async function pageById<Schema, Table extends keyof Schema, Row extends {id: string}>(
-  query: SelectQueryBuilder<Schema, Table, Row>,
-  {limit, cursor}: PageRequest,
-  idColumn = 'id',
-): Promise<Page<Row>> {
-  const id = sql.ref<string>(idColumn);
-  const rest = cursor ? query.where(id, '<', cursor) : query;
-  const rows = await rest.orderBy(id, 'desc').limit(oneMoreThan(limit)).execute();
-  return toPage(rows, limit, row => row.id);
-}
+const encode = (value: unknown): string => Buffer.from(String(value)).toString('base64url');
+const decode = (part = ''): string => Buffer.from(part, 'base64url').toString().replaceAll('\0', '');
 
 /**
- * One page in the order of `columns`, which together are unique and are all selected under their own names.
+ * One page in the order of text `columns`, which are selected under their own names. The last is an id.
  * The cursor holds their values, so a row renamed between two pages does not move the place.
  */
 export async function pageInOrder<Schema, Table extends keyof Schema, Row>(
@@ -38,17 +29,31 @@ export async function pageInOrder<Schema, Table extends keyof Schema, Row>(
   columns: readonly (`${string}.${keyof Row & string}` | (keyof Row & string))[],
   direction: 'asc' | 'desc' = 'asc',
 ): Promise<Page<Row>> {
+  const last = columns.length - 1;
   const refs = columns.map(column => sql.ref(column));
   let page = refs.reduce((ordered, ref) => ordered.orderBy(ref, direction), query);
   if (cursor) {
-    const parts = Buffer.from(cursor, 'base64url').toString().replaceAll('\0', '').split('\n');
-    const values = columns.map((_, index) => parts[index] ?? '');
+    const parts = cursor.split('.');
+    const values = columns.map((_, index) => (index < last ? decode(parts[index]) : parts.slice(last).join('.')));
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     page = page.where(sql<SqlBool>`(${sql.join(refs)}) ${beyond} (${sql.join(values)})`);
   }
   const keys = columns.map(column => column.slice(column.indexOf('.') + 1) as keyof Row);
-  const cursorOf = (row: Row) => Buffer.from(keys.map(key => row[key]).join('\n')).toString('base64url');
+  const cursorOf = (row: Row) => keys.map((key, index) => (index < last ? encode(row[key]) : row[key])).join('.');
   return toPage(await page.limit(oneMoreThan(limit)).execute(), limit, cursorOf);
+}
+
+/** Newest first. With a join, name the id column with its table. */
+export const pageById = <Schema, Table extends keyof Schema, Row extends {id: string}>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  request: PageRequest,
+  idColumn = 'id',
+): Promise<Page<Row>> => pageInOrder(query, request, [idColumn as 'id'], 'desc');
+
+/** For rows whose order is worked out in memory. */
+export function pageOfRows<Row>(rows: Row[], {limit, cursor}: PageRequest): Page<Row> {
+  const start = Math.max(0, Math.trunc(Number(cursor)) || 0);
+  return toPage(rows.slice(start), limit, () => String(start + limit));
 }
 
 export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({

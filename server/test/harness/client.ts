@@ -66,6 +66,14 @@ export function send(...request: Parameters<typeof buildRequest>): Promise<Respo
   return fetch(url, options);
 }
 
+/** The paths in an answer that parsing it dropped. */
+const undeclared = (sent: unknown, declared: unknown): string[] =>
+  Object.entries(typeof sent === 'object' && sent !== null ? sent : {}).flatMap(([key, value]) =>
+    key in (declared as object)
+      ? undeclared(value, (declared as Record<string, unknown>)[key]).map(path => `${key}.${path}`)
+      : key,
+  );
+
 export function createApi(baseUrl: string, token: string | null): Api {
   async function call(route: RouteDefinition, parts?: Parts) {
     const response = await send(baseUrl, token, route, parts);
@@ -73,8 +81,10 @@ export function createApi(baseUrl: string, token: string | null): Api {
     if (route.response === 'file') return Buffer.from(await response.arrayBuffer());
     const answer = await response.json();
     // The server does not check its answers against their schemas, so every test does.
-    const {error} = route.response.safeParse(answer);
+    const {data, error} = route.response.safeParse(answer);
     if (error) throw new Error(`The answer to ${route.method} ${route.path} breaks its schema: ${error.message}`);
+    const [extra] = undeclared(answer, data);
+    if (extra) throw new Error(`The answer to ${route.method} ${route.path} has the undeclared field ${extra}`);
     return answer;
   }
   const methods = Object.entries(routes).map(([name, route]) => [name, (parts?: Parts) => call(route, parts)]);

@@ -1,20 +1,12 @@
-import {
-  addDays,
-  type CustomerBalance,
-  type Debt,
-  type DebtAge,
-  DomainError,
-  formatAmount,
-  type Page,
-} from '@wdm/domain';
+import {addDays, type CustomerBalance, type Debt, type DebtAge, formatAmount, type Page} from '@wdm/domain';
 import {sql} from 'kysely';
 import type {Context} from '../../context';
-import {type Db, mapPage, matchesWords, oneMoreThan, type PageRequest, toPage} from '../../db';
+import {type Db, mapPage, matchesWords, pageInOrder, type PageRequest} from '../../db';
 import {readableParty, requireCustomer} from './customers';
 import {listInvoices, toInvoice} from './invoices';
 import {sumOf, unpaidInvoices} from './ledger';
 import {openingBalanceOf} from './openingBalance';
-import {type BalanceRow} from './tables';
+import type {BalanceRow} from './tables';
 
 export async function debtOf(db: Db, partyId: string): Promise<bigint> {
   const balance = await db.selectFrom('balances').select('debt').where('partyId', '=', partyId).executeTakeFirst();
@@ -66,12 +58,10 @@ export async function getDebt(ctx: Context, query: PageRequest & {partyId?: stri
   };
 }
 
-const BALANCE_CURSOR = /^(\d{1,18}):(\w+)$/;
-
 /** Every customer, so that one who owes nothing yet can be given an opening balance. */
 export async function listBalances(
   ctx: Context,
-  {limit, cursor, q = ''}: PageRequest & {q?: string},
+  {q = '', ...request}: PageRequest & {q?: string},
 ): Promise<Page<CustomerBalance>> {
   const debt = sql<bigint>`coalesce(balances.debt, 0)`;
   const credit = sql<bigint>`coalesce(balances.credit, 0)`;
@@ -82,15 +72,9 @@ export async function listBalances(
     .where('kind', '=', 'customer')
     .where(eb => eb.or([eb('archivedAt', 'is', null), eb(debt, '>', 0n), eb(credit, '>', 0n)]));
   if (q) query = query.where(matchesWords('search', q));
-  if (cursor) {
-    const [, lastDebt, lastId] = BALANCE_CURSOR.exec(cursor) ?? [];
-    if (!lastDebt || !lastId) throw new DomainError('invalid_input', {detail: 'cursor'});
-    query = query.where(eb =>
-      eb.or([eb(debt, '<', BigInt(lastDebt)), eb(debt, '=', BigInt(lastDebt)).and('id', '>', lastId)]),
-    );
-  }
-  const rows = await query.orderBy(debt, 'desc').orderBy('id').limit(oneMoreThan(limit)).execute();
-  const page = toPage(rows, limit, row => `${row.debt}:${row.id}`);
+  // Digits of one length sort as their numbers do.
+  const ranked = query.select(sql<string>`cast(1000000000000000000 + ${debt} as text)`.as('rank')).as('ranked');
+  const page = await pageInOrder(ctx.db.selectFrom(ranked).selectAll(), request, ['rank', 'id'], 'desc');
   const debtors = page.items.filter(row => row.debt > 0n).map(row => row.id);
   const byAge = unpaidByAge(ctx).select('partyId').where('partyId', 'in', debtors).groupBy('partyId');
   const ages = new Map((debtors.length > 0 ? await byAge.execute() : []).map(row => [row.partyId, row]));

@@ -1,6 +1,6 @@
 import {formatAmount, formatTaxes, type Invoice, type Page} from '@wdm/domain';
 import type {AnyContext, Context} from '../../context';
-import {oneMoreThan, pageById, toPage, type Db, type PageRequest} from '../../db';
+import {type Db, pageById, pageInOrder, type PageRequest} from '../../db';
 import {readableParty} from './customers';
 import {unpaidInvoices} from './ledger';
 import type {InvoiceRow} from './tables';
@@ -28,15 +28,10 @@ export function toInvoice({settings: {currency}, today}: AnyContext, row: Invoic
   };
 }
 
-function pageUnpaid(db: Db, partyId: string | undefined, {limit, cursor}: PageRequest) {
+function pageUnpaid(db: Db, partyId: string | undefined, request: PageRequest) {
   let query = unpaidInvoices(db).selectAll();
   if (partyId) query = query.where('partyId', '=', partyId);
-  if (cursor) query = query.where('seniority', '>', cursor);
-  return query
-    .orderBy('seniority')
-    .limit(oneMoreThan(limit))
-    .execute()
-    .then(rows => toPage(rows, limit, row => row.seniority));
+  return pageInOrder(query, request, ['seniority']);
 }
 
 export async function listInvoices(

@@ -8,9 +8,10 @@ import {
   searchText,
 } from '@wdm/domain';
 import type {AnyContext, Context} from '../../context';
-import {type Db, newId, toPage} from '../../db';
+import {type Db, newId, pageOfRows} from '../../db';
+import {lockCatalogue} from '../imports';
 import {type CategoryNode, isWithin, readCategoryTree} from './categoryTree';
-import {archivedAtAfter, lockCatalogue} from './changes';
+import {archivedAtAfter} from './changes';
 import type {CategoryRow} from './tables';
 
 type Request<Name extends keyof typeof catalogueRoutes> = RouteRequest<(typeof catalogueRoutes)[Name]>;
@@ -46,12 +47,12 @@ export async function listCategories({db, user}: Context, query: Request<'listCa
   const all = await readCategories(db, user.role !== 'manager');
   const words = searchText(query.q ?? '').split(' ');
   const matching = all
-    .slice(all.findIndex(category => category.id === query.cursor) + 1)
+
     .filter(category => (category.archivedAt !== null) === (query.archived === 'true'))
     .filter(category => user.role === 'manager' || category.productCount > 0)
     .filter(category => !query.parentId || (category.parentId ?? 'top') === query.parentId)
     .filter(category => words.every(word => searchText(category.path).includes(word)));
-  return toPage(matching, query.limit, category => category.id);
+  return pageOfRows(matching, query);
 }
 
 /** A category that moves takes its subcategories along. */

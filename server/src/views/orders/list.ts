@@ -1,7 +1,7 @@
 import {NO_VAN, type OrderSummary, type OrderView, type Page} from '@wdm/domain';
-import {sql, type SqlBool} from 'kysely';
+import {sql} from 'kysely';
 import type {Context} from '../../context';
-import {Fixed, mapPage, oneMoreThan, pageById, prepared, type Slots, toPage} from '../../db';
+import {Fixed, mapPage, oneMoreThan, pageById, pageInOrder, pageOfRows, prepared, type Slots, toPage} from '../../db';
 import {type JsonText, pageText} from '../../jsonText';
 import {scopeOf} from '../../modules/orders';
 import {deliveredOnDay, openOnDay} from '../days/layout';
@@ -25,19 +25,16 @@ const newestFirst = prepared((db, selection: Slots<Selection>) => {
   return query.where('orders.id', 'in', newestOf(db, selection, byParty ? partiesOf(db, selection) : undefined));
 });
 
-async function dueFirst({today}: Context, orders: Orders, view: OrderView, {limit, cursor}: OrderFilter) {
+async function dueFirst({today}: Context, orders: Orders, view: OrderView, filter: OrderFilter) {
   let query = orders.where('orders.stage', 'is not', null);
   if (view === 'late') query = query.where('orders.dueDate', '<', today);
   else if (view !== 'open') query = query.where('orders.stage', '=', view);
-  const [dueDate, id = ''] = cursor?.split('_') ?? [];
-  if (cursor) query = query.where(sql<SqlBool>`(orders."dueDate", orders.id) > (${dueDate}, ${id})`);
-  const rows = await query.orderBy('orders.dueDate').orderBy('orders.id').limit(oneMoreThan(limit)).execute();
-  return toPage(rows, limit, row => `${row.dueDate}_${row.id}`);
+  return pageInOrder(query, filter, ['orders.dueDate', 'orders.id']);
 }
 
 /** Van by van and stop by stop, after what has no van. That order is not stored, so the day is read whole. */
 async function inStopOrder(ctx: Context, orders: Orders, filter: OrderFilter) {
-  const {day = ctx.today, driverId, view, limit, cursor} = filter;
+  const {day = ctx.today, driverId, view} = filter;
   const ids = sql<string>`(
     select id from orders where ${openOnDay(day, ctx.today)} union all select id from orders where ${deliveredOnDay(day)})`;
   const rows = await orders.where('orders.id', 'in', ids).orderBy('orders.id').execute();
@@ -51,8 +48,7 @@ async function inStopOrder(ctx: Context, orders: Orders, filter: OrderFilter) {
     .filter(place => !driverId || place.driverId === driverId)
     .sort((a, b) => a.driverName.localeCompare(b.driverName) || a.driverId.localeCompare(b.driverId) || a.stop - b.stop)
     .map(place => place.row);
-  const start = Math.max(0, Number(cursor) || 0);
-  return toPage(listed.slice(start), limit, () => String(start + limit));
+  return pageOfRows(listed, filter);
 }
 
 async function findOrders(ctx: Context, filter: OrderFilter) {

@@ -1,7 +1,7 @@
 import {formatAmount, formatQty, type Outstanding, type Page} from '@wdm/domain';
-import {type InferResult, sql, type SqlBool} from 'kysely';
+import {type InferResult, sql} from 'kysely';
 import type {Context} from '../../context';
-import {type Db, numberMarks, pageById, toPage} from '../../db';
+import {type Db, numberMarks, pageInOrder} from '../../db';
 import {vanDriver} from '../../modules/rounds';
 import {type Filter, filteredIds} from './filter';
 
@@ -107,19 +107,12 @@ export async function getOutstanding(ctx: Context, id: string): Promise<Outstand
 export async function listOutstanding(ctx: Context, filter: Filter): Promise<Page<Outstanding>> {
   const marks = filter.q ? await numberMarks(ctx.db) : [];
   const query = outstandingQuery(ctx.db).where('item.id', 'in', filteredIds(ctx, {...filter, marks}));
-  let page: Page<Row>;
-  if (filter.resolved === 'false') {
-    const [partyId, id = ''] = filter.cursor?.split('_') ?? [];
-    const rest = partyId ? query.where(sql<SqlBool>`(item."partyId", item.id) < (${partyId}, ${id})`) : query;
-    const rows = await rest
-      .orderBy('item.partyId', 'desc')
-      .orderBy('item.id', 'desc')
-      .limit(filter.limit + 1)
-      .execute();
-    page = toPage(rows, filter.limit, row => `${row.partyId}_${row.id}`);
-  } else {
-    page = await pageById(query, filter, 'item.id');
-  }
+  const page = await pageInOrder(
+    query,
+    filter,
+    filter.resolved === 'false' ? ['item.partyId', 'item.id'] : ['item.id'],
+    'desc',
+  );
   return {...page, items: await toOutstanding(ctx, page.items)};
 }
 

@@ -1,11 +1,11 @@
 import type {reportRoutes, RouteRequest, RouteResponse} from '@wdm/domain';
-import type {Db} from '../../db';
+import {type Db, pageOfRows} from '../../db';
 import type {FileResponse} from '../../fileResponse';
 import {breakDown} from './breakdown';
 import {rankCauses} from './causes';
 import {plannedAgainstMade} from './production';
 import {listRecords} from './records';
-import {pageOfRanked, type ReportContext} from './scope';
+import type {ReportContext} from './scope';
 import {reportStock} from './stock';
 import {summarise} from './summary';
 
@@ -24,9 +24,9 @@ export interface ReportJob<Name extends ReportName = ReportName> {
 
 const reports: {[Name in ReportName]: (ctx: ReportContext, query: ReportQuery<Name>) => Promise<ReportResult<Name>>} = {
   reportSummary: summarise,
-  reportBreakdown: async (ctx, query) => pageOfRanked(await breakDown(ctx, query, query.by), query),
-  reportCauses: async (ctx, query) => pageOfRanked(await rankCauses(ctx, query, query.of), query),
-  reportProduction: async (ctx, query) => pageOfRanked(await plannedAgainstMade(ctx, query), query),
+  reportBreakdown: async (ctx, query) => pageOfRows(await breakDown(ctx, query, query.by), query),
+  reportCauses: async (ctx, query) => pageOfRows(await rankCauses(ctx, query, query.of), query),
+  reportProduction: async (ctx, query) => pageOfRows(await plannedAgainstMade(ctx, query), query),
   reportRecords: listRecords,
   reportStock,
   exportReport: async (ctx, query) => (await import('./export/exportReport')).exportReport(ctx, query),

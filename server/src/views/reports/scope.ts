@@ -1,5 +1,5 @@
-import type {Day, Locale, Page} from '@wdm/domain';
-import type {Db, PageRequest} from '../../db';
+import type {Day, Locale} from '@wdm/domain';
+import type {Db} from '../../db';
 
 /** What a report knows besides its query. All but `db` can be sent to another thread. */
 export interface ReportContext {
@@ -7,13 +7,6 @@ export interface ReportContext {
   today: Day;
   currency: string;
   locale: Locale;
-}
-
-/** A page of rows that were ranked as a whole. */
-export function pageOfRanked<Row>(rows: Row[], {limit, cursor}: PageRequest): Page<Row> {
-  const start = Math.max(0, Math.trunc(Number(cursor)) || 0);
-  const end = start + limit;
-  return {items: rows.slice(start, end), nextCursor: end < rows.length ? String(end) : null};
 }
 
 export const ratio = (part: bigint, whole: bigint): number | null =>

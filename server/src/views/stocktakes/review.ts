@@ -10,9 +10,8 @@ import {
   sum,
 } from '@wdm/domain';
 import type {Context} from '../../context';
-import {mapPage, type PageRequest} from '../../db';
+import {mapPage, pageOfRows, type PageRequest} from '../../db';
 import {readStocktake} from '../../modules/stocktakes';
-import {pageOfRanked} from '../reports/scope';
 import {type CountedFinding, findingsOf} from './findings';
 import {describeStocktake} from './queries';
 
@@ -62,5 +61,5 @@ export async function listStocktakeLines(
 ): Promise<Page<StocktakeLine>> {
   const all = await findingsOf(ctx, await readStocktake(ctx.db, id));
   const found = all.filter(({line}) => !finding || line.finding === finding);
-  return mapPage(pageOfRanked(found, request), each => toLine(each, ctx.settings.currency));
+  return mapPage(pageOfRows(found, request), each => toLine(each, ctx.settings.currency));
 }
