@@ -1,6 +1,8 @@
 import {queryOptions} from '@tanstack/react-query';
-import type {Delivery, DeliveryChanges, Order} from '@wdm/domain';
+import {amountField, type Delivery, type DeliveryChanges, type Order} from '@wdm/domain';
+import {z} from 'zod';
 import {create} from 'zustand';
+import {persist} from 'zustand/middleware';
 import {useQueueState} from '../store/queue';
 import {callApi} from './api';
 import {fetchDeliveryChanges} from './fetchDeliveryChanges';
@@ -8,6 +10,7 @@ import {keepOnlyOrders, keepOrder, readKeptOrders} from './keptOrders';
 import {queryClient} from './queryClient';
 import {isWithManager, type Entry} from './queue/entries';
 import {withAnswer} from './queue/withPendingWork';
+import {storedState} from './storedValues';
 
 /** True while the day's orders could not be written to the phone, so would be gone after a restart. */
 export const useKeepingFailed = create(() => false);
@@ -15,13 +18,22 @@ export const useKeepingFailed = create(() => false);
 /** What the server last said of the deliveries in review, and its time. */
 export const useReviewNews = create<Pick<DeliveryChanges, 'reviews' | 'now'> | null>(() => null);
 
+/** By driver: the cash to hand in for orders that have left the phone. */
+export const useOtherCash = create(
+  persist<Record<string, string>>(() => ({}), storedState('otherCash', z.record(z.string(), amountField))),
+);
+
 const keyOf = (driverId: string) => ['deliveries', driverId];
 
 async function refreshDeliveries(driverId: string, signal: AbortSignal): Promise<Delivery[]> {
   const kept =
     queryClient.getQueryData<Delivery[]>(keyOf(driverId)) ?? (await readKeptOrders(driverId).catch(() => []));
   const inReview = useQueueState.getState().entries.filter(isWithManager);
-  const {orders, ...news} = await fetchDeliveryChanges(
+  const {
+    orders,
+    otherCash = '0',
+    ...news
+  } = await fetchDeliveryChanges(
     kept ?? [],
     inReview.map(entry => entry.orderId),
     query => callApi('listDeliveryChanges', {query}),
@@ -31,6 +43,7 @@ async function refreshDeliveries(driverId: string, signal: AbortSignal): Promise
     () => useKeepingFailed.setState(false),
     () => useKeepingFailed.setState(true),
   );
+  if (otherCash !== (useOtherCash.getState()[driverId] ?? '0')) useOtherCash.setState({[driverId]: otherCash});
   useReviewNews.setState(news, true);
   return orders;
 }

@@ -12,13 +12,13 @@ export async function fetchDeliveryChanges(kept: readonly Delivery[], ordersInRe
   const orders: Delivery[] = [];
   let cursor: string | undefined;
   for (;;) {
-    const {items, knownStops, nextCursor, reviews, now} = await ask({...query, cursor});
+    const {items, knownStops, nextCursor, reviews, now, otherCash} = await ask({...query, cursor});
     for (const [index, order] of known.entries()) {
       const stop = knownStops[index];
       if (stop !== null) orders.push((order.stop ?? 0) === stop ? order : {...order, stop: stop || undefined});
     }
     orders.push(...items);
-    if (nextCursor === null) return {orders: orders.sort((a, b) => (a.id < b.id ? -1 : 1)), reviews, now};
+    if (nextCursor === null) return {orders: orders.sort((a, b) => (a.id < b.id ? -1 : 1)), reviews, now, otherCash};
     cursor = nextCursor;
   }
 }

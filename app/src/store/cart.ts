@@ -1,4 +1,4 @@
-import {parseQty, priceField, qtyField, type Order, type User} from '@wdm/domain';
+import {type Order, parseQty, priceField, qtyField, taxRateField, type User} from '@wdm/domain';
 import {useEffect} from 'react';
 import {z} from 'zod';
 import {create} from 'zustand';
@@ -12,6 +12,7 @@ const lineSchema = z.object({
   unit: z.string(),
   /** As the customer saw it when choosing the product. */
   price: priceField,
+  taxRate: taxRateField.optional(),
   qty: qtyField,
 });
 export type CartLine = z.infer<typeof lineSchema>;
@@ -77,9 +78,9 @@ export function hasEditsOf(draft: Order, cart = currentCart()): boolean {
 }
 
 /** A quantity of 0 takes the product out. Taking out the last one also ends the editing of a draft. */
-export function setCartQty({id, name, unit, price}: CartProduct, qty: string) {
+export function setCartQty({id, name, unit, price, taxRate}: CartProduct, qty: string) {
   const {lines, draft} = currentCart();
-  const line = {id, name, unit, price, qty};
+  const line = {id, name, unit, price, taxRate, qty};
   const all = lines.some(other => other.id === id)
     ? lines.map(other => (other.id === id ? line : other))
     : [...lines, line];

@@ -33,9 +33,12 @@ export function signedLine(line: OrderLine, count: LineCount) {
 export function totalsOf(orders: readonly Order[], countOf: CountOf, currency: string) {
   const qtyOf = (line: OrderLine) => countOf(line).qtyDelivered;
   const wanted = (order: Order) => ({...order, lines: order.lines.filter(line => !isNotWanted(countOf(line)))});
-  const total = (amountOf: (order: Order) => bigint) => formatAmount(sum(orders.map(amountOf)), currency);
+  const invoices = orders.map(order => reconcileOrder(order, qtyOf, currency));
   return {
-    invoiced: total(order => reconcileOrder(order, qtyOf, currency).invoiceTotal),
-    toFollow: total(order => reconcileOrder(wanted(order), qtyOf, currency).remainderTotal),
+    invoiced: {total: sum(invoices.map(each => each.invoiceTotal)), tax: sum(invoices.map(each => each.invoiceTax))},
+    toFollow: formatAmount(
+      sum(orders.map(order => reconcileOrder(wanted(order), qtyOf, currency).remainderTotal)),
+      currency,
+    ),
   };
 }

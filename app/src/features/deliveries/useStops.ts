@@ -1,8 +1,11 @@
 import type {Delivery} from '@wdm/domain';
 import {create} from 'zustand';
+import {useOtherCash} from '../../services/deliveriesQuery';
 import {useMyEntries} from '../../store/queue';
+import {useUser} from '../../store/session';
 import {useSettings} from '../../store/settings';
 import {useToday} from '../../utils/useToday';
+import {cashInHand} from './doorMoney';
 import {stopsOf, workingDay, type StopOrders} from './stops';
 import {useDeliveries} from './useDeliveries';
 
@@ -13,6 +16,12 @@ export function useWorkingDay() {
   const entries = useMyEntries();
   const calendar = useCalendar();
   return {...query, day: data && workingDay(data, entries, calendar)};
+}
+
+export function useCashInHand(): string {
+  const driverId = useUser().id;
+  const otherCash = useOtherCash(cash => cash[driverId] ?? '0');
+  return cashInHand(useDeliveries().data ?? [], useMyEntries(), otherCash, useSettings().currency);
 }
 
 /** The order, and those that share its stop. */

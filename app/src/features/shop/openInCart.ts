@@ -26,9 +26,9 @@ export async function openInCart(order: Order) {
 
   // An order can hold one product twice, at two prices.
   const lines = new Map<string, CartLine>();
-  for (const {productId, name, unit, unitPrice, qtyOrdered, qtyRequested} of order.lines) {
+  for (const {productId, name, unit, unitPrice, taxRate, qtyOrdered, qtyRequested} of order.lines) {
     const qty = formatQty(parseQty(qtyRequested ?? qtyOrdered) + parseQty(lines.get(productId)?.qty ?? '0'));
-    lines.set(productId, {id: productId, name, unit, price: unitPrice, qty});
+    lines.set(productId, {id: productId, name, unit, price: unitPrice, taxRate, qty});
   }
   const editing = order.status === 'draft' && {note, draft: {id, code, revision}};
   changeCart({...EMPTY_CART, lines: [...lines.values()], ...editing});

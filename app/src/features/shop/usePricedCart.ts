@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
-import {formatAmount, parsePrice, parseQty, priceGoods, type CatalogueItem} from '@wdm/domain';
+import {type CatalogueItem, formatAmount, parsePrice, parseQty, parseTaxRate, priceGoods} from '@wdm/domain';
 import {callApi} from '../../services/api';
 import type {CartLine} from '../../store/cart';
 import {useSettings} from '../../store/settings';
@@ -42,14 +42,19 @@ export function usePricedCart(cartLines: CartLine[]) {
 
   const goods = cartLines.map(line => {
     const available = products?.[line.id] !== null;
-    const {name, unit, price: priceNow} = products?.[line.id] ?? line;
+    const {name, unit, price: priceNow, taxRate} = products?.[line.id] ?? line;
     const wholeUnits = products?.[line.id]?.wholeUnits ?? false;
     const unitBefore = unit === line.unit ? null : line.unit;
     const priceChanged = parsePrice(priceNow) !== parsePrice(line.price);
-    const shown = {...line, name, unit, unitBefore, wholeUnits, priceNow, priceChanged, available};
-    return {shown, qty: available ? parseQty(line.qty) : 0n, unitPrice: parsePrice(priceNow)};
+    const shown = {...line, name, unit, taxRate, unitBefore, wholeUnits, priceNow, priceChanged, available};
+    return {
+      shown,
+      qty: available ? parseQty(line.qty) : 0n,
+      unitPrice: parsePrice(priceNow),
+      taxRate: parseTaxRate(taxRate),
+    };
   });
   const priced = priceGoods(goods, currency);
   const lines = priced.lines.map(({shown, net}): PricedLine => ({...shown, amount: formatAmount(net, currency)}));
-  return {lines, total: formatAmount(priced.total, currency), refetch};
+  return {lines, total: priced.total, tax: priced.tax, refetch};
 }

@@ -1,11 +1,11 @@
-import type {DeliveryChanges, Order} from '@wdm/domain';
+import type {DeliveryChanges, Order, Payment} from '@wdm/domain';
 import {
   awaitsReview,
   canHandOver,
   isWaiting,
   isWithManager,
-  movesGoods,
-  signatureOf,
+  isForTheBooks,
+  mustBeKept,
   type Draft,
   type Entry,
   type Place,
@@ -45,8 +45,8 @@ const isRefusal = (failure: Failure): failure is Refusal =>
 
 /** When the server made the record that it answered with. */
 function receivedAtOf(response: unknown): string {
-  const {signature, createdAt} = response as Partial<Order>;
-  return signature?.receivedAt ?? createdAt ?? new Date().toISOString();
+  const {signature, createdAt, at} = response as Partial<Order & Payment>;
+  return signature?.receivedAt ?? createdAt ?? at ?? new Date().toISOString();
 }
 
 const waitingAgain = (entry: Entry): Entry => ({
@@ -73,7 +73,7 @@ export function createQueue({storage, copyStorage = storage, transport, signedIn
 
   /** The server has the entry. A copy that finds no room must not keep it in the queue. */
   async function retire(entry: Entry, receivedAt: string) {
-    if (movesGoods(entry)) await copies.keep(entry, receivedAt).catch(() => undefined);
+    if (isForTheBooks(entry)) await copies.keep(entry, receivedAt).catch(() => undefined);
     await store.remove(entry.id);
   }
 
@@ -99,7 +99,7 @@ export function createQueue({storage, copyStorage = storage, transport, signedIn
     const answer = await transport(request);
     const refused = 'failure' in answer && isRefusal(answer.failure) && answer.failure.code !== 'delivery_conflict';
     const predatesRestore = entry.fromBeforeRestore || entry.restoreId !== options.restoreId?.();
-    if (!refused || !predatesRestore || !movesGoods(entry)) return answer;
+    if (!refused || !predatesRestore || !isForTheBooks(entry)) return answer;
     return {...(await transport(unbookedRequestOf(entry))), unbooked: true};
   }
 
@@ -155,7 +155,7 @@ export function createQueue({storage, copyStorage = storage, transport, signedIn
     /** Takes a refused entry off "Needs attention". A signature stays on the phone until the manager has decided on it. */
     dismiss(entry: Entry) {
       if (entry.dismissedAt) return retire(entry, entry.dismissedAt);
-      return signatureOf(entry)
+      return mustBeKept(entry)
         ? store.update(entry.id, stored => ({...stored, setAside: true}))
         : store.remove(entry.id);
     },
@@ -184,7 +184,7 @@ export function createQueue({storage, copyStorage = storage, transport, signedIn
         await requeueAfterRestore().finally(sendWaiting);
       })),
 
-    /** Sends the drivers' deliveries and returns as the signed-in manager. What fails stays as it was. */
+    /** Sends the drivers' deliveries, returns and payments as the signed-in manager. What fails stays as it was. */
     handOver: () =>
       inTurn(async () => {
         const failures: Failure[] = [];
@@ -195,7 +195,7 @@ export function createQueue({storage, copyStorage = storage, transport, signedIn
             if (stopsTheQueue(answer.failure)) break;
             continue;
           }
-          const steps = store.entries().filter(other => other.orderId === entry.orderId && !movesGoods(other));
+          const steps = store.entries().filter(other => other.orderId === entry.orderId && !isForTheBooks(other));
           for (const {id} of steps) await store.remove(id);
           await retire(entry, receivedAtOf(answer.response));
         }

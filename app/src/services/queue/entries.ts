@@ -1,4 +1,4 @@
-import type {ErrorParams, ReturnInput, SignedDeliveryInput, VisitInput, WorkGoods} from '@wdm/domain';
+import type {ErrorParams, PaymentMethod, ReturnInput, SignedDeliveryInput, VisitInput, WorkGoods} from '@wdm/domain';
 import {z} from 'zod';
 import {storedFormat} from '../storedFormat';
 
@@ -12,7 +12,8 @@ export type Work =
   | {kind: 'accept' | 'start'; body: VisitInput & {at: string}}
   | {kind: 'attempt'; body: {at: string; reason: string; laterToday?: boolean}}
   | {kind: 'delivery'; body: SignedDeliveryInput; /** A PNG in base64. */ image: string}
-  | {kind: 'return'; body: Omit<ReturnInput, 'entryId'> & {at: string}};
+  | {kind: 'return'; body: Omit<ReturnInput, 'entryId'> & {at: string}}
+  | {kind: 'payment'; body: {amount: string; method: PaymentMethod; at: string}};
 
 /** Enough to show an entry after its order has left the phone. */
 export type Draft = Work & {
@@ -61,6 +62,7 @@ const WORK_SHAPES: Record<Work['kind'], z.ZodType> = {
     body: z.object({signerName: text, signedAt: text, lines: z.array(z.object({lineId: text, qtyDelivered: text}))}),
   }),
   return: z.object({body: timed.extend({lines: z.array(z.object({lineId: text, qty: text}))})}),
+  payment: z.object({body: timed.extend({amount: text, method: text})}),
 };
 
 const entryShape = z.object({
@@ -89,12 +91,18 @@ export const isWithManager = (entry: Entry) => reachedManager(entry) && !entry.d
 export const awaitsReview = (entry: Entry, entries: readonly Entry[]) =>
   entry.kind === 'return' && entries.some(other => other.orderId === entry.orderId && isWithManager(other));
 
-export const movesGoods = (entry: Entry): entry is EntryOf<'delivery' | 'return'> =>
-  entry.kind === 'delivery' || entry.kind === 'return';
+export type BookEntry = EntryOf<'delivery' | 'return' | 'payment'>;
+
+/** Goods or money changed hands, so it must reach the books whatever happens. */
+export const isForTheBooks = (entry: Entry): entry is BookEntry =>
+  entry.kind === 'delivery' || entry.kind === 'return' || entry.kind === 'payment';
 
 /** Work that the books would miss if its driver never signed in again. */
-export const canHandOver = (entry: Entry): entry is EntryOf<'delivery' | 'return'> =>
-  entry.kind === 'delivery' ? !reachedManager(entry) : entry.kind === 'return' && isWaiting(entry);
+export const canHandOver = (entry: Entry): entry is BookEntry =>
+  entry.kind === 'return' ? isWaiting(entry) : isForTheBooks(entry) && !reachedManager(entry);
+
+/** A signature or a payment is never thrown away. */
+export const mustBeKept = (entry: Entry): boolean => entry.kind === 'payment' || Boolean(signatureOf(entry));
 
 export const timeOf = (work: Work) => (work.kind === 'delivery' ? work.body.signedAt : work.body.at);
 

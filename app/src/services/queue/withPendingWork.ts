@@ -1,21 +1,22 @@
 import {
   canDo,
   dayAfterVisit,
+  type Delivery,
   formatAmount,
   formatQty,
   max,
+  type Order,
+  type OrderLine,
   parseAmount,
   parsePrice,
   parseQty,
+  parseTaxRate,
   previewLines,
   reconcile,
-  sum,
-  takeStep,
-  type Delivery,
-  type Order,
-  type OrderLine,
   type Settings,
   type Step,
+  sum,
+  takeStep,
 } from '@wdm/domain';
 import {afterVisit} from './afterVisit';
 import {isWaiting, timeOf, type Entry, type EntryOf} from './entries';
@@ -28,6 +29,7 @@ export const reconcileOrder = (order: Order, qtyOf: (line: OrderLine) => string,
       qtyOrdered: parseQty(line.qtyOrdered),
       qtyBefore: parseQty(line.qtyBefore),
       unitPrice: parsePrice(line.unitPrice),
+      taxRate: parseTaxRate(line.taxRate),
       qtyDelivered: parseQty(qtyOf(line)),
     })),
     currency,
@@ -39,14 +41,18 @@ export const remainderAtDoor = (qtyShort: bigint, dueDate: string | null): Order
     ? {qty: formatQty(qtyShort), state: dueDate ? 'coming' : 'closed', dueDate, followUpOrderId: null}
     : null;
 
-function withSignedLines(order: Order, {body}: EntryOf<'delivery'>, dueDate: string, currency: string): Order {
-  const signed = new Map(body.lines.map(line => [line.lineId, line]));
-  // The lines may have changed since the signature. The server then has the last word.
-  const qtyOf = ({id, qtyOrdered}: OrderLine) => {
-    const qty = signed.get(id)?.qtyDelivered ?? '0';
+/** The lines may have changed since the signature. The server then has the last word. */
+export function signedQuantities({body}: EntryOf<'delivery'>) {
+  const signed = new Map(body.lines.map(line => [line.lineId, line.qtyDelivered]));
+  return ({id, qtyOrdered}: OrderLine): string => {
+    const qty = signed.get(id) ?? '0';
     return parseQty(qty) > parseQty(qtyOrdered) ? qtyOrdered : qty;
   };
-  const {lines} = reconcileOrder(order, qtyOf, currency);
+}
+
+function withSignedLines(order: Order, entry: EntryOf<'delivery'>, dueDate: string, currency: string): Order {
+  const unwanted = new Set(entry.body.lines.filter(line => line.notWanted).map(line => line.lineId));
+  const {lines} = reconcileOrder(order, signedQuantities(entry), currency);
   return {
     ...order,
     deliveredTotal: formatAmount(sum(lines.map(line => line.deliveredAmount)), currency),
@@ -58,7 +64,7 @@ function withSignedLines(order: Order, {body}: EntryOf<'delivery'>, dueDate: str
     lines: lines.map(({line, qtyDelivered, qtyShort}) => ({
       ...line,
       qtyDelivered: formatQty(qtyDelivered),
-      remainder: remainderAtDoor(qtyShort, signed.get(line.id)?.notWanted ? null : dueDate),
+      remainder: remainderAtDoor(qtyShort, unwanted.has(line.id) ? null : dueDate),
     })),
   };
 }
@@ -76,14 +82,18 @@ function withReturnable(orders: readonly Order[], order: Order, changeOf: (line:
   );
 }
 
-function stepOf(entry: Entry, order: Order, nextDay: string): Step {
+function stepOf(entry: Exclude<Entry, {kind: 'payment'}>, order: Order, nextDay: string): Step {
   return entry.kind === 'attempt'
     ? {action: 'attempt', nextDay: entry.body.laterToday ? order.dueDate : nextDay}
     : {action: entry.kind === 'delivery' ? 'deliver' : entry.kind, at: timeOf(entry)};
 }
 
+const afterPayment = (orders: Order[], entry: Entry): Order[] =>
+  orders.map(order => (order.id === entry.orderId ? afterVisit(order, entry) : order));
+
 /** The orders as they will stand once the server has booked this entry. */
 function afterEntry(orders: Order[], entry: Entry, settings: Settings): Order[] {
+  if (entry.kind === 'payment') return afterPayment(orders, entry);
   const before = orders.find(order => order.id === entry.orderId);
   if (!before) return orders;
   const at = new Date(timeOf(entry));
@@ -104,14 +114,16 @@ function lessReturned(orders: Order[], {orderId, body}: EntryOf<'return'>): Orde
   return order ? withReturnable(orders, order, line => -(returned.get(line.id) ?? 0n)) : orders;
 }
 
-function withOrder(orders: Order[], entry: Entry, answer: Order): Order[] {
+function afterAnswer(orders: Order[], entry: Entry, answer: Order): Order[] {
+  if (entry.kind === 'payment') return afterPayment(orders, entry);
+  if (entry.kind === 'return') return lessReturned(orders, entry);
   const all = orders.map(order => (order.id === answer.id ? {...afterVisit(order, entry), ...answer} : order));
   return withReturnable(all, answer, () => 0n);
 }
 
 /** The orders once the server has answered this entry. One that changes loses its version, and so is fetched again. */
 export function withAnswer(orders: Delivery[], entry: Entry, answer: Order): Delivery[] {
-  const after = entry.kind === 'return' ? lessReturned(orders, entry) : withOrder(orders, entry, answer);
+  const after = afterAnswer(orders, entry, answer);
   return after.map((order, index) => (order === orders[index] ? order : {...order, version: undefined}));
 }
 

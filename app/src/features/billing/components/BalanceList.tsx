@@ -1,9 +1,10 @@
-import type {CustomerBalance} from '@wdm/domain';
+import {type CustomerBalance, DEBT_AGES} from '@wdm/domain';
 import {StyleSheet} from 'react-native';
 import {PagedList} from '../../../components/common';
 import {SearchField} from '../../../components/form';
-import {CellText, Table, Toolbar, type TableColumn} from '../../../components/table';
-import {Card, Row, Text, type Tone} from '../../../components/ui';
+import {callPhone} from '../../../components/order';
+import {CellButton, CellText, Table, type TableColumn, Toolbar} from '../../../components/table';
+import {Card, IconButton, Row, Text, type Tone, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showDrawerScreen, useAppNavigation} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
@@ -11,9 +12,9 @@ import {refreshQueries} from '../../../services/queryClient';
 import {useFormat} from '../../../store/settings';
 import {space, TOUCH_TARGET, useIsDesk} from '../../../theme';
 import {useSearch} from '../../records/useSearch';
-import {isZero} from '../amounts';
-import {BalanceCard, BalanceRemarks} from './BalanceCard';
-import {useDebt} from './Statement';
+import {isZero} from '../../../components/money';
+import {BalanceCard, BalanceRemarks, DebtByAge} from './BalanceCard';
+import {useDebt} from './Account';
 
 export function BalanceList() {
   const t = useStrings('billing');
@@ -25,20 +26,26 @@ export function BalanceList() {
   const addCustomers = {label: t('addCustomers'), onPress: () => showDrawerScreen('Customers')};
   const empty = noMatches ?? {icon: 'storefront', title: t('noCustomers'), action: addCustomers};
   const open = ({partyId}: CustomerBalance) => navigation.navigate('CustomerAccount', {partyId});
+  const canCall = ({phone, total}: CustomerBalance) => phone !== '' && !isZero(total);
+  const call = ({name, phone}: CustomerBalance) => ({
+    label: t('call'),
+    'aria-label': t('callNamed', {name}),
+    onPress: () => callPhone(phone),
+  });
   const search = <SearchField label={t('searchCustomers')} {...field} />;
 
   if (useIsDesk()) {
-    const amount = (name: 'total' | 'overdue' | 'credit', tone: Tone): TableColumn<CustomerBalance> => ({
-      title: t(`column.${name}`),
-      width: 130,
+    const amount = (title: string, tone: Tone, of: (row: CustomerBalance) => string): TableColumn<CustomerBalance> => ({
+      title,
+      width: 118,
       align: 'right',
-      cell: row =>
-        (name === 'total' || !isZero(row[name])) && (
-          <CellText tone={tone} weight="medium">
-            {money(row[name])}
-          </CellText>
-        ),
+      cell: row => !isZero(of(row)) && <CellText tone={tone}>{money(of(row))}</CellText>,
     });
+    const ages = DEBT_AGES.map(age => ({
+      ...amount(t(`age.${age}`), age === 'notDue' ? 'text' : 'danger', row => row.ages[age]),
+      onlyIfUsed: true,
+      givesWay: {notDue: 2, upTo30: 4, upTo60: 5, over60: 6}[age],
+    }));
     const totals = everyone && (
       <Row wrap gap="md" style={styles.totals}>
         <Text size="small" tone="muted">
@@ -58,11 +65,23 @@ export function BalanceList() {
           source={balances}
           keyOf={row => row.partyId}
           columns={[
-            {title: t('column.customer'), width: 200, grow: 1, cell: row => row.name},
+            {title: t('column.customer'), width: 160, grow: 1, cell: row => row.name},
             {title: t('column.code'), width: 130, givesWay: 1, cell: row => row.code},
-            amount('credit', 'success'),
-            amount('overdue', 'danger'),
-            amount('total', 'text'),
+            {...amount(t('column.credit'), 'success', row => row.credit), onlyIfUsed: true, givesWay: 3},
+            ...ages,
+            {
+              title: t('column.total'),
+              width: 118,
+              align: 'right',
+              cell: row => <CellText weight="bold">{money(row.total)}</CellText>,
+            },
+            {
+              title: t('call'),
+              width: 80,
+              align: 'right',
+              onlyIfUsed: true,
+              cell: row => canCall(row) && <CellButton {...call(row)} />,
+            },
           ]}
           empty={empty}
           onOpen={open}
@@ -79,14 +98,26 @@ export function BalanceList() {
         keyExtractor={balance => balance.partyId}
         header={everyone && !q ? <BalanceCard label={t('owedByAll')} balance={everyone} /> : null}
         renderItem={balance => (
-          <Card onPress={() => open(balance)}>
-            <Row gap="md">
-              <Text grow weight="medium" numberOfLines={2}>
-                {balance.name}
-              </Text>
-              <Text weight="bold">{money(balance.total)}</Text>
-            </Row>
-            <BalanceRemarks balance={balance} />
+          <Card style={styles.card}>
+            <Touchable style={styles.account} onPress={() => open(balance)}>
+              <Row gap="md">
+                <Text grow weight="medium" numberOfLines={2}>
+                  {balance.name}
+                </Text>
+                <Text weight="bold">{money(balance.total)}</Text>
+              </Row>
+              <DebtByAge balance={balance} />
+              <BalanceRemarks balance={{...balance, overdue: '0'}} />
+            </Touchable>
+            {canCall(balance) && (
+              <IconButton
+                icon="call"
+                tone="actionText"
+                label={call(balance)['aria-label']}
+                onPress={call(balance).onPress}
+                style={styles.call}
+              />
+            )}
           </Card>
         )}
         empty={empty}
@@ -96,5 +127,8 @@ export function BalanceList() {
 }
 
 const styles = StyleSheet.create({
+  card: {flexDirection: 'row', padding: 0, gap: 0},
+  account: {flex: 1, gap: space.sm, padding: space.lg},
+  call: {marginTop: space.xs, marginRight: space.xs},
   totals: {minHeight: TOUCH_TARGET, alignContent: 'center', paddingHorizontal: space.lg},
 });

@@ -3,7 +3,7 @@ import {Card, Column, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {DownloadButton} from '../../documents/components/DownloadButton';
-import {isZero} from '../amounts';
+import {isZero} from '../../../components/money';
 
 export function InvoiceTile({invoice}: {invoice: Invoice}) {
   const t = useStrings('billing');

@@ -5,8 +5,7 @@ import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
 import {useFormat, useSettings} from '../../../store/settings';
-import {inCurrency} from '../amounts';
-import {AmountField} from './AmountField';
+import {AmountField, inCurrency} from '../../../components/money';
 
 interface OpeningBalanceSheetProps {
   partyId: string;

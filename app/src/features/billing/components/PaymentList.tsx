@@ -1,40 +1,42 @@
 import type {Payment} from '@wdm/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {confirm, PagedList} from '../../../components/common';
-import {CellButton, CellText, Table} from '../../../components/table';
+import {PagedList} from '../../../components/common';
+import {CellButton, CellText, Table, type TableColumn} from '../../../components/table';
 import {Button, Card, Column, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {reasonText} from '../../../i18n/reasonText';
 import {useAppNavigation} from '../../../navigation/routes';
-import {useApiMutation, usePagedQuery} from '../../../services/queries';
+import {usePagedQuery} from '../../../services/queries';
 import {useUser} from '../../../store/session';
 import {useFormat} from '../../../store/settings';
 import {useIsDesk} from '../../../theme';
+import {CorrectPaymentSheet} from './CorrectPaymentSheet';
+
+const joined = (...parts: (string | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
 /** A manager who gives no `partyId` sees the payments of all customers. */
 export function PaymentList({partyId, header}: {partyId?: string; header?: ReactElement}) {
   const t = useStrings('billing');
   const tc = useStrings('common');
+  const correctLabel = useStrings('corrections')('correct');
   const format = useFormat();
   const navigation = useAppNavigation();
   const isManager = useUser().role === 'manager';
   const ofEveryone = isManager && !partyId;
   const payments = usePagedQuery('listPayments', {query: {partyId}});
-  const reverse = useApiMutation('reversePayment');
+  const [correcting, setCorrecting] = useState<Payment | null>(null);
 
-  async function askToReverse({id, amount, partyName}: Payment) {
-    const message = t('reverseHint', {amount: format.money(amount), party: partyName});
-    if (await confirm({title: t('reverseQuestion'), message, confirmLabel: t('reverse'), danger: true})) {
-      reverse.mutate({params: {id}});
-    }
-  }
-
-  const reversal = (payment: Payment) => ({
-    label: t('reverse'),
-    'aria-label': t('reverseNamed', {amount: format.money(payment.amount)}),
-    onPress: () => askToReverse(payment),
+  const correction = (payment: Payment) => ({
+    label: correctLabel,
+    'aria-label': t('correctNamed', {amount: format.money(payment.amount)}),
+    onPress: () => setCorrecting(payment),
   });
-  const reversed = <Remark icon="undo" tone="danger" text={t('reversed')} />;
+  const how = ({method, driverName}: Payment) => joined(method && t(`methods.${method}`), driverName);
+  const paidFor = ({invoices}: Payment) => invoices.map(({number}) => number ?? t('openingBalance')).join(', ');
+  const undone = ({corrected}: Payment) => (
+    <Remark icon="undo" tone={corrected ? 'muted' : 'danger'} text={t(corrected ? 'corrected' : 'reversed')} />
+  );
 
   const tile = (payment: Payment) => (
     <Card>
@@ -44,46 +46,62 @@ export function PaymentList({partyId, header}: {partyId?: string; header?: React
             {format.money(payment.amount)}
           </Text>
           {ofEveryone && <Text size="small">{payment.partyName}</Text>}
-          <Text size="small" tone="muted">
-            {[format.dateTime(payment.at), payment.note].filter(Boolean).join(' · ')}
+          <Text size="small" tone="muted" numberOfLines={3}>
+            {joined(
+              format.relativeDay(payment.paidOn),
+              how(payment),
+              payment.note,
+              reasonText(payment.reason),
+              paidFor(payment),
+            )}
           </Text>
-          {payment.reversedAt !== null && reversed}
+          {payment.reversedAt !== null && undone(payment)}
         </Column>
-        {isManager && payment.reversedAt === null && <Button variant="plain" {...reversal(payment)} />}
+        {isManager && payment.reversedAt === null && <Button variant="plain" {...correction(payment)} />}
       </Row>
     </Card>
   );
 
+  const amount = (row: Payment) => (
+    <CellText weight="medium" style={row.reversedAt !== null && styles.struck}>
+      {format.money(row.amount)}
+    </CellText>
+  );
+  const columns: TableColumn<Payment>[] = [
+    {title: t('paidOn'), width: 110, cell: row => format.relativeDay(row.paidOn)},
+    {title: t('column.customer'), width: 160, grow: 1, cell: row => row.partyName},
+    {title: t('method'), width: 150, givesWay: 3, onlyIfUsed: true, cell: how},
+    {title: t('column.invoices'), width: 120, grow: 1, givesWay: 1, cell: paidFor},
+    {
+      title: t('column.reference'),
+      width: 100,
+      grow: 1,
+      givesWay: 2,
+      cell: row => joined(row.note, reasonText(row.reason)),
+    },
+    {title: t('amount'), width: 130, align: 'right', cell: amount},
+    {
+      title: tc('actions'),
+      width: 130,
+      align: 'right',
+      cell: row => (row.reversedAt ? undone(row) : <CellButton {...correction(row)} />),
+    },
+  ];
+
   const hint = t(ofEveryone ? 'noPaymentsManagerHint' : 'noPaymentsHint');
   const empty = {icon: 'payments', title: t('noPayments'), hint} as const;
-  if (useIsDesk() && ofEveryone) {
-    const amount = (row: Payment) => (
-      <CellText weight="medium" style={row.reversedAt !== null && styles.struck}>
-        {format.money(row.amount)}
-      </CellText>
-    );
-    return (
-      <Table
-        label={t('payments')}
-        source={payments}
-        columns={[
-          {title: t('column.recorded'), width: 160, cell: row => format.dateTime(row.at)},
-          {title: t('column.customer'), width: 160, grow: 1, cell: row => row.partyName},
-          {title: t('column.reference'), width: 100, grow: 1, cell: row => row.note},
-          {title: t('amount'), width: 130, align: 'right', cell: amount},
-          {
-            title: tc('actions'),
-            width: 130,
-            align: 'right',
-            cell: row => (row.reversedAt ? reversed : <CellButton {...reversal(row)} />),
-          },
-        ]}
-        empty={empty}
-        onOpen={row => navigation.navigate('CustomerAccount', {partyId: row.partyId})}
-      />
-    );
-  }
-  return <PagedList source={payments} header={header} renderItem={tile} empty={empty} />;
+  const openAccount = (row: Payment) => navigation.navigate('CustomerAccount', {partyId: row.partyId});
+
+  return (
+    <>
+      {useIsDesk() && ofEveryone ? (
+        <Table label={t('payments')} source={payments} columns={columns} empty={empty} onOpen={openAccount} />
+      ) : (
+        <PagedList source={payments} header={header} renderItem={tile} empty={empty} />
+      )}
+      {correcting && <CorrectPaymentSheet payment={correcting} onClose={() => setCorrecting(null)} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

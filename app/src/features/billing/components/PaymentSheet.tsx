@@ -1,16 +1,17 @@
-import {formatPrice, parsePrice, paymentInput, PRICE_DECIMALS, tryParseDecimal} from '@wdm/domain';
+import {formatAmount, parseAmount, paymentInput, sum} from '@wdm/domain';
 import {Sheet, toast} from '../../../components/common';
-import {TextField, useForm} from '../../../components/form';
+import {useForm} from '../../../components/form';
+import {AmountField, excessOver, inCurrency, isZero} from '../../../components/money';
 import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
 import {useFormat, useSettings} from '../../../store/settings';
-import {inCurrency, isZero} from '../amounts';
-import {AmountField} from './AmountField';
+import {InvoiceChoice, type Payable} from './InvoiceChoice';
+import {PaymentFields, toPaymentInput, type PaymentValues} from './PaymentFields';
 
 export function PaymentSheet({partyId, owed, onClose}: {partyId: string; owed: string; onClose: () => void}) {
   const t = useStrings('billing');
-  const {money} = useFormat();
+  const {money, today} = useFormat();
   const {currency} = useSettings();
   const record = useApiMutation('recordPayment', {
     onSuccess: ({amount}) => {
@@ -18,13 +19,34 @@ export function PaymentSheet({partyId, owed, onClose}: {partyId: string; owed: s
       toast.success(t('recorded', {amount: money(amount)}));
     },
   });
+  const initialValues: PaymentValues = {
+    partyId,
+    amount: '',
+    note: '',
+    method: 'transfer',
+    paidOn: today(),
+    invoices: [],
+    reason: '',
+  };
   const form = useForm({
     schema: inCurrency(paymentInput, currency),
-    initialValues: {partyId, amount: '', note: ''},
+    initialValues,
+    toInput: toPaymentInput,
     onSubmit: body => record.mutateAsync({body}),
   });
-  const excess = (tryParseDecimal(form.values.amount, PRICE_DECIMALS) ?? 0n) - parsePrice(owed);
-  const hint = excess > 0n ? t('becomesCredit', {amount: money(formatPrice(excess, currency))}) : t('oldestFirst');
+  const {amount, invoices} = form.values;
+
+  const totalOf = (chosen: Payable[]) =>
+    chosen.length === 0 ? '' : formatAmount(sum(chosen.map(each => parseAmount(each.amount, currency))), currency);
+  // The amount follows the invoices until it is typed.
+  const choose = (chosen: Payable[]) =>
+    form.setValues({...form.values, invoices: chosen, amount: amount === totalOf(invoices) ? totalOf(chosen) : amount});
+
+  const excess = excessOver(amount, owed, currency);
+  const hint = excess
+    ? t('becomesCredit', {amount: money(excess)})
+    : t(invoices.length > 0 ? 'chosenFirst' : 'oldestFirst');
+
   return (
     <Sheet
       title={t('recordPayment')}
@@ -39,7 +61,8 @@ export function PaymentSheet({partyId, owed, onClose}: {partyId: string; owed: s
           onPress={() => form.field('amount').onChange(owed)}
         />
       )}
-      <TextField label={t('reference')} {...form.field('note')} />
+      <InvoiceChoice partyId={partyId} value={invoices} onChange={choose} />
+      <PaymentFields field={form.field} />
     </Sheet>
   );
 }

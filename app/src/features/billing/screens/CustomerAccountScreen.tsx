@@ -6,7 +6,7 @@ import {useParams} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
 import {OpeningBalanceSheet} from '../components/OpeningBalanceSheet';
 import {PaymentSheet} from '../components/PaymentSheet';
-import {Statement, useDebt} from '../components/Statement';
+import {Account, useDebt} from '../components/Account';
 
 export function CustomerAccountScreen() {
   const t = useStrings('billing');
@@ -23,7 +23,7 @@ export function CustomerAccountScreen() {
   );
   return (
     <Screen title={t('account')} subtitle={party?.name} footer={footer}>
-      <Statement partyId={partyId} />
+      <Account partyId={partyId} />
       {debt && sheet === 'payment' && <PaymentSheet partyId={partyId} owed={debt.total} onClose={close} />}
       {debt && sheet === 'opening' && (
         <OpeningBalanceSheet partyId={partyId} current={debt.openingBalance} onClose={close} />

@@ -1,12 +1,12 @@
 import {Screen} from '../../../components/common';
 import {useStrings} from '../../../i18n';
-import {Statement} from '../components/Statement';
+import {Account} from '../components/Account';
 
 export function DebtScreen() {
   const t = useStrings('billing');
   return (
     <Screen title={t('debt')}>
-      <Statement />
+      <Account />
     </Screen>
   );
 }

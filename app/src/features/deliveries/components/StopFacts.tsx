@@ -4,13 +4,15 @@ import {Remark, Text} from '../../../components/ui';
 import {useFormat} from '../../../store/settings';
 import {SyncRemark} from '../../sync/components/SyncRemark';
 import type {StopOrders} from '../stops';
+import {MoneyRemarks} from './StopMoney';
 
-/** What is amiss with a stop. */
+/** What to mind at a stop. */
 export function StopWarnings({orders}: {orders: StopOrders}) {
   const format = useFormat();
   const late = orders.find(order => isLate(order, format.today()));
   return (
     <>
+      {orders.some(order => order.collect ?? order.payments) && <MoneyRemarks orders={orders} />}
       {late && <Remark icon="schedule" tone="danger" text={format.due(late.dueDate)} />}
       <AttemptsRemark count={Math.max(0, ...orders.filter(stageOf).map(order => order.failedAttempts))} />
       <SyncRemark orders={orders} />

@@ -1,19 +1,23 @@
-import {canDo, formatAmount, parseAmount, sum, type Delivery, type Order} from '@wdm/domain';
+import {canDo, type Delivery, type Order} from '@wdm/domain';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PagedList, Screen} from '../../../components/common';
-import {Button, Remark, Row, ValueRow, type ButtonProps} from '../../../components/ui';
+import {TotalWithTax} from '../../../components/money/TotalWithTax';
+import {Button, type ButtonProps, Remark, Row} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams} from '../../../navigation/routes';
-import {useFormat, useSettings} from '../../../store/settings';
+import {useSettings} from '../../../store/settings';
 import {space} from '../../../theme';
 import {AttemptSheet} from '../components/AttemptSheet';
 import {DriverBanners} from '../components/DriverBanners';
+import {useUnbookedSigning} from '../components/DropPill';
 import {GoodsRow} from '../components/GoodsRow';
 import {OrderHeading} from '../components/OrderHeading';
 import {OrderScreen} from '../components/OrderScreen';
 import {finishedReason, isDeliverable, ReconcileButton, StepButton} from '../components/StepButtons';
 import {StopCard} from '../components/StopCard';
+import {TakePaymentButton} from '../components/StopMoney';
+import {totalsOf} from '../counts';
 import {lineRowsOf, lineRowType, type LineRow} from '../stopRows';
 import type {StopOrders} from '../stops';
 import {useDelivery} from '../useDeliveries';
@@ -31,21 +35,18 @@ function ReturnButton({order, ...look}: {order: Order} & Pick<ButtonProps, 'vari
 function Actions({orders}: {orders: StopOrders}) {
   const t = useStrings('deliveries');
   const words = useStrings('common');
-  const format = useFormat();
   const {currency} = useSettings();
   const [attempting, setAttempting] = useState(false);
   const [first] = orders;
   const open = orders.filter(isDeliverable);
   const finished = open.length === 0 && finishedReason(first);
-  const total = sum(orders.map(order => parseAmount(order.deliveredTotal ?? order.total, currency)));
+  const {invoiced} = totalsOf(orders, line => ({qtyDelivered: line.qtyDelivered ?? line.qtyOrdered}), currency);
+  const isSigned = Boolean(useUnbookedSigning(orders) ?? first.deliveredAt);
   const step = open.some(order => canDo('accept', order, 'driver')) ? 'accept' : 'start';
   return (
     <>
-      <ValueRow
-        strong
-        label={first.deliveredAt ? t('invoiced') : words('total')}
-        value={format.money(formatAmount(total, currency))}
-      />
+      <TotalWithTax label={first.deliveredAt ? t('invoiced') : words('total')} {...invoiced} />
+      {isSigned && <TakePaymentButton orders={orders} />}
       {orders.length === 1 && <ReturnButton order={first} variant="outline" icon="assignment-return" />}
       {!finished && (
         <Row align="stretch">

@@ -2,6 +2,7 @@ import type {FlashListRef} from '@shopify/flash-list';
 import type {Delivery} from '@wdm/domain';
 import {useRef, useState} from 'react';
 import {EmptyState, PagedList, Screen, toast} from '../../../components/common';
+import {TotalWithTax} from '../../../components/money/TotalWithTax';
 import {Button, Remark, Touchable, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showTab, useAppNavigation, useParams} from '../../../navigation/routes';
@@ -29,7 +30,7 @@ function Totals({orders, countOf}: {orders: StopOrders; countOf: CountOf}) {
   return (
     <>
       {Number(toFollow) > 0 && <ValueRow label={t('remainderTotal')} value={format.money(toFollow)} />}
-      <ValueRow strong label={t('invoicedToday')} value={format.money(invoiced)} />
+      <TotalWithTax label={t('invoicedToday')} {...invoiced} />
     </>
   );
 }

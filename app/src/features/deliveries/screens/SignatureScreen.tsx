@@ -2,13 +2,14 @@ import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Screen} from '../../../components/common';
 import {useForm, useLeaveGuard} from '../../../components/form';
-import {Button, Column, ValueRow} from '../../../components/ui';
+import {TotalWithTax} from '../../../components/money/TotalWithTax';
+import {Button, Column} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showTab, useAppNavigation, useParams} from '../../../navigation/routes';
 import {signatureOf} from '../../../services/queue/entries';
 import {useMyEntries} from '../../../store/queue';
 import {useUser} from '../../../store/session';
-import {useFormat, useSettings} from '../../../store/settings';
+import {useSettings} from '../../../store/settings';
 import {space} from '../../../theme';
 import {subtitleOf} from '../components/OrderScreen';
 import {Outcome} from '../components/Outcome';
@@ -22,7 +23,6 @@ import {useLastDrop} from '../useStops';
 
 function SignatureForm({orders, countOf}: AgreedDelivery) {
   const t = useStrings('deliveries');
-  const format = useFormat();
   const {currency} = useSettings();
   const navigation = useAppNavigation();
   const record = useRecordWork();
@@ -75,11 +75,7 @@ function SignatureForm({orders, countOf}: AgreedDelivery) {
         <SignatureFields name={form.field('signerName')} image={form.field('image')} usualNames={lastSigners} />
         <Column gap="xs">
           <Outcome lines={orders.flatMap(order => order.lines)} countOf={countOf} />
-          <ValueRow
-            strong
-            label={t('invoicedToday')}
-            value={format.money(totalsOf(orders, countOf, currency).invoiced)}
-          />
+          <TotalWithTax label={t('invoicedToday')} {...totalsOf(orders, countOf, currency).invoiced} />
         </Column>
       </Column>
     </Screen>

@@ -2,7 +2,7 @@ import {Banner} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
-import {useDebt} from '../../billing/components/Statement';
+import {useDebt} from '../../billing/components/Account';
 
 export function CreditBanner({partyId}: {partyId: string}) {
   const t = useStrings('orderDetail');

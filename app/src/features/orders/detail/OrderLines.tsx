@@ -1,21 +1,44 @@
-import {parsePrice, type Order, type OrderLine} from '@wdm/domain';
+import {formatAmount, type Order, type OrderLine, parseAmount, parsePrice} from '@wdm/domain';
 import {Fragment, useState} from 'react';
 import {PagedList, Sheet} from '../../../components/common';
+import {TotalWithTax} from '../../../components/money/TotalWithTax';
 import {Button, Column, Divider, Text, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {useFormat} from '../../../store/settings';
+import {useFormat, useSettings} from '../../../store/settings';
+import {priceOrder} from '../priceOrder';
 import {LineRow} from './LineRow';
 import {Section} from './Section';
 
 /** A longer order opens in a recycling list, so that the rest of the screen stays within reach. */
 const LINES_SHOWN = 15;
 
-export function OrderLines({order}: {order: Order}) {
+function OrderTotals({order}: {order: Order}) {
   const t = useStrings('orderDetail');
   const tc = useStrings('common');
+  const {money} = useFormat();
+  const {currency} = useSettings();
+  const withTax = (net: string, figure: 'qtyOrdered' | 'qtyDelivered') => {
+    const {tax} = priceOrder(order, figure, currency);
+    return {total: parseAmount(net, currency) + tax, tax};
+  };
+  const ordered = withTax(order.total, 'qtyOrdered');
+  if (!order.deliveredTotal) return <TotalWithTax label={tc('total')} {...ordered} />;
+  return (
+    <>
+      <ValueRow label={t('orderedTotal')} value={money(formatAmount(ordered.total, currency))} />
+      <TotalWithTax
+        label={t(order.type === 'sales' ? 'invoiced' : 'receivedTotal')}
+        {...withTax(order.deliveredTotal, 'qtyDelivered')}
+      />
+    </>
+  );
+}
+
+export function OrderLines({order}: {order: Order}) {
+  const t = useStrings('orderDetail');
   const format = useFormat();
   const [showingAll, setShowingAll] = useState(false);
-  const {lines, removedLines = [], discrepancyTotal, deliveredTotal} = order;
+  const {lines, removedLines = [], discrepancyTotal} = order;
   const title = t('lines', {count: lines.length});
   const row = (line: OrderLine) => <LineRow order={order} line={line} />;
   const shortFirst = [...lines.filter(line => line.remainder), ...lines.filter(line => !line.remainder)];
@@ -41,18 +64,7 @@ export function OrderLines({order}: {order: Order}) {
       {discrepancyTotal && parsePrice(discrepancyTotal) > 0n ? (
         <ValueRow label={t('discrepancyTotal')} value={format.money(discrepancyTotal)} tone="warning" />
       ) : null}
-      <ValueRow
-        strong={!deliveredTotal}
-        label={deliveredTotal ? t('orderedTotal') : tc('total')}
-        value={format.money(order.total)}
-      />
-      {deliveredTotal ? (
-        <ValueRow
-          strong
-          label={t(order.type === 'sales' ? 'invoiced' : 'receivedTotal')}
-          value={format.money(deliveredTotal)}
-        />
-      ) : null}
+      <OrderTotals order={order} />
       <Sheet fill visible={showingAll} title={title} onClose={() => setShowingAll(false)}>
         <PagedList look="rows" source={{items: lines}} renderItem={row} empty={{icon: 'list', title}} />
       </Sheet>

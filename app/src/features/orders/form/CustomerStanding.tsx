@@ -2,8 +2,9 @@ import {abs, formatAmount, parseAmount} from '@wdm/domain';
 import {Remark} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
-import {totalOf} from './formValues';
+import {priceLines} from './formValues';
 import type {OrderFormState} from './useOrderForm';
+import {priceOrder} from '../priceOrder';
 
 const MOST_NAMED = 3;
 
@@ -27,9 +28,8 @@ export function CreditLeft({state: {guide, form, order, amending}}: {state: Orde
   const format = useFormat();
   const {currency} = useSettings();
   if (!guide?.credit) return null;
-  const amountOf = (text: string) => parseAmount(text, currency);
-  const counted = amending && order ? amountOf(order.total) : 0n;
-  const left = amountOf(guide.credit.left) + counted - amountOf(totalOf(form.values.lines, currency));
+  const counted = amending && order ? priceOrder(order, 'qtyOrdered', currency).total : 0n;
+  const left = parseAmount(guide.credit.left, currency) + counted - priceLines(form.values.lines, currency).total;
   const figures = {amount: format.money(formatAmount(abs(left), currency)), limit: format.money(guide.credit.limit)};
   if (left < 0n) return <Remark icon="credit-card-off" tone="danger" text={t('overCredit', figures)} />;
   return <Remark icon="credit-score" tone="muted" text={t('creditLeft', figures)} />;

@@ -4,7 +4,7 @@ import {Column, Remark, Row, Text, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
 import {space, themedStyles, TOUCH_TARGET, useIsDesk} from '../../../theme';
-import {priceOf, totalOf, type FormLine} from './formValues';
+import {amountOf, type FormLine, priceOf} from './formValues';
 import type {OrderFormState} from './useOrderForm';
 
 interface FormLineRowProps {
@@ -79,7 +79,7 @@ export function FormLineRow({line, state, onChange, onEditPrice}: FormLineRowPro
   );
   const amount = (
     <Text weight="medium" align="right" style={isDesk && styles.amountColumn}>
-      {price !== null && format.money(totalOf([line], currency))}
+      {price !== null && format.money(amountOf(line, currency))}
     </Text>
   );
   const isAsLoaded = state.order?.lines.some(({id, qtyOrdered}) => id === line.id && qtyOrdered === line.qty);

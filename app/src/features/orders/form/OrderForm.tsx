@@ -3,14 +3,15 @@ import {useEffect, useRef, useState} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {PagedList, ScreenBody} from '../../../components/common';
 import {DateField, FieldError, TextField} from '../../../components/form';
-import {Banner, Button, Column, Divider, Row, ValueRow} from '../../../components/ui';
+import {TotalWithTax} from '../../../components/money/TotalWithTax';
+import {Banner, Button, Column, Divider, Row} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
 import {space, TEXT_SCALE, themedStyles, useIsDesk} from '../../../theme';
 import {CreditLeft} from './CustomerStanding';
 import {FormHeader} from './FormHeader';
 import {FormLineRow} from './FormLineRow';
-import {priceOf, totalOf, withLine, type FormLine} from './formValues';
+import {type FormLine, priceLines, priceOf, withLine} from './formValues';
 import type {FormStart} from './loadValues';
 import {LowStockOffer} from './LowStockOffer';
 import {PriceSheet} from './PriceSheet';
@@ -47,7 +48,7 @@ export function OrderForm({start, onRestart}: {start: FormStart; onRestart: () =
       <FieldError error={form.errorOf('lines') ?? form.errorOf('dueDate') ?? form.errorOf('note')} />
       {unpriced && <FieldError error={t('needsPrice', {name: unpriced.name})} />}
       <CreditLeft state={state} />
-      <ValueRow strong label={tc('total')} value={format.money(totalOf(lines, currency))} />
+      <TotalWithTax label={tc('total')} {...priceLines(lines, currency)} />
       <Row align="stretch">
         {!amending && (
           <Button

@@ -1,4 +1,13 @@
-import {formatAmount, formatQty, parsePrice, parseQty, priceGoods, type Day, type OrderLineInput} from '@wdm/domain';
+import {
+  type Day,
+  formatAmount,
+  formatQty,
+  type OrderLineInput,
+  parsePrice,
+  parseQty,
+  parseTaxRate,
+  priceGoods,
+} from '@wdm/domain';
 
 export interface FormLine {
   /** An order may hold one product at two prices, so the product does not name the line. */
@@ -11,6 +20,7 @@ export interface FormLine {
   listPrice: string | null;
   /** The manager's own price, which replaces the list price. */
   unitPrice: string | null;
+  taxRate?: string;
   wholeUnits?: boolean;
   /** What other orders leave of the stock. */
   available?: string;
@@ -27,14 +37,17 @@ export interface FormValues {
   lines: FormLine[];
 }
 
-export type LineProduct = Pick<FormLine, 'productId' | 'name' | 'unit' | 'listPrice' | 'wholeUnits' | 'available'>;
+export type LineProduct = Pick<
+  FormLine,
+  'productId' | 'name' | 'unit' | 'listPrice' | 'taxRate' | 'wholeUnits' | 'available'
+>;
 
 export const emptyValues: FormValues = {partyId: '', partyName: '', dueDate: '', note: '', lines: []};
 
 export const priceOf = (line: FormLine) => line.unitPrice ?? line.listPrice;
 
 export const newLine = (
-  {productId, name, unit, listPrice, wholeUnits, available}: LineProduct,
+  {productId, name, unit, listPrice, taxRate, wholeUnits, available}: LineProduct,
   qty: string,
 ): FormLine => ({
   id: productId,
@@ -44,6 +57,7 @@ export const newLine = (
   qty,
   listPrice,
   unitPrice: null,
+  taxRate,
   wholeUnits,
   available,
 });
@@ -64,10 +78,18 @@ export function withMore(lines: FormLine[], product: LineProduct, qty: string): 
   return withLine(lines, {...line, qty: formatQty(parseQty(line.qty) + parseQty(qty))});
 }
 
-export function totalOf(lines: FormLine[], currency: string): string {
-  const goods = lines.map(line => ({qty: parseQty(line.qty), unitPrice: parsePrice(priceOf(line) ?? '0')}));
-  return formatAmount(priceGoods(goods, currency).total, currency);
-}
+export const priceLines = (lines: FormLine[], currency: string) =>
+  priceGoods(
+    lines.map(line => ({
+      qty: parseQty(line.qty),
+      unitPrice: parsePrice(priceOf(line) ?? '0'),
+      taxRate: parseTaxRate(line.taxRate),
+    })),
+    currency,
+  );
+
+export const amountOf = (line: FormLine, currency: string): string =>
+  formatAmount(priceLines([line], currency).net, currency);
 
 /** The list price goes along as `expectedPrice`, so that nothing is placed at a price that the manager did not see. */
 export function toLineInput({productId, qty, unitPrice, listPrice}: FormLine): OrderLineInput {

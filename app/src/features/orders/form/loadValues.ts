@@ -26,11 +26,12 @@ export interface FormStart {
 /** The most ids that one request takes. */
 const IDS_A_REQUEST = 200;
 
-export const toLineProduct = ({id, name, unit, price, wholeUnits, available}: PartyProduct): LineProduct => ({
+export const toLineProduct = ({id, name, unit, price, taxRate, wholeUnits, available}: PartyProduct): LineProduct => ({
   productId: id,
   name,
   unit,
   listPrice: price,
+  taxRate,
   wholeUnits,
   available,
 });
@@ -60,9 +61,9 @@ export async function repriced(lines: FormLine[], partyId: string): Promise<Form
   });
 }
 
-/** When lines are changed, each product keeps the price of its first line. */
+/** When lines are changed, each product keeps the price and the tax rate of its first line. */
 export const frozenPrices = ({lines}: Order) =>
-  new Map([...lines].reverse().map(line => [line.productId, line.unitPrice]));
+  new Map([...lines].reverse().map(line => [line.productId, {listPrice: line.unitPrice, taxRate: line.taxRate}]));
 
 /** What was asked for, not what it weighed. Of goods that came unordered, what came. */
 const qtyToRepeat = (line: OrderLine) =>
@@ -83,7 +84,7 @@ async function startFromOrder(orderId: string, mode: FormParams['mode'], today: 
   const changing = mode === 'edit' || mode === 'amend';
   const frozen = frozenPrices(order);
   const hasOwnPrice = (line: OrderLine) =>
-    line.priceOverridden || (mode === 'amend' && line.unitPrice !== frozen.get(line.productId));
+    line.priceOverridden || (mode === 'amend' && line.unitPrice !== frozen.get(line.productId)?.listPrice);
   const lines = order.lines.map(line => ({
     ...newLine({...line, listPrice: line.unitPrice}, changing ? line.qtyOrdered : qtyToRepeat(line)),
     id: line.id,
@@ -92,8 +93,7 @@ async function startFromOrder(orderId: string, mode: FormParams['mode'], today: 
   }));
   const current = await repriced(lines, partyId);
   if (!changing) return {type, values: {...emptyValues, partyId, partyName, lines: withoutArchived(current)}};
-  const priced =
-    mode === 'amend' ? current.map(line => ({...line, listPrice: frozen.get(line.productId) ?? null})) : current;
+  const priced = mode === 'amend' ? current.map(line => ({...line, ...frozen.get(line.productId)})) : current;
   return {type, order, values: {partyId, partyName, dueDate, note, lines: priced}};
 }
 
@@ -104,7 +104,10 @@ async function startFromProduct(productId: string, qty?: string): Promise<FormVa
     const product = await callApi('getProduct', {params: {id: productId}});
     const missing = -parseQty(product.available) - parseQty(product.incoming);
     const needed = missing > 0n ? formatQty(missing) : '1';
-    return {...emptyValues, lines: [newLine({...product, productId, listPrice: null}, qty ?? needed)]};
+    return {
+      ...emptyValues,
+      lines: [newLine({...product, productId, listPrice: null, taxRate: undefined}, qty ?? needed)],
+    };
   }
   const {id: partyId = '', name: partyName = ''} = proposal.supplier ?? {};
   return {...emptyValues, partyId, partyName, lines: [proposedLine({...proposal, qty: qty ?? proposal.qty})]};

@@ -82,7 +82,7 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
   // Scans are answered out of step with rendering, so each change starts from the latest lines.
   function changeLines(change: (lines: FormLine[]) => FormLine[]) {
     const frozen = amending ? frozenPrices(order) : undefined;
-    const priced = (line: FormLine) => ({...line, listPrice: frozen?.get(line.productId) ?? line.listPrice});
+    const priced = (line: FormLine) => ({...line, ...frozen?.get(line.productId)});
     return form.setValues(values => ({...values, lines: change(values.lines).map(priced)}));
   }
 

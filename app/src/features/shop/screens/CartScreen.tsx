@@ -1,7 +1,8 @@
 import {defaultDueDate, MAX_NOTE_LENGTH} from '@wdm/domain';
 import {confirm, PagedList, Screen} from '../../../components/common';
 import {TextField} from '../../../components/form';
-import {Banner, Button, Column, Remark, Row, ValueRow} from '../../../components/ui';
+import {TotalWithTax} from '../../../components/money/TotalWithTax';
+import {Banner, Button, Column, Remark, Row} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showTab} from '../../../navigation/routes';
 import {changeCart, EMPTY_CART, useCart} from '../../../store/cart';
@@ -20,7 +21,7 @@ export function CartScreen() {
   const format = useFormat();
   const dueDate = defaultDueDate(new Date(), useSettings());
   const cart = useCart();
-  const {lines, total, refetch} = usePricedCart(cart.lines);
+  const {lines, total, tax, refetch} = usePricedCart(cart.lines);
   const {send, busy} = useCheckout(cart, lines);
   const overtaken = useOvertakenDraft(cart);
   const blocked = lines.some(line => !line.available);
@@ -53,7 +54,7 @@ export function CartScreen() {
   const footer = (
     <>
       <Remark icon="local-shipping" tone="muted" text={t('delivery', {day: format.relativeDay(dueDate)})} />
-      <ValueRow strong label={tc('total')} value={format.money(total)} />
+      <TotalWithTax label={tc('total')} total={total} tax={tax} />
       <Button large icon="send" label={t('place')} disabled={blocked} busy={busy} onPress={() => send(false)} />
     </>
   );

@@ -7,7 +7,7 @@ import {useStrings} from '../../../i18n';
 import {showOrder} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
-import {isZero} from '../../billing/amounts';
+import {isZero} from '../../../components/money/amounts';
 
 export function DeliveryHistoryScreen() {
   const t = useStrings('supplierOrders');

@@ -6,10 +6,11 @@ import {
   CountBubble,
   Divider,
   Icon,
+  type IconName,
   Remark,
   Row,
   Text,
-  type IconName,
+  ValueRow,
 } from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {reasonText} from '../../../i18n/reasonText';
@@ -17,7 +18,7 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {
   awaitsReview,
   isWithManager,
-  movesGoods,
+  mustBeKept,
   reachedManager,
   signatureOf,
   timeOf,
@@ -37,6 +38,7 @@ export const ENTRY_ICONS: Record<Entry['kind'], IconName> = {
   attempt: 'event-busy',
   delivery: 'draw',
   return: 'assignment-return',
+  payment: 'payments',
 };
 
 const SHOWN_LINES = 4;
@@ -45,7 +47,7 @@ function RefusalActions({entry}: {entry: Entry}) {
   const t = useStrings('sync');
   const navigation = useAppNavigation();
   const {id, orderId} = entry;
-  const signed = Boolean(signatureOf(entry));
+  const isKept = mustBeKept(entry);
   const dismiss = () => stored(queue.dismiss(entry));
   if (reachedManager(entry)) {
     return entry.setAside ? null : <Button variant="outline" label={t('understood')} onPress={dismiss} />;
@@ -61,10 +63,12 @@ function RefusalActions({entry}: {entry: Entry}) {
     <>
       <Row>
         <Button grow variant="outline" label={t('sendAgain')} onPress={() => stored(queue.sendAgain(id))} />
-        {movesGoods(entry) && <Button grow label={t('correct')} onPress={correct} />}
+        {(entry.kind === 'delivery' || entry.kind === 'return') && (
+          <Button grow label={t('correct')} onPress={correct} />
+        )}
       </Row>
       {!entry.setAside && (
-        <Button variant="plain" label={t(signed ? 'setAside' : 'remove')} onPress={signed ? dismiss : remove} />
+        <Button variant="plain" label={t(isKept ? 'setAside' : 'remove')} onPress={isKept ? dismiss : remove} />
       )}
     </>
   );
@@ -82,6 +86,7 @@ export function EntryCard({entry}: {entry: Entry}) {
   const t = useStrings('sync');
   const words = useStrings('common');
   const format = useFormat();
+  const billing = useStrings('billing');
   const signature = signatureOf(entry);
   const moreLines = entry.goods.length - SHOWN_LINES;
   return (
@@ -101,6 +106,9 @@ export function EntryCard({entry}: {entry: Entry}) {
       </Text>
       <Hindrance entry={entry} />
       {entry.kind === 'attempt' && <Text size="small">{reasonText(entry.body.reason)}</Text>}
+      {entry.kind === 'payment' && (
+        <ValueRow strong label={billing(`methods.${entry.body.method}`)} value={format.money(entry.body.amount)} />
+      )}
       {entry.goods.length > 0 && <Divider />}
       {entry.goods.slice(0, SHOWN_LINES).map((line, index) => (
         <Row key={index}>

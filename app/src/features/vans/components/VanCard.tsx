@@ -2,6 +2,7 @@ import type {VanState, VanSummary} from '@wdm/domain';
 import {Card, Pill, ProgressBar, Remark, Row, Text, type IconName} from '../../../components/ui';
 import {vanTitle} from '../../../components/van';
 import {useStrings} from '../../../i18n';
+import {useFormat} from '../../../store/settings';
 import {statusColors} from '../../../theme';
 import {useProgressText} from '../useProgressText';
 
@@ -18,6 +19,8 @@ const ATTENTION = ['overCreditLimit', 'late', 'missed', 'toSettle'] as const;
 
 export function VanCard({van, onPress}: {van: VanSummary; onPress: () => void}) {
   const t = useStrings('vans');
+  const words = useStrings('cash');
+  const {money} = useFormat();
   const progressOf = useProgressText();
   const notLoaded = van.state === 'on_the_road' ? van.orderCount - van.ordersLoaded : 0;
   const [done, loaded] = [van.stopsDone / van.stopCount, van.ordersLoaded / van.orderCount];
@@ -44,7 +47,7 @@ export function VanCard({van, onPress}: {van: VanSummary; onPress: () => void}) 
             <Pill label={t(`state.${van.state}`)} {...PILLS[van.state]} />
           </Row>
           <Text size="small" tone="muted">
-            {progressOf(van)}
+            {[progressOf(van), van.cash && words('inCash', {amount: money(van.cash)})].filter(Boolean).join(' · ')}
           </Text>
           {van.stopCount > 0 && (
             <ProgressBar

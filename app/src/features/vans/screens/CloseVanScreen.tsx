@@ -1,9 +1,12 @@
-import {RETURN_DECISIONS, VAN_ITEM_OUTCOMES} from '@wdm/domain';
+import {cashCount, RETURN_DECISIONS, VAN_ITEM_OUTCOMES} from '@wdm/domain';
 import {EmptyState, Loaded, Screen, toast} from '../../../components/common';
-import {Banner, Button} from '../../../components/ui';
+import {useForm} from '../../../components/form';
+import {CashCountField, inCurrency, useConfirmCount} from '../../../components/money';
+import {Banner, Button, Card} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showDrawerScreen, useParams} from '../../../navigation/routes';
 import {useApiMutation, useApiQuery} from '../../../services/queries';
+import {useSettings} from '../../../store/settings';
 import {GoodsBackCard} from '../closing/GoodsBackCard';
 import {useOutcomes} from '../closing/outcomes';
 import {UndeliveredCard} from '../closing/UndeliveredCard';
@@ -16,7 +19,8 @@ export function CloseVanScreen() {
   const returns = useOutcomes(query.data?.returns ?? [], RETURN_DECISIONS);
   const undelivered = query.data?.undelivered ?? [];
   const notReported = undelivered.filter(order => order.reason === null && order.goods.length > 0).length;
-  const isEmpty = goods.items.length + returns.items.length + undelivered.length === 0;
+  const cash = query.data?.cash;
+  const isEmpty = !cash && goods.items.length + returns.items.length + undelivered.length === 0;
 
   const close = useApiMutation('closeVan', {
     onSuccess: left => {
@@ -31,6 +35,16 @@ export function CloseVanScreen() {
     returns: returns.items.map(({id, outcome}) => ({id, outcome})),
   };
 
+  const confirmCount = useConfirmCount();
+  const count = useForm({
+    schema: inCurrency(cashCount, useSettings().currency),
+    initialValues: {amount: ''},
+    onSubmit: async ({amount}) =>
+      cash &&
+      (await confirmCount(amount, cash)) &&
+      close.mutateAsync({params, body: {...body, cash: {amount, expected: cash}}}),
+  });
+
   return (
     <Screen
       scroll
@@ -43,7 +57,7 @@ export function CloseVanScreen() {
             large
             label={t('closing.confirm')}
             busy={close.isPending}
-            onPress={() => close.mutate({params, body})}
+            onPress={cash ? count.submit : () => close.mutate({params, body})}
           />
         )
       }>
@@ -52,6 +66,11 @@ export function CloseVanScreen() {
           <>
             {isEmpty && <EmptyState icon="task-alt" title={t('closing.nothing')} hint={t('closing.nothingHint')} />}
             {notReported > 0 && <Banner kind="warning" text={t('closing.notReported', {count: notReported})} />}
+            {cash && (
+              <Card>
+                <CashCountField expected={cash} {...count.field('amount')} />
+              </Card>
+            )}
             <GoodsBackCard title={t('closing.goods')} {...goods} />
             <GoodsBackCard title={t('closing.returns')} hint={t('closing.returnsHint')} {...returns} />
             <UndeliveredCard orders={undelivered} />

@@ -1,5 +1,6 @@
 export {account} from './account';
 export {billing} from './billing';
+export {cash} from './cash';
 export {common} from './common';
 export {corrections} from './corrections';
 export {deliveries} from './deliveries';

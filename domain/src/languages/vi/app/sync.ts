@@ -17,6 +17,7 @@ export const sync: AppWords['sync'] = {
     attempt: 'Không giao được',
     delivery: 'Giao hàng',
     return: 'Trả hàng',
+    payment: 'Thu tiền',
   },
   sendNow: 'Gửi ngay',
   sendAgain: 'Gửi lại',

@@ -1,6 +1,6 @@
-import {NumberField} from '../../../components/form';
-import type {FieldBinding} from '../../../components/form/Field';
-import {useStrings} from '../../../i18n';
+import {NumberField} from '../form';
+import type {FieldBinding} from '../form/Field';
+import {useStrings} from '../../i18n';
 
 export function AmountField(field: FieldBinding<string> & {hint: string}) {
   const t = useStrings('billing');

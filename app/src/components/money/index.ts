@@ -1,0 +1,4 @@
+export * from './AmountField';
+export * from './amounts';
+export * from './CashCountField';
+export * from './MethodField';
