@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {addDays, weekdayOf} from '../src/calendar';
+import {addDays, perMille, weekdayOf} from '../src/calendar';
 import {daysInRange, presetRange, rangeBefore, REPORT_INTERVALS, splitRange} from '../src/reportRange';
 
 const range = fc.tuple(fc.nat(3000), fc.nat(400)).map(([start, length]) => {
@@ -33,4 +33,8 @@ test('a chart holds each day once, cut on Mondays or firsts of the month', () =>
     expect(splitRange(days, interval)).toEqual(starts.map((from, index) => ({from, to: ends[index]})));
   });
   fc.assert(property, {seed: 1});
+});
+
+test('a rate is rounded once, so 6 of 11 is 54.5% and not 54.6%', () => {
+  expect([6 / 11, 1 / 16].map(perMille)).toEqual([545, 63]);
 });

@@ -1,5 +1,6 @@
 import {
   formatAmount,
+  isUnfitForSale,
   parseAmount,
   RETURN_OUTCOMES,
   routes,
@@ -22,9 +23,6 @@ import {useFormat, useSettings} from '../../../store/settings';
 import {space} from '../../../theme';
 import {closeOnConflict} from './closeOnConflict';
 
-const proposedFor = ({reason}: OrderLine): ReturnOutcome =>
-  reason === 'damaged' || reason === 'expired' ? 'write_off' : 'restock';
-
 function ReturnForm({order, onClose}: {order: Order; onClose: () => void}) {
   const t = useStrings('outstanding');
   const tc = useStrings('common');
@@ -32,7 +30,7 @@ function ReturnForm({order, onClose}: {order: Order; onClose: () => void}) {
   const {currency} = useSettings();
   const lines = order.lines.filter(line => line.qtyCounted === null);
   const [chosen, setChosen] = useState<Record<string, ReturnOutcome>>({});
-  const outcomeOf = (line: OrderLine) => chosen[line.id] ?? proposedFor(line);
+  const outcomeOf = (line: OrderLine) => chosen[line.id] ?? (isUnfitForSale(line.reason) ? 'write_off' : 'restock');
   const resolve = useApiMutation('resolveReturn', {
     onSuccess: resolved => {
       onClose();

@@ -1,9 +1,7 @@
-import type {CloseVanInput, GoodsBack} from '@wdm/domain';
+import {isUnfitForSale, type CloseVanInput, type GoodsBack} from '@wdm/domain';
 import {useState} from 'react';
 
 export type Outcome = CloseVanInput['goods' | 'returns'][number]['outcome'];
-
-const UNFIT_FOR_SALE: (string | null)[] = ['damaged', 'expired'];
 
 /** Lines with their outcomes. `outcomes` starts with the one for sound goods, then the one for damaged goods. */
 export function useOutcomes<Choice extends Outcome>(lines: GoodsBack[], outcomes: readonly [Choice, Choice, Choice]) {
@@ -13,7 +11,7 @@ export function useOutcomes<Choice extends Outcome>(lines: GoodsBack[], outcomes
     outcomes,
     items: lines.map(line => ({
       ...line,
-      outcome: chosen[line.id] ?? (UNFIT_FOR_SALE.includes(line.reason) ? damaged : sound),
+      outcome: chosen[line.id] ?? (isUnfitForSale(line.reason) ? damaged : sound),
     })),
     onChange: (id: string, outcome: Choice) => setChosen({...chosen, [id]: outcome}),
   };

@@ -2,7 +2,7 @@ export const returns = {
   title: 'Returns',
   newReturn: 'New return',
   empty: 'No returns yet',
-  emptyHint: 'When a customer hands goods back, tap New return and choose the order they came from.',
+  emptyHint: 'When a customer hands goods back, tap + and choose the order they came from.',
   pickOrder: 'Which order?',
   nothingDelivered: 'No delivered orders yet',
   nothingDeliveredHint: 'Goods can be returned once their order is delivered.',

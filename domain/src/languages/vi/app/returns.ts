@@ -4,7 +4,7 @@ export const returns: AppWords['returns'] = {
   title: 'Trả hàng',
   newReturn: 'Tạo đơn trả',
   empty: 'Chưa có đơn trả',
-  emptyHint: 'Khi khách trả hàng, bấm Tạo đơn trả rồi chọn đơn đã giao.',
+  emptyHint: 'Khi khách trả hàng, bấm + rồi chọn đơn đã giao.',
   pickOrder: 'Trả từ đơn nào?',
   nothingDelivered: 'Chưa có đơn đã giao',
   nothingDeliveredHint: 'Chỉ trả hàng được sau khi đơn đã giao.',
