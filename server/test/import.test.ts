@@ -225,7 +225,7 @@ test('a preview says what each row would change, and a file keeps the details th
   expect(report).toMatchObject({saved: false, updated: {count: 1, first: [{row: 2, title: 'Tea'}]}});
   expect(report.updated.first[0].cells).toEqual([
     {label: 'SKU', from: 'A', to: 'a'},
-    {label: 'Price', from: '5', to: '5.5'},
+    {label: 'Price', from: '5.00', to: '5.50'},
   ]);
   await load(upload);
   expect(await products()).toMatchObject([

@@ -107,7 +107,7 @@ export async function readTable<Of extends Columns>(
   columns: Of,
   given: ReadingOptions,
   findings: Findings,
-): Promise<{layout: Layout; rows: Iterable<Row<Of>>}> {
+): Promise<{layout: Layout; rows: Iterable<Row<Of>>; rowCount: number}> {
   const options = {...given, columns: byOwnNames(columns, given)};
   const wanted = Object.entries(columns).map(([name, column]) => ({
     required: column.required ?? false,
@@ -119,7 +119,7 @@ export async function readTable<Of extends Columns>(
     if (!(error instanceof SheetError)) throw error;
     findings.problems.add(error.finding);
   });
-  if (!sheet) return {layout: {headerRow: null, headings: [], columns: []}, rows: []};
+  if (!sheet) return {layout: {headerRow: null, headings: [], columns: []}, rows: [], rowCount: 0};
 
   const matches = matchColumns(sheet, columns, options, findings);
   if (sheet.rows.length === 0) findings.problems.add({code: 'no_rows'});
@@ -128,5 +128,5 @@ export async function readTable<Of extends Columns>(
     if (isIgnored) findings.warnings.add({code: 'column_ignored', params: {heading}});
   }
   const rows = findings.problems.count > 0 ? [] : soundRows<Of>(sheet, matches, options, findings);
-  return {layout: layoutOf(sheet, columns, matches, options), rows};
+  return {layout: layoutOf(sheet, columns, matches, options), rows, rowCount: sheet.rows.length};
 }

@@ -37,5 +37,5 @@ export function FoldedFields({title, hint, inUse, hasError, children}: FoldedFie
 const styles = StyleSheet.create({
   card: {paddingVertical: space.sm},
   heading: {minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md},
-  fields: {paddingBottom: space.sm},
+  fields: {paddingVertical: space.sm},
 });

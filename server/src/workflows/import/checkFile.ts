@@ -1,6 +1,13 @@
-import type {ImportedRow, ImportOptions, ImportReport, Locale} from '@wdm/domain';
+import {
+  formatPrice,
+  parsePrice,
+  type ImportedRow,
+  type ImportOptions,
+  type ImportReport,
+  type Locale,
+} from '@wdm/domain';
 import type {AnyContext} from '../../context';
-import {cellIn, type Columns} from '../../sheets/columns';
+import {cellIn, type Column, type Columns} from '../../sheets/columns';
 import {Findings, FirstFew} from '../../sheets/Findings';
 import {readTable} from '../../sheets/readTable';
 import {findingIn, headingIn} from '../../sheets/words';
@@ -12,17 +19,22 @@ export interface FileToCheck {
   locale: Locale;
 }
 
+// Each batch costs a flush to disk, and with this many none holds the store for over a fiftieth of the time.
+const MOST_BATCHES = 50;
+
 type AnyRow = PlannedRow<Columns, unknown>;
 
 const differs = ({before, after}: AnyRow, name: string) => after[name] !== undefined && after[name] !== before?.[name];
 
-function describe(columns: Columns, locale: Locale, row: AnyRow & {number: number}): ImportedRow {
+function describe(columns: Columns, locale: Locale, currency: string, row: AnyRow & {number: number}): ImportedRow {
+  const shown = (column: Column, value?: string) =>
+    cellIn(locale, column, value && column.holds === 'money' ? formatPrice(parsePrice(value), currency) : value);
   const cells = Object.entries(columns)
     .filter(([name]) => differs(row, name) && (row.before || row.after[name] !== row.title))
     .map(([name, column]) => ({
       label: headingIn(locale, column.heading),
-      from: cellIn(locale, column, row.before?.[name]),
-      to: cellIn(locale, column, row.after[name]),
+      from: shown(column, row.before?.[name]),
+      to: shown(column, row.after[name]),
     }));
   return {row: row.number, title: row.title, cells};
 }
@@ -33,18 +45,15 @@ export async function checkFile(
   {columns, batchSize, planner}: Pick<List, 'columns' | 'batchSize' | 'planner'>,
   {bytes, options, locale}: FileToCheck,
 ): Promise<{report: ImportReport; batches: string[]}> {
+  const {currency} = ctx.settings;
   const findings = new Findings();
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-  const {layout, rows} = await readTable(
-    file,
-    columns,
-    {...options, locale, currency: ctx.settings.currency},
-    findings,
-  );
+  const {layout, rows, rowCount} = await readTable(file, columns, {...options, locale, currency}, findings);
   const {plan, conclude} = await planner(ctx);
 
   const [added, updated] = [new FirstFew<AnyRow & {number: number}>(), new FirstFew<AnyRow & {number: number}>()];
   let unchanged = 0;
+  const rowsPerBatch = Math.max(batchSize, Math.ceil(rowCount / MOST_BATCHES));
   const batches: string[] = [];
   const waiting: unknown[] = [];
   for (const row of rows) {
@@ -55,7 +64,8 @@ export async function checkFile(
       continue;
     }
     (planned.before ? updated : added).add({number: row.number, ...planned});
-    if (!options.dryRun && waiting.push(planned.change) === batchSize) batches.push(JSON.stringify(waiting.splice(0)));
+    if (!options.dryRun && waiting.push(planned.change) === rowsPerBatch)
+      batches.push(JSON.stringify(waiting.splice(0)));
   }
   if (waiting.length > 0) batches.push(JSON.stringify(waiting));
   for (const change of conclude?.() ?? []) batches.push(JSON.stringify([change]));
@@ -64,8 +74,8 @@ export async function checkFile(
   const report = {
     saved: false,
     ...layout,
-    added: added.map(row => describe(columns, locale, row)),
-    updated: updated.map(row => describe(columns, locale, row)),
+    added: added.map(row => describe(columns, locale, currency, row)),
+    updated: updated.map(row => describe(columns, locale, currency, row)),
     unchanged,
     problems: worded('problems'),
     warnings: worded('warnings'),

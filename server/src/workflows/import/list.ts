@@ -23,7 +23,7 @@ export interface Planner<Of extends Columns, Change> {
 /** One kind of record, as a spreadsheet holds it. */
 export interface List<Of extends Columns = Columns, Change = unknown> {
   columns: Of;
-  /** As many changes as are saved in a few hundredths of a second. */
+  /** As many changes as are saved in a few hundredths of a second. Only a very long file gets larger batches. */
   batchSize: number;
   /** The records in use, for an export. */
   rows(ctx: AnyContext): Promise<Values<Of>[]>;

@@ -49,8 +49,8 @@ export function Preview({report, options, onChoose}: PreviewProps) {
           />
         </Card>
       ))}
-      <ColumnMatches report={report} onMatch={columns => onChoose({columns: {...options.columns, ...columns}})} />
       <FindingsCard kind="problems" findings={problems} />
+      <ColumnMatches report={report} onMatch={columns => onChoose({columns: {...options.columns, ...columns}})} />
       {problems.count === 0 && (
         <>
           <FindingsCard kind="warnings" findings={report.warnings} />

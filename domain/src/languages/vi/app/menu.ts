@@ -25,7 +25,7 @@ export const menu: AppWords['menu'] = {
   Customers: 'Khách hàng',
   Suppliers: 'Nhà cung cấp',
   Payments: 'Thanh toán',
-  Spreadsheets: 'Nhập và xuất tệp',
+  Spreadsheets: 'Nhập, xuất tệp',
   Settings: 'Cài đặt',
   Profile: 'Hồ sơ',
 };

@@ -1,7 +1,7 @@
 import type {AppWords} from '../../types';
 
 export const spreadsheets: AppWords['spreadsheets'] = {
-  title: 'Nhập và xuất tệp',
+  title: 'Nhập, xuất tệp',
   group: {first: 'Bắt đầu từ đây', later: 'Sau đó, nếu có'},
   products: {
     title: 'Sản phẩm',

@@ -103,7 +103,7 @@ export const imports: ServerWords['imports'] = {
     is_supplier: '{{name}} là nhà cung cấp',
     supplier_on_round: 'Chỉ khách hàng mới thuộc một tuyến',
     stop_without_round: 'Thứ tự giao cần đi kèm tuyến',
-    new_round: 'Tuyến mới: {{name}}. Hãy chọn tài xế trong mục Tuyến giao',
+    new_round: 'Tuyến mới: {{name}}. Hãy chọn tài xế trong mục Tuyến giao hàng',
     no_username: 'Dùng tối đa 64 chữ cái, chữ số, dấu chấm và dấu gạch',
     no_email: 'Không phải địa chỉ email',
     email_taken: 'Tài khoản {{username}} đã dùng email này',
