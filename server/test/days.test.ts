@@ -1,6 +1,10 @@
 import {nextToCheck} from '@wdm/domain';
 import {expect} from 'vitest';
 import {moveStopToEnd} from '../src/workflows/moveStops';
+import {getVanClosing} from '../src/views/days/closing';
+import {getDay} from '../src/views/days/day';
+import {onPostgres} from './harness';
+import {tableReads} from './harness/queryPlans';
 import {pdfPages} from './harness/pdf';
 import {at} from './harness/shop';
 import {shopTest} from './harness/shopTest';
@@ -72,6 +76,33 @@ test('a van that is handed over keeps its order, and leaves what is delivered', 
   expect(await toSpare([c, a, b])).toEqual({moved: 0});
   expect([await town.stops(driver), await town.stops(town.spare)]).toEqual(['A', 'DCB']);
   expect((await town.spare.listDeliveries()).items).toMatchObject([{id: b.id, stop: 3}]);
+});
+
+test('on a van that was arranged, a later order and a stop that comes back take their places on the round', async ({
+  server,
+  town,
+}) => {
+  const {manager, driver} = server;
+  const [, d] = await town.order('CD');
+  const move = (order, to) => manager.moveToVan({body: {driverId: to.user.id, orderIds: [order.id]}});
+  await move(d, driver);
+  const [a] = await town.order('A');
+  expect(await town.stops(driver)).toBe('ACD');
+  await move(a, town.spare);
+  await move(a, driver);
+  expect(await town.stops(driver)).toBe('ACD');
+  await manager.planVan({...vanOf(driver), body: {partyIds: town.ids('C')}});
+  await town.order('B');
+  expect(await town.stops(driver)).toBe('CABD');
+});
+
+test.skipIf(onPostgres)('a day and a van to close are read without their history', async ({server, shop, town}) => {
+  await shop.deliver((await town.order('A'))[0], ['8']);
+  const ctx = await server.run(async context => context);
+  const read = db => Promise.all([getDay({...ctx, db}, TODAY), getVanClosing({...ctx, db}, server.driver.user.id)]);
+  const scans = (await tableReads(server.db, read)).map(({how}) => how).filter(how => how.startsWith('SCAN'));
+  expect(scans).not.toEqual([]);
+  expect(scans.filter(how => !/^SCAN users|_open/.test(how))).toEqual([]);
 });
 
 test('a customer on two vans is joined on the one that has its goods', async ({server, shop, town}) => {

@@ -1,7 +1,7 @@
 import {dayOf, DomainError, groupBy, isDelivered} from '@wdm/domain';
 import type {Context} from '../context';
 import {lockOrder, type OrderRow, stepOrder} from '../modules/orders';
-import {lockVan, plannedDriverOf, saveStopOrder, type VanKey} from '../modules/rounds';
+import {lockVan, plannedDriverOf, saveStopOrder, usualCustomersOf, type VanKey} from '../modules/rounds';
 import {layOutDay, stopsOfVan} from '../views/days/layout';
 import {giveToDriver} from './assignOrder';
 import {assertCustomers, assertDriver} from './saveRound';
@@ -51,12 +51,15 @@ export async function planVan(
   await rearrange(ctx, van, others => [...partyIds, ...others]);
 }
 
-/** On each of their days, the orders' stops come after the van's own, in the order given. */
+/** The stops come after the van's own, in the order given. One that returns to its round takes its usual place. */
 export async function moveToVan(ctx: Context, driverId: string, orderIds: string[]): Promise<{moved: number}> {
   await assertDriver(ctx.db, driverId);
   const orders = await lockToMove(ctx, orderIds, driverId);
+  const usual = await usualCustomersOf(ctx.db, driverId);
   for (const [day, moving] of groupBy(orders, order => dayOf(order, ctx.today))) {
-    await rearrange(ctx, {day, driverId}, own => [...own, ...moving.map(order => order.partyId)]);
+    const coming = moving.map(order => order.partyId);
+    const guests = coming.filter(partyId => !usual.has(partyId));
+    await rearrange(ctx, {day, driverId}, own => (own.length === 0 ? coming : [...own, ...guests]));
   }
   await putOnVan(ctx, orders, driverId);
   return {moved: orders.length};

@@ -20,6 +20,12 @@ export async function partiesOnRound(db: Db, roundId: string): Promise<string[]>
   return (await stops.execute()).map(stop => stop.partyId);
 }
 
+export async function usualCustomersOf(db: Db, driverId: string): Promise<Set<string>> {
+  const rounds = db.selectFrom('rounds').select('id').where('driverId', '=', driverId);
+  const stops = await db.selectFrom('round_stops').select('partyId').where('roundId', 'in', rounds).execute();
+  return new Set(stops.map(stop => stop.partyId));
+}
+
 async function nameColumns(db: Db, id: string, name: string) {
   const owner = await findRoundByName(db, name);
   if (owner && owner.id !== id) throw new DomainError('round_exists', {name: owner.name});

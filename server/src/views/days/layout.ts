@@ -31,7 +31,7 @@ export type DayOrder = InferResult<ReturnType<typeof dayOrders>>[number];
 
 export interface StopLayout {
   partyId: string;
-  round: {id: string; name: string} | null;
+  round: {id: string; name: string; position: number} | null;
   /** Oldest first. */
   orders: DayOrder[];
 }
@@ -54,15 +54,27 @@ function byRound(a: DayOrder, b: DayOrder): number {
   );
 }
 
-function toStops(orders: DayOrder[], chosen: readonly string[] = []): StopLayout[] {
-  const byParty = groupBy(orders.toSorted(byRound), order => order.partyId);
-  return [...new Set([...chosen, ...byParty.keys()])].flatMap(partyId => {
-    const stopOrders = byParty.get(partyId) ?? [];
-    const [first] = stopOrders;
-    if (!first) return [];
-    const round = first.roundId === null ? null : {id: first.roundId, name: first.roundName ?? ''};
-    return {partyId, round, orders: stopOrders};
-  });
+/** Where a stop that came after the van was arranged belongs: between its neighbours on the round, or else last. */
+function placeAmong(stops: StopLayout[], {round}: StopLayout): number {
+  const mates = stops.flatMap((stop, index) => (round && stop.round?.id === round.id ? {...stop.round, index} : []));
+  const afterThemAll = (mates.at(-1)?.index ?? stops.length) + 1;
+  mates.sort((a, b) => a.position - b.position);
+  const next = mates.findIndex(mate => mate.position > (round?.position ?? 0));
+  return next < 0 ? afterThemAll : Math.max(mates[next]?.index ?? 0, (mates[next - 1]?.index ?? -1) + 1);
+}
+
+function toStops(vanOrders: DayOrder[], chosen: readonly string[] = []): StopLayout[] {
+  const unplaced = new Map<string, StopLayout>();
+  for (const [partyId, orders] of groupBy(vanOrders.toSorted(byRound), order => order.partyId)) {
+    const [{roundId, roundName, position}] = orders;
+    const round = roundId === null ? null : {id: roundId, name: roundName ?? '', position: Number(position)};
+    unplaced.set(partyId, {partyId, round, orders});
+  }
+  const stops = chosen.flatMap(partyId => unplaced.get(partyId) ?? []);
+  if (stops.length === 0) return [...unplaced.values()];
+  for (const partyId of chosen) unplaced.delete(partyId);
+  for (const stop of unplaced.values()) stops.splice(placeAmong(stops, stop), 0, stop);
+  return stops;
 }
 
 /** The one statement of which orders a day's vans hold, and in what order. `driverId` asks for one van only. */
