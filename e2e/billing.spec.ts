@@ -55,8 +55,9 @@ test('a payment, its reversal and an opening balance reach the debt screen witho
   await expect(customer.getByTestId('balance')).toContainText('$79.99');
 
   await tab(manager, 'Payments').click();
-  await button(manager, 'Reverse payment of $20.01').click();
-  await button(sheet(manager), 'Reverse').click();
+  await button(manager, 'Correct payment of $20.01').click();
+  await button(manager, 'Not paid at all? Reverse it').click();
+  await button(manager, 'Reverse').click();
   await expect(customer.getByTestId('balance')).toContainText('$100.00');
 
   await button(manager, 'Opening balance').click();

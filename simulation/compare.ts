@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import {auditBooks} from '../server/src/views/audit/auditBooks';
 import type {Phone} from './phone';
-import {allPages, signatureImageOf, thousandths, type World} from './world';
+import {allPages, cents, signatureImageOf, thousandths, type World} from './world';
 
-const cents = (amount: string) => Math.round(Number(amount) * 100);
 const sameItems = (actual: string[], expected: string[], what: string) =>
   assert.deepEqual(actual.sort(), expected.sort(), `The server and the model differ on ${what}`);
 
@@ -33,13 +32,15 @@ export async function compareBooks({warehouse, model}: World) {
 }
 
 /** Once the phones have sent everything: all that a driver was told was saved has arrived, and only once. */
-export async function compareRecords({warehouse, model, signings, handbacks}: World, phones: Phone[]) {
+export async function compareRecords({warehouse, model, signings, handbacks, takings}: World, phones: Phone[]) {
   const manager = warehouse.manager();
   for (const tag of phones.flatMap(phone => [...phone.promised])) {
     const signing = signings.get(tag);
     assert.ok(!signing || signing.booked || signing.review || signing.unbooked, `The signed delivery ${tag} was lost`);
     const handback = handbacks.get(tag);
     assert.ok(!handback || handback.arrived, `The return ${tag} was lost`);
+    const taking = takings.get(Number(tag));
+    assert.ok(!taking || taking.booked, `The payment of ${tag} cents was lost`);
   }
 
   const reviewed = await allPages(paging => manager.listSubmissions({query: {...paging, reviewed: 'true'}}));

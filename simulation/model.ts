@@ -1,4 +1,5 @@
 import {Goods} from './goods';
+import {bookTaking, chargeTax, type HandIn, openTaxAccount, refundTax, type Taking, type TaxAccount} from './money';
 
 // What the books should say, worked out from the business rules alone. It shares no code with the product.
 // Quantities are whole thousandths, prices ten-thousandths, amounts cents and times milliseconds.
@@ -10,6 +11,7 @@ interface Chain {
   partyId: string;
   productId: string;
   price: number;
+  tax: TaxAccount;
   delivered: number;
   returned: number;
   credited: number;
@@ -88,14 +90,21 @@ const chainOf = ({order, productId}: Handback) => order.lines.find(line => line.
 export class Model {
   readonly orders: ModelOrder[] = [];
   readonly goods = new Goods();
+  readonly handIns: HandIn[] = [];
   private readonly chains: Chain[] = [];
   private readonly paid = new Map<string, number>();
 
-  place(id: string, partyId: string, lines: {productId: string; qty: number; price: number}[], now: number) {
-    const chained = lines.map(({qty, ...goods}) => ({
+  place(
+    id: string,
+    partyId: string,
+    lines: {productId: string; qty: number; price: number; rate: number}[],
+    now: number,
+  ) {
+    const taxes = new Map(lines.map(({rate}) => [rate, openTaxAccount(rate)]));
+    const chained = lines.map(({qty, rate, ...goods}) => ({
       qty,
       loaded: 0,
-      chain: {...goods, partyId, delivered: 0, returned: 0, credited: 0},
+      chain: {...goods, partyId, tax: taxes.get(rate)!, delivered: 0, returned: 0, credited: 0},
     }));
     this.chains.push(...chained.map(line => line.chain));
     this.orders.push({id, state: 'open', driverId: null, drivers: [], version: 0, placedAt: now, lines: chained});
@@ -158,17 +167,20 @@ export class Model {
     signing.booked = true;
     Object.assign(order, {state: 'delivered', driverId, signing});
     order.drivers.push(driverId);
+    const invoice: [TaxAccount, number][] = [];
     const short = order.lines.flatMap(line => {
       const {chain, qty} = line;
       const delivered = signing.quantities.get(chain.productId) ?? (line.removed ? undefined : 0);
       if (delivered === undefined) return [];
       delete line.removed;
+      invoice.push([chain.tax, cents(chain.delivered + delivered, chain.price) - cents(chain.delivered, chain.price)]);
       chain.delivered += delivered;
       this.goods.keepLoaded(line);
       this.goods.handOver(line, delivered, signing.damaged.has(chain.productId), bookedTime(signing));
       const follows = delivered < qty && !signing.notWanted.has(chain.productId);
       return follows ? [{chain, qty: qty - delivered, owed: qty - delivered, loaded: 0}] : [];
     });
+    chargeTax(invoice);
     if (short.length === 0) return;
     const promisedDay = remainderDay(signing, now);
     // Its id is the server's to give.
@@ -200,8 +212,18 @@ export class Model {
   resolveHandback(handback: Handback, outcome: 'restock' | 'write_off' | 'reject') {
     const chain = chainOf(handback);
     if (outcome === 'reject') chain.returned -= handback.qty;
-    else chain.credited += handback.qty;
+    else {
+      refundTax(chain.tax, cents(chain.credited + handback.qty, chain.price) - cents(chain.credited, chain.price));
+      chain.credited += handback.qty;
+    }
     if (outcome === 'restock') this.goods.changeShelf(chain.productId, handback.qty);
+  }
+
+  /** It is booked once. A time that cannot be right gives way to that of its arrival. */
+  takeMoney(taking: Taking, notBefore: number, receivedAt: number) {
+    if (taking.booked) return;
+    bookTaking(taking, taking.at <= receivedAt && taking.at >= notBefore - DAY ? taking.at : receivedAt, this.handIns);
+    this.pay(taking.partyId, taking.cents);
   }
 
   pay(partyId: string, amount: number) {
@@ -212,7 +234,8 @@ export class Model {
   balanceOf(partyId: string): number {
     const theirs = this.chains.filter(chain => chain.partyId === partyId);
     const billed = theirs.map(({delivered, credited, price}) => cents(delivered, price) - cents(credited, price));
-    return total(billed) - (this.paid.get(partyId) ?? 0);
+    const taxes = [...new Set(theirs.map(chain => chain.tax))].map(({charged, refunded}) => charged - refunded);
+    return total(billed) + total(taxes) - (this.paid.get(partyId) ?? 0);
   }
 
   openRemainders() {

@@ -1,16 +1,26 @@
-import type {Order, ReturnInput, SignedDeliveryInput, UnbookedWorkInput} from '@wdm/domain';
+import type {DoorPaymentInput, Order, ReturnInput, SignedDeliveryInput, UnbookedWorkInput} from '@wdm/domain';
 import assert from 'node:assert/strict';
 import type {Answer} from '../app/src/services/queue/createQueue';
 import type {QueueRequest} from '../app/src/services/queue/requests';
 import {sendRequest} from './wire';
-import type {World} from './world';
+import {cents, type World} from './world';
 
 export type Transport = (request: QueueRequest) => Promise<Answer>;
 
 const failure = (status: number | null): Answer => ({failure: {status, code: 'unexpected', message: '', params: {}}});
 
-/** The model learns what arrived from the signer's name or the reason, never from the idempotency key. */
-function tellModel({model, signings, handbacks, warehouse}: World, request: QueueRequest, token: string) {
+function tellModelOfMoney(world: World, amount: string, isUnbooked: boolean) {
+  const [taking, now] = [world.takings.get(cents(amount))!, world.warehouse.now()];
+  const order = world.orderOf(taking.orderId);
+  if (isUnbooked) taking.unbookedAt ??= now;
+  else if (order.drivers.includes(taking.driverId)) world.model.takeMoney(taking, order.placedAt, now);
+}
+
+/** The model learns what arrived from the signer's name, the reason or the amount, never from the idempotency key. */
+function tellModel(world: World, request: QueueRequest, token: string) {
+  const {model, signings, handbacks, warehouse} = world;
+  const {payment, amount = payment?.amount} = request.body as Partial<UnbookedWorkInput & DoorPaymentInput>;
+  if (amount) return tellModelOfMoney(world, amount, Boolean(payment));
   if (request.route === 'keepUnbookedWork') {
     const {signature, goods} = request.body as UnbookedWorkInput;
     (signings.get(signature?.signerName ?? '') ?? handbacks.get(goods[0]?.reason ?? ''))!.unbooked = true;

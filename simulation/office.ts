@@ -30,7 +30,7 @@ async function assign({warehouse, model, dice}: World, order: ModelOrder) {
 }
 
 export async function takeOrder(world: World) {
-  const {warehouse, model, dice} = world;
+  const {warehouse, dice} = world;
   const partyId = dice.pick(warehouse.partyIds);
   const products = new Set(Array.from({length: dice.between(1, 3)}, () => dice.pick(warehouse.products)));
   const lines = [...products].map(({id, salePrice}) => ({
@@ -46,7 +46,7 @@ export async function takeOrder(world: World) {
       lines: lines.map(({productId, qty}) => ({productId, qty: decimal(qty)})),
     },
   });
-  model.place(id, partyId, lines, warehouse.now());
+  world.place(id, partyId, lines);
   await checkLoad(world, id);
   await assign(world, world.orderOf(id));
 }

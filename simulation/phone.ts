@@ -112,6 +112,18 @@ export function createPhone(
     return {kind: 'return', body: {at: stamp(), lines: [{lineId: id, qty: decimal(qty), reason: tag}]}};
   }
 
+  async function takeMoney(order: Order) {
+    const cents = dice.between(0, 9) * 1000 + world.count('payments taken');
+    if (world.takings.has(cents)) return;
+    const method = dice.pick(['cash', 'cash', 'card'] as const);
+    const taking = {cents, orderId: order.id, partyId: order.partyId, driverId: user.id, at: time()};
+    world.takings.set(cents, {...taking, isCash: method === 'cash'});
+    await queue.add(
+      draftOf({kind: 'payment', body: {amount: (cents / 100).toFixed(2), method, at: stamp()}}, order, user),
+    );
+    promised.add(String(cents));
+  }
+
   function nextWork(order: Order, tag: string): Work | undefined {
     const step = (['accept', 'start'] as const).find(action => canDo(action, order, 'driver'));
     if (step && dice.chance(0.4)) return {kind: step, body: {at: stamp()}};
@@ -135,6 +147,7 @@ export function createPhone(
         const tag = `Visit ${world.count('visits')}`;
         const work = nextWork(order, tag);
         if (work) await surviving(() => queue.add(draftOf(work, order, user)).then(() => promised.add(tag)));
+        if (work?.kind === 'delivery' && dice.chance(0.3)) await surviving(() => takeMoney(order));
       }
     },
 

@@ -2,10 +2,10 @@ import type {UnbookedWork} from '@wdm/domain';
 import assert from 'node:assert/strict';
 import {Goods} from './goods';
 import {Model, type Signing} from './model';
-import {allPages, signatureImageOf, thousandths, type Books, type World} from './world';
+import {allPages, type Books, cents, signatureImageOf, thousandths, type World} from './world';
 
-function copyOf({model, signings, handbacks, versions}: Books): Books {
-  const copy = structuredClone({model, signings, handbacks, versions});
+function copyOf({model, signings, handbacks, takings, versions}: Books): Books {
+  const copy = structuredClone({model, signings, handbacks, takings, versions});
   Object.setPrototypeOf(copy.model, Model.prototype);
   Object.setPrototypeOf(copy.model.goods, Goods.prototype);
   return copy;
@@ -25,7 +25,7 @@ export async function compareNumbers({warehouse, numbers}: World) {
 
 /** The model goes back with the server. What drivers did since is still true, and has yet to arrive. */
 function goBackTo(world: World, backup: Books) {
-  const {model, signings, handbacks} = world;
+  const {model, signings, handbacks, takings} = world;
   Object.assign(world, copyOf(backup));
   for (const order of model.orders.slice(world.model.orders.length)) {
     world.lostOrders.push({...order, state: 'stopped', drivers: [], followUp: undefined});
@@ -41,6 +41,9 @@ function goBackTo(world: World, backup: Books) {
   } of signings.values()) {
     if (!world.signings.has(tag)) world.signings.set(tag, {...signed, tag, order: world.orderOf(order.id)});
   }
+  for (const {booked: _booked, unbookedAt: _kept, ...taking} of takings.values()) {
+    if (!world.takings.has(taking.cents)) world.takings.set(taking.cents, taking);
+  }
   for (const {tag, order, arrived, booked, unbooked, ...goods} of handbacks.values()) {
     const restored = world.handbacks.get(tag) ?? {...goods, tag, order: world.orderOf(order.id)};
     // One that the server refused is no loss.
@@ -51,11 +54,12 @@ function goBackTo(world: World, backup: Books) {
 /** Gives the function that restores this moment. */
 export async function takeBackup(world: World) {
   await world.warehouse.backUp();
-  const books = copyOf(world);
+  const [books, takenAt] = [copyOf(world), world.warehouse.now()];
   return async () => {
     await compareNumbers(world);
     await world.warehouse.restore();
     goBackTo(world, books);
+    world.restoredTo = takenAt;
   };
 }
 
@@ -67,7 +71,7 @@ function bookInModel(world: World, {goods, partyId, likelyOrder}: UnbookedWork, 
       qty: thousandths(qtyOrdered),
       price: Math.round(Number(unitPrice) * 10_000),
     }));
-    model.place(orderId, String(partyId), lines, warehouse.now());
+    world.place(orderId, String(partyId), lines);
   }
   const order = world.orderOf(orderId);
   for (const line of order.driverId === null ? order.lines.filter(({removed}) => !removed) : []) {
@@ -76,13 +80,20 @@ function bookInModel(world: World, {goods, partyId, likelyOrder}: UnbookedWork, 
   model.review({...signing, order, receivedAt: warehouse.now()}, true, warehouse.now());
 }
 
-/** Books the deliveries that a restore left without an order, as the app proposes, and dismisses the rest. */
+/** Books the deliveries and payments that a restore left without an order, as the app proposes, and dismisses the rest. */
 export async function reviewUnbookedWork(world: World) {
   const manager = world.warehouse.manager();
   for (;;) {
     const [work] = (await manager.listUnbookedWork({query: {limit: 1}})).items;
     if (!work) return;
     const {id, signature, likelyOrder, goods} = work;
+    if (work.payment) {
+      const taking = world.takings.get(cents(work.payment.amount))!;
+      await manager.reviewUnbookedWork({params: {id}, body: {outcome: 'booked', orderId: likelyOrder?.id}});
+      world.model.takeMoney(taking, world.restoredTo, Number(taking.unbookedAt));
+      world.count('lost payment booked');
+      continue;
+    }
     const signing = world.signings.get(signature?.signerName ?? '');
     if (signature) {
       const {uri} = await manager.getSignatureImage({params: {id: signature.imageKey}});

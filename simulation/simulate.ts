@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {compareCash, countCash} from './cashDesk';
 import {compareBooks, compareRecords} from './compare';
 import {createDice} from './dice';
 import {createNetwork, type Transport} from './network';
@@ -21,6 +22,7 @@ export interface Run {
   ordersADay: number;
   /** For each quarter of a day. */
   restoreChance?: number;
+  afterwards?: (world: World) => Promise<unknown>;
   /** Faults planted on purpose, to show that the run would notice. */
   spoilTransport?: (transport: Transport) => Transport;
   spoilServer?: (warehouse: Warehouse) => Promise<unknown>;
@@ -28,7 +30,7 @@ export interface Run {
 
 async function play(
   world: World,
-  {deliveries, ordersADay, restoreChance = 0.04, spoilTransport = transport => transport}: Run,
+  {deliveries, ordersADay, afterwards, restoreChance = 0.04, spoilTransport = transport => transport}: Run,
 ) {
   const {warehouse, model} = world;
   const network = createNetwork(world);
@@ -66,6 +68,7 @@ async function play(
       if (phone.hasWaiting() && world.happens('manager sent for a driver', 0.08)) await phone.handToManager();
     }
     await unloadVans(world);
+    await countCash(world);
     await countShelves(world);
     await doPaperwork(world);
     await compareBooks(world);
@@ -82,6 +85,8 @@ async function play(
   await compareBooks(world);
   await compareRecords(world, phones);
   await compareNumbers(world);
+  await compareCash(world);
+  await afterwards?.(world);
   return {...world.tally, deliveries: delivered()};
 }
 

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
+import {tickOffExport} from './accountant';
 import {simulate} from './simulate';
 
 const SEEDS = Array.from({length: 50}, (_, index) => index + 1);
@@ -10,6 +11,28 @@ const longer = {...size, seed: 1, deliveries: 40};
 test.each(SEEDS)('nothing is lost or doubled on a bad network (seed %i)', async seed => {
   const tally = await simulate({seed, ...size});
   expect(tally.deliveries).toBeGreaterThanOrEqual(size.deliveries);
+});
+
+test("over a month, the accountant's export has the totals of the statements and the reports", async () => {
+  async function afterwards(world) {
+    await tickOffExport(world, {from: '2027-01-01', to: '2027-12-31'});
+    const month = await tickOffExport(world, {from: '2027-01-10', to: '2027-02-09'});
+    expect(Object.values(month)).not.toContain(0);
+  }
+  expect((await simulate({seed: 18, deliveries: 170, ordersADay: 2, afterwards})).days).toBeGreaterThan(34);
+});
+
+test('the simulation notices a server that is a cent out on a hand-in, or forgets a tax rate', async () => {
+  const faults = {
+    'differ on cash':
+      'after insert on hand_ins begin update hand_ins set difference = difference + 1 where id = new.id',
+    'differ on debt':
+      'after insert on order_lines when new.id <> new."rootLineId" begin update order_lines set "taxRate" = 0 where id = new.id',
+  };
+  for (const [problem, fault] of Object.entries(faults)) {
+    const spoilServer = warehouse => sql.raw(`create trigger fault ${fault}; end`).execute(warehouse.db());
+    await expect(simulate({...size, seed: 1, spoilServer})).rejects.toThrow(problem);
+  }
 });
 
 test('the simulation notices a queue that makes a new key for each try', async () => {
@@ -46,7 +69,13 @@ const unlucky = {...size, seed: 1, deliveries: 25, restoreChance: 0.2};
 
 test('restores in mid-run lose no signature and repeat no number', async () => {
   const tally = await simulate(unlucky);
-  for (const mishap of ['backup restored', 'lost work booked', 'stop moved', 'rest not wanted']) {
+  for (const mishap of [
+    'backup restored',
+    'lost work booked',
+    'lost payment booked',
+    'stop moved',
+    'rest not wanted',
+  ]) {
     expect(tally[mishap], mishap).toBeGreaterThan(0);
   }
 });

@@ -16,6 +16,10 @@ const PRICES = ['28.05', '0.3333', '12.5', '7.995'];
 /** In percent. Two of the products are weighed. */
 const TOLERANCES = [5, 0, 0, 20];
 
+/** In percent. Null follows the business's rate. The last customer is exempt. */
+const TAX_RATES = [null, '8.875', '0', null];
+const USUAL_TAX_RATE = '15';
+
 /** The real server on a database file, with three drivers, three customers and a clock that the caller moves. */
 export async function openWarehouse(start: number) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'wdm-simulation-'));
@@ -24,9 +28,11 @@ export async function openWarehouse(start: number) {
   const first = await startTestServer({location, now: new Date(start)});
   const {manager} = first;
 
-  await manager.updateSettings({body: {timeZone: 'Asia/Ho_Chi_Minh', deliveryDays: [1, 2, 3, 4, 5, 6]}});
+  await manager.updateSettings({
+    body: {timeZone: 'Asia/Ho_Chi_Minh', deliveryDays: [1, 2, 3, 4, 5, 6], taxRate: USUAL_TAX_RATE},
+  });
   const category = await manager.createCategory({body: {name: 'Groceries'}});
-  const products = [];
+  const products: {id: string; salePrice: string; tolerance: string}[] = [];
   for (const [index, salePrice] of PRICES.entries()) {
     const tolerance = String(TOLERANCES[index]);
     const fields = {
@@ -36,6 +42,7 @@ export async function openWarehouse(start: number) {
       categoryId: category.id,
       salePrice,
       tolerance,
+      taxRate: TAX_RATES[index],
     };
     const {id} = await manager.createProduct({body: fields});
     await manager.adjustStock({body: {productId: id, qty: String(OPENING_STOCK), reason: 'Opening stock'}});
@@ -44,6 +51,9 @@ export async function openWarehouse(start: number) {
   const drivers = [first.driver, await first.addUser('driver'), await first.addUser('driver')];
   const customers = [first.customer, await first.addUser('customer'), await first.addUser('customer')];
 
+  const partyIds = customers.map(({user}) => String(user.partyId));
+  const exemptId = String(partyIds.at(-1));
+  await manager.updateParty({params: {id: exemptId}, body: {taxExempt: true}});
   const accounts = [manager, ...drivers].map(({user, token}) => ({user, token}));
   const managerToken = () => accounts[0]!.token;
   let running = {url: first.url, db: first.db, close: first.close};
@@ -60,7 +70,12 @@ export async function openWarehouse(start: number) {
   return {
     products,
     drivers: accounts.slice(1),
-    partyIds: customers.map(({user}) => String(user.partyId)),
+    partyIds,
+    /** In thousandths of a percent. */
+    taxRateOf: (partyId: string, productId: string) =>
+      partyId === exemptId
+        ? 0
+        : Number(TAX_RATES[products.findIndex(({id}) => id === productId)] ?? USUAL_TAX_RATE) * 1000,
     managerToken,
     settings: await manager.getSettings(),
     url: () => running.url,

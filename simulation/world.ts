@@ -2,9 +2,11 @@ import type {Order, Page} from '@wdm/domain';
 import {PNG} from 'pngjs';
 import type {Dice} from './dice';
 import {Model, type Handback, type ModelOrder, type Signing} from './model';
+import type {Taking} from './money';
 import type {Warehouse} from './warehouse';
 
 export const thousandths = (decimal: string) => Math.round(Number(decimal) * 1000);
+export const cents = (amount: string) => Math.round(Number(amount) * 100);
 export const decimal = (qty: number) => (qty / 1000).toFixed(3);
 
 /** A small PNG in base64 that differs for each text. */
@@ -25,13 +27,17 @@ export async function allPages<Item>(read: (paging: {limit: number; cursor?: str
 }
 
 /** The part of the world that a backup holds. */
-export type Books = Pick<World, 'model' | 'signings' | 'handbacks' | 'versions'>;
+export type Books = Pick<World, 'model' | 'signings' | 'handbacks' | 'takings' | 'versions'>;
 
 /** What the office, the phones and the network of one run share. */
 export class World {
   model = new Model();
   signings = new Map<string, Signing>();
   handbacks = new Map<string, Handback>();
+  /** By their amounts. */
+  takings = new Map<number, Taking>();
+  /** When the backup that was last restored had been taken. */
+  restoredTo = 0;
   versions = new Map<string, number>();
   /** Orders that a restore took out of the books, and that a phone may still hold. */
   readonly lostOrders: ModelOrder[] = [];
@@ -60,6 +66,11 @@ export class World {
     const order = this.model.orders.findLast(isIt) ?? this.lostOrders.find(isIt);
     if (!order) throw new Error(`The server has an order that the model does not: ${id}`);
     return order;
+  }
+
+  place(id: string, partyId: string, lines: {productId: string; qty: number; price: number}[]) {
+    const taxed = lines.map(line => ({...line, rate: this.warehouse.taxRateOf(partyId, line.productId)}));
+    this.model.place(id, partyId, taxed, this.warehouse.now());
   }
 
   load(line: ModelOrder['lines'][number], qty: number) {

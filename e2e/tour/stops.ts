@@ -70,6 +70,7 @@ const managersOffice = ({runs, partyId, rice, period}: AwkwardBusiness): Stop[] 
   ['spreadsheets', 'import'],
   ['import', 'import/products'],
   ['payments', 'payments'],
+  ['accountant-export', 'payments', /^(Export for the accountant|Xuất cho kế toán)$/],
   ['account', `payments/${partyId}`],
   ['payment-form', `payments/${partyId}`, /^(Record payment|Ghi nhận thanh toán)$/],
   ['settings', 'settings'],

@@ -19,6 +19,8 @@ const DAMAGE = {
   },
   order_lines: {
     'set "unitPrice" = "unitPrice" + 1000': 'quantity times its price',
+    'set "taxRate" = 5000 where "taxRate" > 0': 'tax billed differs',
+    'set "taxRate" = 0 where id <> "rootLineId"': 'another tax rate',
     'set pending = null': 'Reserved or incoming',
   },
   order_events: {"delete where status = 'delivered'": 'status is missing from its history'},
@@ -47,14 +49,22 @@ const DAMAGE = {
   },
   invoices: {
     'set total = total + 1': 'What was invoiced',
+    'set tax = tax + 1, total = total + 1': 'tax billed differs',
+    'set taxes = null': 'tax billed differs',
+    "set day = ''": 'has no day',
     "set number = 'INV-000003'": 'gap',
     [`set "partyId" = ${SUPPLIER}`]: "invoice is not for its order's customer",
   },
   credits: {
     'set amount = amount + 1': 'What was credited',
+    "set tax = 0 where kind = 'credit_note'": 'tax billed differs',
+    'set "handInId" = null': "hand-in's difference",
+    'set "driverId" = null': 'first hand-in after',
+    [`set "submissionId" = 'gone'`]: 'review that is over',
     "delete where kind = 'payment'": 'paid by something that is missing',
     [`set "partyId" = ${SUPPLIER} where kind = 'payment'`]: "is another customer's",
   },
+  hand_ins: {delete: 'first hand-in after', 'set amount = amount + 1': "hand-in's difference"},
   allocations: {delete: 'What is paid on an invoice'},
   balances: {'set debt = 0': "customer's balance"},
   billing_counters: {'set value = 0': 'gap'},
@@ -86,6 +96,7 @@ const HOLD_NO_GOODS_MONEY_OR_PROOF = [
 
 /** Puts something into each of the tables that are damaged above. */
 async function trade({db, manager, customer, supplier, driver}, shop) {
+  await manager.updateSettings({body: {taxRate: '10'}});
   const [rice, bags] = [await shop.product('5', '20'), await shop.product('1', '20')];
   await shop.check(await shop.order(supplier, [[rice, '5', '2']]));
   const order = await shop.deliver(await shop.order(customer, [[rice, '10']]), ['8']);
@@ -97,6 +108,8 @@ async function trade({db, manager, customer, supplier, driver}, shop) {
   await manager.createReturn({...at(order), body: {lines: [{lineId: order.lines[0].id, qty: '1', reason: 'Torn'}]}});
   await manager.resolveOutstanding({...at((await shop.open(customer))[0]), body: {outcome: 'restock'}});
   await manager.recordPayment({body: {partyId: customer.user.partyId, amount: '10'}});
+  await driver.takePayment({...at(order), body: {amount: '5', method: 'cash'}});
+  await manager.handInCash({body: {driverId: driver.user.id, amount: '4'}});
   await manager.countShelf({body: {productId: bags.id, qtyCounted: '19'}});
   const stocktake = await manager.startStocktake({body: {}});
   await manager.saveStocktakeCount({params: {id: stocktake.id, productId: rice.id}, body: {qtyCounted: '7'}});

@@ -34,6 +34,8 @@ const tracesOf = (people, {ids}) => [
 const body = {
   lines: [{productId: product.id, lineId: history.lineId, qty: '1', qtyDelivered: '1', reason: 'damaged'}],
   reason: 'Closed',
+  amount: '1',
+  method: 'cash',
   signerName: 'Lan',
   signedAt: new Date().toISOString(),
 };
@@ -46,13 +48,17 @@ async function call(person, route, parts = {}) {
 
 const withEachId = (person, route, ids) => Promise.all(ids.map(id => call(person, route, {params: {id}})));
 
+const ALL_TIME = {from: '2000-01-01', to: '2100-01-01'};
+
 /** Every answer that reading can get this person: each list, bare and filtered by each id, and each record. */
 async function readEverything(person, ids) {
   const answers = [];
   for (const route of routesOf(person.user.role).filter(({method}) => method === 'GET')) {
     const filters = Object.keys(route.query?.shape ?? {}).filter(key => /Id$|^cursor$/.test(key));
     const queries = [{}, {delivered: 'true'}, ...filters.flatMap(key => ids.map(id => ({[key]: id})))];
-    const asked = route.params ? ids.map(id => ({params: {id}})) : queries.map(query => ({query}));
+    const asked = route.params
+      ? ids.map(id => ({params: {id}}))
+      : queries.map(query => ({query: {...ALL_TIME, ...query}}));
     answers.push(...(await Promise.all(asked.map(parts => call(person, route, parts)))));
   }
   expect(answers.filter(({status}) => status >= 500)).toEqual([]);
@@ -81,8 +87,8 @@ describe('roles', () => {
     expect({all: names(guarded.filter(forAll)), ...Object.fromEntries(own)}).toMatchInlineSnapshot(`
       {
         "all": "changePassword closeKey countUnreadNotifications getDocumentPdf getMe getOrder getSettings listDocuments listNotifications listOrders logout readAllNotifications readNotification updateMe",
-        "customer": "cancelOrder createOrder editDraft getDebt getSignatureImage listCatalogue listCategories listInvoices listPayments placeDraft",
-        "driver": "acceptDelivery createReturn getSignatureImage keepUnbookedWork listDeliveries listDeliveryChanges recordAttempt signDelivery startDelivery",
+        "customer": "cancelOrder createOrder editDraft getDebt getSignatureImage getStatement getStatementPdf listCatalogue listCategories listInvoices listPayments placeDraft",
+        "driver": "acceptDelivery createReturn getSignatureImage keepUnbookedWork listDeliveries listDeliveryChanges recordAttempt signDelivery startDelivery takePayment",
         "supplier": "acknowledgeOrder createPriceListItem deletePriceListItem getPriceListItem listPriceList listPriceListProducts updatePriceListItem",
       }
     `);

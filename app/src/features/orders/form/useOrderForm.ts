@@ -90,7 +90,7 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
     const prices = new Map(
       (await repriced(form.values.lines, partyId)).map(line => [
         line.id,
-        {listPrice: line.listPrice, wholeUnits: line.wholeUnits},
+        {listPrice: line.listPrice, taxRate: line.taxRate, wholeUnits: line.wholeUnits},
       ]),
     );
     await changeLines(lines => lines.map(line => ({...line, ...prices.get(line.id)})));
