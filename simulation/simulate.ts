@@ -32,13 +32,13 @@ async function play(
   world: World,
   {deliveries, ordersADay, afterwards, restoreChance = 0.04, spoilTransport = transport => transport}: Run,
 ) {
-  const {warehouse, model} = world;
+  const {warehouse} = world;
   const network = createNetwork(world);
   const transportFor = (token: string) => spoilTransport(request => network.send(token, request));
   const phones = warehouse.drivers.map(driver => createPhone(world, driver, transportFor));
   let restoreBackup: (() => Promise<void>) | undefined;
-  const delivered = () => model.orders.filter(order => order.state === 'delivered').length;
-  for (const {id} of warehouse.products) model.goods.changeShelf(id, OPENING_STOCK * 1000);
+  const delivered = () => world.model.orders.filter(order => order.state === 'delivered').length;
+  for (const {id} of warehouse.products) world.model.goods.changeShelf(id, OPENING_STOCK * 1000);
 
   for (let morning = FIRST_MORNING; delivered() < deliveries; morning += 24 * HOUR) {
     world.count('days');
