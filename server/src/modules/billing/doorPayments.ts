@@ -1,6 +1,6 @@
 import {type Day, dayIn, parseAmount, type Payment, type PaymentMethod} from '@wdm/domain';
 import type {Context} from '../../context';
-import {type Db, unindexed} from '../../db';
+import type {Db} from '../../db';
 import {announceBalance, changeBalance, settle, spend, unsettle} from './ledger';
 import {bookPayment, getPayment} from './payments';
 import type {CreditRow} from './tables';
@@ -65,21 +65,27 @@ export async function bookDoorPayment(ctx: Context, {takenAt, ...taken}: DoorPay
   return getPayment(ctx, await bookPayment(ctx, {...payment, submissionId}, await invoicesOfStop(db, payment)));
 }
 
-/** Money can reach the books before its invoice does. It then moves to that invoice from wherever it went. */
-export async function claimDoorPayments(
+/** What was taken at this order's stop before it was invoiced. A manager's correction has the last word. */
+export async function takenBeforeInvoice(
   db: Db,
   order: {id: string; partyId: string; driverId: string | null},
   day: Day,
-): Promise<void> {
-  const standing = db
+): Promise<CreditRow[]> {
+  const credits = await db
     .selectFrom('credits')
     .selectAll()
-    .where(eb => unindexed(eb('takenAt', 'is not', null).and('reversedAt', 'is', null)));
-  const sameDay = standing.where('partyId', '=', order.partyId).where('day', '=', day);
-  const found = await standing.where('orderId', '=', order.id).union(sameDay).execute();
-  for (const payment of found.filter(each => each.orderId === order.id || each.driverId === order.driverId)) {
+    .where(eb => eb('orderId', '=', order.id).or(eb.and({partyId: order.partyId, day})))
+    .execute();
+  return credits
+    .filter(each => each.takenAt !== null && each.reversedAt === null && each.correctsId === null)
+    .filter(each => each.orderId === order.id || each.driverId === order.driverId);
+}
+
+/** Moves payments to their stop's invoices from wherever they went. */
+export async function applyToTheirStop(db: Db, payments: readonly CreditRow[]): Promise<void> {
+  for (const payment of payments) {
     const freed = await unsettle(db, 'creditId', payment.id);
-    const balance = await changeBalance(db, order.partyId, {debt: freed, credit: freed});
+    const balance = await changeBalance(db, payment.partyId, {debt: freed, credit: freed});
     await settle(db, await spend(db, balance, payment, await invoicesOfStop(db, payment)));
   }
 }
@@ -87,15 +93,11 @@ export async function claimDoorPayments(
 /** What waited for this review now waits for the stop's next one, or pays what is owed. */
 export async function releaseDoorPayments(ctx: Context, partyId: string, submissionId: string): Promise<void> {
   const {db} = ctx;
-  const balance = await changeBalance(db, partyId);
-  const waiting = await db
-    .selectFrom('credits')
-    .selectAll()
-    .where('submissionId', '=', submissionId)
-    .executeTakeFirst();
-  if (!waiting) return;
-  const next = await signatureInReview(db, waiting);
+  await changeBalance(db, partyId);
+  const waiting = await db.selectFrom('credits').selectAll().where('submissionId', '=', submissionId).execute();
+  if (!waiting[0]) return;
+  const next = await signatureInReview(db, waiting[0]);
   await db.updateTable('credits').set({submissionId: next}).where('submissionId', '=', submissionId).execute();
-  await settle(db, balance);
+  await applyToTheirStop(db, waiting);
   announceBalance(ctx, partyId);
 }

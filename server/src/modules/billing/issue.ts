@@ -16,7 +16,7 @@ import {currentMark, type Db, insertRows, newId, preparedRow, type Slots} from '
 import {type DocumentOrder, fileDocument, readAddressee, toPricedLine} from '../documents';
 import {notify} from '../notifications';
 import {announceBalance, changeBalance, insertCredit, settle, spend} from './ledger';
-import {claimDoorPayments} from './doorPayments';
+import {applyToTheirStop, takenBeforeInvoice} from './doorPayments';
 import {type TaxColumns} from './tables';
 
 export interface BilledLine extends GoodsToPrice {
@@ -99,7 +99,10 @@ export async function issueInvoice(ctx: Context, {order, issuedAt, ...input}: In
   const day = dayIn(issuedAt, settings.timeZone);
   const dueDate = addDays(day, Number(paymentTermsDays ?? settings.paymentTermsDays));
 
-  const balance = await changeBalance(db, order.partyId, {debt: total});
+  const [balance, taken] = await Promise.all([
+    changeBalance(db, order.partyId, {debt: total}),
+    input.corrects ? [] : takenBeforeInvoice(db, order, day),
+  ]);
   const number = await nextNumber(db, NUMBER_PREFIXES.invoice);
   const content = {kind: 'invoice', ...shown, dueDate, paymentDetails: settings.paymentDetails} as const;
   const documentId = await fileDocument(ctx, {order, party, number, total, issuedAt, content});
@@ -123,7 +126,7 @@ export async function issueInvoice(ctx: Context, {order, issuedAt, ...input}: In
     },
   ]);
   await settle(db, balance);
-  if (!input.corrects) await claimDoorPayments(db, order, day);
+  await applyToTheirStop(db, taken);
   announceBalance(ctx, order.partyId);
 }
 
