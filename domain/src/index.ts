@@ -19,6 +19,7 @@ export * from './scanning/barcode';
 export * from './scanning/gs1';
 export * from './scanning/gtin';
 export * from './searchText';
+export * from './shares';
 export * from './shelf';
 export * from './typedNumber';
 export * from './wholeUnits';

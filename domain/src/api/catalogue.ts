@@ -45,6 +45,7 @@ const productSchema = productNameSchema.extend({
   salePrice: z.string(),
   stockOnHand: z.string(),
   lowStockLevel: z.string(),
+  oversold: z.literal(true).optional().describe('In a list: less than 0 is available'),
   listed: z.boolean(),
   shelf: z.string(),
   tolerance: z.string(),
@@ -62,6 +63,8 @@ const productDetailSchema = productSchema.extend({
   loaded: z.string().describe('On hand, but checked or on a van'),
   onShelf: z.string().describe('On hand less loaded: what a shelf count should find'),
   incoming: z.string().describe('On open purchase orders'),
+  inProduction: z.string().describe('Planned on unfinished runs'),
+  shortBy: z.string().describe('What unchecked sales lines need beyond the supply'),
 });
 export type ProductDetail = z.infer<typeof productDetailSchema>;
 
@@ -69,6 +72,7 @@ const catalogueItemSchema = productNameSchema.extend({
   categoryId: z.string(),
   price: z.string(),
   taxRate: z.string().optional().describe('In percent. Absent where no tax is charged'),
+  mayFollowLater: z.literal(true).optional().describe('An order of it may come with a later delivery'),
 });
 export type CatalogueItem = z.infer<typeof catalogueItemSchema>;
 

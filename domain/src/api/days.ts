@@ -24,6 +24,9 @@ const stopOrderSchema = z.object({
 });
 export type StopOrder = z.infer<typeof stopOrderSchema>;
 
+const shortLineSchema = z.object({productId: text, name: text, qty: text, share: text, isFixed: z.boolean()});
+export type ShortLine = z.infer<typeof shortLineSchema>;
+
 const stopSchema = z.object({
   stop: count.describe('Its place on the van, from 1'),
   partyId: text,
@@ -32,6 +35,7 @@ const stopSchema = z.object({
   roundId: maybe.describe("The customer's round"),
   orderIds: z.array(text),
   orders: z.array(stopOrderSchema),
+  shortLines: z.array(shortLineSchema).optional().describe('Unchecked lines whose share is less than they need'),
 });
 export type VanStop = z.infer<typeof stopSchema>;
 

@@ -18,6 +18,7 @@ import {outstandingRoutes} from './outstanding';
 import {catalogueRoutes} from './catalogue';
 import {partyRoutes} from './parties';
 import {priceListRoutes} from './priceList';
+import {shortageRoutes} from './shortages';
 import {stockRoutes} from './stock';
 import {stocktakeRoutes} from './stocktakes';
 import {productionRoutes} from './production';
@@ -46,6 +47,7 @@ export * from './outstanding';
 export * from './catalogue';
 export * from './parties';
 export * from './priceList';
+export * from './shortages';
 export * from './stock';
 export * from './stocktakes';
 export * from './production';
@@ -75,6 +77,7 @@ export const routes = {
   ...priceListRoutes,
   ...importRoutes,
   ...stockRoutes,
+  ...shortageRoutes,
   ...stocktakeRoutes,
   ...scanningRoutes,
   ...productionRoutes,

@@ -63,6 +63,8 @@ export const orderLineSchema = z.object({
     .describe('For whoever hands it over or takes it back: true if it has no fractions'),
   qtyOrdered: text,
   qtyRequested: text.optional().describe('What was asked for, where a weight within the tolerance became `qtyOrdered`'),
+  qtyExpected: text.optional().describe('Manager only, until the check: its fixed share, or else `qtyOrdered`'),
+  qtyToFollow: text.optional().describe('On an open sales order: what a fixed share or a short load leaves for later'),
   qtyRejected: text.optional().describe('On a receipt: what came and was not taken'),
   rejectReason: text.optional(),
   orderedPrice: text.optional().describe('On a receipt whose `unitPrice` is another, the one really charged'),

@@ -4,6 +4,7 @@ import {flagQuery, idField, idParams, linesField, okResponse, pageOf, pageQuery,
 import {orderSchema, OUTSTANDING_OUTCOMES} from './orderRecords';
 import {reasonField} from './orders';
 import {route} from './route';
+import {arrivalSchema} from './shortages';
 
 const text = z.string();
 const maybe = z.string().nullable();
@@ -36,6 +37,12 @@ export const outstandingSchema = z.object({
   outcome: z.enum(OUTSTANDING_OUTCOMES).nullable(),
   resolutionReason: maybe,
   stockOnHand: text,
+  share: text.optional().describe("Of a customer's open remainder: what there is for it, or what is loaded for it"),
+  expected: arrivalSchema.optional().describe('The purchase or run that completes it, after those before it in line'),
+  nextOrder: z
+    .object({id: text, code: text, dueDate: text})
+    .optional()
+    .describe("The customer's next order that it could go with, if that is due on another day"),
   nextPurchase: z.object({orderId: text, code: text, qty: text, dueDate: text}).nullable(),
   followUpOrderId: maybe,
   followUp: z
@@ -92,6 +99,7 @@ export const outstandingRoutes = {
       partyId: idField.optional(),
       partyKind: partyKind.optional(),
       overdue: flagQuery.optional(),
+      by: z.enum(['party', 'product']).optional().describe('How open rows are grouped'),
       q: searchField,
     }),
     response: pageOf(outstandingSchema),
@@ -111,6 +119,23 @@ export const outstandingRoutes = {
     params: idParams,
     body: z.object({outcome: z.enum(['closed', ...RETURN_OUTCOMES]), reason: reasonField.optional()}),
     response: outstandingSchema,
+  }),
+  closeRemainders: route({
+    method: 'POST',
+    path: '/outstanding-closings',
+    roles: ['manager'],
+    summary: 'Close several remainders, which will then not be delivered. Those already resolved are left alone',
+    body: z.object({ids: linesField(idField), reason: reasonField}),
+    response: z.object({closed: z.number()}),
+  }),
+  sendWithOrder: route({
+    method: 'POST',
+    path: '/orders/:id/send-with',
+    roles: ['manager'],
+    summary: "Move a follow-up to the day and the van of another of its customer's orders",
+    params: idParams,
+    body: z.object({orderId: idField}),
+    response: orderSchema,
   }),
   resolveReturn: route({
     method: 'POST',

@@ -15,8 +15,12 @@ export type RecordList = (typeof RECORD_LISTS)[number];
 export const DUE_MISSES = ['late', 'short', 'either'] as const;
 export type DueMiss = (typeof DUE_MISSES)[number];
 
-export const STOCK_FLAGS = ['low', 'negative'] as const;
+export const STOCK_FLAGS = ['low', 'oversold', 'negative'] as const;
 export type StockFlag = (typeof STOCK_FLAGS)[number];
+
+/** The one flag that a product is shown with. */
+export const gravestFlag = (flags: Partial<Record<StockFlag, boolean>>): StockFlag | undefined =>
+  STOCK_FLAGS.filter(flag => flags[flag]).at(-1);
 
 export const EXPORT_TABLES = ['operations', 'stock', ...BREAKDOWNS, ...CAUSE_KINDS, 'production'] as const;
 export type ExportTable = (typeof EXPORT_TABLES)[number];
@@ -67,6 +71,7 @@ const summarySchema = periodFigures.extend({
   previous: periodFigures,
   hasData: z.boolean(),
   lowStockCount: count,
+  oversoldCount: count,
   negativeStockCount: count,
   interval: z.enum(REPORT_INTERVALS),
   volume: z.array(z.object({...range, inboundValue: text, outboundValue: text})),
@@ -118,6 +123,7 @@ const stockRow = z.object({
   lowStockLevel: text,
   daysOfCover: count.nullable().describe('Null when nothing was delivered or used in the range'),
   low: z.boolean(),
+  oversold: z.boolean().describe('Less than 0 is available'),
   negative: z.boolean(),
   archived: z.boolean(),
 });

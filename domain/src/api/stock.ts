@@ -35,14 +35,19 @@ export type StockMovement = z.infer<typeof stockMovementSchema>;
 
 const stockChangeSchema = z.object({productId: z.string(), qty: z.string(), stockOnHand: z.string()});
 
-const stockProposalSchema = z.object({
+export const stockProposalSchema = z.object({
   productId: z.string(),
   sku: z.string(),
   name: z.string(),
   unit: z.string(),
   stockOnHand: z.string(),
   lowStockLevel: z.string(),
-  qty: z.string().describe('What brings stock to twice the low level, once open orders are done'),
+  cause: z.enum(['oversold', 'material', 'low']).describe('`material` if unfinished runs need more than is available'),
+  available: z.string(),
+  coming: z.string().describe('From open purchases and unfinished runs'),
+  qty: z.string().describe('What brings stock to twice the low level, once open orders and runs are done'),
+  drafted: z.string().describe('On purchases that are not placed yet. `qty` does not allow for it'),
+  madeHere: z.boolean().describe('It has had a production run'),
   supplier: z.object({id: z.string(), name: z.string(), unitPrice: z.string()}).nullable(),
 });
 export type StockProposal = z.infer<typeof stockProposalSchema>;
@@ -84,7 +89,8 @@ export const stockRoutes = {
     method: 'GET',
     path: '/stock/proposals',
     roles: ['manager'],
-    summary: 'Propose purchases for low stock, each from the cheapest supplier or from the one given',
+    summary:
+      'Propose purchases for what is low, oversold or lacking for a run, each from the cheapest supplier or from the one given',
     query: pageQuery.extend({supplierId: idField.optional(), productId: idField.optional()}),
     response: pageOf(stockProposalSchema),
   }),

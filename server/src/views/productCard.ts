@@ -1,7 +1,9 @@
-import {formatQty, isScaleKey, type ProductDetail} from '@wdm/domain';
+import {formatQty, isScaleKey, max, type ProductDetail} from '@wdm/domain';
 import type {AnyContext} from '../context';
 import {readProduct} from '../modules/catalogue';
 import {stockFigures} from '../modules/stock';
+import {plannedOutput} from './shortages/arrivals';
+import {sharingsOf} from './shortages/shares';
 
 export async function getProduct(ctx: AnyContext, id: string): Promise<ProductDetail> {
   const {db} = ctx;
@@ -18,6 +20,7 @@ export async function getProduct(ctx: AnyContext, id: string): Promise<ProductDe
     .orderBy('id')
     .execute();
   const stock = (await stockFigures(db, [id]))(id);
+  const [{needed = 0n, supply = 0n} = {}] = await sharingsOf(db, [id]);
   return {
     ...product,
     categoryName: category.name,
@@ -32,5 +35,7 @@ export async function getProduct(ctx: AnyContext, id: string): Promise<ProductDe
     loaded: formatQty(stock.onHand - stock.onShelf),
     onShelf: formatQty(stock.onShelf),
     incoming: formatQty(stock.incoming),
+    inProduction: formatQty((await plannedOutput(db)).get(id) ?? 0n),
+    shortBy: formatQty(max(0n, needed - supply)),
   };
 }

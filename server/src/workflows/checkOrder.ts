@@ -1,7 +1,15 @@
 import {DomainError, pairWithEntries, parseQty} from '@wdm/domain';
 import type {Context} from '../context';
 import {isActiveDriver} from '../modules/accounts';
-import {liveLines, lockForStep, type OrderRow, stepOrder, weighLines} from '../modules/orders';
+import {
+  announceWhatFollows,
+  comingOf,
+  liveLines,
+  lockForStep,
+  type OrderRow,
+  stepOrder,
+  weighLines,
+} from '../modules/orders';
 import {plannedDriverOf} from '../modules/rounds';
 import {loadGoods} from '../modules/stock';
 import {giveToDriver} from './assignOrder';
@@ -17,6 +25,11 @@ async function load(ctx: Context, before: OrderRow, counts: readonly LineCount[]
       ? await giveToDriver(ctx, checked, driverId)
       : checked;
   await loadGoods(ctx, counts);
+  await announceWhatFollows(
+    ctx,
+    order,
+    counts.flatMap(({line, qty}) => (qty === comingOf(line) ? [] : [[line, {...line, qtyLoaded: qty}]])),
+  );
   return order;
 }
 

@@ -46,12 +46,6 @@ interface FollowUpChange {
   reason: string | null;
 }
 
-/** Takes a closed remainder off its follow-up. */
-export async function removeFollowUpLine(ctx: Context, followUp: OrderRow, lineId: string, reason: string | null) {
-  const lines = await liveLines(ctx.db, followUp.id);
-  await changeFollowUp(ctx, followUp, {before: lines, lines, removing: new Set([lineId]), reason});
-}
-
 /** Gives a follow-up the lines of its remainders as they now are, and ends it if none is left. */
 export async function changeFollowUp(
   ctx: Context,

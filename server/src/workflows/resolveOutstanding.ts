@@ -1,8 +1,8 @@
-import {DomainError, type outstandingRoutes, type RouteRequest} from '@wdm/domain';
+import {DomainError, groupBy, type outstandingRoutes, type RouteRequest} from '@wdm/domain';
 import type {Context} from '../context';
-import {readOutstanding, resolveItem} from '../modules/delivery';
-import {readOrder} from '../modules/orders';
-import {removeFollowUpLine} from './endOrder';
+import {type OutstandingRow, readOutstanding, resolveItem} from '../modules/delivery';
+import {liveLines, readOrder} from '../modules/orders';
+import {changeFollowUp} from './endOrder';
 import {resolveReturn} from './returns';
 
 type Decision = RouteRequest<typeof outstandingRoutes.resolveOutstanding>['body'];
@@ -16,8 +16,29 @@ export async function resolveOutstanding(ctx: Context, id: string, {outcome, rea
     return;
   }
 
-  await resolveItem(ctx, item, outcome, reason);
-  if (item.followUpOrderId === null || item.followUpLineId === null)
-    throw new Error(`Remainder ${id} has no follow-up`);
-  await removeFollowUpLine(ctx, await readOrder(ctx.db, item.followUpOrderId), item.followUpLineId, reason ?? null);
+  await close(ctx, [item], reason);
+}
+
+/** Each follow-up changes once, however many of its remainders are closed. */
+async function close(ctx: Context, remainders: readonly OutstandingRow[], reason: string | undefined): Promise<void> {
+  for (const [followUpId, own] of groupBy(remainders, remainder => remainder.followUpOrderId)) {
+    for (const remainder of own) await resolveItem(ctx, remainder, 'closed', reason);
+    if (followUpId === null) throw new Error(`Remainder ${own[0].id} has no follow-up`);
+    const lines = await liveLines(ctx.db, followUpId);
+    const removing = new Set(own.flatMap(remainder => remainder.followUpLineId ?? []));
+    await changeFollowUp(ctx, await readOrder(ctx.db, followUpId), {
+      before: lines,
+      lines,
+      removing,
+      reason: reason ?? null,
+    });
+  }
+}
+
+export async function closeRemainders(ctx: Context, ids: readonly string[], reason: string): Promise<{closed: number}> {
+  const items = await Promise.all([...new Set(ids)].sort().map(id => readOutstanding(ctx.db, id)));
+  if (items.some(item => item.kind !== 'remainder_next_day')) throw new DomainError('wrong_outcome');
+  const open = items.filter(item => item.outcome === null);
+  await close(ctx, open, reason);
+  return {closed: open.length};
 }

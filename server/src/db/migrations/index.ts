@@ -22,4 +22,5 @@ export const migrations: Record<string, Migration> = {
   '0016_order_search': await import('./0016_order_search'),
   '0017_corrections': await import('./0017_corrections'),
   '0018_money': await import('./0018_money'),
+  '0019_shares': await import('./0019_shares'),
 };

@@ -8,12 +8,10 @@ import {
   deletePriceListItem,
   getParty,
   getPriceListItem,
-  listCatalogue,
   listCategories,
   listParties,
   listPriceList,
   listPriceListProducts,
-  listProducts,
   removeBarcode,
   removeOwnPrice,
   setOwnPrice,
@@ -23,6 +21,7 @@ import {
 } from '../../modules/catalogue';
 import {getOrderGuide, listProductsToOrder, suggestProducts} from '../../views/orders/orderGuide';
 import {getProduct} from '../../views/productCard';
+import {listFlaggedProducts, listProductsOnSale} from '../../views/productLists';
 import {withRound, withRounds} from '../../views/rounds';
 import {changeProduct} from '../../workflows/changeProduct';
 import {saveParty} from '../../workflows/saveParty';
@@ -33,13 +32,13 @@ export const catalogueHandlers: Handlers<typeof catalogueRoutes & typeof partyRo
   createCategory: (ctx, {body}) => createCategory(ctx, body),
   updateCategory: (ctx, {params, body}) => updateCategory(ctx, params.id, body),
 
-  listProducts: (ctx, {query}) => listProducts(ctx, query),
+  listProducts: (ctx, {query}) => listFlaggedProducts(ctx, query),
   getProduct: (ctx, {params}) => getProduct(ctx, params.id),
   createProduct: (ctx, {body}) => createProduct(ctx, body).then(({id}) => getProduct(ctx, id)),
   updateProduct: (ctx, {params, body}) => changeProduct(ctx, params.id, body).then(() => getProduct(ctx, params.id)),
   addBarcode: (ctx, {params, body}) => addBarcode(ctx, params.id, body).then(() => getProduct(ctx, params.id)),
   removeBarcode: (ctx, {params}) => removeBarcode(ctx, params.id, params.barcodeId).then(ok),
-  listCatalogue: (ctx, {query}) => listCatalogue(ctx, query),
+  listCatalogue: (ctx, {query}) => listProductsOnSale(ctx, query),
 
   listParties: async (ctx, {query}) => withRounds(ctx, await listParties(ctx, query)),
   getParty: async (ctx, {params}) => withRound(ctx, await getParty(ctx, params.id)),

@@ -7,12 +7,13 @@ import {countOutstanding, getOutstanding, listOutstanding} from '../../views/out
 import {listVanItems} from '../../views/stock/vanItems';
 import {listSubmissions} from '../../views/submissions';
 import {getUnbookedWork, listUnbookedWork} from '../../views/unbookedWork';
-import {resolveOutstanding} from '../../workflows/resolveOutstanding';
+import {closeRemainders, resolveOutstanding} from '../../workflows/resolveOutstanding';
 import {createReturn, resolveReturn} from '../../workflows/returns';
 import {reviewSubmission} from '../../workflows/reviewSubmission';
+import {sendWithOrder} from '../../workflows/sendWithOrder';
 import {signDelivery, submitForDriver} from '../../workflows/signDelivery';
-import {settleReturnedLoad} from '../../workflows/vanItems';
 import {keepUnbookedWork, reviewUnbookedWork} from '../../workflows/unbookedWork';
+import {settleReturnedLoad} from '../../workflows/vanItems';
 import {acceptDelivery, recordAttempt, startDelivery} from '../../workflows/visits';
 import {type Handlers, ok} from './types';
 
@@ -39,6 +40,8 @@ export const deliveryHandlers: Handlers<
   countOutstanding,
   resolveOutstanding: (ctx, {params, body}) =>
     resolveOutstanding(ctx, params.id, body).then(() => getOutstanding(ctx, params.id)),
+  closeRemainders: (ctx, {body}) => closeRemainders(ctx, body.ids, body.reason),
+  sendWithOrder: (ctx, {params, body}) => asOrder(ctx, sendWithOrder(ctx, params.id, body.orderId)),
   resolveReturn: (ctx, {params, body}) => asOrder(ctx, resolveReturn(ctx, params.id, body)),
   listVanItems: (ctx, {query}) => listVanItems(ctx, query),
   settleVanItem: (ctx, {params, body}) => settleReturnedLoad(ctx, [{id: params.id, outcome: body.outcome}]).then(ok),

@@ -14,6 +14,7 @@ import {productionHandlers} from './production';
 import {reportHandlers} from './reports';
 import {scanningHandlers} from './scanning';
 import {settingsHandlers} from './settings';
+import {shortageHandlers} from './shortages';
 import {stockHandlers} from './stock';
 import {stocktakeHandlers} from './stocktakes';
 import type {Handlers} from './types';
@@ -25,6 +26,7 @@ export const handlers: Handlers<Routes> = {
   ...catalogueHandlers,
   ...importHandlers,
   ...stockHandlers,
+  ...shortageHandlers,
   ...stocktakeHandlers,
   ...scanningHandlers,
   ...notificationHandlers,

@@ -1,7 +1,6 @@
 export {addBarcode, findByCode, removeBarcode} from './barcodes';
 export {createCategory, listCategories, updateCategory} from './categories';
 export {categoryIdsUnder, readCategoryTree} from './categoryTree';
-export {lockCatalogue} from './changes';
 export {addCategories, type ImportedBarcode, saveBarcodes, saveParties, saveProducts} from './imported';
 export {removeOwnPrice, saveCustomerPrices, saveSupplierPrices, setOwnPrice} from './ownPrices';
 export {
@@ -29,6 +28,7 @@ export {
   forManager,
   listProducts,
   matchingProducts,
+  productName,
   readProduct,
   selectProducts,
   withStock,

@@ -6,7 +6,9 @@ import type {Addressee, Goods, Snapshot} from './snapshot';
 export interface PickLine extends Goods {
   productId: string;
   shelf: string;
+  /** To pick: less than `qtyOrdered` where a share is fixed. */
   qty: bigint;
+  qtyOrdered: bigint;
 }
 
 export interface PickOrder {

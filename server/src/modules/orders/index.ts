@@ -34,6 +34,7 @@ export {
 export {pendingQuantities, type PendingQuantity} from './pending';
 export {lineKey, priceLines} from './pricing';
 export {restateDrafts} from './restate';
+export {announceWhatFollows, comingOf, fixLineShares} from './shares';
 export {attachSignature, resolveReturnLines, restateLines, stepOrder} from './stepOrder';
 export type {OrderLineRow, OrderRow} from './tables';
 export {weighLines} from './weighLines';

@@ -27,6 +27,7 @@ export function newLine({settings}: AnyContext, content: LineContent): LooseLine
     qtyRejected: null,
     rejectReason: null,
     orderedPrice: null,
+    fixedShare: null,
     qtyLoaded: null,
     qtyCredited: null,
     qtyDelivered: null,

@@ -71,6 +71,8 @@ export interface OrderLineRow {
   /** Brought by a supplier, and not taken. */
   qtyRejected: bigint | null;
   rejectReason: string | null;
+  /** What a manager set aside for it of a short product. It counts until the check. */
+  fixedShare: bigint | null;
   /** Counted onto the van for a sale. */
   qtyLoaded: bigint | null;
   /** Signed for by a customer, or received from a supplier. */

@@ -1,6 +1,7 @@
 export {recordCounts, shelvesAt} from './counts';
+export {HAS_FLAG, ON_HAND} from './flags';
 export {type Movement, moveStock} from './ledger';
-export {holdStock, stockFigures, type StockFigures} from './levels';
+export {holdStock, onShelfOf, stockFigures, type StockFigures} from './levels';
 export {deliveryOf, expectBack, handOver, keepLoaded, loadGoods} from './loads';
 export {loadedAt, recountTrip, redeliver, reload, resettleVanItem} from './recounts';
 export {settleVanItems} from './vanItems';

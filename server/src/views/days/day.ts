@@ -6,8 +6,8 @@ import {
   isDelivered,
   isUnchecked,
   NO_VAN,
-  startOfDayIn,
   type SplitStop,
+  startOfDayIn,
   type StopOrder,
   type Van,
   vanState,
@@ -16,6 +16,7 @@ import {
 import type {AnyContext} from '../../context';
 import {type Db, inBatches} from '../../db';
 import {readVanDays} from '../../modules/rounds';
+import {shortLinesOfOrders} from '../shortages/list';
 import {cashOnVans, countHomecoming, NOTHING_BACK} from './homecoming';
 import {type DayOrder, layOutDay, readDrivers, type StopLayout, type VanLayout} from './layout';
 
@@ -131,6 +132,15 @@ export async function getDay(ctx: AnyContext, day: Day, driverId?: string): Prom
   const vans = await readVans(ctx, day);
   const isAskedFor = (van: Van) => driverId === undefined || driverId === (van.driverId ?? NO_VAN);
   return {day, vans: vans.filter(isAskedFor), splits: splitsOf(vans)};
+}
+
+export async function getDayWithShares(ctx: AnyContext, day: Day, driverId?: string): Promise<DayPlan> {
+  const [plan, shortLinesOf] = await Promise.all([getDay(ctx, day, driverId), shortLinesOfOrders(ctx.db)]);
+  for (const stop of plan.vans.flatMap(van => van.stops)) {
+    const shortLines = stop.orderIds.flatMap(shortLinesOf);
+    if (shortLines.length > 0) stop.shortLines = shortLines;
+  }
+  return plan;
 }
 
 export async function getDaySummary(ctx: AnyContext, day: Day): Promise<DaySummary> {

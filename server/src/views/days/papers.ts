@@ -1,9 +1,10 @@
 import {type Day, dayOf, DomainError, formatAmount, groupBy, isDelivered, isUnchecked, type Van} from '@wdm/domain';
 import type {Context} from '../../context';
-import {inBatches, type Db} from '../../db';
+import {type Db, inBatches} from '../../db';
 import type {FileResponse} from '../../fileResponse';
-import {print, type Picking, type PickLine} from '../../modules/documents';
+import {type Picking, type PickLine, print} from '../../modules/documents';
 import {amountToCollect, customersWhoPayAtDoor} from '../doorMoney';
+import {expectedQuantities} from '../shortages/shares';
 import {getDay} from './day';
 
 /** Twenty full days. */
@@ -38,14 +39,17 @@ async function readLines(db: Db, orders: PrintedOrder[]): Promise<Map<string, Pi
   const lines: (PickLine & {orderId: string})[] = [];
   const orderIds = orders.map(order => order.id);
   await inBatches(orderIds, async ids => {
-    const rows = db
+    const rows = await db
       .selectFrom('order_lines as line')
       .innerJoin('products', 'products.id', 'line.productId')
-      .select(['line.orderId', 'line.productId', 'line.sku', 'line.name', 'line.unit', 'qtyOrdered as qty', 'shelf'])
+      .select(['line.orderId', 'line.productId', 'line.sku', 'line.name', 'line.unit', 'shelf'])
+      .select(['line.id', 'qtyOrdered', 'fixedShare'])
       .where('line.orderId', 'in', ids)
       .where('line.removedAt', 'is', null)
-      .orderBy('line.position');
-    lines.push(...(await rows.execute()));
+      .orderBy('line.position')
+      .execute();
+    const expectedOf = await expectedQuantities(db, rows);
+    for (const row of rows) lines.push({qty: expectedOf(row), ...row});
   });
   return groupBy(lines, line => line.orderId);
 }

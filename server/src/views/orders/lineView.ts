@@ -1,8 +1,9 @@
 import {fitsUnits, formatAmount, formatPrice, formatQty, formatTaxRate, type OrderLine} from '@wdm/domain';
 import type {Context} from '../../context';
 import {type Db, inBatches} from '../../db';
-import {chainTotals, countedOf, type OrderLineRow} from '../../modules/orders';
+import {chainTotals, comingOf, countedOf, type OrderLineRow} from '../../modules/orders';
 import {type StockFigures, stockFigures} from '../../modules/stock';
+import {expectedQuantities} from '../shortages/shares';
 import type {DetailRow} from './detail';
 
 const formatOptional = (qty: bigint | null): string | null => (qty === null ? null : formatQty(qty));
@@ -90,6 +91,13 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
     ctx.db,
     linesWhere(needsStock).map(line => line.productId),
   );
+  const isToCheck = (order: DetailRow) => isManager && order.stage === 'to_check';
+  const expectedOf = await expectedQuantities(ctx.db, linesWhere(isToCheck));
+  function toFollow(line: OrderLineRow, order: DetailRow): string | undefined {
+    if (line.pending !== 'sales' || ctx.user.role === 'driver') return undefined;
+    const rest = line.qtyOrdered - (isToCheck(order) ? expectedOf(line) : comingOf(line));
+    return rest > 0n ? formatQty(rest) : undefined;
+  }
 
   return (line: OrderLineRow, order: DetailRow): OrderLine => ({
     id: line.id,
@@ -102,6 +110,8 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
     wholeUnits: staysWhole(line) || undefined,
     qtyOrdered: formatQty(line.qtyOrdered),
     qtyRequested: formatOptional(line.qtyRequested) ?? undefined,
+    qtyExpected: isToCheck(order) ? formatQty(expectedOf(line)) : undefined,
+    qtyToFollow: toFollow(line, order),
     qtyRejected: formatOptional(line.qtyRejected) ?? undefined,
     rejectReason: line.rejectReason ?? undefined,
     orderedPrice: line.orderedPrice === null ? undefined : formatPrice(line.orderedPrice, currency),

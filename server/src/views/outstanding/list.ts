@@ -4,6 +4,7 @@ import type {Context} from '../../context';
 import {type Db, numberMarks, pageInOrder} from '../../db';
 import {vanDriver} from '../../modules/rounds';
 import {type Filter, filteredIds} from './filter';
+import {prospectsOf} from './prospects';
 
 // Left joins keep `outstanding` the outer table, so that a page reads only its own rows.
 const outstandingQuery = (db: Db) =>
@@ -14,37 +15,20 @@ const outstandingQuery = (db: Db) =>
     .leftJoin('parties', 'parties.id', 'item.partyId')
     .leftJoin('stock_levels as level', 'level.productId', 'item.productId')
     .leftJoin('orders as next', 'next.id', 'item.followUpOrderId')
+    .leftJoin('order_lines as nextLine', 'nextLine.id', 'item.followUpLineId')
     .leftJoin('users as driver', join =>
       join.on(eb => eb('driver.id', '=', sql<string>`(select ${vanDriver} from orders where orders.id = next.id)`)),
     )
     .selectAll('item')
     .select(['orders.code as orderCode', 'parties.name as partyName', 'parties.kind as partyKind', 'level.onHand'])
-    .select(['line.name', 'line.unit', 'line.qtyBefore', 'line.qtyOrdered'])
+    .select(['line.name', 'line.unit', 'line.qtyBefore', 'line.qtyOrdered', 'nextLine.qtyLoaded'])
     .select(['next.code', 'next.status', 'next.dueDate', 'next.revision', 'next.failedAttempts'])
     .select(['driver.id as driverId', 'driver.displayName as driverName']);
 
 type Row = InferResult<ReturnType<typeof outstandingQuery>>[number];
 
-/** The purchase that is due first, for each product that a customer waits for. */
-async function nextPurchases(db: Db, rows: Row[]) {
-  const waiting = rows.filter(row => row.outcome === null && row.followUpOrderId && row.partyKind === 'customer');
-  if (waiting.length === 0) return new Map<string, Outstanding['nextPurchase']>();
-  const purchases = await db
-    .selectFrom('order_lines as line')
-    .innerJoin('orders', 'orders.id', 'line.orderId')
-    .select(['line.productId', 'line.orderId', 'line.qtyOrdered', 'orders.code', 'orders.dueDate'])
-    .where(
-      'line.productId',
-      'in',
-      waiting.map(row => row.productId),
-    )
-    .where('line.pending', '=', 'purchase')
-    .orderBy('orders.dueDate', 'desc')
-    .execute();
-  return new Map(
-    purchases.map(({productId, qtyOrdered, ...order}) => [productId, {...order, qty: formatQty(qtyOrdered)}]),
-  );
-}
+const isOwedToCustomer = (row: Row) =>
+  row.outcome === null && row.followUpOrderId !== null && row.partyKind === 'customer';
 
 function followUpOf({
   code,
@@ -67,8 +51,8 @@ function followUpOf({
   };
 }
 
-async function toOutstanding({db, settings}: Context, rows: Row[]): Promise<Outstanding[]> {
-  const purchases = await nextPurchases(db, rows);
+async function toOutstanding(ctx: Context, rows: Row[]): Promise<Outstanding[]> {
+  const prospects = await prospectsOf(ctx, rows.filter(isOwedToCustomer));
   return rows.map(row => ({
     id: row.id,
     kind: row.kind,
@@ -82,7 +66,7 @@ async function toOutstanding({db, settings}: Context, rows: Row[]): Promise<Outs
     name: row.name ?? '',
     unit: row.unit ?? '',
     qty: formatQty(row.qty),
-    amount: formatAmount(row.amount, settings.currency),
+    amount: formatAmount(row.amount, ctx.settings.currency),
     qtyFirstOrdered: formatQty((row.qtyBefore ?? 0n) + (row.qtyOrdered ?? 0n)),
     reason: row.reason,
     shortfallNumber: Number(row.shortfallNumber),
@@ -92,7 +76,7 @@ async function toOutstanding({db, settings}: Context, rows: Row[]): Promise<Outs
     outcome: row.outcome,
     resolutionReason: row.resolutionReason,
     stockOnHand: formatQty(row.onHand ?? 0n),
-    nextPurchase: (row.partyKind === 'customer' && purchases.get(row.productId)) || null,
+    ...(isOwedToCustomer(row) ? prospects(row) : {nextPurchase: null}),
     followUpOrderId: row.followUpOrderId,
     followUp: followUpOf(row),
   }));
@@ -107,12 +91,11 @@ export async function getOutstanding(ctx: Context, id: string): Promise<Outstand
 export async function listOutstanding(ctx: Context, filter: Filter): Promise<Page<Outstanding>> {
   const marks = filter.q ? await numberMarks(ctx.db) : [];
   const query = outstandingQuery(ctx.db).where('item.id', 'in', filteredIds(ctx, {...filter, marks}));
-  const page = await pageInOrder(
-    query,
-    filter,
-    filter.resolved === 'false' ? ['item.partyId', 'item.id'] : ['item.id'],
-    'desc',
-  );
+  const isOpen = filter.resolved === 'false';
+  const page =
+    isOpen && filter.by === 'product'
+      ? await pageInOrder(query, filter, ['line.name', 'item.productId', 'item.id'])
+      : await pageInOrder(query, filter, isOpen ? ['item.partyId', 'item.id'] : ['item.id'], 'desc');
   return {...page, items: await toOutstanding(ctx, page.items)};
 }
 

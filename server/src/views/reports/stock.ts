@@ -1,8 +1,17 @@
-import {type DayRange, daysInRange, formatQty, max, type Page, type StockFlag, type StockReportRow} from '@wdm/domain';
-import {type RawBuilder, sql, type SqlBool} from 'kysely';
+import {
+  type DayRange,
+  daysInRange,
+  formatQty,
+  max,
+  type Page,
+  STOCK_FLAGS,
+  type StockFlag,
+  type StockReportRow,
+} from '@wdm/domain';
+import {type RawBuilder, sql} from 'kysely';
 import {type Db, mapPage, matchesWords, pageInOrder, type PageRequest} from '../../db';
 import {BY_NAME, categoryIdsUnder} from '../../modules/catalogue';
-import {stockFigures} from '../../modules/stock';
+import {HAS_FLAG, ON_HAND, stockFigures} from '../../modules/stock';
 import type {ReportContext} from './scope';
 
 export interface StockFilter extends DayRange {
@@ -11,21 +20,16 @@ export interface StockFilter extends DayRange {
   flag?: StockFlag;
 }
 
-const ON_HAND = sql<bigint>`coalesce("onHand", 0)`;
-const FLAGS = {
-  low: sql<SqlBool>`("archivedAt" is null and "lowStockLevel" > 0 and ${ON_HAND} <= "lowStockLevel")`,
-  negative: sql<SqlBool>`(${ON_HAND} < 0)`,
-};
-const flagged = (flag: StockFlag) => sql<bigint>`case when ${FLAGS[flag]} then 1 else 0 end`;
+const flagged = (flag: StockFlag) => sql<bigint>`case when ${HAS_FLAG[flag]} then 1 else 0 end`;
 
 const productsWithStock = (db: Db) =>
   db.selectFrom('products').leftJoin('stock_levels', 'stock_levels.productId', 'products.id');
 
 export async function countStockFlags(db: Db) {
-  const {low, negative} = await productsWithStock(db)
-    .select(({fn}) => [fn.sum(flagged('low')).as('low'), fn.sum(flagged('negative')).as('negative')])
+  const {low, oversold, negative} = await productsWithStock(db)
+    .select(({fn}) => STOCK_FLAGS.map(flag => fn.sum(flagged(flag)).as(flag)))
     .executeTakeFirstOrThrow();
-  return {lowStockCount: Number(low), negativeStockCount: Number(negative)};
+  return {lowStockCount: Number(low), oversoldCount: Number(oversold), negativeStockCount: Number(negative)};
 }
 
 /** An archived product is listed only if it holds stock or has moved since the range began. */
@@ -47,7 +51,7 @@ async function matchingProducts(db: Db, {from, q, categoryId, flag}: StockFilter
     );
   if (q) products = products.where(matchesWords('search', q));
   if (categoryId) products = products.where('categoryId', 'in', await categoryIdsUnder(db, categoryId));
-  if (flag) products = products.where(FLAGS[flag]);
+  if (flag) products = products.where(HAS_FLAG[flag]);
   return {products};
 }
 
@@ -109,6 +113,7 @@ export async function reportStock(
       lowStockLevel: formatQty(lowStockLevel),
       daysOfCover: demand === 0n || daysPassed <= 0n ? null : Number(max(0n, available * daysPassed) / -demand),
       low: low === 1n,
+      oversold: available < 0n,
       negative: onHand < 0n,
       archived: archivedAt !== null,
     };

@@ -9,7 +9,7 @@ export interface LineToCheck extends TallyLine {
 }
 
 /** What a line is counted against. Nothing else in Order check decides this. */
-const expectedOf = (line: OrderLine): bigint => parseQty(line.qtyOrdered);
+const expectedOf = (line: OrderLine): bigint => parseQty(line.qtyExpected ?? line.qtyOrdered);
 
 export function lineToCheck(line: OrderLine, product?: CountedProduct): LineToCheck {
   const {shelf = '', tolerance = '0', wholeUnits = false} = product ?? {};

@@ -5,6 +5,7 @@ export const stockReport = {
   allCategories: 'All categories',
   category: 'Category',
   low: 'Low',
+  oversold: 'Oversold',
   negative: 'Below zero',
   product: 'Product',
   opening: 'Opening',
@@ -24,10 +25,11 @@ export const stockReport = {
   empty: {
     all: 'No products to show',
     low: 'Nothing is low',
+    oversold: 'Nothing is oversold',
     negative: 'Nothing is below zero',
     hint: 'Products and their low-stock levels are kept under Products in the menu.',
   },
   openProduct: 'Open product',
   noMovements: 'Nothing moved in this period',
-  how: 'Opening, in, out and closing add up the stock movements of the period. Reserved is what open sales orders need now, and available is on hand less reserved. Days of cover is how long that lasts at the period’s daily deliveries and production use. Stock is low at or below the product’s level.',
+  how: 'Opening, in, out and closing add up the stock movements of the period. Reserved is what open sales orders need now, and available is on hand less reserved. Days of cover is how long that lasts at the period’s daily deliveries and production use. Stock is low at or below the product’s level, and oversold when less than 0 is available.',
 };

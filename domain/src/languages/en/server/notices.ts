@@ -22,6 +22,16 @@ export const notices = {
   },
   return_created: {title: 'New return {{code}}', body: '{{party}} is returning goods.'},
   credit_issued: {title: 'Credit note {{number}}', body: '{{amount, currency}} is credited to you for {{code}}.'},
+  part_follows: {
+    title: 'Part of {{code}} will follow later',
+    body: '{{product}}: {{coming, number}} of {{ordered, number}} on {{day, day}}, and {{rest, number}} to follow. You pay only for what you receive.',
+    body_several:
+      '{{product}}: {{coming, number}} of {{ordered, number}} on {{day, day}}, and {{rest, number}} to follow. Other lines that are short: {{others}}. You pay only for what you receive.',
+  },
+  nothing_follows: {
+    title: '{{product}} is expected in full',
+    body: 'We now expect to bring all {{ordered, number}} with {{code}} on {{day, day}}.',
+  },
   remainder_coming: {
     title: 'The rest of {{code}} is coming',
     body: '{{product}}: {{delivered, number}} of {{ordered, number}} delivered, {{remainder, number}} coming on {{day, day}}.',

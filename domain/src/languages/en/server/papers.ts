@@ -30,6 +30,7 @@ export const papers = {
   delivered: 'Delivered',
   remainder: 'Remainder',
   counted: 'Counted',
+  shareOf: '{{name}} (share of {{qty}} ordered)',
   total: 'Total',
   totalCredited: 'Total credited',
   note: 'Note',

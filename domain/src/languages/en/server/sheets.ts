@@ -55,6 +55,7 @@ export const sheets = {
   countedOn: 'Counted on',
   flag: 'Flag',
   low: 'Low',
+  oversold: 'Oversold',
   negative: 'Negative',
   noDriver: 'No driver',
   noCause: 'No reason given',

@@ -7,6 +7,7 @@ export const stockReport: AppWords['stockReport'] = {
   allCategories: 'Mọi danh mục',
   category: 'Danh mục',
   low: 'Sắp hết',
+  oversold: 'Bán vượt tồn',
   negative: 'Tồn âm',
   product: 'Sản phẩm',
   opening: 'Đầu kỳ',
@@ -26,6 +27,7 @@ export const stockReport: AppWords['stockReport'] = {
   empty: {
     all: 'Không có sản phẩm',
     low: 'Không có hàng sắp hết',
+    oversold: 'Không có hàng bán vượt tồn',
     negative: 'Không có hàng tồn âm',
     hint: 'Sản phẩm và mức tồn tối thiểu nằm ở mục Sản phẩm trong menu.',
   },

@@ -21,6 +21,16 @@ export const notices: ServerWords['notices'] = {
   },
   return_created: {title: 'Đơn trả hàng mới {{code}}', body: '{{party}} trả lại hàng.'},
   credit_issued: {title: 'Phiếu ghi có {{number}}', body: 'Bạn được giảm nợ {{amount, currency}} cho đơn {{code}}.'},
+  part_follows: {
+    title: 'Một phần đơn {{code}} sẽ giao sau',
+    body: '{{product}}: giao {{coming, number}} trên {{ordered, number}} vào {{day, day}}, còn {{rest, number}} sẽ giao sau. Bạn chỉ trả tiền cho hàng đã nhận.',
+    body_several:
+      '{{product}}: giao {{coming, number}} trên {{ordered, number}} vào {{day, day}}, còn {{rest, number}} sẽ giao sau. Số dòng khác cũng thiếu: {{others}}. Bạn chỉ trả tiền cho hàng đã nhận.',
+  },
+  nothing_follows: {
+    title: '{{product}} dự kiến giao đủ',
+    body: 'Chúng tôi dự kiến giao đủ {{ordered, number}} cùng đơn {{code}} vào {{day, day}}.',
+  },
   remainder_coming: {
     title: 'Phần còn lại của đơn {{code}} sắp giao',
     body: '{{product}}: đã giao {{delivered, number}} trên {{ordered, number}}, còn {{remainder, number}} sẽ giao vào {{day, day}}.',

@@ -32,6 +32,7 @@ export const papers: ServerWords['papers'] = {
   delivered: 'Đã giao',
   remainder: 'Còn lại',
   counted: 'Thực đếm',
+  shareOf: '{{name}} (phần được chia, đã đặt {{qty}})',
   total: 'Tổng cộng',
   totalCredited: 'Tổng ghi có',
   note: 'Ghi chú',

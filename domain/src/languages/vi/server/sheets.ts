@@ -57,6 +57,7 @@ export const sheets: ServerWords['sheets'] = {
   countedOn: 'Ngày đếm',
   flag: 'Cảnh báo',
   low: 'Sắp hết',
+  oversold: 'Bán vượt tồn',
   negative: 'Tồn âm',
   noDriver: 'Chưa có tài xế',
   noCause: 'Không ghi lý do',

@@ -29,7 +29,11 @@ function pickingTable<Line extends PickLine>(
   const columns: typeof more = [
     [{title: t('shelf'), width: 44, bold: true}, line => line.shelf],
     [{title: t('sku'), width: 70}, line => line.sku],
-    [{title: t('product')}, line => line.name],
+    [
+      {title: t('product')},
+      ({name, qty, qtyOrdered}) =>
+        qty < qtyOrdered ? t('shareOf', {name, qty: format.qty(formatQty(qtyOrdered))}) : name,
+    ],
     [{title: t('unit'), width: 48}, line => line.unit],
     [{title: t('qty'), width: 58, numeric: true, bold: true}, line => format.qty(formatQty(line.qty))],
     ...more,
@@ -48,7 +52,12 @@ function totals(sheet: Sheet, van: PickVan): Paper[] {
   if (orders.length === 0) return [];
   const lines = orders.flatMap(order => order.toPick);
   const products = [...groupBy(lines, line => line.productId).values()]
-    .map(same => ({...same[0], qty: sum(same.map(line => line.qty)), count: same.length}))
+    .map(same => ({
+      ...same[0],
+      qty: sum(same.map(line => line.qty)),
+      qtyOrdered: sum(same.map(line => line.qtyOrdered)),
+      count: same.length,
+    }))
     .sort((a, b) => a.name.localeCompare(b.name));
   const table = pickingTable(sheet, products, [
     [{title: t('orders'), width: 50, numeric: true}, product => String(product.count)],

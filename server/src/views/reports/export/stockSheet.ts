@@ -1,4 +1,4 @@
-import type {StockReportRow} from '@wdm/domain';
+import type {StockReportRow, gravestFlag} from '@wdm/domain';
 import {wordsIn} from '@wdm/domain/serverWords';
 import type {Db} from '../../../db';
 import {forManager, selectProducts} from '../../../modules/catalogue';
@@ -48,6 +48,9 @@ export async function stockSheet(ctx: ReportContext, filter: StockFilter): Promi
     incoming: row => plain(row.incoming),
     lowStockLevel: row => plain(row.lowStockLevel),
     daysOfCover: row => plain(row.daysOfCover),
-    flag: row => (row.negative || row.low ? wordsIn(ctx.locale, 'sheets')(row.negative ? 'negative' : 'low') : null),
+    flag: row => {
+      const flag = gravestFlag(row);
+      return flag ? wordsIn(ctx.locale, 'sheets')(flag) : null;
+    },
   });
 }
