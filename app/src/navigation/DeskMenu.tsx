@@ -56,7 +56,7 @@ export function DeskMenu() {
 }
 
 const useStyles = themedStyles(colors => ({
-  menu: {width: 208 * Math.min(TEXT_SCALE, 1.5), backgroundColor: colors.surface},
+  menu: {width: 212 * Math.min(TEXT_SCALE, 1.5), backgroundColor: colors.surface},
   user: {justifyContent: 'center', paddingHorizontal: space.sm + space.md, backgroundColor: colors.brand},
   scroller: {borderRightWidth: 1, borderColor: colors.divider},
   rows: {flexGrow: 1, padding: space.sm, gap: 2},

@@ -52,5 +52,5 @@ const useStyles = themedStyles(colors => ({
   },
   desk: {minHeight: DESK_ROW_HEIGHT, gap: space.md},
   active: {backgroundColor: colors.activeRow},
-  badge: {width: 32, height: 26},
+  badge: {width: 20, height: 26},
 }));

@@ -47,17 +47,21 @@ export function Table<Item>({
   const focusWanted = useRef(false);
   const lastTicked = useRef(0);
   const [width, setWidth] = useState(Infinity);
-  const [reached, setReached] = useState(0);
+  const [reached, setReached] = useState({key: '', index: 0});
   const items = source.items ?? NO_ITEMS;
+  // Rows come and go under the keyboard. It stays with its row, or else in that row's place.
+  const stillAt = items.findIndex(item => keyOf(item) === reached.key);
+  const reachedIndex = stillAt >= 0 ? stillAt : Math.min(reached.index, items.length - 1);
 
   const table = useMemo((): RowBehaviour<Item> => {
     const run = (from: number, to: number) =>
       items.slice(Math.min(from, to), Math.max(from, to) + 1).filter(item => selection?.canTick(item));
+    const reach = (index: number) => setReached({key: keyOf(items[index] as Item), index});
     const move = (from: number, steps: number) => (held: {shiftKey: boolean}) => {
       const index = Math.max(0, Math.min(items.length - 1, from + steps));
       if (held.shiftKey) selection?.set(run(from, index), true);
       focusWanted.current = index !== from;
-      setReached(index);
+      reach(index);
       if (Math.abs(steps) > 1) list.current?.scrollToIndex({index, animated: false, viewPosition: 0.5});
     };
     return {
@@ -79,10 +83,10 @@ export function Table<Item>({
         End: move(index, Infinity),
         Home: move(index, -Infinity),
       }),
-      onReached: setReached,
+      onReached: reach,
       focusWanted,
     };
-  }, [columns, items, onOpen, selection, width]);
+  }, [columns, items, keyOf, onOpen, selection, width]);
 
   const all = selection && {
     ticked: selection.all || (items.some(selection.has) && ('mixed' as const)),
@@ -111,7 +115,7 @@ export function Table<Item>({
                 item={item}
                 index={index}
                 table={table}
-                reached={index === Math.min(reached, items.length - 1)}
+                reached={index === reachedIndex}
                 shown={isShown?.(item) ?? false}
                 ticked={selection?.has(item)}
               />

@@ -12,7 +12,7 @@ export function useRowText() {
   const format = useFormat();
 
   function story(row: Outstanding) {
-    if (row.kind === 'returned') return joined([format.qty(row.qty, row.unit), reasonText(row.reason)]);
+    if (row.kind === 'returned') return reasonText(row.reason);
     return joined([
       row.shortfallNumber > 1 && t('shortfallNumber', {count: row.shortfallNumber}),
       t(`progress.${row.partyKind}`, {

@@ -19,6 +19,7 @@ export function OutstandingRow({row, trailing}: {row: Outstanding; trailing?: Re
       <Row>
         <Column grow gap="none">
           <Text size="small" tone="muted">
+            {row.kind === 'returned' && `${format.qty(row.qty, row.unit)} · `}
             {text.story(row)}
           </Text>
           {standing && <Remark {...standing} />}
