@@ -1,6 +1,7 @@
 export {addBarcode, findByCode, removeBarcode} from './barcodes';
 export {createCategory, listCategories, updateCategory} from './categories';
 export {categoryIdsUnder, readCategoryTree} from './categoryTree';
+export {lockCatalogue} from './changes';
 export {addCategories, type ImportedBarcode, saveBarcodes, saveParties, saveProducts} from './imported';
 export {removeOwnPrice, saveCustomerPrices, saveSupplierPrices, setOwnPrice} from './ownPrices';
 export {

@@ -1,4 +1,4 @@
-import type {StockReportRow, gravestFlag} from '@wdm/domain';
+import {gravestFlag, type StockReportRow} from '@wdm/domain';
 import {wordsIn} from '@wdm/domain/serverWords';
 import type {Db} from '../../../db';
 import {forManager, selectProducts} from '../../../modules/catalogue';
