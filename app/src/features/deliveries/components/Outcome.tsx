@@ -4,6 +4,7 @@ import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {isNotWanted, shortOf, type CountOf} from '../counts';
 import {useNextDeliveryDay} from '../useNextDeliveryDay';
+import {signedForNothing, useUnbookedSigning} from './DropPill';
 
 /** What the signer is about to agree to, in a sentence for each kind of shortfall. */
 export function Outcome({lines, countOf}: {lines: OrderLine[]; countOf: CountOf}) {
@@ -29,6 +30,10 @@ const wasShort = ({qtyDelivered, qtyOrdered}: OrderLine) =>
 
 export function ShortfallRemark({orders}: {orders: readonly Order[]}) {
   const t = useStrings('deliveries');
+  const unbooked = useUnbookedSigning(orders);
+  // Once it is booked, its status says so.
+  if (orders.every(signedForNothing))
+    return unbooked ? <Remark icon="warning" tone="danger" text={t('nothing')} /> : null;
   const count = orders.flatMap(order => order.lines).filter(wasShort).length;
   return count > 0 ? <Remark icon="info" tone="warning" text={t('wasShort', {count})} /> : null;
 }
