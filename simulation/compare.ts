@@ -66,7 +66,9 @@ export async function compareRecords({warehouse, model, signings, handbacks, tak
   }
   const unbooked = await allPages(paging => manager.listUnbookedWork({query: {...paging, reviewed: 'true'}}));
   sameItems(
-    unbooked.map(({signature, goods}) => String(signature?.signerName ?? goods[0]?.reason)),
+    unbooked
+      .filter(work => !work.payment)
+      .map(({signature, goods}) => String(signature?.signerName ?? goods[0]?.reason)),
     [...signings.values(), ...handbacks.values()].filter(work => work.unbooked).map(work => work.tag),
     'work that a restore left unbooked',
   );

@@ -73,7 +73,11 @@ export function createPhone(
   }
 
   // Until it has a signal, a phone knows nothing of a restore.
-  const signIn = () => (restoreId = warehouse.restoreId());
+  function signIn() {
+    if (restoreId !== warehouse.restoreId()) kept = [];
+    restoreId = warehouse.restoreId();
+  }
+
   const time = () => warehouse.now() + clockError;
   const stamp = () => new Date(time()).toISOString();
 

@@ -65,6 +65,9 @@ export async function startSession(token: string, user: User) {
 }
 
 export async function noteRestore(restoreId: string) {
+  if (restoreId === useSession.getState().restoreId) return;
+  // Nobody may go on working from orders that the restored books no longer have.
+  await forgetCachedData();
   await lastRestore.write(restoreId);
   useSession.setState({restoreId});
 }
