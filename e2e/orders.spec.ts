@@ -187,6 +187,7 @@ test('changed lines keep their prices, and never overwrite a change made meanwhi
   await expect(shown(page, 'No products yet')).toBeVisible();
   await button(page, 'Add products').click();
   await button(sheet(page), `Add ${RICE}`).click();
+  await field(sheet(page), `Quantity of ${RICE}`).fill('1');
   await button(sheet(page), 'Done').click();
   await button(page, 'Save changes').click();
   await expect(button(page, 'Check and load')).toBeVisible();

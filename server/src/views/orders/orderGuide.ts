@@ -37,15 +37,15 @@ async function usualQuantities(db: Db, partyId: string): Promise<Map<string, big
 
   const lines = await db
     .selectFrom('order_lines')
-    .select(['productId', 'qtyOrdered'])
+    .select(['productId', 'qtyOrdered', 'qtyRequested'])
     .where('orderId', 'in', orderIds)
     .where('removedAt', 'is', null)
     .orderBy('orderId', 'desc')
     .orderBy('position')
     .execute();
   const usual = new Map<string, {lastQty: bigint; times: number}>();
-  for (const {productId, qtyOrdered} of lines) {
-    const {lastQty = qtyOrdered, times = 0} = usual.get(productId) ?? {};
+  for (const {productId, qtyOrdered, qtyRequested} of lines) {
+    const {lastQty = qtyRequested ?? qtyOrdered, times = 0} = usual.get(productId) ?? {};
     usual.set(productId, {lastQty, times: times + 1});
   }
   const ranked = [...usual].sort(([, a], [, b]) => b.times - a.times).slice(0, MOST_USUAL);
