@@ -53,6 +53,7 @@ const profile: MenuEntry = {name: 'Profile', path: 'profile', icon: 'account-cir
 export const drawerByRole: Record<Role, MenuEntry[]> = {
   manager: [
     {name: 'Vans', path: 'vans', icon: 'local-shipping'},
+    {name: 'Shortages', path: 'shortages', icon: 'production-quantity-limits'},
     {name: 'Products', path: 'products', icon: 'inventory-2'},
     {name: 'Stocktakes', path: 'stocktakes', icon: 'fact-check'},
     {name: 'Categories', path: 'categories', icon: 'category'},

@@ -10,7 +10,7 @@ import type {FigureName, RecordScope} from '../features/reports/figures';
 
 export type TabParams = {
   Orders: {type?: string; filter?: string; day?: string; van?: string; order?: string} | undefined;
-  Outstanding: {list?: string; filter?: string; order?: string} | undefined;
+  Outstanding: {list?: string; filter?: string; by?: string; order?: string} | undefined;
   Scan: undefined;
   Production: undefined;
   /** `period` names a preset. Otherwise `from` and `to` hold the days. */
@@ -34,6 +34,7 @@ export type TabParams = {
 export type DrawerParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Vans: {day?: string} | undefined;
+  Shortages: undefined;
   Products: undefined;
   Stocktakes: undefined;
   Categories: undefined;
@@ -68,6 +69,12 @@ export type StackParams = {
   CloseVan: {driverId: string};
   Rounds: undefined;
   RoundForm: {roundId?: string} | undefined;
+
+  // Shortages
+  /** The drawer's list, opened over the screen that warned of it. */
+  ShortProducts: undefined;
+  Shortage: {productId: string};
+  SupplyPlan: undefined;
 
   // Scanning
   OrderCheck: {orderId: string};

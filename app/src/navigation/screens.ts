@@ -53,6 +53,9 @@ import {RoundFormScreen} from '../features/rounds/screens/RoundFormScreen';
 import {RoundsScreen} from '../features/rounds/screens/RoundsScreen';
 import {CloseVanScreen} from '../features/vans/screens/CloseVanScreen';
 import {VanScreen} from '../features/vans/screens/VanScreen';
+import {ShortageScreen} from '../features/shortages/screens/ShortageScreen';
+import {ShortagesScreen} from '../features/shortages/screens/ShortagesScreen';
+import {SupplyPlanScreen} from '../features/shortages/screens/SupplyPlanScreen';
 import {VansScreen} from '../features/vans/screens/VansScreen';
 import {useCartSize} from '../store/cart';
 import {useUnsentCount} from '../store/queue';
@@ -63,6 +66,7 @@ export const menuScreens: MenuScreens = {
   Orders: {component: OrdersScreen},
   Outstanding: {component: OutstandingScreen, useBadge: useOutstandingBadge},
   Vans: {component: VansScreen},
+  Shortages: {component: ShortagesScreen},
 
   Scan: {component: ScannerScreen},
 
@@ -102,6 +106,10 @@ export const pushedScreens: PushedScreens = {
   CloseVan: {component: CloseVanScreen, path: 'close-van/:driverId', roles: ['manager']},
   Rounds: {component: RoundsScreen, path: 'rounds', roles: ['manager']},
   RoundForm: {component: RoundFormScreen, path: 'round-form', roles: ['manager']},
+
+  ShortProducts: {component: ShortagesScreen, path: 'short-products', roles: ['manager']},
+  Shortage: {component: ShortageScreen, path: 'shortages/:productId', roles: ['manager']},
+  SupplyPlan: {component: SupplyPlanScreen, path: 'supply-plan', roles: ['manager']},
 
   OrderCheck: {component: OrderCheckScreen, path: 'orders/:orderId/check', roles: ['manager']},
   Stocktake: {component: StocktakeScreen, path: 'stocktakes/:stocktakeId/count', roles: ['manager']},

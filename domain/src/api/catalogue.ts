@@ -45,7 +45,7 @@ const productSchema = productNameSchema.extend({
   salePrice: z.string(),
   stockOnHand: z.string(),
   lowStockLevel: z.string(),
-  oversold: z.literal(true).optional().describe('In a list: less than 0 is available'),
+  oversold: z.literal(true).optional().describe('Less than 0 is available'),
   listed: z.boolean(),
   shelf: z.string(),
   tolerance: z.string(),

@@ -30,6 +30,7 @@ export async function getProduct(ctx: AnyContext, id: string): Promise<ProductDe
       packQty: formatQty(barcode.packQty),
       scale: isScaleKey(barcode.key),
     })),
+    oversold: stock.available < 0n || undefined,
     reserved: formatQty(stock.reserved),
     available: formatQty(stock.available),
     loaded: formatQty(stock.onHand - stock.onShelf),

@@ -1,7 +1,7 @@
 import {canDo, parseQty, type OrderAction, type Outstanding} from '@wdm/domain';
 
 /** The follow-up of an open remainder, as an order that the steps table can judge. */
-export function followUpOf({resolved, followUp, followUpOrderId, orderId, partyKind}: Outstanding) {
+export function followUpOf({resolved, followUp, followUpOrderId, orderId, partyKind, nextOrder}: Outstanding) {
   if (resolved || !followUp || !followUpOrderId) return null;
   const type = partyKind === 'supplier' ? ('purchase' as const) : ('sales' as const);
   const state = {type, status: followUp.status, parentOrderId: orderId, stoppedAt: null, acceptedAt: null};
@@ -9,12 +9,13 @@ export function followUpOf({resolved, followUp, followUpOrderId, orderId, partyK
     ...followUp,
     ...state,
     id: followUpOrderId,
+    nextOrder,
     can: (action: OrderAction) => canDo(action, state, 'manager'),
   };
 }
 
 export type FollowUp = NonNullable<ReturnType<typeof followUpOf>>;
 
-/** A customer's remainder that stock does not cover. */
+/** A customer's remainder that is not loaded yet, and that its share does not cover. */
 export const isLacking = (row: Outstanding) =>
-  row.partyKind === 'customer' && parseQty(row.stockOnHand) < parseQty(row.qty);
+  row.share !== undefined && parseQty(row.share) < parseQty(row.qty) && Boolean(followUpOf(row)?.can('check'));

@@ -3,6 +3,7 @@ import type {IconName, Tone} from '../../components/ui';
 import {useStrings} from '../../i18n';
 import {reasonText} from '../../i18n/reasonText';
 import {useFormat} from '../../store/settings';
+import {followUpOf} from './followUp';
 
 const joined = (parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
 
@@ -23,27 +24,37 @@ export function useRowText() {
     ]);
   }
 
+  function outlook({expected, nextPurchase}: Outstanding) {
+    if (!expected) return t(nextPurchase ? 'stock.tooFewOrdered' : 'stock.notOrdered');
+    const {code, dueDate} = expected;
+    return t(dueDate < format.today() ? 'stock.overdue' : 'stock.expected', {code, day: format.day(dueDate)});
+  }
+
   /** How the row ended, or else whether the goods are there to send. */
   function standing(row: Outstanding): {icon: IconName; tone: Tone; text: string} | null {
-    const {outcome, resolvedAt, nextPurchase} = row;
+    const {outcome, resolvedAt, share} = row;
     if (outcome && resolvedAt) {
       const text = joined([t(`outcome.${outcome}`), format.dateTime(resolvedAt), reasonText(row.resolutionReason)]);
       const arrived = outcome === 'delivered' || outcome === 'restock';
       return arrived ? {icon: 'check-circle', tone: 'success', text} : {icon: 'info', tone: 'muted', text};
     }
-    if (row.kind === 'returned' || row.partyKind === 'supplier') return null;
-    const onHand = parseQty(row.stockOnHand);
-    if (onHand >= parseQty(row.qty)) return {icon: 'check-circle', tone: 'success', text: t('stock.enough')};
-    const stock = t(onHand > 0n ? 'stock.some' : 'stock.none', {qty: format.qty(row.stockOnHand)});
-    const coming = nextPurchase
-      ? t('stock.coming', {
-          qty: format.qty(nextPurchase.qty),
-          code: nextPurchase.code,
-          day: format.day(nextPurchase.dueDate),
-        })
-      : t('stock.notOrdered');
-    return {icon: 'schedule', tone: 'warning', text: joined([stock, coming])};
+    if (share === undefined) return null;
+    const isLoaded = !followUpOf(row)?.can('check');
+    if (parseQty(share) >= parseQty(row.qty)) {
+      return {icon: 'check-circle', tone: 'success', text: t(isLoaded ? 'stock.loaded' : 'stock.enough')};
+    }
+    const part = {share: format.qty(share), qty: format.qty(row.qty)};
+    const text = isLoaded
+      ? t('stock.partLoaded', part)
+      : joined([t(share === '0' ? 'stock.none' : 'stock.some', part), outlook(row)]);
+    return {icon: 'schedule', tone: 'warning', text};
   }
 
-  return {story, standing};
+  /** A remainder's button says what resolving it does. */
+  function resolveButton({kind, partyKind, name}: Outstanding) {
+    const label = kind === 'returned' ? t('resolved') : t(`close.open.${partyKind}`);
+    return {label, 'aria-label': `${label}: ${name}`};
+  }
+
+  return {story, standing, resolveButton};
 }

@@ -1,5 +1,8 @@
 import type {Day, LastProductionRun} from '@wdm/domain';
+import {toast} from '../../components/common';
+import {currentLocale, translate} from '../../i18n';
 import {callApi} from '../../services/api';
+import {localNumber} from '../../utils/format';
 import {inProportionTo, named, scaledTo, type MaterialLine, type NamedProduct} from './materialLines';
 
 export interface PlanValues {
@@ -51,8 +54,9 @@ export async function loadPlan(from: {runId?: string; productId?: string}, dueDa
     callApi('listStockProposals', {query: {productId}}),
     lastRunOf(productId),
   ]);
-  return withLastRun(
-    {...empty, product: named({...product, productId}), plannedQty: proposals.items[0]?.qty ?? ''},
-    lastRun,
-  );
+  const plannedQty = proposals.items[0]?.qty ?? '';
+  const plan = withLastRun({...empty, product: named({...product, productId}), plannedQty}, lastRun);
+  if (plannedQty || product.inProduction === '0') return plan;
+  toast.warning(translate('production', 'alreadyPlanned', {qty: localNumber(product.inProduction, currentLocale())}));
+  return {...plan, plannedQty: ''};
 }

@@ -12,6 +12,7 @@ export interface PricedLine extends CartLine {
   unitBefore: string | null;
   wholeUnits: boolean;
   available: boolean;
+  mayFollowLater: boolean;
   amount: string;
 }
 
@@ -43,10 +44,21 @@ export function usePricedCart(cartLines: CartLine[]) {
   const goods = cartLines.map(line => {
     const available = products?.[line.id] !== null;
     const {name, unit, price: priceNow, taxRate} = products?.[line.id] ?? line;
-    const wholeUnits = products?.[line.id]?.wholeUnits ?? false;
+    const {wholeUnits = false, mayFollowLater = false} = products?.[line.id] ?? {};
     const unitBefore = unit === line.unit ? null : line.unit;
     const priceChanged = parsePrice(priceNow) !== parsePrice(line.price);
-    const shown = {...line, name, unit, taxRate, unitBefore, wholeUnits, priceNow, priceChanged, available};
+    const shown = {
+      ...line,
+      name,
+      unit,
+      taxRate,
+      unitBefore,
+      wholeUnits,
+      priceNow,
+      priceChanged,
+      available,
+      mayFollowLater,
+    };
     return {
       shown,
       qty: available ? parseQty(line.qty) : 0n,

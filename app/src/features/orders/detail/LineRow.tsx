@@ -43,7 +43,11 @@ export function LineRow({order, line}: LineProps) {
         />
       )}
       <CountRemarks line={line} />
-      <StockRemark line={line} />
+      {line.qtyToFollow ? (
+        <ToFollowRemark ordered={line.qtyOrdered} rest={line.qtyToFollow} />
+      ) : (
+        <StockRemark line={line} />
+      )}
       <RemainderRemark order={order} line={line} />
     </Column>
   );
@@ -91,6 +95,13 @@ function CountRemarks({line}: Pick<LineProps, 'line'>) {
       ) : null}
     </>
   );
+}
+
+function ToFollowRemark({ordered, rest}: {ordered: string; rest: string}) {
+  const t = useStrings('orderDetail');
+  const {qty} = useFormat();
+  const coming = qty(formatQty(parseQty(ordered) - parseQty(rest)));
+  return <Remark icon="update" tone="warning" text={t('toFollow', {coming, ordered: qty(ordered), rest: qty(rest)})} />;
 }
 
 function StockRemark({line: {stockOnHand, stockAvailable, qtyOrdered}}: Pick<LineProps, 'line'>) {

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {ActionSheet, ScreenBody} from '../../../components/common';
 import {Banner, Button, IconButton, Row} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {useAppNavigation} from '../../../navigation/routes';
 import {OrderDocuments} from '../../documents/components/OrderDocuments';
 import {DriverSheet} from '../components/DriverSheet';
 import {DueDateSheet} from '../components/DueDateSheet';
@@ -27,6 +28,7 @@ interface OrderDetailProps {
 /** One view for manager, customer and supplier: the server leaves out what a role may not see. */
 export function OrderDetail({order, onRefresh, onOpenOrder}: OrderDetailProps) {
   const t = useStrings('orderDetail');
+  const navigation = useAppNavigation();
   const [sheet, setSheet] = useState<OrderSheet | 'more' | null>(null);
   const close = () => setSheet(null);
   const {next, others, busy} = useOrderActions(order, setSheet);
@@ -54,7 +56,13 @@ export function OrderDetail({order, onRefresh, onOpenOrder}: OrderDetailProps) {
     <ScreenBody scroll onRefresh={onRefresh} footer={footer}>
       {isOpen && order.overCreditLimit && <CreditBanner partyId={order.partyId} />}
       {order.awaitingApproval && <Banner kind="info" icon="hourglass-top" text={t('awaitingApproval')} />}
-      {isOpen && order.shortOfStock && <Banner kind="warning" text={t('shortOfStock')} />}
+      {isOpen && order.shortOfStock && (
+        <Banner
+          kind="warning"
+          text={t('shortOfStock')}
+          action={{label: t('share'), onPress: () => navigation.navigate('ShortProducts')}}
+        />
+      )}
       <OrderFacts order={order} onChange={setSheet} />
       <OrderLines order={order} />
       <LinkedOrders order={order} onOpen={onOpenOrder} />

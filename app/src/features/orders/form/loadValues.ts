@@ -1,5 +1,4 @@
 import {
-  formatQty,
   parseQty,
   positiveQtyField,
   type Day,
@@ -97,16 +96,13 @@ async function startFromOrder(orderId: string, mode: FormParams['mode'], today: 
   return {type, order, values: {partyId, partyName, dueDate, note, lines: priced}};
 }
 
-/** A product that is not low gets no proposal, so it starts from what open orders still lack. */
 async function startFromProduct(productId: string, qty?: string): Promise<FormValues> {
   const [proposal] = (await callApi('listStockProposals', {query: {productId}})).items;
   if (!proposal) {
     const product = await callApi('getProduct', {params: {id: productId}});
-    const missing = -parseQty(product.available) - parseQty(product.incoming);
-    const needed = missing > 0n ? formatQty(missing) : '1';
     return {
       ...emptyValues,
-      lines: [newLine({...product, productId, listPrice: null, taxRate: undefined}, qty ?? needed)],
+      lines: [newLine({...product, productId, listPrice: null, taxRate: undefined}, qty ?? '1')],
     };
   }
   const {id: partyId = '', name: partyName = ''} = proposal.supplier ?? {};

@@ -1,7 +1,9 @@
 import type {Outstanding} from '@wdm/domain';
-import {ActionSheet, type SheetAction} from '../../../components/common';
+import {ActionSheet, toast, type SheetAction} from '../../../components/common';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
+import {useApiMutation} from '../../../services/queries';
+import {useFormat} from '../../../store/settings';
 import {DriverSheet} from '../../orders/components/DriverSheet';
 import {DueDateSheet} from '../../orders/components/DueDateSheet';
 import {useOrderDesk} from '../../orders/components/OrderDesk';
@@ -12,6 +14,23 @@ export interface FollowUpSheet {
   followUp: FollowUp;
   /** The remainders that stock does not cover. */
   lacking?: Outstanding[];
+  /** For a row that has no button of its own to resolve it. */
+  resolve?: SheetAction;
+}
+
+/** The offer to send a follow-up with its customer's next order, where there is one. */
+export function useSendWithNextOrder() {
+  const t = useStrings('outstanding');
+  const format = useFormat();
+  const send = useApiMutation('sendWithOrder', {
+    onSuccess: ({code, dueDate}) => toast.success(`${code}: ${format.due(dueDate)}`),
+  });
+  return ({id, nextOrder}: FollowUp): SheetAction | undefined =>
+    nextOrder && {
+      label: t('sendWith', {code: nextOrder.code, day: format.relativeDay(nextOrder.dueDate)}),
+      icon: 'call-merge',
+      onPress: () => send.mutate({params: {id}, body: {orderId: nextOrder.id}}),
+    };
 }
 
 export function useFollowUpActions(onSheet: (sheet: FollowUpSheet) => void) {
@@ -36,11 +55,13 @@ export function FollowUpSheets({
   kind,
   followUp,
   lacking = [],
+  resolve,
   onSheet,
 }: FollowUpSheet & {onSheet: (sheet: FollowUpSheet | null) => void}) {
   const t = useStrings('outstanding');
   const navigation = useAppNavigation();
   const {check, date, driver, open, openParent} = useFollowUpActions(onSheet)(followUp);
+  const sendWith = useSendWithNextOrder()(followUp);
   const close = () => onSheet(null);
   const planning = followUp.can('planDriver');
   if (kind === 'date') return <DueDateSheet order={followUp} onClose={close} />;
@@ -49,15 +70,20 @@ export function FollowUpSheets({
   }
   const actions = [
     ...(followUp.can('check') ? [check] : []),
+    ...(sendWith ? [sendWith] : []),
     date,
     ...(planning || followUp.can('assign') ? [driver] : []),
-    ...lacking.map(({name, productId}): SheetAction => ({
-      label: t('buy', {name}),
-      icon: 'add-shopping-cart',
-      onPress: () => navigation.navigate('OrderForm', {type: 'purchase', productId}),
-    })),
+    ...lacking.flatMap(({name, productId}): SheetAction[] => [
+      {label: t('share', {name}), icon: 'call-split', onPress: () => navigation.navigate('Shortage', {productId})},
+      {
+        label: t('buy', {name}),
+        icon: 'add-shopping-cart',
+        onPress: () => navigation.navigate('OrderForm', {type: 'purchase', productId}),
+      },
+    ]),
     open,
     openParent,
+    ...(resolve ? [resolve] : []),
   ];
   return <ActionSheet title={followUp.code} actions={actions} onClose={close} />;
 }

@@ -1,14 +1,15 @@
-import {dayIn, daysBetween, parseQty, type Outstanding} from '@wdm/domain';
+import {dayIn, daysBetween, type Outstanding} from '@wdm/domain';
 import {StyleSheet} from 'react-native';
 import {AttemptsRemark, statusKey} from '../../../components/order';
 import {Button, Column, IconButton, Pill, Row, Text, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
-import {TOUCH_TARGET, useColors} from '../../../theme';
+import {TEXT_SCALE, TOUCH_TARGET, useColors} from '../../../theme';
 import {useOrderDesk} from '../../orders/components/OrderDesk';
 import {followUpOf, isLacking, type FollowUp} from '../followUp';
 import type {Group} from '../groupBy';
-import {useFollowUpActions, type FollowUpSheet} from './FollowUpSheets';
+import {useRowText} from '../useRowText';
+import {useFollowUpActions, useSendWithNextOrder, type FollowUpSheet} from './FollowUpSheets';
 import {OutstandingRow} from './OutstandingRow';
 
 export interface RowActions {
@@ -27,9 +28,12 @@ export function OrderGroup({rows, onResolve, onResolveAll, onSheet}: RowActions 
   const actionsFor = useFollowUpActions(onSheet);
   const [first] = rows;
   const followUp = followUpOf(first);
+  const text = useRowText();
+  const offerFor = useSendWithNextOrder();
+  const sendWith = followUp && offerFor(followUp);
   const age = daysBetween(dayIn(new Date(first.createdAt), useSettings().timeZone), format.today());
   const alone = rows.length === 1;
-  const canLoad = first.partyKind === 'supplier' || rows.some(row => parseQty(row.stockOnHand) > 0n);
+  const canLoad = rows.some(row => row.share !== '0');
   const lacking = rows.filter(isLacking);
   const actions = followUp && actionsFor(followUp);
   const next = actions && (followUp.can('check') && canLoad ? actions.check : actions.date);
@@ -38,9 +42,9 @@ export function OrderGroup({rows, onResolve, onResolveAll, onSheet}: RowActions 
     !row.resolved && (
       <Button
         grow={alone}
+        style={!alone && styles.resolve}
         variant="outline"
-        label={t('resolved')}
-        aria-label={`${t('resolved')}: ${row.name}`}
+        {...text.resolveButton(row)}
         onPress={() => onResolve(row)}
       />
     );
@@ -72,6 +76,7 @@ export function OrderGroup({rows, onResolve, onResolveAll, onSheet}: RowActions 
         <OutstandingRow key={row.id} row={row} trailing={!alone && resolveButton(row)} />
       ))}
       {followUp && <AttemptsRemark count={followUp.failedAttempts} />}
+      {sendWith && <Button variant="plain" {...sendWith} style={styles.offer} />}
       {!first.resolved && (alone || next) && (
         <Row align="stretch">
           {alone && resolveButton(first)}
@@ -101,5 +106,7 @@ function DuePill({followUp: {dueDate}}: {followUp: FollowUp}) {
 
 const styles = StyleSheet.create({
   order: {flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center'},
+  offer: {alignSelf: 'flex-start', paddingHorizontal: 0},
+  resolve: {maxWidth: 124 * TEXT_SCALE},
   more: {marginLeft: -8, marginRight: -14},
 });

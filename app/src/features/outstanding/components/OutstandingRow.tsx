@@ -5,7 +5,14 @@ import {Column, CountBubble, Remark, Row, Text} from '../../../components/ui';
 import {useFormat} from '../../../store/settings';
 import {useRowText} from '../useRowText';
 
-export function OutstandingRow({row, trailing}: {row: Outstanding; trailing?: ReactNode}) {
+interface OutstandingRowProps {
+  row: Outstanding;
+  title?: string;
+  showsDue?: boolean;
+  trailing?: ReactNode;
+}
+
+export function OutstandingRow({row, title = row.name, showsDue, trailing}: OutstandingRowProps) {
   const text = useRowText();
   const standing = text.standing(row);
   const format = useFormat();
@@ -14,12 +21,13 @@ export function OutstandingRow({row, trailing}: {row: Outstanding; trailing?: Re
     <Column gap="xs">
       <Row>
         <CountBubble count={format.qty(row.qty)} />
-        <Text grow>{row.name}</Text>
+        <Text grow>{title}</Text>
       </Row>
       <Row>
         <Column grow gap="none">
           <Text size="small" tone="muted">
             {row.kind === 'returned' && `${format.qty(row.qty, row.unit)} · `}
+            {showsDue && row.followUp && `${format.due(row.followUp.dueDate)} · `}
             {text.story(row)}
           </Text>
           {standing && <Remark {...standing} />}

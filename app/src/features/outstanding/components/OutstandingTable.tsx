@@ -2,7 +2,7 @@ import type {Outstanding} from '@wdm/domain';
 import type {EmptyStateProps, ListSource} from '../../../components/common';
 import {OutcomeCorrection} from '../../../components/correction/OutcomeCorrection';
 import {statusKey} from '../../../components/order';
-import {CellButton, CellMenuButton, CellNote, CellText, Table} from '../../../components/table';
+import {CellButton, CellMenuButton, CellNote, CellText, Table, type TableSelection} from '../../../components/table';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {useOrderDesk} from '../../orders/components/OrderDesk';
@@ -15,6 +15,7 @@ const orderIdOf = (row: Outstanding) => followUpOf(row)?.id ?? row.orderId;
 interface OutstandingTableProps extends RowActions {
   source: ListSource<Outstanding>;
   empty: EmptyStateProps;
+  selection?: TableSelection<Outstanding>;
 }
 
 export function OutstandingTable({onResolve, onResolveAll, onSheet, ...list}: OutstandingTableProps) {
@@ -26,7 +27,6 @@ export function OutstandingTable({onResolve, onResolveAll, onSheet, ...list}: Ou
   const today = format.today();
   const rows = list.source.items ?? [];
   const ofSameOrder = (row: Outstanding) => rows.filter(other => other.orderId === row.orderId);
-  const hasReturns = rows.some(row => row.kind === 'returned' && !row.resolved);
 
   function order(row: Outstanding) {
     const followUp = followUpOf(row);
@@ -56,7 +56,7 @@ export function OutstandingTable({onResolve, onResolveAll, onSheet, ...list}: Ou
             onPress={() => onResolveAll(row)}
           />
         )}
-        <CellButton label={t('resolved')} aria-label={`${t('resolved')}: ${row.name}`} onPress={() => onResolve(row)} />
+        <CellButton {...text.resolveButton(row)} onPress={() => onResolve(row)} />
         {followUp && (
           <CellMenuButton
             label={t('more', {code: followUp.code})}
@@ -92,7 +92,7 @@ export function OutstandingTable({onResolve, onResolveAll, onSheet, ...list}: Ou
         {title: t('column.order'), width: 112, givesWay: 2, cell: order},
         {title: t('column.due'), width: 96, givesWay: 4, onlyIfUsed: true, cell: due},
         {title: t('column.standing'), width: 160, grow: 2, givesWay: 3, onlyIfUsed: true, cell: standing},
-        {title: tc('actions'), width: hasReturns ? 220 : 140, align: 'right', onlyIfUsed: true, cell: actions},
+        {title: tc('actions'), width: 220, align: 'right', onlyIfUsed: true, cell: actions},
       ]}
     />
   );

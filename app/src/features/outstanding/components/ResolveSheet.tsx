@@ -1,4 +1,4 @@
-import {reasonField, RETURN_OUTCOMES, routes, type Outstanding, type ReturnOutcome} from '@wdm/domain';
+import {RETURN_OUTCOMES, routes, type Outstanding, type ReturnOutcome} from '@wdm/domain';
 import {Sheet, toast} from '../../../components/common';
 import {Field, TextField, useForm} from '../../../components/form';
 import {Button, Chips, Text, ValueRow} from '../../../components/ui';
@@ -8,16 +8,10 @@ import {useApiMutation} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {closeOnConflict} from '../../orders/components/closeOnConflict';
 
-type Outcome = 'closed' | ReturnOutcome;
-
-const returnSchema = routes.resolveOutstanding.body;
-// Goods that were promised are not dropped without saying why.
-const remainderSchema = returnSchema.extend({reason: reasonField});
-
+/** For one returned line. */
 export function ResolveSheet({row, onClose}: {row: Outstanding; onClose: () => void}) {
   const t = useStrings('outstanding');
   const format = useFormat();
-  const isReturn = row.kind === 'returned';
   const resolve = useApiMutation('resolveOutstanding', {
     onSuccess: (_, {body}) => {
       onClose();
@@ -26,8 +20,8 @@ export function ResolveSheet({row, onClose}: {row: Outstanding; onClose: () => v
     onError: closeOnConflict(onClose),
   });
   const form = useForm({
-    schema: isReturn ? returnSchema : remainderSchema,
-    initialValues: {outcome: (isReturn ? 'restock' : 'closed') as Outcome, reason: ''},
+    schema: routes.resolveOutstanding.body,
+    initialValues: {outcome: 'restock' as ReturnOutcome, reason: ''},
     toInput: ({outcome, reason}) => ({outcome, reason: reason.trim() || undefined}),
     onSubmit: body => resolve.mutateAsync({params: {id: row.id}, body}),
   });
@@ -39,22 +33,20 @@ export function ResolveSheet({row, onClose}: {row: Outstanding; onClose: () => v
       dirty={reason !== ''}
       onClose={onClose}
       footer={<Button large label={t(`resolve.confirm.${outcome}`)} busy={form.isSubmitting} onPress={form.submit} />}>
-      {isReturn && row.reason ? <Text>{t('resolve.returnedFor', {reason: reasonText(row.reason)})}</Text> : null}
+      {row.reason ? <Text>{t('resolve.returnedFor', {reason: reasonText(row.reason)})}</Text> : null}
       <ValueRow label={t('resolve.worth')} value={format.money(row.amount)} />
-      {isReturn && (
-        <Field label={t('resolve.question')}>
-          <Chips
-            wrap
-            label={t('resolve.question')}
-            options={RETURN_OUTCOMES.map(value => ({value, label: t(`resolve.choice.${value}`)}))}
-            {...form.field('outcome')}
-          />
-        </Field>
-      )}
+      <Field label={t('resolve.question')}>
+        <Chips
+          wrap
+          label={t('resolve.question')}
+          options={RETURN_OUTCOMES.map(value => ({value, label: t(`resolve.choice.${value}`)}))}
+          {...form.field('outcome')}
+        />
+      </Field>
       <Text tone="muted">{t(`resolve.effect.${outcome}`)}</Text>
       <TextField
         multiline
-        label={t(isReturn ? 'resolve.optionalReason' : 'resolve.reason')}
+        label={t('resolve.optionalReason')}
         hint={outcome === 'reject' ? t('whole.reasonHint') : undefined}
         {...form.field('reason')}
       />

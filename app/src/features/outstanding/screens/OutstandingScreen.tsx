@@ -5,6 +5,7 @@ import {useStrings} from '../../../i18n';
 import {useAppNavigation, useParams, useSetParams} from '../../../navigation/routes';
 import {useIsDesk} from '../../../theme';
 import {useSearchBar} from '../../orders/components/useSearchBar';
+import {ShortBanner} from '../../shortages/components/ShortBanner';
 import {OutstandingList} from '../components/OutstandingList';
 import {VanList} from '../components/VanList';
 import {useOutstandingCounts} from '../useOutstandingCounts';
@@ -31,6 +32,7 @@ export function OutstandingScreen() {
           action={{label: t('review.open'), onPress: () => navigation.navigate('Submissions')}}
         />
       )}
+      <ShortBanner />
       <Toolbar
         before={
           <Segments

@@ -1,5 +1,5 @@
-import {parseQty, type Product} from '@wdm/domain';
-import {StockFlag} from '../../../components/common/StockFlag';
+import {type Product} from '@wdm/domain';
+import {flagOf, StockFlag} from '../../../components/common/StockFlag';
 import {CellText, type TableColumn} from '../../../components/table';
 import {Column, ListRow, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
@@ -32,19 +32,11 @@ export function ProductsScreen() {
   );
 }
 
-const STOCK_TONES = {negative: 'danger', low: 'warning', inStock: 'muted'} as const;
-
-function stockState(product: Product): keyof typeof STOCK_TONES {
-  const [onHand, level] = [parseQty(product.stockOnHand), parseQty(product.lowStockLevel)];
-  if (onHand < 0n) return 'negative';
-  return level > 0n && onHand <= level ? 'low' : 'inStock';
-}
+const STOCK_TONES = {negative: 'danger', oversold: 'danger', low: 'warning', inStock: 'muted'} as const;
 
 function useProductColumns(): TableColumn<Product>[] {
   const t = useStrings('products');
   const format = useFormat();
-  const flag = (state: keyof typeof STOCK_TONES) =>
-    state !== 'inStock' && <StockFlag negative={state === 'negative'} />;
   return [
     {title: t('name'), width: 200, grow: 1, cell: product => <CellText weight="medium">{product.name}</CellText>},
     {title: t('sku'), width: 130, cell: product => product.sku},
@@ -57,14 +49,19 @@ function useProductColumns(): TableColumn<Product>[] {
       align: 'right',
       cell: product => format.qty(product.stockOnHand, product.unit),
     },
-    {title: t('column.flag'), width: 124, onlyIfUsed: true, cell: product => flag(stockState(product))},
+    {
+      title: t('column.flag'),
+      width: 124,
+      onlyIfUsed: true,
+      cell: product => flagOf(product) && <StockFlag flag={flagOf(product)} />,
+    },
   ];
 }
 
 function ProductRow({product, onPress}: {product: Product; onPress: () => void}) {
   const t = useStrings('products');
   const format = useFormat();
-  const state = stockState(product);
+  const state = flagOf(product) ?? 'inStock';
   return (
     <ListRow
       title={product.name}

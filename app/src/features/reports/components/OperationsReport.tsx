@@ -51,14 +51,18 @@ function Figure({name, summary}: {name: FigureName; summary: ReportSummary}) {
 
 function LowStock({summary, onShowStock}: {summary: ReportSummary} & Pick<OperationsReportProps, 'onShowStock'>) {
   const t = useStrings('reports');
-  const {lowStockCount: low, negativeStockCount: negative} = summary;
+  const {lowStockCount: low, oversoldCount: oversold, negativeStockCount: negative} = summary;
+  const faults = [
+    oversold > 0 && t('oversold', {count: oversold}),
+    negative > 0 && t('belowZero', {count: negative}),
+  ].filter(Boolean);
   return (
     <FigureCard
       label={t('lowStock')}
       value={String(low)}
-      note={negative > 0 ? t('belowZero', {count: negative}) : t('products', {count: low})}
-      noteTone={negative > 0 ? 'danger' : low > 0 ? 'warning' : 'muted'}
-      onPress={() => onShowStock(low === 0 && negative > 0 ? 'negative' : 'low')}
+      note={faults.join(' · ') || t('products', {count: low})}
+      noteTone={faults.length > 0 ? 'danger' : low > 0 ? 'warning' : 'muted'}
+      onPress={() => onShowStock(low === 0 && oversold > 0 ? 'oversold' : 'low')}
     />
   );
 }
@@ -95,7 +99,7 @@ export function OperationsReport({range, onShowStock}: OperationsReportProps) {
     if (!summary.hasData) {
       return (
         <>
-          {summary.lowStockCount + summary.negativeStockCount > 0 && <Row>{lowStock}</Row>}
+          {summary.lowStockCount + summary.oversoldCount > 0 && <Row>{lowStock}</Row>}
           <EmptyState icon="bar-chart" title={t('noData')} hint={t('noDataHint')} />
         </>
       );

@@ -1,4 +1,4 @@
-import type {DayRange, StockReportRow} from '@wdm/domain';
+import {gravestFlag, type DayRange, type StockReportRow} from '@wdm/domain';
 import {StockFlag} from '../../../components/common/StockFlag';
 import {Button, Card, Column, Divider, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
@@ -11,7 +11,8 @@ export function StockCard({row, range}: {row: StockReportRow; range: DayRange}) 
   const t = useStrings('stockReport');
   const format = useFormat();
   const {open, make, buy} = useStockActions(range);
-  const {name, unit, low, negative} = row;
+  const {name, unit, low} = row;
+  const flag = gravestFlag(row);
   const stat = (figure: (typeof OVER_PERIOD | typeof NOW)[number]) => ({
     label: t(figure),
     value: format.qty(row[figure]),
@@ -24,7 +25,7 @@ export function StockCard({row, range}: {row: StockReportRow; range: DayRange}) 
     low && t('lowLevel', {qty: format.qty(row.lowStockLevel)}),
     row.incoming !== '0' && t('incoming', {qty: format.qty(row.incoming)}),
   ];
-  const actions = (low || negative) && !row.archived && (
+  const actions = flag && !row.archived && (
     <>
       <Button grow variant="outline" {...make(row)} />
       <Button grow {...buy(row)} />
@@ -39,7 +40,7 @@ export function StockCard({row, range}: {row: StockReportRow; range: DayRange}) 
             {facts.filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        {(low || negative) && <StockFlag negative={negative} />}
+        <StockFlag flag={flag} />
       </Row>
       <Stats stats={OVER_PERIOD.map(stat)} />
       <Divider />

@@ -1,4 +1,4 @@
-import type {DayRange, StockReportRow} from '@wdm/domain';
+import {gravestFlag, type DayRange, type StockReportRow} from '@wdm/domain';
 import type {EmptyStateProps, ListSource} from '../../../components/common';
 import {StockFlag} from '../../../components/common/StockFlag';
 import {CellButton, CellText, Table, type TableColumn} from '../../../components/table';
@@ -20,7 +20,6 @@ export function StockTable({range, ...list}: StockTableProps) {
   const tc = useStrings('common');
   const format = useFormat();
   const {open, make, buy} = useStockActions(range);
-  const isFlagged = (row: StockReportRow) => row.low || row.negative;
   const columns: TableColumn<StockReportRow>[] = [
     {
       title: t('product'),
@@ -31,7 +30,7 @@ export function StockTable({range, ...list}: StockTableProps) {
           <CellText grow weight="medium">
             {row.name}
           </CellText>
-          {isFlagged(row) && <StockFlag negative={row.negative} />}
+          <StockFlag flag={gravestFlag(row)} />
         </>
       ),
     },
@@ -58,7 +57,7 @@ export function StockTable({range, ...list}: StockTableProps) {
       align: 'right',
       onlyIfUsed: true,
       cell: row =>
-        isFlagged(row) &&
+        gravestFlag(row) &&
         !row.archived && (
           <>
             <CellButton {...make(row)} />

@@ -22,6 +22,8 @@ function Verdict({line, counted}: CheckLineProps) {
   const t = useStrings('scanning');
   const format = useFormat();
   const {expected} = line;
+  if (line.shareOf && expected === 0n && !counted)
+    return <Remark icon="update" tone="muted" text={t('line.allFollows')} />;
   if (counted === null) return <Remark icon="radio-button-unchecked" tone="muted" text={t('line.notCounted')} />;
   if (line.isExtra) return <Remark icon="add-circle" tone="warning" text={t('line.notOrdered')} />;
   if (isAsExpected(line, counted)) {
@@ -58,7 +60,10 @@ export function CheckLine({line, counted, note, ...row}: CheckLineProps) {
   const format = useFormat();
   const terms = line.isExtra
     ? `${format.money(line.unitPrice)} / ${line.unit}`
-    : t('line.expected', {qty: format.qty(formatQty(line.expected), line.unit)});
+    : t(line.shareOf ? 'line.share' : 'line.expected', {
+        qty: format.qty(formatQty(line.expected), line.unit),
+        ordered: line.shareOf && format.qty(line.shareOf),
+      });
   const remarks = (
     <>
       <Verdict line={line} counted={counted} />

@@ -6,6 +6,8 @@ export interface LineToCheck extends TallyLine {
   expected: bigint;
   unitPrice: string;
   isExtra: boolean;
+  /** What was ordered, where only a share of it is expected. */
+  shareOf?: string;
 }
 
 /** What a line is counted against. Nothing else in Order check decides this. */
@@ -18,6 +20,7 @@ export function lineToCheck(line: OrderLine, product?: CountedProduct): LineToCh
     ...line,
     shelf,
     expected,
+    shareOf: expected < parseQty(line.qtyOrdered) ? line.qtyOrdered : undefined,
     tolerance: parsePercent(tolerance),
     wholeUnits: wholeUnits && fitsUnits(expected, {wholeUnits}),
     isExtra: parseQty(line.qtyOrdered) === 0n,

@@ -34,7 +34,7 @@ export function together(first: Addition, second: Addition): Addition {
 }
 
 export const isAsExpected = ({expected, tolerance}: TallyLine, counted: bigint | null): boolean =>
-  counted !== null && (expected === null || isWithinTolerance(counted, expected, tolerance));
+  expected === null ? counted !== null : isWithinTolerance(counted ?? 0n, expected, tolerance);
 
 /**
  * The count of an order or a stocktake. It is changed in place and keeps its own totals,
@@ -57,6 +57,7 @@ export class Tally<Line extends TallyLine = TallyLine> {
     private readonly save: SaveCounts,
   ) {
     for (const line of lines) {
+      this.matching += Number(isAsExpected(line, null));
       this.byId.set(line.id, line);
       this.byProduct.set(line.productId, [...this.linesOf(line.productId), line]);
     }

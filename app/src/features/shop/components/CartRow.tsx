@@ -26,6 +26,7 @@ export function CartRow({line}: {line: PricedLine}) {
         />
       </Row>
       {line.priceChanged && <Remark icon="sell" tone="warning" text={t('priceChanged', {price: money(line.price)})} />}
+      {line.mayFollowLater && <Remark icon="update" tone="muted" text={t('mayFollowLater')} />}
       {line.unitBefore && (
         <Remark icon="straighten" tone="warning" text={t('unitChanged', {unit, before: line.unitBefore})} />
       )}

@@ -1,7 +1,7 @@
 import {MAX_LINES, type CatalogueItem} from '@wdm/domain';
 import {toast} from '../../../components/common';
 import {Stepper} from '../../../components/form';
-import {Card, Column, Row, Text} from '../../../components/ui';
+import {Card, Column, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {setCartQty, useCart} from '../../../store/cart';
 import {useFormat} from '../../../store/settings';
@@ -24,6 +24,7 @@ export function CatalogueRow({product}: {product: CatalogueItem}) {
           <Text size="caption" tone="muted">
             {product.sku}
           </Text>
+          {product.mayFollowLater && <Remark icon="update" tone="muted" text={t('mayFollowLater')} />}
         </Column>
         <Stepper name={product.name} wholeUnits={product.wholeUnits} value={line?.qty ?? '0'} onChange={change} />
       </Row>

@@ -12,6 +12,7 @@ const MARKS = {
 } as const;
 
 const REMARKS = ['overCreditLimit', 'isLate', 'isRemainder', 'hasShortfall'] as const;
+const SHORT_LINES_NAMED = 2;
 
 interface VanStopRowProps {
   stop: VanStop;
@@ -25,13 +26,21 @@ interface VanStopRowProps {
 export function VanStopRow({stop, numbered, isSplit, ticked, onPress}: VanStopRowProps) {
   const t = useStrings('vans');
   const format = useFormat();
-  const {orders} = stop;
+  const {orders, shortLines = []} = stop;
   const state = orders.every(isDelivered) ? 'delivered' : orders.some(isUnchecked) ? 'toLoad' : 'loaded';
   const deliveredAt = state === 'delivered' && orders[0]?.deliveredAt;
   const size = orders.length > 1 ? t('orders', {count: orders.length}) : t('lines', {count: orders[0]?.lineCount});
   const remarks = [
     ...REMARKS.filter(kind => orders.some(order => order[kind])).map(kind => t(`remark.${kind}`)),
     ...(isSplit ? [t('remark.isSplit')] : []),
+    ...shortLines
+      .slice(0, SHORT_LINES_NAMED)
+      .map(({name, qty, share, isFixed}) =>
+        t(isFixed ? 'remark.share' : 'remark.short', {name, share: format.qty(share), qty: format.qty(qty)}),
+      ),
+    ...(shortLines.length > SHORT_LINES_NAMED
+      ? [t('remark.moreShort', {count: shortLines.length - SHORT_LINES_NAMED})]
+      : []),
   ];
   const mark =
     ticked === undefined || state === 'delivered' ? (

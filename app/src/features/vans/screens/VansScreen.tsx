@@ -7,6 +7,7 @@ import {useAppNavigation, useParams, useSetParams} from '../../../navigation/rou
 import {useApiQuery} from '../../../services/queries';
 import {space} from '../../../theme';
 import {useToday} from '../../../utils/useToday';
+import {ShortBanner} from '../../shortages/components/ShortBanner';
 import {DayChips} from '../components/DayChips';
 import {SplitBanner} from '../components/SplitBanner';
 import {VanCard} from '../components/VanCard';
@@ -29,6 +30,7 @@ export function VansScreen() {
       title={t('title')}
       headerRight={hasPaper && <IconButton icon="print" tone="onFill" label={t('printDay')} onPress={print} />}>
       <DayChips day={day} onChange={next => setParams({day: next === today ? undefined : next})} />
+      <ShortBanner day={day} />
       <PagedList
         source={{items: data?.vans, error, refetch}}
         keyExtractor={van => van.driverId ?? NO_VAN}

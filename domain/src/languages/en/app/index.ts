@@ -29,6 +29,7 @@ export {scanning} from './scanning';
 export {serverTrouble} from './serverTrouble';
 export {settings} from './settings';
 export {shop} from './shop';
+export {shortages} from './shortages';
 export {spreadsheets} from './spreadsheets';
 export {stock} from './stock';
 export {stocktakes} from './stocktakes';

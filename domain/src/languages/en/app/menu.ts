@@ -17,6 +17,7 @@ export const menu = {
   PriceList: 'Price list',
   DeliveryHistory: 'Delivery history',
   Vans: 'Vans',
+  Shortages: 'Shortages',
   Products: 'Products',
   Stocktakes: 'Stocktakes',
   Categories: 'Categories',

@@ -18,6 +18,8 @@ export const orderDetail = {
   qtyOrdered: 'Ordered',
   qtyCounted: 'Counted',
   qtyDelivered: 'Delivered',
+  toFollow: '{{coming}} of {{ordered}} in this delivery, {{rest}} to follow',
+  share: 'Share',
   stock: {
     none: 'None in stock',
     short: 'Only {{qty}} in stock',

@@ -41,6 +41,7 @@ export const production = {
   available: '{{qty}} available',
   noneAvailable: 'None available',
   short: '{{qty}} short',
+  alreadyPlanned: 'Unfinished runs already make {{qty}}, which covers what is needed',
   buy: 'Buy',
   buyProduct: 'Buy {{name}}',
   history: 'History',

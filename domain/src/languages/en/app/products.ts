@@ -8,6 +8,7 @@ export const products = {
   column: {shelf: 'Shelf', onHand: 'On hand', flag: 'Stock'},
   inStock: '{{qty}} in stock',
   low: 'Only {{qty}} left',
+  oversold: 'Oversold: {{qty}} on hand',
   negative: 'Negative: {{qty}}',
   name: 'Name',
   sku: 'SKU',

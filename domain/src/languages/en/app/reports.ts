@@ -31,6 +31,7 @@ export const reports = {
   lowStock: 'Low stock',
   products_one: 'product',
   products_other: 'products',
+  oversold: '{{count}} oversold',
   belowZero: '{{count}} below zero',
   volume: 'Volume',
   in: 'In',

@@ -39,6 +39,8 @@ export const scanning = {
   },
   line: {
     expected: 'Expected {{qty}}',
+    allFollows: 'Nothing to load: it follows later',
+    share: 'Expected {{qty}}, its share of {{ordered}} ordered',
     counted: 'Counted',
     countOf: 'Counted {{name}}',
     notCounted: 'Not counted',

@@ -11,6 +11,7 @@ export const shop = {
   emptyCart: 'Your cart is empty',
   emptyCartHint: 'Add products from the catalogue, or open an earlier order and order it again.',
   browse: 'Browse the catalogue',
+  mayFollowLater: 'May follow later',
   cartFull: 'An order holds at most 2,000 products',
   remove: 'Remove {{name}}',
   priceChanged: 'Price changed from {{price}}',

@@ -19,6 +19,7 @@ export const menu: AppWords['menu'] = {
   PriceList: 'Bảng giá',
   DeliveryHistory: 'Lịch sử giao',
   Vans: 'Xe giao hàng',
+  Shortages: 'Hàng thiếu',
   Products: 'Sản phẩm',
   Stocktakes: 'Kiểm kê',
   Categories: 'Danh mục',

@@ -19,6 +19,8 @@ export const orderDetail: AppWords['orderDetail'] = {
   qtyOrdered: 'Đặt',
   qtyCounted: 'Đã đếm',
   qtyDelivered: 'Đã giao',
+  toFollow: 'Lần này giao {{coming}}/{{ordered}}, còn {{rest}} giao sau',
+  share: 'Chia hàng',
   stock: {none: 'Hết hàng', short: 'Chỉ còn {{qty}}', contested: 'Còn {{qty}}, không đủ cho mọi đơn đang mở'},
   remainder: {
     signedFor: 'Đã giao {{arrived}}/{{ordered}}',

@@ -43,6 +43,7 @@ export const production: AppWords['production'] = {
   available: 'Khả dụng {{qty}}',
   noneAvailable: 'Không còn hàng',
   short: 'Thiếu {{qty}}',
+  alreadyPlanned: 'Các lệnh chưa xong sẽ làm ra {{qty}}, đã đủ nhu cầu',
   buy: 'Mua',
   buyProduct: 'Mua {{name}}',
   history: 'Lịch sử',

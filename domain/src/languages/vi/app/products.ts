@@ -10,6 +10,7 @@ export const products: AppWords['products'] = {
   column: {shelf: 'Kệ', onHand: 'Tồn kho', flag: 'Tình trạng'},
   inStock: 'Tồn {{qty}}',
   low: 'Sắp hết: {{qty}}',
+  oversold: 'Bán vượt tồn: còn {{qty}}',
   negative: 'Tồn âm: {{qty}}',
   name: 'Tên',
   sku: 'Mã SKU',

@@ -30,6 +30,7 @@ export const reports: AppWords['reports'] = {
   days: '{{value}} ngày',
   lowStock: 'Sắp hết hàng',
   products_other: 'sản phẩm',
+  oversold: '{{count}} bán vượt tồn',
   belowZero: '{{count}} bị tồn âm',
   volume: 'Nhập xuất',
   in: 'Nhập',

@@ -41,6 +41,8 @@ export const scanning: AppWords['scanning'] = {
   },
   line: {
     expected: 'Dự kiến {{qty}}',
+    allFollows: 'Không cần xếp: sẽ giao sau',
+    share: 'Dự kiến {{qty}}, phần được chia trên {{ordered}} đã đặt',
     counted: 'Đã đếm',
     countOf: 'Số đã đếm của {{name}}',
     notCounted: 'Chưa đếm',

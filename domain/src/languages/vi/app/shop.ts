@@ -12,6 +12,7 @@ export const shop: AppWords['shop'] = {
   emptyCart: 'Giỏ hàng đang trống',
   emptyCartHint: 'Hãy thêm sản phẩm, hoặc mở một đơn cũ và đặt lại.',
   browse: 'Xem sản phẩm',
+  mayFollowLater: 'Có thể giao sau',
   cartFull: 'Một đơn có tối đa 2.000 sản phẩm',
   remove: 'Bỏ {{name}}',
   priceChanged: 'Giá đã đổi, trước là {{price}}',
