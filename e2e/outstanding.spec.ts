@@ -33,7 +33,7 @@ test('Acceptance 6: Shortfall at reconcile', async ({server, openAs}) => {
 
   const card = manager.getByTestId(`outstanding-${order.partyName}`);
   await expect(card).toContainText(`2${RICE}8 of 10 delivered`);
-  await expect(card).toContainText('In stock now');
+  await expect(card).toContainText('In stock');
   expect((await server.manager.listOutstanding()).items).toMatchObject([
     {kind: 'remainder_next_day', qty: '2', resolved: false},
   ]);
@@ -66,7 +66,7 @@ test('an overdue remainder badges the tab, and can be given a driver and a day, 
   await button(sheet(page), 'Save').click();
   await expect(chip(page, 'Overdue')).toHaveText('Overdue 0');
 
-  await button(page, `Resolved: ${RICE}`).click();
+  await button(page, `Resolve: don’t deliver: ${RICE}`).click();
   await button(sheet(page), 'Close the remainder').click();
   await expect(shown(sheet(page), 'Required')).toBeVisible();
   await field(sheet(page), 'Reason').fill('Bought elsewhere');

@@ -105,6 +105,7 @@ export async function awkwardBusiness(server: TestServer, locale: Locale) {
     stocktake,
     partyId,
     rice,
+    oil,
     period: `${addDays(today, -6)}/${today}`,
     orders: {
       short,

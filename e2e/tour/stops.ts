@@ -5,7 +5,7 @@ export type Stop = [name: string, path: string, ...presses: RegExp[]];
 
 const MORE = /^(More actions|Thao tác khác)/;
 
-const managersOrders = ({stocktake, orders, partyId, rice, van}: AwkwardBusiness): Stop[] => [
+const managersOrders = ({stocktake, orders, partyId, rice, oil, van}: AwkwardBusiness): Stop[] => [
   ['orders', `orders?order=${orders.short.id}`],
   ['orders-to-assign', 'orders?filter=to_assign'],
   ['orders-incoming', 'orders?type=purchase'],
@@ -33,9 +33,15 @@ const managersOrders = ({stocktake, orders, partyId, rice, van}: AwkwardBusiness
   ['stocktake-review', `stocktakes/${stocktake.id}`],
   ['outstanding', 'outstanding'],
   ['outstanding-resolve', 'outstanding?list=returns', /^(Resolved|Đã xử lý):/],
+  ['outstanding-by-product', 'outstanding?by=product'],
+  ['outstanding-close', 'outstanding', /^(Resolve|Xử lý): /],
   ['outstanding-returns', 'outstanding?list=returns'],
   ['outstanding-vans', 'outstanding?list=vanItems'],
   ['submissions', 'submissions'],
+  ['shortages', 'shortages'],
+  ['short-products', 'short-products'],
+  ['shortage', `shortages/${oil.id}`],
+  ['supply-plan', 'supply-plan'],
   ['vans', 'vans'],
   ['van', `vans/${van.today}/${van.driverId}`],
   ['van-stop', `vans/${van.today}/${van.driverId}`, /^1 Nhà hàng/],

@@ -220,7 +220,8 @@ test('a follow-up goes to the driver whom the manager chose, and is overdue afte
 
 test('the manager hears once that the stock now covers a remainder', async ({server, shop}) => {
   const rice = await shop.product('5', '6');
-  const next = await shop.followUp(await shop.deliver(await shop.order(server.customer, [[rice, '10']]), ['6']));
+  const order = await shop.dispatch(await shop.order(server.customer, [[rice, '10']]), ['6']);
+  const next = await shop.followUp(await shop.sign(order, ['6']));
   const told = async () => (await shop.notices(server.manager, next)).filter(notice => notice.kind === 'stock_arrived');
   const purchase = await shop.order(server.supplier, [[rice, '20', '2']]);
   expect((await shop.open(server.customer))[0].nextPurchase).toMatchObject({code: purchase.code, qty: '20'});

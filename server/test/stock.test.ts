@@ -39,7 +39,7 @@ test('low stock is proposed from the cheapest supplier, until a purchase covers 
   await offer(supplier, '1', '2020-01-01');
   await offer(supplier, '5', '2021-01-01');
   await offer(cheaper, '4', '2021-01-01');
-  const proposed = async (query = {}) => (await manager.listStockProposals({query})).items;
+  const proposed = async (query = {}) => (await manager.listStockProposals({query: {productId, ...query}})).items;
   expect(await proposed()).toMatchObject([{productId, qty: '17', supplier: {id: cheaper.user.partyId}}]);
   expect(await proposed({supplierId: supplier.user.partyId})).toMatchObject([{supplier: {unitPrice: '5.00'}}]);
   await manager.createOrder({body: {type: 'purchase', partyId: cheaper.user.partyId, lines: [{productId, qty: '17'}]}});

@@ -38,6 +38,7 @@ export const outstandingSchema = z.object({
   resolutionReason: maybe,
   stockOnHand: text,
   share: text.optional().describe("Of a customer's open remainder: what there is for it, or what is loaded for it"),
+  onVan: text.optional().describe('The part of `share` that has yet to come back from a van'),
   expected: arrivalSchema.optional().describe('The purchase or run that completes it, after those before it in line'),
   nextOrder: z
     .object({id: text, code: text, dueDate: text})

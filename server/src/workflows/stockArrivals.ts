@@ -50,7 +50,9 @@ export function announceStockArrived(ctx: AnyContext, productIds: readonly strin
     );
 
     const inFull = sharings.flatMap(sharing => sharing.lines).filter(line => !goesShort(line));
-    const covered = new Set<string | null>([...supplied, ...inFull].map(line => line.lineId));
+    const covered = new Set<string | null>(
+      [...supplied, ...inFull].filter(line => line.onVan < line.qty).map(line => line.lineId),
+    );
     for (const {id, qty, followUpOrderId, followUpLineId, code, party, product} of waiting) {
       if (!covered.has(followUpLineId)) continue;
       await markStockAnnounced(ctx, id);

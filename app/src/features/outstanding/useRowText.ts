@@ -41,7 +41,12 @@ export function useRowText() {
     if (share === undefined) return null;
     const isLoaded = !followUpOf(row)?.can('check');
     if (parseQty(share) >= parseQty(row.qty)) {
-      return {icon: 'check-circle', tone: 'success', text: t(isLoaded ? 'stock.loaded' : 'stock.enough')};
+      const onVan = row.onVan !== undefined && t('stock.onVan', {qty: format.qty(row.onVan)});
+      return {
+        icon: 'check-circle',
+        tone: 'success',
+        text: joined([t(isLoaded ? 'stock.loaded' : 'stock.enough'), onVan]),
+      };
     }
     const part = {share: format.qty(share), qty: format.qty(row.qty)};
     const text = isLoaded

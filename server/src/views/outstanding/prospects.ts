@@ -34,18 +34,20 @@ export async function prospectsOf(ctx: Context, remainders: readonly Remainder[]
     arrivalsOf(ctx.db, productIds),
     ordersToCome(ctx, [...new Set(remainders.map(remainder => remainder.partyId))]),
   ]);
-  const shares = new Map(sharings.flatMap(({lines}) => lines.map(line => [line.lineId, line.share])));
+  const shares = new Map(sharings.flatMap(({lines}) => lines.map(line => [line.lineId, line])));
   const covering = new Map(
     sharings.flatMap(({productId, lines}) => [...arrivalsThatCover(lines, arrivals(productId))]),
   );
 
-  return (remainder: Remainder): Pick<Outstanding, 'share' | 'expected' | 'nextPurchase' | 'nextOrder'> => {
+  return (remainder: Remainder): Pick<Outstanding, 'share' | 'onVan' | 'expected' | 'nextPurchase' | 'nextOrder'> => {
     const lineId = remainder.followUpLineId ?? '';
+    const {share = 0n, onVan = 0n} = shares.get(lineId) ?? {};
     const expected = covering.get(lineId);
     const purchase = arrivals(remainder.productId).find(arrival => arrival.kind === 'purchase');
     const next = ordersOf(remainder.partyId).find(order => order.dueDate >= (expected?.dueDate ?? ''));
     return {
-      share: formatQty(min(remainder.qty, remainder.qtyLoaded ?? shares.get(lineId) ?? 0n)),
+      share: formatQty(min(remainder.qty, remainder.qtyLoaded ?? share)),
+      onVan: onVan > 0n ? formatQty(onVan) : undefined,
       expected: expected && toArrival(expected),
       nextPurchase: purchase
         ? {orderId: purchase.id, code: purchase.code, qty: formatQty(purchase.qty), dueDate: purchase.dueDate}

@@ -46,7 +46,7 @@ export const orderForm = {
     notAdded: '“{{text}}” was not added. {{why}}.',
     unadded: 'The product that you typed is not on the order yet. Press Enter to add it, or Esc to clear it.',
   },
-  lowStock: 'Low on stock',
+  lowStock: 'Short or low on stock',
   lowStockOffer_one: 'Add {{count}} product from {{name}}',
   lowStockOffer_other: 'Add {{count}} products from {{name}}',
   noPrice: 'No price',

@@ -52,6 +52,7 @@ export const outstanding = {
     enough: 'In stock',
     some: '{{share}} of {{qty}} in stock',
     none: 'None in stock',
+    onVan: '{{qty}} still on the van',
     loaded: 'Loaded',
     partLoaded: '{{share}} of {{qty}} loaded',
     expected: 'expected {{day}} ({{code}})',

@@ -45,7 +45,7 @@ export const orderForm: AppWords['orderForm'] = {
     notAdded: 'Chưa thêm “{{text}}”. {{why}}.',
     unadded: 'Sản phẩm bạn vừa gõ chưa có trong đơn. Nhấn Enter để thêm hoặc Esc để xóa.',
   },
-  lowStock: 'Sắp hết hàng',
+  lowStock: 'Hàng thiếu hoặc sắp hết',
   lowStockOffer_other: 'Thêm {{count}} sản phẩm từ {{name}}',
   noPrice: 'Chưa có giá',
   enterPrice: 'Chưa có giá. Hãy nhập giá',

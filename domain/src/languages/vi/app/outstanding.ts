@@ -53,6 +53,7 @@ export const outstanding: AppWords['outstanding'] = {
     enough: 'Đã có hàng',
     some: 'Có {{share}}/{{qty}}',
     none: 'Hết hàng',
+    onVan: '{{qty}} còn trên xe',
     loaded: 'Đã xếp lên xe',
     partLoaded: 'Đã xếp {{share}}/{{qty}}',
     expected: 'dự kiến về {{day}} ({{code}})',
