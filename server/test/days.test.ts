@@ -268,3 +268,15 @@ test('closing a van settles its goods and returns at once, and leaves the undeli
   expect(await town.van(driver, TOMORROW)).toMatchObject({state: 'loading', orderCount: 4, ordersLoaded: 2});
   expect([await shop.stock(town.product), await shop.debt(town.customers.A)]).toEqual(['485', '50.00']);
 });
+
+test("closing a van before it leaves takes yesterday's goods off, and none of today's orders", async ({
+  server,
+  shop,
+  town,
+}) => {
+  await shop.deliver((await town.order('A'))[0], ['8']);
+  await shop.check((await town.order('B', TOMORROW))[0]);
+  server.setClock(`${TOMORROW}T06:00:00Z`);
+  const closing = await server.manager.getVanClosing({params: {driverId: server.driver.user.id}});
+  expect(closing).toMatchObject({undelivered: [], goods: [{qty: '2'}]});
+});

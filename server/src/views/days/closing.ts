@@ -5,6 +5,7 @@ import type {Context} from '../../context';
 import {inBatches, unindexed} from '../../db';
 import {isLive, linesOfOrders, type OrderLineRow} from '../../modules/orders';
 import {vanDriver} from '../../modules/rounds';
+import {getDay} from './day';
 import {cashOnVans, goodsToComeBack, lastAttemptToday, missedToday, openReturns} from './homecoming';
 import {openOnDay, readDrivers} from './layout';
 
@@ -14,9 +15,12 @@ async function undeliveredOrders(ctx: Context, driverId: string): Promise<Undeli
     .leftJoin('parties', 'parties.id', 'orders.partyId')
     .select(['orders.id', 'orders.code', 'orders.dueDate', 'parties.name', lastAttemptToday(ctx).as('reason')])
     .where(vanDriver, '=', driverId);
+  // A van that is emptied of yesterday's goods before it leaves keeps today's orders.
+  const [van] = (await getDay(ctx, ctx.today, driverId)).vans;
+  const dueToday = await onVan.where(openOnDay(ctx.today, ctx.today)).execute();
   const orders = [
     ...(await onVan.where(missedToday(ctx)).execute()),
-    ...(await onVan.where(openOnDay(ctx.today, ctx.today)).execute()),
+    ...dueToday.filter(order => van?.state === 'on_the_road' || order.reason !== null),
   ];
   const lines: OrderLineRow[][] = [];
   const orderIds = orders.map(order => order.id);

@@ -1,4 +1,4 @@
-import {NO_VAN, type Day, type Van, type VanState} from '@wdm/domain';
+import {NO_VAN, type Day, type Van} from '@wdm/domain';
 import {useState} from 'react';
 import {ActionSheet, Sheet, type SheetAction} from '../../../components/common';
 import {IconButton, Text} from '../../../components/ui';
@@ -10,7 +10,8 @@ import {usePrintDay} from '../usePrintDay';
 import {unfinishedOrderIds} from '../useStopOrder';
 import {SaveRoundSheet} from './SaveRoundSheet';
 
-const CLOSABLE: VanState[] = ['loaded', 'on_the_road', 'to_close'];
+const canClose = ({state, toSettle, cash}: Van) =>
+  state === 'on_the_road' || state === 'to_close' || toSettle > 0 || cash !== undefined;
 
 /** What can be done to a whole van. */
 export function VanMenu({day, van, onChooseStops}: {day: Day; van: Van; onChooseStops: () => void}) {
@@ -35,7 +36,7 @@ export function VanMenu({day, van, onChooseStops}: {day: Day; van: Van; onChoose
     );
   }
   if (van.stopCount > 0) actions.push({icon: 'route', label: saveAsRound, onPress: () => setOpen('round')});
-  if (day === today && CLOSABLE.includes(van.state)) {
+  if (day === today && canClose(van)) {
     actions.push({
       icon: 'assignment-return',
       label: t('close'),

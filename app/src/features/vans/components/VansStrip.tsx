@@ -1,10 +1,12 @@
 import {useStrings} from '../../../i18n';
 import {showDrawerScreen} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
-import {space, themedStyles, TOUCH_TARGET} from '../../../theme';
+import {BAR_TEXT_SCALE, space, themedStyles, TOUCH_TARGET} from '../../../theme';
 import {useToday} from '../../../utils/useToday';
 import {Icon, Text, Touchable} from '../../../components/ui';
 import {sumOver} from '../../../components/van';
+
+const WORDS = {size: 'small', tone: 'brandText', maxFontSizeMultiplier: BAR_TEXT_SCALE} as const;
 
 /** Today in one line, which opens Vans. */
 export function VansStrip() {
@@ -20,8 +22,8 @@ export function VansStrip() {
   return (
     <Touchable onPress={() => showDrawerScreen('Vans')} style={styles.strip}>
       <Icon name="local-shipping" size={20} tone="brandText" />
-      <Text size="small" tone="brandText" style={styles.words}>
-        <Text size="small" tone="brandText" weight="bold">
+      <Text {...WORDS} style={styles.words}>
+        <Text {...WORDS} weight="bold">
           {t('today')}
         </Text>
         {` · ${progress}`}
