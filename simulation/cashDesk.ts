@@ -13,7 +13,9 @@ export async function countCash(world: World) {
       .manager()
       .handInCash({body: {driverId: user.id, amount: (counted / 100).toFixed(2)}});
     assert.equal(cents(answer.expected), expected, 'The server and the model differ on cash');
-    model.handIns.push({driverId: user.id, at: warehouse.now(), counted});
+    const handIn = {driverId: user.id, at: warehouse.now(), counted};
+    model.handIns.push(handIn);
+    for (const {driverId, booked} of takings.values()) if (booked && driverId === user.id) booked.handIn ??= handIn;
   }
 }
 
