@@ -6,9 +6,19 @@ const NONE = "'none'";
 
 /** The web app may load from and talk to this server only. */
 export function sendSecurityHeaders(app: FastifyInstance, encrypted: boolean): void {
-  const setHeaders = helmet({
+  const everywhere = {
     strictTransportSecurity: encrypted && {includeSubDomains: false},
     xFrameOptions: {action: 'deny'},
+  } as const;
+  // An answer of the API may load nothing at all, and a phone pays for each header again.
+  const forApi = helmet({
+    ...everywhere,
+    originAgentCluster: false,
+    xDnsPrefetchControl: false,
+    contentSecurityPolicy: {useDefaults: false, directives: {defaultSrc: [NONE], frameAncestors: [NONE]}},
+  });
+  const forWebApp = helmet({
+    ...everywhere,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -27,5 +37,8 @@ export function sendSecurityHeaders(app: FastifyInstance, encrypted: boolean): v
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+  app.addHook('onRequest', (request, reply, done) => {
+    const setHeaders = request.routeOptions.url?.startsWith('/app') ? forWebApp : forApi;
+    setHeaders(request.raw, reply.raw, () => done());
+  });
 }

@@ -1,5 +1,7 @@
 import {DomainError, type RouteDefinition} from '@wdm/domain';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
+import {promisify} from 'node:util';
+import {gzip} from 'node:zlib';
 import {z} from 'zod';
 import {type Context, runRead, type Runtime, runWrite} from '../context';
 import type {FileResponse} from '../fileResponse';
@@ -32,6 +34,14 @@ function parseInput(route: RouteDefinition, request: FastifyRequest, {body, imag
   const params = route.params?.safeParse(request.params);
   if (params?.error) throw new DomainError('not_found');
   return {params: params?.data, query: route.query?.parse(request.query), body: route.body?.parse(body), image};
+}
+
+const WORTH_COMPRESSING = 500;
+
+async function sendCompressed(reply: FastifyReply, json: string) {
+  const takesGzip = reply.request.headers['accept-encoding']?.includes('gzip');
+  if (!takesGzip || json.length < WORTH_COMPRESSING) return reply.send(json);
+  return reply.header('content-encoding', 'gzip').send(await promisify(gzip)(json));
 }
 
 function sendFile(reply: FastifyReply, {fileName, contentType, bytes}: FileResponse) {
@@ -70,7 +80,8 @@ export function serveRoute(app: FastifyInstance, runtime: Runtime, route: RouteD
       if (result instanceof DomainError) throw result;
       reply.header('cache-control', 'no-store');
       if (route.response === 'file') return sendFile(reply, result as FileResponse);
-      return reply.type('application/json; charset=utf-8').send(result);
+      reply.type('application/json; charset=utf-8');
+      return route.compressed ? sendCompressed(reply, String(result)) : reply.send(result);
     },
   });
 }
