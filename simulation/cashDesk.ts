@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {cashOf} from './money';
+import {cashIn, cashOf} from './money';
 import {allPages, cents, type World} from './world';
 
 /** Drivers hand in what is in their pocket, whether or not their phone has sent it. */

@@ -53,7 +53,10 @@ export function bookTaking(taking: Taking, takenAt: number, handIns: HandIn[]) {
 }
 
 /** Without a hand-in, what the driver still holds. */
-export const cashOf = (takings: Iterable<Taking>, driverId: string, handIn?: HandIn): number =>
-  [...takings]
-    .filter(each => each.isCash && each.driverId === driverId && each.booked && each.booked.handIn === handIn)
-    .reduce((sum, each) => sum + each.cents, 0);
+export const cashIn = (takings: Iterable<Taking>, driverId: string, handIn?: HandIn): Taking[] =>
+  [...takings].filter(
+    each => each.isCash && each.driverId === driverId && each.booked && each.booked.handIn === handIn,
+  );
+
+export const cashOf = (...which: Parameters<typeof cashIn>): number =>
+  cashIn(...which).reduce((sum, each) => sum + each.cents, 0);

@@ -28,8 +28,8 @@ export function BalanceList() {
   const open = ({partyId}: CustomerBalance) => navigation.navigate('CustomerAccount', {partyId});
   const canCall = ({phone, total}: CustomerBalance) => phone !== '' && !isZero(total);
   const call = ({name, phone}: CustomerBalance) => ({
-    label: t('call'),
-    'aria-label': t('callNamed', {name}),
+    label: phone,
+    'aria-label': t('callNamed', {name, phone}),
     onPress: () => callPhone(phone),
   });
   const search = <SearchField label={t('searchCustomers')} {...field} />;
@@ -37,7 +37,7 @@ export function BalanceList() {
   if (useIsDesk()) {
     const amount = (title: string, tone: Tone, of: (row: CustomerBalance) => string): TableColumn<CustomerBalance> => ({
       title,
-      width: 118,
+      width: 132,
       align: 'right',
       cell: row => !isZero(of(row)) && <CellText tone={tone}>{money(of(row))}</CellText>,
     });
@@ -77,7 +77,8 @@ export function BalanceList() {
             },
             {
               title: t('call'),
-              width: 80,
+              width: 180,
+              givesWay: 7,
               align: 'right',
               onlyIfUsed: true,
               cell: row => canCall(row) && <CellButton {...call(row)} />,

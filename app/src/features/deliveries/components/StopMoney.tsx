@@ -38,7 +38,7 @@ export function TakePaymentButton({orders, onlyToCollect, ...look}: TakePaymentB
         <Button
           {...look}
           variant={mustCollect ? undefined : 'outline'}
-          icon="payments"
+          icon={look.large ? 'payments' : undefined}
           label={t('take')}
           onPress={() => setTaking(true)}
         />

@@ -23,7 +23,7 @@ import type {StopOrders} from '../stops';
 import {useDelivery} from '../useDeliveries';
 import {useStopOrders} from '../useStops';
 
-function ReturnButton({order, ...look}: {order: Order} & Pick<ButtonProps, 'variant' | 'icon'>) {
+function ReturnButton({order, ...look}: {order: Order} & Pick<ButtonProps, 'variant' | 'grow'>) {
   const t = useStrings('deliveries');
   const navigation = useAppNavigation();
   if (!canDo('return', order, 'driver')) return null;
@@ -46,8 +46,12 @@ function Actions({orders}: {orders: StopOrders}) {
   return (
     <>
       <TotalWithTax label={first.deliveredAt ? t('invoiced') : words('total')} {...invoiced} />
-      {isSigned && <TakePaymentButton orders={orders} />}
-      {orders.length === 1 && <ReturnButton order={first} variant="outline" icon="assignment-return" />}
+      {isSigned && (
+        <Row align="stretch">
+          {orders.length === 1 && <ReturnButton grow order={first} variant="outline" />}
+          <TakePaymentButton grow orders={orders} />
+        </Row>
+      )}
       {!finished && (
         <Row align="stretch">
           <Button grow variant="dangerOutline" label={t('attempt.title')} onPress={() => setAttempting(true)} />

@@ -2,7 +2,7 @@ export const billing = {
   debt: 'Debt',
   payments: 'Payments',
   balances: 'Who owes what',
-  unpaidInvoices: 'Unpaid invoices',
+  unpaidInvoices: 'Unpaid',
   outstanding: 'Outstanding balance',
   owedByAll: 'Owed by all customers',
   overdueAmount: '{{amount}} overdue',
@@ -63,7 +63,7 @@ export const billing = {
   noEntriesHint: 'Choose a longer one to see earlier invoices and payments.',
   age: {notDue: 'Not yet due', upTo30: '1–30 days late', upTo60: '31–60 days late', over60: '61+ days late'},
   call: 'Call',
-  callNamed: 'Call {{name}}',
+  callNamed: 'Call {{name}} on {{phone}}',
   driversCash: 'Drivers’ cash',
   export: {
     title: 'Export for the accountant',
