@@ -1,5 +1,6 @@
 export * from './api';
 export * from './calendar';
+export * from './costing';
 export * from './decimal';
 export * from './doubtfulFigure';
 export * from './edits';

@@ -8,8 +8,6 @@ export interface GoodsToPrice {
   /** What its chain has already billed, or credited. The parts then add up to the whole. */
   qtyBefore?: bigint;
   taxRate?: bigint;
-  /** Null or absent when unknown. */
-  unitCost?: bigint | null;
 }
 
 export interface TaxAtRate {
@@ -25,8 +23,6 @@ export interface Priced<Line> {
   taxes: TaxAtRate[];
   tax: bigint;
   total: bigint;
-  /** Null if any line's cost is unknown. */
-  cost: bigint | null;
 }
 
 const lineAmount = (qty: bigint, unitPrice: bigint, currency: string): bigint =>
@@ -40,15 +36,11 @@ export const netOf = ({qty, unitPrice, qtyBefore = 0n}: GoodsToPrice, currency: 
 export function priceGoods<Line extends GoodsToPrice>(goods: readonly Line[], currency: string): Priced<Line> {
   const lines = goods.map(line => Object.assign({}, line, {net: netOf(line, currency)}));
   const netByRate = new Map<bigint, bigint>();
-  let cost: bigint | null = 0n;
-  for (const {taxRate = 0n, net, qty, unitCost = null} of lines) {
-    netByRate.set(taxRate, (netByRate.get(taxRate) ?? 0n) + net);
-    cost = cost === null || unitCost === null ? null : cost + lineAmount(qty, unitCost, currency);
-  }
+  for (const {taxRate = 0n, net} of lines) netByRate.set(taxRate, (netByRate.get(taxRate) ?? 0n) + net);
   // Tax is rounded once for each rate, and not on each line (EN 16931, BR-CO-17).
   const taxes = [...netByRate]
     .map(([rate, net]) => ({rate, net, tax: divideRounded(net * rate, HUNDRED_PERCENT)}))
     .sort((a, b) => Number(a.rate - b.rate));
   const [net, tax] = [sum(taxes.map(each => each.net)), sum(taxes.map(each => each.tax))];
-  return {lines, net, taxes, tax, total: net + tax, cost};
+  return {lines, net, taxes, tax, total: net + tax};
 }

@@ -51,6 +51,7 @@ const productSchema = productNameSchema.extend({
   tolerance: z.string(),
   taxRate: z.string().nullable(),
   unitCost: z.string().nullable().describe('What one unit costs the business now, if that is known'),
+  openingCost: z.string().nullable(),
   archivedAt: z.string().nullable(),
 });
 export type Product = z.infer<typeof productSchema>;
@@ -91,7 +92,8 @@ export const productInput = z.object({
   wholeUnits: z.boolean().optional().describe('True refuses fractions in new orders, counts and plans'),
   tolerance: toleranceField.optional().describe('The percent by which its weight may differ from the order'),
   taxRate: taxRateField.nullish().describe("In percent. Null follows the business's rate"),
-  unitCost: priceField.nullish().describe('The opening cost of one unit'),
+  openingCost: priceField.nullish().describe('What one unit cost before the first receipt. Later costs follow from it'),
+  unitCost: priceField.nullish().describe('Taken as `openingCost`, unless it is the present cost'),
 });
 
 export const productChanges = productInput

@@ -29,6 +29,7 @@ export * from './billing';
 export * from './cash';
 export * from './changes';
 export * from './corrections';
+export * from './costs';
 export * from './delivery';
 export * from './driverDay';
 export * from './unbookedWork';

@@ -76,7 +76,15 @@ const productionMaterialSchema = z.object({
   shortQty: z.string(),
 });
 
+const runCostSchema = z.object({
+  materials: z.array(z.object({productId: z.string(), cost: z.string().nullable()})),
+  total: z.string().nullable().describe("Null if any material's cost is unknown"),
+  salePrice: z.string(),
+  unit: z.object({cost: z.string(), margin: z.string(), marginRate: z.number()}).nullable(),
+});
+
 const productionOrderSchema = productionSummarySchema.extend({
+  cost: runCostSchema.nullable().describe("An estimate until it is finished. Null if no material's cost is known"),
   materials: z.array(productionMaterialSchema),
   events: z.array(
     z.object({
@@ -101,6 +109,7 @@ export type ProductionPlan = z.output<typeof productionPlanSchema>;
 export type ProductionResult = z.output<typeof productionResultSchema>;
 export type ProductionSummary = z.output<typeof productionSummarySchema>;
 export type ProductionMaterial = z.output<typeof productionMaterialSchema>;
+export type RunCost = z.output<typeof runCostSchema>;
 export type ProductionOrder = z.output<typeof productionOrderSchema>;
 export type LastProductionRun = z.output<typeof lastRunSchema>;
 

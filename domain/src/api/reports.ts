@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {REPORT_INTERVALS} from '../reportRange';
+import {COST_TABLES, costFigures, costRoutes, marginFigures} from './costs';
 import {dayField, idField, noteField, pageOf, pageQuery, searchField} from './fields';
 import {route} from './route';
 
@@ -22,7 +23,14 @@ export type StockFlag = (typeof STOCK_FLAGS)[number];
 export const gravestFlag = (flags: Partial<Record<StockFlag, boolean>>): StockFlag | undefined =>
   STOCK_FLAGS.filter(flag => flags[flag]).at(-1);
 
-export const EXPORT_TABLES = ['operations', 'stock', ...BREAKDOWNS, ...CAUSE_KINDS, 'production'] as const;
+export const EXPORT_TABLES = [
+  'operations',
+  'stock',
+  ...BREAKDOWNS,
+  ...CAUSE_KINDS,
+  'production',
+  ...COST_TABLES,
+] as const;
 export type ExportTable = (typeof EXPORT_TABLES)[number];
 
 export const ACCOUNT_TABLES = ['invoices', 'creditNotes', 'billedLines', 'payments', 'taxes', 'accounts'] as const;
@@ -65,11 +73,13 @@ const periodFigures = flowFigures.extend({
   secondsToDeliver: count.nullable().describe('Mean time from checked to delivered'),
   productionRuns: count,
   productionYield: rate,
+  ...marginFigures.shape,
 });
 
 const summarySchema = periodFigures.extend({
   previous: periodFigures,
   hasData: z.boolean(),
+  costs: costFigures.nullable().describe('Null while no product has a cost. Stock is valued at the end of the range'),
   lowStockCount: count,
   oversoldCount: count,
   negativeStockCount: count,
@@ -190,6 +200,7 @@ export const reportRoutes = {
     query: pageQuery.extend({...range, ...stockFilter}),
     response: pageOf(stockRow),
   }),
+  ...costRoutes,
   exportReport: route({
     ...report,
     path: '/reports/export',

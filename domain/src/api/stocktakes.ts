@@ -36,7 +36,7 @@ const stocktakeLineSchema = z.object({
   qtyCounted: maybe,
   qtyExpected: text.describe('What the shelf should have held when it was counted'),
   difference: text.describe('What posting books'),
-  value: text.describe('The difference at the sale price'),
+  value: text.describe('The difference at cost, or at the sale price where no cost is known'),
   countedAt: maybe,
   countedByName: maybe,
   disputed: z.object({qtyCounted: text, byName: text}).nullable().describe("Another person's earlier, other count"),
@@ -47,6 +47,7 @@ const stocktakeReviewSchema = stocktakeSchema.extend({
   findings: z.record(z.enum(STOCKTAKE_FINDINGS), z.number()),
   missingValue: text,
   foundValue: text,
+  valuedAt: z.enum(['cost', 'salePrice', 'both']),
   doubtful: z.array(stocktakeLineSchema).describe('Until it is posted: counts far above what was expected'),
 });
 export type StocktakeReview = z.infer<typeof stocktakeReviewSchema>;

@@ -3,6 +3,7 @@ import type {AnyContext} from '../context';
 import type {Db} from '../db';
 import {lockCatalogue, restateCreditLimits} from '../modules/catalogue';
 import {restateDrafts} from '../modules/orders';
+import {recost} from '../modules/stock';
 
 // ISO 4217. Intl also knows withdrawn codes and funds, among them USS, which is one key away from USD.
 const CURRENCIES = `AED AFN ALL AMD ANG AOA ARS AUD AWG AZN BAM BBD BDT BGN BHD BIF BMD BND BOB BRL BSD BTN BWP BYN BZD
@@ -36,6 +37,15 @@ async function assertPricesFit(db: Db, currency: string): Promise<void> {
   });
 }
 
+/** Opening stock is valued in the minor unit too. */
+async function revalueStock(ctx: AnyContext): Promise<void> {
+  const valued = ctx.db.selectFrom('stock_movements').select('productId').distinct().where('cost', 'is not', null);
+  await recost(
+    ctx,
+    (await valued.execute()).map(row => row.productId),
+  );
+}
+
 /** Every price and limit keeps its figure. `ctx` already has the new currency. */
 export async function changeCurrency(ctx: AnyContext, from: string, keepPrices = false): Promise<void> {
   const {
@@ -48,4 +58,5 @@ export async function changeCurrency(ctx: AnyContext, from: string, keepPrices =
   if (!keepPrices) await assertPricesFit(db, currency);
   await restateCreditLimits(db, from, currency);
   await restateDrafts(ctx);
+  await revalueStock(ctx);
 }

@@ -16,7 +16,7 @@ export const toValues = (product: ProductDetail | undefined, barcode: string) =>
   wholeUnits: product?.wholeUnits ?? null,
   tolerance: unlessZero(product?.tolerance),
   taxRate: product?.taxRate ?? '',
-  unitCost: product?.unitCost ?? '',
+  openingCost: product?.openingCost ?? '',
   barcode,
 });
 
@@ -30,5 +30,5 @@ export const toInput = (values: ProductValues) => ({
   wholeUnits: comesWhole(values),
   tolerance: values.tolerance || '0',
   taxRate: values.taxRate || null,
-  unitCost: values.unitCost || null,
+  openingCost: values.openingCost || null,
 });

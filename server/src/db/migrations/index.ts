@@ -23,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '0017_corrections': await import('./0017_corrections'),
   '0018_money': await import('./0018_money'),
   '0019_shares': await import('./0019_shares'),
+  '0020_costs': await import('./0020_costs'),
 };

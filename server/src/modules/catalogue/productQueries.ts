@@ -3,6 +3,7 @@ import {
   formatPercent,
   formatPrice,
   formatQty,
+  formatUnitCost,
   ONE_UNIT,
   type Product,
   type ProductFilter,
@@ -46,6 +47,7 @@ export const forManager = (query: ProductQuery) =>
     'products.tolerance',
     'products.taxRate',
     'products.openingCost',
+    'averageCost',
     'products.archivedAt',
     eb
       .selectFrom('product_barcodes')
@@ -78,7 +80,8 @@ const toProduct = (row: ManagerRow, currency: string): Product => ({
   shelf: row.shelf,
   tolerance: formatPercent(row.tolerance),
   taxRate: row.taxRate === null ? null : formatPercent(row.taxRate),
-  unitCost: row.openingCost === null ? null : formatPrice(row.openingCost, currency),
+  unitCost: formatUnitCost(row.averageCost ?? row.openingCost, currency),
+  openingCost: formatUnitCost(row.openingCost, currency),
   archivedAt: row.archivedAt,
   ...productName(row),
 });

@@ -1,4 +1,13 @@
-import {codeKey, DomainError, parsePercent, parsePrice, parseQty, type productInput, shelfKey} from '@wdm/domain';
+import {
+  codeKey,
+  DomainError,
+  parsePercent,
+  parsePrice,
+  parseQty,
+  type Product,
+  type productInput,
+  shelfKey,
+} from '@wdm/domain';
 import type {z} from 'zod';
 import type {AnyContext} from '../../context';
 import {type Db, newId, searchColumn} from '../../db';
@@ -9,8 +18,19 @@ import type {ProductRow} from './tables';
 
 type ProductInput = z.infer<typeof productInput>;
 
+const parseCost = (text: string | null) => (text === null ? null : parsePrice(text));
+
+/** A cost that is sent back as it was read changes nothing. */
+function openingCostAfter(current: Product, changes: Partial<ProductInput>): string | null {
+  for (const field of ['openingCost', 'unitCost'] as const) {
+    const sent = changes[field];
+    if (sent !== undefined && parseCost(sent) !== parseCost(current[field])) return sent;
+  }
+  return current.openingCost;
+}
+
 export function productColumns(input: ProductInput) {
-  const {sku, name, shelf = '', taxRate = null, unitCost = null} = input;
+  const {sku, name, shelf = '', taxRate = null, unitCost = null, openingCost = unitCost} = input;
   return {
     sku,
     skuKey: codeKey(sku),
@@ -25,7 +45,7 @@ export function productColumns(input: ProductInput) {
     wholeUnits: BigInt(input.wholeUnits ?? false),
     tolerance: parsePercent(input.tolerance ?? '0'),
     taxRate: taxRate === null ? null : parsePercent(taxRate),
-    openingCost: unitCost === null ? null : parsePrice(unitCost),
+    openingCost: parseCost(openingCost),
     search: searchColumn(name, sku),
   };
 }
@@ -54,15 +74,9 @@ export async function updateProduct(
   await lockCatalogue(ctx.db);
   const current = await readProduct(ctx, id);
   const columns = {
-    ...productColumns({...current, ...changes}),
+    ...productColumns({...current, ...changes, openingCost: openingCostAfter(current, changes)}),
     archivedAt: archivedAtAfter(current, changes.archived, ctx.now),
   };
   await assertFitsCatalogue(ctx.db, {id, ...columns});
-  // The cost is read as it is now and written as it was at first, so only a cost that was given is stored.
-  const openingCost = changes.unitCost === undefined ? undefined : columns.openingCost;
-  await ctx.db
-    .updateTable('products')
-    .set({...columns, openingCost})
-    .where('id', '=', id)
-    .execute();
+  await ctx.db.updateTable('products').set(columns).where('id', '=', id).execute();
 }

@@ -1,7 +1,8 @@
-import {addDays, dayIn} from '@wdm/domain';
+import {addDays, type Cost, dayIn} from '@wdm/domain';
 import {sql} from 'kysely';
 import type {AnyContext} from '../../context';
 import {inBatches, insertRows, newId} from '../../db';
+import {costBefore} from './costs';
 import {moveStock} from './ledger';
 import {holdStock} from './levels';
 
@@ -14,6 +15,7 @@ export interface ShelfThen {
   /** What the shelf should have held, by all that the books know now. */
   expected: bigint;
   countedSince: boolean;
+  unitCost: Cost;
 }
 
 /** For each product, its shelf at one moment. It works back from now, so only what has happened since is read. */
@@ -28,16 +30,17 @@ export async function shelvesAt(
       ({productId, at}) => sql`(${productId}, ${at}, ${addDays(dayIn(new Date(at), settings.timeZone), -1)})`,
     );
     const since = sql`"productId" = moment.column1 and at > moment.column2`;
-    const {rows} = await sql<{productId: string; expected: bigint; laterCounts: bigint}>`
+    const {rows} = await sql<{productId: string; expected: bigint; laterCounts: bigint; unitCost: Cost}>`
       select moment.column1 as "productId",
         coalesce((select "onHand" - loaded - "toComeBack" - damaged from stock_levels where "productId" = moment.column1), 0)
           - (select coalesce(sum(qty), 0) from stock_movements where ${since} and day >= moment.column3 and place = 'shelf')
           - (select coalesce(sum(case 'shelf' when "toPlace" then qty when "fromPlace" then -qty end), 0)
              from place_changes where ${since}) as expected,
-        (select count(*) from stock_counts where ${since}) as "laterCounts"
+        (select count(*) from stock_counts where ${since}) as "laterCounts",
+        ${costBefore(sql`moment.column1`, sql`day >= moment.column3 and at > moment.column2`)} as "unitCost"
       from (values ${sql.join(given)}) as moment`.execute(db);
-    for (const {productId, expected, laterCounts} of rows)
-      shelves.set(productId, {expected, countedSince: laterCounts > 0n});
+    for (const {productId, expected, laterCounts, unitCost} of rows)
+      shelves.set(productId, {expected, countedSince: laterCounts > 0n, unitCost});
   });
   return shelves;
 }

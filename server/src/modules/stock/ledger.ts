@@ -1,7 +1,8 @@
-import {type AdjustmentCause, dayIn, type MovementKind} from '@wdm/domain';
+import {type AdjustmentCause, bringsOwnCost, type Cost, costOf, dayIn, type MovementKind} from '@wdm/domain';
 import type {AnyContext} from '../../context';
 import {insertRows, newId} from '../../db';
-import {addToLevels, emptyLevel} from './levels';
+import {addToLevels, emptyLevel, type HeldLevel} from './levels';
+import {recost} from './recost';
 import type {Place, PlaceChangeRow, StockLevelRow, StockMovementRow} from './tables';
 
 interface Entry {
@@ -17,6 +18,8 @@ export interface Movement extends Entry {
   /** Defaults to the shelf. */
   place?: Place;
   value?: bigint | null;
+  /** A receipt's price has changed, which counts even where its value rounds to the same. */
+  reprices?: boolean;
   orderId?: string | null;
   orderLineId?: string | null;
   partyId?: string | null;
@@ -53,7 +56,7 @@ function levelChanges(entries: readonly StockEntry[]): StockLevelRow[] {
   return [...changes.values()];
 }
 
-const toMovementRow = (ctx: AnyContext, movement: Movement): StockMovementRow => ({
+const toMovementRow = (ctx: AnyContext, movement: Movement, unitCost: Cost): StockMovementRow => ({
   id: newId(),
   productId: movement.productId,
   kind: movement.kind,
@@ -61,6 +64,9 @@ const toMovementRow = (ctx: AnyContext, movement: Movement): StockMovementRow =>
   place: movement.place ?? 'shelf',
   lot: null,
   value: movement.value ?? null,
+  costBefore: unitCost,
+  unitCost,
+  cost: costOf({qty: movement.qty, unitCost}, ctx.settings.currency),
   orderId: movement.orderId ?? null,
   orderLineId: movement.orderLineId ?? null,
   partyId: movement.partyId ?? null,
@@ -84,18 +90,28 @@ const toChangeRow = (ctx: AnyContext, change: PlaceChange): PlaceChangeRow => ({
   at: timeOf(ctx, change),
 });
 
-async function write(ctx: AnyContext, entries: readonly StockEntry[]): Promise<void> {
-  await addToLevels(ctx.db, levelChanges(entries));
-  await insertRows(
-    ctx.db,
-    'stock_movements',
-    entries.flatMap(entry => (isMovement(entry) ? toMovementRow(ctx, entry) : [])),
-  );
+/** True of the ordinary delivery: it corrects nothing, and no goods have come in since its time. */
+function keepsPresentCost({kind, cause, reason, at, unitCost}: StockMovementRow, {averagedAt}: HeldLevel): boolean {
+  if (bringsOwnCost(kind) || at < (averagedAt ?? at)) return false;
+  const standsAlone = kind === 'delivery' ? reason === null : kind === 'adjustment' && (!cause || cause === 'opening');
+  return standsAlone || unitCost === null;
+}
+
+/** Books movements at their product's present cost. Gives those whose cost has still to be worked out. */
+async function write(ctx: AnyContext, entries: readonly StockEntry[]): Promise<StockMovementRow[]> {
+  const levels = new Map((await addToLevels(ctx.db, levelChanges(entries))).map(level => [level.productId, level]));
+  const levelOf = ({productId}: Entry) => levels.get(productId) as HeldLevel;
+  const movements = entries.filter(isMovement).map(movement => {
+    const {averageCost, openingCost} = levelOf(movement);
+    return toMovementRow(ctx, movement, averageCost ?? openingCost);
+  });
+  await insertRows(ctx.db, 'stock_movements', movements);
   await insertRows(
     ctx.db,
     'place_changes',
     entries.flatMap(entry => (isMovement(entry) ? [] : toChangeRow(ctx, entry))),
   );
+  return movements.filter(movement => !keepsPresentCost(movement, levelOf(movement)));
 }
 
 /** A count already holds the truth of all that came before it, so an entry dated earlier must leave the shelf as it is. */
@@ -125,11 +141,14 @@ async function countDifferencesFor(ctx: AnyContext, entries: readonly StockEntry
   return [...differences.values()].filter(difference => difference.qty !== 0n);
 }
 
-/** The only way in which stock or its places change. Entries of nothing are dropped. */
+/** The only way in which stock, its places or its cost change. Entries of nothing are dropped. */
 export async function moveStock(ctx: AnyContext, entries: readonly StockEntry[]): Promise<void> {
-  const moving = entries.filter(entry => entry.qty !== 0n || (isMovement(entry) && entry.value));
+  const moving = entries.filter(entry => entry.qty !== 0n || (isMovement(entry) && (entry.value || entry.reprices)));
   if (moving.length === 0) return;
   ctx.emit({to: {managers: true}, event: 'stock.changed', payload: {}});
-  await write(ctx, moving);
-  await write(ctx, await countDifferencesFor(ctx, moving));
+  const toCost = [...(await write(ctx, moving)), ...(await write(ctx, await countDifferencesFor(ctx, moving)))];
+  if (toCost.length === 0) return;
+  const [since] = toCost.map(row => row.at).sort();
+  const productIds = toCost.map(row => row.productId);
+  await recost(ctx, productIds, since, new Set(toCost.map(row => row.id)));
 }

@@ -1,6 +1,10 @@
+import type {Cost} from '@wdm/domain';
+import {sql} from 'kysely';
 import {type Db, inBatches, prepared, type Slots} from '../../db';
 import {pendingQuantities, type PendingQuantity} from '../orders';
-import type {StockLevelRow} from './tables';
+import type {LevelCost, StockLevelRow} from './tables';
+
+export type HeldLevel = StockLevelRow & LevelCost & {openingCost: Cost};
 
 export interface StockFigures extends Omit<StockLevelRow, 'productId'>, PendingQuantity {
   onShelf: bigint;
@@ -33,19 +37,20 @@ const upsertLevels = prepared((db, rows: Slots<StockLevelRow[]>) =>
           ),
         ),
     )
-    .returningAll(),
+    .returningAll()
+    .returning(sql<Cost>`(select "openingCost" from products where id = "productId")`.as('openingCost')),
 );
 
 /** The database does the adding, and takes its row locks in id order. Gives each product's new level. */
-export async function addToLevels(db: Db, changes: readonly StockLevelRow[]): Promise<StockLevelRow[]> {
-  const levels: StockLevelRow[] = [];
+export async function addToLevels(db: Db, changes: readonly StockLevelRow[]): Promise<HeldLevel[]> {
+  const levels: HeldLevel[] = [];
   const inLockOrder = changes.toSorted((a, b) => (a.productId < b.productId ? -1 : 1));
   await inBatches(inLockOrder, async batch => levels.push(...(await upsertLevels(db, batch))));
   return levels;
 }
 
 /** Reads the levels, and keeps them from changing until the transaction ends. */
-export const holdStock = (db: Db, productIds: readonly string[]): Promise<StockLevelRow[]> =>
+export const holdStock = (db: Db, productIds: readonly string[]): Promise<HeldLevel[]> =>
   addToLevels(db, [...new Set(productIds)].map(emptyLevel));
 
 const levelsOf = prepared((db, productIds: Slots<string[]>) =>

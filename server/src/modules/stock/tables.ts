@@ -1,10 +1,10 @@
-import type {AdjustmentCause, MovementKind, ShortfallReason, VanItemOutcome} from '@wdm/domain';
+import type {AdjustmentCause, Cost, MovementKind, ShortfallReason, Valuation, VanItemOutcome} from '@wdm/domain';
 
 /** Each unit in stock is in exactly one of these. */
 export type Place = 'shelf' | 'loaded' | 'toComeBack' | 'damaged';
 
-/** Rows are only ever added. */
-export interface StockMovementRow {
+/** Rows are only ever added. Their valuation alone changes, when an earlier entry does. */
+export interface StockMovementRow extends Valuation {
   id: string;
   productId: string;
   kind: MovementKind;
@@ -48,6 +48,13 @@ export interface StockLevelRow extends Record<Exclude<Place, 'shelf'>, bigint> {
   onHand: bigint;
 }
 
+export interface LevelCost {
+  /** Null until it is first worked out. The product's opening cost holds until then. */
+  averageCost: Cost;
+  /** When goods last came in at a cost of their own. */
+  averagedAt: string | null;
+}
+
 /** Goods that were loaded and not handed over. */
 export interface VanItemRow {
   id: string;
@@ -77,7 +84,7 @@ declare module '../../db/tables' {
   interface Tables {
     stock_movements: StockMovementRow;
     place_changes: PlaceChangeRow;
-    stock_levels: StockLevelRow;
+    stock_levels: StockLevelRow & LevelCost;
     van_items: VanItemRow;
     stock_counts: StockCountRow;
   }

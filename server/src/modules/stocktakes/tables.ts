@@ -38,6 +38,8 @@ export interface StocktakeLineRow {
   finding: StocktakeFinding;
   qtyExpected: bigint;
   difference: bigint;
+  /** Where it was not known, `value` is at the sale price. */
+  unitCost: bigint | null;
   value: bigint;
 }
 

@@ -1,5 +1,6 @@
 import type {Db} from '../../db';
 import {auditBilling} from './billing';
+import {auditCosts} from './costs';
 import {auditOrders} from './orders';
 import {auditOwnership} from './ownership';
 import {auditProduction} from './production';
@@ -11,6 +12,7 @@ import {auditStocktakes} from './stocktakes';
 const audits: ((db: Db) => Promise<string[]>)[] = [
   auditOrders,
   auditStock,
+  auditCosts,
   auditStocktakes,
   auditBilling,
   auditProduction,

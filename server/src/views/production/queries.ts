@@ -22,6 +22,7 @@ import {
   unindexed,
 } from '../../db';
 import {productionCode} from '../../modules/production';
+import {costOfRun} from './cost';
 import {describeMaterials} from './materials';
 
 type ListRequest = RouteRequest<typeof productionRoutes.listProductionOrders>['query'];
@@ -34,7 +35,7 @@ function withProduct(db: Db) {
     .selectFrom('production_orders as run')
     .innerJoin('products', 'products.id', 'run.productId')
     .selectAll('run')
-    .select(['sku', 'name', 'unit', 'wholeUnits']);
+    .select(['sku', 'name', 'unit', 'wholeUnits', 'salePrice']);
   return db.selectFrom(joined.as('runs')).selectAll();
 }
 
@@ -119,7 +120,8 @@ export async function countProductionOrders({db, today}: Context) {
   };
 }
 
-export async function getProductionOrder({db, today}: Context, id: string): Promise<ProductionOrder> {
+export async function getProductionOrder(ctx: Context, id: string): Promise<ProductionOrder> {
+  const {db, today} = ctx;
   const row = await withProduct(db).where('id', '=', id).executeTakeFirst();
   if (!row) throw new DomainError('not_found');
   const events = await db
@@ -132,6 +134,7 @@ export async function getProductionOrder({db, today}: Context, id: string): Prom
   return {
     ...toSummary(row, today),
     materials: await describeMaterials(db, row),
+    cost: await costOfRun(ctx, row),
     events: events.map(event => ({...event, changes: JSON.parse(event.changes ?? '[]')})),
   };
 }

@@ -20,13 +20,18 @@ function readNames(db: Db, by: Breakdown, ids: string[]): Promise<Named[]> {
   return db.selectFrom('parties').select(['id', 'name']).where('id', 'in', ids).execute();
 }
 
+export async function namesOf(db: Db, by: Breakdown, ids: readonly string[]) {
+  const names = new Map<string, Named>();
+  await inBatches(ids, async batch => {
+    for (const named of await readNames(db, by, batch)) names.set(named.id, named);
+  });
+  return (id: string) => ({name: names.get(id)?.name ?? '', unit: names.get(id)?.unit ?? null});
+}
+
 /** Whoever or whatever had anything happen in the range, the highest value first. */
 export async function breakDown(ctx: ReportContext, range: DayRange, by: Breakdown): Promise<BreakdownRow[]> {
   const flows = await measureFlow(ctx, range, FLOWS[by]);
-  const names = new Map<string, Named>();
-  await inBatches([...flows.keys()], async ids => {
-    for (const named of await readNames(ctx.db, by, ids)) names.set(named.id, named);
-  });
+  const nameOf = await namesOf(ctx.db, by, [...flows.keys()]);
   return [...flows]
     .sort(
       ([idA, a], [idB, b]) =>
@@ -34,8 +39,7 @@ export async function breakDown(ctx: ReportContext, range: DayRange, by: Breakdo
     )
     .map(([id, flow]) => ({
       id,
-      name: names.get(id)?.name ?? '',
-      unit: names.get(id)?.unit ?? null,
+      ...nameOf(id),
       ...toFlowFigures(flow, ctx.currency),
     }));
 }

@@ -18,7 +18,7 @@ export interface Fact {
 
 export type Facts<Extra = unknown> = RawBuilder<Fact & Extra>;
 
-const within = (column: string, {from, to}: DayRange) => sql`${sql.ref(column)} between ${from} and ${to}`;
+export const within = (column: string, {from, to}: DayRange) => sql`${sql.ref(column)} between ${from} and ${to}`;
 
 /** Goods received from suppliers, or signed for by customers. */
 export const movedGoods = (kind: 'receipt' | 'delivery', range: DayRange): Facts<{qty: bigint}> => sql`

@@ -3,10 +3,13 @@ import {type Db, pageOfRows} from '../../db';
 import type {FileResponse} from '../../fileResponse';
 import {breakDown} from './breakdown';
 import {rankCauses} from './causes';
+import {listLosses} from './losses';
+import {listMarginLines, marginsBy} from './margins';
 import {plannedAgainstMade} from './production';
 import {listRecords} from './records';
 import type {ReportContext} from './scope';
 import {reportStock} from './stock';
+import {valueStock} from './stockValue';
 import {summarise} from './summary';
 
 type Routes = typeof reportRoutes;
@@ -29,6 +32,13 @@ const reports: {[Name in ReportName]: (ctx: ReportContext, query: ReportQuery<Na
   reportProduction: async (ctx, query) => pageOfRows(await plannedAgainstMade(ctx, query), query),
   reportRecords: listRecords,
   reportStock,
+  reportMargins: async (ctx, query) => pageOfRows(await marginsBy(ctx, query, query.by), query),
+  reportMarginLines: listMarginLines,
+  reportLosses: listLosses,
+  async reportStockValue(ctx, query) {
+    const {rows, ...totals} = await valueStock(ctx, query.day);
+    return {...totals, ...pageOfRows(rows, query)};
+  },
   exportReport: async (ctx, query) => (await import('./export/exportReport')).exportReport(ctx, query),
   exportAccounts: async (ctx, query) => (await import('./export/accountSheets')).exportAccounts(ctx, query),
 };

@@ -22,7 +22,7 @@ export interface StockFilter extends DayRange {
 
 const flagged = (flag: StockFlag) => sql<bigint>`case when ${HAS_FLAG[flag]} then 1 else 0 end`;
 
-const productsWithStock = (db: Db) =>
+export const productsWithStock = (db: Db) =>
   db.selectFrom('products').leftJoin('stock_levels', 'stock_levels.productId', 'products.id');
 
 export async function countStockFlags(db: Db) {

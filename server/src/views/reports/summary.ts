@@ -5,6 +5,7 @@ import {
   rangeBefore,
   splitRange,
   sum,
+  type CostFigures,
   type DayRange,
   type PeriodFigures,
   type ReportInterval,
@@ -12,9 +13,12 @@ import {
 } from '@wdm/domain';
 import {sql} from 'kysely';
 import {deliveredOrders, movedGoods} from './facts';
+import {measureLosses} from './losses';
+import {measureBelowCost, measureMargin} from './margins';
 import {overallYield, plannedAgainstMade} from './production';
 import {ratio, type ReportContext} from './scope';
 import {countStockFlags} from './stock';
+import {knowsAnyCost, valueStock} from './stockValue';
 import {addUp, measureFlow, NO_FLOW, toFlowFigures} from './totals';
 
 async function leadTimes(ctx: ReportContext, range: DayRange) {
@@ -37,8 +41,15 @@ async function periodFigures(ctx: ReportContext, range: DayRange): Promise<Perio
     to: range.to,
     ...toFlowFigures(flows.get('') ?? NO_FLOW, ctx.currency),
     ...(await leadTimes(ctx, range)),
+    ...(await measureMargin(ctx, range)),
     ...overallYield(await plannedAgainstMade(ctx, range)),
   };
+}
+
+async function costFigures(ctx: ReportContext, range: DayRange): Promise<CostFigures | null> {
+  if (!(await knowsAnyCost(ctx.db))) return null;
+  const {stockValue, uncostedProducts} = await valueStock(ctx, range.to);
+  return {stockValue, uncostedProducts, ...(await measureBelowCost(ctx, range)), ...(await measureLosses(ctx, range))};
 }
 
 async function volumeOver({db, currency}: ReportContext, range: DayRange, interval: ReportInterval) {
@@ -67,6 +78,7 @@ export async function summarise(
     previous: await periodFigures(ctx, rangeBefore(range)),
     hasData: [inboundQty, outboundQty, returnValue, ordersDue, ordersDelivered, productionRuns].some(Number),
     ...(await countStockFlags(ctx.db)),
+    costs: await costFigures(ctx, range),
     interval,
     volume: await volumeOver(ctx, range, interval),
   };

@@ -3,13 +3,17 @@ import {wordsIn} from '@wdm/domain/serverWords';
 import type {Context} from '../../context';
 import {readStocktake} from '../../modules/stocktakes';
 import {money, plain, sheetOf} from '../reports/export/sheet';
-import {findingsOf} from './findings';
+import {type CountedFinding, findingsOf} from './findings';
 
 export async function exportStocktake(ctx: Context, id: string, format: 'csv' | 'xlsx') {
   const {currency, timeZone} = ctx.settings;
   const stocktake = await readStocktake(ctx.db, id);
   const words = wordsIn(ctx.user.locale, 'stocktakes');
-  const sheet = sheetOf(ctx.user, 'stocktake', await findingsOf(ctx, stocktake), {
+  const findings = await findingsOf(ctx, stocktake);
+  const columnOf = ({line}: CountedFinding) => (line.unitCost === null ? 'valueAtSalePrice' : 'valueAtCost');
+  const valueIn = (column: string) => (row: CountedFinding) =>
+    columnOf(row) === column ? money(ctx.settings, formatAmount(row.line.value, currency)) : null;
+  const sheet = sheetOf(ctx.user, 'stocktake', findings, {
     sku: ({line}) => line.sku,
     product: ({line}) => line.name,
     shelf: ({line}) => line.shelf,
@@ -17,7 +21,7 @@ export async function exportStocktake(ctx: Context, id: string, format: 'csv' | 
     expected: ({line}) => plain(formatQty(line.qtyExpected)),
     counted: ({counts: [count]}) => plain(count ? formatQty(count.qtyCounted) : null),
     difference: ({line}) => plain(formatQty(line.difference)),
-    valueAtSalePrice: ({line}) => money(ctx.settings, formatAmount(line.value, currency)),
+    ...Object.fromEntries([...new Set(findings.map(columnOf))].sort().map(column => [column, valueIn(column)])),
     finding: ({line}) => words(`finding.${line.finding}`),
     countedBy: ({counts: [count]}) => count?.userName ?? null,
     countedOn: ({counts: [count]}) => (count ? dayIn(new Date(count.at), timeZone) : null),

@@ -28,11 +28,11 @@ async function compareWithShelves(ctx: Context, stocktake: StocktakeRow, counts:
   const shelves = await shelvesAt(ctx, moments);
 
   const lines = products.map(({id: productId, sku, name, unit, shelf, salePrice}) => {
-    const {expected = 0n, countedSince = false} = shelves.get(productId) ?? {};
+    const {expected = 0n, countedSince = false, unitCost = null} = shelves.get(productId) ?? {};
     const count = counts.get(productId)?.[0];
     const difference = count && !countedSince ? count.qtyCounted - expected : 0n;
     const ifCounted: StocktakeFinding = countedSince ? 'overtaken' : difference === 0n ? 'matching' : 'different';
-    const value = netOf({qty: difference, unitPrice: salePrice}, ctx.settings.currency);
+    const value = netOf({qty: difference, unitPrice: unitCost ?? salePrice}, ctx.settings.currency);
     return {
       productId,
       sku,
@@ -42,6 +42,7 @@ async function compareWithShelves(ctx: Context, stocktake: StocktakeRow, counts:
       finding: count ? ifCounted : 'uncounted',
       qtyExpected: expected,
       difference,
+      unitCost,
       value,
     } as const;
   });

@@ -34,6 +34,14 @@ function toLine({line, counts: [count, ...earlier]}: CountedFinding, currency: s
   };
 }
 
+/** With no difference to value, it goes by all of the products. */
+function valuedAt(found: CountedFinding[]): StocktakeReview['valuedAt'] {
+  const different = found.filter(({line}) => line.difference !== 0n);
+  const costed = (different.length > 0 ? different : found).map(({line}) => line.unitCost !== null);
+  if (!costed.includes(true)) return 'salePrice';
+  return costed.includes(false) ? 'both' : 'cost';
+}
+
 export async function reviewStocktake(ctx: Context, id: string): Promise<StocktakeReview> {
   const {currency} = ctx.settings;
   // Its revision is read first, so that it never vouches for counts that are not in these figures.
@@ -50,6 +58,7 @@ export async function reviewStocktake(ctx: Context, id: string): Promise<Stockta
     findings,
     missingValue: total(-1n),
     foundValue: total(1n),
+    valuedAt: valuedAt(found),
     doubtful: doubtful.map(each => toLine(each, currency)),
   };
 }

@@ -32,13 +32,14 @@ function movementsOf(family: Family, reason: string): Movement[] {
   return family.orders.flatMap(order => {
     const stored = family.linesAsStored(order.id);
     return family.linesOf(order.id).flatMap((line, index): Movement | [] => {
-      const change = (figure: 'qtyDelivered' | 'deliveredAmount' | 'amount') =>
+      const change = (figure: 'qtyDelivered' | 'deliveredAmount' | 'amount' | 'unitPrice') =>
         (line[figure] ?? 0n) - (stored[index]?.[figure] ?? 0n);
       const at = order.deliveredAt ?? restockedAt.get(line.id);
       if (!at) return [];
       if (order.type === 'return') return {...restockOf(order, {line, qty: 0n}, change('amount')), at, reason};
       const movementOf = order.type === 'sales' ? deliveryOf : receiptOf;
-      return {...movementOf(order, {line, qty: change('qtyDelivered')}, change('deliveredAmount'), at), reason};
+      const moved = movementOf(order, {line, qty: change('qtyDelivered')}, change('deliveredAmount'), at);
+      return {...moved, reason, reprices: order.type === 'purchase' && change('unitPrice') !== 0n};
     });
   });
 }

@@ -30,7 +30,7 @@ export type ProductValues = Values<typeof columns>;
 /** Every product as its row in a sheet, by SKU. */
 export async function storedProducts(db: Db) {
   const paths = new Map((await readCategoryTree(db)).map(node => [node.id, pathOf(node.lineage)]));
-  const products = await forManager(selectProducts(db)).select('skuKey').orderBy('skuKey').execute();
+  const products = await forManager(selectProducts(db)).select(['skuKey', 'averagedAt']).orderBy('skuKey').execute();
   return new Map(
     products.map(row => {
       const values: ProductValues = {
@@ -49,7 +49,11 @@ export async function storedProducts(db: Db) {
         wholeUnits: yesOrNo(row.wholeUnits),
         listed: yesOrNo(row.listed),
       };
-      return [row.skuKey, {id: row.id, categoryId: row.categoryId, archived: row.archivedAt !== null, values}];
+      const averageCost = row.averagedAt && row.averageCost !== null ? plainMoney(row.averageCost) : undefined;
+      return [
+        row.skuKey,
+        {id: row.id, averageCost, categoryId: row.categoryId, archived: row.archivedAt !== null, values},
+      ];
     }),
   );
 }
@@ -62,7 +66,7 @@ export const toProductInput = (values: ProductValues, categoryId: string) => ({
   salePrice: values.price,
   lowStockLevel: values.lowStockLevel,
   shelf: values.shelf,
-  unitCost: values.cost,
+  openingCost: values.cost,
   taxRate: values.taxRate,
   tolerance: values.tolerance,
   wholeUnits: values.wholeUnits === 'yes',

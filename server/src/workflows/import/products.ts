@@ -2,6 +2,7 @@ import {barcodeKey, codeKey, fitsUnits, formatQty, isCountedWhole, parseQty} fro
 import type {AnyContext} from '../../context';
 import {newId} from '../../db';
 import {addCategories, saveBarcodes, saveProducts, type CategoryRow} from '../../modules/catalogue';
+import {recost} from '../../modules/stock';
 import {yesOrNo} from '../../sheets/columns';
 import type {Row} from '../../sheets/Row';
 import {productsInUse} from '../../views/productUse';
@@ -22,6 +23,7 @@ interface Change {
   newBarcode?: string;
   stockChange: string;
   changesUnit: boolean;
+  changesCost: boolean;
 }
 
 /** The cell is an opening stock, so it counts only until something else has moved the product. */
@@ -36,6 +38,13 @@ function settleStock(row: ProductRow, after: ProductValues, onHand: string, hasT
   } else if (!fitsUnits(stock, {wholeUnits: after.wholeUnits === 'yes'})) {
     row.refuse('stock', 'not_whole');
   }
+}
+
+/** The cell is an opening cost. Once an average is built on one, a newer price list must not rewrite past margins. */
+function settleCost(row: ProductRow, after: ProductValues, openingCost?: string, averageCost?: string): void {
+  if (!openingCost || !averageCost || after.cost === openingCost) return;
+  if (after.cost !== averageCost) row.warn('cost', 'cost_is_averaged');
+  after.cost = openingCost;
 }
 
 /** A business that holds 2.5 boxes does split them. */
@@ -92,6 +101,8 @@ async function planner({db}: AnyContext): Promise<Planner<typeof columns, Change
     });
     after.wholeUnits ??= yesOrNo(startsWhole(after));
     settleStock(row, after, before?.stock ?? '0', traded.has(id));
+    settleCost(row, after, before?.cost, known?.averageCost);
+    const changesCost = before !== undefined && after.cost !== before.cost;
     const stockChange = formatQty(parseQty(after.stock ?? '0') - parseQty(before?.stock ?? '0'));
     const input = toProductInput(after, category.id);
     return {
@@ -99,7 +110,7 @@ async function planner({db}: AnyContext): Promise<Planner<typeof columns, Change
       // A barcode is added to those that the product has.
       before: before && newBarcode ? {...before, barcode: undefined} : before,
       after,
-      change: {id, input, newCategories: category.added, newBarcode, stockChange, changesUnit},
+      change: {id, input, newCategories: category.added, newBarcode, stockChange, changesUnit, changesCost},
     };
   }
   return {plan};
@@ -118,6 +129,10 @@ async function save(ctx: AnyContext, planned: Change[]): Promise<string[]> {
   );
   const changes = planned.filter(({id}) => !used.has(id));
   await saveProducts(db, changes);
+  await recost(
+    ctx,
+    changes.flatMap(({id, changesCost}) => (changesCost ? id : [])),
+  );
   await saveBarcodes(
     db,
     changes.flatMap(({id, newBarcode: code}) =>

@@ -2,7 +2,7 @@ import {CheckField, FoldedFields, NumberField, TextField, type FieldBinding} fro
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
 
-const DETAILS = ['shelf', 'tolerance', 'taxRate', 'unitCost'] as const;
+const DETAILS = ['shelf', 'tolerance', 'taxRate', 'openingCost'] as const;
 
 interface DetailFieldsProps {
   field: (name: (typeof DETAILS)[number]) => FieldBinding<string>;
@@ -34,7 +34,7 @@ export function DetailFields({field, wholeUnits}: DetailFieldsProps) {
         suffix="%"
         {...field('taxRate')}
       />
-      <NumberField label={t('unitCost')} hint={t('unitCostHint')} kind="price" {...field('unitCost')} />
+      <NumberField label={t('unitCost')} hint={t('unitCostHint')} kind="price" {...field('openingCost')} />
     </FoldedFields>
   );
 }

@@ -66,8 +66,16 @@ function Review({review, shared}: {review: StocktakeReview; shared: SharedCounts
         />
       ) : null}
       <Row gap="md">
-        <FigureCard label={t('missing')} value={format.money(review.missingValue)} note={t('atSalePrices')} />
-        <FigureCard label={t('found')} value={format.money(review.foundValue)} note={t('atSalePrices')} />
+        <FigureCard
+          label={t('missing')}
+          value={format.money(review.missingValue)}
+          note={t(`valuedAt.${review.valuedAt}`)}
+        />
+        <FigureCard
+          label={t('found')}
+          value={format.money(review.foundValue)}
+          note={t(`valuedAt.${review.valuedAt}`)}
+        />
       </Row>
       <Chips wrap label={t('show')} options={options} value={finding} onChange={setFinding} />
     </Column>

@@ -39,7 +39,7 @@ export const stocktakes = {
   },
   missing: 'Missing',
   found: 'Found',
-  atSalePrices: 'at sale prices',
+  valuedAt: {cost: 'at cost', salePrice: 'at sale prices', both: 'at cost, or sale price if unknown'},
   countedOf: 'Counted {{counted}}, expected {{expected}}',
   expected: 'Expected {{expected}}',
   disputed: '{{name}} had counted {{qty}}',

@@ -95,6 +95,8 @@ export const imports = {
     barcode_zeros_lost: 'Its leading zeros are lost. Format the column as text',
     barcode_may_lack_zeros: 'Its leading zeros seem to be lost. It will match only as written',
     barcode_faulty: 'Not a valid EAN or UPC code. It will match only as written',
+    cost_is_averaged:
+      'Left as it is, since its cost now follows its receipts and runs. Change its opening cost in the app',
     stock_has_moved: 'Left at {{qty}}, since its stock has moved. Enter a shelf count in the app',
     category_unclear: 'Several categories have this name. Write it as Parent / Name',
     category_too_deep: 'At most {{levels}} levels',

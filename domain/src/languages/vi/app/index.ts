@@ -3,6 +3,7 @@ export {billing} from './billing';
 export {cash} from './cash';
 export {common} from './common';
 export {corrections} from './corrections';
+export {costs} from './costs';
 export {deliveries} from './deliveries';
 export {device} from './device';
 export {documents} from './documents';

@@ -37,7 +37,7 @@ export const stocktakes: AppWords['stocktakes'] = {
   },
   missing: 'Thiếu',
   found: 'Thừa',
-  atSalePrices: 'theo giá bán',
+  valuedAt: {cost: 'theo giá vốn', salePrice: 'theo giá bán', both: 'theo giá vốn, hoặc giá bán nếu chưa có'},
   countedOf: 'Đếm được {{counted}}, dự kiến {{expected}}',
   expected: 'Dự kiến {{expected}}',
   disputed: 'Trước đó {{name}} đếm được {{qty}}',

@@ -94,6 +94,7 @@ export const imports: ServerWords['imports'] = {
     barcode_zeros_lost: 'Mã bị mất các số 0 ở đầu. Hãy định dạng cột là văn bản',
     barcode_may_lack_zeros: 'Mã có vẻ bị mất các số 0 ở đầu. Chỉ quét được khi khớp đúng từng ký tự',
     barcode_faulty: 'Không phải mã EAN hay UPC hợp lệ. Chỉ quét được khi khớp đúng từng ký tự',
+    cost_is_averaged: 'Giữ nguyên vì giá vốn đã tính theo nhập hàng và sản xuất. Hãy sửa giá vốn đầu kỳ trong ứng dụng',
     stock_has_moved: 'Giữ nguyên tồn kho vì đã có phát sinh. Hãy kiểm đếm kệ trong ứng dụng',
     category_unclear: 'Có nhiều danh mục trùng tên này. Hãy viết dạng Danh mục cha / Tên',
     category_too_deep: 'Tối đa {{levels}} cấp',

@@ -1,6 +1,15 @@
-import {BREAKDOWNS, CAUSE_KINDS, type ExportTable, type reportRoutes, type RouteRequest} from '@wdm/domain';
+import {
+  BREAKDOWNS,
+  CAUSE_KINDS,
+  COST_TABLES,
+  type ExportTable,
+  type reportRoutes,
+  type RouteRequest,
+} from '@wdm/domain';
 import type {FileResponse} from '../../../fileResponse';
 import type {ReportContext} from '../scope';
+import {knowsAnyCost} from '../stockValue';
+import {costSheets} from './costSheets';
 import {spreadsheetFile} from './files';
 import {breakdownSheet, causeSheet, productionSheet, summarySheets} from './operationSheets';
 import type {Sheet} from './sheet';
@@ -19,15 +28,21 @@ async function sheetFor(ctx: ReportContext, request: Request, table: ExportTable
     case 'shortfalls':
     case 'returns':
       return causeSheet(ctx, request, table);
-    default:
+    case 'driver':
+    case 'customer':
+    case 'supplier':
+    case 'product':
       return breakdownSheet(ctx, request, table);
+    default:
+      return costSheets[table](ctx, request);
   }
 }
 
 async function workbookFor(ctx: ReportContext, request: Request): Promise<Sheet[]> {
   if (request.table !== 'operations') return [await sheetFor(ctx, request, request.table)];
   const sheets: Sheet[] = await summarySheets(ctx, request);
-  for (const table of [...BREAKDOWNS, ...CAUSE_KINDS, 'production'] as const) {
+  const ofCosts = (await knowsAnyCost(ctx.db)) ? COST_TABLES : [];
+  for (const table of [...BREAKDOWNS, ...CAUSE_KINDS, 'production', ...ofCosts] as const) {
     sheets.push(await sheetFor(ctx, request, table));
   }
   return sheets;

@@ -12,6 +12,7 @@ import {rankCauses} from '../causes';
 import {plannedAgainstMade} from '../production';
 import type {ReportContext} from '../scope';
 import {summarise} from '../summary';
+import {marginColumns} from './costSheets';
 import {hours, money, percent, plain, sheetOf, type Columns, type Sheet} from './sheet';
 
 const PERIOD: Columns<DayRange> = {from: row => row.from, to: row => row.to};
@@ -46,6 +47,7 @@ export async function summarySheets(ctx: ReportContext, {from, to}: DayRange): P
       hoursToDeliver: row => hours(row.secondsToDeliver),
       runs: row => plain(row.productionRuns),
       yield: row => percent(row.productionYield),
+      ...(summary.costs && marginColumns(ctx)),
     }),
     sheetOf(ctx, 'volume', summary.volume, {
       ...PERIOD,

@@ -22,7 +22,8 @@ export const percent = (rate: number | null): Cell =>
 
 export const hours = (seconds: number | null): Cell => plain(seconds === null ? null : (seconds / 3600).toFixed(1));
 
-export function money({currency}: Pick<ReportContext, 'currency'>, amount: string): Cell {
+export function money({currency}: Pick<ReportContext, 'currency'>, amount: string | null): Cell {
+  if (amount === null) return null;
   const decimals = '0'.repeat(currencyDecimals(currency));
   return {digits: amount, format: `#,##0${decimals && `.${decimals}`}`};
 }
