@@ -6,7 +6,7 @@ import {onPostgres} from './harness';
 import {tableReads} from './harness/queryPlans';
 import {shopTest as test} from './harness/shopTest';
 
-const SMALL_TABLE = /^SCAN (products|categories|facts|record)\b/;
+const SMALL_TABLE = /^SCAN (products|categories|facts|netted|record)\b/;
 const BOUNDED_BY_DAY_OR_KEY = /\(.*((day|date)>|\b(id|orderId|rootLineId)=)/i;
 const OPEN_WORK = /order_lines_pending|van_items_open|stock_levels|barcodes_by_product/;
 

@@ -1,4 +1,4 @@
-import type {Page} from '@wdm/domain';
+import {DomainError, type Page} from '@wdm/domain';
 import {type SelectQueryBuilder, sql, type SqlBool} from 'kysely';
 
 export interface PageRequest {
@@ -34,6 +34,7 @@ export async function pageInOrder<Schema, Table extends keyof Schema, Row>(
   let page = refs.reduce((ordered, ref) => ordered.orderBy(ref, direction), query);
   if (cursor) {
     const parts = cursor.split('.');
+    if (parts.length < columns.length) throw new DomainError('invalid_input', {detail: 'cursor'});
     const values = columns.map((_, index) => (index < last ? decode(parts[index]) : parts.slice(last).join('.')));
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     page = page.where(sql<SqlBool>`(${sql.join(refs)}) ${beyond} (${sql.join(values)})`);

@@ -1,3 +1,4 @@
+import {formatQty} from '@wdm/domain';
 import {type RawBuilder, sql} from 'kysely';
 import type {Db} from '../../db';
 import {type AuditRules, brokenRules} from './rules';
@@ -9,9 +10,6 @@ const unevenProducts = (sides: RawBuilder<unknown>) => sql<{name: string}>`
   join products on products.id = uneven."productId"`;
 
 const RULES: AuditRules = {
-  "A product's stock on hand differs from the sum of its movements": unevenProducts(sql`
-    select "productId", '' as part, qty from stock_movements
-    union all select "productId", '', -"onHand" from stock_levels`),
   "A product's places differ from its recorded changes of place": unevenProducts(sql`
     select "productId", place as part, qty from stock_movements
     union all select "productId", "toPlace", qty from place_changes
@@ -34,4 +32,19 @@ const RULES: AuditRules = {
     union all select "productId", "orderLineId", -qty from van_items where coalesce(outcome, '') <> 'void'`),
 };
 
-export const auditStock = (db: Db): Promise<string[]> => brokenRules(db, RULES);
+async function auditOnHand(db: Db): Promise<string[]> {
+  const {rows} = await sql<{sku: string; held: bigint; moved: bigint}>`
+    select sku, sum(held) as held, sum(moved) as moved from (
+      select "productId", 0 as held, qty as moved from stock_movements
+      union all select "productId", "onHand", 0 from stock_levels
+    ) as sides join products on products.id = "productId" group by sku having sum(held) <> sum(moved)`.execute(db);
+  return rows.map(
+    ({sku, held, moved}) =>
+      `Product ${sku}: stock on hand is ${formatQty(held)}, but its movements add up to ${formatQty(moved)}`,
+  );
+}
+
+export const auditStock = async (db: Db): Promise<string[]> => [
+  ...(await auditOnHand(db)),
+  ...(await brokenRules(db, RULES)),
+];
