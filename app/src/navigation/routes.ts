@@ -107,6 +107,10 @@ export type StackParams = {
   FinishProduction: {runId: string};
   ReportRecords: RecordScope & {figure: FigureName};
   ReportBreakdown: DayRange & {table: Breakdown | CauseKind | 'production'};
+  Margin: DayRange & {by?: string};
+  MarginLines: DayRange & {productId?: string; partyId?: string; name?: string};
+  Losses: DayRange & {cause?: string};
+  StockValue: {day: string};
   FinishedRuns: DayRange & {productId: string};
   StockMovements: DayRange & {productId: string};
 };

@@ -30,10 +30,14 @@ import {CategoriesScreen} from '../features/products/screens/CategoriesScreen';
 import {ProductFormScreen} from '../features/products/screens/ProductFormScreen';
 import {ProductsScreen} from '../features/products/screens/ProductsScreen';
 import {FinishedRunsScreen} from '../features/reports/screens/FinishedRunsScreen';
+import {LossesScreen} from '../features/reports/screens/LossesScreen';
+import {MarginLinesScreen} from '../features/reports/screens/MarginLinesScreen';
+import {MarginScreen} from '../features/reports/screens/MarginScreen';
 import {ReportBreakdownScreen} from '../features/reports/screens/ReportBreakdownScreen';
 import {ReportRecordsScreen} from '../features/reports/screens/ReportRecordsScreen';
 import {ReportsScreen} from '../features/reports/screens/ReportsScreen';
 import {StockMovementsScreen} from '../features/reports/screens/StockMovementsScreen';
+import {StockValueScreen} from '../features/reports/screens/StockValueScreen';
 import {ReturnFormScreen} from '../features/returns/screens/ReturnFormScreen';
 import {ReturnsScreen} from '../features/returns/screens/ReturnsScreen';
 import {OrderCheckScreen} from '../features/scanning/screens/OrderCheckScreen';
@@ -134,6 +138,10 @@ export const pushedScreens: PushedScreens = {
   FinishProduction: {component: FinishProductionScreen, path: 'production/:runId/finish', roles: ['manager']},
   ReportRecords: {component: ReportRecordsScreen, path: 'reports/figures/:figure/:from/:to', roles: ['manager']},
   ReportBreakdown: {component: ReportBreakdownScreen, path: 'reports/breakdowns/:table/:from/:to', roles: ['manager']},
+  Margin: {component: MarginScreen, path: 'reports/margin/:from/:to', roles: ['manager']},
+  MarginLines: {component: MarginLinesScreen, path: 'reports/margin-lines/:from/:to', roles: ['manager']},
+  Losses: {component: LossesScreen, path: 'reports/losses/:from/:to', roles: ['manager']},
+  StockValue: {component: StockValueScreen, path: 'reports/stock-value/:day', roles: ['manager']},
   FinishedRuns: {component: FinishedRunsScreen, path: 'reports/runs/:productId/:from/:to', roles: ['manager']},
   StockMovements: {component: StockMovementsScreen, path: 'reports/stock/:productId/:from/:to', roles: ['manager']},
 };

@@ -8,6 +8,7 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
 import {Section} from '../../orders/detail/Section';
 import {RunCard} from './RunCard';
+import {RunCostSection} from './RunCostSection';
 
 const EVENT_ICONS = {
   created: 'edit-note',
@@ -69,6 +70,7 @@ export function RunDetails({order}: {order: ProductionOrder}) {
           </Column>
         </Section>
       )}
+      <RunCostSection order={order} />
       <Section title={t('history')}>
         <ValueRow label={t('dueDate')} value={format.date(order.dueDate)} />
         <Column gap="none">

@@ -15,6 +15,7 @@ import {useAppNavigation} from '../../../navigation/routes';
 import {useApiQuery} from '../../../services/queries';
 import {refreshQueries} from '../../../services/queryClient';
 import {Section} from '../../orders/detail/Section';
+import {CostFigures} from '../costs/CostFigures';
 import type {FigureName} from '../figures';
 import {useFigureText} from '../useFigureText';
 import {Band, Pair} from './Band';
@@ -100,6 +101,7 @@ export function OperationsReport({range, onShowStock}: OperationsReportProps) {
       return (
         <>
           {summary.lowStockCount + summary.oversoldCount > 0 && <Row>{lowStock}</Row>}
+          <CostFigures summary={summary} />
           <EmptyState icon="bar-chart" title={t('noData')} hint={t('noDataHint')} />
         </>
       );
@@ -116,6 +118,7 @@ export function OperationsReport({range, onShowStock}: OperationsReportProps) {
             {lowStock}
           </Pair>
         </Band>
+        <CostFigures summary={summary} />
         <VolumeCard summary={summary} onInterval={setInterval} />
         <Band>
           <Pair>{[figure('inbound'), figure('outbound')]}</Pair>
