@@ -73,10 +73,11 @@ async function byCompany(db: Db, selection: Selection, q: string): Promise<Lead>
   return {fits: eb('orders.partyId', 'in', parties), newest: newestOf(db, selection, parties)};
 }
 
-function byProduct(db: Db, selection: Selection, q: string): Lead {
+async function byProduct(db: Db, selection: Selection, q: string): Promise<Lead[]> {
   const {status, cursor} = selection;
   const count = oneMoreThan(selection.limit.fixed);
   const products = db.selectFrom('products').select('id').where(matchesWords('search', q));
+  if (!(await products.limit(1).executeTakeFirst())) return [];
   const fits = sql<SqlBool>`exists (
     select 1 from order_lines
     where "orderId" = orders.id and ${unindexed(sql`"removedAt" is null and "productId" in ${products}`)})`;
@@ -102,7 +103,7 @@ function byProduct(db: Db, selection: Selection, q: string): Lead {
     return sql`(select distinct found.id from ${products} as product cross join ${pageOfEach} order by 1 desc limit ${count})`;
   }
 
-  return {fits, newest: union((selection.type ? [selection.type] : ORDER_TYPES).map(newest))};
+  return [{fits, newest: union((selection.type ? [selection.type] : ORDER_TYPES).map(newest))}];
 }
 
 async function leadsOf({db, user}: Context, selection: Selection, q: string): Promise<Lead[]> {
@@ -114,7 +115,7 @@ async function leadsOf({db, user}: Context, selection: Selection, q: string): Pr
     ...byPartOfCode(db, codes),
     ...byBillNumber(db, q, marks),
     await byCompany(db, selection, q),
-    ...(user.role === 'manager' ? [byProduct(db, selection, q)] : []),
+    ...(user.role === 'manager' ? await byProduct(db, selection, q) : []),
   ];
 }
 
