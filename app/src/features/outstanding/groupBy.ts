@@ -1,16 +1,10 @@
+import {groupBy as groupInMap} from '@wdm/domain';
+
 export interface Group<Item> {
   id: string;
   items: [Item, ...Item[]];
 }
 
-/** Groups by key, in the order in which each key first appears. */
-export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Group<Item>[] {
-  const groups = new Map<string, Group<Item>>();
-  for (const item of items) {
-    const id = keyOf(item);
-    const group = groups.get(id);
-    if (group) group.items.push(item);
-    else groups.set(id, {id, items: [item]});
-  }
-  return [...groups.values()];
-}
+/** Groups as the rows of a list, in the order in which each key first appears. */
+export const groupBy = <Item>(all: readonly Item[], keyOf: (item: Item) => string): Group<Item>[] =>
+  [...groupInMap(all, keyOf)].map(([id, items]) => ({id, items}));
