@@ -1,3 +1,5 @@
+import type {StockEvent} from './costs';
+
 // Where each unit is, by the business rules alone. Quantities are whole thousandths, and times milliseconds.
 
 export interface LoadedLine {
@@ -11,23 +13,34 @@ export interface Parcel {
   qty: number;
   damaged: boolean;
   settled?: {outcome: 'shelved' | 'written_off' | 'lost'; at: number};
+  loss?: StockEvent;
 }
 
 export class Goods {
+  readonly events: StockEvent[] = [];
   private readonly shelves = new Map<string, number>();
-  private readonly countedAt = new Map<string, number>();
+  /** Each with the difference that it found. */
+  private readonly counts: StockEvent[] = [];
   private readonly loads = new Set<LoadedLine>();
   private parcels: Parcel[] = [];
 
   /** A later count has already seen the change. */
   changeShelf(productId: string, qty: number, at = Infinity) {
-    if (at < (this.countedAt.get(productId) ?? 0)) return;
-    this.shelves.set(productId, (this.shelves.get(productId) ?? 0) + qty);
+    const count = this.counts.find(each => each.productId === productId && each.at > at);
+    if (count) this.addDifference(count, -qty);
+    else this.shelves.set(productId, (this.shelves.get(productId) ?? 0) + qty);
   }
 
   count(productId: string, qty: number, at: number) {
+    const count = {productId, at, qty: 0, isLoss: true};
+    this.counts.push(count);
+    this.addDifference(count, qty - (this.shelves.get(productId) ?? 0));
     this.shelves.set(productId, qty);
-    this.countedAt.set(productId, at);
+  }
+
+  private addDifference(count: StockEvent, qty: number) {
+    count.qty += qty;
+    if (qty !== 0 && !this.events.includes(count)) this.events.push(count);
   }
 
   load(line: LoadedLine, qty: number, at: number) {
@@ -55,8 +68,9 @@ export class Goods {
 
   /** The line was delivered after all, so its goods never came back. */
   keepLoaded(line: LoadedLine) {
-    for (const {qty, settled} of this.parcels.filter(parcel => parcel.line === line)) {
+    for (const {qty, settled, loss} of this.parcels.filter(parcel => parcel.line === line)) {
       if (settled?.outcome === 'shelved') this.changeShelf(line.chain.productId, -qty, settled.at);
+      if (loss) loss.qty = 0;
       line.loaded += qty;
     }
     this.parcels = this.parcels.filter(parcel => parcel.line !== line);
@@ -64,7 +78,10 @@ export class Goods {
 
   settle(parcel: Parcel, settled: NonNullable<Parcel['settled']>) {
     parcel.settled = settled;
-    if (settled.outcome === 'shelved') this.changeShelf(parcel.line.chain.productId, parcel.qty);
+    const {productId} = parcel.line.chain;
+    if (settled.outcome === 'shelved') return this.changeShelf(productId, parcel.qty);
+    parcel.loss = {productId, at: settled.at, qty: -parcel.qty, isLoss: true};
+    this.events.push(parcel.loss);
   }
 
   toComeBack(): Parcel[] {

@@ -173,7 +173,12 @@ export class Model {
       const delivered = signing.quantities.get(chain.productId) ?? (line.removed ? undefined : 0);
       if (delivered === undefined) return [];
       delete line.removed;
-      invoice.push([chain.tax, cents(chain.delivered + delivered, chain.price) - cents(chain.delivered, chain.price)]);
+      const sale = {
+        chain,
+        cents: cents(chain.delivered + delivered, chain.price) - cents(chain.delivered, chain.price),
+      };
+      invoice.push([chain.tax, sale.cents]);
+      this.goods.events.push({productId: chain.productId, at: bookedTime(signing), qty: -delivered, sale});
       chain.delivered += delivered;
       this.goods.keepLoaded(line);
       this.goods.handOver(line, delivered, signing.damaged.has(chain.productId), bookedTime(signing));
@@ -209,11 +214,20 @@ export class Model {
     chain.returned += qty;
   }
 
-  resolveHandback(handback: Handback, outcome: 'restock' | 'write_off' | 'reject') {
+  resolveHandback(handback: Handback, outcome: 'restock' | 'write_off' | 'reject', at: number) {
     const chain = chainOf(handback);
     if (outcome === 'reject') chain.returned -= handback.qty;
     else {
-      refundTax(chain.tax, cents(chain.credited + handback.qty, chain.price) - cents(chain.credited, chain.price));
+      const credit = cents(chain.credited + handback.qty, chain.price) - cents(chain.credited, chain.price);
+      const sale = {chain, cents: -credit};
+      this.goods.events.push({
+        productId: chain.productId,
+        at,
+        qty: handback.qty,
+        sale,
+        isLoss: outcome === 'write_off',
+      });
+      refundTax(chain.tax, credit);
       chain.credited += handback.qty;
     }
     if (outcome === 'restock') this.goods.changeShelf(chain.productId, handback.qty);

@@ -114,7 +114,7 @@ export async function doPaperwork(world: World) {
     assert.ok(handback?.booked && handback.qty === thousandths(item.qty), `The return ${item.reason} is unexpected`);
     const outcome = dice.pick(['restock', 'write_off', 'reject'] as const);
     await manager.resolveOutstanding({params: {id: item.id}, body: {outcome}});
-    model.resolveHandback(handback, outcome);
+    model.resolveHandback(handback, outcome, warehouse.now());
   }
 
   const [partyId, cents] = [dice.pick(warehouse.partyIds), dice.between(1, 20_000)];

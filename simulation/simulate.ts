@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {compareCosts, receiveGoods} from './buyer';
 import {compareCash, countCash} from './cashDesk';
 import {compareBooks, compareRecords} from './compare';
 import {createDice} from './dice';
@@ -52,6 +53,7 @@ async function play(
       warehouse.setClock(morning + round * 4.5 * HOUR);
       for (const phone of phones) await phone.work();
       await meddle(world);
+      if (round === 2) await receiveGoods(world);
       if (world.happens('server restarted', 0.04)) await warehouse.restart();
       if (restoreBackup && world.happens('backup restored', restoreChance)) {
         await restoreBackup();
@@ -86,6 +88,7 @@ async function play(
   await compareRecords(world, phones);
   await compareNumbers(world);
   await compareCash(world);
+  await compareCosts(world);
   await afterwards?.(world);
   return {...world.tally, deliveries: delivered()};
 }

@@ -22,10 +22,11 @@ test("over a month, the accountant's export has the totals of the statements and
   expect((await simulate({seed: 18, deliveries: 170, ordersADay: 2, afterwards})).days).toBeGreaterThan(34);
 });
 
-test('the simulation notices a server that is a cent out on a hand-in, or forgets a tax rate', async () => {
+test('the simulation notices a server that is a cent out on a hand-in, or forgets a tax rate or a cost', async () => {
   const faults = {
     'differ on cash':
       'after insert on hand_ins begin update hand_ins set difference = difference + 1 where id = new.id',
+    'differ on costs': 'after insert on products begin update products set "openingCost" = null where id = new.id',
     'differ on debt':
       'after insert on order_lines when new.id <> new."rootLineId" begin update order_lines set "taxRate" = 0 where id = new.id',
   };

@@ -13,6 +13,8 @@ export type Warehouse = Awaited<ReturnType<typeof openWarehouse>>;
 export const OPENING_STOCK = 500;
 // Prices that leave half cents, so that rounding by parts would show.
 const PRICES = ['28.05', '0.3333', '12.5', '7.995'];
+/** The others have no cost until their first receipt. */
+const OPENING_COSTS = ['19.9999', '0.25'];
 /** In percent. Two of the products are weighed. */
 const TOLERANCES = [5, 0, 0, 20];
 
@@ -32,7 +34,7 @@ export async function openWarehouse(start: number) {
     body: {timeZone: 'Asia/Ho_Chi_Minh', deliveryDays: [1, 2, 3, 4, 5, 6], taxRate: USUAL_TAX_RATE},
   });
   const category = await manager.createCategory({body: {name: 'Groceries'}});
-  const products: {id: string; salePrice: string; tolerance: string}[] = [];
+  const products: {id: string; salePrice: string; tolerance: string; openingCost: string | null}[] = [];
   for (const [index, salePrice] of PRICES.entries()) {
     const tolerance = String(TOLERANCES[index]);
     const fields = {
@@ -43,10 +45,11 @@ export async function openWarehouse(start: number) {
       salePrice,
       tolerance,
       taxRate: TAX_RATES[index],
+      openingCost: OPENING_COSTS[index] ?? null,
     };
     const {id} = await manager.createProduct({body: fields});
     await manager.adjustStock({body: {productId: id, qty: String(OPENING_STOCK), reason: 'Opening stock'}});
-    products.push({id, salePrice, tolerance});
+    products.push({id, salePrice, tolerance, openingCost: fields.openingCost});
   }
   const drivers = [first.driver, await first.addUser('driver'), await first.addUser('driver')];
   const customers = [first.customer, await first.addUser('customer'), await first.addUser('customer')];
@@ -71,6 +74,7 @@ export async function openWarehouse(start: number) {
     products,
     drivers: accounts.slice(1),
     partyIds,
+    supplierId: String(first.supplier.user.partyId),
     /** In thousandths of a percent. */
     taxRateOf: (partyId: string, productId: string) =>
       partyId === exemptId

@@ -72,10 +72,19 @@ const DAMAGE = {
     "delete where kind = 'delivery'": 'Stock movements differ',
     "set qty = -qty where kind = 'delivery'": 'Stock movements differ',
     "set kind = 'receipt' where kind = 'restock'": 'Stock movements differ',
+    "set cost = cost + 1 where kind = 'delivery'": 'cost of its moment',
+    'set "costBefore" = 1': 'cost of its moment',
+    [`set "unitCost" = null where kind = 'restock'`]: 'cost of its moment',
     'set value = value * 10': 'Stock movements differ',
     "delete where kind = 'adjustment'": 'stock on hand',
   },
-  stock_levels: {'set "onHand" = 0': 'stock on hand', 'set loaded = 1': 'What is loaded'},
+  stock_levels: {
+    'set "onHand" = 0': 'stock on hand',
+    'set loaded = 1': 'What is loaded',
+    'set "averageCost" = "averageCost" + 1': 'average cost',
+    'set "averagedAt" = null': 'average cost',
+  },
+  products: {'set "openingCost" = 1': 'cost of its moment'},
   place_changes: {delete: 'changes of place'},
   van_items: {'set qty = qty + 1': 'What is to come back'},
   stock_counts: {delete: 'has no count'},
@@ -89,7 +98,7 @@ const DAMAGE = {
 
 const HOLD_NO_GOODS_MONEY_OR_PROOF = [
   ...['users', 'sessions', 'account_events', 'sign_in_failures', 'known_devices', 'notifications', 'settings'],
-  ...['categories', 'products', 'product_barcodes', 'parties', 'customer_prices', 'price_list_items'],
+  ...['categories', 'product_barcodes', 'parties', 'customer_prices', 'price_list_items'],
   ...['idempotency_keys', 'packed_keys', 'answer_packs', 'restores', 'upkeep_results', 'serials'],
   ...['production_subjects', 'rounds', 'round_stops', 'van_days', 'imports', 'import_batches'],
 ];

@@ -23,7 +23,13 @@ const entries = fc.record({
   returned: fc.constantFrom('restock', 'write_off'),
 });
 
-const trade = fc.record({notWanted: fc.boolean(), counted: fc.boolean(), followedUp: fc.nat(2), handedBack: fc.nat(2)});
+const trade = fc.record({
+  notWanted: fc.boolean(),
+  counted: fc.boolean(),
+  followedUp: fc.nat(2),
+  handedBack: fc.nat(2),
+  openingCost: fc.option(price),
+});
 
 async function openBusiness() {
   const server = await startTestServer({now: new Date(START)});
@@ -33,6 +39,9 @@ async function openBusiness() {
 }
 
 const cents = amount => Math.round(Number(amount) * 100);
+
+const withoutIds = ({items}) =>
+  items.map(row => JSON.stringify(row, (key, value) => (/^(id|code)$|Id$/.test(key) ? undefined : value))).sort();
 
 /** What a story added to the debt before tax, its tax, and in how many documents. */
 async function billedOn({manager, customer}, days) {
@@ -47,13 +56,22 @@ async function billedOn({manager, customer}, days) {
 }
 
 /** Trades on `typed`, and afterwards corrects it to `truth`. Trade in between stays within what `other` allows too. */
-async function play({server, shop}, start, mistake, typed, other, truth, {notWanted, counted, followedUp, handedBack}) {
+async function play(
+  {server, shop},
+  start,
+  mistake,
+  typed,
+  other,
+  truth,
+  {notWanted, counted, followedUp, handedBack, openingCost},
+) {
   const {manager, customer, supplier} = server;
   const atHour = hour => server.setClock(new Date(start + hour * HOUR));
   const correct = (order, line) =>
     manager.correctOrder({...at(order), body: {reason, lines: [{lineId: order.lines[0].id, ...line}]}});
   atHour(0);
   const [product, jam] = [await shop.product('1', '100'), await shop.product()];
+  await manager.updateProduct({...at(product), body: {openingCost}});
   const materials = used => [{productId: product.id, qty: text(used)}];
   const receipt = await shop.order(supplier, [[product, '10', '2']]);
   await shop.check(receipt, [], {
@@ -78,7 +96,12 @@ async function play({server, shop}, start, mistake, typed, other, truth, {notWan
     item => mistake === 'cameBack' && item.orderId === sale.id,
   );
   if (cameBack) await manager.settleVanItem({...at(cameBack), body: {outcome: typed.cameBack}});
-  await shop.deliver(await shop.order(customer, [[product, '1.5']]));
+  await shop.deliver(
+    await shop.order(customer, [
+      [product, '1.5'],
+      [jam, '0.75'],
+    ]),
+  );
   atHour(5);
   if (counted) await manager.countShelf({body: {productId: product.id, qtyCounted: '77'}});
   atHour(26);
@@ -117,16 +140,21 @@ async function play({server, shop}, start, mistake, typed, other, truth, {notWan
       summary: await manager.reportSummary({query}),
       shortfalls: await manager.reportCauses({query: {...query, of: 'shortfalls'}}),
       stock: items.map(({productId: _, ...row}) => row),
+      margins: withoutIds(await manager.reportMargins({query: {...query, by: 'product'}})),
+      sold: withoutIds(await manager.reportMarginLines({query})),
+      losses: withoutIds(await manager.reportLosses({query})),
+      stockValue: withoutIds(await manager.reportStockValue({query: {day, limit: 200}})),
     };
   };
   return {
     ...(await billedOn(server, days)),
     remainders: open.map(item => `${item.partyKind} ${item.name} ${item.qty} ${item.amount}`).sort(),
+    runCost: (await manager.getProductionOrder(at(run))).cost?.unit,
     reports: await Promise.all(days.map(figuresOf)),
   };
 }
 
-test('a mistake and its correction leave the same stock, debt, remainders and reports as the right entry', async () => {
+test('a mistake and its correction leave the same stock, costs, debt, remainders and reports as the right entry', async () => {
   const [careful, careless] = [await openBusiness(), await openBusiness()];
   const mistakes = [
     'received',

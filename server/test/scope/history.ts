@@ -7,6 +7,7 @@ export const SECRETS = {
   creditLimit: '88814',
   latitude: '10.77715',
   stopReason: 'Never pays on time',
+  cost: '1.6181',
   otherSupplierPrice: '3.1416',
 };
 export const SUPPLIER_PRICE = '2.7183';

@@ -9,6 +9,7 @@ import {addPeople, makeHistory, SECRETS, SUPPLIER_PRICE} from './history';
 const server = await startTestServer();
 afterAll(server.close);
 const product = await (await shopOf(server)).product('5', `${SECRETS.stock}500`);
+await server.manager.updateProduct({params: {id: product.id}, body: {openingCost: SECRETS.cost}});
 const [owners, strangers] = [await addPeople(server), await addPeople(server)];
 const OUTSIDERS = ['customer', 'supplier', 'driver'] as const;
 
@@ -139,6 +140,8 @@ describe.for(OUTSIDERS)('a %s', role => {
     ];
     expect(containing(answers, [owner.user.id])).not.toEqual([]);
     expect(containing(answers, hidden)).toEqual([]);
+    expect(await server.manager.getProduct({params: {id: product.id}})).toMatchObject({unitCost: SECRETS.cost});
+    expect(answers.filter(({text}) => /"\w*(cost|margin)\w*":/i.test(text))).toEqual([]);
   });
 
   test('hears on the socket of their own orders, and of nothing else', async () => {

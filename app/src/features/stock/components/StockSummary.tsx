@@ -11,6 +11,7 @@ import {LabelsButton} from '../../products/components/LabelsButton';
 export function StockSummary({product}: {product: ProductDetail}) {
   const t = useStrings('stock');
   const tp = useStrings('products');
+  const costs = useStrings('costs');
   const format = useFormat();
   const qty = (value: string) => format.qty(value, product.unit);
   const navigation = useAppNavigation();
@@ -41,6 +42,7 @@ export function StockSummary({product}: {product: ProductDetail}) {
         <Divider />
         {product.shelf ? <ValueRow label={tp('shelf')} value={product.shelf} /> : null}
         <ValueRow label={t('product.price')} value={format.money(product.salePrice)} />
+        {product.unitCost !== null && <ValueRow label={costs('averageCost')} value={format.money(product.unitCost)} />}
         {product.barcodes.map(({id, code, packQty, scale}) => (
           <ValueRow
             key={id}
