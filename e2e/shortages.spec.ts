@@ -44,6 +44,7 @@ test('a short product is shared out before the van leaves, and bought in one ste
     const shopper = await openAs(customer, `orders/${order.id}`);
     await expect(shown(shopper, '3 of 6 in this delivery, 3 to follow')).toBeVisible();
     await shopper.goto(`${server.url}/app/catalogue`);
+    await shopper.getByRole('searchbox').fill('olive');
     await expect(shown(shopper, 'May follow later')).toBeVisible();
   });
 });

@@ -104,6 +104,23 @@ describe('shares', () => {
     expect(await noticesOf(server.customer, 'nothing_follows')).toHaveLength(2);
   });
 
+  test('that a cancellation has made needless stay on the list, to be shared again', async ({server, shop}) => {
+    const oil = await shop.product('1', '8');
+    const [kept, dropped] = [
+      await shop.order(server.customer, [[oil, '6']]),
+      await shop.order(server.customer, [[oil, '6']]),
+    ];
+    await fix(server, oil, [
+      [kept, '4'],
+      [dropped, '4'],
+    ]);
+    expect(await server.manager.countShortages()).toEqual({short: 1, unshared: 0});
+    await server.manager.cancelOrder({...at(dropped), body: {}});
+    expect(await server.manager.countShortages()).toEqual({short: 1, unshared: 1});
+    const {items} = await server.manager.listOrders({query: {vans: 'true'}});
+    expect(items.map(order => order.shortOfStock)).toEqual([false, true]);
+  });
+
   test("are refused beyond a line or the supply, in parts of a unit, and over somebody else's", async ({
     server,
     shop,

@@ -39,6 +39,7 @@ export const orderSummarySchema = z.object({
     .describe('On a receipt: how many lines had goods rejected, and the first three'),
   awaitingApproval: z.boolean().optional().describe('Customer only. True until a manager approves'),
   overCreditLimit: z.boolean().optional().describe('Manager only. True until a manager approves'),
+  shortOfStock: z.boolean().optional().describe('Manager only. In a list, only one that asks for `vans`'),
   van: z
     .object({driverId: text, driverName: text, stop: z.number()})
     .nullish()
@@ -166,6 +167,5 @@ export const orderSchema = orderSummarySchema.extend({
   removedLines: z.array(orderLineSchema).optional(),
   otherSignatures: z.array(signatureSchema).optional(),
   plannedDriverId: maybe.optional().describe('Who gets the order once it is checked'),
-  shortOfStock: z.boolean().optional(),
 });
 export type Order = z.infer<typeof orderSchema>;

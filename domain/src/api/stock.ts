@@ -44,6 +44,7 @@ export const stockProposalSchema = z.object({
   lowStockLevel: z.string(),
   cause: z.enum(['oversold', 'material', 'low']).describe('`material` if unfinished runs need more than is available'),
   available: z.string(),
+  forRuns: z.string().describe('What unfinished runs will use'),
   coming: z.string().describe('From open purchases and unfinished runs'),
   qty: z.string().describe('What brings stock to twice the low level, once open orders and runs are done'),
   drafted: z.string().describe('On purchases that are not placed yet. `qty` does not allow for it'),

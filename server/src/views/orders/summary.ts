@@ -43,7 +43,11 @@ type SummaryRow = InferResult<ReturnType<typeof summaryQuery>>[number];
 
 export const seesReceipts = ({user}: Context): boolean => user.role === 'manager' || user.role === 'supplier';
 
-export function toSummary(ctx: Context, row: SummaryRow, van?: OrderSummary['van']): JsonText<OrderSummary> {
+export function toSummary(
+  ctx: Context,
+  row: SummaryRow,
+  {van, shortOfStock}: Pick<OrderSummary, 'van' | 'shortOfStock'> = {},
+): JsonText<OrderSummary> {
   const {currency} = ctx.settings;
   const ifAny = (amount: bigint | null) => (amount === null ? null : formatAmount(amount, currency));
   return withFields(row.shownAsStored, {
@@ -56,5 +60,6 @@ export function toSummary(ctx: Context, row: SummaryRow, van?: OrderSummary['van
     overCreditLimit: ctx.user.role === 'manager' ? row.creditHeldAt !== null : undefined,
     awaitingApproval: (ctx.user.role === 'customer' && row.creditHeldAt !== null) || undefined,
     van,
+    shortOfStock,
   });
 }

@@ -1,4 +1,4 @@
-import {type Day, DomainError, formatQty, groupedBy, type Page, type Shortage, type ShortLine} from '@wdm/domain';
+import {type Day, DomainError, formatQty, groupedBy, sum, type Page, type Shortage, type ShortLine} from '@wdm/domain';
 import type {AnyContext} from '../../context';
 import {type Db, inBatches, pageOfRows, type PageRequest} from '../../db';
 import {productName, selectProducts} from '../../modules/catalogue';
@@ -101,10 +101,16 @@ export async function getShortage({db}: AnyContext, productId: string): Promise<
 
 export async function countShortages({db, today}: AnyContext, day?: Day) {
   const isOnDay = ({dueDate}: Share) => day === undefined || day === (dueDate < today ? today : dueDate);
-  const short = (await shortSharings(db))
-    .map(({lines}) => lines.filter(line => goesShort(line) && isOnDay(line)))
-    .filter(lines => lines.length > 0);
-  return {short: short.length, unshared: short.filter(lines => lines.some(line => line.fixed === null)).length};
+  const isAffected = (line: Share) => goesShort(line) && isOnDay(line);
+  const needsSharing = ({lines, supply}: Sharing) =>
+    lines.some(line => isAffected(line) && line.fixed === null) || sum(lines.map(line => line.share)) < supply;
+  const short = (await shortSharings(db)).filter(({lines}) => lines.some(isAffected));
+  return {short: short.length, unshared: short.filter(needsSharing).length};
+}
+
+export async function idsOfShortOrders(db: Db): Promise<Set<string>> {
+  const lines = (await shortSharings(db)).flatMap(sharing => sharing.lines.filter(goesShort));
+  return new Set(lines.map(line => line.orderId));
 }
 
 /** The lines that each unchecked order will be short of. */

@@ -89,7 +89,10 @@ export async function sharingsOf(db: Db, productIds: readonly string[]): Promise
   return sharings;
 }
 
-/** The database adds up the waiting lines, so only those of products that the shelf cannot cover are read. */
+/**
+ * Each product of which some line goes short, be it only by a fixed share that is no longer needed.
+ * The database adds up the waiting lines, so those of other products are not read.
+ */
 export async function shortSharings(db: Db): Promise<Sharing[]> {
   const onShelf = sql<bigint>`coalesce((
     select "onHand" - loaded - "toComeBack" - damaged from stock_levels
@@ -99,10 +102,10 @@ export async function shortSharings(db: Db): Promise<Sharing[]> {
     .select('productId')
     .where(WAITS_FOR_CHECK)
     .groupBy('productId')
-    .having(({fn}) => fn.sum<bigint>('qtyOrdered'), '>', onShelf)
+    .having(sql<SqlBool>`sum("qtyOrdered") > ${onShelf} or count("fixedShare") > 0`)
     .execute();
   const ids = products.map(product => product.productId);
-  return (await sharingsOf(db, ids)).filter(isShort);
+  return (await sharingsOf(db, ids)).filter(({lines}) => lines.some(goesShort));
 }
 
 type CheckedLine = Pick<OrderLineRow, 'id' | 'productId' | 'qtyOrdered' | 'fixedShare'>;

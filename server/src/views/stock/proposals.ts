@@ -68,6 +68,7 @@ async function propose(ctx: AnyContext, rows: Candidate[], supplierId?: string):
       lowStockLevel: formatQty(lowStockLevel),
       cause: available < 0n ? 'oversold' : afterRuns < 0n ? 'material' : 'low',
       available: formatQty(available),
+      forRuns: formatQty(available - afterRuns),
       coming: formatQty(coming),
       qty: formatQty(toWholeUnitsUp(missing)),
       drafted: formatQty(drafted.get(id) ?? 0n),

@@ -10,6 +10,7 @@ export function useOrderWarning() {
   return (order: OrderSummary) => {
     const differences = order.type === 'purchase' ? order.discrepancyTotal : null;
     if (order.overCreditLimit) return {icon: 'credit-card-off', tone: 'danger', text: t('overLimit')} as const;
+    if (order.shortOfStock) return {icon: 'warning', tone: 'warning', text: t('shortOfStock')} as const;
     if (differences && parsePrice(differences) > 0n) {
       return {
         icon: 'difference',

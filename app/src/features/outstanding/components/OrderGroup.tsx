@@ -4,7 +4,7 @@ import {AttemptsRemark, statusKey} from '../../../components/order';
 import {Button, Column, IconButton, Pill, Row, Text, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
-import {TEXT_SCALE, TOUCH_TARGET, useColors} from '../../../theme';
+import {TOUCH_TARGET, useColors} from '../../../theme';
 import {useOrderDesk} from '../../orders/components/OrderDesk';
 import {followUpOf, isLacking, type FollowUp} from '../followUp';
 import type {Group} from '../groupBy';
@@ -42,8 +42,8 @@ export function OrderGroup({rows, onResolve, onResolveAll, onSheet}: RowActions 
     !row.resolved && (
       <Button
         grow={alone}
-        style={!alone && styles.resolve}
-        variant="outline"
+        style={!alone && styles.offer}
+        variant={alone ? 'outline' : 'plain'}
         {...text.resolveButton(row)}
         onPress={() => onResolve(row)}
       />
@@ -73,7 +73,10 @@ export function OrderGroup({rows, onResolve, onResolveAll, onSheet}: RowActions 
         )}
       </Row>
       {rows.map(row => (
-        <OutstandingRow key={row.id} row={row} trailing={!alone && resolveButton(row)} />
+        <Column key={row.id} gap="none">
+          <OutstandingRow row={row} />
+          {!alone && resolveButton(row)}
+        </Column>
       ))}
       {followUp && <AttemptsRemark count={followUp.failedAttempts} />}
       {sendWith && <Button variant="plain" {...sendWith} style={styles.offer} />}
@@ -107,6 +110,5 @@ function DuePill({followUp: {dueDate}}: {followUp: FollowUp}) {
 const styles = StyleSheet.create({
   order: {flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center'},
   offer: {alignSelf: 'flex-start', paddingHorizontal: 0},
-  resolve: {maxWidth: 124 * TEXT_SCALE},
   more: {marginLeft: -8, marginRight: -14},
 });

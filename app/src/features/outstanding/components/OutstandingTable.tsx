@@ -80,8 +80,8 @@ export function OutstandingTable({onResolve, onResolveAll, onSheet, ...list}: Ou
           grow: 2,
           cell: row => <CellText weight="medium">{row.partyName}</CellText>,
         },
-        {title: t('column.product'), width: 140, grow: 3, cell: row => row.name},
-        {title: tc('quantity'), width: 96, align: 'right', cell: row => format.qty(row.qty, row.unit)},
+        {title: t('column.product'), width: 130, grow: 3, cell: row => row.name},
+        {title: tc('quantity'), width: 84, align: 'right', cell: row => format.qty(row.qty, row.unit)},
         {
           title: t('column.story'),
           width: 130,
@@ -90,9 +90,9 @@ export function OutstandingTable({onResolve, onResolveAll, onSheet, ...list}: Ou
           cell: row => <CellNote tone="muted" text={text.story(row)} />,
         },
         {title: t('column.order'), width: 112, givesWay: 2, cell: order},
-        {title: t('column.due'), width: 96, givesWay: 4, onlyIfUsed: true, cell: due},
+        {title: t('column.due'), width: 88, givesWay: 4, onlyIfUsed: true, cell: due},
         {title: t('column.standing'), width: 160, grow: 2, givesWay: 3, onlyIfUsed: true, cell: standing},
-        {title: tc('actions'), width: 220, align: 'right', onlyIfUsed: true, cell: actions},
+        {title: tc('actions'), width: 230, align: 'right', onlyIfUsed: true, cell: actions},
       ]}
     />
   );

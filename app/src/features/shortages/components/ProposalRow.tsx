@@ -6,10 +6,13 @@ import {useFormat} from '../../../store/settings';
 export function ProposalRow({proposal, action}: {proposal: StockProposal; action?: ButtonProps}) {
   const t = useStrings('shortages');
   const format = useFormat();
-  const {name, unit, qty, cause, available, stockOnHand, coming} = proposal;
+  const {name, unit, qty, cause, available, stockOnHand, forRuns, coming, drafted} = proposal;
   const facts = [
-    t(`plan.${cause}`, {qty: format.qty(cause === 'oversold' ? available.replace('-', '') : stockOnHand)}),
+    cause !== 'material' &&
+      t(`plan.${cause}`, {qty: format.qty(cause === 'oversold' ? available.replace('-', '') : stockOnHand)}),
+    forRuns !== '0' && t('plan.material', {qty: format.qty(forRuns)}),
     coming !== '0' && t('plan.coming', {qty: format.qty(coming)}),
+    drafted !== '0' && t('drafted', {qty: format.qty(drafted)}),
   ];
   const trailing = (
     <>

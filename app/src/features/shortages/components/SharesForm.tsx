@@ -60,7 +60,7 @@ export function SharesForm({shortage}: {shortage: Shortage}) {
     <Column gap="sm" style={styles.header}>
       <ShortageFigures shortage={shortage} />
       {isShort && <Remark {...text.coming(shortage)} />}
-      {isShort && lines.length > 1 && (
+      {shortage.neededBy !== null && lines.length > 1 && (
         <Chips
           wrap
           label={t('sharing.how')}

@@ -10,6 +10,7 @@ export function ShortageCard({shortage, onPress}: {shortage: Shortage; onPress: 
   const text = useShortageText();
   const sharing = text.sharing(shortage);
   const {name, unit, needed, supply, neededBy, lines} = shortage;
+  const isShort = shortBy(shortage) > 0n;
   return (
     <Card onPress={onPress}>
       <Row align="flex-start">
@@ -19,13 +20,15 @@ export function ShortageCard({shortage, onPress}: {shortage: Shortage; onPress: 
             {[neededBy && format.due(neededBy), t('orders', {count: lines.length})].filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        <Text weight="bold" tone="warning">
-          {t('shortBy', {qty: text.qty(shortBy(shortage))})}
-        </Text>
+        {isShort && (
+          <Text weight="bold" tone="warning">
+            {t('shortBy', {qty: text.qty(shortBy(shortage))})}
+          </Text>
+        )}
       </Row>
       <Text size="small">{t('need', {needed: format.qty(needed, unit), supply: format.qty(supply)})}</Text>
       <Column gap="xs">
-        <Remark {...text.coming(shortage)} />
+        {isShort && <Remark {...text.coming(shortage)} />}
         {sharing && <Remark {...sharing} />}
       </Column>
     </Card>

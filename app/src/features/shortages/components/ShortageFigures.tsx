@@ -19,10 +19,16 @@ export function ShortageFigures({shortage: {needed, supply, coming}}: {shortage:
   }
 
   return (
-    <Row>
-      <FigureCard label={t('wanted')} value={format.qty(needed)} />
-      <FigureCard label={t('supply')} value={format.qty(supply)} />
-      <FigureCard label={t('coming')} value={text.qty(totalOf(coming))} onPress={openWhatComes} />
+    <Row align="stretch">
+      <Row grow>
+        <FigureCard label={t('wanted')} value={format.qty(needed)} />
+      </Row>
+      <Row grow>
+        <FigureCard label={t('supply')} value={format.qty(supply)} />
+      </Row>
+      <Row grow>
+        <FigureCard label={t('coming')} value={text.qty(totalOf(coming))} onPress={openWhatComes} />
+      </Row>
     </Row>
   );
 }

@@ -6,7 +6,7 @@ export const orderDetail = {
   awaitingApproval: 'The warehouse has to approve this order before it goes out.',
   rejected: 'Rejected, with no credit',
   deliverTo: 'Deliver to {{name}}',
-  shortOfStock: 'Stock does not cover this order.',
+  shortOfStock: 'Some of these products are short.',
   driver: 'Driver',
   plannedDriver: 'Gets it once it is checked',
   lines_one: '{{count}} line',

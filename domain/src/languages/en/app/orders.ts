@@ -44,6 +44,7 @@ export const orders = {
     showAll: 'Show all orders',
   },
   overLimit: 'Over the credit limit',
+  shortOfStock: 'Short of stock',
   deliveredShort: 'Delivered short',
   differences: 'Differences of {{amount}}',
   check: {sales: 'Check and load', purchase: 'Check and receive'},

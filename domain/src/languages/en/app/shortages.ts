@@ -65,7 +65,7 @@ export const shortages = {
     madeHere: 'Made here',
     unpriced: 'No supplier’s price',
     oversold: 'Oversold by {{qty}}',
-    material: 'Planned runs lack it',
+    material: '{{qty}} needed for runs',
     low: 'Low: {{qty}} on hand',
     coming: '{{qty}} coming',
     makeAll: 'Make all',

@@ -8,7 +8,7 @@ export const orderDetail: AppWords['orderDetail'] = {
   awaitingApproval: 'Kho cần duyệt đơn này trước khi giao.',
   rejected: 'Bị từ chối, không được giảm nợ',
   deliverTo: 'Giao đến {{name}}',
-  shortOfStock: 'Tồn kho không đủ cho đơn này.',
+  shortOfStock: 'Một số sản phẩm trong đơn đang thiếu.',
   driver: 'Tài xế',
   plannedDriver: 'Sẽ nhận đơn sau khi kiểm hàng',
   lines_other: '{{count}} dòng hàng',

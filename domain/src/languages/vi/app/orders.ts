@@ -50,6 +50,7 @@ export const orders: AppWords['orders'] = {
     showAll: 'Xem tất cả đơn',
   },
   overLimit: 'Vượt hạn mức công nợ',
+  shortOfStock: 'Thiếu hàng',
   deliveredShort: 'Giao thiếu',
   differences: 'Chênh lệch {{amount}}',
   check: {sales: 'Kiểm và xếp hàng', purchase: 'Kiểm và nhập kho'},

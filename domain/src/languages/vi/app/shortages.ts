@@ -63,7 +63,7 @@ export const shortages: AppWords['shortages'] = {
     madeHere: 'Tự sản xuất',
     unpriced: 'Chưa có giá nhà cung cấp',
     oversold: 'Bán vượt tồn {{qty}}',
-    material: 'Lệnh sản xuất còn thiếu',
+    material: 'Sản xuất cần {{qty}}',
     low: 'Sắp hết: còn {{qty}}',
     coming: '{{qty}} sắp về',
     makeAll: 'Sản xuất tất cả',
