@@ -208,7 +208,8 @@ describe('Outstanding', () => {
 
     const close = () => manager.closeRemainders({body: {ids: rows.map(row => row.id), reason: 'discontinued'}});
     expect([await close(), await close()]).toEqual([{closed: 2}, {closed: 0}]);
-    expect(await shop.read(followUp)).toMatchObject({status: 'cancelled', revision: followUp.revision + 1});
+    const {status, events} = await shop.read(followUp);
+    expect([status, events.filter(event => event.kind === 'lines_changed').length]).toEqual(['cancelled', 1]);
   });
 });
 
