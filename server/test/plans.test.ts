@@ -7,7 +7,7 @@ import {tableReads} from './harness/queryPlans';
 import {shopTest as test} from './harness/shopTest';
 
 const SMALL_TABLE = /^SCAN (products|categories|facts|netted|record)\b/;
-const BOUNDED_BY_DAY_OR_KEY = /\(.*((day|date)>|\b(id|orderId|rootLineId)=)/i;
+const BOUNDED_BY_DAY_OR_KEY = /\(.*((day|date)[>=]|\b(id|orderId|rootLineId)=)/i;
 const OPEN_WORK = /order_lines_pending|van_items_open|stock_levels|barcodes_by_product/;
 
 async function runEveryReport(db) {

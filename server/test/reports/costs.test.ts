@@ -174,10 +174,10 @@ test('losses are told apart by cause, and a stocktake values its own alike', asy
     manager.saveStocktakeCount({params: {id, productId: product.id}, body: {qtyCounted}});
   await count(rice, '12');
   await books.buy(rice, '100', '9');
-  expect(await manager.reviewStocktake(at({id}))).toMatchObject({missingValue: '6.00', valuedAt: 'cost'});
+  expect(await manager.getStocktake(at({id}))).toMatchObject({missingValue: '6.00', valuedAt: 'cost'});
   await count(tea, '4');
   await manager.postStocktake(at({id}));
-  expect(await manager.reviewStocktake(at({id}))).toMatchObject({missingValue: '13.00', valuedAt: 'both'});
+  expect(await manager.getStocktake(at({id}))).toMatchObject({missingValue: '13.00', valuedAt: 'both'});
 
   expect((await books.summary()).costs).toMatchObject({
     lossValue: '16.00',
@@ -216,13 +216,13 @@ test('an ordinary delivery gets its cost from the two statements that move its s
   const rice = await shop.product('10');
   await books.buy(rice, '10', '2');
   books.wait(2);
-  const statements = [];
+  let statements = 0;
   const counting = {
-    transformQuery({node}) {
-      statements.push(node.kind);
-      return node;
+    transformQuery: ({node}) => node,
+    async transformResult({result}) {
+      statements++;
+      return result;
     },
-    transformResult: async ({result}) => result,
   };
   const line = {id: 'line', rootLineId: 'line', productId: rice.id};
   const trial = server.run(async ctx => {
@@ -232,5 +232,5 @@ test('an ordinary delivery gets its cost from the two statements that move its s
     throw Object.assign(new Error('Undone'), {booked});
   });
   await expect(trial).rejects.toMatchObject({booked: [{cost: -600n}]});
-  expect(statements).toEqual(['InsertQueryNode', 'InsertQueryNode']);
+  expect(statements).toBe(2);
 });

@@ -36,6 +36,8 @@ test('a business stored by the first release opens whole, and its remainder can 
   const [note] = (await customer.listDocuments({query: {kind: 'delivery_note'}})).items;
   expect((await pdfPages(await customer.getDocumentPdf(at(note))))[0]).toMatch(/Gạo thơm[^]*Lan Trần/);
   expect((await manager.listProducts()).items.map(product => product.stockOnHand)).toEqual(['48', '4.5']);
+  expect((await manager.listProducts()).items.map(product => product.unitCost)).toEqual(['9.1234', '6.0823']);
+  expect(await manager.reportSummary({query: {from: '2027-01-05', to: '2027-01-05'}})).toMatchObject({margin: '23.63'});
   expect((await manager.listProductionOrders({query: {q: 'night'}})).items).toMatchObject([{producedQty: '4.5'}]);
   expect(await manager.countOutstanding()).toMatchObject({remainders: 2, submissions: 1});
 
