@@ -22,9 +22,13 @@ export type ApiInput<Name extends RouteName> = OptionalQuery<RouteInput<Routes[N
 export type ApiResponse<Name extends RouteName> = RouteResponse<Routes[Name]>;
 
 const TIMEOUT_MS = 20_000;
+export const NOT_MODIFIED = 304;
 
 /** Signs each request, and rejects only with `ApiError`. Screens go through `callApi` and the hooks. */
-export const http = axios.create({timeout: TIMEOUT_MS});
+export const http = axios.create({
+  timeout: TIMEOUT_MS,
+  validateStatus: status => (status >= 200 && status < 300) || status === NOT_MODIFIED,
+});
 
 const bearer = (token: string | null) => `Bearer ${token}`;
 
@@ -36,7 +40,8 @@ http.interceptors.request.use(request => {
 });
 
 /** A Wi-Fi sign-in page answers too, even with 200, and so does a proxy whose server is down. */
-function isOurs({status, headers, data}: AxiosResponse): boolean {
+function isOurs({status, headers, data, config}: AxiosResponse): boolean {
+  if (status === NOT_MODIFIED) return Boolean(config.headers['If-None-Match']);
   if (status >= 400) return typeof data?.code === 'string';
   return String(headers['content-type']).includes('application/json') || Boolean(headers['content-disposition']);
 }

@@ -4,9 +4,10 @@ import {createContext, use, useEffect, useId, useMemo, useRef} from 'react';
 import {toast} from '../components/common/toast';
 import {errorText} from '../i18n/errorText';
 import {useSession} from '../store/session';
-import {callApi, type ApiInput, type ApiResponse, type RouteName} from './api';
+import type {ApiInput, ApiResponse, RouteName} from './api';
 import type {ApiError} from './ApiError';
 import {refreshQueries} from './queryClient';
+import {readAgain, type Reading} from './readAgain';
 import {sendOnce} from './sendOnce';
 
 export type PagedRouteName = {[Name in RouteName]: ApiResponse<Name> extends Page<unknown> ? Name : never}[RouteName];
@@ -24,7 +25,7 @@ interface ReadOptions {
 /** The user's id is part of each key, so that nobody is shown another's cached answer. */
 export const apiQuery = <Name extends RouteName>(name: Name, input: ApiInput<Name>) => ({
   queryKey: [name, input, useSession.getState().user?.id],
-  queryFn: () => callApi(name, input),
+  queryFn: (reading: Reading) => readAgain(name, input, reading),
 });
 
 export function useApiQuery<Name extends RouteName>(name: Name, input: ApiInput<Name>, options: ReadOptions = {}) {
@@ -45,8 +46,10 @@ export function usePagedQuery<Name extends PagedRouteName>(
   const filters = (input as {query?: object}).query;
   const query = useInfiniteQuery({
     queryKey: [...apiQuery(name, input).queryKey, 'pages'],
-    queryFn: async ({pageParam}) =>
-      (await callApi(name, {...input, query: {...filters, cursor: pageParam ?? undefined}})) as Page<ItemOf<Name>>,
+    queryFn: async reading => {
+      const page = {...input, query: {...filters, cursor: reading.pageParam ?? undefined}};
+      return (await readAgain(name, page, reading)) as Page<ItemOf<Name>>;
+    },
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     enabled: options.enabled,
@@ -54,8 +57,8 @@ export function usePagedQuery<Name extends PagedRouteName>(
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
   const items = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
-  const {error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchingNextPage} = query;
-  return {items, error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchingNextPage};
+  const {error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage} = query;
+  return {items, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage};
 }
 
 /** Reads once for each visit and never from the cache: a form starts from fresh data, which must not change under it. */

@@ -83,7 +83,6 @@ export const driverDayRoutes = {
       inReview: commaList(MAX_ASKED_REVIEWS).describe('Ids of orders whose review the phone awaits, joined by commas'),
       cursor: textField(2000).optional(),
     }),
-    compressed: true,
     response: deliveryChangesSchema,
   }),
 };

@@ -14,8 +14,6 @@ export interface RouteDefinition {
   multipart?: true;
   /** The body is a file's bytes. */
   upload?: {maxBytes: number};
-  /** A long answer is gzipped, for phones on a weak signal. */
-  compressed?: true;
   /** A schema for JSON, or `file` for a download. */
   response: z.ZodType | 'file';
 }

@@ -1,7 +1,5 @@
 import {DomainError, type RouteDefinition} from '@wdm/domain';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
-import {promisify} from 'node:util';
-import {gzip} from 'node:zlib';
 import {z} from 'zod';
 import {type Context, runRead, type Runtime, runWrite} from '../context';
 import type {FileResponse} from '../fileResponse';
@@ -10,6 +8,7 @@ import {oncePerKey} from '../idempotency/firstAnswers';
 import type {Call, Session} from '../modules/accounts';
 import {readMultipart} from './bodies';
 import {idempotencyHeader} from './idempotency';
+import {sendRead} from './sendRead';
 
 type Input = ReturnType<typeof parseInput>;
 
@@ -34,14 +33,6 @@ function parseInput(route: RouteDefinition, request: FastifyRequest, {body, imag
   const params = route.params?.safeParse(request.params);
   if (params?.error) throw new DomainError('not_found');
   return {params: params?.data, query: route.query?.parse(request.query), body: route.body?.parse(body), image};
-}
-
-const WORTH_COMPRESSING = 500;
-
-async function sendCompressed(reply: FastifyReply, json: string) {
-  const takesGzip = reply.request.headers['accept-encoding']?.includes('gzip');
-  if (!takesGzip || json.length < WORTH_COMPRESSING) return reply.send(json);
-  return reply.header('content-encoding', 'gzip').send(await promisify(gzip)(json));
 }
 
 function sendFile(reply: FastifyReply, {fileName, contentType, bytes}: FileResponse) {
@@ -81,7 +72,7 @@ export function serveRoute(app: FastifyInstance, runtime: Runtime, route: RouteD
       reply.header('cache-control', 'no-store');
       if (route.response === 'file') return sendFile(reply, result as FileResponse);
       reply.type('application/json; charset=utf-8');
-      return route.compressed ? sendCompressed(reply, String(result)) : reply.send(result);
+      return route.method === 'GET' ? sendRead(reply, String(result)) : reply.send(result);
     },
   });
 }

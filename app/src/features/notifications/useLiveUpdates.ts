@@ -2,23 +2,16 @@ import {useEffect} from 'react';
 import type {Notifier} from '../../services/notifier/Notifier';
 import {refreshQueries} from '../../services/queryClient';
 import {useUser} from '../../store/session';
-
-// One action raises several events, and a van that syncs raises dozens.
-const GATHER_MS = 200;
+import {paced} from './paced';
 
 export function useLiveUpdates(notifier: Notifier) {
   const {id} = useUser();
   useEffect(() => {
-    let pending: ReturnType<typeof setTimeout> | undefined;
-    const stopListening = notifier.onMessage(() => {
-      pending ??= setTimeout(() => {
-        pending = undefined;
-        refreshQueries();
-      }, GATHER_MS);
-    });
+    const refresh = paced(refreshQueries);
+    const stopListening = notifier.onMessage(refresh.ask);
     notifier.register(id);
     return () => {
-      clearTimeout(pending);
+      refresh.stop();
       stopListening();
       notifier.unregister();
     };
