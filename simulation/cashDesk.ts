@@ -15,7 +15,7 @@ export async function countCash(world: World) {
     assert.equal(cents(answer.expected), expected, 'The server and the model differ on cash');
     const handIn = {driverId: user.id, at: warehouse.now(), counted};
     model.handIns.push(handIn);
-    for (const {driverId, booked} of takings.values()) if (booked && driverId === user.id) booked.handIn ??= handIn;
+    for (const taking of cashIn(takings.values(), user.id)) taking.booked = {handIn};
   }
 }
 

@@ -15,6 +15,8 @@ const HOUR = 3_600_000;
 /** 06:30 on a Thursday at the warehouse, which is still Wednesday in UTC. */
 const FIRST_MORNING = Date.parse('2027-01-06T23:30:00Z');
 const ROUNDS_A_DAY = 4;
+/** Phones keep what they sent for 7 days, so an older backup may lose work. */
+const OLDEST_BACKUP = 5 * 24 * HOUR;
 
 export interface Run {
   seed: number;
@@ -37,6 +39,7 @@ async function play(
   const network = createNetwork(world);
   const transportFor = (token: string) => spoilTransport(request => network.send(token, request));
   const phones = warehouse.drivers.map(driver => createPhone(world, driver, transportFor));
+  let backedUpOn = FIRST_MORNING;
   let restoreBackup: (() => Promise<void>) | undefined;
   const delivered = () => world.model.orders.filter(order => order.state === 'delivered').length;
   for (const {id} of warehouse.products) world.model.goods.changeShelf(id, OPENING_STOCK * 1000);
@@ -58,7 +61,9 @@ async function play(
       if (restoreBackup && world.happens('backup restored', restoreChance)) {
         await restoreBackup();
         network.dropStragglers();
-      } else if (!restoreBackup || world.happens('backup taken', 0.2)) restoreBackup = await takeBackup(world);
+      } else if (!restoreBackup || world.happens('backup taken', 0.2) || morning - backedUpOn >= OLDEST_BACKUP) {
+        [restoreBackup, backedUpOn] = [await takeBackup(world), morning];
+      }
       for (const phone of inRange) {
         if (world.dice.chance(0.7)) await phone.sync();
         if (world.dice.chance(0.25)) await phone.refresh();
@@ -85,9 +90,9 @@ async function play(
   }
   assert.ok(!phones.some(phone => phone.hasWaiting()), 'A queue is stuck although the network is well');
   await compareBooks(world);
+  await compareCash(world);
   await compareRecords(world, phones);
   await compareNumbers(world);
-  await compareCash(world);
   await compareCosts(world);
   await afterwards?.(world);
   return {...world.tally, deliveries: delivered()};
