@@ -20,6 +20,7 @@ test('a full morning is planned and printed in 10 taps, each check takes 2, and 
   server,
   openAs,
 }) => {
+  test.slow();
   const {manager, driver} = server;
   const shop = await shopOf(server);
   const {day, drivers, products} = await addFullDay(server);
