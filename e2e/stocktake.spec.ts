@@ -71,3 +71,30 @@ test('a count that comes after the posting goes into a new stocktake, which can 
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, /XLSX/).click()]);
   expect(file.suggestedFilename()).toMatch(/^stocktake-.*\.xlsx$/);
 });
+
+// The pad has no text field, so the walks over all forms cannot fill it in.
+test('the pad holds on to an unclear number, and a lost answer does not double its count', async ({server, openAs}) => {
+  for (const name of ['Rice', 'Salt']) await addProduct(server, {name, stock: '2000'});
+  const params = {id: (await server.manager.startStocktake({body: {}})).id};
+  const page = await openAs(server.manager, `stocktakes/${params.id}/count`);
+  await button(page, /^Rice/).click();
+
+  await page.keyboard.type('1,500', {delay: 80});
+  await expect(shown(page, 'Not a quantity')).toBeVisible();
+  await button(page, 'Done').click();
+  await scanWithHardware(page, 'SALT');
+  await expect(shown(page, 'Not a quantity')).toBeVisible();
+  await expect(shown(page, '0 of 2 counted')).toBeVisible();
+
+  let sends = 0;
+  await page.route('**/counts', async route => {
+    if (!route.request().postData().includes('"1500"') || ++sends > 1) return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await button(page, 'Delete the last digit').click({clickCount: 4});
+  await tapPad(page, '500');
+  await expect.poll(() => sends, {timeout: 20_000}).toBe(2);
+  const {counts} = await server.manager.listStocktakeCounts({params});
+  expect(counts.map(count => count.qtyCounted)).toEqual(['1500']);
+});
