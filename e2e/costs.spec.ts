@@ -26,6 +26,11 @@ test('costs appear with the first one, and each figure opens its lines', async (
   await page.goBack();
   await button(page, /^Stock value \$369\.00/).click();
   await expect(button(page, /^Rice.*Unit cost \$4\.10/)).toBeVisible();
+  await addProduct(server, {name: 'Tea', stock: '5'});
+  await button(page, 'Show those').click();
+  await expect(button(page, /^Rice/)).toHaveCount(0);
+  await expect(button(page, /^Tea/)).toBeVisible();
+  await page.reload();
   await field(page, 'At the end of').fill('2020-01-31');
   await expect(shown(page, 'Nothing was in stock on this day')).toBeVisible();
 

@@ -70,7 +70,7 @@ export function createFormat(locale: Locale, {currency, timeZone}: Business) {
     dateTime: (at: string) => `${relativeDay(dayIn(new Date(at), timeZone))}, ${time(at)}`,
     qty: (decimal: string, unit?: string) =>
       localNumber(decimal, locale) + (unit ? `\u00a0${Math.abs(Number(decimal)) !== 1 ? pluralUnit(unit) : unit}` : ''),
-    percent: (rate: number) => `${localNumber(String(perMille(rate) / 10), locale)}%`,
+    percent: (rate: number) => `${localNumber(String(perMille(rate) / 10), locale).replace('-', '−')}%`,
   };
 }
 

@@ -73,12 +73,14 @@ export type StockValueRow = z.output<typeof stockValueRow>;
 const forManagers = {method: 'GET', roles: ['manager']} as const;
 const periodQuery = pageQuery.extend({from: dayField, to: dayField});
 
+const uncosted = flagQuery.optional().describe('Only the rows that have goods of unknown cost');
+
 export const costRoutes = {
   reportMargins: route({
     ...forManagers,
     path: '/reports/margins',
     summary: 'The margin of each product or customer, highest first',
-    query: periodQuery.extend({by: z.enum(MARGIN_BREAKDOWNS)}),
+    query: periodQuery.extend({by: z.enum(MARGIN_BREAKDOWNS), uncosted}),
     response: pageOf(marginRow),
   }),
   reportMarginLines: route({
@@ -103,7 +105,7 @@ export const costRoutes = {
     ...forManagers,
     path: '/reports/stock-value',
     summary: "Each product's stock at the end of a day, at the cost of then, highest value first",
-    query: pageQuery.extend({day: dayField}),
+    query: pageQuery.extend({day: dayField, uncosted}),
     response: pageOf(stockValueRow).extend(stockTotal.shape),
   }),
 };

@@ -92,6 +92,9 @@ test('the margin, its breakdowns, lines and exports agree, and leave out unknown
   expect((await manager.reportMarginLines({query: {...WEEK, productId: rice.id}})).items).toMatchObject([
     {code: order.code, qty: '20', sales: '100.00', cost: '70.00'},
   ]);
+  const uncosted = {...WEEK, day: WEEK.to, by: 'product', uncosted: 'true'};
+  for (const report of [manager.reportMargins, manager.reportStockValue])
+    expect((await report({query: uncosted})).items).toMatchObject([{id: tea.id}]);
   expect(await books.exported('customerMargin')).toMatchObject([{Margin: '29.00', 'Sales of unknown cost': '100.00'}]);
   expect(await books.exported('belowCost')).toMatchObject([{Product: salt.name, Margin: '-1.00'}]);
 });

@@ -32,12 +32,15 @@ const reports: {[Name in ReportName]: (ctx: ReportContext, query: ReportQuery<Na
   reportProduction: async (ctx, query) => pageOfRows(await plannedAgainstMade(ctx, query), query),
   reportRecords: listRecords,
   reportStock,
-  reportMargins: async (ctx, query) => pageOfRows(await marginsBy(ctx, query, query.by), query),
+  async reportMargins(ctx, query) {
+    const rows = await marginsBy(ctx, query, query.by);
+    return pageOfRows(query.uncosted === 'true' ? rows.filter(row => Number(row.uncostedSales)) : rows, query);
+  },
   reportMarginLines: listMarginLines,
   reportLosses: listLosses,
   async reportStockValue(ctx, query) {
     const {rows, ...totals} = await valueStock(ctx, query.day);
-    return {...totals, ...pageOfRows(rows, query)};
+    return {...totals, ...pageOfRows(query.uncosted === 'true' ? rows.filter(row => !row.value) : rows, query)};
   },
   exportReport: async (ctx, query) => (await import('./export/exportReport')).exportReport(ctx, query),
   exportAccounts: async (ctx, query) => (await import('./export/accountSheets')).exportAccounts(ctx, query),

@@ -86,7 +86,7 @@ export function CostList<Item extends {id: string; name: string}>(props: CostLis
         empty={empty}
         onOpen={onOpen}
         columns={[
-          {title: nameTitle, width: 170, grow: 1, cell: item => item.name},
+          {title: nameTitle, width: 210, grow: 2, cell: item => item.name},
           ...facts,
           ...amounts.map(amountColumn),
         ]}

@@ -40,7 +40,7 @@ export function MarginLinesScreen() {
         }
         nameTitle={t('product')}
         facts={[
-          {title: t('customer'), width: 150, grow: 1, givesWay: 2, cell: line => line.partyName},
+          !partyId && {title: t('customer'), width: 150, grow: 1, givesWay: 2, cell: line => line.partyName},
           {title: t('order'), width: 84, givesWay: 1, cell: line => line.code},
           {title: t('day'), width: 100, givesWay: 4, cell: line => format.day(line.day)},
           {title: t('quantity'), width: 140, align: 'right', givesWay: 3, cell: quantity},

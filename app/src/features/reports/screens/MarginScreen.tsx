@@ -1,4 +1,5 @@
 import {MARGIN_BREAKDOWNS, type DayRange, type MarginRow} from '@wdm/domain';
+import {useState} from 'react';
 import {Screen} from '../../../components/common';
 import {Toolbar} from '../../../components/table';
 import {Segments} from '../../../components/ui';
@@ -10,10 +11,10 @@ import {useIsDesk} from '../../../theme';
 import {ExportButton} from '../components/ExportButton';
 import {Stats} from '../components/Stats';
 import {CostList, toneOfMargin, useCostText} from '../costs/CostList';
-import {Headline} from '../costs/Headline';
+import {Headline, type HeadlineProps} from '../costs/Headline';
 import {useFigureText} from '../useFigureText';
 
-function WholeMargin({range}: {range: DayRange}) {
+function WholeMargin({range, onlyLeftOut}: {range: DayRange} & Pick<HeadlineProps, 'onlyLeftOut'>) {
   const t = useStrings('costs');
   const before = useStrings('reports')('before');
   const {money, percent} = useCostText();
@@ -25,6 +26,7 @@ function WholeMargin({range}: {range: DayRange}) {
       tone={toneOfMargin(margin)}
       aside={marginRate !== null && t('ofSales', {rate: percent(marginRate)})}
       leftOut={Number(uncostedSales) !== 0 && t('uncostedSales', {value: money(uncostedSales)})}
+      onlyLeftOut={onlyLeftOut}
       how={t('how.margin')}>
       <Stats
         stats={[
@@ -46,6 +48,7 @@ export function MarginScreen() {
   const setParams = useSetParams();
   const {from, to, by: asked} = useParams<'Margin'>();
   const range = {from, to};
+  const [uncosted, setUncosted] = useState(false);
   const by = MARGIN_BREAKDOWNS.find(name => name === asked) ?? 'product';
   return (
     <Screen
@@ -65,9 +68,9 @@ export function MarginScreen() {
       <CostList<MarginRow>
         key={by}
         label={t('margin')}
-        source={usePagedQuery('reportMargins', {query: {...range, by}})}
-        header={<WholeMargin range={range} />}
-        empty={{icon: 'bar-chart', title: t('nothingSold')}}
+        source={usePagedQuery('reportMargins', {query: {...range, by, uncosted: `${uncosted}`}})}
+        header={<WholeMargin range={range} onlyLeftOut={{value: uncosted, onChange: setUncosted}} />}
+        empty={{icon: 'bar-chart', title: t(uncosted ? 'noneLeftOut' : 'nothingSold')}}
         nameTitle={t(by)}
         facts={[
           by === 'product' && {

@@ -11,11 +11,11 @@ import {useIsDesk} from '../../../theme';
 import {Band} from '../components/Band';
 import {ExportButton} from '../components/ExportButton';
 import {CostList, useCostText} from '../costs/CostList';
-import {Headline} from '../costs/Headline';
+import {Headline, type HeadlineProps} from '../costs/Headline';
 
 const DAYS_OF_MOVEMENTS = 30;
 
-function ValueOnDay({day}: {day: Day}) {
+function ValueOnDay({day, onlyLeftOut}: {day: Day} & Pick<HeadlineProps, 'onlyLeftOut'>) {
   const t = useStrings('costs');
   const format = useFormat();
   const setParams = useSetParams();
@@ -36,6 +36,7 @@ function ValueOnDay({day}: {day: Day}) {
           value={stockValue && format.money(stockValue)}
           aside={format.date(day)}
           leftOut={uncostedProducts > 0 && t('uncostedProducts', {count: uncostedProducts})}
+          onlyLeftOut={onlyLeftOut}
           how={t('how.stockValue')}
         />
       </Band>
@@ -49,6 +50,7 @@ export function StockValueScreen() {
   const {money} = useCostText();
   const navigation = useAppNavigation();
   const {day} = useParams<'StockValue'>();
+  const [uncosted, setUncosted] = useState(false);
   return (
     <Screen
       wide={useIsDesk()}
@@ -56,9 +58,9 @@ export function StockValueScreen() {
       headerRight={<ExportButton query={{table: 'stockValue', from: day, to: day}} />}>
       <CostList<StockValueRow>
         label={t('stockValue')}
-        source={usePagedQuery('reportStockValue', {query: {day}})}
-        header={<ValueOnDay day={day} />}
-        empty={{icon: 'inventory-2', title: t('noStock')}}
+        source={usePagedQuery('reportStockValue', {query: {day, uncosted: `${uncosted}`}})}
+        header={<ValueOnDay day={day} onlyLeftOut={{value: uncosted, onChange: setUncosted}} />}
+        empty={{icon: 'inventory-2', title: t(uncosted ? 'noneLeftOut' : 'noStock')}}
         nameTitle={t('product')}
         facts={[{title: useStrings('products')('sku'), width: 130, givesWay: 1, cell: row => row.sku}]}
         amounts={[
@@ -69,7 +71,7 @@ export function StockValueScreen() {
         // A product with no cost opens where it can be given one.
         onOpen={({id: productId, value}) =>
           value === null
-            ? navigation.push('Product', {productId})
+            ? navigation.push('ProductForm', {productId})
             : navigation.push('StockMovements', {productId, from: addDays(day, 1 - DAYS_OF_MOVEMENTS), to: day})
         }
       />

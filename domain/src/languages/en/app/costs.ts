@@ -17,6 +17,9 @@ export const costs = {
   order: 'Order',
   day: 'Day',
   reason: 'Reason',
+  showLeftOut: 'Show those',
+  showAll: 'Show all',
+  noneLeftOut: 'Every cost is known',
   leftOut: 'Left out',
   ofUnknownCost: '{{value}} of unknown cost',
   nothingSold: 'Nothing was sold in this period',
@@ -63,7 +66,7 @@ export const costs = {
     salePrice: 'Sale price',
     atTodaysCosts: 'As planned, at today’s costs. Materials only.',
     asUsed: 'Materials only, at their cost when the run finished.',
-    aboveSalePrice: 'It costs more to make than it sells for',
+    aboveSalePrice: 'It costs more than it sells for',
     unknownMaterials: 'Give each material an opening cost to see what one unit costs',
   },
 };
