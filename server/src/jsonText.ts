@@ -7,6 +7,8 @@ export type JsonText<Value> = string & {readonly [content]: Value};
 
 export const parseJson = <Value>(text: JsonText<Value>): Value => JSON.parse(text);
 
+export const writeJson = <Value>(value: Value) => JSON.stringify(value) as JsonText<Value>;
+
 /** Both objects have at least one field, and none in common. */
 export const withFields = <First extends object, More extends object>(first: JsonText<First>, more: More) =>
   `${first.slice(0, -1)},${JSON.stringify(more).slice(1)}` as JsonText<First & More>;

@@ -17,6 +17,9 @@ interface ThreadOptions {
   idleMs?: number;
 }
 
+// Several times what the largest job holds. Under its default limit, V8 lets three times as much garbage pile up.
+const HEAP = {maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 12};
+
 /** Runs jobs on a thread whose script calls `answerJobs`. It starts with the first job, and again after it has ended. */
 export class JobThread<Job> {
   #running: Running | undefined;
@@ -52,7 +55,7 @@ export class JobThread<Job> {
   #start(): Running {
     let failure = 'it was stopped';
     const waiting: Running['waiting'] = new Map();
-    const worker = new Worker(this.script, {workerData: this.options.workerData})
+    const worker = new Worker(this.script, {workerData: this.options.workerData, resourceLimits: HEAP})
       .on('message', (answer: ThreadAnswer) => waiting.get(answer.id)?.(answer))
       .on('error', error => (failure = String(error.stack)))
       .on('exit', () => {

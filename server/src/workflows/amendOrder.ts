@@ -1,5 +1,6 @@
 import {DomainError, groupedBy, netOf, orderRoutes, parseQty, type RouteRequest} from '@wdm/domain';
 import type {Context} from '../context';
+import {readOrderParty} from '../modules/catalogue';
 import {fileReceiptSlip} from '../modules/documents';
 import {
   lineChanges,
@@ -18,7 +19,7 @@ import {
   weighLines,
 } from '../modules/orders';
 import {expectBack, reload} from '../modules/stock';
-import {creditHold, readParty, releaseCreditHold} from './creditHold';
+import {creditHold, releaseCreditHold} from './creditHold';
 
 type Amendment = RouteRequest<typeof orderRoutes.amendOrder>['body'];
 
@@ -64,7 +65,7 @@ async function withLoads(ctx: Context, lines: OrderLineRow[], input: Amendment):
 
 export async function amendOrder(ctx: Context, id: string, input: Amendment): Promise<OrderRow> {
   const before = await lockForStep(ctx, id, 'amend', input.revision);
-  const party = await readParty(ctx.db, before.partyId);
+  const party = await readOrderParty(ctx.db, before.partyId);
   if (!party) throw new DomainError('wrong_party');
   const current = await liveLines(ctx.db, id);
   const fresh = (await priceLines(ctx, party, input.lines, current)).map(content => newLine(ctx, content));

@@ -1,16 +1,9 @@
 import {DomainError} from '@wdm/domain';
 import type {Context} from '../context';
-import {type Db, lockName, prepared, type Slots} from '../db';
+import {lockName} from '../db';
+import type {OrderParty} from '../modules/catalogue';
 import {type OrderRow, stepOrder} from '../modules/orders';
 import {creditUsed} from '../views/orders/creditUsed';
-
-const partyById = prepared((db, id: Slots<string>) =>
-  db.selectFrom('parties').select(['id', 'kind', 'creditLimit', 'archivedAt']).where('id', '=', id),
-);
-
-export const readParty = async (db: Db, id: string) => (await partyById(db, id)).at(0);
-
-export type OrderParty = NonNullable<Awaited<ReturnType<typeof readParty>>>;
 
 /** The value for `creditHeldAt`, when `extra` is about to join the party's open orders. */
 export async function creditHold({db, now}: Context, party: OrderParty, extra: bigint): Promise<string | null> {

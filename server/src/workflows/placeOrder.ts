@@ -1,5 +1,6 @@
 import {defaultDueDate, DomainError, formatPrice, formatQty, type OrderContentInput} from '@wdm/domain';
 import type {Context} from '../context';
+import {type OrderParty, readOrderParty} from '../modules/catalogue';
 import {fileReceiptSlip} from '../modules/documents';
 import {
   dueDateOfDraft,
@@ -13,7 +14,7 @@ import {
   totalWithTax,
   type OrderRow,
 } from '../modules/orders';
-import {creditHold, type OrderParty, readParty} from './creditHold';
+import {creditHold} from './creditHold';
 
 type OrderHeader = {type?: OrderRow['type']; partyId?: string};
 
@@ -21,7 +22,7 @@ async function orderingParty({db, user}: Context, {type = 'sales', partyId}: Ord
   if (user.role !== 'manager' && (type !== 'sales' || (partyId ?? user.partyId) !== user.partyId)) {
     throw new DomainError('forbidden');
   }
-  const party = await readParty(db, partyId ?? user.partyId ?? '');
+  const party = await readOrderParty(db, partyId ?? user.partyId ?? '');
   if (party?.kind !== (type === 'sales' ? 'customer' : 'supplier')) throw new DomainError('wrong_party');
   if (party.archivedAt !== null) throw new DomainError('party_archived');
   return party;

@@ -3,6 +3,7 @@ export {createCategory, listCategories, updateCategory} from './categories';
 export {categoryIdsUnder, readCategoryTree} from './categoryTree';
 export {lockCatalogue} from './changes';
 export {addCategories, type ImportedBarcode, saveBarcodes, saveParties, saveProducts} from './imported';
+export {type OrderParty, readOrderParty} from './orderParty';
 export {removeOwnPrice, saveCustomerPrices, saveSupplierPrices, setOwnPrice} from './ownPrices';
 export {
   createParty,

@@ -20,7 +20,7 @@ export interface ShelfThen {
 
 /** For each product, its shelf at one moment. It works back from now, so only what has happened since is read. */
 export async function shelvesAt(
-  {db, settings}: AnyContext,
+  {db, settings}: Pick<AnyContext, 'db' | 'settings'>,
   moments: readonly Moment[],
 ): Promise<Map<string, ShelfThen>> {
   const shelves = new Map<string, ShelfThen>();

@@ -1,9 +1,9 @@
 import type {StoreLocation} from '../../db/store';
 import {JobThread} from '../../threads/JobThread';
-import type {spreadsheetFile} from './export/files';
+import type {StocktakeJob} from '../stocktakes/wholeReads';
 import type {ReportJob, ReportName, ReportResult} from './reports';
 
-export type ReportThreadJob = ReportJob | {spreadsheet: Parameters<typeof spreadsheetFile>};
+export type ReportThreadJob = ReportJob | StocktakeJob;
 
 /** SQLite calls block their thread, and so does building a workbook, so reports get a thread and a connection. */
 export class ReportThread extends JobThread<ReportThreadJob> {
@@ -14,7 +14,4 @@ export class ReportThread extends JobThread<ReportThreadJob> {
   run<Name extends ReportName>(job: ReportJob<Name>): Promise<ReportResult<Name>> {
     return this.ask(job) as Promise<ReportResult<Name>>;
   }
-
-  spreadsheetFile: typeof spreadsheetFile = (...spreadsheet) =>
-    this.ask({spreadsheet}) as ReturnType<typeof spreadsheetFile>;
 }

@@ -7,5 +7,5 @@ import type {ReportThreadJob} from './thread';
 const {db} = await openStore(workerData, {readOnly: true});
 
 answerJobs(async (job: ReportThreadJob) =>
-  'spreadsheet' in job ? (await import('./export/files')).spreadsheetFile(...job.spreadsheet) : runReport(db, job),
+  'stocktakeId' in job ? (await import('../stocktakes/wholeReads')).runStocktakeJob(db, job) : runReport(db, job),
 );

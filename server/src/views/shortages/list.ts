@@ -1,11 +1,11 @@
-import {type Day, DomainError, formatQty, groupedBy, sum, type Page, type Shortage, type ShortLine} from '@wdm/domain';
+import {type Day, DomainError, formatQty, sum, type Page, type Shortage, type ShortLine} from '@wdm/domain';
 import type {AnyContext} from '../../context';
 import {type Db, inBatches, pageOfRows, type PageRequest} from '../../db';
 import {productName, selectProducts} from '../../modules/catalogue';
 import {vanDriver} from '../../modules/rounds';
 import {readDrivers} from '../days/layout';
 import {arrivalsOf, draftedQuantities, toArrival} from './arrivals';
-import {goesShort, type Share, type Sharing, sharingsOf, shortSharings} from './shares';
+import {fromShortSharings, goesShort, type Share, type Sharing, sharingsOf} from './shares';
 
 const neededBy = ({lines}: Sharing): Day | null =>
   lines.reduce<Day | null>(
@@ -13,7 +13,7 @@ const neededBy = ({lines}: Sharing): Day | null =>
     null,
   );
 
-async function namesOfProducts(db: Db, sharings: readonly Sharing[]) {
+async function namesOfProducts(db: Db, sharings: readonly {productId: string}[]) {
   const names = new Map<string, ReturnType<typeof productName>>();
   await inBatches(sharings, async batch => {
     const ids = batch.map(sharing => sharing.productId);
@@ -85,12 +85,13 @@ async function toShortages(db: Db, sharings: readonly Sharing[]): Promise<Shorta
 }
 
 export async function listShortages({db}: AnyContext, request: PageRequest): Promise<Page<Shortage>> {
-  const soonestFirst = (await shortSharings(db))
-    .map(sharing => ({sharing, key: neededBy(sharing) + sharing.productId}))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({sharing}) => sharing);
+  const short = await fromShortSharings(db, sharing => ({
+    id: sharing.productId,
+    key: neededBy(sharing) + sharing.productId,
+  }));
+  const soonestFirst = short.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({id}) => id);
   const {items, nextCursor} = pageOfRows(soonestFirst, request);
-  return {items: await toShortages(db, items), nextCursor};
+  return {items: await toShortages(db, await sharingsOf(db, items)), nextCursor};
 }
 
 export async function getShortage({db}: AnyContext, productId: string): Promise<Shortage> {
@@ -104,29 +105,28 @@ export async function countShortages({db, today}: AnyContext, day?: Day) {
   const isAffected = (line: Share) => goesShort(line) && isOnDay(line);
   const needsSharing = ({lines, supply}: Sharing) =>
     lines.some(line => isAffected(line) && line.fixed === null) || sum(lines.map(line => line.share)) < supply;
-  const short = (await shortSharings(db)).filter(({lines}) => lines.some(isAffected));
-  return {short: short.length, unshared: short.filter(needsSharing).length};
+  const short = await fromShortSharings(db, sharing =>
+    sharing.lines.some(isAffected) ? {unshared: needsSharing(sharing)} : [],
+  );
+  return {short: short.length, unshared: short.filter(({unshared}) => unshared).length};
 }
 
 export async function idsOfShortOrders(db: Db): Promise<Set<string>> {
-  const lines = (await shortSharings(db)).flatMap(sharing => sharing.lines.filter(goesShort));
-  return new Set(lines.map(line => line.orderId));
+  return new Set(await fromShortSharings(db, ({lines}) => lines.filter(goesShort).map(line => line.orderId)));
 }
 
 /** The lines that each unchecked order will be short of. */
 export async function shortLinesOfOrders(db: Db): Promise<(orderId: string) => ShortLine[]> {
-  const sharings = await shortSharings(db);
-  const products = await namesOfProducts(db, sharings);
-  const linesOf = groupedBy(
-    sharings.flatMap(({productId, lines}) => lines.filter(goesShort).map(line => ({productId, line}))),
-    ({line}) => line.orderId,
-  );
+  const linesOf = new Map<string, ShortLine[]>();
+  const short = await fromShortSharings(db, ({productId, lines}) => {
+    for (const {orderId, qty, share, fixed} of lines.filter(goesShort)) {
+      const own = linesOf.get(orderId) ?? [];
+      own.push({productId, name: '', qty: formatQty(qty), share: formatQty(share), isFixed: fixed !== null});
+      linesOf.set(orderId, own);
+    }
+    return {productId};
+  });
+  const products = await namesOfProducts(db, short);
   return orderId =>
-    linesOf(orderId).map(({productId, line}) => ({
-      productId,
-      name: products.get(productId)?.name ?? '',
-      qty: formatQty(line.qty),
-      share: formatQty(line.share),
-      isFixed: line.fixed !== null,
-    }));
+    (linesOf.get(orderId) ?? []).map(line => Object.assign(line, {name: products.get(line.productId)?.name ?? ''}));
 }

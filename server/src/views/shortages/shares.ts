@@ -1,5 +1,6 @@
 import {type Claim, type Day, groupedBy, max, min, shareOut, sum} from '@wdm/domain';
 import {sql, type SqlBool} from 'kysely';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {type Db, inBatches} from '../../db';
 import type {OrderLineRow} from '../../modules/orders';
 import {onShelfOf} from '../../modules/stock';
@@ -89,23 +90,35 @@ export async function sharingsOf(db: Db, productIds: readonly string[]): Promise
   return sharings;
 }
 
+const LINES_AT_ONCE = 2000n;
+
 /**
- * Each product of which some line goes short, be it only by a fixed share that is no longer needed.
+ * What `read` takes from each product of which some line goes short, be it only by a fixed share that is no longer needed.
  * The database adds up the waiting lines, so those of other products are not read.
  */
-export async function shortSharings(db: Db): Promise<Sharing[]> {
+export async function fromShortSharings<Item>(db: Db, read: (sharing: Sharing) => Item | Item[]): Promise<Item[]> {
   const onShelf = sql<bigint>`coalesce((
     select "onHand" - loaded - "toComeBack" - damaged from stock_levels
     where stock_levels."productId" = order_lines."productId"), 0)`;
   const products = await db
     .selectFrom('order_lines')
-    .select('productId')
+    .select(({fn}) => ['productId', fn.countAll<bigint>().as('lines')])
     .where(WAITS_FOR_CHECK)
     .groupBy('productId')
     .having(sql<SqlBool>`sum("qtyOrdered") > ${onShelf} or count("fixedShare") > 0`)
     .execute();
-  const ids = products.map(product => product.productId);
-  return (await sharingsOf(db, ids)).filter(({lines}) => lines.some(goesShort));
+  const batches = [{ids: [] as string[], lines: 0n}];
+  for (const {productId, lines} of products) {
+    const last = batches.at(-1)!;
+    last.ids.push(productId);
+    if ((last.lines += lines) >= LINES_AT_ONCE) batches.push({ids: [], lines: 0n});
+  }
+  const items: Item[][] = [];
+  for (const {ids} of batches) {
+    await nextTurn();
+    items.push((await sharingsOf(db, ids)).filter(({lines}) => lines.some(goesShort)).flatMap(read));
+  }
+  return items.flat();
 }
 
 type CheckedLine = Pick<OrderLineRow, 'id' | 'productId' | 'qtyOrdered' | 'fixedShare'>;

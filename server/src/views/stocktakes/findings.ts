@@ -4,6 +4,8 @@ import {shelvesAt} from '../../modules/stock';
 import {countsSavedAfter, type Finding, postedFindings, type StocktakeRow} from '../../modules/stocktakes';
 import {productsInScope} from './scope';
 
+export type StocktakeContext = Pick<Context, 'db' | 'now' | 'settings' | 'user'>;
+
 export interface TakenCount {
   productId: string;
   userId: string;
@@ -20,7 +22,11 @@ export interface CountedFinding {
 
 type CountsByProduct = Map<string, TakenCount[]>;
 
-async function compareWithShelves(ctx: Context, stocktake: StocktakeRow, counts: CountsByProduct): Promise<Finding[]> {
+async function compareWithShelves(
+  ctx: StocktakeContext,
+  stocktake: StocktakeRow,
+  counts: CountsByProduct,
+): Promise<Finding[]> {
   const {query} = await productsInScope(ctx.db, stocktake);
   const products = await query.select('salePrice').execute();
   const now = ctx.now.toISOString();
@@ -50,7 +56,7 @@ async function compareWithShelves(ctx: Context, stocktake: StocktakeRow, counts:
 }
 
 /** The largest differences by value first. Until a stocktake is posted, this is worked out afresh each time. */
-export async function findingsOf(ctx: Context, stocktake: StocktakeRow): Promise<CountedFinding[]> {
+export async function findingsOf(ctx: StocktakeContext, stocktake: StocktakeRow): Promise<CountedFinding[]> {
   const counts: CountsByProduct = new Map();
   for (const {qtyCounted, ...count} of await countsSavedAfter(ctx.db, stocktake.id)) {
     if (qtyCounted !== null)

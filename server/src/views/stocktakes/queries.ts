@@ -29,13 +29,13 @@ const toStocktake = (row: Row): Stocktake => ({
 export const listStocktakes = async ({db}: Context, request: PageRequest): Promise<Page<Stocktake>> =>
   mapPage(await pageInOrder(selectStocktakes(db), request, ['stocktakes.id'], 'desc'), toStocktake);
 
-export async function describeStocktake({db}: Context, id: string): Promise<Stocktake> {
+export async function describeStocktake({db}: Pick<Context, 'db'>, id: string): Promise<Stocktake> {
   const row = await selectStocktakes(db).where('stocktakes.id', '=', id).executeTakeFirst();
   if (!row) throw new DomainError('not_found');
   return toStocktake(row);
 }
 
-export async function getStocktakeSheet(ctx: Context, id: string) {
+export async function getStocktakeSheet(ctx: Pick<Context, 'db'>, id: string) {
   const stocktake = await describeStocktake(ctx, id);
   const {query} = await productsInScope(ctx.db, stocktake);
   return {stocktake, ...(await countingSheet(ctx.db, await query.execute()))};

@@ -9,10 +9,9 @@ import {
   type StocktakeReview,
   sum,
 } from '@wdm/domain';
-import type {Context} from '../../context';
 import {mapPage, pageOfRows, type PageRequest} from '../../db';
 import {readStocktake} from '../../modules/stocktakes';
-import {type CountedFinding, findingsOf} from './findings';
+import {type CountedFinding, findingsOf, type StocktakeContext} from './findings';
 import {describeStocktake} from './queries';
 
 function toLine({line, counts: [count, ...earlier]}: CountedFinding, currency: string): StocktakeLine {
@@ -42,7 +41,7 @@ function valuedAt(found: CountedFinding[]): StocktakeReview['valuedAt'] {
   return costed.includes(false) ? 'both' : 'cost';
 }
 
-export async function reviewStocktake(ctx: Context, id: string): Promise<StocktakeReview> {
+export async function reviewStocktake(ctx: StocktakeContext, id: string): Promise<StocktakeReview> {
   const {currency} = ctx.settings;
   // Its revision is read first, so that it never vouches for counts that are not in these figures.
   const stocktake = await describeStocktake(ctx, id);
@@ -64,7 +63,7 @@ export async function reviewStocktake(ctx: Context, id: string): Promise<Stockta
 }
 
 export async function listStocktakeLines(
-  ctx: Context,
+  ctx: StocktakeContext,
   id: string,
   {finding, ...request}: PageRequest & {finding?: StocktakeFinding},
 ): Promise<Page<StocktakeLine>> {
