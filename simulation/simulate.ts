@@ -22,6 +22,7 @@ export interface Run {
   seed: number;
   /** The run ends on the evening of the day on which this many orders have been delivered. */
   deliveries: number;
+  leastDays?: number;
   ordersADay: number;
   /** For each quarter of a day. */
   restoreChance?: number;
@@ -33,7 +34,14 @@ export interface Run {
 
 async function play(
   world: World,
-  {deliveries, ordersADay, afterwards, restoreChance = 0.04, spoilTransport = transport => transport}: Run,
+  {
+    deliveries,
+    leastDays = 0,
+    ordersADay,
+    afterwards,
+    restoreChance = 0.04,
+    spoilTransport = transport => transport,
+  }: Run,
 ) {
   const {warehouse} = world;
   const network = createNetwork(world);
@@ -44,7 +52,8 @@ async function play(
   const delivered = () => world.model.orders.filter(order => order.state === 'delivered').length;
   for (const {id} of warehouse.products) world.model.goods.changeShelf(id, OPENING_STOCK * 1000);
 
-  for (let morning = FIRST_MORNING; delivered() < deliveries; morning += 24 * HOUR) {
+  const earliestEnd = FIRST_MORNING + leastDays * 24 * HOUR;
+  for (let morning = FIRST_MORNING; delivered() < deliveries || morning < earliestEnd; morning += 24 * HOUR) {
     world.count('days');
     warehouse.setClock(morning);
     await loadFollowUps(world);
