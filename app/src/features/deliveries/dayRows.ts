@@ -26,7 +26,7 @@ export function dayRows(day: WorkingDay, lastSignedOrderId: string | undefined):
     {id: 'head', type: 'head', day, lastDrop},
     ...stopRows([...stopped, ...ahead.slice(1)]),
     ...section('bringBack', goodsRows),
-    ...laterDays.flatMap(day => section({day}, stopRows(later.filter(stop => stop.day === day)))),
+    ...laterDays.flatMap(due => section({day: due}, stopRows(later.filter(stop => stop.day === due)))),
     ...section('done', stopRows(done.filter(stop => stop !== lastDrop))),
   ];
 }
