@@ -73,6 +73,10 @@ test('a whole return is resolved at once, with one credit note', async ({server,
   expect(await Promise.all(products.map(shop.stock))).toEqual(['9', '7', '7']);
   const seen = await customer.getOrder(at(returned));
   expect(seen.lines.map(line => line.rejection?.reason)).toEqual([undefined, undefined, 'Opened']);
+
+  await server.db.updateTable('outstanding').set({privateReason: 1n}).execute();
+  const reasonFor = async reader => (await reader.getOrder(at(returned))).lines[2].rejection.reason;
+  expect([await reasonFor(customer), await reasonFor(manager)]).toEqual([null, 'Opened']);
 });
 
 test('a preset reason and its words in any language are one cause', async ({server, shop}) => {

@@ -53,7 +53,7 @@ export function CorrectionSheet({code, onClose, ...props}: CorrectionSheetProps)
   const trial = readable && Object.keys(changed).length > 0 ? toTrial(changed, PRESETS[0], readable) : null;
   const found = new Set(goods.filter(each => searchText(each.name).includes(searchText(search))).slice(0, MOST_ROWS));
 
-  const presets = PRESETS.filter(code => code !== 'agreed_price' || figures.some(({figure}) => figure === 'price'));
+  const presets = PRESETS.filter(preset => preset !== 'agreed_price' || figures.some(({figure}) => figure === 'price'));
 
   function open(chosen: Correctable) {
     setOpened([...opened, chosen]);

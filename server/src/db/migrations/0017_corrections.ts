@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import {columnTypes, type MigrationDb} from '../columns';
 
 export async function up(db: MigrationDb): Promise<void> {
-  const {text} = columnTypes(db);
+  const {text, integer} = columnTypes(db);
   // The unique column goes on guarding the one invoice of a signature. A correction can add others.
   await db.schema.dropIndex('invoices_opening').execute();
   await db.schema.alterTable('invoices').renameColumn('orderId', 'signedOrderId').execute();
@@ -10,7 +10,9 @@ export async function up(db: MigrationDb): Promise<void> {
   for (const [table, columns] of Object.entries(added)) {
     for (const column of columns) await db.schema.alterTable(table).addColumn(column, text).execute();
   }
+  await db.schema.alterTable('outstanding').addColumn('privateReason', integer).execute();
   for (const statement of [
+    `update outstanding set "privateReason" = 1 where outcome = 'reject'`,
     'update invoices set "orderId" = "signedOrderId"',
     'create index invoices_by_order on invoices ("orderId") where "orderId" is not null',
     'create unique index invoices_opening on invoices ("partyId") where "orderId" is null',

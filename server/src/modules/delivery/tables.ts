@@ -34,6 +34,8 @@ export interface OutstandingRow {
   resolvedBy: string | null;
   outcome: OutstandingOutcome | null;
   resolutionReason: string | null;
+  /** 1 on a rejection stored in format 1, whose reason was not written for the customer to read. */
+  privateReason: bigint | null;
 }
 
 export interface SubmissionRow {

@@ -37,10 +37,10 @@ async function latestRemainders(db: Db, lines: OrderLineRow[]) {
   return latest;
 }
 
-async function rejectionsOf(db: Db, returns: DetailRow[]) {
+async function rejectionsOf({db, user}: Context, returns: DetailRow[]) {
   const rejected = db
     .selectFrom('outstanding')
-    .select(['orderLineId', 'resolutionReason'])
+    .select(['orderLineId', 'resolutionReason', 'privateReason'])
     .where(
       'orderId',
       'in',
@@ -48,7 +48,12 @@ async function rejectionsOf(db: Db, returns: DetailRow[]) {
     )
     .where('outcome', '=', 'reject');
   const rows = returns.length > 0 ? await rejected.execute() : [];
-  return new Map(rows.map(row => [row.orderLineId, {reason: row.resolutionReason}]));
+  return new Map(
+    rows.map(row => [
+      row.orderLineId,
+      {reason: row.privateReason && user.role !== 'manager' ? null : row.resolutionReason},
+    ]),
+  );
 }
 
 async function wholeProducts(db: Db, lines: OrderLineRow[]): Promise<Set<string>> {
@@ -83,7 +88,7 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
     [line.qtyOrdered, line.qtyLoaded, line.qtyDelivered].every(qty => fitsUnits(qty ?? 0n, {wholeUnits: true}));
   const remainders = await latestRemainders(ctx.db, linesWhere(order => order.shortLines > 0n).filter(isShort));
   const rejections = await rejectionsOf(
-    ctx.db,
+    ctx,
     orders.filter(order => order.type === 'return'),
   );
   const totalsOf = await chainTotals(ctx.db, linesWhere(() => true).filter(isReturnable));
