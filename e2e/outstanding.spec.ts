@@ -23,7 +23,7 @@ test('Acceptance 6: Shortfall at reconcile', async ({server, openAs}) => {
   const [order] = await assignRice(server);
   await server.driver.acceptDelivery({params: {id: order.id}});
   const manager = await openAs(server.manager, 'outstanding');
-  await expect(shown(manager, 'Nothing is owed')).toBeVisible();
+  await expect(shown(manager, 'No remainders')).toBeVisible();
 
   const driver = await openAs(server.driver, `deliveries/${order.id}`);
   await button(driver, 'Reconcile and deliver').click();
@@ -71,7 +71,7 @@ test('an overdue remainder badges the tab, and can be given a driver and a day, 
   await expect(shown(sheet(page), 'Required')).toBeVisible();
   await field(sheet(page), 'Reason').fill('Bought elsewhere');
   await button(sheet(page), 'Close the remainder').click();
-  await expect(shown(page, 'Nothing is owed')).toBeVisible();
+  await expect(shown(page, 'No remainders')).toBeVisible();
   await chip(page, 'History').click();
   await expect(shown(page, /^Closed · .* · Bought elsewhere$/)).toBeVisible();
 });

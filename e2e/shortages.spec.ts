@@ -63,7 +63,7 @@ test('remainders are read by product, sent with the next order, and closed toget
   await expect(offer).toHaveCount(0);
   await page.getByRole('checkbox', {name: 'By product'}).click();
   await expect(page.getByTestId(`outstanding-${OIL}`)).toContainText(
-    /12.*owed, 10 in stock.*In stock.*4 of 6 in stock/,
+    /12.*to follow, 10 in stock.*In stock.*4 of 6 in stock/,
   );
 
   await page.getByRole('checkbox', {name: 'Close several'}).click();
@@ -72,5 +72,5 @@ test('remainders are read by product, sent with the next order, and closed toget
   await chip(sheet(page), 'No longer sold').click();
   await expectAccessible(page);
   await button(sheet(page), 'Close 2 remainders').click();
-  await expect(shown(page, 'Nothing is owed')).toBeVisible();
+  await expect(shown(page, 'No remainders')).toBeVisible();
 });

@@ -15,7 +15,7 @@ export const billing = {
   nothingOwedHint: 'Only goods that were delivered are invoiced.',
   noPayments: 'No payments yet',
   noPaymentsHint: 'Payments appear here once the warehouse records them.',
-  noPaymentsManagerHint: 'To record a payment, open the customer under "Who owes what".',
+  noPaymentsManagerHint: 'To record a payment, open the customer under “Who owes what”.',
   noCustomers: 'No customers yet',
   addCustomers: 'Add customers',
   searchCustomers: 'Search customers',

@@ -22,6 +22,6 @@ export const forms = {
     notSavedHint: 'What you sent from “{{screen}}” ({{time}}) never arrived. Send it again if it is still needed.',
     payment: 'The payment of {{amount}}',
     open: 'Show it',
-    ok: 'OK',
+    ok: 'Got it',
   },
 };

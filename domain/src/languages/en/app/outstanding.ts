@@ -11,7 +11,7 @@ export const outstanding = {
     resolved: 'History',
   },
   empty: {
-    remainders: 'Nothing is owed',
+    remainders: 'No remainders',
     remaindersHint: 'When a delivery or a receipt is short, the remainder waits here with its follow-up order.',
     returns: 'No returned goods',
     returnsHint: 'Returns from drivers wait here. To take one yourself, open the delivered order.',
@@ -61,7 +61,7 @@ export const outstanding = {
     notOrdered: 'none on order',
   },
   byProduct: 'By product',
-  owed: '{{qty}} owed, {{share}} in stock for them',
+  owed: '{{qty}} to follow, {{share}} in stock for them',
   share: 'Share out {{name}}',
   sendWith: 'Send with {{code}} · {{day}}',
   close: {

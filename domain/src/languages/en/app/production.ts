@@ -55,7 +55,7 @@ export const production = {
   finish: 'Finish production',
   planChanged: 'Somebody has changed the materials. Check the list, then finish again.',
   noLongerMaterial: '{{name}} is now what is made, so it was taken off the materials.',
-  finishHint: 'Enter what was really made and used. Stock moves once, and the order can no longer be edited.',
+  finishHint: 'Enter what was really made and used. Stock changes by these figures.',
   materialsUsed: 'Materials used',
   finishAndStock: 'Finish and update stock',
   finished: '{{code}} finished. {{qty}} added to stock',

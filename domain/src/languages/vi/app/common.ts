@@ -53,7 +53,7 @@ export const common: AppWords['common'] = {
   },
   role: {manager: 'Quản lý kho', supplier: 'Nhà cung cấp', driver: 'Tài xế', customer: 'Khách hàng'},
   orderType: {sales: 'Đơn bán', purchase: 'Đơn mua', return: 'Đơn trả hàng'},
-  remainderOf: 'Phần còn lại của {{code}}',
+  remainderOf: 'Giao bù cho {{code}}',
   failedAttempts_other: '{{count}} lần không giao được',
   moreLines_other: '+{{count}} dòng nữa',
   status: {

@@ -6,7 +6,7 @@ export const costs: AppWords['costs'] = {
   ofSales: '{{rate}} doanh thu',
   sales: 'Doanh thu',
   cost: 'Giá vốn',
-  unitCost: 'Đơn giá vốn',
+  unitCost: 'Giá vốn đơn vị',
   averageCost: 'Giá vốn bình quân',
   unknown: 'Chưa có giá vốn',
   uncostedSales: 'Không tính {{value}} doanh thu vì chưa có giá vốn',
@@ -37,7 +37,7 @@ export const costs: AppWords['costs'] = {
   cause: {
     damaged: 'Hư hỏng',
     lost: 'Thất lạc',
-    written_off: 'Hủy bỏ',
+    written_off: 'Hủy hàng',
     returned: 'Hàng trả lại bị hủy',
     count: 'Chênh lệch kiểm kê',
     by_hand: 'Trừ kho thủ công',
@@ -51,7 +51,7 @@ export const costs: AppWords['costs'] = {
   uncostedProducts_other: 'Không tính {{count}} sản phẩm vì chưa có giá vốn',
   how: {
     margin:
-      'Doanh thu trước thuế, trừ các khoản giảm trừ, trừ giá vốn bình quân của hàng lúc khách ký nhận. Hàng trả lại đã ghi giảm nợ được tính vào ngày trả.',
+      'Doanh thu trước thuế, trừ các khoản giảm nợ, trừ giá vốn bình quân của hàng lúc khách ký nhận. Hàng trả lại đã ghi giảm nợ được tính vào ngày trả.',
     belowCost: 'Các dòng đã giao có thành tiền trước thuế thấp hơn giá vốn vào lúc đó.',
     losses:
       'Hàng ra khỏi kho mà không bán, tính theo giá vốn lúc đó. Hàng thừa khi kiểm kê được trừ đi. Hao hụt không tính vào lãi gộp.',

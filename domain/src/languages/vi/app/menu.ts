@@ -22,7 +22,7 @@ export const menu: AppWords['menu'] = {
   Shortages: 'Hàng thiếu',
   Products: 'Sản phẩm',
   Stocktakes: 'Kiểm kê',
-  Categories: 'Danh mục',
+  Categories: 'Nhóm hàng',
   Customers: 'Khách hàng',
   Suppliers: 'Nhà cung cấp',
   Payments: 'Thanh toán',

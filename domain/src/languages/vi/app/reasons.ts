@@ -19,7 +19,7 @@ export const reasons: AppWords['reasons'] = {
   miscounted: 'Đếm nhầm',
   agreed_price: 'Giá đã thỏa thuận',
   lost: 'Thất lạc',
-  written_off: 'Đã hủy bỏ',
+  written_off: 'Hủy hàng',
   count: 'Kiểm đếm kệ',
   opening: 'Tồn đầu kỳ',
 };

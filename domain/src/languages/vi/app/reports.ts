@@ -20,7 +20,7 @@ export const reports: AppWords['reports'] = {
   against_other: '{{range}}, so với {{count}} ngày trước',
   noData: 'Không có dữ liệu trong kỳ này',
   noDataHint: 'Hãy chọn kỳ dài hơn. Báo cáo tính hàng nhập, hàng giao, hàng trả và sản xuất đã xong.',
-  points_other: '{{value}} điểm',
+  points_other: '{{value}} điểm %',
   unchanged: 'Không đổi',
   nothingBefore: 'Kỳ trước không có',
   before: 'Kỳ trước',

@@ -14,7 +14,7 @@ export const settings: AppWords['settings'] = {
   weekday: {mon: 'T2', tue: 'T3', wed: 'T4', thu: 'T5', fri: 'T6', sat: 'T7', sun: 'CN'},
   cutOffTime: 'Giờ chốt đơn (không bắt buộc)',
   cutOffHint: 'Ví dụ 16:30. Đơn đặt từ giờ này trở đi được tính sang ngày hôm sau.',
-  terms: 'Hạn thanh toán',
+  terms: 'Số ngày được nợ',
   termsHint: 'Dành cho khách hàng không có hạn riêng.',
   days: 'ngày',
   paymentDetails: 'Cách thanh toán (không bắt buộc)',

@@ -11,7 +11,7 @@ export const spreadsheets: AppWords['spreadsheets'] = {
   },
   customers: {
     title: 'Khách hàng',
-    hint: 'Kèm địa chỉ, hạn thanh toán và tuyến',
+    hint: 'Kèm địa chỉ, số ngày được nợ và tuyến',
     columns:
       'Mỗi dòng cần có mã và tên. Có thể thêm địa chỉ, điện thoại, hạn mức công nợ, số ngày được nợ, tuyến, thứ tự giao, hướng dẫn giao hàng và mã số thuế.',
   },

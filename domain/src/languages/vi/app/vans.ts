@@ -86,7 +86,7 @@ export const vans: AppWords['vans'] = {
       restock: 'Lên kệ',
       written_off: 'Hủy hàng',
       write_off: 'Hủy hàng',
-      lost: 'Bị mất',
+      lost: 'Thất lạc',
       reject: 'Từ chối',
     },
     nothing: 'Không có gì mang về',

@@ -5,7 +5,7 @@ export const notices: ServerWords['notices'] = {
   status_changed: {title: '{{code}}: {{status, status}}', body: 'Đơn hàng của {{party}}'},
   shortfall: {
     title: 'Đơn {{code}} giao thiếu',
-    body: '{{party}}: phần còn lại sẽ giao vào {{day, day}}.',
+    body: '{{party}}: phần thiếu sẽ giao bù vào {{day, day}}.',
     body_not_wanted: '{{party}} không lấy phần hàng thiếu. Phần này sẽ không giao bù.',
   },
   attempt_failed: {
@@ -20,22 +20,22 @@ export const notices: ServerWords['notices'] = {
     body_later: 'Tài xế sẽ quay lại trong hôm nay.',
   },
   return_created: {title: 'Đơn trả hàng mới {{code}}', body: '{{party}} trả lại hàng.'},
-  credit_issued: {title: 'Phiếu ghi có {{number}}', body: 'Bạn được giảm nợ {{amount, currency}} cho đơn {{code}}.'},
+  credit_issued: {title: 'Phiếu giảm nợ {{number}}', body: 'Bạn được giảm nợ {{amount, currency}} cho đơn {{code}}.'},
   part_follows: {
     title: 'Một phần đơn {{code}} sẽ giao sau',
-    body: '{{product}}: giao {{coming, number}} trên {{ordered, number}} vào {{day, day}}, còn {{rest, number}} sẽ giao sau. Bạn chỉ trả tiền cho hàng đã nhận.',
+    body: '{{product}}: giao {{coming, number}}/{{ordered, number}} vào {{day, day}}, còn {{rest, number}} sẽ giao sau. Bạn chỉ trả tiền cho hàng đã nhận.',
     body_several:
-      '{{product}}: giao {{coming, number}} trên {{ordered, number}} vào {{day, day}}, còn {{rest, number}} sẽ giao sau. Số dòng khác cũng thiếu: {{others}}. Bạn chỉ trả tiền cho hàng đã nhận.',
+      '{{product}}: giao {{coming, number}}/{{ordered, number}} vào {{day, day}}, còn {{rest, number}} sẽ giao sau. Số dòng khác cũng thiếu: {{others}}. Bạn chỉ trả tiền cho hàng đã nhận.',
   },
   nothing_follows: {
     title: '{{product}} dự kiến giao đủ',
     body: 'Chúng tôi dự kiến giao đủ {{ordered, number}} cùng đơn {{code}} vào {{day, day}}.',
   },
   remainder_coming: {
-    title: 'Phần còn lại của đơn {{code}} sắp giao',
-    body: '{{product}}: đã giao {{delivered, number}} trên {{ordered, number}}, còn {{remainder, number}} sẽ giao vào {{day, day}}.',
+    title: 'Đơn {{code}} sẽ được giao bù',
+    body: '{{product}}: đã giao {{delivered, number}}/{{ordered, number}}, còn {{remainder, number}} sẽ giao vào {{day, day}}.',
     body_several:
-      '{{product}}: đã giao {{delivered, number}} trên {{ordered, number}}, còn {{remainder, number}} sẽ giao vào {{day, day}}, cùng {{others}} mặt hàng khác.',
+      '{{product}}: đã giao {{delivered, number}}/{{ordered, number}}, còn {{remainder, number}} sẽ giao vào {{day, day}}, cùng {{others}} mặt hàng khác.',
   },
   lines_changed: {
     title: 'Đơn {{code}} đã thay đổi',
@@ -44,18 +44,18 @@ export const notices: ServerWords['notices'] = {
     body_more: '{{changes, changes}}, cùng {{others}} thay đổi khác.',
   },
   order_corrected: {
-    title: 'Đơn {{code}} đã được sửa sai',
+    title: 'Đơn {{code}} đã được đính chính',
     body: '{{changes, changes}}',
     body_more: '{{changes, changes}}, cùng {{others}} thay đổi khác.',
   },
   payment_reversed: {
-    title: 'Một khoản thanh toán đã bị hoàn tác',
+    title: 'Một khoản thanh toán đã bị hủy',
     body: '{{amount, currency}} không còn được tính là {{party}} đã trả.',
   },
   date_changed: {title: 'Đơn {{code}} có ngày giao mới', body: '{{party}}: sẽ giao vào {{day, day}}.'},
   order_stopped: {title: 'Đơn {{code}} đã dừng', body: 'Đơn hàng của {{party}} sẽ không được thực hiện tiếp.'},
   driver_released: {title: 'Đơn {{code}} đã chuyển cho tài xế khác', body: 'Bạn không cần giao đơn này nữa.'},
-  delivery_to_review: {title: 'Đơn đã ký cần xem xét', body: 'Đơn {{code}} của {{party}} đang chờ trong mục tồn đọng.'},
+  delivery_to_review: {title: 'Đơn đã ký cần xem xét', body: 'Đơn {{code}} của {{party}} đang chờ trong mục Tồn đọng.'},
   delivery_reviewed: {
     title: 'Lần giao {{code}} của bạn đã được xem xét',
     body: 'Quản lý đã chấp nhận.',
@@ -63,11 +63,11 @@ export const notices: ServerWords['notices'] = {
   },
   work_not_booked: {
     title: 'Việc của tài xế cần ghi sổ',
-    body: 'Đơn {{code}} của {{party}} bị mất khi khôi phục dữ liệu, đang chờ trong mục tồn đọng.',
+    body: 'Đơn {{code}} của {{party}} bị mất khi khôi phục dữ liệu, đang chờ trong mục Tồn đọng.',
   },
   stock_arrived: {title: '{{product}} đã có hàng', body: '{{party}} đang chờ {{qty, number}} trong đơn {{code}}.'},
   payment_corrected: {
-    title: 'Một khoản thanh toán đã được sửa',
+    title: 'Một khoản thanh toán đã được đính chính',
     body: '{{party}} đã trả {{right, currency}}, không phải {{amount, currency}}.',
   },
 };
