@@ -16,6 +16,10 @@ async function expectLoaded(page: Page) {
   await expect(page.getByRole('progressbar', {name: /^(Loading|Đang tải)/})).toHaveCount(0);
 }
 
+async function pressInTurn(page: Page, labels: RegExp[]) {
+  for (const name of labels) await page.getByRole('button', {name}).or(page.getByRole('tab', {name})).last().click();
+}
+
 // Each device takes over a minute, and the small one shows the most faults.
 for (const {device, locale, ...look} of process.env.ALL_DEVICES ? DEVICES : DEVICES.slice(0, 1)) {
   for (const {name, role, stopsIn} of TOURS) {
@@ -27,7 +31,8 @@ for (const {device, locale, ...look} of process.env.ALL_DEVICES ? DEVICES : DEVI
 
       for (const [stop, path, ...presses] of stops) {
         await page.goto(`${server.url}/app/${path}`);
-        for (const label of presses) await page.getByRole('button', {name: label}).last().click();
+        // One stop that cannot be reached must not hide the faults of the others.
+        await expect.soft(pressInTurn(page, presses), stop).resolves.toBeUndefined();
         await expectLoaded(page);
         await expectAccessible(page, stop);
         expect.soft(await layoutFaults(page), stop).toEqual([]);
