@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './src/platform/pluralRules';
 import {registerRootComponent} from 'expo';
 import {App} from './src/App';
 

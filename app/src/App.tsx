@@ -13,15 +13,21 @@ import {createSocketNotifier} from './services/notifier/socketNotifier';
 import {persister, queryClient} from './services/queryClient';
 import {SignedIn} from './SignedIn';
 import {restoreSession, SignedInUser, useSession} from './store/session';
-import {themedStyles} from './theme';
+import {DisplayProvider, themedStyles} from './theme';
+
+// Tidying the cache reads all of it, which the start need not wait for.
+const TIDY_AFTER_MS = 30_000;
 
 const socketNotifier = createSocketNotifier();
 
-export function App({notifier = socketNotifier}: {notifier?: Notifier}) {
+function Root({notifier}: {notifier: Notifier}) {
   const styles = useStyles();
-  const {restored, user} = useSession();
+  const restored = useSession(session => session.restored);
+  const user = useSession(session => session.user);
   useEffect(() => {
-    restoreSession().then(persister.persisterGc);
+    restoreSession();
+    const timer = setTimeout(persister.persisterGc, TIDY_AFTER_MS);
+    return () => clearTimeout(timer);
   }, []);
   const [iconsLoaded, iconsFailed] = useFonts(MaterialIcons.font);
   if (!restored || !(iconsLoaded || iconsFailed)) return <View style={styles.root} />;
@@ -41,6 +47,14 @@ export function App({notifier = socketNotifier}: {notifier?: Notifier}) {
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureRoot>
+  );
+}
+
+export function App({notifier = socketNotifier}: {notifier?: Notifier}) {
+  return (
+    <DisplayProvider>
+      <Root notifier={notifier} />
+    </DisplayProvider>
   );
 }
 

@@ -1,17 +1,26 @@
 import {createTranslator, languages, LOCALES, type AppKeys, type Locale} from '@wdm/domain';
 import {getLocales} from 'expo-localization';
-import {useTranslation} from 'react-i18next';
+import {useMemo} from 'react';
+import {create} from 'zustand';
 import {setPageLanguage} from '../platform/page';
 
 const {i18n, addWords} = createTranslator();
-i18n.on('languageChanged', setPageLanguage);
+
+export const useLocale = create(() => i18n.language as Locale);
+
+i18n.on('languageChanged', locale => {
+  setPageLanguage(locale);
+  useLocale.setState(locale as Locale, true);
+});
 
 type Namespace = keyof AppKeys;
 type Params = Record<string, unknown>;
 export type Translate<Name extends Namespace> = (key: AppKeys[Name], params?: Params) => string;
 
-export const useStrings = <Name extends Namespace>(namespace: Name) =>
-  useTranslation(namespace as string, {i18n}).t as Translate<Name>;
+export function useStrings<Name extends Namespace>(namespace: Name): Translate<Name> {
+  const locale = useLocale();
+  return useMemo(() => i18n.getFixedT(locale, namespace as string) as Translate<Name>, [locale, namespace]);
+}
 
 /** For use outside components. A component calls `useStrings`, to follow a change of language. */
 export const translate = <Name extends Namespace>(namespace: Name, key: AppKeys[Name], params?: Params): string =>
@@ -19,7 +28,6 @@ export const translate = <Name extends Namespace>(namespace: Name, key: AppKeys[
 
 export const deviceLocale = LOCALES.find(locale => locale === getLocales()[0].languageCode) ?? 'en';
 export const currentLocale = () => i18n.language as Locale;
-export const useLocale = () => useTranslation('common', {i18n}).i18n.language as Locale;
 
 let lastChosen: Locale;
 

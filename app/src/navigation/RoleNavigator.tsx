@@ -12,10 +12,11 @@ import {useColors, useIsDark, useIsDesk} from '../theme';
 import {DeskMenu} from './DeskMenu';
 import {DrawerMenu} from './DrawerMenu';
 import {FloatingTabBar} from './FloatingTabBar';
+import {useFetchScreensAhead} from './later';
 import {linkingFor} from './linking';
 import {screensOf} from './roleScreens';
 import {navigationRef} from './routes';
-import {menuLayout, stackLayout} from './screenLayouts';
+import {DETACHES, menuLayout, stackLayout} from './screenLayouts';
 
 const Stack = createStackNavigator();
 const Drawer = createDrawerNavigator();
@@ -35,6 +36,7 @@ function Tabs() {
     <Placement value={isDesk ? 'drawer' : 'tab'}>
       <Tab.Navigator
         screenLayout={menuLayout}
+        detachInactiveScreens={DETACHES}
         tabBar={props => !isDesk && <FloatingTabBar {...props} tabs={tabs} />}
         screenOptions={{headerShown: false, ...(!still && {animation: 'fade', transitionSpec: FADE})}}>
         {tabs.map(({name, component}) => (
@@ -52,6 +54,7 @@ function Home() {
     <Placement value="drawer">
       <Drawer.Navigator
         screenLayout={menuLayout}
+        detachInactiveScreens={DETACHES}
         drawerContent={props => !isDesk && <DrawerMenu {...props} screens={drawer} />}
         screenOptions={{
           headerShown: false,
@@ -76,6 +79,7 @@ export function RoleNavigator() {
     () => ({...base, colors: {...base.colors, background: colors.page, card: colors.surface, primary: colors.accent}}),
     [base, colors],
   );
+  useFetchScreensAhead();
   const linking = useMemo(() => linkingFor(role), [role]);
   const still = useStill();
   const isDesk = useIsDesk();
@@ -86,6 +90,7 @@ export function RoleNavigator() {
         <View style={styles.card}>
           <Stack.Navigator
             screenLayout={stackLayout}
+            detachInactiveScreens={DETACHES}
             screenOptions={{
               headerShown: false,
               cardStyle: styles.card,

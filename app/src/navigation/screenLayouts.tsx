@@ -1,5 +1,6 @@
 import {useIsFocused, useNavigationState} from '@react-navigation/native';
 import {use, useEffect, useState, type ReactElement} from 'react';
+import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {create} from 'zustand';
 import {InSight} from '../services/queries';
 
@@ -7,6 +8,9 @@ interface LayoutProps {
   route: {name: string};
   children: ReactElement;
 }
+
+/** In a browser a detached screen has no size, so its list would draw every row. There it is only made invisible. */
+export const DETACHES = Platform.OS !== 'web';
 
 /** The tab or drawer screen that is in front, or that lies under the pushed screens. */
 export const useOpenMenuScreen = create<{name?: string}>(() => ({}));
@@ -26,10 +30,21 @@ function MenuScreenLayout({route: {name}, children}: LayoutProps) {
   useEffect(() => {
     if (inSight && !holdsTabs) useOpenMenuScreen.setState({name});
   }, [inSight, holdsTabs, name]);
-  return <InSight value={inSight}>{holdsTabs ? children : <OnceSeen>{children}</OnceSeen>}</InSight>;
+  return (
+    <InSight value={inSight}>
+      <View style={[styles.screen, !selected && !DETACHES && styles.invisible]}>
+        {holdsTabs ? children : <OnceSeen>{children}</OnceSeen>}
+      </View>
+    </InSight>
+  );
 }
 
 export const menuLayout = (props: LayoutProps) => <MenuScreenLayout {...props} />;
 
 export const stackLayout = ({route, children}: LayoutProps) =>
   route.name === 'Home' ? children : <OnceSeen>{children}</OnceSeen>;
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  invisible: {visibility: 'hidden'} as ViewStyle,
+});

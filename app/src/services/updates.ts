@@ -12,17 +12,17 @@ export const useOutdated = create(() => false);
 
 const askOldestApp = async () => (await http.request(requestFor('health', {}))).headers[OLDEST_APP_HEADER];
 
-const check = () =>
+export const checkForUpdate = () =>
   isOutdated(askOldestApp).then(
     outdated => useOutdated.setState(outdated, true),
     () => undefined,
   );
 
 export function watchForUpdates(): () => void {
-  check();
-  const timer = setInterval(check, CHECK_EVERY_MS);
-  const stopWaking = onForeground(check);
-  const stopWatching = useConnection.subscribe(({online}) => online && check());
+  checkForUpdate();
+  const timer = setInterval(checkForUpdate, CHECK_EVERY_MS);
+  const stopWaking = onForeground(checkForUpdate);
+  const stopWatching = useConnection.subscribe(({online}) => online && checkForUpdate());
   return () => {
     clearInterval(timer);
     stopWaking();

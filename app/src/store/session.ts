@@ -1,3 +1,4 @@
+import {replaceEqualDeep} from '@tanstack/react-query';
 import {userSchema, type User} from '@wdm/domain';
 import {createContext, use} from 'react';
 import {create} from 'zustand';
@@ -74,7 +75,8 @@ export async function noteRestore(restoreId: string) {
 
 export async function updateUser(user: User) {
   if (useSession.getState().user?.id !== user.id) return;
-  useSession.setState({user});
+  // A new object for the same user would draw every screen again.
+  useSession.setState(session => ({user: replaceEqualDeep(session.user, user)}));
   await remember(user);
 }
 

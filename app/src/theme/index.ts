@@ -1,8 +1,11 @@
-import {Platform, StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {darkColors, lightColors, type Colors} from './colors';
+import {useIsDark} from './display';
 import {TEXT_SCALE} from './textScale';
 
 export {statusColors, type Colors} from './colors';
+export {DisplayProvider, useIsDark, useIsDesk} from './display';
+export {sharedStyles} from './sharedStyles';
 export {scaledText, TEXT_SCALE} from './textScale';
 
 export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
@@ -13,7 +16,6 @@ export const TOUCH_TARGET = 48;
 export const DESK_ROW_HEIGHT = Math.max(Platform.OS === 'web' ? 36 : TOUCH_TARGET, Math.round(28 * TEXT_SCALE));
 export const BAR_HEIGHT = 60;
 export const CONTENT_WIDTH = 760;
-const DESK_WIDTH = 900;
 
 /** With large text, rows wrap, and what stands beside a name goes under it before it squeezes the name. */
 export const LARGE_TEXT = TEXT_SCALE > 1.3;
@@ -23,9 +25,7 @@ export const BAR_TEXT_SCALE = 1.3;
 
 export const cardShadow = (colors: Colors) => ({boxShadow: `0 2px 8px ${colors.shadow}`});
 
-export const useIsDark = () => useColorScheme() === 'dark';
 export const useColors = (): Colors => (useIsDark() ? darkColors : lightColors);
-export const useIsDesk = () => useWindowDimensions().width >= DESK_WIDTH;
 
 /** Makes a hook that gives the style sheet for the current mode. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Colors) => Styles) {

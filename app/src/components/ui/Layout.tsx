@@ -1,22 +1,27 @@
 import {View, type FlexStyle, type ViewProps} from 'react-native';
-import {growing, LARGE_TEXT, space, themedStyles} from '../../theme';
+import {growing, LARGE_TEXT, sharedStyles, space, themedStyles} from '../../theme';
+
+type Gap = keyof typeof space | 'none';
 
 interface LayoutProps extends ViewProps {
-  gap?: keyof typeof space | 'none';
+  gap?: Gap;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
   grow?: boolean;
   wrap?: boolean;
 }
 
-export function Column({gap = 'md', align, justify, grow, wrap, style, ...rest}: LayoutProps) {
-  const layout: FlexStyle = {
-    gap: gap === 'none' ? 0 : space[gap],
+const layoutOf = sharedStyles(
+  (gap: Gap, align: LayoutProps['align'], justify: LayoutProps['justify'], wrap?: boolean): FlexStyle => ({
+    gap: gap === 'none' ? undefined : space[gap],
     alignItems: align,
     justifyContent: justify,
     flexWrap: wrap ? 'wrap' : undefined,
-  };
-  return <View {...rest} style={[layout, grow && growing, style]} />;
+  }),
+);
+
+export function Column({gap = 'md', align, justify, grow, wrap, style, ...rest}: LayoutProps) {
+  return <View {...rest} style={[layoutOf(gap, align, justify, wrap), grow && growing, style]} />;
 }
 
 export function Row({gap = 'sm', align = 'center', wrap = LARGE_TEXT, style, ...rest}: LayoutProps) {

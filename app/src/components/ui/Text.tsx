@@ -1,5 +1,5 @@
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
-import {BAR_TEXT_SCALE, fontSize, growing, scaledText, useColors} from '../../theme';
+import {BAR_TEXT_SCALE, fontSize, growing, scaledText, sharedStyles, useColors} from '../../theme';
 
 export type Tone =
   'text' | 'muted' | 'actionText' | 'accent' | 'brandText' | 'success' | 'warning' | 'danger' | 'onFill';
@@ -16,6 +16,16 @@ export interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+const lookOf = sharedStyles(
+  (color: string, height: number, weight: keyof typeof WEIGHTS, align: TextProps['align']) => ({
+    color,
+    fontSize: height,
+    lineHeight: Math.round(height * 1.35),
+    fontWeight: WEIGHTS[weight],
+    textAlign: align,
+  }),
+);
+
 export function Text({
   size = 'body',
   tone = 'text',
@@ -27,13 +37,6 @@ export function Text({
   ...rest
 }: TextProps) {
   const maxScale = maxFontSizeMultiplier ?? (size === 'display' ? BAR_TEXT_SCALE : MAX_SCALE);
-  const height = scaledText(fontSize[size], maxScale);
-  const look = {
-    color: useColors()[tone],
-    fontSize: height,
-    lineHeight: Math.round(height * 1.35),
-    fontWeight: WEIGHTS[weight],
-    textAlign: align,
-  };
+  const look = lookOf(useColors()[tone], scaledText(fontSize[size], maxScale), weight, align);
   return <NativeText {...rest} maxFontSizeMultiplier={maxScale} style={[look, grow && growing, style]} />;
 }

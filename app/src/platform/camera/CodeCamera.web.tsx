@@ -2,6 +2,7 @@ import type {DetectedBarcode} from 'barcode-detector/ponyfill';
 import {CameraView} from 'expo-camera';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {startDecoder} from './browserDecoder';
 import {trackSightings} from './sightings';
 import type {CodeCameraProps} from './types';
 import {isInView, toViewPoint} from './viewfinder';
@@ -28,7 +29,7 @@ export function CodeCamera({torch, onCode, onFailure}: CodeCameraProps) {
   useEffect(() => {
     let stopped = false;
     async function watch() {
-      const decoder = await (await import('./browserDecoder')).startDecoder();
+      const decoder = await startDecoder();
       const sightings = trackSightings(MISSES_UNTIL_GONE);
       while (!stopped) {
         const video = frame.current?.querySelector('video');

@@ -10,8 +10,6 @@ import {RunCard} from '../components/RunCard';
 
 const FILTERS = ['open', 'overdue', 'done', 'draft', 'in_progress'] as const;
 
-export const useOverdueRuns = () => useApiQuery('productionCounts', {}).data?.overdue ?? 0;
-
 export function ProductionScreen() {
   const t = useStrings('production');
   const shared = useStrings('common');

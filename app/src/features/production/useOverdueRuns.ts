@@ -1,0 +1,3 @@
+import {useApiQuery} from '../../services/queries';
+
+export const useOverdueRuns = () => useApiQuery('productionCounts', {}).data?.overdue ?? 0;
