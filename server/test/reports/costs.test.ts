@@ -175,7 +175,7 @@ test('losses are told apart by cause, and a stocktake values its own alike', asy
   const {id} = await manager.startStocktake({body: {}});
   const count = (product, qtyCounted) =>
     manager.saveStocktakeCount({params: {id, productId: product.id}, body: {qtyCounted}});
-  await count(rice, '12');
+  await count(rice, '11');
   await books.buy(rice, '100', '9');
   expect(await manager.getStocktake(at({id}))).toMatchObject({missingValue: '6.00', valuedAt: 'cost'});
   await count(tea, '4');

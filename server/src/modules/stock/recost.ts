@@ -77,6 +77,15 @@ export async function workOutCosts(db: Db, currency: string, {levels, runMovemen
   return {revalued, holdings};
 }
 
+async function wereInRuns(db: Db, productIds: readonly string[], since: string): Promise<boolean> {
+  const inRuns = movementsSince(db, since).where('movement.productionOrderId', 'is not', null).limit(1);
+  let found = false;
+  await inBatches(productIds, async ids => {
+    found ||= (await inRuns.where('movement.productId', 'in', ids).execute()).length > 0;
+  });
+  return found;
+}
+
 /** Holds these products, and all that has been made of them since, however indirectly. */
 async function holdWithOutputs(db: Db, productIds: readonly string[], since: string) {
   const levels = new Map<string, HeldLevel>();
@@ -84,6 +93,7 @@ async function holdWithOutputs(db: Db, productIds: readonly string[], since: str
   for (let reached = productIds; reached.length > 0;) {
     for (const level of await holdStock(db, reached)) levels.set(level.productId, level);
     // Read after each lock, since a run may have finished while it was waited for.
+    if (!(await wereInRuns(db, reached, since))) break;
     runMovements = await runMovementsSince(db, since);
     const ofKind = groupedBy(runMovements, row => row.kind);
     const runIds = new Set(

@@ -56,6 +56,7 @@ export async function checkFile(
   const rowsPerBatch = Math.max(batchSize, Math.ceil(rowCount / MOST_BATCHES));
   const batches: string[] = [];
   const waiting: unknown[] = [];
+  let rewrites = 0;
   for (const row of rows) {
     const planned = await plan(row);
     if (!planned || row.refused) continue;
@@ -64,8 +65,10 @@ export async function checkFile(
       continue;
     }
     (planned.before ? updated : added).add({number: row.number, ...planned});
-    if (!options.dryRun && waiting.push(planned.change) === rowsPerBatch)
-      batches.push(JSON.stringify(waiting.splice(0)));
+    rewrites += planned.rewrites ?? 0;
+    if (options.dryRun || waiting.push(planned.change) + rewrites < rowsPerBatch) continue;
+    batches.push(JSON.stringify(waiting.splice(0)));
+    rewrites = 0;
   }
   if (waiting.length > 0) batches.push(JSON.stringify(waiting));
   for (const change of conclude?.() ?? []) batches.push(JSON.stringify([change]));

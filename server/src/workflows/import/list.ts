@@ -11,6 +11,8 @@ export interface PlannedRow<Of extends Columns, Change> {
   after: Partial<Values<Of>>;
   /** Plain JSON, since it waits in the store for its turn. */
   change: Change;
+  /** How many other rows saving it rewrites. They count toward the size of its batch. */
+  rewrites?: number;
 }
 
 export interface Planner<Of extends Columns, Change> {

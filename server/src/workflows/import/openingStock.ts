@@ -24,3 +24,12 @@ export async function tradedProducts(db: Db): Promise<Set<string>> {
     .execute();
   return new Set(levels.map(level => level.productId));
 }
+
+export async function countMovements(db: Db, productId: string): Promise<number> {
+  const {count} = await db
+    .selectFrom('stock_movements')
+    .select(({fn}) => fn.countAll().as('count'))
+    .where('productId', '=', productId)
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}

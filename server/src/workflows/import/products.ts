@@ -10,7 +10,7 @@ import {bookStock} from '../stockArrivals';
 import {categoryFinder} from './categoryFinder';
 import type {List, Planner} from './list';
 import {lostZerosFinder} from './lostZeros';
-import {openingMovement, tradedProducts} from './openingStock';
+import {countMovements, openingMovement, tradedProducts} from './openingStock';
 import {checkNewBarcode, plainBarcode, productCodes} from './productCodes';
 import {columns, storedProducts, toProductInput, type ProductValues} from './productColumns';
 
@@ -111,6 +111,7 @@ async function planner({db}: AnyContext): Promise<Planner<typeof columns, Change
       before: before && newBarcode ? {...before, barcode: undefined} : before,
       after,
       change: {id, input, newCategories: category.added, newBarcode, stockChange, changesUnit, changesCost},
+      rewrites: changesCost && traded.has(id) ? await countMovements(db, id) : 0,
     };
   }
   return {plan};
