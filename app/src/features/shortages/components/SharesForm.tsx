@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {ActionSheet, PagedList, Screen, toast, type SheetAction} from '../../../components/common';
 import {FieldError, useLeaveGuard} from '../../../components/form';
-import {Button, Chips, Column, IconButton, Remark, Text, ValueRow} from '../../../components/ui';
+import {Button, Chips, Column, IconButton, Text, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {errorText} from '../../../i18n/errorText';
 import {useAppNavigation} from '../../../navigation/routes';
@@ -59,7 +59,6 @@ export function SharesForm({shortage}: {shortage: Shortage}) {
   const header = (
     <Column gap="sm" style={styles.header}>
       <ShortageFigures shortage={shortage} />
-      {isShort && <Remark {...text.coming(shortage)} />}
       {shortage.neededBy !== null && lines.length > 1 && (
         <Chips
           wrap

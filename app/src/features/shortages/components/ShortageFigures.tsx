@@ -1,15 +1,16 @@
 import type {Shortage} from '@wdm/domain';
-import {FigureCard, Row} from '../../../components/ui';
+import {Card, Column, Remark, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
-import {totalOf, useShortageText} from '../useShortageText';
+import {shortBy, totalOf, useShortageText} from '../useShortageText';
 
-export function ShortageFigures({shortage: {needed, supply, coming}}: {shortage: Shortage}) {
+export function ShortageFigures({shortage}: {shortage: Shortage}) {
   const t = useStrings('shortages');
   const format = useFormat();
   const text = useShortageText();
   const navigation = useAppNavigation();
+  const {needed, supply, coming} = shortage;
   const [first] = coming;
 
   function openWhatComes() {
@@ -18,17 +19,26 @@ export function ShortageFigures({shortage: {needed, supply, coming}}: {shortage:
     else navigation.navigate('Order', {orderId: first.id});
   }
 
+  const figures = [
+    [t('wanted'), format.qty(needed)],
+    [t('supply'), format.qty(supply)],
+    [t('coming'), text.qty(totalOf(coming))],
+  ];
   return (
-    <Row align="stretch">
-      <Row grow>
-        <FigureCard label={t('wanted')} value={format.qty(needed)} />
+    <Card onPress={openWhatComes}>
+      <Row wrap gap="lg" justify="space-around">
+        {figures.map(([label, value]) => (
+          <Column key={label} gap="none" align="center">
+            <Text size="small" tone="muted">
+              {label}
+            </Text>
+            <Text size="display" weight="bold">
+              {value}
+            </Text>
+          </Column>
+        ))}
       </Row>
-      <Row grow>
-        <FigureCard label={t('supply')} value={format.qty(supply)} />
-      </Row>
-      <Row grow>
-        <FigureCard label={t('coming')} value={text.qty(totalOf(coming))} onPress={openWhatComes} />
-      </Row>
-    </Row>
+      {shortBy(shortage) > 0n && <Remark {...text.coming(shortage)} />}
+    </Card>
   );
 }
