@@ -100,9 +100,9 @@ async function play(
   assert.ok(!phones.some(phone => phone.hasWaiting()), 'A queue is stuck although the network is well');
   await compareBooks(world);
   await compareCash(world);
+  await compareCosts(world);
   await compareRecords(world, phones);
   await compareNumbers(world);
-  await compareCosts(world);
   await afterwards?.(world);
   return {...world.tally, deliveries: delivered()};
 }
