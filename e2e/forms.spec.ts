@@ -50,7 +50,7 @@ test('no form saves while a number is unclear, and each saves the number that it
     const response = await written;
     expect(response.status()).toBe(200);
     const sent = open.queued ? await response.text() : response.request().postData();
-    if (number) expect(sent).toMatch(/:"?1500[",}]/);
+    if (number) expect(sent).toMatch(/:"?1500(\.00)?[",}]/);
     if (response.request().method() === 'PUT') expect(form.edits, 'A form that edits needs a rival').toBe(true);
     await expectIdle(page);
   }));

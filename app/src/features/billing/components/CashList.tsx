@@ -20,8 +20,8 @@ export function CashList() {
   const t = useStrings('cash');
   const {money, dateTime} = useFormat();
   const {held, source} = useDriversCash();
-  const [driverId, setDriverId] = useState<string | null>(null);
-  const counting = held.find(each => each.driverId === driverId);
+  const [opened, setOpened] = useState<HeldCash | null>(null);
+  const counting = held.find(each => each.driverId === opened?.driverId) ?? opened;
 
   const tile = (row: HeldCash | HandIn) => (
     <Card>
@@ -37,7 +37,7 @@ export function CashList() {
       {'id' in row ? (
         <CashDifference difference={row.difference} />
       ) : (
-        <Button variant="outline" label={t('handIn')} onPress={() => setDriverId(row.driverId)} />
+        <Button variant="outline" label={t('handIn')} onPress={() => setOpened(row)} />
       )}
     </Card>
   );
@@ -45,7 +45,7 @@ export function CashList() {
   return (
     <>
       <PagedList source={source} renderItem={tile} empty={{icon: 'payments', title: t('none')}} />
-      {counting && <HandInSheet held={counting} onClose={() => setDriverId(null)} />}
+      {counting && <HandInSheet held={counting} onClose={() => setOpened(null)} />}
     </>
   );
 }
