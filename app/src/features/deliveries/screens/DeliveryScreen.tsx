@@ -17,7 +17,7 @@ import {OrderScreen} from '../components/OrderScreen';
 import {finishedReason, isDeliverable, ReconcileButton, StepButton} from '../components/StepButtons';
 import {StopCard} from '../components/StopCard';
 import {TakePaymentButton} from '../components/StopMoney';
-import {totalsOf} from '../counts';
+import {proposedCount, totalsOf} from '../counts';
 import {lineRowsOf, lineRowType, type LineRow} from '../stopRows';
 import type {StopOrders} from '../stops';
 import {useDelivery} from '../useDeliveries';
@@ -40,7 +40,11 @@ function Actions({orders}: {orders: StopOrders}) {
   const [first] = orders;
   const open = orders.filter(isDeliverable);
   const finished = open.length === 0 && finishedReason(first);
-  const {invoiced} = totalsOf(orders, line => ({qtyDelivered: line.qtyDelivered ?? line.qtyOrdered}), currency);
+  const {invoiced} = totalsOf(
+    orders,
+    line => ({qtyDelivered: line.qtyDelivered ?? proposedCount(line).qtyDelivered}),
+    currency,
+  );
   const isSigned = Boolean(useUnbookedSigning(orders) ?? first.deliveredAt);
   const step = open.some(order => canDo('accept', order, 'driver')) ? 'accept' : 'start';
   return (
