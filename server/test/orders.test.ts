@@ -136,6 +136,13 @@ test('a short receipt is owed by the supplier, and an excess is only a discrepan
   expect(await shop.stock(rice)).toBe('19');
 });
 
+test('an order that is loaded in full is not short, whoever else waits for its goods', async ({server, shop}) => {
+  const rice = await shop.product('10', '8');
+  const first = await shop.order(server.customer, [[rice, '6']]);
+  const second = await shop.order(server.customer, [[rice, '6']]);
+  expect([await shop.check(first), await shop.read(second)].map(order => order.shortOfStock)).toEqual([false, true]);
+});
+
 test('a stopped order keeps its status, leaves the working lists and frees its stock', async ({server, shop}) => {
   const {manager} = server;
   const rice = await shop.product('10', '8');

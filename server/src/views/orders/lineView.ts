@@ -131,6 +131,6 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
     remainder: (isShort(line) && remainders.get(line.rootLineId)) || null,
     qtyReturnable: isReturnable(line) ? formatQty(totalsOf(line).delivered - totalsOf(line).returned) : undefined,
     priceOverridden: isManager ? line.priceOverriddenAt !== null : undefined,
-    ...(needsStock(order) && formatStock(stockOf(line.productId))),
+    ...(needsStock(order) && (line.qtyLoaded ?? 0n) < line.qtyOrdered && formatStock(stockOf(line.productId))),
   });
 }
