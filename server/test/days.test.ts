@@ -280,3 +280,22 @@ test("closing a van before it leaves takes yesterday's goods off, and none of to
   const closing = await server.manager.getVanClosing({params: {driverId: server.driver.user.id}});
   expect(closing).toMatchObject({undelivered: [], goods: [{qty: '2'}]});
 });
+
+test('closing a van leaves alone an order whose signature is in review', async ({server, shop, town}) => {
+  const {manager, driver} = server;
+  const [a, b] = await town.order('AB');
+  await shop.deliver(a);
+  const loaded = await shop.check(b);
+  await manager.amendOrder({...at(b), body: {lines: [{productId: town.product.id, qty: '6', qtyCounted: '6'}]}});
+  await expect(shop.sign(loaded, ['10'], {revision: loaded.revision})).rejects.toMatchObject({status: 409});
+
+  expect(await shop.read(b)).toMatchObject({inReview: true});
+  expect(await town.van(driver)).toMatchObject({inReview: 1});
+  const params = {driverId: driver.user.id};
+  expect(await manager.getVanClosing({params})).toMatchObject({undelivered: [], inReview: 1});
+  await expect(manager.closeVan({params, body: {orderIds: [b.id]}})).rejects.toMatchObject({code: 'van_changed'});
+
+  const [submission] = (await manager.listSubmissions()).items;
+  await manager.reviewSubmission({...at(submission), body: {outcome: 'dismissed'}});
+  expect(await manager.getVanClosing({params})).toMatchObject({undelivered: [{id: b.id}], inReview: 0});
+});

@@ -25,6 +25,7 @@ export type Undelivered = z.infer<typeof undeliveredSchema>;
 const vanClosingSchema = z.object({
   driverName: text,
   undelivered: z.array(undeliveredSchema),
+  inReview: z.number().describe('Orders whose signature waits for the manager. Closing leaves them alone'),
   goods: z.array(goodsBackSchema).describe('Loaded, and not handed over'),
   returns: z.array(goodsBackSchema).describe('Returns that this driver took, by their Outstanding'),
   cash: maybe.describe('What the driver has to hand in, if anything'),

@@ -20,6 +20,7 @@ const stopOrderSchema = z.object({
   isLate: z.boolean(),
   overCreditLimit: z.boolean(),
   hasShortfall: z.boolean(),
+  inReview: z.boolean().describe('A signature of it waits for the manager'),
   deliveredAt: maybe,
 });
 export type StopOrder = z.infer<typeof stopOrderSchema>;
@@ -55,6 +56,7 @@ const vanSummarySchema = z.object({
   ordersLoaded: count.describe('Delivered ones included'),
   lastDeliveredAt: maybe,
   overCreditLimit: count,
+  inReview: count,
   late: count,
   missed: count.describe('Orders that could not be delivered today, and stay loaded for another day'),
   toSettle: count.describe('Lines of goods to come back and of returns'),

@@ -166,6 +166,7 @@ export const orderSchema = orderSummarySchema.extend({
   // The rest is for the manager only.
   removedLines: z.array(orderLineSchema).optional(),
   otherSignatures: z.array(signatureSchema).optional(),
+  inReview: z.boolean().optional().describe('A signature of it waits for the manager'),
   plannedDriverId: maybe.optional().describe('Who gets the order once it is checked'),
 });
 export type Order = z.infer<typeof orderSchema>;

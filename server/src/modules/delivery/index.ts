@@ -19,5 +19,5 @@ export {
   storeSignature,
   toSignature,
 } from './signatures';
-export {contentOf, isSubmitted, keepSubmission, markReviewed} from './submissions';
+export {contentOf, isSubmitted, keepSubmission, markReviewed, submissionInReview} from './submissions';
 export type {OutstandingRow, SubmissionRow} from './tables';

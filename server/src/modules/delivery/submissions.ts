@@ -1,4 +1,5 @@
 import {DomainError, type SignedDeliveryInput} from '@wdm/domain';
+import {sql} from 'kysely';
 import type {Context} from '../../context';
 import {type Db, newId} from '../../db';
 import {lockChain} from '../orders';
@@ -6,6 +7,10 @@ import type {SubmissionRow} from './tables';
 
 export const contentOf = (submission: Pick<SubmissionRow, 'content'>): SignedDeliveryInput =>
   JSON.parse(submission.content);
+
+/** For a row of `orders`: a signature of it that waits for the manager, or null. */
+export const submissionInReview = sql<string | null>`(
+  select id from submissions where submissions."orderId" = orders.id and "reviewedAt" is null limit 1)`;
 
 type SubmissionKey = Pick<SubmissionRow, 'orderId' | 'driverId' | 'entryKey'>;
 

@@ -1,22 +1,24 @@
 import {dayAfterVisit, DomainError, formatQty, groupedBy} from '@wdm/domain';
-import type {GoodsBack, Undelivered, VanClosing} from '@wdm/domain';
+import type {GoodsBack, Undelivered, Van, VanClosing} from '@wdm/domain';
 import type {AliasableExpression, InferResult} from 'kysely';
 import type {Context} from '../../context';
 import {inBatches, unindexed} from '../../db';
+import {submissionInReview} from '../../modules/delivery';
 import {isLive, linesOfOrders, type OrderLineRow} from '../../modules/orders';
 import {vanDriver} from '../../modules/rounds';
 import {getDay} from './day';
 import {cashOnVans, goodsToComeBack, lastAttemptToday, missedToday, openReturns} from './homecoming';
 import {openOnDay, readDrivers} from './layout';
 
-async function undeliveredOrders(ctx: Context, driverId: string): Promise<Undelivered[]> {
+/** An order whose signature is in review has left the van, and must not be promised for another day. */
+async function undeliveredOrders(ctx: Context, driverId: string, van: Van | undefined): Promise<Undelivered[]> {
   const onVan = ctx.db
     .selectFrom('orders')
     .leftJoin('parties', 'parties.id', 'orders.partyId')
     .select(['orders.id', 'orders.code', 'orders.dueDate', 'parties.name', lastAttemptToday(ctx).as('reason')])
-    .where(vanDriver, '=', driverId);
+    .where(vanDriver, '=', driverId)
+    .where(submissionInReview, 'is', null);
   // A van that is emptied of yesterday's goods before it leaves keeps today's orders.
-  const [van] = (await getDay(ctx, ctx.today, driverId)).vans;
   const dueToday = await onVan.where(openOnDay(ctx.today, ctx.today)).execute();
   const orders = [
     ...(await onVan.where(missedToday(ctx)).execute()),
@@ -57,9 +59,11 @@ async function describeGoods(ctx: Context, items: AliasableExpression<Item>, dri
 export async function getVanClosing(ctx: Context, driverId: string): Promise<VanClosing> {
   const driver = (await readDrivers(ctx.db)).get(driverId);
   if (!driver) throw new DomainError('not_found');
+  const [van] = (await getDay(ctx, ctx.today, driverId)).vans;
   return {
     driverName: driver.displayName,
-    undelivered: await undeliveredOrders(ctx, driverId),
+    undelivered: await undeliveredOrders(ctx, driverId, van),
+    inReview: van?.inReview ?? 0,
     goods: await describeGoods(ctx, goodsToComeBack(ctx.db), driverId),
     returns: await describeGoods(ctx, openReturns(ctx.db), driverId),
     cash: (await cashOnVans(ctx)).get(driverId) ?? null,

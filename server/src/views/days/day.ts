@@ -29,6 +29,7 @@ const toStopOrder = (order: DayOrder, today: Day): StopOrder => ({
   isLate: !isDelivered(order) && order.dueDate < today,
   overCreditLimit: order.creditHeldAt !== null,
   hasShortfall: order.shortLines > 0n,
+  inReview: order.submissionId !== null,
   deliveredAt: order.deliveredAt,
 });
 
@@ -58,6 +59,7 @@ function progressOf(stops: VanStop[]) {
     ordersLoaded: orders.filter(order => !isUnchecked(order)).length,
     lastDeliveredAt: times.sort().at(-1) ?? null,
     overCreditLimit: orders.filter(order => order.overCreditLimit).length,
+    inReview: orders.filter(order => order.inReview).length,
     late: orders.filter(order => order.isLate).length,
   };
 }

@@ -2,6 +2,7 @@ import {groupBy, type Day} from '@wdm/domain';
 import {sql, type InferResult, type SqlBool} from 'kysely';
 import type {AnyContext} from '../../context';
 import {unindexed, type Db} from '../../db';
+import {submissionInReview} from '../../modules/delivery';
 import {readVanDays, vanDriver} from '../../modules/rounds';
 
 /** True for a row of `orders` that is unfinished and on that day's vans. */
@@ -25,7 +26,7 @@ const dayOrders = (db: Db) =>
     .select(['orders.id', 'orders.code', 'orders.status', 'orders.partyId', 'orders.dueDate', 'orders.lineCount'])
     .select(['orders.parentOrderId', 'orders.creditHeldAt', 'orders.shortLines', 'orders.deliveredAt'])
     .select(['roundId', 'rounds.name as roundName', 'rounds.driverId as roundDriverId', vanDriver.as('vanDriverId')])
-    .select(['round_stops.position', startedAt.as('startedAt')]);
+    .select(['round_stops.position', startedAt.as('startedAt'), submissionInReview.as('submissionId')]);
 
 export type DayOrder = InferResult<ReturnType<typeof dayOrders>>[number];
 

@@ -3,7 +3,7 @@ import {type InferResult, sql} from 'kysely';
 import type {Context} from '../../context';
 import {type Db, prepared, type Slots} from '../../db';
 import {parseJson} from '../../jsonText';
-import {filedSignatures, toSignature} from '../../modules/delivery';
+import {filedSignatures, submissionInReview, toSignature} from '../../modules/delivery';
 import {discrepanciesOf, isLive, linesOfOrders, type Scope, scopeOf, within} from '../../modules/orders';
 import {vanDriver} from '../../modules/rounds';
 import {lineViewer} from './lineView';
@@ -17,6 +17,7 @@ export const detailQuery = (db: Db) =>
     'orders.qrToken',
     'orders.signatureId',
     vanDriver.as('vanDriverId'),
+    submissionInReview.as('submissionId'),
     sql<string>`coalesce(orders."finalPartyAddress", parties.address)`.as('partyAddress'),
     'parties.phone as partyPhone',
   ]);
@@ -107,6 +108,7 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
     if (ctx.user.role === 'manager') {
       order.removedLines = linesOf(row.id).flatMap(line => (isLive(line) ? [] : viewLine(line, row)));
       order.otherSignatures = signatures.filter(signature => signature.id !== row.signatureId);
+      order.inReview = row.submissionId !== null;
       order.plannedDriverId = row.stage === 'to_check' ? row.vanDriverId : null;
       order.shortOfStock = order.lines.some(line => line.stockAvailable?.startsWith('-'));
     }

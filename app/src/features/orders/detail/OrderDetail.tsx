@@ -1,6 +1,7 @@
 import {stageOf, type Order} from '@wdm/domain';
 import {useState} from 'react';
 import {ActionSheet, ScreenBody} from '../../../components/common';
+import {ReviewBanner} from '../../../components/order/ReviewBanner';
 import {Banner, Button, IconButton, Row} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
@@ -54,9 +55,10 @@ export function OrderDetail({order, onRefresh, onOpenOrder}: OrderDetailProps) {
 
   return (
     <ScreenBody scroll onRefresh={onRefresh} footer={footer}>
+      {order.inReview && <ReviewBanner count={1} />}
       {isOpen && order.overCreditLimit && <CreditBanner partyId={order.partyId} />}
       {order.awaitingApproval && <Banner kind="info" icon="hourglass-top" text={t('awaitingApproval')} />}
-      {isOpen && order.shortOfStock && (
+      {isOpen && order.shortOfStock && !order.checkedAt && (
         <Banner
           kind="warning"
           text={t('shortOfStock')}

@@ -60,6 +60,7 @@ export function SubmissionCard({submission}: {submission: Submission}) {
             <ValueRow
               key={line.lineId}
               label={line.name}
+              tone={line.qtyDelivered === line.qtyOrdered ? undefined : 'warning'}
               value={t('progress.customer', {
                 arrived: format.qty(line.qtyDelivered),
                 ordered: format.qty(line.qtyOrdered),

@@ -1,8 +1,9 @@
 import {Screen} from '../../../components/common';
+import {ReviewBanner} from '../../../components/order/ReviewBanner';
 import {Toolbar} from '../../../components/table';
-import {Banner, Segments} from '../../../components/ui';
+import {Segments} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
-import {useAppNavigation, useParams, useSetParams} from '../../../navigation/routes';
+import {useParams, useSetParams} from '../../../navigation/routes';
 import {useIsDesk} from '../../../theme';
 import {useSearchBar} from '../../orders/components/useSearchBar';
 import {ShortBanner} from '../../shortages/components/ShortBanner';
@@ -14,7 +15,6 @@ const LISTS = ['remainders', 'returns', 'vanItems'] as const;
 
 export function OutstandingScreen() {
   const t = useStrings('outstanding');
-  const navigation = useAppNavigation();
   const setParams = useSetParams();
   const params = useParams<'Outstanding'>();
   const counts = useOutstandingCounts();
@@ -23,15 +23,7 @@ export function OutstandingScreen() {
 
   return (
     <Screen wide={useIsDesk()} title={t('title')} headerRight={list !== 'vanItems' && search.button}>
-      {counts && counts.submissions > 0 && (
-        <Banner
-          flush
-          kind="warning"
-          icon="draw"
-          text={t('review.waiting', {count: counts.submissions})}
-          action={{label: t('review.open'), onPress: () => navigation.navigate('Submissions')}}
-        />
-      )}
+      <ReviewBanner flush count={counts?.submissions} />
       <ShortBanner />
       <Toolbar
         before={

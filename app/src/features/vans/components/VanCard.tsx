@@ -20,6 +20,7 @@ const ATTENTION = ['overCreditLimit', 'late', 'missed', 'toSettle'] as const;
 export function VanCard({van, onPress}: {van: VanSummary; onPress: () => void}) {
   const t = useStrings('vans');
   const words = useStrings('cash');
+  const outstanding = useStrings('outstanding');
   const {money} = useFormat();
   const progressOf = useProgressText();
   const notLoaded = van.state === 'on_the_road' ? van.orderCount - van.ordersLoaded : 0;
@@ -27,6 +28,7 @@ export function VanCard({van, onPress}: {van: VanSummary; onPress: () => void}) 
   const remarks = [
     ...(van.driverDisabled ? [t('attention.driverDisabled')] : []),
     ...(notLoaded > 0 ? [t('attention.notLoaded', {count: notLoaded})] : []),
+    ...(van.inReview > 0 ? [outstanding('review.waiting', {count: van.inReview})] : []),
     ...ATTENTION.filter(kind => van[kind] > 0).map(kind => t(`attention.${kind}`, {count: van[kind]})),
   ];
   return (

@@ -25,12 +25,15 @@ interface VanStopRowProps {
 
 export function VanStopRow({stop, numbered, isSplit, ticked, onPress}: VanStopRowProps) {
   const t = useStrings('vans');
+  const outstanding = useStrings('outstanding');
   const format = useFormat();
   const {orders, shortLines = []} = stop;
   const state = orders.every(isDelivered) ? 'delivered' : orders.some(isUnchecked) ? 'toLoad' : 'loaded';
   const deliveredAt = state === 'delivered' && orders[0]?.deliveredAt;
   const size = orders.length > 1 ? t('orders', {count: orders.length}) : t('lines', {count: orders[0]?.lineCount});
+  const inReview = orders.filter(order => order.inReview).length;
   const remarks = [
+    ...(inReview > 0 ? [outstanding('review.waiting', {count: inReview})] : []),
     ...REMARKS.filter(kind => orders.some(order => order[kind])).map(kind => t(`remark.${kind}`)),
     ...(isSplit ? [t('remark.isSplit')] : []),
     ...shortLines

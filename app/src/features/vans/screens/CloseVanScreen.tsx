@@ -2,6 +2,7 @@ import {cashCount, RETURN_DECISIONS, VAN_ITEM_OUTCOMES} from '@wdm/domain';
 import {EmptyState, Loaded, Screen, toast} from '../../../components/common';
 import {useForm} from '../../../components/form';
 import {CashCountField, inCurrency, useConfirmCount} from '../../../components/money';
+import {ReviewBanner} from '../../../components/order/ReviewBanner';
 import {Banner, Button, Card} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showDrawerScreen, useParams} from '../../../navigation/routes';
@@ -64,6 +65,7 @@ export function CloseVanScreen() {
       <Loaded query={query}>
         {() => (
           <>
+            <ReviewBanner count={query.data?.inReview} />
             {isEmpty && <EmptyState icon="task-alt" title={t('closing.nothing')} hint={t('closing.nothingHint')} />}
             {notReported > 0 && <Banner kind="warning" text={t('closing.notReported', {count: notReported})} />}
             {cash && (
