@@ -220,6 +220,16 @@ describe('money at the door', () => {
     expect(await runSheet()).toContain('Collect USD 85.00');
     expect((await driver.listDeliveries()).items).toMatchObject([{collect: {prepaid: '3.00'}}]);
   });
+
+  test('is printed for no more than the share of a short product', async ({server, shop}) => {
+    const {manager, customer} = server;
+    await manager.updateParty({params: {id: customer.user.partyId}, body: {paymentTermsDays: 0}});
+    const product = await shop.product('10', '3');
+    const order = await shop.order(customer, [[product, '6']]);
+    await manager.fixShares({params: {productId: product.id}, body: {shares: [{lineId: order.lines[0].id, qty: '3'}]}});
+    const pages = await pdfPages(await manager.getDayPapers({params: {day: order.dueDate}}));
+    expect(pages.join()).toContain('Collect USD 30.00');
+  });
 });
 
 test('a statement runs by day, and a later reversal leaves an earlier period as it was', async ({server, shop}) => {

@@ -21,12 +21,20 @@ export async function customersWhoPayAtDoor({db, settings}: Context, partyIds: r
   return prepaid;
 }
 
-/** What a stop's invoices will leave to pay, if all that is loaded is taken. */
-export async function amountToCollect({db, settings}: Context, orderIds: readonly string[], prepaid: bigint) {
+/** What a stop's invoices will leave to pay, if all that is loaded is taken. `toLoad` has the unchecked lines, by id. */
+export async function amountToCollect(
+  {db, settings}: Context,
+  orderIds: readonly string[],
+  prepaid: bigint,
+  toLoad: ReadonlyMap<string, bigint>,
+) {
   let due = -prepaid;
   for (const id of orderIds) {
     const lines = await liveLines(db, id);
-    const goods = lines.map(line => ({...line, qty: proposedDelivery(line.qtyOrdered, line.qtyLoaded)}));
+    const goods = lines.map(line => ({
+      ...line,
+      qty: proposedDelivery(line.qtyOrdered, toLoad.get(line.id) ?? line.qtyLoaded),
+    }));
     due += priceGoods(goods, settings.currency).total;
   }
   return max(0n, due);

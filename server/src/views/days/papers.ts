@@ -32,11 +32,13 @@ async function readOrders(db: Db, orderIds: readonly string[]): Promise<PrintedO
   return orders;
 }
 
-async function readLines(db: Db, orders: PrintedOrder[]): Promise<Map<string, PickLine[]>> {
+type LineToPick = PickLine & {id: string; orderId: string};
+
+async function readLines(db: Db, orders: PrintedOrder[]): Promise<LineToPick[]> {
   if (orders.reduce((count, order) => count + Number(order.lineCount), 0) > MAX_PRINTED_LINES) {
     throw new DomainError('too_much_to_print', {limit: MAX_PRINTED_LINES});
   }
-  const lines: (PickLine & {orderId: string})[] = [];
+  const lines: LineToPick[] = [];
   const orderIds = orders.map(order => order.id);
   await inBatches(orderIds, async ids => {
     const rows = await db
@@ -51,11 +53,16 @@ async function readLines(db: Db, orders: PrintedOrder[]): Promise<Map<string, Pi
     const expectedOf = await expectedQuantities(db, rows);
     for (const row of rows) lines.push({qty: expectedOf(row), ...row});
   });
-  return groupBy(lines, line => line.orderId);
+  return lines;
 }
 
 /** For each stop where the customer pays at the door, by its first order. */
-async function amountsToCollect(ctx: Context, stops: PrintedOrder[][]): Promise<Map<string, string>> {
+async function amountsToCollect(
+  ctx: Context,
+  stops: PrintedOrder[][],
+  toPick: LineToPick[],
+): Promise<Map<string, string>> {
+  const toLoad = new Map(toPick.map(line => [line.id, line.qty]));
   const prepaid = await customersWhoPayAtDoor(
     ctx,
     stops.flat().map(order => order.partyId),
@@ -68,6 +75,7 @@ async function amountsToCollect(ctx: Context, stops: PrintedOrder[][]): Promise<
       ctx,
       orders.map(order => order.id),
       prepaid.get(first.partyId) ?? 0n,
+      toLoad,
     );
     if (due > 0n) amounts.set(first.id, formatAmount(due, ctx.settings.currency));
   }
@@ -77,10 +85,12 @@ async function amountsToCollect(ctx: Context, stops: PrintedOrder[][]): Promise<
 async function gather(ctx: Context, vans: PrintedVan[], orders: PrintedOrder[], toPick: PrintedOrder[]) {
   const byId = new Map(orders.map(order => [order.id, order]));
   const lines = await readLines(ctx.db, toPick);
+  const linesOf = groupBy(lines, line => line.orderId);
   const ordersAt = (orderIds: string[]) => orderIds.flatMap(id => byId.get(id) ?? []);
   const toCollect = await amountsToCollect(
     ctx,
     vans.flatMap(van => van.stops).map(stop => ordersAt(stop.orderIds)),
+    lines,
   );
   const toStop = ({stop, orderIds}: PrintedVan['stops'][number]) => {
     const printed = ordersAt(orderIds);
@@ -97,7 +107,7 @@ async function gather(ctx: Context, vans: PrintedVan[], orders: PrintedOrder[], 
         note,
         lineCount: Number(lineCount),
         remainderOf: firstCode === code ? null : firstCode,
-        toPick: lines.get(id) ?? [],
+        toPick: linesOf.get(id) ?? [],
       })),
     };
   };
