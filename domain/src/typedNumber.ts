@@ -52,3 +52,11 @@ export function toTypedNumber(value: string, locale: Locale, kind: NumberKind = 
   const looksGrouped = kind !== 'fraction' && GROUPED.test(text.replace('-', ''));
   return looksGrouped ? `${text}0` : text;
 }
+
+/** Works on the digits: Hermes' `Intl.NumberFormat` would pass an exact decimal through a float. */
+export function localNumber(decimal: string, locale: Locale, minDecimals = 0): string {
+  const [whole = '', fraction = ''] = decimal.split('.');
+  const decimals = fraction.replace(/0+$/, '').padEnd(minDecimals, '0');
+  const {group, point} = languages[locale].marks;
+  return whole.replace(/\B(?=(\d{3})+$)/g, group) + (decimals && point + decimals);
+}

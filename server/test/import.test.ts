@@ -199,6 +199,12 @@ test('a Vietnamese sheet in dong needs no matching, and its reader is answered i
     'column Tên hàng: Bắt buộc',
   );
   await expect(load(header + rows.replace('320.000', '12.5'))).rejects.toThrow('Could be 185 or 185000');
+  const preview = await manager.importList({
+    params: {kind: 'products'},
+    query: {dryRun: 'true'},
+    upload: header + rows,
+  });
+  expect(preview.added.first[0].cells).toContainEqual({label: 'Giá bán', from: '', to: '185.000'});
   await load(header + rows, {}, 'products', manager);
   expect(await products()).toMatchObject([
     {salePrice: '320000', unitCost: null, stockOnHand: '7.5', wholeUnits: false, taxRate: '5', tolerance: '2.5'},

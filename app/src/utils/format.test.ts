@@ -32,6 +32,7 @@ test("today is the business's day, not the phone's", () => {
   jest.useFakeTimers({now: new Date('2027-01-05T23:30:00Z')});
   expect(inDollars.due('2027-01-06')).toBe('Due tomorrow');
   expect(inDollars.due('2027-01-03')).toBe('2 days late');
+  expect(inDong.day('2027-01-26')).toMatch(/3, 26\/01$/);
   expect(inDong.today()).toBe('2027-01-06');
   expect(inDong.time('2027-01-05T23:30:00Z')).toBe('06:30');
 });

@@ -1,4 +1,13 @@
-import {currencyDecimals, dayIn, daysBetween, languages, perMille, type Day, type Locale} from '@wdm/domain';
+import {
+  currencyDecimals,
+  dayIn,
+  daysBetween,
+  languages,
+  localNumber,
+  perMille,
+  type Day,
+  type Locale,
+} from '@wdm/domain';
 import {translate} from '../i18n';
 
 const SYMBOLS: Record<string, string> = {
@@ -12,24 +21,16 @@ const SYMBOLS: Record<string, string> = {
   THB: '฿',
 };
 
-/** Works on the digits: Hermes' `Intl.NumberFormat` would pass an exact decimal through a float. */
-export function localNumber(decimal: string, locale: Locale, minDecimals = 0): string {
-  const [whole = '', fraction = ''] = decimal.split('.');
-  const decimals = fraction.replace(/0+$/, '').padEnd(minDecimals, '0');
-  const {group, point} = languages[locale].marks;
-  return whole.replace(/\B(?=(\d{3})+$)/g, group) + (decimals && point + decimals);
-}
-
 interface Business {
   currency: string;
   timeZone: string;
 }
 
 export function createFormat(locale: Locale, {currency, timeZone}: Business) {
-  const {intlLocale, symbolFirst, pluralUnit} = languages[locale];
+  const {intlLocale, paperDay, symbolFirst, pluralUnit} = languages[locale];
   const dates = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(intlLocale, options);
-  const nearDay = dates({weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC'});
-  const fullDay = dates({day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC'});
+  const nearDay = dates({weekday: 'short', day: paperDay.day, month: paperDay.month, timeZone: 'UTC'});
+  const fullDay = dates({...paperDay, timeZone: 'UTC'});
   const clock = dates({hour: '2-digit', minute: '2-digit', hour12: false, timeZone});
 
   const today = () => dayIn(new Date(), timeZone);

@@ -30,7 +30,7 @@ export interface Language {
   name: string;
   /** The tag by which `Intl` writes dates. */
   intlLocale: string;
-  /** How a day is written on paper. */
+  /** How a day is written on paper. Screens leave out this year. */
   paperDay: Intl.DateTimeFormatOptions;
   marks: {point: string; group: string};
   /** `$5` rather than `5 $`. */

@@ -49,7 +49,7 @@ export function SheetFrame({title, onClose, children, footer, fill, overlay}: Sh
             {paddingBottom: insets.bottom},
           ]}>
           <Row style={styles.header}>
-            <Text grow role="heading" size="title" weight="bold">
+            <Text grow role="heading" size="title" weight="bold" style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
@@ -91,6 +91,7 @@ const useStyles = themedStyles(colors => ({
   // The top stays put as the keyboard comes and goes, so a signature pad never moves under the finger.
   fill: {flex: 1},
   header: {paddingLeft: space.lg, padding: space.sm},
+  title: {paddingVertical: space.sm},
   content: {gap: space.md, padding: space.lg, paddingTop: 0},
   footer: {padding: space.lg, paddingTop: space.xs},
 }));

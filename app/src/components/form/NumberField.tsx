@@ -2,7 +2,7 @@ import {currencyDecimals, fitsUnits, QTY_DECIMALS, toTypedNumber, tryParseDecima
 import {Platform} from 'react-native';
 import {useStrings} from '../../i18n';
 import {fieldErrorText} from '../../i18n/errorText';
-import {useSettings} from '../../store/settings';
+import {useFormat, useSettings} from '../../store/settings';
 import {Chips, Column} from '../ui';
 import {TextField, type TextFieldProps} from './TextField';
 import {useTypedNumber} from './useTypedNumber';
@@ -28,10 +28,22 @@ export function NumberField({kind = 'quantity', ...field}: NumberFieldProps) {
   return <TypedField {...field} reading={kind === 'whole' ? kind : undefined} />;
 }
 
-function MoneyField({isPrice, ...field}: TypedFieldProps & {isPrice: boolean}) {
+// From here on, a zero too many is hard to see among ungrouped digits.
+const HARD_TO_READ = 10_000;
+
+function MoneyField({isPrice, hint, ...field}: TypedFieldProps & {isPrice: boolean}) {
   const {currency} = useSettings();
   const reading = isPrice ? 'fraction' : 'amount';
-  return <TypedField suffix={currency} {...field} reading={currencyDecimals(currency) === 0 ? 'whole' : reading} />;
+  const {money} = useFormat();
+  const grouped = Number(field.value) >= HARD_TO_READ && money(field.value);
+  return (
+    <TypedField
+      suffix={currency}
+      {...field}
+      hint={[grouped, hint].filter(Boolean).join(' · ')}
+      reading={currencyDecimals(currency) === 0 ? 'whole' : reading}
+    />
+  );
 }
 
 function TypedField({

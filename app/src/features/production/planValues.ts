@@ -1,8 +1,7 @@
-import type {Day, LastProductionRun} from '@wdm/domain';
+import {localNumber, type Day, type LastProductionRun} from '@wdm/domain';
 import {toast} from '../../components/common';
 import {currentLocale, translate} from '../../i18n';
 import {callApi} from '../../services/api';
-import {localNumber} from '../../utils/format';
 import {inProportionTo, named, scaledTo, type MaterialLine, type NamedProduct} from './materialLines';
 
 export interface PlanValues {

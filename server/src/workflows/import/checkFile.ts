@@ -1,6 +1,7 @@
 import {
-  formatPrice,
-  parsePrice,
+  currencyDecimals,
+  languages,
+  localNumber,
   type ImportedRow,
   type ImportOptions,
   type ImportReport,
@@ -27,8 +28,13 @@ type AnyRow = PlannedRow<Columns, unknown>;
 const differs = ({before, after}: AnyRow, name: string) => after[name] !== undefined && after[name] !== before?.[name];
 
 function describe(columns: Columns, locale: Locale, currency: string, row: AnyRow & {number: number}): ImportedRow {
-  const shown = (column: Column, value?: string) =>
-    cellIn(locale, column, value && column.holds === 'money' ? formatPrice(parsePrice(value), currency) : value);
+  const {intlLocale, paperDay} = languages[locale];
+  function shown(column: Column, value?: string): string {
+    if (value && column.holds === 'money') return localNumber(value, locale, currencyDecimals(currency));
+    if (value && column.holds === 'day')
+      return new Date(value).toLocaleDateString(intlLocale, {...paperDay, timeZone: 'UTC'});
+    return cellIn(locale, column, value);
+  }
   const cells = Object.entries(columns)
     .filter(([name]) => differs(row, name) && (row.before || row.after[name] !== row.title))
     .map(([name, column]) => ({

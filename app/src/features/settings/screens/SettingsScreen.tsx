@@ -21,11 +21,19 @@ const toValues = (settings: Settings) => ({
   taxRate: settings.taxRate === '0' ? '' : settings.taxRate,
 });
 
-/** Takes 9:30, 9.30, 9h30 and 0930 alike. */
+/** Takes 9:30, 9.30, 9h30 and 0930 alike, and 9h as 09:00. */
 const toClockTime = (typed: string) =>
   typed
     .trim()
-    .replace(/^(\d{1,2})[:.h]?(\d\d)$/, (_, hour: string, minute: string) => `${hour.padStart(2, '0')}:${minute}`);
+    .replace(
+      /^(\d{1,2})(?:h|[:.h]?(\d\d))$/,
+      (_, hour: string, minute: string = '00') => `${hour.padStart(2, '0')}:${minute}`,
+    );
+
+/** One zone can have several names, such as Asia/Saigon and Asia/Ho_Chi_Minh. */
+const canonicalZone = (timeZone: string) =>
+  settingsSchema.shape.timeZone.safeParse(timeZone).success &&
+  Intl.DateTimeFormat('en', {timeZone}).resolvedOptions().timeZone;
 
 export function SettingsScreen() {
   const t = useStrings('settings');
@@ -99,7 +107,7 @@ export function SettingsScreen() {
         autoCorrect={false}
         {...form.field('timeZone')}
       />
-      {deviceZone && deviceZone !== form.values.timeZone ? (
+      {deviceZone && canonicalZone(deviceZone) !== canonicalZone(form.values.timeZone) ? (
         <Button
           variant="outline"
           icon="public"

@@ -69,7 +69,7 @@ export const deliveries: AppWords['deliveries'] = {
   noSignature: 'Hãy mời khách ký vào ô',
   signedBy: 'Người ký: {{name}}',
   allDelivered: 'Đã giao đủ',
-  linesShort_other: 'Thiếu {{count}} dòng. Giao bù: {{day}}.',
+  linesShort_other: 'Thiếu {{count}} dòng. Giao bù: {{day}}',
   wasShort_other: 'Đã giao thiếu {{count}} dòng',
   submit: 'Xác nhận giao hàng',
   takeReturn: 'Nhận hàng trả',

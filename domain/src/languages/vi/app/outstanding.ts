@@ -66,7 +66,7 @@ export const outstanding: AppWords['outstanding'] = {
   share: 'Chia hàng {{name}}',
   sendWith: 'Giao cùng {{code}} · {{day}}',
   close: {
-    open: {customer: 'Xử lý: không giao', supplier: 'Xử lý: không chờ'},
+    open: {customer: 'Không giao bù', supplier: 'Không chờ nữa'},
     select: 'Đóng nhiều dòng',
     all: 'Chọn tất cả',
     selected: 'Đã chọn {{count}}',

@@ -103,7 +103,7 @@ export const scanning: AppWords['scanning'] = {
   receipt: {
     open: 'Hàng không nhận và giá của {{name}}',
     arrived: 'Hàng đến',
-    rejected: 'Trong đó không nhận',
+    rejected: 'Không nhận',
     reason: 'Lý do không nhận',
     usualReasons: 'Lý do thường gặp',
     accepted: 'Nhập kho',
