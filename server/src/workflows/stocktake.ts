@@ -89,6 +89,9 @@ export async function postStocktake(ctx: Context, id: string, revision?: number)
   await recordCounts(
     ctx,
     found.flatMap(({counts: [count]}) => count ?? []),
+    new Map(
+      lines.map(line => [line.productId, {expected: line.qtyExpected, countedSince: line.finding === 'overtaken'}]),
+    ),
   );
   await markPosted(ctx, id, lines);
   await announceStockArrived(

@@ -51,13 +51,24 @@ export interface Count extends Moment {
   reason?: string | null;
 }
 
-/** Books each count's difference at its own time, unless the product has been counted since. Gives the differences. */
-export async function recordCounts(ctx: AnyContext, counts: readonly Count[]): Promise<Map<string, bigint>> {
+async function heldShelvesAt(ctx: AnyContext, moments: readonly Moment[]): Promise<Map<string, ShelfThen>> {
   await holdStock(
     ctx.db,
-    counts.map(count => count.productId),
+    moments.map(moment => moment.productId),
   );
-  const shelves = await shelvesAt(ctx, counts);
+  return shelvesAt(ctx, moments);
+}
+
+/**
+ * Books each count's difference at its own time, unless the product has been counted since. Gives the differences.
+ * A caller that holds the stock and has read its shelves passes them as `known`.
+ */
+export async function recordCounts(
+  ctx: AnyContext,
+  counts: readonly Count[],
+  known?: Map<string, Omit<ShelfThen, 'unitCost'>>,
+): Promise<Map<string, bigint>> {
+  const shelves = known ?? (await heldShelvesAt(ctx, counts));
   const booked = counts.flatMap(count => {
     const shelf = shelves.get(count.productId);
     return !shelf || shelf.countedSince ? [] : {...count, qty: count.qtyCounted - shelf.expected};

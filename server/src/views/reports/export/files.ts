@@ -12,9 +12,10 @@ const textOf = (cell: Cell | undefined) => (typeof cell === 'string' ? cell : (c
 function excelCell(cell: Cell) {
   if (cell === null) return null;
   if (typeof cell === 'string' || cell.digits.replace(/\D/g, '').length > MAX_NUMBER_DIGITS) {
-    return {type: String, value: textOf(cell), format: '@'};
+    return {value: textOf(cell), format: '@'};
   }
-  return {type: Number, value: Number(cell.digits), format: cell.format};
+  const value = Number(cell.digits);
+  return cell.format ? {value, format: cell.format} : value;
 }
 
 const excelSheet = ({name, titles, rows}: Sheet) => ({
