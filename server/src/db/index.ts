@@ -7,7 +7,7 @@ export {asJsonText, storedJson} from './json';
 export {Fixed, prepared, preparedCommand, preparedRow, type Slots} from './prepared';
 export {lockName, lockRows} from './locks';
 export {newestIds, unindexed} from './newestIds';
-export {mapPage, oneMoreThan, pageById, pageInOrder, pageOfRows, toPage, type PageRequest} from './paging';
+export {everyRow, mapPage, oneMoreThan, pageById, pageInOrder, pageOfRows, toPage, type PageRequest} from './paging';
 export {matchesPatterns, matchesWords, searchColumn, wordPatterns} from './search';
 export {currentMark, latestRestore, numberMarks} from './restores';
 export {createSerial, takeSerial, type Serial} from './serials';

@@ -61,3 +61,17 @@ export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item):
   items: page.items.map(toItem),
   nextCursor: page.nextCursor,
 });
+
+const PAGE_ROWS = 200;
+
+/** Newest first. It holds one page in memory, and a row may hold an image. */
+export async function* everyRow<Schema, Table extends keyof Schema, Row extends {id: string}>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  idColumn?: string,
+): AsyncGenerator<Row> {
+  for (let cursor: string | null = ''; cursor !== null;) {
+    const page: Page<Row> = await pageById(query, {limit: PAGE_ROWS, cursor}, idColumn);
+    yield* page.items;
+    cursor = page.nextCursor;
+  }
+}

@@ -1,8 +1,8 @@
 import {netOf, stageOf} from '@wdm/domain';
 import {sql} from 'kysely';
-import type {Db} from '../../db';
+import {type Db, everyRow} from '../../db';
 import {readSettings} from '../../modules/settings';
-import {type AuditRules, brokenRules, everyRow} from './rules';
+import {type AuditRules, brokenRules} from './rules';
 
 const ofLines = (figure: string) =>
   sql.raw(`(select coalesce(${figure}, 0) from order_lines where "orderId" = orders.id and "removedAt" is null)`);

@@ -1,10 +1,10 @@
 import {formatAmount, parseAmount, sum} from '@wdm/domain';
 import {sql} from 'kysely';
-import type {Db, Tables} from '../../db';
+import {type Db, everyRow, type Tables} from '../../db';
 import {contentOf, isWholePng} from '../../modules/delivery';
 import type {BillContent, Snapshot} from '../../modules/documents';
 import {workOf} from '../../modules/unbookedWork';
-import {type AuditRules, brokenRules, everyRow} from './rules';
+import {type AuditRules, brokenRules} from './rules';
 
 const RULES: AuditRules = {
   'An order lacks its delivery note or receipt slip': sql`

@@ -1,5 +1,5 @@
 import {formatPercent, formatQty, nameField, productInput, signedQtyField, amountField} from '@wdm/domain';
-import type {Db} from '../../db';
+import {type Db, everyRow} from '../../db';
 import {forManager, readCategoryTree, selectProducts} from '../../modules/catalogue';
 import {YES_OR_NO, yesOrNo, type Columns, type Values} from '../../sheets/columns';
 import {pathOf} from './categoryFinder';
@@ -30,32 +30,35 @@ export type ProductValues = Values<typeof columns>;
 /** Every product as its row in a sheet, by SKU. */
 export async function storedProducts(db: Db) {
   const paths = new Map((await readCategoryTree(db)).map(node => [node.id, pathOf(node.lineage)]));
-  const products = await forManager(selectProducts(db)).select(['skuKey', 'averagedAt']).orderBy('skuKey').execute();
-  return new Map(
-    products.map(row => {
-      const values: ProductValues = {
-        sku: row.sku,
-        name: row.name,
-        category: paths.get(row.categoryId) ?? '',
-        unit: row.unit,
-        price: plainMoney(row.salePrice),
-        barcode: row.barcode ?? undefined,
-        stock: formatQty(row.onHand ?? 0n),
-        lowStockLevel: formatQty(row.lowStockLevel),
-        shelf: row.shelf,
-        cost: row.openingCost === null ? undefined : plainMoney(row.openingCost),
-        taxRate: row.taxRate === null ? undefined : formatPercent(row.taxRate),
-        tolerance: formatPercent(row.tolerance),
-        wholeUnits: yesOrNo(row.wholeUnits),
-        listed: yesOrNo(row.listed),
-      };
-      const averageCost = row.averagedAt && row.averageCost !== null ? plainMoney(row.averageCost) : undefined;
-      return [
-        row.skuKey,
-        {id: row.id, averageCost, categoryId: row.categoryId, archived: row.archivedAt !== null, values},
-      ];
-    }),
-  );
+  const products = [];
+  for await (const row of everyRow(forManager(selectProducts(db)).select(['skuKey', 'averagedAt']), 'products.id')) {
+    const values: ProductValues = {
+      sku: row.sku,
+      name: row.name,
+      category: paths.get(row.categoryId) ?? '',
+      unit: row.unit,
+      price: plainMoney(row.salePrice),
+      barcode: row.barcode ?? undefined,
+      stock: formatQty(row.onHand ?? 0n),
+      lowStockLevel: formatQty(row.lowStockLevel),
+      shelf: row.shelf,
+      cost: row.openingCost === null ? undefined : plainMoney(row.openingCost),
+      taxRate: row.taxRate === null ? undefined : formatPercent(row.taxRate),
+      tolerance: formatPercent(row.tolerance),
+      wholeUnits: yesOrNo(row.wholeUnits),
+      listed: yesOrNo(row.listed),
+    };
+    const averageCost = row.averagedAt && row.averageCost !== null ? plainMoney(row.averageCost) : undefined;
+    products.push({
+      id: row.id,
+      key: row.skuKey,
+      averageCost,
+      categoryId: row.categoryId,
+      archived: row.archivedAt !== null,
+      values,
+    });
+  }
+  return new Map(products.sort((a, b) => (a.key < b.key ? -1 : 1)).map(product => [product.key, product]));
 }
 
 export const toProductInput = (values: ProductValues, categoryId: string) => ({
