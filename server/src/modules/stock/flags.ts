@@ -5,6 +5,9 @@ import {sql, type RawBuilder, type SqlBool} from 'kysely';
 
 export const ON_HAND = sql<bigint>`coalesce(stock_levels."onHand", 0)`;
 
+export const ON_SHELF = sql<bigint>`coalesce(
+  stock_levels."onHand" - stock_levels.loaded - stock_levels."toComeBack" - stock_levels.damaged, 0)`;
+
 const RESERVED = sql<bigint>`coalesce((
   select sum("qtyOrdered") from order_lines where order_lines."productId" = products.id and pending = 'sales'), 0)`;
 

@@ -3,7 +3,7 @@ import {sql, type SqlBool} from 'kysely';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {type Db, inBatches} from '../../db';
 import type {OrderLineRow} from '../../modules/orders';
-import {onShelfOf} from '../../modules/stock';
+import {ON_SHELF, onShelfOf} from '../../modules/stock';
 
 export interface Share extends Claim {
   lineId: string;
@@ -98,8 +98,7 @@ const LINES_AT_ONCE = 2000n;
  */
 export async function fromShortSharings<Item>(db: Db, read: (sharing: Sharing) => Item | Item[]): Promise<Item[]> {
   const onShelf = sql<bigint>`coalesce((
-    select "onHand" - loaded - "toComeBack" - damaged from stock_levels
-    where stock_levels."productId" = order_lines."productId"), 0)`;
+    select ${ON_SHELF} from stock_levels where stock_levels."productId" = order_lines."productId"), 0)`;
   const products = await db
     .selectFrom('order_lines')
     .select(({fn}) => ['productId', fn.countAll<bigint>().as('lines')])
