@@ -12,6 +12,7 @@ const allForms: Form[] = features.flatMap(feature => feature.forms ?? []);
 const forms = allForms.filter(form => new RegExp(process.env.FORM ?? '', 'i').test(form.name));
 
 const UNCLEAR = {quantity: '1,500', amount: '1.500', whole: '1500 days'};
+const FIELDS_THEMSELVES = /^components.(form|money)\b/;
 const IN_DOUBT = 'it is not known yet whether that was saved';
 
 const expectIdle = (page: Page) => expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
@@ -19,10 +20,14 @@ const expectIdle = (page: Page) => expect(page.locator('[aria-busy=true]:visible
 test.describe.configure({timeout: 400_000});
 
 test('every form of the app is walked', () => {
-  const source = new URL('../app/src/features/', import.meta.url);
+  const source = new URL('../app/src/', import.meta.url);
   const withForms = readdirSync(source, {recursive: true, encoding: 'utf8'})
-    .filter(file => /(?<!\.test)\.tsx?$/.test(file))
-    .filter(file => /= use(Record)?Form\(|<Stepper\b|<NumberField\b/.test(readFileSync(new URL(file, source), 'utf8')));
+    .filter(file => /(?<!\.test)\.tsx?$/.test(file) && !FIELDS_THEMSELVES.test(file))
+    .filter(file =>
+      /= use(Record)?Form\(|<Stepper\b|<(Number|Amount|CashCount)Field\b/.test(
+        readFileSync(new URL(file, source), 'utf8'),
+      ),
+    );
   const known = [...allForms.flatMap(form => form.files), ...features.flatMap(feature => feature.savesNothing ?? [])];
   expect(
     withForms.filter(file => !known.includes(parse(file).name)),

@@ -64,7 +64,7 @@ export const forms: Form[] = [
   },
   {
     name: 'Record a payment',
-    files: ['PaymentSheet'],
+    files: ['PaymentSheet', 'PaymentFields'],
     async open({page, server, visit}) {
       await visit(`payments/${server.customer.user.partyId}`);
       await button(page, 'Record payment').click();

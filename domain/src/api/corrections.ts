@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editOf} from '../edits';
 import {idField, idParams, linesField, okResponse, priceField, qtyField} from './fields';
 import {orderSchema} from './orderRecords';
 import {reasonField, revisionField} from './orders';
@@ -7,6 +8,8 @@ import {productionResultSchema, productionRoutes} from './production';
 import {route} from './route';
 
 const correction = z.object({reason: reasonField});
+/** For what has no revision to tell that somebody else corrected it meanwhile. */
+const correctionOfSeen = editOf(correction);
 
 export const lineCorrection = z.object({
   lineId: idField,
@@ -23,9 +26,9 @@ export const corrections = {
     lines: linesField(lineCorrection).describe('Only those that were wrong'),
     revision: revisionField,
   }),
-  returned: correction.extend({outcome: z.enum(['restock', 'write_off', 'reject'])}),
-  vanItem: correction.extend({outcome: z.enum(VAN_ITEM_OUTCOMES)}),
-  run: correction.extend(productionResultSchema.pick({producedQty: true, materials: true}).partial().shape),
+  returned: correctionOfSeen.extend({outcome: z.enum(['restock', 'write_off', 'reject'])}),
+  vanItem: correctionOfSeen.extend({outcome: z.enum(VAN_ITEM_OUTCOMES)}),
+  run: correctionOfSeen.extend(productionResultSchema.pick({producedQty: true, materials: true}).partial().shape),
 };
 export type Corrections = {[Subject in keyof typeof corrections]: z.infer<(typeof corrections)[Subject]>};
 

@@ -28,6 +28,14 @@ export const editedRecords: Readers = {
     return {...run, materials: run.materials.map(({productId, qty}) => ({productId, qty}))};
   },
 
+  async correctRun(ctx, {params}) {
+    const {producedQty, materials} = await getProductionOrder(ctx, params.id);
+    return {producedQty, materials: materials.map(({productId, usedQty}) => ({productId, qty: usedQty}))};
+  },
+  correctReturned: ({db}, {params}) =>
+    db.selectFrom('outstanding').select('outcome').where('id', '=', params.id).executeTakeFirst(),
+  correctVanItem: ({db}, {params}) =>
+    db.selectFrom('van_items').select('outcome').where('id', '=', params.id).executeTakeFirst(),
   async setCustomerPrice(ctx, {params}) {
     const {items} = await listPartyProducts(ctx, params.id, {ids: params.productId, limit: 1});
     return {price: items[0]?.ownPrice ?? null};

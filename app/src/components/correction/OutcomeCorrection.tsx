@@ -34,7 +34,7 @@ export function OutcomeCorrection({subject, item: {id, orderCode, name, unit, ou
           code={orderCode}
           goods={[{id, name, unit, figures: [{key: 'outcome', figure: 'outcome', was: outcome ?? '', options}]}]}
           toTrial={(changed, reason) =>
-            ({subject, id, correction: {reason, outcome: changed.outcome}}) as CorrectionTrial
+            ({subject, id, correction: {reason, outcome: changed.outcome, was: {outcome}}}) as CorrectionTrial
           }
           onClose={close}
         />

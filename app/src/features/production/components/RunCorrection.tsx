@@ -2,6 +2,11 @@ import type {ProductionOrder} from '@wdm/domain';
 import {CorrectionSheet} from '../../../components/correction/CorrectionSheet';
 import type {Correctable} from '../../../components/correction/figures';
 
+function changedMaterials(used: Partial<Record<string, string>>) {
+  const materials = Object.entries(used).map(([productId, qty = '0']) => ({productId, qty}));
+  return materials.length > 0 ? materials : undefined;
+}
+
 export function RunCorrection({run, onClose}: {run: ProductionOrder; onClose: () => void}) {
   const goods = [
     {...run, figure: 'made', was: run.producedQty, expected: run.plannedQty} as const,
@@ -24,7 +29,11 @@ export function RunCorrection({run, onClose}: {run: ProductionOrder; onClose: ()
         correction: {
           reason,
           producedQty,
-          materials: Object.entries(used).map(([productId, qty = '0']) => ({productId, qty})),
+          materials: changedMaterials(used),
+          was: {
+            producedQty: run.producedQty,
+            materials: run.materials.map(({productId, usedQty}) => ({productId, qty: usedQty})),
+          },
         },
       })}
       onClose={onClose}
