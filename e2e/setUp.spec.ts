@@ -28,12 +28,18 @@ test('a manager adds a first product with its category and a case code, then arc
   await expectAccessible(page);
   expect((await server.customer.listCatalogue()).items).toMatchObject([{name: 'Coconut milk', price: '1.80'}]);
 
+  const [{id: productId}] = (await server.customer.listCatalogue()).items;
+  const order = await server.customer.createOrder({body: {lines: [{productId, qty: '6'}]}});
+  await expect(page.getByRole('alert').filter({hasText: order.code})).toBeVisible();
   await button(page, 'Archive').click();
+  await expect(shown(page, /Open orders still need 6\scans/)).toBeVisible();
   await button(sheet(page), 'Archive').click();
   await expect(shown(page, 'No products yet')).toBeVisible();
   await page.getByRole('radio', {name: 'Archived'}).click();
   await expect(button(page, /Coconut milk/)).toBeVisible();
   await expectAccessible(page);
+  await page.goto(`order-form?mode=repeat&orderId=${order.id}`);
+  await expect(shown(page, 'Archived, and left out: Coconut milk')).toBeVisible();
 });
 
 test('a manager sets up the business, a subcategory and a customer with an own price', async ({server, openAs}) => {
@@ -95,6 +101,10 @@ test('a manager moves in from a sheet, exports it, and cannot turn its bottles i
   await expect(shown(page, /Price: 1.25 · Stock: 108/)).toBeVisible();
   await expectAccessible(page);
   expect((await server.manager.listProducts()).items).toEqual([]);
+  await addProduct(server, {name: 'Green limes', sku: 'LIME', unit: 'kg'});
+  await button(page, 'Import 2 rows').click();
+  await expect(shown(page, 'Somebody has changed some of these records')).toBeVisible();
+  await expect(shown(page, /Green limes → Limes/)).toBeVisible();
   await button(page, 'Import 2 rows').click();
   await button(page, 'Done').click();
 

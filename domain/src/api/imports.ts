@@ -25,6 +25,9 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const importQuery = z.object({
   dryRun: flagQuery.optional().describe('Only say what would change'),
+  plan: textField(100)
+    .optional()
+    .describe("A dry run's `plan`. Nothing is saved if the file would now do something else"),
   decimal: z.enum(DECIMAL_MARKS).optional().describe('The decimal mark, where 1,250 could be read two ways'),
   dates: z.enum(DATE_ORDERS).optional().describe('Where 01/02/2027 could be read two ways'),
   columns: textField(4000)
@@ -33,7 +36,7 @@ const importQuery = z.object({
 });
 export type ImportQuery = z.infer<typeof importQuery>;
 
-export interface ImportOptions extends Pick<ImportQuery, 'decimal' | 'dates'> {
+export interface ImportOptions extends Pick<ImportQuery, 'decimal' | 'dates' | 'plan'> {
   dryRun?: boolean;
   /** For a column's name, its heading in the file. */
   columns?: Record<string, string>;
@@ -60,6 +63,7 @@ export type ImportedRow = z.infer<typeof rowChangeSchema>;
 
 const importReportSchema = z.object({
   saved: z.boolean().describe('False after a dry run, and whenever there is a problem: nothing was changed then'),
+  plan: z.string().describe('Stands for exactly these changes'),
   headerRow: z.number().nullable(),
   headings: z.array(z.object({heading: z.string(), example: z.string()})),
   columns: z.array(

@@ -17,11 +17,17 @@ interface Upload {
   options: ImportOptions;
 }
 
-async function send(kind: ListKind, {bytes, options}: Upload, dryRun: boolean): Promise<ImportReport> {
+interface Previewed {
+  upload: Upload;
+  report: ImportReport;
+}
+
+/** Saves the `plan` of a preview, and without one only previews. */
+async function send(kind: ListKind, {bytes, options}: Upload, plan?: string): Promise<ImportReport> {
   const columns = Object.entries(options.columns ?? {})
     .map(match => match.join('='))
     .join('\n');
-  const query = {...options, columns, dryRun: `${dryRun}`} as const;
+  const query = {...options, columns, plan, dryRun: `${plan === undefined}`} as const;
   const {data} = await http.request<ImportReport>({
     ...requestFor('importList', {params: {kind}, query}),
     data: bytes,
@@ -33,9 +39,9 @@ async function send(kind: ListKind, {bytes, options}: Upload, dryRun: boolean): 
 
 /** A file on its way in: picked, previewed as often as its options change, and then saved. */
 export function useImport(kind: ListKind) {
-  const [shown, setShown] = useState<{upload: Upload; report: ImportReport}>();
+  const [shown, setShown] = useState<Previewed>();
   const preview = useMutation({
-    mutationFn: (upload: Upload) => send(kind, upload, true),
+    mutationFn: (upload: Upload) => send(kind, upload),
     onSuccess: (report, upload) => {
       setShown({upload, report});
       saving.reset();
@@ -43,8 +49,11 @@ export function useImport(kind: ListKind) {
     onError: error => toast.error(errorText(error)),
   });
   const saving = useMutation({
-    mutationFn: (upload: Upload) => send(kind, upload, false),
-    onSuccess: (report, upload) => setShown({upload, report}),
+    mutationFn: ({upload, report}: Previewed) => send(kind, upload, report.plan),
+    onSuccess: (report, {upload}) => {
+      setShown({upload, report});
+      if (!report.saved) toast.warning(translate('spreadsheets', 'changedMeanwhile'));
+    },
     onSettled: () => void refreshQueries(),
   });
 
@@ -70,6 +79,6 @@ export function useImport(kind: ListKind) {
       if (shown && !preview.isPending)
         preview.mutate({...shown.upload, options: {...shown.upload.options, ...changes}});
     },
-    save: () => shown && saving.mutate(shown.upload),
+    save: () => shown && saving.mutate(shown),
   };
 }

@@ -7,6 +7,7 @@ import {
   type ImportReport,
   type Locale,
 } from '@wdm/domain';
+import {createHash} from 'node:crypto';
 import type {AnyContext} from '../../context';
 import {cellIn, type Column, type Columns} from '../../sheets/columns';
 import {Findings, FirstFew} from '../../sheets/Findings';
@@ -59,6 +60,7 @@ export async function checkFile(
 
   const [added, updated] = [new FirstFew<AnyRow & {number: number}>(), new FirstFew<AnyRow & {number: number}>()];
   let unchanged = 0;
+  const digest = createHash('sha256');
   const rowsPerBatch = Math.max(batchSize, Math.ceil(rowCount / MOST_BATCHES));
   const batches: string[] = [];
   const waiting: unknown[] = [];
@@ -66,10 +68,12 @@ export async function checkFile(
   for (const row of rows) {
     const planned = await plan(row);
     if (!planned || row.refused) continue;
-    if (!Object.keys(planned.after).some(name => differs(planned, name))) {
+    const changed = Object.keys(planned.after).filter(name => differs(planned, name));
+    if (changed.length === 0) {
       unchanged++;
       continue;
     }
+    digest.update(JSON.stringify([row.number, planned.before && changed.map(name => [name, planned.before?.[name]])]));
     (planned.before ? updated : added).add({number: row.number, ...planned});
     rewrites += planned.rewrites ?? 0;
     if (options.dryRun || waiting.push(planned.change) + rewrites < rowsPerBatch) continue;
@@ -82,6 +86,7 @@ export async function checkFile(
   const worded = (list: keyof Findings) => findings[list].map(finding => findingIn(locale, finding));
   const report = {
     saved: false,
+    plan: digest.digest('hex'),
     ...layout,
     added: added.map(row => describe(columns, locale, currency, row)),
     updated: updated.map(row => describe(columns, locale, currency, row)),

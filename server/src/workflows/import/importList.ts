@@ -50,6 +50,10 @@ export async function finishIdleImports(runtime: Runtime): Promise<void> {
   for (const idle of await idleImports(runtime.store.db, runtime.clock())) await finish(runtime, idle);
 }
 
+/** Whether saving would undo what somebody changed after the preview. A file that is saved already changes nothing. */
+const isUnforeseen = ({plan, added, updated}: ImportReport, previewed = plan): boolean =>
+  plan !== previewed && added.count + updated.count > 0;
+
 /**
  * One transaction for a whole file would hold up every driver. So its checked rows are first put aside in the store,
  * then accepted in one step, and then saved batch by batch. A file that is not accepted has changed nothing.
@@ -59,7 +63,7 @@ async function checkAndSave(runtime: Runtime, user: Actor | null, file: FileToIm
   const begun = await runWrite(runtime, {user}, ctx => beginImport(ctx, file.kind));
   async function stage(): Promise<ImportReport> {
     const {report, batches} = await check(runtime, file);
-    if (report.problems.count > 0) return report;
+    if (report.problems.count > 0 || isUnforeseen(report, file.options.plan)) return report;
     for (const batch of batches) await inTurn(runtime, begun, ctx => stageBatch(ctx, begun.id, batch));
     await inTurn(runtime, begun, ctx => acceptImport(ctx, begun.id));
     return {...report, saved: true};
