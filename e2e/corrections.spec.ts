@@ -44,7 +44,9 @@ test('a loaded order is changed, and a second signature corrects its delivery', 
   await chooseAction(page, 'Change lines');
   await field(page, 'Quantity of Rice').fill('12');
   await field(page, 'Quantity of Rice on the van').fill('11');
+  await server.manager.updateParty({params: {id: loaded.partyId}, body: {creditLimit: '120'}});
   await button(page, /^Save/).click();
+  await button(page, 'Approve and save').click();
   await expect(shown(page, /Rice · Loaded: 8.bags → 11.bags/)).toHaveCount(1);
 
   const [order, second] = [await shop.read(loaded), await server.addUser('driver')];

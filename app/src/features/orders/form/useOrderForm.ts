@@ -76,7 +76,8 @@ export function useOrderForm({type, values: initialValues, order}: FormStart) {
   async function offerApproval(refusal: ApiError): Promise<void> {
     const approved = await confirm({title: errorText(refusal), confirmLabel: t('approveAndSave')});
     overLimitApproved.current = approved;
-    if (approved) await form.submitForm();
+    // It covers these lines only, so a save that failed must ask again.
+    if (approved) await form.submitForm().finally(() => (overLimitApproved.current = false));
   }
 
   // Scans are answered out of step with rendering, so each change starts from the latest lines.
