@@ -34,6 +34,7 @@ test('Acceptance 2: Wrong password', async ({page, server}) => {
   await page.goto('');
   await signIn(page, server.customer.user.username, 'not the password');
   await expect(page.getByRole('alert')).toContainText('wrong credentials');
+  await expect(shown(page, 'Your administrator can give you a new password')).toBeVisible();
   await expect(field(page, 'Email or username')).toHaveValue(server.customer.user.username);
   await expect(page.getByRole('tab')).toHaveCount(0);
   await expectAccessible(page);
@@ -74,6 +75,7 @@ test('signing in offline says so, and keeps what was typed', async ({page, conte
   await context.setOffline(true);
   await signIn(page, server.manager.user.username, server.manager.password);
   await expect(page.getByRole('alert')).toContainText('offline, try again');
+  await expect(shown(page, 'Check this device’s Wi-Fi or mobile data')).toBeVisible();
   await context.setOffline(false);
   await button(page, 'Sign in').click();
   await expect(heading(page, 'Orders')).toBeVisible();
@@ -88,6 +90,7 @@ test('an account disabled mid-use returns to sign-in untouched, and cannot sign 
   expect(await storedText(page)).not.toContain(server.supplier.token);
   await signIn(page, user.username, password);
   await expect(page.getByRole('alert')).toContainText('account disabled');
+  await expect(shown(page, 'Ask your administrator to enable it again')).toBeVisible();
 });
 
 for (const leaving of ['signs out', 'has their token ended']) {

@@ -85,7 +85,14 @@ test('a supplier sees a new order arrive, acknowledges it, gets its slip, and fi
   expect((await download(page, `Download Receipt slip ${order.code}`)).pages[0]).toContain('Goods-receipt slip');
   await button(page, 'Back').click();
 
-  await shop.check(order, ['8'], {expectRest: false});
+  const lines = [{productId: order.lines[0].productId, qty: '300', unitPrice: '3'}];
+  await server.manager.amendOrder({params: {id: order.id}, body: {lines}});
+  await expect(page.getByRole('alert').filter({hasText: /changed/})).toContainText(order.code);
+  await expect(orderTile(page, order.code)).toContainText('Changed');
+  await button(page, 'Acknowledge').click();
+  await expect(orderTile(page, order.code)).toContainText('Acknowledged');
+
+  await shop.check(order, ['298'], {expectRest: false});
   await tab(page, 'Delivery history').click();
   await expect(shown(page, 'Discrepancy total $6.00')).toBeVisible();
 });

@@ -52,7 +52,8 @@ test('a place is recorded at accept, start and signature, and a finished order s
 }) => {
   const [order] = await assignRice(server);
   const page = await openAs(server.driver, '', HERE);
-  await button(page, 'Accept').click();
+  await button(page, 'Accept').dblclick();
+  await statusOf(server, order).toBe('accepted');
   await button(page, 'Start delivery').click();
   await statusOf(server, order).toBe('in_transit');
   await expectAccessible(page);
@@ -164,6 +165,9 @@ test('a driver takes a signed return offline, capped at what is left, and a mana
 
   await tab(page, 'Returns').click();
   await button(page, 'New return').click();
+  await sheet(page).getByRole('searchbox').fill('Somebody else');
+  await expect(shown(page, 'Only your own deliveries are listed')).toBeVisible();
+  await sheet(page).getByRole('searchbox').fill(order.code);
   await sheet(page).getByText(order.code).click();
   await field(page, `Returned quantity of ${RICE}`).fill('5');
   await button(page, 'Save return').click();

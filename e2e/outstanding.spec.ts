@@ -97,6 +97,15 @@ test('restocked returns are credited, and goods lost from a van leave stock', as
   await button(sheet(page), 'Take out of stock').click();
   await expect(shown(page, 'Nothing to come back')).toBeVisible();
   expect((await server.manager.getProduct({params: {id: productId}})).stockOnHand).toBe('93');
+
+  for (const qty of ['5', '6']) {
+    await signFor(server, await checkAndAssign(server, await placeOrder(server, [{productId, qty}])), '4');
+  }
+  const shelve = button(page, `Back on the shelf: ${RICE}`);
+  await expect(shelve).toHaveCount(2);
+  await shelve.first().dblclick();
+  await expect(shelve).toHaveCount(1);
+  expect((await server.manager.listVanItems()).items).toHaveLength(1);
 });
 
 test('a delivery signed after its order was stopped is reviewed, and accepting invoices it', async ({

@@ -57,6 +57,8 @@ test('a shelf count on the product card puts the stock right, and the next scan 
 
   await expect(shown(page, /^−4\.5$/)).toBeVisible();
   expect((await server.manager.getProduct({params: {id: limes.id}})).stockOnHand).toBe('15.5');
+  await server.manager.adjustStock({body: {productId: limes.id, qty: '2', reason: 'Found'}});
+  await expect(shown(page, /^17\.5/).first()).toBeVisible();
   await expectAccessible(page);
 
   await scanWithHardware(page, '96385074');

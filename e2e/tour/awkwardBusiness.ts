@@ -1,6 +1,7 @@
-import {addDays, dayIn, type Locale} from '@wdm/domain';
+import {addDays, dayIn, type Locale, type Order} from '@wdm/domain';
+import {recordRestore} from '../../server/src/db/restores';
 import type {TestServer} from '../../server/test/harness';
-import {at, shopOf} from '../../server/test/harness/shop';
+import {at, shopOf, signaturePng} from '../../server/test/harness/shop';
 
 const DAY_MS = 86_400_000;
 const NOTE = 'Leave it at the back door by the cold store, and ring twice: the kitchen is closed until eleven.';
@@ -35,6 +36,18 @@ async function openBusiness(server: TestServer, locale: Locale) {
     products.push(await manager.createProduct({body}));
   }
   return products;
+}
+
+/** A delivery like this one, whose order a restore has lost. */
+async function loseToRestore({db, driver}: TestServer, {partyId, partyName, lines}: Order) {
+  const now = new Date();
+  await recordRestore(db, {now, backupAt: now, continueNumbers: true});
+  const goods = lines.map(({productId, name, unit, qtyOrdered}) => ({productId, name, unit, qtyOrdered, qty: '1200'}));
+  const signature = {signerName: 'Nguyễn Thị Phương Thảo', image: signaturePng().toString('base64')};
+  const order = {orderId: 'lost', orderCode: 'SO-1999', partyId, partyName};
+  await driver.keepUnbookedWork({
+    body: {kind: 'delivery', entryId: 'lost', at: now.toISOString(), ...order, goods, signature},
+  });
 }
 
 /** Long names, large amounts, and a record in every state that a screen can show. */
@@ -95,6 +108,8 @@ export async function awkwardBusiness(server: TestServer, locale: Locale) {
   await manager.updateParty({params: {id: partyId}, body: {creditLimit: '50000000000'}});
   const stocktake = await manager.startStocktake({body: {}});
   await manager.saveStocktakeCount({params: {id: stocktake.id, productId: rice.id}, body: {qtyCounted: '1250000'}});
+
+  await loseToRestore(server, short);
 
   const driverId = driver.user.id;
   const name = 'Tuyến Bình Tân, Bình Chánh và các khu công nghiệp phía tây';

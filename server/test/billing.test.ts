@@ -5,6 +5,7 @@ import {auditBooks} from '../src/views/audit/auditBooks';
 import type {TestServer, TestUser} from './harness';
 import {at, type Shop, shopOf} from './harness/shop';
 import {shopTest as test} from './harness/shopTest';
+import {listen} from './harness/socket';
 
 const pay = ({manager, customer}: TestServer, amount: string, payer = customer) =>
   manager.recordPayment({body: {partyId: payer.user.partyId!, amount}});
@@ -27,7 +28,10 @@ async function takeBack(
 
 test('a payment goes to the oldest invoice first, and what is left pays the next one', async ({server, shop}) => {
   const {customer} = server;
+  const {events, socket} = await listen(server.url, customer.token);
   await sell(shop, customer, '10');
+  await expect.poll(() => events).toContainEqual({event: 'balance.changed', payload: {partyId: customer.user.partyId}});
+  socket.close();
   await sell(shop, customer, '20');
   await pay(server, '12.01');
   expect(await unpaid(customer)).toEqual(['17.99']);

@@ -89,6 +89,12 @@ test("a category lists its subcategories' products, and a customer sees no empty
   await expect(change({name: category.name.toUpperCase()})).rejects.toMatchObject({code: 'category_exists'});
 });
 
+test('categories whose names differ by an accent stand side by side, but not by letter case', async () => {
+  const add = (name: string) => manager.createCategory({body: {name}});
+  expect([(await add('Dưa')).name, (await add('Dừa')).name]).toEqual(['Dưa', 'Dừa']);
+  await expect(add('DỪA'.normalize('NFD'))).rejects.toMatchObject({code: 'category_exists'});
+});
+
 test('categories go 20 deep, also when one is moved with its subcategories', async () => {
   const add = (name: string, parentId?: string) => manager.createCategory({body: {name, parentId}});
   const levels = [];

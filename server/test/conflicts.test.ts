@@ -109,3 +109,44 @@ test('a failed attempt on an order since reassigned reaches the office once, and
   expect(told).toMatchObject([{body: expect.stringMatching(/Test driver2 went there.*Closed/)}]);
   expect(await shop.read(order)).toMatchObject({dueDate: '2027-01-05', failedAttempts: 0});
 });
+
+test.for([
+  ['added', {rice: ['10', '10'], salt: ['4', '4']}, ['2', '4'], ['2', '4']],
+  ['lowered', {rice: ['5', '5']}, [], []],
+  ['swapped', {salt: ['4', '4']}, ['2', '4'], ['2', '4']],
+  ['recounted', {rice: ['10', '6']}, ['2'], []],
+  ['corrected', null, ['2'], ['1']],
+])('a signature for 8 of 10 stands against lines since %s', async ([, now, toFollow, toComeBack], {server, shop}) => {
+  const {manager, customer} = server;
+  const products = {rice: await shop.product('5', '20'), salt: await shop.product('1', '20')};
+  const order = await shop.dispatch(await shop.order(customer, [[products.rice, '10']]));
+  if (now) {
+    const lines = Object.entries(now).map(([name, [qty, qtyCounted]]) => ({
+      productId: products[name].id,
+      qty,
+      qtyCounted,
+    }));
+    await manager.amendOrder({...at(order), body: {lines}});
+  } else {
+    const lines = [{lineId: order.lines[0].id, qtyCounted: '9'}];
+    await manager.correctOrder({...at(order), body: {reason: 'miscounted', lines}});
+  }
+  await expect(shop.sign(order, ['8'], {revision: order.revision})).rejects.toMatchObject(conflict);
+  await reviewOnly(server, 'accepted');
+
+  const quantities = rows => rows.map(row => row.qty).sort();
+  expect([await shop.debt(customer), await shop.stock(products.rice)]).toEqual(['40.00', '12']);
+  expect(quantities(await shop.open(customer))).toEqual(toFollow);
+  expect(quantities((await manager.listVanItems()).items)).toEqual(toComeBack);
+});
+
+test('an outcome is not corrected over a correction that the manager has not seen', async ({server, shop}) => {
+  const {manager, customer} = server;
+  await shop.deliver(await shop.order(customer, [[await shop.product('5', '20'), '10']]), ['8']);
+  const [item] = (await manager.listVanItems()).items;
+  await manager.settleVanItem({...at(item), body: {outcome: 'shelved'}});
+  const correct = outcome =>
+    manager.correctVanItem({...at(item), body: {reason: 'mistyped', outcome, was: {outcome: 'shelved'}}});
+  await correct('lost');
+  await expect(correct('written_off')).rejects.toMatchObject({code: 'edit_conflict'});
+});
