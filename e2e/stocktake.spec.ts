@@ -43,7 +43,11 @@ test('two people take stock, one through a lost signal and a restart, and post t
 
   await button(page, 'Review').click();
   await expect(shown(page, 'Differences 3')).toBeVisible();
-  await expect(button(page, /^(Oil|Rice|Salt)/)).toHaveText([/−\$1,250.00/, /−\$37.50/, /Lan had counted 90\+\$25.00/]);
+  await expect(button(page, /^(Oil|Rice|Salt)/)).toHaveText([
+    /−\$1,250.00/,
+    /−\$37.50/,
+    /\+\$25.00.*Lan had counted 90/s,
+  ]);
   await button(page, 'Post stocktake').click();
   await expect(sheet(page)).toContainText('1 product was not counted');
   await button(sheet(page), 'Post stocktake').click();

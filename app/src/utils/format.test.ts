@@ -13,6 +13,11 @@ test('money keeps every digit, however large or fine', () => {
   expect(inDong.qty('-1234.5', 'kg')).toBe('-1.234,5\u00a0kg');
 });
 
+test('an average cost keeps its fraction only where that matters', () => {
+  expect(inDong.unitCost('902166.553')).toBe('902.167\u00a0₫');
+  expect(inDollars.unitCost('0.0425')).toBe('$0.0425');
+});
+
 test('an English pack word takes its plural, and any other unit stays as typed', () => {
   const quantities = [
     ['1', 'box'],

@@ -68,6 +68,9 @@ export function createFormat(locale: Locale, {currency, timeZone}: Business) {
     due,
     time,
     money,
+    /** An average. Beside thousands, its fraction would read as three more digits. */
+    unitCost: (decimal: string) =>
+      money(Math.abs(Number(decimal)) < 100 ? decimal : Number(decimal).toFixed(currencyDecimals(currency))),
     dateTime: (at: string) => `${relativeDay(dayIn(new Date(at), timeZone))}, ${time(at)}`,
     qty: (decimal: string, unit?: string) =>
       localNumber(decimal, locale) + (unit ? `\u00a0${Math.abs(Number(decimal)) !== 1 ? pluralUnit(unit) : unit}` : ''),

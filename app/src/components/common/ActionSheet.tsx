@@ -9,10 +9,11 @@ export interface SheetAction {
 }
 
 export function ActionSheet({title, actions, onClose}: {title: string; actions: SheetAction[]; onClose: () => void}) {
+  const dangerLast = [...actions.filter(action => !action.danger), ...actions.filter(action => action.danger)];
   return (
     <Sheet title={title} onClose={onClose}>
       <Column gap="none">
-        {actions.map(({label, icon, danger, onPress}) => (
+        {dangerLast.map(({label, icon, danger, onPress}) => (
           <ListRow
             key={label}
             title={label}

@@ -1,4 +1,4 @@
-import {formatQty, max, ONE_UNIT, parseQty, toTypedNumber} from '@wdm/domain';
+import {formatQty, localNumber, max, ONE_UNIT, parseQty} from '@wdm/domain';
 import {TextInput, View} from 'react-native';
 import {useLocale, useStrings} from '../../i18n';
 import {fieldErrorText} from '../../i18n/errorText';
@@ -47,7 +47,7 @@ function Counter({name, inputLabel, value, onChange, alwaysOpen, tone = 'action'
     return (
       <Button
         variant="outline"
-        label={firstQty ? t('addItem', {name: toTypedNumber(firstQty, locale)}) : t('add')}
+        label={firstQty ? t('addItem', {name: localNumber(firstQty, locale)}) : t('add')}
         aria-label={t('addItem', {name})}
         onPress={() => typing.set(firstQty ?? '1')}
         style={styles.add}

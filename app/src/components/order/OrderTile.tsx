@@ -24,7 +24,7 @@ export function OrderTile({order, pill, children, ...card}: OrderTileProps) {
   const format = useFormat();
   const ownOrder = useUser().partyId === order.partyId;
   const late = isLate(order, format.today());
-  const moreLines = order.lineCount - order.previewLines.length;
+  const hasMoreLines = order.lineCount > order.previewLines.length;
   const followUp = isFollowUp(order) && order.parentOrderCode;
   return (
     <Card {...card} testID={`order-${order.code}`}>
@@ -66,10 +66,7 @@ export function OrderTile({order, pill, children, ...card}: OrderTileProps) {
       {order.lineCount > 1 && (
         <Row>
           <Text grow size="small" tone="muted">
-            {moreLines > 0 && t('moreLines', {count: moreLines})}
-          </Text>
-          <Text size="small" tone="muted">
-            {t('total')}
+            {hasMoreLines ? t('totalOfLines', {count: order.lineCount}) : t('total')}
           </Text>
           <Text weight="bold">{format.money(order.deliveredTotal ?? order.total)}</Text>
         </Row>

@@ -40,6 +40,18 @@ export function ListRow({title, subtitle, icon, tone, trailing, onPress}: ListRo
   );
 }
 
+/** A name and its figure. A long figure goes under the name before it squeezes it. */
+export function TitleRow({title, children}: {title: string; children: ReactNode}) {
+  return (
+    <Row wrap gap="none" align="flex-start" style={styles.pair}>
+      <Text weight="medium" style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
 /** A label and its value, as in totals and details. */
 export function ValueRow({label, value, strong, tone}: {label: string; value: string; strong?: boolean; tone?: Tone}) {
   return (
@@ -74,6 +86,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   pair: {columnGap: space.md},
+  title: {flex: 1, minWidth: '55%'},
   shrink: {flexShrink: 1},
   value: {marginLeft: 'auto'},
 });

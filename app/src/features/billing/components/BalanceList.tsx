@@ -4,7 +4,7 @@ import {PagedList} from '../../../components/common';
 import {SearchField} from '../../../components/form';
 import {callPhone} from '../../../components/order';
 import {CellButton, CellText, Table, type TableColumn, Toolbar} from '../../../components/table';
-import {Card, IconButton, Row, Text, type Tone, Touchable} from '../../../components/ui';
+import {Card, IconButton, Row, Text, TitleRow, type Tone, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showDrawerScreen, useAppNavigation} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
@@ -101,12 +101,9 @@ export function BalanceList() {
         renderItem={balance => (
           <Card style={styles.card}>
             <Touchable style={styles.account} onPress={() => open(balance)}>
-              <Row gap="md">
-                <Text grow weight="medium" numberOfLines={2}>
-                  {balance.name}
-                </Text>
+              <TitleRow title={balance.name}>
                 <Text weight="bold">{money(balance.total)}</Text>
-              </Row>
+              </TitleRow>
               <DebtByAge balance={balance} />
               <BalanceRemarks balance={{...balance, overdue: '0'}} />
             </Touchable>

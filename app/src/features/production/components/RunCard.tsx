@@ -1,5 +1,5 @@
 import type {ProductionStatus, ProductionSummary} from '@wdm/domain';
-import {Card, Column, Divider, Icon, Pill, Remark, Row, Text, type IconName} from '../../../components/ui';
+import {Card, Divider, Icon, Pill, Remark, Row, Text, type IconName} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {statusColors} from '../../../theme';
@@ -17,15 +17,13 @@ export function RunCard({run, onPress}: {run: ProductionSummary; onPress?: () =>
   const when = run.finishedDay ? t('finishedOn', {day: format.day(run.finishedDay)}) : format.due(run.dueDate);
   return (
     <Card onPress={onPress}>
-      <Row align="flex-start">
-        <Column grow gap="none">
-          <Text size="caption" tone="muted">
-            {run.code}
-          </Text>
-          <Text weight="bold">{run.name}</Text>
-        </Column>
+      <Row>
+        <Text grow size="small" tone="muted">
+          {run.code}
+        </Text>
         <Pill {...PILLS[run.status]} label={t(`status.${run.status}`)} />
       </Row>
+      <Text weight="bold">{run.name}</Text>
       <Row wrap justify="space-between">
         <Text size="small" weight="medium">
           {run.producedQty === null

@@ -15,11 +15,11 @@ export function RunCostSection({order: {cost, materials, status, unit}}: {order:
     <Section title={t(status === 'done' ? 'run.made' : 'run.planned')}>
       {cost.unit && (
         <>
-          <ValueRow strong label={t('run.perUnit', {unit})} value={format.money(cost.unit.cost)} />
+          <ValueRow strong label={t('run.perUnit', {unit})} value={format.unitCost(cost.unit.cost)} />
           <ValueRow label={t('run.salePrice')} value={format.money(cost.salePrice)} />
           <ValueRow
             label={t('margin')}
-            value={`${format.money(cost.unit.margin)} · ${format.percent(cost.unit.marginRate)}`}
+            value={`${format.unitCost(cost.unit.margin)} · ${format.percent(cost.unit.marginRate)}`}
             tone={losesMoney ? 'danger' : undefined}
           />
           {losesMoney && <Remark icon="error" tone="danger" text={t('run.aboveSalePrice')} />}

@@ -1,5 +1,5 @@
 import type {ReportRecord} from '@wdm/domain';
-import {Card, Remark, Row, Text} from '../../../components/ui';
+import {Card, Remark, Row, Text, TitleRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useFormat} from '../../../store/settings';
@@ -22,12 +22,9 @@ export function RecordCard({record}: {record: ReportRecord}) {
       ];
   return (
     <Card onPress={() => navigation.push('Order', {orderId})}>
-      <Row align="flex-start">
-        <Text grow weight="bold">
-          {code} · {partyName}
-        </Text>
-        <Text weight="medium">{format.money(value)}</Text>
-      </Row>
+      <TitleRow title={`${code} · ${partyName}`}>
+        <Text weight="bold">{format.money(value)}</Text>
+      </TitleRow>
       <Text size="small" tone="muted">
         {facts.filter(Boolean).join(' · ')}
       </Text>

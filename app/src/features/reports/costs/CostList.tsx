@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PagedList, type EmptyStateProps, type ListSource} from '../../../components/common';
 import {CellText, Table, type TableColumn} from '../../../components/table';
-import {Card, Column, Row, Text, type Tone} from '../../../components/ui';
+import {Card, Column, Text, TitleRow, type Tone} from '../../../components/ui';
 import {refreshQueries} from '../../../services/queryClient';
 import {useFormat} from '../../../store/settings';
 import {space, useIsDesk} from '../../../theme';
@@ -36,6 +36,7 @@ export function useCostText() {
   const format = useFormat();
   return {
     money: (amount: string | null) => (amount === null ? ABSENT : format.money(amount)),
+    unitCost: (cost: string | null) => (cost === null ? ABSENT : format.unitCost(cost)),
     percent: (rate: number | null) => (rate === null ? ABSENT : format.percent(rate)),
   };
 }
@@ -52,12 +53,9 @@ export function CostList<Item extends {id: string; name: string}>(props: CostLis
     return (
       <Card onPress={() => onOpen(item)}>
         <Column gap="none">
-          <Row align="flex-start">
-            <Text grow weight="bold">
-              {item.name}
-            </Text>
-            {stats.length === 1 && <Text weight="medium">{amounts[0].text(item)}</Text>}
-          </Row>
+          <TitleRow title={item.name}>
+            {stats.length === 1 && <Text weight="bold">{amounts[0].text(item)}</Text>}
+          </TitleRow>
           {details !== '' && (
             <Text size="small" tone="muted">
               {details}

@@ -47,7 +47,7 @@ function ValueOnDay({day, onlyLeftOut}: {day: Day} & Pick<HeadlineProps, 'onlyLe
 export function StockValueScreen() {
   const t = useStrings('costs');
   const format = useFormat();
-  const {money} = useCostText();
+  const {money, unitCost} = useCostText();
   const navigation = useAppNavigation();
   const {day} = useParams<'StockValue'>();
   const [uncosted, setUncosted] = useState(false);
@@ -65,7 +65,7 @@ export function StockValueScreen() {
         facts={[{title: useStrings('products')('sku'), width: 130, givesWay: 1, cell: row => row.sku}]}
         amounts={[
           {title: t('quantity'), text: row => format.qty(row.qty, row.unit)},
-          {title: t('unitCost'), text: row => money(row.unitCost)},
+          {title: t('unitCost'), text: row => unitCost(row.unitCost)},
           {title: t('value'), text: row => money(row.value)},
         ]}
         // A product with no cost opens where it can be given one.

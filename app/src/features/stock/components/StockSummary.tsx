@@ -42,7 +42,9 @@ export function StockSummary({product}: {product: ProductDetail}) {
         <Divider />
         {product.shelf ? <ValueRow label={tp('shelf')} value={product.shelf} /> : null}
         <ValueRow label={t('product.price')} value={format.money(product.salePrice)} />
-        {product.unitCost !== null && <ValueRow label={costs('averageCost')} value={format.money(product.unitCost)} />}
+        {product.unitCost !== null && (
+          <ValueRow label={costs('averageCost')} value={format.unitCost(product.unitCost)} />
+        )}
         {product.barcodes.map(({id, code, packQty, scale}) => (
           <ValueRow
             key={id}

@@ -1,7 +1,9 @@
 import type {StocktakeLine} from '@wdm/domain';
-import {Column, ListRow, Text} from '../../../components/ui';
+import {StyleSheet} from 'react-native';
+import {Text, TitleRow, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
+import {space} from '../../../theme';
 import {signedQty} from '../../stock/signedQty';
 
 export function FindingRow({line, onPress}: {line: StocktakeLine; onPress: () => void}) {
@@ -15,17 +17,25 @@ export function FindingRow({line, onPress}: {line: StocktakeLine; onPress: () =>
     disputed && t('disputed', {name: disputed.byName, qty: format.qty(disputed.qtyCounted)}),
   ];
   const isMissing = difference.startsWith('-');
-  const trailing = line.finding === 'different' && (
-    <Column gap="none" align="flex-end">
-      <Text weight="bold" tone={isMissing ? 'danger' : 'success'}>
-        {`${isMissing ? '' : '+'}${format.money(line.value)}`}
-      </Text>
-      <Text size="small" tone="muted">
-        {signedQty(format, difference, unit)}
-      </Text>
-    </Column>
-  );
+  const differs = line.finding === 'different';
+  const tone = isMissing ? 'danger' : 'success';
   return (
-    <ListRow title={line.name} subtitle={facts.filter(Boolean).join('\n')} trailing={trailing} onPress={onPress} />
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <TitleRow title={line.name}>
+        {differs && <Text weight="bold" tone={tone}>{`${isMissing ? '' : '+'}${format.money(line.value)}`}</Text>}
+      </TitleRow>
+      {differs && (
+        <Text size="small" weight="medium" tone={tone}>
+          {signedQty(format, difference, unit)}
+        </Text>
+      )}
+      <Text size="small" tone="muted">
+        {facts.filter(Boolean).join('\n')}
+      </Text>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {paddingVertical: space.sm},
+});

@@ -55,6 +55,7 @@ export const common = {
   remainderOf: 'Remainder of {{code}}',
   failedAttempts_one: '{{count}} failed attempt',
   failedAttempts_other: '{{count}} failed attempts',
+  totalOfLines_other: 'Total of {{count}} lines',
   moreLines_one: '+{{count}} more line',
   moreLines_other: '+{{count}} more lines',
   status: {

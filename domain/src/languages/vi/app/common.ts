@@ -55,6 +55,7 @@ export const common: AppWords['common'] = {
   orderType: {sales: 'Đơn bán', purchase: 'Đơn mua', return: 'Đơn trả hàng'},
   remainderOf: 'Giao bù cho {{code}}',
   failedAttempts_other: '{{count}} lần không giao được',
+  totalOfLines_other: 'Tổng {{count}} dòng',
   moreLines_other: '+{{count}} dòng nữa',
   status: {
     draft: 'Nháp',

@@ -26,7 +26,7 @@ export const corrections: AppWords['corrections'] = {
     used: 'Đã dùng',
     rest: 'Phần thiếu',
   },
-  cameBack: {label: 'Hiển thị', waiting: 'Đang chờ', settled: 'Đã xử lý', none: 'Chưa có hàng nào về kho.'},
+  cameBack: {label: 'Hiển thị', waiting: 'Đang chờ', settled: 'Lịch sử', none: 'Chưa có hàng nào về kho.'},
   signatures: {
     booked: 'Đang ghi sổ',
     this: 'Chữ ký này',

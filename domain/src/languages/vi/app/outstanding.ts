@@ -108,7 +108,7 @@ export const outstanding: AppWords['outstanding'] = {
   van: {
     of: 'Về kho cùng {{name}}',
     dock: 'Đã kiểm, còn ở khu xuất hàng',
-    shelved: 'Đã lên kệ',
+    shelved: 'Lên kệ',
     lost: 'Thất lạc',
     written_off: 'Hủy hàng',
     damaged: 'Hư hỏng',

@@ -6,7 +6,7 @@ export const production: AppWords['production'] = {
   new: 'Lệnh sản xuất mới',
   newShort: 'Lệnh mới',
   edit: 'Sửa lệnh sản xuất',
-  search: 'Tìm theo sản phẩm, mã, người phụ trách',
+  search: 'Sản phẩm, mã, người phụ trách',
   filter: 'Trạng thái',
   status: {open: 'Chưa xong', overdue: 'Quá hạn', draft: 'Nháp', in_progress: 'Đang làm', done: 'Hoàn thành'},
   empty: {

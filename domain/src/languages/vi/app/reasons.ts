@@ -4,7 +4,7 @@ export const reasons: AppWords['reasons'] = {
   out_of_stock: 'Hết hàng',
   damaged: 'Hư hỏng',
   refused: 'Khách từ chối',
-  not_wanted: 'Khách không lấy nữa',
+  not_wanted: 'Không lấy nữa',
   bought_elsewhere: 'Đã mua nơi khác',
   too_little: 'Quá ít để giao',
   discontinued: 'Ngừng bán',

@@ -30,7 +30,7 @@ export const stock: AppWords['stock'] = {
     change: 'Thay đổi tồn kho',
     changeHint: 'Dùng dấu trừ cho hàng hỏng hoặc mất, ví dụ -2.',
     saveCount: 'Lưu số đếm',
-    adjust: 'Điều chỉnh kho',
+    adjust: 'Điều chỉnh',
     reason: 'Lý do',
     saveAdjustment: 'Lưu điều chỉnh',
     stockNow: 'Tồn kho hiện là {{qty}}',

@@ -1,7 +1,7 @@
 import type {AppWords} from '../../types';
 
 export const stockReport: AppWords['stockReport'] = {
-  search: 'Tìm theo tên hoặc mã hàng',
+  search: 'Tên hoặc mã hàng',
   filter: 'Hiển thị',
   allProducts: 'Mọi sản phẩm',
   allCategories: 'Mọi nhóm hàng',
