@@ -16,7 +16,7 @@ import {useFetchScreensAhead} from './later';
 import {linkingFor} from './linking';
 import {screensOf} from './roleScreens';
 import {navigationRef} from './routes';
-import {DETACHES, menuLayout, stackLayout} from './screenLayouts';
+import {menuLayout, stackLayout} from './screenLayouts';
 
 const Stack = createStackNavigator();
 const Drawer = createDrawerNavigator();
@@ -36,7 +36,6 @@ function Tabs() {
     <Placement value={isDesk ? 'drawer' : 'tab'}>
       <Tab.Navigator
         screenLayout={menuLayout}
-        detachInactiveScreens={DETACHES}
         tabBar={props => !isDesk && <FloatingTabBar {...props} tabs={tabs} />}
         screenOptions={{headerShown: false, ...(!still && {animation: 'fade', transitionSpec: FADE})}}>
         {tabs.map(({name, component}) => (
@@ -54,7 +53,6 @@ function Home() {
     <Placement value="drawer">
       <Drawer.Navigator
         screenLayout={menuLayout}
-        detachInactiveScreens={DETACHES}
         drawerContent={props => !isDesk && <DrawerMenu {...props} screens={drawer} />}
         screenOptions={{
           headerShown: false,
@@ -90,7 +88,6 @@ export function RoleNavigator() {
         <View style={styles.card}>
           <Stack.Navigator
             screenLayout={stackLayout}
-            detachInactiveScreens={DETACHES}
             screenOptions={{
               headerShown: false,
               cardStyle: styles.card,

@@ -1,6 +1,5 @@
 import {useIsFocused, useNavigationState} from '@react-navigation/native';
 import {use, useEffect, useState, type ReactElement} from 'react';
-import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {create} from 'zustand';
 import {InSight} from '../services/queries';
 
@@ -8,9 +7,6 @@ interface LayoutProps {
   route: {name: string};
   children: ReactElement;
 }
-
-/** In a browser a detached screen has no size, so its list would draw every row. There it is only made invisible. */
-export const DETACHES = Platform.OS !== 'web';
 
 /** The tab or drawer screen that is in front, or that lies under the pushed screens. */
 export const useOpenMenuScreen = create<{name?: string}>(() => ({}));
@@ -30,21 +26,10 @@ function MenuScreenLayout({route: {name}, children}: LayoutProps) {
   useEffect(() => {
     if (inSight && !holdsTabs) useOpenMenuScreen.setState({name});
   }, [inSight, holdsTabs, name]);
-  return (
-    <InSight value={inSight}>
-      <View style={[styles.screen, !selected && !DETACHES && styles.invisible]}>
-        {holdsTabs ? children : <OnceSeen>{children}</OnceSeen>}
-      </View>
-    </InSight>
-  );
+  return <InSight value={inSight}>{holdsTabs ? children : <OnceSeen>{children}</OnceSeen>}</InSight>;
 }
 
 export const menuLayout = (props: LayoutProps) => <MenuScreenLayout {...props} />;
 
 export const stackLayout = ({route, children}: LayoutProps) =>
   route.name === 'Home' ? children : <OnceSeen>{children}</OnceSeen>;
-
-const styles = StyleSheet.create({
-  screen: {flex: 1},
-  invisible: {visibility: 'hidden'} as ViewStyle,
-});
