@@ -299,3 +299,20 @@ test('closing a van leaves alone an order whose signature is in review', async (
   await manager.reviewSubmission({...at(submission), body: {outcome: 'dismissed'}});
   expect(await manager.getVanClosing({params})).toMatchObject({undelivered: [{id: b.id}], inReview: 0});
 });
+
+test('closing a van gives one credit note for a return of several lines', async ({server, shop}) => {
+  const {manager, driver, customer} = server;
+  const goods = [await shop.product('10', '9'), await shop.product('4', '9')].map(product => [product, '5']);
+  const order = await shop.deliver(await shop.order(customer, goods));
+  const lines = order.lines.map(line => ({lineId: line.id, qty: '2', reason: 'damaged'}));
+  await driver.createReturn({...at(order), body: {lines}});
+  const params = {driverId: driver.user.id};
+  const [first, second] = (await manager.getVanClosing({params})).returns;
+  const returns = [
+    {id: first.id, outcome: 'restock'},
+    {id: second.id, outcome: 'write_off'},
+  ];
+  await manager.closeVan({params, body: {returns}});
+  const {entries} = await customer.getStatement({query: {from: TODAY, to: TODAY}});
+  expect(entries.map(entry => `${entry.kind} ${entry.amount}`)).toEqual(['invoice 70.00', 'credit_note -28.00']);
+});
