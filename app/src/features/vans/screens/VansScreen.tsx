@@ -9,6 +9,7 @@ import {space} from '../../../theme';
 import {useToday} from '../../../utils/useToday';
 import {ShortBanner} from '../../shortages/components/ShortBanner';
 import {DayChips} from '../components/DayChips';
+import {DriverlessRounds} from '../components/DriverlessRounds';
 import {SplitBanner} from '../components/SplitBanner';
 import {VanCard} from '../components/VanCard';
 import {usePrintDay} from '../usePrintDay';
@@ -31,6 +32,7 @@ export function VansScreen() {
       headerRight={hasPaper && <IconButton icon="print" tone="onFill" label={t('printDay')} onPress={print} />}>
       <DayChips day={day} onChange={next => setParams({day: next === today ? undefined : next})} />
       <ShortBanner day={day} />
+      {data?.vans.some(van => van.driverId === null) && <DriverlessRounds />}
       <PagedList
         source={{items: data?.vans, error, refetch}}
         keyExtractor={van => van.driverId ?? NO_VAN}

@@ -1,6 +1,8 @@
 export const rounds = {
   title: 'Rounds',
   purpose: 'Each customer’s usual van and stop',
+  driverless_one: '{{count}} round needs a driver',
+  driverless_other: '{{count}} rounds need a driver',
   round: 'Round',
   roundHint: 'A customer joins a round as its last stop.',
   noRound: 'No round',

@@ -3,6 +3,7 @@ import type {AppWords} from '../../types';
 export const rounds: AppWords['rounds'] = {
   title: 'Tuyến giao hàng',
   purpose: 'Xe và thứ tự giao thường ngày của từng khách',
+  driverless_other: '{{count}} tuyến chưa có tài xế',
   round: 'Tuyến',
   roundHint: 'Khách mới vào tuyến sẽ là điểm giao cuối.',
   noRound: 'Không theo tuyến',
