@@ -9,7 +9,8 @@ export const stocktakes = {
   shelves: 'Shelves {{shelf}}',
   shelfLabel: 'Shelves that begin with',
   shelfHint: 'A takes A-2 and A-10. A-1 takes A-1-3, but not A-10.',
-  startHint: 'Count only what is on the shelf, and leave out what is loaded. Stock changes only when you post.',
+  startHint:
+    'Count what is on the shelf, and what is picked but not yet checked. Leave out what is loaded. Stock changes only when you post.',
   start: 'Start counting',
   counting: 'Counting',
   posted: 'Posted',

@@ -11,7 +11,8 @@ export const stocktakes: AppWords['stocktakes'] = {
   shelves: 'Kệ {{shelf}}',
   shelfLabel: 'Các kệ bắt đầu bằng',
   shelfHint: 'A gồm A-2 và A-10. A-1 gồm A-1-3 nhưng không gồm A-10.',
-  startHint: 'Chỉ đếm hàng trên kệ, không tính hàng đã lên xe. Tồn kho chỉ thay đổi khi bạn chốt kiểm kê.',
+  startHint:
+    'Đếm hàng trên kệ và hàng đã soạn nhưng chưa kiểm, không tính hàng đã lên xe. Tồn kho chỉ thay đổi khi bạn chốt kiểm kê.',
   start: 'Bắt đầu đếm',
   counting: 'Đang đếm',
   posted: 'Đã chốt',
