@@ -15,7 +15,10 @@ export function NextStopCard({stop: {orders, number, day}}: {stop: Stop}) {
   const format = useFormat();
   const navigation = useAppNavigation();
   const [{id: orderId, partyName, partyPhone: phone}] = orders;
-  const codes = orders.map(({code, ...order}) => (isFollowUp(order) ? t('day.remainder', {code}) : code));
+  const codes = [
+    ...orders.filter(order => !isFollowUp(order)).map(({code}) => code),
+    ...orders.filter(isFollowUp).map(({code}) => t('day.remainder', {code})),
+  ];
   const lineCount = orders.reduce((count, order) => count + order.lines.length, 0);
   return (
     <Card testID={stopTestId(orders)}>
