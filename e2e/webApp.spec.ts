@@ -2,7 +2,18 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {startTestServer} from '../server/test/harness';
-import {addProduct, assignRice, button, expect, expectAccessible, placeOrder, sheet, shown, tab} from './support';
+import {
+  addProduct,
+  assignRice,
+  button,
+  expect,
+  expectAccessible,
+  heading,
+  placeOrder,
+  sheet,
+  shown,
+  tab,
+} from './support';
 import {test as base} from './support/fixtures';
 
 const WIFI_PAGE = '<!doctype html><h1>Welcome to Café Wi-Fi</h1>';
@@ -100,4 +111,25 @@ test('one touch unlocks a sound that is loaded later', async ({server, openAs}) 
   await tab(page, 'Outstanding').click();
   await placeOrder(server, [{productId, qty: '1'}]);
   await expect(page.locator('body')).toHaveAttribute('data-played', 'running true');
+});
+
+test("a manager's other screens come once the signal is back, and an unchanged list is not downloaded again", async ({
+  server,
+  openAs,
+}) => {
+  const [order] = await assignRice(server);
+  const page = await openAs(server.manager);
+  await page.route('**/laterScreens-*', route => route.abort());
+  await page.reload();
+  await expect(shown(page, order.code)).toBeVisible();
+  await tab(page, 'Production').click();
+  await expect(button(page, 'Try again')).toBeVisible();
+  await picture(page, 'screens-not-fetched');
+  await page.unroute('**/laterScreens-*');
+  await button(page, 'Try again').click();
+  await expect(heading(page, 'Production')).toBeVisible();
+
+  const [answer] = await Promise.all([page.waitForResponse('**/orders?*'), tab(page, 'Orders').click()]);
+  expect(answer.status()).toBe(304);
+  await expect(shown(page, order.code)).toBeVisible();
 });

@@ -144,3 +144,18 @@ test('the rate limit holds one user back, and not a colleague at the same addres
   await expect(limited.driver.getMe()).rejects.toMatchObject({status: 429, code: 'too_fast'});
   expect(await limited.customer.getMe()).toMatchObject({role: 'customer'});
 });
+
+test('a read is gzipped, and is not sent again to a client that holds it, until it changes', async () => {
+  const read = (etag = '', token = manager.token) =>
+    fetch(`${server.url}/parties?kind=customer`, {headers: {authorization: `Bearer ${token}`, 'if-none-match': etag}});
+  await server.addUser('customer');
+  const first = await read();
+  const etag = first.headers.get('etag')!;
+  expect(first.headers.get('content-encoding')).toBe('gzip');
+  const again = await read(etag);
+  expect([again.status, await again.text()]).toEqual([304, '']);
+  expect((await read(etag, server.driver.token)).status).toBe(403);
+
+  await server.addUser('customer');
+  expect((await (await read(etag)).json()).items).toHaveLength((await first.json()).items.length + 1);
+});

@@ -1,9 +1,12 @@
-import type {ReactNode} from 'react';
-import {Animated, Platform, View, type ViewStyle} from 'react-native';
+import {useState, type ReactNode} from 'react';
+import {Animated, Platform, View, type ScrollViewProps, type ViewStyle} from 'react-native';
 import {space, themedStyles, TOUCH_TARGET} from '../../theme';
 import {Icon} from '../ui';
 import {FormScroll} from './FormScroll';
 import {useRowDrag, type RowDrag} from './useRowDrag';
+
+/** More than a window holds. A dragged row cannot be recycled, so a long list grows as it is scrolled. */
+const ROWS_AT_A_TIME = 48;
 
 interface SortableListProps<Item> {
   items: readonly Item[];
@@ -31,16 +34,23 @@ function shiftOf(index: number, drag: RowDrag | null): number {
 
 export function SortableList<Item>({items, idOf, renderItem, onMove, onTapHandle, ...ends}: SortableListProps<Item>) {
   const styles = useStyles();
+  const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
+  const drawn = items.slice(0, rowCount);
   const {drag, offset, scroller, scrollProps, handleProps, sizes} = useRowDrag(
-    items.map(idOf),
+    drawn.map(idOf),
     ({id, from, to}) => from !== to && onMove?.(id, to),
     onTapHandle,
   );
+  const onScroll: ScrollViewProps['onScroll'] = event => {
+    scrollProps.onScroll?.(event);
+    if (rowCount < items.length && sizes.scrolled + 2 * sizes.window > sizes.content)
+      setRowCount(rowCount + ROWS_AT_A_TIME);
+  };
   return (
-    <FormScroll ref={scroller} {...scrollProps} scrollEnabled={!drag || Platform.OS === 'web'}>
+    <FormScroll ref={scroller} {...scrollProps} onScroll={onScroll} scrollEnabled={!drag || Platform.OS === 'web'}>
       <View onLayout={event => (sizes.above = event.nativeEvent.layout.height)}>{ends.header}</View>
       <View role="list">
-        {items.map((item, index) => {
+        {drawn.map((item, index) => {
           const id = idOf(item);
           const isHeld = drag?.id === id;
           return (
