@@ -49,6 +49,11 @@ test('a payment, its reversal and an opening balance reach the debt screen witho
   await field(sheet(manager), 'Amount').fill('0.005');
   await button(sheet(manager), 'Record payment').click();
   await expect(shown(manager, 'More decimals than this currency has')).toBeVisible();
+  await field(sheet(manager), 'Amount').fill('20010');
+  await expect(shown(sheet(manager), /^\$20,010.00 · /)).toBeVisible();
+  await button(sheet(manager), 'Record payment').click();
+  await expect(shown(manager, '$20,010.00 is more than the $100.00 due')).toBeVisible();
+  await button(manager, 'Cancel').click();
   await field(sheet(manager), 'Amount').fill('20,01');
   await button(sheet(manager), 'Record payment').click();
   await expect(customer.getByTestId('invoice-INV-000001')).toContainText('$20.01 of $100.00 paid');

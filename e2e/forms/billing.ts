@@ -65,8 +65,9 @@ export const forms: Form[] = [
   {
     name: 'Record a payment',
     files: ['PaymentSheet', 'PaymentFields'],
-    async open({page, server, visit}) {
-      await visit(`payments/${server.customer.user.partyId}`);
+    async open(scene) {
+      const {page, visit} = scene;
+      await visit(`payments/${(await deliver(scene)).partyId}`);
       await button(page, 'Record payment').click();
       return {number: field(page, 'Amount'), kind: 'amount', save: button(sheet(page), 'Record payment')};
     },

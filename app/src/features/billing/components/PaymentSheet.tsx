@@ -1,7 +1,7 @@
-import {formatAmount, parseAmount, paymentInput, sum} from '@wdm/domain';
+import {formatAmount, isDoubtfulFigure, parseAmount, parsePrice, paymentInput, sum} from '@wdm/domain';
 import {Sheet, toast} from '../../../components/common';
 import {useForm} from '../../../components/form';
-import {AmountField, excessOver, inCurrency, isZero} from '../../../components/money';
+import {AmountField, excessOver, inCurrency, isZero, useConfirmExcess} from '../../../components/money';
 import {Button} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiMutation} from '../../../services/queries';
@@ -19,6 +19,8 @@ export function PaymentSheet({partyId, owed, onClose}: {partyId: string; owed: s
       toast.success(t('recorded', {amount: money(amount)}));
     },
   });
+  const confirmExcess = useConfirmExcess();
+  const hasZeroTooMany = (amount: string) => !isZero(owed) && isDoubtfulFigure(parsePrice(amount), parsePrice(owed));
   const initialValues: PaymentValues = {
     partyId,
     amount: '',
@@ -32,7 +34,9 @@ export function PaymentSheet({partyId, owed, onClose}: {partyId: string; owed: s
     schema: inCurrency(paymentInput, currency),
     initialValues,
     toInput: toPaymentInput,
-    onSubmit: body => record.mutateAsync({body}),
+    onSubmit: async body => {
+      if (!hasZeroTooMany(body.amount) || (await confirmExcess(body.amount, owed))) await record.mutateAsync({body});
+    },
   });
   const {amount, invoices} = form.values;
 

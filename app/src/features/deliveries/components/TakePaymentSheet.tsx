@@ -1,7 +1,7 @@
 import {doorMoney, type Order, type PaymentMethod} from '@wdm/domain';
-import {confirm, Sheet, toast} from '../../../components/common';
+import {Sheet, toast} from '../../../components/common';
 import {useForm} from '../../../components/form';
-import {AmountField, excessOver, inCurrency, isZero, MethodField} from '../../../components/money';
+import {AmountField, excessOver, inCurrency, isZero, MethodField, useConfirmExcess} from '../../../components/money';
 import {Button, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
@@ -12,15 +12,10 @@ export function TakePaymentSheet({order, due, onClose}: {order: Order; due: stri
   const {money} = useFormat();
   const {currency} = useSettings();
   const record = useRecordWork();
+  const confirmExcess = useConfirmExcess();
 
   // Only a manager can put a payment right, so a likely slip is queried here.
-  const isMeant = (amount: string) =>
-    excessOver(amount, due, currency) === null ||
-    confirm({
-      title: t('moreThanDue', {amount: money(amount), due: money(due)}),
-      message: t('moreThanDueHint'),
-      confirmLabel: t('keep', {amount: money(amount)}),
-    });
+  const isMeant = (amount: string) => excessOver(amount, due, currency) === null || confirmExcess(amount, due);
 
   const form = useForm({
     schema: inCurrency(doorMoney, currency),
