@@ -9,6 +9,7 @@ import {
   BAR_HEIGHT,
   BAR_TEXT_SCALE,
   DESK_ROW_HEIGHT,
+  LARGE_TEXT,
   radius,
   space,
   themedStyles,
@@ -85,7 +86,7 @@ export function TopBar({title, headerRight, addAction}: HeaderProps) {
           onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
         />
       )}
-      {!isDesk && (headerRight || addAction) ? <View style={styles.slot} /> : null}
+      {!isDesk && !LARGE_TEXT && (headerRight || addAction) ? <View style={styles.slot} /> : null}
       <Titles title={title} tone="onFill" />
       {headerRight}
       <Bell />

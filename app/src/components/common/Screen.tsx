@@ -3,8 +3,8 @@ import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppNavigation} from '../../navigation/routes';
 import {useUser} from '../../store/session';
-import {CONTENT_WIDTH, space, themedStyles} from '../../theme';
-import {Column} from '../ui';
+import {CONTENT_WIDTH, FOOTER_TEXT_SCALE, space, themedStyles} from '../../theme';
+import {Column, TextCeiling} from '../ui';
 import {AppNotice} from './AppNotice';
 import {ConnectionBanner} from './ConnectionBanner';
 import {DoubtBanner} from './DoubtBanner';
@@ -54,7 +54,7 @@ export function ScreenBody({children, scroll, onRefresh, footer, wide}: ScreenBo
       {footer ? (
         <View style={[styles.footer, homeBar]}>
           <Column gap="sm" style={[styles.footerContent, width, overTabs && styles.clearOfScan]}>
-            {footer}
+            <TextCeiling value={FOOTER_TEXT_SCALE}>{footer}</TextCeiling>
           </Column>
         </View>
       ) : null}

@@ -3,8 +3,8 @@ import {KeyboardAvoidingView, Pressable, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../../i18n';
 import {SheetWindow} from '../../platform/SheetWindow';
-import {radius, space, themedStyles, useIsDesk} from '../../theme';
-import {Column, IconButton, Row, SlideIn, Text} from '../ui';
+import {BAR_TEXT_SCALE, FOOTER_TEXT_SCALE, radius, space, themedStyles, useIsDesk} from '../../theme';
+import {Column, IconButton, MAX_TEXT_SCALE, Row, SlideIn, Text, TextCeiling} from '../ui';
 import {useGuardedPress} from '../ui/useGuardedPress';
 import {DoubtBanner} from './DoubtBanner';
 import {FormScroll} from './FormScroll';
@@ -49,22 +49,30 @@ export function SheetFrame({title, onClose, children, footer, fill, overlay}: Sh
             {paddingBottom: insets.bottom},
           ]}>
           <Row style={styles.header}>
-            <Text grow role="heading" size="title" weight="bold" style={styles.title}>
+            <Text
+              grow
+              role="heading"
+              size="title"
+              weight="bold"
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
           </Row>
           <DoubtBanner />
-          {fill ? (
-            children
-          ) : (
-            <FormScroll tabIndex={0} contentContainerStyle={styles.content}>
-              {children}
-            </FormScroll>
-          )}
+          <TextCeiling value={MAX_TEXT_SCALE}>
+            {fill ? (
+              children
+            ) : (
+              <FormScroll tabIndex={0} contentContainerStyle={styles.content}>
+                {children}
+              </FormScroll>
+            )}
+          </TextCeiling>
           {footer ? (
             <Column gap="sm" style={styles.footer}>
-              {footer}
+              <TextCeiling value={FOOTER_TEXT_SCALE}>{footer}</TextCeiling>
             </Column>
           ) : null}
         </SlideIn>

@@ -1,4 +1,4 @@
-import {isFollowUp, isLate, stageOf, type OrderSummary} from '@wdm/domain';
+import {isLate, stageOf, type OrderSummary} from '@wdm/domain';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useStrings} from '../../i18n';
@@ -7,6 +7,7 @@ import {useFormat} from '../../store/settings';
 import {Card, Column, CountBubble, Divider, Row, Text} from '../ui';
 import {AttemptsRemark} from './AttemptsRemark';
 import {StatusPill} from './StatusPill';
+import {useOrderCaption} from './useOrderCaption';
 
 interface OrderTileProps {
   order: OrderSummary;
@@ -25,13 +26,13 @@ export function OrderTile({order, pill, children, ...card}: OrderTileProps) {
   const ownOrder = useUser().partyId === order.partyId;
   const late = isLate(order, format.today());
   const hasMoreLines = order.lineCount > order.previewLines.length;
-  const followUp = isFollowUp(order) && order.parentOrderCode;
+  const caption = useOrderCaption(order);
   return (
     <Card {...card} testID={`order-${order.code}`}>
       <Row>
         <Column grow gap="none">
           <Text size="caption" tone="muted" weight="medium" style={styles.caption}>
-            {followUp ? t('remainderOf', {code: order.parentOrderCode}) : t(`orderType.${order.type}`)}
+            {caption}
           </Text>
           <Text weight="bold">{order.code}</Text>
         </Column>

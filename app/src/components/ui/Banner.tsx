@@ -1,4 +1,4 @@
-import {radius, space, themedStyles, TOUCH_TARGET, useColors} from '../../theme';
+import {BAR_TEXT_SCALE, radius, space, themedStyles, TOUCH_TARGET, useColors} from '../../theme';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Layout';
 import {Text, type Tone} from './Text';
@@ -24,15 +24,23 @@ interface BannerProps {
 export function Banner({kind, text, icon = KINDS[kind].icon, action, flush, maxLines}: BannerProps) {
   const styles = useStyles();
   const backgroundColor = useColors()[KINDS[kind].fill];
+  const maxScale = flush ? BAR_TEXT_SCALE : undefined;
   return (
     <Row role="alert" style={[styles.banner, !flush && styles.rounded, {backgroundColor}]}>
       <Icon name={icon} size={18} tone="onFill" />
-      <Text grow size="small" weight="medium" tone="onFill" numberOfLines={maxLines} style={styles.text}>
+      <Text
+        grow
+        size="small"
+        weight="medium"
+        tone="onFill"
+        numberOfLines={maxLines}
+        maxFontSizeMultiplier={maxScale}
+        style={styles.text}>
         {text}
       </Text>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text size="small" weight="bold" tone="onFill" style={styles.actionLabel}>
+          <Text size="small" weight="bold" tone="onFill" maxFontSizeMultiplier={maxScale} style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>

@@ -1,5 +1,5 @@
 import {ActivityIndicator} from 'react-native';
-import {radius, space, themedStyles, TOUCH_TARGET, useColors} from '../../theme';
+import {LARGE_TEXT, radius, space, themedStyles, TOUCH_TARGET, useColors} from '../../theme';
 import {Icon, type IconName} from './Icon';
 import {Text, type Tone} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
@@ -87,7 +87,7 @@ const useStyles = themedStyles(colors => ({
   },
   label: {flexShrink: 1},
   large: {minHeight: 56},
-  grow: {flex: 1, paddingHorizontal: space.sm},
+  grow: {flex: 1, minWidth: LARGE_TEXT ? '40%' : undefined, paddingHorizontal: space.sm},
   primary: {backgroundColor: colors.action},
   outline: {borderWidth: 1.5, borderColor: colors.actionText},
   plain: {paddingHorizontal: space.sm},

@@ -89,7 +89,13 @@ const useStyles = themedStyles(colors => ({
   narrows: {flexShrink: 1},
   opens: {flexDirection: 'row', paddingRight: 6},
   inset: {paddingHorizontal: space.lg, paddingTop: space.xs},
-  target: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, flexShrink: 1, justifyContent: 'center'},
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingVertical: 6,
+  },
   chip: {
     alignItems: 'center',
     paddingHorizontal: 14,

@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   },
   pair: {columnGap: space.md},
   title: {flex: 1, minWidth: '55%'},
-  shrink: {flexShrink: 1},
+  shrink: {flexShrink: 1, maxWidth: '100%'},
   value: {marginLeft: 'auto'},
 });

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {BAR_TEXT_SCALE, space, themedStyles, TOUCH_TARGET, useIsDesk} from '../../theme';
+import {BAR_TEXT_SCALE, LARGE_TEXT, space, themedStyles, TOUCH_TARGET, useIsDesk} from '../../theme';
 import {choiceText, type Choice} from './Chips';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -42,7 +42,7 @@ export function Segments<Value>({options, value, onChange}: SegmentsProps<Value>
 const useStyles = themedStyles(colors => ({
   row: {flexDirection: 'row', backgroundColor: colors.surface},
   deskRow: {flexDirection: 'row', paddingLeft: space.lg, paddingTop: space.xs},
-  equal: {flex: 1, paddingHorizontal: space.xs},
+  equal: {flexGrow: 1, flexShrink: 1, flexBasis: LARGE_TEXT ? 'auto' : 0, paddingHorizontal: space.xs},
   own: {paddingHorizontal: space.lg},
   segment: {
     minHeight: TOUCH_TARGET,

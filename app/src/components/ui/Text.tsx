@@ -1,3 +1,4 @@
+import {createContext, use} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import {BAR_TEXT_SCALE, fontSize, growing, scaledText, sharedStyles, useColors} from '../../theme';
 
@@ -5,7 +6,10 @@ export type Tone =
   'text' | 'muted' | 'actionText' | 'accent' | 'brandText' | 'success' | 'warning' | 'danger' | 'onFill';
 
 const WEIGHTS = {regular: '400', medium: '600', bold: '700'} as const;
-const MAX_SCALE = 2;
+export const MAX_TEXT_SCALE = 2;
+
+/** How far the text inside may grow. What is pinned grows less, so that it leaves room for what scrolls. */
+export const TextCeiling = createContext(MAX_TEXT_SCALE);
 
 export interface TextProps extends NativeTextProps {
   size?: keyof typeof fontSize;
@@ -36,7 +40,8 @@ export function Text({
   style,
   ...rest
 }: TextProps) {
-  const maxScale = maxFontSizeMultiplier ?? (size === 'display' ? BAR_TEXT_SCALE : MAX_SCALE);
+  const ceiling = use(TextCeiling);
+  const maxScale = maxFontSizeMultiplier ?? (size === 'display' ? BAR_TEXT_SCALE : ceiling);
   const look = lookOf(useColors()[tone], scaledText(fontSize[size], maxScale), weight, align);
   return <NativeText {...rest} maxFontSizeMultiplier={maxScale} style={[look, grow && growing, style]} />;
 }

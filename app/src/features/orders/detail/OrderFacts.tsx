@@ -1,5 +1,5 @@
-import {canDo, isFollowUp, isLate, stageOf, type Order} from '@wdm/domain';
-import {callPhone, StatusPill} from '../../../components/order';
+import {canDo, isLate, stageOf, type Order} from '@wdm/domain';
+import {callPhone, StatusPill, useOrderCaption} from '../../../components/order';
 import {Card, Column, Icon, ListRow, Row, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useApiQuery} from '../../../services/queries';
@@ -11,6 +11,7 @@ import type {OrderSheet} from './useOrderActions';
 export function OrderFacts({order, onChange}: {order: Order; onChange: (sheet: OrderSheet) => void}) {
   const t = useStrings('orderDetail');
   const tc = useStrings('common');
+  const caption = useOrderCaption(order);
   const format = useFormat();
   const {role} = useUser();
   const business = useSettings();
@@ -29,7 +30,7 @@ export function OrderFacts({order, onChange}: {order: Order; onChange: (sheet: O
       <Row>
         <Column grow gap="none">
           <Text size="small" tone="muted" weight="medium">
-            {isFollowUp(order) ? tc('remainderOf', {code: order.parentOrderCode}) : tc(`orderType.${order.type}`)}
+            {caption}
           </Text>
           {isDesk && (
             <Text size="title" weight="bold">

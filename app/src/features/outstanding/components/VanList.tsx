@@ -122,7 +122,7 @@ export function VanList() {
                     ) : (
                       <Row align="stretch">
                         {LOSSES.map(loss => (
-                          <Button key={loss} variant="outline" {...buttonFor(item, loss)} />
+                          <Button grow key={loss} variant="outline" {...buttonFor(item, loss)} />
                         ))}
                         <Button grow {...buttonFor(item, 'shelved')} />
                       </Row>

@@ -51,7 +51,7 @@ export const common = {
     keep: 'Keep editing',
   },
   role: {manager: 'Warehouse manager', supplier: 'Supplier', driver: 'Driver', customer: 'Customer'},
-  orderType: {sales: 'Sales order', purchase: 'Purchase order', return: 'Return'},
+  orderType: {own: 'Order', sales: 'Sales order', purchase: 'Purchase order', return: 'Return'},
   remainderOf: 'Remainder of {{code}}',
   failedAttempts_one: '{{count}} failed attempt',
   failedAttempts_other: '{{count}} failed attempts',

@@ -59,7 +59,7 @@ export const billing: AppWords['billing'] = {
   neverPaid: 'Khách chưa trả? Hủy thanh toán',
   netAndTax: '{{net}} + thuế {{tax}}',
   balanceBefore: 'Trước {{day}}',
-  balanceOn: 'Số dư, {{day}}',
+  balanceOn: 'Đến {{day}}',
   balanceAfter: 'Số dư {{amount}}',
   noEntries: 'Không có phát sinh trong kỳ',
   noEntriesHint: 'Chọn kỳ dài hơn để xem hóa đơn và thanh toán trước đó.',

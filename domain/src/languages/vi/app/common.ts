@@ -52,7 +52,7 @@ export const common: AppWords['common'] = {
     keep: 'Tiếp tục sửa',
   },
   role: {manager: 'Quản lý kho', supplier: 'Nhà cung cấp', driver: 'Tài xế', customer: 'Khách hàng'},
-  orderType: {sales: 'Đơn bán', purchase: 'Đơn mua', return: 'Đơn trả hàng'},
+  orderType: {own: 'Đơn hàng', sales: 'Đơn bán', purchase: 'Đơn mua', return: 'Đơn trả hàng'},
   remainderOf: 'Giao bù cho {{code}}',
   failedAttempts_other: '{{count}} lần không giao được',
   totalOfLines_other: 'Tổng {{count}} dòng',

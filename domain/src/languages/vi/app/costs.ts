@@ -45,7 +45,7 @@ export const costs: AppWords['costs'] = {
   found: 'Thừa {{qty}}',
   uncostedLines_other: 'Không tính {{count}} dòng vì chưa có giá vốn',
   stockValue: 'Giá trị tồn kho',
-  atCostOn: 'Theo giá vốn, {{day}}',
+  atCostOn: 'Theo giá vốn · {{day}}',
   endOfDay: 'Tính đến hết ngày',
   noStock: 'Không có hàng tồn vào ngày này',
   uncostedProducts_other: 'Không tính {{count}} sản phẩm vì chưa có giá vốn',

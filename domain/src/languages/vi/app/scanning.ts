@@ -92,7 +92,7 @@ export const scanning: AppWords['scanning'] = {
   },
   pad: {
     open: '× bao nhiêu',
-    times: 'Bao nhiêu × {{qty}}?',
+    times: 'Bao nhiêu lần {{qty}}?',
     count: 'Tất cả bao nhiêu {{unit}}?',
     next: 'Tiếp',
     delete: 'Xóa chữ số cuối',
