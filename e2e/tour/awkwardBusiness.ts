@@ -32,7 +32,16 @@ async function openBusiness(server: TestServer, locale: Locale) {
   const products = [];
   for (const [name, unit, salePrice, barcode] of PRODUCTS) {
     const sku = `WAREHOUSE-AISLE-12-${products.length}`;
-    const body = {sku, name, unit, salePrice, barcode, categoryId: food.id, lowStockLevel: '500'};
+    const body = {
+      sku,
+      name,
+      unit,
+      salePrice,
+      barcode,
+      categoryId: food.id,
+      lowStockLevel: '500',
+      openingCost: '432109',
+    };
     products.push(await manager.createProduct({body}));
   }
   return products;
@@ -79,6 +88,8 @@ export async function awkwardBusiness(server: TestServer, locale: Locale) {
   daysAgo(3);
   const short = await shop.deliver(await sale(), ['12000', '200', '1234.567']);
   await driver.createReturn({...at(short), body: {lines: [{lineId: short.lines[0].id, qty: '1000', reason: NOTE}]}});
+  await driver.takePayment({...at(short), body: {amount: '1234567000', method: 'cash'}});
+  await manager.adjustStock({body: {productId: rice.id, qty: '-2500', reason: 'damaged'}});
   const received = await shop.check(await shop.order(supplier, lines), ['12000', '1200', '1300']);
   const stopped = await shop.dispatch(await sale());
   await manager.stopOrder({...at(stopped), body: {reason: NOTE}});

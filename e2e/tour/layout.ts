@@ -1,6 +1,9 @@
 import type {Page} from '@playwright/test';
 
-/** Text that is cut off at the side without an ellipsis, and controls too small for a thumb, or at a desk for a mouse. */
+/**
+ * Text that is cut off at the side without an ellipsis, numbers broken over two lines, and controls too small for a
+ * thumb, or at a desk for a mouse.
+ */
 export const layoutFaults = (page: Page) =>
   page.evaluate(() => {
     const faults: string[] = [];
@@ -29,6 +32,17 @@ export const layoutFaults = (page: Page) =>
           faults.push(`Cut off: ${text.textContent}`);
           break;
         }
+      }
+    }
+
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = texts.nextNode(); node; node = texts.nextNode()) {
+      for (const {0: number, index} of node.textContent!.matchAll(/\d+([.,]\d+)+/g)) {
+        const digits = new Range();
+        digits.setStart(node, index);
+        digits.setEnd(node, index + number.length);
+        const lines = new Set([...digits.getClientRects()].map(({top}) => top));
+        if (lines.size > 1 && inFront(node.parentElement!)) faults.push(`Broken: ${number}`);
       }
     }
     return faults;

@@ -1,6 +1,6 @@
 import type {AwkwardBusiness} from './awkwardBusiness';
 
-/** A name, an address, and the buttons to press there, in either language. */
+/** A name, an address, and the buttons or tabs to press there, in either language. */
 export type Stop = [name: string, path: string, ...presses: RegExp[]];
 
 const MORE = /^(More actions|Thao tác khác)/;
@@ -18,6 +18,7 @@ const managersOrders = ({stocktake, orders, partyId, rice, oil, van}: AwkwardBus
   ['order-actions', `orders/${orders.onTheRoad.id}`, MORE],
   ['order-stop', `orders/${orders.onTheRoad.id}`, MORE, /^(Stop order|Dừng đơn)$/],
   ['order-date', `orders/${orders.onTheRoad.id}`, MORE, /^(Change date|Đổi ngày)$/],
+  ['order-correction', `orders/${orders.short.id}`, MORE, /^(Correct|Đính chính)$/, /^Gạo/],
   ['order-form', `order-form?mode=repeat&orderId=${orders.short.id}`],
   ['order-form-products', `order-form?type=sales&partyId=${partyId}`, /^(Add products|Thêm sản phẩm)$/],
   ['purchase-form', `order-form?type=purchase&partyId=${orders.bought.partyId}`],
@@ -29,6 +30,7 @@ const managersOrders = ({stocktake, orders, partyId, rice, oil, van}: AwkwardBus
   ['stock', `stock/${rice.id}`],
   ['stock-count', `stock/${rice.id}`, /^(Count the shelf|Kiểm đếm)$/],
   ['stocktakes', 'stocktakes'],
+  ['stocktake-start', 'stocktakes', /^(New stocktake|Đợt kiểm kê mới)$/],
   ['stocktake-count', `stocktakes/${stocktake.id}/count`, /^Extra virgin/],
   ['stocktake-review', `stocktakes/${stocktake.id}`],
   ['outstanding', 'outstanding'],
@@ -80,6 +82,8 @@ const managersOffice = ({runs, partyId, rice, period}: AwkwardBusiness): Stop[] 
   ['spreadsheets', 'import'],
   ['import', 'import/products'],
   ['payments', 'payments'],
+  ['payments-received', 'payments', /^(Payments|Thanh toán)$/],
+  ['drivers-cash', 'payments', /^(Drivers’ cash|Tiền mặt)/],
   ['accountant-export', 'payments', /^(Export for the accountant|Xuất cho kế toán)$/],
   ['account', `payments/${partyId}`],
   ['payment-form', `payments/${partyId}`, /^(Record payment|Thu nợ)$/],
@@ -96,6 +100,7 @@ const driversDay = ({orders: {onTheRoad, short}}: AwkwardBusiness): Stop[] => [
   ['signature', `deliveries/${onTheRoad.id}/signature`, /^(Get signature|Lấy chữ ký)$/],
   ['signed-goods', `deliveries/${onTheRoad.id}/reconcile`, /^(Get signature|Lấy chữ ký)$/, /^(Goods|Xem hàng)$/],
   ['delivery-finished', `deliveries/${short.id}`],
+  ['take-payment', `deliveries/${short.id}`, /^(Take payment|Thu tiền)$/],
   ['returns', 'returns'],
   ['return-picker', 'returns', /^(New return|Tạo đơn trả)$/],
   ['return-form', `orders/${short.id}/return`],
@@ -109,6 +114,7 @@ const customersShop = ({orders}: AwkwardBusiness): Stop[] => [
   ['my-orders', 'orders'],
   ['my-order', `orders/${orders.short.id}`],
   ['debt', 'debt'],
+  ['statement', 'debt', /^(Statement|Sổ công nợ)$/],
   ['documents', 'documents'],
 ];
 
