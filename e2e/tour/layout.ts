@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
 /**
- * Text that is cut off at the side without an ellipsis, numbers broken over two lines, and controls too small for a
+ * Text that is cut off at the side without an ellipsis, numbers cut or broken, and controls too small for a
  * thumb, or at a desk for a mouse.
  */
 export const layoutFaults = (page: Page) =>
@@ -19,7 +19,10 @@ export const layoutFaults = (page: Page) =>
 
     for (const text of document.querySelectorAll('[dir=auto]:not(input, textarea)')) {
       const {textOverflow} = getComputedStyle(text);
-      if (!inFront(text) || textOverflow === 'ellipsis') continue;
+      if (!inFront(text)) continue;
+      const isFigure = /^[-−+₫\d.,\s]+$/.test(text.textContent!);
+      if (isFigure && text.scrollWidth > text.clientWidth) faults.push(`Cut off: ${text.textContent}`);
+      if (textOverflow === 'ellipsis') continue;
       const letters = new Range();
       letters.selectNodeContents(text);
       const {left, right, width} = letters.getBoundingClientRect();

@@ -2,7 +2,7 @@ import {useMemo, useRef, useState} from 'react';
 import {FlatList, View} from 'react-native';
 import {cardShadow, DESK_ROW_HEIGHT, radius, space, themedStyles} from '../../theme';
 import {loadMore, NoRows, StaleListBanner, type EmptyStateProps, type ListSource} from '../common';
-import {columnsThatFit, type TableColumn} from './columns';
+import {columnsThatFit, widenedForFigures, type TableColumn} from './columns';
 import {HeaderRow, TableRow, type RowBehaviour} from './TableRow';
 import type {Selection} from './useSelection';
 
@@ -66,7 +66,10 @@ export function Table<Item>({
     };
     return {
       columns: columnsThatFit(
-        columns.filter(column => column !== false).filter(column => !column.onlyIfUsed || items.some(column.cell)),
+        columns
+          .filter(column => column !== false)
+          .filter(column => !column.onlyIfUsed || items.some(column.cell))
+          .map(column => widenedForFigures(column, items)),
         width - 2 * space.sm - (selection ? DESK_ROW_HEIGHT : 0),
       ),
       selection,

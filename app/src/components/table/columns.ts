@@ -1,6 +1,6 @@
-import type {ReactNode} from 'react';
+import {isValidElement, type ReactNode} from 'react';
 import type {ViewStyle} from 'react-native';
-import {TEXT_SCALE} from '../../theme';
+import {space, TEXT_SCALE} from '../../theme';
 
 export interface TableColumn<Item> {
   title: string;
@@ -10,11 +10,27 @@ export interface TableColumn<Item> {
   width: number;
   /** Its share of the width that is left over. */
   grow?: number;
+  /** For figures. The column widens to its longest, so that none is cut. */
   align?: 'right';
   /** Where the columns do not fit, those with a number give way, lowest first. */
   givesWay?: number;
   /** Left out while no row has anything in it, as with shelves in a business that has none. */
   onlyIfUsed?: boolean;
+}
+
+const FIGURE_CHARACTER_WIDTH = 9;
+
+function figureWidth(content: ReactNode): number {
+  if (typeof content === 'string') return /\d/.test(content) ? content.length * FIGURE_CHARACTER_WIDTH : 0;
+  if (!isValidElement<{children?: ReactNode; label?: string}>(content)) return 0;
+  const {children, label} = content.props;
+  return label ? figureWidth(label) + 2 * space.sm : figureWidth(children);
+}
+
+export function widenedForFigures<Item>(column: TableColumn<Item>, items: readonly Item[]): TableColumn<Item> {
+  if (!column.align) return column;
+  const widest = items.reduce((most, item) => Math.max(most, figureWidth(column.cell(item))), 0);
+  return {...column, width: Math.max(column.width, widest + 2 * space.sm)};
 }
 
 export function columnsThatFit<Item>(columns: TableColumn<Item>[], room: number): TableColumn<Item>[] {
