@@ -13,7 +13,8 @@ export const headingIn = (locale: Locale, word: HeadingWord): string => ranksIn(
 /** What a column may be called in any language, the surest first. */
 export function rankedHeadings(word: HeadingWord): string[][] {
   const languages = LOCALES.map(locale => ranksIn(locale, word));
-  const others = [1, 2].map(rank => languages.flatMap(ranks => listOf(ranks[rank])));
+  const length = Math.max(...languages.map(ranks => ranks.length)) - 1;
+  const others = Array.from({length}, (_, index) => languages.flatMap(ranks => listOf(ranks[index + 1])));
   return [...languages.map(([first]) => listOf(first)), ...others];
 }
 
