@@ -9,7 +9,8 @@ import {keepFinishingImports, keepMaintaining, keepPacking} from './upkeepSchedu
 
 // Whatever still hangs by then is left behind. Nothing is answered before it is on disk, so that loses nothing.
 const EXIT_MS = 8000;
-const SHEET_IDLE_MS = 60_000;
+// Short, so that the memory which checked a large file is free before its rows are saved.
+const SHEET_IDLE_MS = 300;
 
 // `on` and not `once`: npm passes on the Ctrl-C that the terminal has already sent.
 const stopSignal = () => new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));

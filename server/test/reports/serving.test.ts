@@ -1,6 +1,7 @@
 import {parse} from 'csv-parse/sync';
 import readExcelFile, {readSheet} from 'read-excel-file/node';
 import {afterAll, expect, test} from 'vitest';
+import {spreadsheetFile} from '../../src/views/reports/export/files';
 import {ReportThread} from '../../src/views/reports/thread';
 import {startTestServer} from '../harness';
 import {catalogueOf} from '../harness/catalogue';
@@ -48,6 +49,19 @@ test('in XLSX, names stay text, barcodes keep their zeros and quantities are num
   );
   const cells = Object.fromEntries(titles.map((title, index) => [title, row[index]]));
   expect(cells).toMatchObject({SKU: '007', Product: FORMULA, Barcode: '036000291452', Closing: -2.5, Flag: 'Negative'});
+});
+
+test('a long and wide sheet is read back whole from both formats, whatever its texts hold', async () => {
+  const titles = Array.from({length: 28}, (_, column) => `Column ${column}`);
+  const texts = ['<b>&amp;"', '_x0041_', 'constructor', 'Gạo 🍚'];
+  const rows = Array.from({length: 600}, (_, row) =>
+    titles.map((_title, column) => texts[column] ?? `${row}/${column}`),
+  );
+  const fileAs = async (format: 'csv' | 'xlsx') =>
+    Buffer.from((await spreadsheetFile('long', format, [{name: 'R&D', titles, rows}])).bytes);
+
+  expect(await readExcelFile(await fileAs('xlsx'))).toEqual([{sheet: 'R&D', data: [titles, ...rows]}]);
+  expect(parse(await fileAs('csv'), {bom: true})).toEqual([titles, ...rows]);
 });
 
 test('in CSV, a name cannot be read as a formula, and a negative number stays a number', async () => {

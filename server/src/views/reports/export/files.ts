@@ -1,46 +1,24 @@
 import {stringify} from 'csv-stringify/sync';
-import writeExcelFile from 'write-excel-file/node';
+import {inBatches} from '../../../db';
 import type {FileResponse} from '../../../fileResponse';
-import type {Cell, Sheet} from './sheet';
-
-const MAX_COLUMN_WIDTH = 45;
-// A spreadsheet holds 15 digits of a number. More are kept whole as text.
-const MAX_NUMBER_DIGITS = 15;
-
-const textOf = (cell: Cell | undefined) => (typeof cell === 'string' ? cell : (cell?.digits ?? ''));
-
-function excelCell(cell: Cell) {
-  if (cell === null) return null;
-  if (typeof cell === 'string' || cell.digits.replace(/\D/g, '').length > MAX_NUMBER_DIGITS) {
-    return {value: textOf(cell), format: '@'};
-  }
-  const value = Number(cell.digits);
-  return cell.format ? {value, format: cell.format} : value;
-}
-
-const excelSheet = ({name, titles, rows}: Sheet) => ({
-  sheet: name,
-  stickyRowsCount: 1,
-  columns: titles.map((title, index) => {
-    const longest = rows.reduce((width, row) => Math.max(width, textOf(row[index]).length), title.length);
-    return {width: Math.min(MAX_COLUMN_WIDTH, longest + 4)};
-  }),
-  data: [titles.map(value => ({value, fontWeight: 'bold' as const})), ...rows.map(row => row.map(excelCell))],
-});
-
-export const toXlsx = (sheets: Sheet[]): Promise<Buffer> => writeExcelFile(sheets.map(excelSheet)).toBuffer();
+import {type Cell, type Sheet, textOf} from './sheet';
+import {toXlsx} from './xlsx';
 
 /** Text that could be read as a formula gets a leading apostrophe. The byte-order mark tells Excel that it is UTF-8. */
-export const toCsv = ({titles, rows}: Sheet): Buffer =>
-  Buffer.from(
-    stringify([titles, ...rows], {
-      bom: true,
+async function toCsv({titles, rows}: Sheet): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  await inBatches([titles, ...rows], async batch => {
+    const text = stringify(batch, {
+      bom: chunks.length === 0,
       record_delimiter: 'windows',
       quoted_string: true,
       escape_formulas: true,
       cast: {object: cell => ({value: textOf(cell as Cell), escape_formulas: false})},
-    }),
-  );
+    });
+    chunks.push(Buffer.from(text));
+  });
+  return Buffer.concat(chunks);
+}
 
 const CONTENT_TYPES = {
   csv: 'text/csv; charset=utf-8',
@@ -55,5 +33,5 @@ export const spreadsheetFile = async (
 ): Promise<FileResponse> => ({
   fileName: `${name}.${format}`,
   contentType: CONTENT_TYPES[format],
-  bytes: format === 'csv' && sheets[0] ? toCsv(sheets[0]) : await toXlsx(sheets),
+  bytes: format === 'csv' && sheets[0] ? await toCsv(sheets[0]) : toXlsx(sheets),
 });

@@ -15,6 +15,8 @@ export interface Sheet {
 
 export type Columns<Row> = Partial<Record<Word, (row: Row) => Cell>>;
 
+export const textOf = (cell: Cell | undefined) => (typeof cell === 'string' ? cell : (cell?.digits ?? ''));
+
 export const plain = (value: string | number | null): Cell => (value === null ? null : {digits: String(value)});
 
 export const percent = (rate: number | null): Cell =>
