@@ -16,7 +16,7 @@ import {useFetchScreensAhead} from './later';
 import {linkingFor} from './linking';
 import {screensOf} from './roleScreens';
 import {navigationRef} from './routes';
-import {menuLayout, stackLayout} from './screenLayouts';
+import {DETACHES_COVERED, menuLayout, stackLayout} from './screenLayouts';
 
 const Stack = createStackNavigator();
 const Drawer = createDrawerNavigator();
@@ -91,6 +91,7 @@ export function RoleNavigator() {
             screenOptions={{
               headerShown: false,
               cardStyle: styles.card,
+              detachPreviousScreen: DETACHES_COVERED,
               ...(still
                 ? {animation: 'none'}
                 : {

@@ -1,5 +1,6 @@
 import {useIsFocused, useNavigationState} from '@react-navigation/native';
 import {use, useEffect, useState, type ReactElement} from 'react';
+import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {create} from 'zustand';
 import {InSight} from '../services/queries';
 
@@ -31,5 +32,21 @@ function MenuScreenLayout({route: {name}, children}: LayoutProps) {
 
 export const menuLayout = (props: LayoutProps) => <MenuScreenLayout {...props} />;
 
-export const stackLayout = ({route, children}: LayoutProps) =>
-  route.name === 'Home' ? children : <OnceSeen>{children}</OnceSeen>;
+/** In a browser a detached screen has no size, so its list would draw every row. There it is only made invisible. */
+export const DETACHES_COVERED = Platform.OS !== 'web';
+
+function StackScreenLayout({route, children}: LayoutProps) {
+  const focused = useIsFocused();
+  return (
+    <View style={[styles.screen, !focused && !DETACHES_COVERED && styles.invisible]}>
+      {route.name === 'Home' ? children : <OnceSeen>{children}</OnceSeen>}
+    </View>
+  );
+}
+
+export const stackLayout = (props: LayoutProps) => <StackScreenLayout {...props} />;
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  invisible: {visibility: 'hidden'} as ViewStyle,
+});
