@@ -27,6 +27,8 @@ export const NOT_MODIFIED = 304;
 /** Signs each request, and rejects only with `ApiError`. Screens go through `callApi` and the hooks. */
 export const http = axios.create({
   timeout: TIMEOUT_MS,
+  // There are no cookies, and looking for one blocks the page.
+  withXSRFToken: false,
   validateStatus: status => (status >= 200 && status < 300) || status === NOT_MODIFIED,
 });
 

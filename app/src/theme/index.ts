@@ -28,11 +28,12 @@ export const cardShadow = (colors: Colors) => ({boxShadow: `0 2px 8px ${colors.s
 
 export const useColors = (): Colors => (useIsDark() ? darkColors : lightColors);
 
-/** Makes a hook that gives the style sheet for the current mode. */
+/** Makes a hook that gives the style sheet for the current mode, built when first drawn. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Colors) => Styles) {
-  const light = StyleSheet.create(build(lightColors));
-  const dark = StyleSheet.create(build(darkColors));
+  const sheets = new Map<Colors, Styles>();
   return function useStyles(): Styles {
-    return useIsDark() ? dark : light;
+    const colors = useColors();
+    if (!sheets.has(colors)) sheets.set(colors, StyleSheet.create(build(colors)));
+    return sheets.get(colors)!;
   };
 }
