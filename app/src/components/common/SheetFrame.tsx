@@ -94,7 +94,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  dialog: {borderRadius: radius.bar},
+  dialog: {borderRadius: radius.bar, borderWidth: 1, borderColor: colors.border},
   tall: {height: 640},
   // The top stays put as the keyboard comes and goes, so a signature pad never moves under the finger.
   fill: {flex: 1},

@@ -51,7 +51,7 @@ function useProductColumns(): TableColumn<Product>[] {
     },
     {
       title: t('column.flag'),
-      width: 124,
+      width: 150,
       onlyIfUsed: true,
       cell: product => flagOf(product) && <StockFlag flag={flagOf(product)} />,
     },
