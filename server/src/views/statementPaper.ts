@@ -20,7 +20,7 @@ export async function getStatementPdf(ctx: Context, query: StatementQuery): Prom
     columns: [
       {title: t('date'), width: 84},
       {title: t('entry')},
-      {title: t('amount'), width: 80, numeric: true},
+      {title: billing('amount'), width: 80, numeric: true},
       {title: t('balance'), width: 80, numeric: true},
     ],
     rows: [
