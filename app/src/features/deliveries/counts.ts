@@ -13,11 +13,12 @@ import {reconcileOrder} from '../../services/queue/withPendingWork';
 export type LineCount = Omit<SignedDeliveryInput['lines'][number], 'lineId'>;
 export type CountOf = (line: OrderLine) => LineCount;
 
-export const proposedCount: CountOf = line => ({
-  qtyDelivered: formatQty(
-    proposedDelivery(parseQty(line.qtyOrdered), line.qtyCounted === null ? null : parseQty(line.qtyCounted)),
-  ),
-});
+/** What is loaded. A driver need not explain a line that left the warehouse short. */
+export const proposedCount: CountOf = line => {
+  const ordered = parseQty(line.qtyOrdered);
+  const qty = proposedDelivery(ordered, line.qtyCounted === null ? null : parseQty(line.qtyCounted));
+  return {qtyDelivered: formatQty(qty), ...(qty < ordered && {reason: 'out_of_stock'})};
+};
 
 export const shortOf = (line: OrderLine, count: LineCount) => parseQty(line.qtyOrdered) - parseQty(count.qtyDelivered);
 
