@@ -179,4 +179,11 @@ describe('a stocktake', () => {
     await manager.discardStocktake(at(stocktake));
     expect([(await manager.listStocktakes()).items, await shop.stock(goods[0])]).toEqual([[], '5']);
   });
+
+  test('offers shelves only once a product has one', async ({server: {manager}, shop}) => {
+    const product = await shop.product();
+    expect((await manager.listStocktakes()).hasShelves).toBe(false);
+    await manager.updateProduct({...at(product), body: {shelf: 'Z-9'}});
+    expect((await manager.listStocktakes()).hasShelves).toBe(true);
+  });
 });

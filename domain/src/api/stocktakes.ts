@@ -69,7 +69,7 @@ export const stocktakeRoutes = {
     roles: ['manager'],
     summary: 'Stocktakes, newest first',
     query: pageQuery,
-    response: pageOf(stocktakeSchema),
+    response: pageOf(stocktakeSchema).extend({hasShelves: z.boolean().describe('Whether any product has a shelf')}),
   }),
   startStocktake: route({
     method: 'POST',

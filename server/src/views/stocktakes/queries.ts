@@ -1,4 +1,4 @@
-import {DomainError, formatQty, type Page, type Stocktake} from '@wdm/domain';
+import {DomainError, formatQty, shelfKey, type Stocktake} from '@wdm/domain';
 import type {Context} from '../../context';
 import {type Db, mapPage, pageInOrder, type PageRequest} from '../../db';
 import {countsSavedAfter, readStocktake} from '../../modules/stocktakes';
@@ -26,8 +26,11 @@ const toStocktake = (row: Row): Stocktake => ({
   countedCount: Number(row.countedCount),
 });
 
-export const listStocktakes = async ({db}: Context, request: PageRequest): Promise<Page<Stocktake>> =>
-  mapPage(await pageInOrder(selectStocktakes(db), request, ['stocktakes.id'], 'desc'), toStocktake);
+export async function listStocktakes({db}: Context, request: PageRequest) {
+  const page = await pageInOrder(selectStocktakes(db), request, ['stocktakes.id'], 'desc');
+  const shelved = db.selectFrom('products').select('id').where('shelfKey', '<', shelfKey('')).limit(1);
+  return {...mapPage(page, toStocktake), hasShelves: (await shelved.execute()).length > 0};
+}
 
 export async function describeStocktake({db}: Pick<Context, 'db'>, id: string): Promise<Stocktake> {
   const row = await selectStocktakes(db).where('stocktakes.id', '=', id).executeTakeFirst();

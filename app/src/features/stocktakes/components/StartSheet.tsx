@@ -4,7 +4,7 @@ import {TextField, useForm} from '../../../components/form';
 import {Button, Chips, Text} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
-import {useApiMutation} from '../../../services/queries';
+import {useApiMutation, useApiQuery} from '../../../services/queries';
 import {CategoryField} from '../../products/components/CategoryField';
 
 const SCOPES = ['all', 'category', 'shelf'] as const;
@@ -12,6 +12,8 @@ const SCOPES = ['all', 'category', 'shelf'] as const;
 export function StartSheet({onClose}: {onClose: () => void}) {
   const t = useStrings('stocktakes');
   const navigation = useAppNavigation();
+  const hasShelves = useApiQuery('listStocktakes', {query: {limit: 1}}).data?.hasShelves;
+  const scopes = SCOPES.filter(each => each !== 'shelf' || hasShelves);
   const start = useApiMutation('startStocktake', {
     onSuccess: ({id}) => {
       onClose();
@@ -34,7 +36,7 @@ export function StartSheet({onClose}: {onClose: () => void}) {
         wrap
         {...form.field('scope')}
         label={t('what')}
-        options={SCOPES.map(value => ({value, label: t(`scope.${value}`)}))}
+        options={scopes.map(value => ({value, label: t(`scope.${value}`)}))}
       />
       {scope === 'category' && (
         <CategoryField
