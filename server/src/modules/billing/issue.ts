@@ -148,7 +148,8 @@ export async function issueCreditNote(
 
   const balance = await changeBalance(db, order.partyId, {credit: total});
   const number = await nextNumber(db, NUMBER_PREFIXES.creditNote);
-  const content = {kind: 'credit_note', ...shown, invoiceNumber: invoice?.number ?? null} as const;
+  const isCorrection = order.id === invoicedOrderId;
+  const content = {kind: 'credit_note', ...shown, invoiceNumber: invoice?.number ?? null, isCorrection} as const;
   await fileDocument(ctx, {order, party, number, total, issuedAt: now, content});
   const credit = await insertCredit(db, {
     ...columns,

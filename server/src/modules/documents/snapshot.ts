@@ -45,7 +45,7 @@ export interface BillContent {
 
 export type Content =
   | ({kind: 'invoice'; dueDate: Day; paymentDetails: string} & BillContent)
-  | ({kind: 'credit_note'; invoiceNumber: string | null} & BillContent)
+  | ({kind: 'credit_note'; invoiceNumber: string | null; isCorrection?: boolean} & BillContent)
   | ({kind: 'delivery_note'} & DeliveryContent)
   | ({kind: 'receipt_slip'} & SlipContent);
 

@@ -112,7 +112,7 @@ function bodyOf(sheet: Sheet, signatureImage?: Buffer): Body {
       return {facts, notes, ...priced(sheet, content, 'total')};
     }
     case 'credit_note': {
-      const facts = [{label: t('return'), value: orderCode}];
+      const facts = [{label: t(content.isCorrection ? 'order' : 'return'), value: orderCode}];
       if (content.invoiceNumber) facts.push({label: t('invoice'), value: content.invoiceNumber});
       return {facts, ...priced(sheet, content, 'totalCredited')};
     }
