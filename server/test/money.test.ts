@@ -273,3 +273,20 @@ test('a statement runs by day, and a later reversal leaves an earlier period as 
     await expect(stranger[route]({query: {...JANUARY, partyId}})).rejects.toMatchObject({status: 404});
   }
 });
+
+test('a credit note for a corrected price does not speak of a return', async ({server, shop}) => {
+  const order = await sell(server, shop, '100');
+  const lines = [{lineId: order.lines[0].id, unitPrice: '0.9'}];
+  await server.manager.correctOrder({...at(order), body: {reason: 'mistyped', lines}});
+  expect(await paperOf(server, 'credit_note')).toContain(`Order ${order.code}`);
+  await credit(server, order, order.lines[0], '1');
+  expect(await paperOf(server, 'credit_note')).toContain('Return RT-');
+});
+
+test('those who are late can be listed apart from those who only owe more', async ({server, shop}) => {
+  const {manager} = server;
+  await sell(server, shop, '100');
+  const {partyId} = (await server.addUser('customer')).user;
+  await manager.setOpeningBalance({params: {id: partyId}, body: {amount: '7', dueDate: '2026-11-01'}});
+  expect((await manager.listBalances({query: {overdue: 'true'}})).items).toMatchObject([{partyId, overdue: '7.00'}]);
+});

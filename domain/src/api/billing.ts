@@ -166,7 +166,7 @@ export const billingRoutes = {
     path: '/balances',
     roles: ['manager'],
     summary: 'Who owes what, largest debt first',
-    query: pageQuery.extend({q: searchField}),
+    query: pageQuery.extend({q: searchField, overdue: flagQuery.optional().describe('Only those who are late')}),
     response: pageOf(customerBalanceSchema),
   }),
   listPayments: route({

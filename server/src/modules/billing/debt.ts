@@ -61,7 +61,7 @@ export async function getDebt(ctx: Context, query: PageRequest & {partyId?: stri
 /** Every customer, so that one who owes nothing yet can be given an opening balance. */
 export async function listBalances(
   ctx: Context,
-  {q = '', ...request}: PageRequest & {q?: string},
+  {q = '', overdue, ...request}: PageRequest & {q?: string; overdue?: string},
 ): Promise<Page<CustomerBalance>> {
   const debt = sql<bigint>`coalesce(balances.debt, 0)`;
   const credit = sql<bigint>`coalesce(balances.credit, 0)`;
@@ -72,6 +72,9 @@ export async function listBalances(
     .where('kind', '=', 'customer')
     .where(eb => eb.or([eb('archivedAt', 'is', null), eb(debt, '>', 0n), eb(credit, '>', 0n)]));
   if (q) query = query.where(matchesWords('search', q));
+  if (overdue === 'true') {
+    query = query.where('parties.id', 'in', unpaidInvoices(ctx.db).select('partyId').where('dueDate', '<', ctx.today));
+  }
   // Digits of one length sort as their numbers do.
   const ranked = query.select(sql<string>`cast(1000000000000000000 + ${debt} as text)`.as('rank')).as('ranked');
   const page = await pageInOrder(ctx.db.selectFrom(ranked).selectAll(), request, ['rank', 'id'], 'desc');

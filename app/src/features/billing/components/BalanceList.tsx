@@ -1,10 +1,11 @@
 import {type CustomerBalance, DEBT_AGES} from '@wdm/domain';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {PagedList} from '../../../components/common';
 import {SearchField} from '../../../components/form';
 import {callPhone} from '../../../components/order';
 import {CellButton, CellText, Table, type TableColumn, Toolbar} from '../../../components/table';
-import {Card, IconButton, Row, Text, TitleRow, type Tone, Touchable} from '../../../components/ui';
+import {Card, Chip, Column, IconButton, Row, Text, TitleRow, type Tone, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showDrawerScreen, useAppNavigation} from '../../../navigation/routes';
 import {usePagedQuery} from '../../../services/queries';
@@ -21,8 +22,11 @@ export function BalanceList() {
   const {money} = useFormat();
   const navigation = useAppNavigation();
   const {q, field, noMatches} = useSearch();
-  const balances = usePagedQuery('listBalances', {query: {q}}, {keepPrevious: true});
   const everyone = useDebt();
+  const anyLate = everyone !== undefined && !isZero(everyone.overdue);
+  const [onlyLate, setOnlyLate] = useState(false);
+  const overdue = anyLate && onlyLate ? 'true' : undefined;
+  const balances = usePagedQuery('listBalances', {query: {q, overdue}}, {keepPrevious: true});
   const addCustomers = {label: t('addCustomers'), onPress: () => showDrawerScreen('Customers')};
   const empty = noMatches ?? {icon: 'storefront', title: t('noCustomers'), action: addCustomers};
   const open = ({partyId}: CustomerBalance) => navigation.navigate('CustomerAccount', {partyId});
@@ -33,6 +37,9 @@ export function BalanceList() {
     onPress: () => callPhone(phone),
   });
   const search = <SearchField label={t('searchCustomers')} {...field} />;
+  const lateChip = anyLate && (
+    <Chip role="checkbox" label={t('onlyOverdue')} selected={onlyLate} onPress={() => setOnlyLate(!onlyLate)} />
+  );
 
   if (useIsDesk()) {
     const amount = (title: string, tone: Tone, of: (row: CustomerBalance) => string): TableColumn<CustomerBalance> => ({
@@ -55,6 +62,7 @@ export function BalanceList() {
           {money(everyone.total)}
         </Text>
         <BalanceRemarks balance={everyone} />
+        {lateChip}
       </Row>
     );
     return (
@@ -97,7 +105,12 @@ export function BalanceList() {
       <PagedList
         source={{...balances, refetch: refreshQueries}}
         keyExtractor={balance => balance.partyId}
-        header={everyone && !q ? <BalanceCard label={t('owedByAll')} balance={everyone} /> : null}
+        header={
+          <Column gap="xs">
+            {everyone && !q && <BalanceCard label={t('owedByAll')} balance={everyone} />}
+            {lateChip && <Row>{lateChip}</Row>}
+          </Column>
+        }
         renderItem={balance => (
           <Card style={styles.card}>
             <Touchable style={styles.account} onPress={() => open(balance)}>

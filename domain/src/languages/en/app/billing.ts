@@ -5,6 +5,7 @@ export const billing = {
   unpaidInvoices: 'Unpaid',
   outstanding: 'Outstanding balance',
   owedByAll: 'Owed by all customers',
+  onlyOverdue: 'Overdue only',
   overdueAmount: '{{amount}} overdue',
   creditAmount: '{{amount}} in credit',
   openingBalance: 'Opening balance',

@@ -7,6 +7,7 @@ export const billing: AppWords['billing'] = {
   unpaidInvoices: 'Chưa trả',
   outstanding: 'Số tiền còn nợ',
   owedByAll: 'Tổng nợ của khách hàng',
+  onlyOverdue: 'Chỉ nợ quá hạn',
   overdueAmount: 'Quá hạn {{amount}}',
   creditAmount: 'Trả dư {{amount}}',
   openingBalance: 'Nợ đầu kỳ',
