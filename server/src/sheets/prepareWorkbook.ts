@@ -76,5 +76,5 @@ export function prepareWorkbook(bytes: Buffer): Buffer {
     assertModest(sheet);
     if (formats.some(Boolean) || sheet.includes(' t="e"')) parts[name] = strToU8(withShownText(sheet, formats));
   }
-  return Buffer.from(zipSync(parts, {level: 1}).buffer);
+  return Buffer.from(zipSync(parts, {level: 0}).buffer);
 }
