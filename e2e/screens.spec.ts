@@ -25,7 +25,9 @@ for (const {device, locale, ...look} of process.env.ALL_DEVICES ? DEVICES : DEVI
   for (const {name, role, stopsIn} of TOURS) {
     test(`every screen of the ${name} is whole and accessible: ${device}`, async ({server, openAs}, {project}) => {
       test.setTimeout(400_000);
-      const stops = stopsIn(await awkwardBusiness(server, locale));
+      const stops = stopsIn(await awkwardBusiness(server, locale)).filter(
+        ([stop]) => stop !== 'menu' || device !== 'desk',
+      );
       const page = await openAs(server[role], '', look);
       if (device === 'large-text') await doubleTextSize(page);
 

@@ -22,6 +22,7 @@ export const LARGE_TEXT = TEXT_SCALE > 1.3;
 export const growing = {flex: 1, minWidth: LARGE_TEXT ? '62%' : 0} as const;
 /** Bars, tabs and headline figures grow less, to leave room for the content. */
 export const BAR_TEXT_SCALE = 1.3;
+/** For footers, and for sums, which cannot wrap. */
 export const FOOTER_TEXT_SCALE = 1.6;
 
 export const cardShadow = (colors: Colors) => ({boxShadow: `0 2px 8px ${colors.shadow}`});

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {LARGE_TEXT, space} from '../../theme';
+import {FOOTER_TEXT_SCALE, LARGE_TEXT, space} from '../../theme';
 import {Icon, type IconName} from './Icon';
 import {Column, Row} from './Layout';
-import {Text, type Tone} from './Text';
+import {Text, TextCeiling, type Tone} from './Text';
 import {Touchable} from './Touchable';
 
 interface ListRowProps {
@@ -47,7 +47,7 @@ export function TitleRow({title, children}: {title: string; children: ReactNode}
       <Text weight="medium" style={styles.title}>
         {title}
       </Text>
-      {children}
+      <TextCeiling value={FOOTER_TEXT_SCALE}>{children}</TextCeiling>
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import type {Invoice} from '@wdm/domain';
-import {Card, Column, Remark, Row, Text} from '../../../components/ui';
+import {Card, Column, Remark, Row, Text, TitleRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat} from '../../../store/settings';
 import {DownloadButton} from '../../documents/components/DownloadButton';
@@ -17,12 +17,11 @@ export function InvoiceTile({invoice}: {invoice: Invoice}) {
     <Card testID={`invoice-${number}`}>
       <Row>
         <Column grow gap="xs">
-          <Row wrap justify="space-between">
-            <Text weight="bold">{invoice.kind === 'invoice' ? number : t('openingBalance')}</Text>
+          <TitleRow title={invoice.kind === 'invoice' ? number : t('openingBalance')}>
             <Text weight="bold" tone={overdue ? 'danger' : 'text'}>
               {money(invoice.unpaid)}
             </Text>
-          </Row>
+          </TitleRow>
           {details ? (
             <Text size="small" tone="muted">
               {details}

@@ -3,7 +3,7 @@ import {Stepper} from '../../../components/form';
 import {Column, Remark, Row, Text, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
-import {space, themedStyles, TOUCH_TARGET, useIsDesk} from '../../../theme';
+import {growing, space, themedStyles, TOUCH_TARGET, useIsDesk} from '../../../theme';
 import {amountOf, type FormLine, priceOf} from './formValues';
 import type {OrderFormState} from './useOrderForm';
 
@@ -60,7 +60,7 @@ export function FormLineRow({line, state, onChange, onEditPrice}: FormLineRowPro
     <Touchable
       aria-label={`${t('priceOf', {name: line.name})}: ${priceText}`}
       onPress={onEditPrice}
-      style={[styles.price, isDesk ? styles.priceColumn : styles.rest]}>
+      style={[styles.price, isDesk ? styles.priceColumn : growing]}>
       <Remark icon="edit" tone={price === null ? 'danger' : 'actionText'} text={priceText} />
       {line.unitPrice !== null && (
         <Text size="caption" tone="muted">
@@ -128,7 +128,6 @@ const useStyles = themedStyles(colors => ({
   remarks: {columnGap: space.md},
   dense: {paddingVertical: space.xs},
   price: {minHeight: TOUCH_TARGET, justifyContent: 'center'},
-  rest: {flex: 1},
   priceColumn: {width: '20%'},
   amountColumn: {minWidth: '13%'},
 }));
