@@ -316,3 +316,18 @@ test('closing a van gives one credit note for a return of several lines', async 
   const {entries} = await customer.getStatement({query: {from: TODAY, to: TODAY}});
   expect(entries.map(entry => `${entry.kind} ${entry.amount}`)).toEqual(['invoice 70.00', 'credit_note -28.00']);
 });
+
+test('a stopped order that was signed for brings nothing back, unless that is dismissed', async ({
+  server,
+  shop,
+  town,
+}) => {
+  const {manager, driver} = server;
+  const loaded = await shop.check((await town.order('A'))[0]);
+  await manager.stopOrder({...at(loaded), body: {reason: 'Unpaid'}});
+  await expect(shop.sign(loaded)).rejects.toMatchObject({status: 409});
+  const params = {driverId: driver.user.id};
+  expect(await manager.getVanClosing({params})).toMatchObject({goods: [], inReview: 1});
+  await manager.reviewSubmission({...at((await manager.listSubmissions()).items[0]), body: {outcome: 'dismissed'}});
+  expect(await manager.getVanClosing({params})).toMatchObject({goods: [{qty: '10'}], inReview: 0});
+});

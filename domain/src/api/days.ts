@@ -56,7 +56,7 @@ const vanSummarySchema = z.object({
   ordersLoaded: count.describe('Delivered ones included'),
   lastDeliveredAt: maybe,
   overCreditLimit: count,
-  inReview: count,
+  inReview: count.describe('Signatures of its driver or its orders that wait for the manager. Today only'),
   late: count,
   missed: count.describe('Orders that could not be delivered today, and stay loaded for another day'),
   toSettle: count.describe('Lines of goods to come back and of returns'),

@@ -69,3 +69,9 @@ test('what was loaded and not signed for, taken back or not delivered is to brin
   const goods = dayOf(orders, entries).bringBack.flatMap(each => each.goods);
   expect(goods.map(({qty, cause}) => `${qty} ${cause}`)).toEqual(['3 damaged', '1 returned', '9 not_delivered']);
 });
+
+test('a stopped order that was signed for all the same is not to be brought back', () => {
+  const stopped = order('a', 'Abbey', null, {stoppedAt: THIS_MORNING, bringBack: [{name: 'Rice', qty: '9'}]});
+  const signed = {orderId: 'a', kind: 'delivery', refusal: {code: 'delivery_conflict'}};
+  expect([dayOf([stopped]), dayOf([stopped], [signed])].map(day => day.bringBack.length)).toEqual([1, 0]);
+});

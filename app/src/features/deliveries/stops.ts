@@ -89,8 +89,11 @@ export function workingDay(orders: readonly Delivery[], entries: readonly Entry[
 
   const workedToday = done.some(stop => stop.orders.some(order => order.dueDate <= today));
   const day = workedToday || postponed.length > 0 ? today : (open[0]?.day ?? today);
+  const wasHandedOver = ({id, stoppedAt}: Delivery) =>
+    stoppedAt !== null &&
+    entries.some(entry => entry.orderId === id && entry.kind === 'delivery' && isWithManager(entry));
   const bringBack: GoodsToBringBack[] = [
-    ...orders.map(order => ({order, goods: order.bringBack ?? []})),
+    ...orders.filter(order => !wasHandedOver(order)).map(order => ({order, goods: order.bringBack ?? []})),
     ...postponed.flatMap(stop => stop.orders.filter(failedToday)).map(order => ({order, goods: wholeLoad(order)})),
   ];
   const ahead = open.filter(stop => stop.day === day);

@@ -17,7 +17,7 @@ import type {AnyContext} from '../../context';
 import {type Db, inBatches} from '../../db';
 import {readVanDays} from '../../modules/rounds';
 import {shortLinesOfOrders} from '../shortages/list';
-import {cashOnVans, countHomecoming, NOTHING_BACK} from './homecoming';
+import {cashOnVans, countHomecoming, NOTHING_BACK, openSubmissions} from './homecoming';
 import {type DayOrder, layOutDay, readDrivers, type StopLayout, type VanLayout} from './layout';
 
 const toStopOrder = (order: DayOrder, today: Day): StopOrder => ({
@@ -59,7 +59,6 @@ function progressOf(stops: VanStop[]) {
     ordersLoaded: orders.filter(order => !isUnchecked(order)).length,
     lastDeliveredAt: times.sort().at(-1) ?? null,
     overCreditLimit: orders.filter(order => order.overCreditLimit).length,
-    inReview: orders.filter(order => order.inReview).length,
     late: orders.filter(order => order.isLate).length,
   };
 }
@@ -89,8 +88,9 @@ async function readVans(ctx: AnyContext, day: Day): Promise<Van[]> {
   const layouts = await layOutDay(ctx, day);
   const back = day === ctx.today ? await countHomecoming(ctx) : new Map<string | null, typeof NOTHING_BACK>();
   const cash = day === ctx.today ? await cashOnVans(ctx) : new Map<string | null, string>();
+  const submissions = day === ctx.today ? await openSubmissions(ctx.db).select('driverId').execute() : [];
   // A van with no stops today may still hold yesterday's goods.
-  for (const driverId of [...back.keys(), ...cash.keys()]) {
+  for (const driverId of [...back.keys(), ...cash.keys(), ...submissions.map(each => each.driverId)]) {
     if (!layouts.some(van => van.driverId === driverId)) layouts.push({driverId, stops: []});
   }
   const customers = await readCustomers(ctx.db, layouts);
@@ -121,6 +121,8 @@ async function readVans(ctx: AnyContext, day: Day): Promise<Van[]> {
       roundName: round?.name ?? null,
       state: vanState(vanOrders, {hasSetOff, needsClosing}),
       ...progressOf(stops),
+      inReview: submissions.filter(each => each.driverId === driverId || vanOrders.some(({id}) => id === each.orderId))
+        .length,
       missed,
       toSettle,
       cash: cash.get(driverId),

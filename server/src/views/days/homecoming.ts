@@ -6,11 +6,16 @@ import {heldByDrivers} from '../../modules/billing';
 
 const ITEM = ['item.id', 'item.orderLineId', 'item.qty', 'item.reason'] as const;
 
+export const openSubmissions = (db: Db) =>
+  db.selectFrom('submissions').select('orderId').where('reviewedAt', 'is', null);
+
+/** Not those of a stopped order that was signed for all the same: the customer has them, unless its review says no. */
 export const goodsToComeBack = (db: Db) =>
   db
     .selectFrom('van_items as item')
     .select([...ITEM, 'item.driverId'])
-    .where('item.settledAt', 'is', null);
+    .where('item.settledAt', 'is', null)
+    .where('item.orderId', 'not in', openSubmissions(db).where('cause', '=', 'stopped'));
 
 export const openReturns = (db: Db) =>
   db
