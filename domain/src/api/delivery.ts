@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {SHORTFALL_REASONS} from '../reconcile';
+import {changeSchema} from './changes';
 import {
   flagQuery,
   idField,
@@ -65,6 +66,8 @@ export const submissionSchema = z.object({
   driverName: z.string(),
   cause: z.enum(['reassigned', 'stopped', 'lines_changed', 'already_delivered', 'sent_by_manager']),
   alreadyDelivered: z.boolean().describe('Accepting will only file the signature'),
+  changes: z.array(changeSchema).optional().describe('The latest change to its lines, where that is the cause'),
+  paid: z.string().optional().describe('What this driver took at the door for it'),
   signature: signatureSchema,
   lines: z.array(
     z.object({

@@ -1,13 +1,35 @@
-import {formatQty, type Page, parseQty, type Submission} from '@wdm/domain';
+import {formatAmount, formatQty, type Page, parseQty, type Submission, sum} from '@wdm/domain';
 import type {Context} from '../context';
-import {pageById, type PageRequest} from '../db';
+import {type Db, pageById, type PageRequest} from '../db';
 import {contentOf, filedSignatures, toSignature} from '../modules/delivery';
 import {allLines} from '../modules/orders';
 
+async function latestChanges(db: Db, orderId: string): Promise<Submission['changes']> {
+  const event = await db
+    .selectFrom('order_events')
+    .select('changes')
+    .where('orderId', '=', orderId)
+    .where('changes', 'is not', null)
+    .orderBy('id', 'desc')
+    .executeTakeFirst();
+  return event?.changes ? JSON.parse(event.changes) : undefined;
+}
+
+async function paidAtDoor({db, settings}: Context, orderId: string, driverId: string) {
+  const credits = await db
+    .selectFrom('credits')
+    .select(['amount', 'driverId', 'reversedAt'])
+    .where('orderId', '=', orderId)
+    .execute();
+  const taken = credits.filter(credit => credit.driverId === driverId && credit.reversedAt === null);
+  return taken.length > 0 ? formatAmount(sum(taken.map(payment => payment.amount)), settings.currency) : undefined;
+}
+
 export async function listSubmissions(
-  {db}: Context,
+  ctx: Context,
   request: PageRequest & {reviewed: string},
 ): Promise<Page<Submission>> {
+  const {db} = ctx;
   const query = db
     .selectFrom('submissions')
     .innerJoin('orders', 'orders.id', 'submissions.orderId')
@@ -53,6 +75,8 @@ export async function listSubmissions(
       cause,
       outcome,
       alreadyDelivered,
+      changes: cause === 'lines_changed' && outcome === null ? await latestChanges(db, orderId) : undefined,
+      paid: await paidAtDoor(ctx, orderId, driverId),
       signature,
       lines,
       booked: booked && {signature: toSignature(booked), driverName: row.bookedBy ?? ''},

@@ -1,5 +1,6 @@
 import type {ReviewOutcome, Submission} from '@wdm/domain';
 import {confirm, toast} from '../../../components/common';
+import {ChangeList} from '../../../components/correction/ChangeList';
 import {Button, Card, Divider, Icon, ListRow, Remark, Text, ValueRow} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
@@ -10,9 +11,10 @@ import {TwoSignatures} from './TwoSignatures';
 
 export function SubmissionCard({submission}: {submission: Submission}) {
   const t = useStrings('outstanding');
+  const cash = useStrings('cash');
   const format = useFormat();
   const navigation = useAppNavigation();
-  const {id, orderId, outcome, alreadyDelivered, booked} = submission;
+  const {id, orderId, outcome, alreadyDelivered, booked, changes, paid} = submission;
   const tr = useStrings('corrections');
   const disagrees = booked && !outcome && submission.lines.some(line => line.qtyBooked !== line.qtyDelivered);
   const outcomeText = (chosen: ReviewOutcome) =>
@@ -51,6 +53,8 @@ export function SubmissionCard({submission}: {submission: Submission}) {
         onPress={() => navigation.navigate('Order', {orderId})}
       />
       <Remark icon="warning" tone="warning" text={t(`review.cause.${submission.cause}`)} />
+      {changes && <ChangeList changes={changes} />}
+      {paid && <Remark icon="payments" tone="success" text={cash('taken', {amount: format.money(paid)})} />}
       <Divider />
       {booked ? (
         <TwoSignatures submission={submission} booked={booked} />
