@@ -31,6 +31,26 @@ describe('weighed goods', () => {
     expect(await shop.open(server.customer)).toMatchObject([{qty: '1.08'}]);
   });
 
+  test('are billed as signed for, if they were weighed again behind the driver', async ({server, shop}) => {
+    const {manager} = server;
+    const beef = await product({server, shop}, '20', '100', {tolerance: '5'});
+    const loaded = await shop.dispatch(await shop.order(server.customer, [[beef, '5']]), ['4.9']);
+    const lines = [{lineId: loaded.lines[0].id, qtyCounted: '4.8'}];
+    await manager.correctOrder({...at(loaded), body: {reason: 'mistyped', lines}});
+    await expect(shop.sign(loaded, ['4.9'], {revision: loaded.revision})).rejects.toMatchObject({status: 409});
+    await server.driver.takePayment({...at(loaded), body: {amount: '98', method: 'cash'}});
+
+    const [submission] = (await manager.listSubmissions()).items;
+    expect(submission.paid).toBe('98.00');
+    expect(submission.changes).toContainEqual(expect.objectContaining({from: '4.9', to: '4.8'}));
+    await manager.reviewSubmission({...at(submission), body: {outcome: 'accepted'}});
+    expect([await shop.debt(server.customer), await shop.stock(beef), await shop.audit()]).toEqual([
+      '0.00',
+      '95.1',
+      [],
+    ]);
+  });
+
   test('are received as weighed', async ({server, shop}) => {
     const beef = await product({server, shop}, '20', '0', {tolerance: '5'});
     const received = await shop.check(await shop.order(server.supplier, [[beef, '50', '10']]), ['48.2']);

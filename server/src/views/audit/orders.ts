@@ -4,6 +4,12 @@ import {type Db, everyRow} from '../../db';
 import {readSettings} from '../../modules/settings';
 import {type AuditRules, brokenRules} from './rules';
 
+/** Accepting a signature puts a line that was lowered meanwhile back up to what was signed for. */
+const RAISED_TO_A_SIGNATURE = sql`exists (
+  select 1 from submissions
+  where submissions."orderId" = orders.id and submissions."signatureId" = orders."signatureId"
+    and "qtyDelivered" = "qtyOrdered")`;
+
 const ofLines = (figure: string) =>
   sql.raw(`(select coalesce(${figure}, 0) from order_lines where "orderId" = orders.id and "removedAt" is null)`);
 
@@ -71,7 +77,8 @@ const RULES: AuditRules = {
   'A weighed line is not ordered as it was counted, or is beyond any tolerance': sql`
     select distinct code as name from order_lines join orders on orders.id = "orderId"
     where "qtyRequested" is not null
-      and ("qtyOrdered" <> coalesce("qtyLoaded", "qtyDelivered", 0) or 2 * abs("qtyOrdered" - "qtyRequested") > "qtyRequested")`,
+      and ("qtyOrdered" <> coalesce("qtyLoaded", "qtyDelivered", 0) or 2 * abs("qtyOrdered" - "qtyRequested") > "qtyRequested")
+      and not ${RAISED_TO_A_SIGNATURE}`,
   'More was returned than delivered': sql`
     select distinct code as name from outstanding as item join orders on orders.id = item."orderId"
     where kind = 'returned' and
