@@ -1,4 +1,3 @@
-import {Socket} from 'node:net';
 import pg from 'pg';
 import {statementName} from './statementNames';
 
@@ -15,13 +14,6 @@ function runNamedStatements(client: pg.PoolClient): void {
   Object.assign(client, {query: named});
 }
 
-/** Holds back each statement to the end of the tick, so that those sent together leave in one system call. */
-class GatheringSocket extends Socket {
-  override uncork(): void {
-    process.nextTick(() => super.uncork());
-  }
-}
-
 export function createPlainPool(url: string, options: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({connectionString: url, connectionTimeoutMillis: 10_000, ...options});
   // A lost connection fails its query, and the pool replaces it. Unheard, these events would end the process.
@@ -34,7 +26,7 @@ export function createPool(url: string): pg.Pool {
   // Whole numbers are read as SQLite gives them. The sum of a bigint column is a NUMERIC.
   const types = new pg.TypeOverrides();
   for (const type of [INT2, INT4, INT8, NUMERIC]) types.setTypeParser(type, BigInt);
-  const pool = createPlainPool(url, {types, max: 16, pipeline: true, stream: () => new GatheringSocket()});
+  const pool = createPlainPool(url, {types, max: 16, pipeline: true});
   pool.on('connect', runNamedStatements);
   pool.on('connect', client => client.query(PLANNER_SETTINGS).catch(() => undefined));
   return pool;
