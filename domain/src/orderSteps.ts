@@ -68,7 +68,9 @@ const DRAFT: StatusRule = {stage: null, leads: {place: 'placed', cancel: 'cancel
 const OPEN = ['amend', 'reschedule'] as const;
 const UNDER_WAY = [...OPEN, 'stop', 'resume'] as const;
 const UNLOADED = ['approveCredit', 'planDriver'] as const;
-const WITH_DRIVER = [...UNDER_WAY, 'correct', 'assign', 'attempt'] as const;
+// Changed lines can take a loaded order past the credit limit too.
+const LOADED = [...UNDER_WAY, 'approveCredit', 'correct'] as const;
+const WITH_DRIVER = [...LOADED, 'assign', 'attempt'] as const;
 
 /** Every transition. Null marks a status that the type never has. */
 const statusTable: Record<OrderType, Record<OrderStatus, StatusRule | null>> = {
@@ -80,7 +82,7 @@ const statusTable: Record<OrderType, Record<OrderStatus, StatusRule | null>> = {
       stays: [...OPEN, ...UNLOADED],
     },
     acknowledged: {stage: 'to_check', leads: {check: 'checked'}, stays: [...UNDER_WAY, ...UNLOADED]},
-    checked: {stage: 'to_assign', leads: {assign: 'assigned'}, stays: [...UNDER_WAY, 'correct']},
+    checked: {stage: 'to_assign', leads: {assign: 'assigned'}, stays: LOADED},
     assigned: {stage: 'on_the_road', leads: {accept: 'accepted', deliver: 'delivered'}, stays: WITH_DRIVER},
     accepted: {
       stage: 'on_the_road',

@@ -39,10 +39,12 @@ test('a sale takes exactly these steps', () => {
     placed:
       'to_check: approveCredit acknowledge>acknowledged cancel>cancelled amend check>checked planDriver reschedule',
     acknowledged: 'to_check: approveCredit amend check>checked planDriver reschedule stop',
-    checked: 'to_assign: amend assign>assigned reschedule stop correct',
-    assigned: 'on_the_road: amend assign reschedule stop accept>accepted attempt deliver>delivered correct',
-    accepted: 'on_the_road: amend assign reschedule stop accept start>in_transit attempt deliver>delivered correct',
-    in_transit: 'on_the_road: amend assign reschedule stop accept attempt deliver>delivered correct',
+    checked: 'to_assign: approveCredit amend assign>assigned reschedule stop correct',
+    assigned:
+      'on_the_road: approveCredit amend assign reschedule stop accept>accepted attempt deliver>delivered correct',
+    accepted:
+      'on_the_road: approveCredit amend assign reschedule stop accept start>in_transit attempt deliver>delivered correct',
+    in_transit: 'on_the_road: approveCredit amend assign reschedule stop accept attempt deliver>delivered correct',
     delivered: 'null: return correct',
   });
 });

@@ -182,6 +182,22 @@ test('lines can be changed until the signature, each with its load', async ({ser
   expect([await places(server, tea), await shop.debt(server.customer)]).toEqual([[17, 17, 0], '14.00']);
 });
 
+test('a loaded order is raised past the credit limit only with an approval in the same step', async ({
+  server,
+  shop,
+}) => {
+  const rice = await shop.product('1', '20');
+  const order = await shop.dispatch(await shop.order(server.customer, [[rice, '5']]));
+  await server.manager.updateParty({params: {id: order.partyId}, body: {creditLimit: '10'}});
+  const lines = [{productId: rice.id, qty: '12', qtyCounted: '12'}];
+  const amend = approveOverLimit => server.manager.amendOrder({...at(order), body: {lines, approveOverLimit}});
+  await expect(amend(false)).rejects.toMatchObject({code: 'over_credit_limit'});
+  const raised = await amend(true);
+  expect(raised.events.map(event => event.kind)).toContain('credit_approved');
+  await shop.sign(raised);
+  expect(await shop.debt(server.customer)).toBe('12.00');
+});
+
 test('a purchase that changes after its acknowledgement says how, and waits for another', async ({server, shop}) => {
   const product = await shop.product();
   const order = await shop.order(server.supplier, [[product, '3', '2']]);
