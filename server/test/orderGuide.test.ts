@@ -44,6 +44,9 @@ test("the guide to a phone order holds the customer's usual products, remainder 
   const suggested = async q => (await manager.suggestProducts({params, query: {q}})).products.map(({id}) => id);
   expect(await suggested('product')).toEqual([rice.id, limes.id, other.id]);
   expect(await suggested('pro')).toEqual([other.id, rice.id, limes.id]);
+  await manager.updateProduct({...at(rice), body: {name: 'Chocolate'}});
+  await manager.updateProduct({...at(other), body: {name: 'Diet cola'}});
+  expect(await suggested('cola')).toEqual([other.id, rice.id]);
 });
 
 test.skipIf(onPostgres)("the guide passes over the rest of a customer's history", async ({server, shop}) => {

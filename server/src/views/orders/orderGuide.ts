@@ -1,4 +1,12 @@
-import {formatAmount, formatQty, type OrderGuide, type Page, parseAmount, type PartyProduct} from '@wdm/domain';
+import {
+  formatAmount,
+  formatQty,
+  type OrderGuide,
+  type Page,
+  parseAmount,
+  type PartyProduct,
+  searchText,
+} from '@wdm/domain';
 import type {Context} from '../../context';
 import type {Db} from '../../db';
 import {findByCode, getParty, listPartyProducts} from '../../modules/catalogue';
@@ -7,6 +15,7 @@ import {creditUsed} from './creditUsed';
 
 const RECENT_ORDERS = 10;
 const MOST_USUAL = 60;
+const MOST_RANKED = 50;
 const MOST_SUGGESTED = 8;
 
 type Filter = Parameters<typeof listPartyProducts>[2];
@@ -84,14 +93,26 @@ export async function getOrderGuide(ctx: Context, partyId: string): Promise<Orde
   };
 }
 
+/** Whoever types "cola" means Cola before Chocolate. */
+function beginsWords(q: string, {name, sku}: PartyProduct): boolean {
+  const text = ` ${searchText(`${name} ${sku}`)}`;
+  return searchText(q)
+    .split(' ')
+    .every(word => text.includes(` ${word}`));
+}
+
 export async function suggestProducts(ctx: Context, partyId: string, q = ''): Promise<{products: PartyProduct[]}> {
   const find = async (filter: Omit<Filter, 'limit'>) =>
-    (await listProductsToOrder(ctx, partyId, {...filter, limit: MOST_SUGGESTED})).items;
+    (await listProductsToOrder(ctx, partyId, {...filter, limit: MOST_RANKED})).items;
   const coded = q && (await findByCode(ctx.db, q));
-  const likeliest = [
-    ...(coded ? await find({ids: coded.productId}) : []),
+  const named = [
     ...(await usualProducts(ctx, partyId, q)).map(({lastQty: _, ...product}) => product),
     ...(await find({q})),
+  ];
+  const likeliest = [
+    ...(coded ? await find({ids: coded.productId}) : []),
+    ...named.filter(product => beginsWords(q, product)),
+    ...named,
   ];
   return {products: [...new Map(likeliest.map(product => [product.id, product])).values()].slice(0, MOST_SUGGESTED)};
 }
