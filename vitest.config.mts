@@ -7,6 +7,7 @@ const server = {include: ['server/test/**/*.test.ts'], isolate: false, testTimeo
 const postgres = {
   ...server,
   name: 'postgres',
+  include: [...server.include, 'simulation/storedQueue.test.ts'],
   env: {TEST_DATABASE: 'postgres'},
   globalSetup: 'server/test/harness/postgresSetup.ts',
 };

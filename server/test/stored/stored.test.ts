@@ -84,3 +84,32 @@ test('goods that the first release counted twice are cleared, and its open work 
   expect(await places()).toEqual({...mended, Damaged: '9 9 9', Loaded: '25 25 25'});
   expect(await desk.wdm(['audit'])).toMatchObject({status: 0});
 });
+
+test('a business stored in format 2 opens whole, and its shares can be delivered', async () => {
+  const {desk, signIn, manager, driver} = await openStored('v2.sql');
+  const customer = await signIn('customer3');
+  const [rice] = (await manager.listProducts()).items;
+  const [{partyId}] = (await manager.listOrders({query: {type: 'sales'}})).items;
+
+  await manager.recordPayment({body: {partyId, amount: '20', method: 'transfer'}, idempotencyKey: 'transfer'});
+  expect(await customer.getDebt()).toMatchObject({total: '57.10', invoices: [{total: '131.50', tax: '11.02'}]});
+  const [correction] = (await customer.listDocuments({query: {kind: 'credit_note'}})).items;
+  expect((await pdfPages(await customer.getDocumentPdf(at(correction))))[0]).toMatch(/Gạo thơm[^]*4\.40/);
+  expect(await manager.getProduct(at(rice))).toMatchObject({stockOnHand: '11', onShelf: '9', unitCost: '9.00'});
+  expect(await manager.reportSummary({query: {from: '2027-01-05', to: '2027-01-05'}})).toMatchObject({margin: '34.24'});
+  expect((await manager.listRounds()).items).toMatchObject([{name: 'North', stopCount: 1}]);
+  expect((await manager.listVanItems()).items).toMatchObject([{qty: '2', reason: 'damaged'}]);
+  expect((await manager.listHandIns()).items).toMatchObject([{amount: '45.00', difference: '-5.00'}]);
+  expect((await manager.listStocktakes()).items).toMatchObject([{postedAt: '2027-01-05T11:00:00.000Z'}]);
+  expect((await manager.listUnbookedWork()).items).toMatchObject([{signature: {signerName: 'Lan Trần'}}]);
+
+  for (const summary of (await manager.listOrders({query: {view: 'open'}})).items) {
+    const [{id: lineId, qtyExpected}] = (await manager.getOrder(at(summary))).lines;
+    const order = await manager.checkOrder({...at(summary), body: {lines: [{lineId, qtyCounted: qtyExpected}]}});
+    const body = {...signedBody(order, [qtyExpected]), signedAt: new Date().toISOString()};
+    await driver.signDelivery({...at(order), body, image: signaturePng()});
+  }
+  // The remainder of 2 at the corrected 12.00 and the share of 6 at 12.50, each with 10% tax.
+  expect((await customer.getDebt()).invoices.map(each => each.total).sort()).toEqual(['131.50', '26.40', '82.50']);
+  expect(await desk.wdm(['audit'])).toMatchObject({status: 0});
+});
