@@ -39,7 +39,8 @@ export interface Form {
 }
 
 export const isWrite = (request: Request) =>
-  request.method() !== 'GET' && !/^\/(keys|scan|notifications)\b/.test(new URL(request.url()).pathname);
+  request.method() !== 'GET' &&
+  !/^\/(keys|scan|notifications|correction-previews)\b/.test(new URL(request.url()).pathname);
 
 export const nextWrite = (page: Page) => page.waitForResponse(response => isWrite(response.request()));
 
