@@ -37,7 +37,7 @@ export const orderForm = {
   stillToCome: 'Still to come from earlier orders: {{goods}}',
   alreadyComing: '{{qty}} still to come',
   creditLeft: '{{amount}} left of the {{limit}} credit limit',
-  overCredit: '{{amount}} over the {{limit}} credit limit. It will wait for approval.',
+  overCredit: '{{amount}} over the {{limit}} credit limit. It needs approval.',
   quick: {
     product: 'Add a product',
     productHint: 'Name, SKU or barcode, then Enter',

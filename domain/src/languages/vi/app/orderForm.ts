@@ -36,7 +36,7 @@ export const orderForm: AppWords['orderForm'] = {
   stillToCome: 'Còn giao bù từ đơn trước: {{goods}}',
   alreadyComing: 'Còn giao bù {{qty}}',
   creditLeft: 'Còn {{amount}} trong hạn mức nợ {{limit}}',
-  overCredit: 'Vượt {{amount}} so với hạn mức nợ {{limit}}. Đơn sẽ chờ duyệt.',
+  overCredit: 'Vượt {{amount}} so với hạn mức nợ {{limit}}. Đơn cần được duyệt.',
   quick: {
     product: 'Thêm một sản phẩm',
     productHint: 'Tên, mã hàng hoặc mã vạch, rồi nhấn Enter',
