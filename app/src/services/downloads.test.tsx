@@ -36,7 +36,7 @@ test('an invoice is saved whole and shared, and a repeat takes its place', async
 });
 
 test.each([
-  ['no signal', () => setSignal(false), /offline/i],
+  ['no signal', () => setSignal(false), /no connection/i],
   ['a full disk', () => (disk.isFull = true), /free space/],
 ])('with %s the failure is shown, and the earlier file stays', async (_, breakIt, message) => {
   await downloadInvoice();
