@@ -1,6 +1,7 @@
 import type {ProductDetail} from '@wdm/domain';
 import {useStrings} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
+import {useApiQuery} from '../../../services/queries';
 import {useFormat} from '../../../store/settings';
 import {ArchiveButton} from '../../records/ArchiveButton';
 
@@ -9,9 +10,11 @@ export function ArchiveProductButton({product, dirty}: {product: ProductDetail; 
   const t = useStrings('products');
   const format = useFormat();
   const navigation = useAppNavigation();
+  // The form holds the product as it was opened, and orders may have come since.
+  const now = useApiQuery('getProduct', {params: {id: product.id}}).data ?? product;
   const unfinished = (['reserved', 'incoming', 'stockOnHand'] as const)
-    .filter(figure => Number(product[figure]) > 0)
-    .map(figure => t(`stillOpen.${figure}`, {qty: format.qty(product[figure], product.unit)}));
+    .filter(figure => Number(now[figure]) > 0)
+    .map(figure => t(`stillOpen.${figure}`, {qty: format.qty(now[figure], product.unit)}));
   return (
     <ArchiveButton
       route="updateProduct"
