@@ -1,5 +1,6 @@
 import {useDrawerStatus, type DrawerContentComponentProps} from '@react-navigation/drawer';
-import {ScrollView, View} from 'react-native';
+import {useState} from 'react';
+import {Platform, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Divider} from '../components/ui';
 import {UserSummary} from '../features/account/components/UserSummary';
@@ -12,11 +13,14 @@ export function DrawerMenu({screens, state, navigation}: DrawerContentComponentP
   const t = useStrings('menu');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const closed = useDrawerStatus() === 'closed';
+  // On a phone a swipe shows the drawer before it counts as open.
+  const [needed, setNeeded] = useState(Platform.OS !== 'web');
+  if (!closed && !needed) setNeeded(true);
+  if (!needed) return null;
   const rows = [{name: 'Tabs', icon: 'home'} as const, ...screens];
   return (
-    <View
-      aria-hidden={useDrawerStatus() === 'closed'}
-      style={[styles.drawer, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
+    <View aria-hidden={closed} style={[styles.drawer, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
       <View style={styles.user}>
         <UserSummary />
       </View>
