@@ -10,7 +10,7 @@ interface Stat {
 }
 
 // What a row of the narrowest phone holds at the normal text size.
-const ROW_CHARACTERS = 36;
+const ROW_CHARACTERS = 32;
 
 /** Small figures under their labels, in equal columns. Long numbers or large text get fewer columns. */
 export function Stats({stats}: {stats: Stat[]}) {
