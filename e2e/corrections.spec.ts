@@ -39,15 +39,16 @@ test('a delivery is corrected after seeing its effect, and the timeline keeps ol
 test('a loaded order is changed, and a second signature corrects its delivery', async ({server, openAs}) => {
   const shop = await shopOf(server);
   const rice = await addProduct(server, {name: 'Rice', stock: '30'});
-  const loaded = await shop.dispatch(await shop.order(server.customer, [[rice, '8']]));
+  const loaded = await shop.dispatch(await shop.order(server.customer, [[rice, '8']]), ['7']);
   const page = await openAs(server.manager, `orders/${loaded.id}`);
   await chooseAction(page, 'Change lines');
+  await expect(field(page, 'Quantity of Rice on the van'), 'a short load can be topped up').toHaveValue('7');
   await field(page, 'Quantity of Rice').fill('12');
   await field(page, 'Quantity of Rice on the van').fill('11');
   await server.manager.updateParty({params: {id: loaded.partyId}, body: {creditLimit: '120'}});
   await button(page, /^Save/).click();
   await button(page, 'Approve and save').click();
-  await expect(shown(page, /Rice · Loaded: 8.bags → 11.bags/)).toHaveCount(1);
+  await expect(shown(page, /Rice · Loaded: 7.bags → 11.bags/)).toHaveCount(1);
 
   const [order, second] = [await shop.read(loaded), await server.addUser('driver')];
   await shop.assign(order, second);

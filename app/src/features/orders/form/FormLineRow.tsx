@@ -82,8 +82,10 @@ export function FormLineRow({line, state, onChange, onEditPrice}: FormLineRowPro
       {price !== null && format.money(amountOf(line, currency))}
     </Text>
   );
-  const isAsLoaded = state.order?.lines.some(({id, qtyOrdered}) => id === line.id && qtyOrdered === line.qty);
-  const load = state.isLoaded && !isAsLoaded && (
+  const isLoadedInFull = state.order?.lines.some(
+    ({id, qtyOrdered, qtyToFollow}) => id === line.id && qtyOrdered === line.qty && !qtyToFollow,
+  );
+  const load = state.isLoaded && !isLoadedInFull && (
     <Row>
       <Remark icon="local-shipping" tone="warning" text={t('onTheVan')} />
       <Stepper
