@@ -30,7 +30,7 @@ export const proposedDelivery = (qtyOrdered: bigint, qtyCounted: bigint | null):
 
 type DeliveredLine = PricedLine & {qtyDelivered: bigint};
 
-export const handedOver = ({qtyDelivered, qtyBefore, unitPrice, taxRate}: DeliveredLine) => ({
+const handedOver = ({qtyDelivered, qtyBefore, unitPrice, taxRate}: DeliveredLine) => ({
   qty: qtyDelivered,
   qtyBefore,
   unitPrice,

@@ -19,7 +19,7 @@ export const PAYMENT_METHODS = ['cash', 'transfer', 'card', 'cheque'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 export const paymentMethodField = z.enum(PAYMENT_METHODS, 'required');
 
-export const MAX_NAMED_INVOICES = 500;
+const MAX_NAMED_INVOICES = 500;
 
 /** By the days past the due date. */
 export const DEBT_AGES = ['notDue', 'upTo30', 'upTo60', 'over60'] as const;

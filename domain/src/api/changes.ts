@@ -1,15 +1,6 @@
 import {z} from 'zod';
 
-export const CHANGED_FIGURES = [
-  'ordered',
-  'loaded',
-  'received',
-  'delivered',
-  'price',
-  'outcome',
-  'made',
-  'used',
-] as const;
+const CHANGED_FIGURES = ['ordered', 'loaded', 'received', 'delivered', 'price', 'outcome', 'made', 'used'] as const;
 
 /** One figure as it was and as it became. Quantities and prices are decimals, and an outcome is its code. */
 export const changeSchema = z.object({

@@ -89,7 +89,7 @@ export type DayPlan = z.infer<typeof daySchema>;
 export const orderIdsField = z.array(idField).min(1).max(MAX_STOPS, 'too_many_stops');
 
 export const dayParams = z.object({day: dayField});
-export const vanParams = dayParams.extend({driverId: idField});
+const vanParams = dayParams.extend({driverId: idField});
 export const vanQuery = z.object({
   driverId: idField.optional().describe(`Only this van, or "${NO_VAN}" for what has no van`),
 });

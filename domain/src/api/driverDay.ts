@@ -7,7 +7,7 @@ import {route} from './route';
 export const MAX_KNOWN_DELIVERIES = 500;
 export const MAX_ASKED_REVIEWS = 50;
 
-export const BRING_BACK_CAUSES = ['not_delivered', 'damaged', 'returned'] as const;
+const BRING_BACK_CAUSES = ['not_delivered', 'damaged', 'returned'] as const;
 
 const broughtBackSchema = z.object({
   name: z.string(),

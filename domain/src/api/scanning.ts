@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {idField, idParams, nameField} from './fields';
 import {route} from './route';
 
-export const scanInput = z.object({code: nameField(2000)});
+const scanInput = z.object({code: nameField(2000)});
 
 export const scanResult = z.discriminatedUnion('kind', [
   z.object({

@@ -29,7 +29,6 @@ const shortageLineSchema = z.object({
   share: text,
   fixed: maybe.describe('What the manager chose. `share` is less if the supply has fallen since'),
 });
-export type ShortageLine = z.infer<typeof shortageLineSchema>;
 
 const shortageSchema = z.object({
   productId: text,

@@ -11,7 +11,7 @@ const WEIGHT_UNITS = {
 export type WeightUnit = keyof typeof WEIGHT_UNITS;
 
 /** A label states a weight to at most five decimals. */
-export const WEIGHT_DECIMALS = 5;
+const WEIGHT_DECIMALS = 5;
 
 export interface Weight {
   /** Scaled by `WEIGHT_DECIMALS`. */

@@ -9,7 +9,7 @@ export const printable = (text: string): string => text.replace(/[\p{Cc}\u202a-\
 
 export const printableLines = (text: string): string => text.split('\n').map(printable).join('\n');
 
-export const printJson = (value: unknown): void => console.log(printableLines(JSON.stringify(value, null, 2)));
+const printJson = (value: unknown): void => console.log(printableLines(JSON.stringify(value, null, 2)));
 
 /** Prints `lines` for a person, or `value` for a script. */
 export function report({json}: OutputOptions, value: unknown, ...lines: string[]): void {

@@ -1,4 +1,3 @@
-export {columnTypes, primaryKey, references, required, requiredReference, type MigrationDb} from './columns';
 export {isPostgres, type Db} from './dialect';
 export {newId} from './ids';
 export {inBatches} from './inBatches';
@@ -8,7 +7,7 @@ export {Fixed, prepared, preparedCommand, preparedRow, type Slots} from './prepa
 export {lockName, lockRows} from './locks';
 export {newestIds, unindexed} from './newestIds';
 export {everyRow, mapPage, oneMoreThan, pageById, pageInOrder, pageOfRows, toPage, type PageRequest} from './paging';
-export {matchesPatterns, matchesWords, searchColumn, wordPatterns} from './search';
+export {matchesWords, searchColumn} from './search';
 export {currentMark, latestRestore, numberMarks} from './restores';
-export {createSerial, takeSerial, type Serial} from './serials';
+export {takeSerial, type Serial} from './serials';
 export type {Tables} from './tables';

@@ -6,7 +6,7 @@ import {toast} from '../common';
 import {ScannedKeys} from './scannedKeys';
 
 /** Stands for text that is not yet one number. Every decimal schema refuses it. */
-export const UNREADABLE = '?';
+const UNREADABLE = '?';
 
 interface TypingOptions {
   value: string;

@@ -56,8 +56,6 @@ const waitingAgain = (entry: Entry): Entry => ({
   dismissedAt: undefined,
 });
 
-export type Queue = ReturnType<typeof createQueue>;
-
 /** A driver's work on its way to the server. Call `load` first. Every method rejects if the storage fails. */
 export function createQueue({storage, copyStorage = storage, transport, signedInUserId, ...options}: QueueOptions) {
   const copies = createSentCopies(copyStorage);

@@ -36,4 +36,4 @@ export {
   withStock,
 } from './productQueries';
 export {createProduct, updateProduct} from './products';
-export type {BarcodeRow, CategoryRow, CustomerPriceRow, PartyRow, ProductRow} from './tables';
+export type {CategoryRow} from './tables';

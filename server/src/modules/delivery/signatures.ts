@@ -7,15 +7,7 @@ import type {SignatureRow} from './tables';
 
 export type SignatureFacts = Omit<SignatureRow, 'image'>;
 
-export const SIGNATURE_FACTS = [
-  'id',
-  'orderId',
-  'signerName',
-  'signedAt',
-  'receivedAt',
-  'clockFlaggedAt',
-  'filedAt',
-] as const;
+const SIGNATURE_FACTS = ['id', 'orderId', 'signerName', 'signedAt', 'receivedAt', 'clockFlaggedAt', 'filedAt'] as const;
 
 export const reportedTime = (order: OrderRow, claimedAt: string | undefined, receivedAt: Date): BookedTime =>
   bookedTime(new Date(claimedAt ?? receivedAt), receivedAt, new Date(order.placedAt ?? order.createdAt));

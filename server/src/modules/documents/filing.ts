@@ -48,7 +48,7 @@ async function firstOrderCode(db: Db, {rootOrderId}: DocumentOrder): Promise<str
   return first.code;
 }
 
-export async function takeSnapshot({db, settings}: Context, draft: Draft): Promise<Snapshot> {
+async function takeSnapshot({db, settings}: Context, draft: Draft): Promise<Snapshot> {
   const {order, party, number, total, issuedAt, content} = draft;
   const {name, address, currency, timeZone} = settings;
   return {

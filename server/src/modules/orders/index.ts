@@ -15,7 +15,7 @@ export {addUpChain, chainTotals, type ChainTotals} from './chain';
 export {lineChanges, notifyOfChanges} from './changes';
 export {codesMeantBy, findOrderByQr} from './codes';
 export {dueDateOfDraft, dueDateProblem} from './dueDates';
-export {type EventInput, noteOnOrder} from './events';
+export {noteOnOrder} from './events';
 export {insertOrder} from './insertOrder';
 export {
   allLines,
@@ -27,7 +27,6 @@ export {
   liveLines,
   type LooseLine,
   newLine,
-  pendingOf,
   placeLines,
   totalWithTax,
 } from './lines';

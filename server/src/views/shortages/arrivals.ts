@@ -5,7 +5,7 @@ import {goesShort, type Share} from './shares';
 
 export type Coming = Omit<Arrival, 'qty'> & {productId: string; qty: bigint};
 
-export const unfinishedRuns = (db: Db) =>
+const unfinishedRuns = (db: Db) =>
   db.selectFrom('production_orders as run').where('run.status', 'in', ['draft', 'in_progress']);
 
 export const unplacedPurchases = (db: Db) =>
