@@ -1,4 +1,4 @@
-import readSheets from 'read-excel-file/node';
+import readSheets from 'read-excel-file/universal';
 import type {Cell, Grid} from './cell';
 import {findHeader, type WantedColumn} from './header';
 import {prepareWorkbook} from './prepareWorkbook';
