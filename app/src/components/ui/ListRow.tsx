@@ -9,6 +9,7 @@ import {Touchable} from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
+  /** With large text, it gives its room to the words of a row that has `trailing`. */
   icon?: IconName;
   tone?: Tone;
   /** Shown at the right. Not a button, if the row has `onPress`. */
@@ -20,7 +21,7 @@ interface ListRowProps {
 export function ListRow({title, subtitle, icon, tone, trailing, onPress}: ListRowProps) {
   const content = (
     <>
-      {icon && <Icon name={icon} tone={tone ?? 'muted'} />}
+      {icon && !(LARGE_TEXT && trailing) && <Icon name={icon} tone={tone ?? 'muted'} />}
       <Column grow gap="none">
         <Text tone={tone}>{title}</Text>
         {subtitle ? (
@@ -68,6 +69,7 @@ export function ValueRow({label, value, strong, tone}: {label: string; value: st
         weight={strong ? 'bold' : 'medium'}
         tone={tone}
         align="right"
+        maxFontSizeMultiplier={strong ? FOOTER_TEXT_SCALE : undefined}
         style={[styles.shrink, styles.value]}>
         {value}
       </Text>

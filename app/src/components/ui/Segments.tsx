@@ -18,19 +18,25 @@ export function Segments<Value>({options, value, onChange}: SegmentsProps<Value>
     <View role="tablist" style={isDesk ? styles.deskRow : styles.row}>
       {options.map(option => {
         const active = option.value === value;
+        const text = choiceText(option);
         return (
           <Touchable
             key={String(option.value)}
             role="tab"
             aria-selected={active}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isDesk ? styles.own : styles.equal, active && styles.active]}>
+            style={[
+              styles.segment,
+              isDesk ? styles.own : styles.equal,
+              text.includes(' ') && styles.wraps,
+              active && styles.active,
+            ]}>
             <Text
               align="center"
               maxFontSizeMultiplier={BAR_TEXT_SCALE}
               tone={active ? 'actionText' : 'muted'}
               weight={active ? 'medium' : 'regular'}>
-              {choiceText(option)}
+              {text}
             </Text>
           </Touchable>
         );
@@ -42,7 +48,8 @@ export function Segments<Value>({options, value, onChange}: SegmentsProps<Value>
 const useStyles = themedStyles(colors => ({
   row: {flexDirection: 'row', backgroundColor: colors.surface},
   deskRow: {flexDirection: 'row', paddingLeft: space.lg, paddingTop: space.xs},
-  equal: {flexGrow: 1, flexShrink: 1, flexBasis: LARGE_TEXT ? 'auto' : 0, paddingHorizontal: space.xs},
+  equal: {flexGrow: 1, flexBasis: LARGE_TEXT ? 'auto' : 0, paddingHorizontal: space.xs},
+  wraps: {flexShrink: 1},
   own: {paddingHorizontal: space.lg},
   segment: {
     minHeight: TOUCH_TARGET,

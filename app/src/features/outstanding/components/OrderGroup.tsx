@@ -4,7 +4,7 @@ import {AttemptsRemark, statusKey} from '../../../components/order';
 import {Button, Column, IconButton, Pill, Row, Text, Touchable} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {useFormat, useSettings} from '../../../store/settings';
-import {TOUCH_TARGET, useColors} from '../../../theme';
+import {growing, TOUCH_TARGET, useColors} from '../../../theme';
 import {useOrderDesk} from '../../orders/components/OrderDesk';
 import {followUpOf, isLacking, type FollowUp} from '../followUp';
 import type {Group} from '../groupBy';
@@ -108,7 +108,7 @@ function DuePill({followUp: {dueDate}}: {followUp: FollowUp}) {
 }
 
 const styles = StyleSheet.create({
-  order: {flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center'},
+  order: {...growing, minHeight: TOUCH_TARGET, justifyContent: 'center'},
   offer: {alignSelf: 'flex-start', paddingHorizontal: 0},
   more: {marginLeft: -8, marginRight: -14},
 });
