@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {addDays, perMille, weekdayOf} from '../src/calendar';
-import {daysInRange, presetRange, rangeBefore, REPORT_INTERVALS, splitRange} from '../src/reportRange';
+import {addDays, weekdayOf} from '../src/calendar';
+import {daysInRange, perMille, presetRange, rangeBefore, REPORT_INTERVALS, splitRange} from '../src/reportRange';
 
 const range = fc.tuple(fc.nat(3000), fc.nat(400)).map(([start, length]) => {
   const from = addDays('2020-01-01', start);
