@@ -31,5 +31,5 @@ export const stockReport = {
   },
   openProduct: 'Open product',
   noMovements: 'Nothing moved in this period',
-  how: 'Opening, in, out and closing add up the stock movements of the period. Reserved is what open sales orders need now, and available is on hand less reserved. Days of cover is how long that lasts at the period’s daily deliveries and production use. Stock is low at or below the product’s level, and oversold when less than 0 is available.',
+  how: 'Opening, in, out and closing add up the stock movements of the period. Reserved is what open sales orders need now, and available is on hand less that and any damaged goods on vans. Days of cover is how long that lasts at the period’s daily deliveries and production use. Stock is low at or below the product’s level, and oversold when less than 0 is available.',
 };

@@ -33,5 +33,5 @@ export const stockReport: AppWords['stockReport'] = {
   },
   openProduct: 'Mở sản phẩm',
   noMovements: 'Không có nhập xuất trong kỳ này',
-  how: 'Đầu kỳ, nhập, xuất và cuối kỳ cộng từ các lần nhập xuất trong kỳ. Đã giữ là lượng các đơn bán đang cần; khả dụng là tồn trừ đã giữ. Số ngày đủ bán tính theo lượng giao và dùng cho sản xuất mỗi ngày trong kỳ. Hàng sắp hết khi tồn bằng hoặc dưới mức tối thiểu.',
+  how: 'Đầu kỳ, nhập, xuất và cuối kỳ cộng từ các lần nhập xuất trong kỳ. Đã giữ là lượng các đơn bán đang cần; khả dụng là tồn trừ đã giữ và hàng hư hỏng còn trên xe. Số ngày đủ bán tính theo lượng giao và dùng cho sản xuất mỗi ngày trong kỳ. Hàng sắp hết khi tồn bằng hoặc dưới mức tối thiểu.',
 };
