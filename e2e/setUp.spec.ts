@@ -29,7 +29,9 @@ test('a manager adds a first product with its category and a case code, then arc
   expect((await server.customer.listCatalogue()).items).toMatchObject([{name: 'Coconut milk', price: '1.80'}]);
 
   const [{id: productId}] = (await server.customer.listCatalogue()).items;
+  const readAgain = page.waitForResponse(`**/products/${productId}`);
   const order = await server.customer.createOrder({body: {lines: [{productId, qty: '6'}]}});
+  await (await readAgain).finished();
   await expect(page.getByRole('alert').filter({hasText: order.code})).toBeVisible();
   await button(page, 'Archive').click();
   await expect(shown(page, /Open orders still need 6\scans/)).toBeVisible();
