@@ -33,5 +33,5 @@ export const spreadsheetFile = async (
 ): Promise<FileResponse> => ({
   fileName: `${name}.${format}`,
   contentType: CONTENT_TYPES[format],
-  bytes: format === 'csv' && sheets[0] ? await toCsv(sheets[0]) : toXlsx(sheets),
+  bytes: await (format === 'csv' && sheets[0] ? toCsv(sheets[0]) : toXlsx(sheets)),
 });
