@@ -3,10 +3,10 @@ import type {TestServer} from '../harness';
 import {signaturePng} from '../harness/shop';
 
 export const START = Date.parse('2026-03-25T00:00:00Z');
-export const PRODUCTS = 3;
+const PRODUCTS = 3;
 const MINUTE = 60_000;
 
-export const dayOf = (at: number, timeZone: string) => new Intl.DateTimeFormat('en-CA', {timeZone}).format(at);
+const dayOf = (at: number, timeZone: string) => new Intl.DateTimeFormat('en-CA', {timeZone}).format(at);
 export const dayAfter = (day: string, days: number) => dayOf(Date.parse(day) + days * 1440 * MINUTE, 'UTC');
 
 // Quarter hours, and a minute less, fall on either side of midnight in every zone.

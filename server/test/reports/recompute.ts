@@ -12,7 +12,7 @@ export interface Narrowing {
 export const total = <Item>(items: Item[], amountOf: (item: Item) => number) =>
   items.reduce((sum, item) => sum + amountOf(item), 0);
 export const money = (cents: number) => (cents / 100).toFixed(2);
-export const qty = (thousandths: number) => String(thousandths / 1000);
+const qty = (thousandths: number) => String(thousandths / 1000);
 
 const rate = (part: number, whole: number) => (whole === 0 ? null : part / whole);
 const isIn = (day: string | undefined, {from, to}: DayRange) => day !== undefined && day >= from && day <= to;
