@@ -50,7 +50,11 @@ export const test = base.extend<{film: (scenes: Scene[]) => Promise<void>}, {fil
   launchOptions: ({launchOptions, filmFile}, provide) =>
     provide({
       ...launchOptions,
-      args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${filmFile}`],
+      args: [
+        '--use-fake-ui-for-media-stream',
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${filmFile}`,
+      ],
     }),
 
   film: ({filmFile}, provide) =>

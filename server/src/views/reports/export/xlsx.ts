@@ -17,7 +17,7 @@ function spelled(text: string): string {
 function excelCell(cell: Cell) {
   if (!cell) return null;
   if (typeof cell === 'string' || cell.digits.replace(/\D/g, '').length > MAX_NUMBER_DIGITS) {
-        return {value: spelled(textOf(cell)), format: '@'};
+    return {value: spelled(textOf(cell)), format: '@'};
   }
   const value = Number(cell.digits);
   return cell.format ? {value, format: cell.format} : value;
