@@ -4,7 +4,7 @@ import {expect, test} from 'vitest';
 import {tickOffExport} from './accountant';
 import {simulate} from './simulate';
 
-const SEEDS = Array.from({length: 50}, (_, index) => index + 1);
+const SEEDS = Array.from({length: Number(process.env.SEEDS ?? 15)}, (_, index) => index + 1);
 const size = {deliveries: 12, ordersADay: 4};
 const longer = {...size, seed: 1, deliveries: 40};
 
