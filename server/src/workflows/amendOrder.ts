@@ -92,8 +92,9 @@ export async function amendOrder(ctx: Context, id: string, input: Amendment): Pr
     // No later step of the manager's would ask for the approval.
     order = await releaseCreditHold(ctx, order, input.approveOverLimit);
     const loads = new Map(current.map(line => [line.id, line.qtyLoaded]));
-    for (const line of wanted)
-      await reload(ctx, line, loads.get(line.id) ?? 0n, line.qtyLoaded ?? 0n, ctx.now.toISOString());
+    const at = ctx.now.toISOString();
+    const reloads = wanted.map(line => ({line, from: loads.get(line.id) ?? 0n, to: line.qtyLoaded ?? 0n, at}));
+    await reload(ctx, reloads);
     await expectBack(ctx, order, removed);
   }
   if (order.type === 'purchase') await fileReceiptSlip(ctx, order);

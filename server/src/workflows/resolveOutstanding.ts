@@ -1,6 +1,6 @@
 import {DomainError, groupBy, type outstandingRoutes, type RouteRequest} from '@wdm/domain';
 import type {Context} from '../context';
-import {type OutstandingRow, readOutstanding, resolveItem} from '../modules/delivery';
+import {closeItems, type OutstandingRow, readOutstanding} from '../modules/delivery';
 import {liveLines, readOrder} from '../modules/orders';
 import {changeFollowUp} from './endOrder';
 import {resolveReturn} from './returns';
@@ -16,13 +16,17 @@ export async function resolveOutstanding(ctx: Context, id: string, {outcome, rea
     return;
   }
 
-  await close(ctx, [item], reason);
+  await closeOpenRemainders(ctx, [item], reason);
 }
 
 /** Each follow-up changes once, however many of its remainders are closed. */
-async function close(ctx: Context, remainders: readonly OutstandingRow[], reason: string | undefined): Promise<void> {
+export async function closeOpenRemainders(
+  ctx: Context,
+  remainders: readonly OutstandingRow[],
+  reason: string | undefined,
+): Promise<void> {
   for (const [followUpId, own] of groupBy(remainders, remainder => remainder.followUpOrderId)) {
-    for (const remainder of own) await resolveItem(ctx, remainder, 'closed', reason);
+    await closeItems(ctx, own, reason);
     if (followUpId === null) throw new Error(`Remainder ${own[0].id} has no follow-up`);
     const lines = await liveLines(ctx.db, followUpId);
     const removing = new Set(own.flatMap(remainder => remainder.followUpLineId ?? []));
@@ -39,6 +43,6 @@ export async function closeRemainders(ctx: Context, ids: readonly string[], reas
   const items = await Promise.all([...new Set(ids)].sort().map(id => readOutstanding(ctx.db, id)));
   if (items.some(item => item.kind !== 'remainder_next_day')) throw new DomainError('wrong_outcome');
   const open = items.filter(item => item.outcome === null);
-  await close(ctx, open, reason);
+  await closeOpenRemainders(ctx, open, reason);
   return {closed: open.length};
 }

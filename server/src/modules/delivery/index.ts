@@ -1,9 +1,9 @@
 export {
+  closeItems,
   closeRemaindersOn,
   insertOutstanding,
   markStockAnnounced,
   readOutstanding,
-  resolveItem,
   resolveReturned,
   restateOutstanding,
   type SettledLine,

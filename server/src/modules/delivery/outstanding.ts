@@ -96,31 +96,30 @@ export async function markStockAnnounced({db, now}: AnyContext, id: string): Pro
   await db.updateTable('outstanding').set({stockAnnouncedAt: now.toISOString()}).where('id', '=', id).execute();
 }
 
-/** Holds its chain, and refuses one that someone has resolved meanwhile. */
-export async function resolveItem(ctx: Context, item: OutstandingRow, outcome: OutstandingOutcome, reason?: string) {
-  await lockChain(ctx.db, item.orderId);
-  const {numUpdatedRows} = await ctx.db
-    .updateTable('outstanding')
-    .set(resolution(ctx, outcome, reason))
-    .where('id', '=', item.id)
-    .where('outcome', 'is', null)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) throw new DomainError('already_resolved');
+/** Refuses if someone has resolved any of them meanwhile. */
+const resolveAll = (db: Db, column: 'id' | 'orderLineId', ids: string[], resolved: ReturnType<typeof resolution>) =>
+  inBatches(ids, async batch => {
+    const {numUpdatedRows} = await db
+      .updateTable('outstanding')
+      .set(resolved)
+      .where(column, 'in', batch)
+      .where('outcome', 'is', null)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows < batch.length) throw new DomainError('already_resolved');
+  });
+
+/** Holds their chains. */
+export async function closeItems(ctx: Context, items: readonly OutstandingRow[], reason?: string): Promise<void> {
+  for (const orderId of new Set(items.map(item => item.orderId))) await lockChain(ctx.db, orderId);
+  const ids = items.map(item => item.id);
+  await resolveAll(ctx.db, 'id', ids, resolution(ctx, 'closed', reason));
 }
 
-/** Refuses if someone has resolved any of these returned lines meanwhile. The caller holds their chain. */
+/** The caller holds the chain of these returned lines. */
 export async function resolveReturned(ctx: Context, decisions: ReturnResolution['lines'], reason?: string) {
   for (const outcome of RETURN_OUTCOMES) {
     const lineIds = decisions.flatMap(decision => (decision.outcome === outcome ? decision.lineId : []));
-    await inBatches(lineIds, async batch => {
-      const {numUpdatedRows} = await ctx.db
-        .updateTable('outstanding')
-        .set(resolution(ctx, outcome, reason))
-        .where('orderLineId', 'in', batch)
-        .where('outcome', 'is', null)
-        .executeTakeFirstOrThrow();
-      if (numUpdatedRows < batch.length) throw new DomainError('already_resolved');
-    });
+    await resolveAll(ctx.db, 'orderLineId', lineIds, resolution(ctx, outcome, reason));
   }
 }
 

@@ -5,5 +5,5 @@ export {type Movement, moveStock} from './ledger';
 export {holdStock, onShelfOf, stockFigures, type StockFigures} from './levels';
 export {deliveryOf, expectBack, handOver, keepLoaded, loadGoods} from './loads';
 export {recost, runMovementsSince, THE_BEGINNING, workOutCosts} from './recost';
-export {loadedAt, recountTrip, redeliver, reload, resettleVanItem} from './recounts';
+export {loadingTimes, recountTrips, reload, resettleVanItem} from './recounts';
 export {settleVanItems} from './vanItems';

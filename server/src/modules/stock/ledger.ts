@@ -1,9 +1,9 @@
-import {type AdjustmentCause, bringsOwnCost, type Cost, costOf, dayIn, type MovementKind} from '@wdm/domain';
+import {type AdjustmentCause, bringsOwnCost, type Cost, costOf, dayIn, groupedBy, type MovementKind} from '@wdm/domain';
 import type {AnyContext} from '../../context';
-import {insertRows, newId} from '../../db';
+import {inBatches, insertRows, newId} from '../../db';
 import {addToLevels, emptyLevel, type HeldLevel} from './levels';
 import {recost} from './recost';
-import type {Place, PlaceChangeRow, StockLevelRow, StockMovementRow} from './tables';
+import type {Place, PlaceChangeRow, StockCountRow, StockLevelRow, StockMovementRow} from './tables';
 
 interface Entry {
   productId: string;
@@ -114,20 +114,25 @@ async function write(ctx: AnyContext, entries: readonly StockEntry[]): Promise<S
   return movements.filter(movement => !keepsPresentCost(movement, levelOf(movement)));
 }
 
+/** By product, oldest first: the counts since the first of these entries. */
+async function countsSince(ctx: AnyContext, entries: readonly StockEntry[]) {
+  const [since = ''] = entries.map(entry => timeOf(ctx, entry)).sort();
+  const counts: StockCountRow[][] = [];
+  await inBatches([...new Set(entries.map(entry => entry.productId))], async ids => {
+    const later = ctx.db.selectFrom('stock_counts').selectAll().where('productId', 'in', ids).where('at', '>', since);
+    counts.push(await later.orderBy('at').execute());
+  });
+  return groupedBy(counts.flat(), count => count.productId);
+}
+
 /** A count already holds the truth of all that came before it, so an entry dated earlier must leave the shelf as it is. */
 async function countDifferencesFor(ctx: AnyContext, entries: readonly StockEntry[]): Promise<Movement[]> {
+  const earlier = entries.filter(entry => entry.at && changeAt('shelf', entry) !== 0n && new Date(entry.at) < ctx.now);
+  const countsOf = await countsSince(ctx, earlier);
   const differences = new Map<string, Movement>();
-  for (const entry of entries) {
+  for (const entry of earlier) {
     const qty = changeAt('shelf', entry);
-    if (qty === 0n || entry.at === undefined || new Date(entry.at) >= ctx.now) continue;
-    const count = await ctx.db
-      .selectFrom('stock_counts')
-      .select(['id', 'productId', 'at'])
-      .where('productId', '=', entry.productId)
-      .where('at', '>', timeOf(ctx, entry))
-      .orderBy('at')
-      .limit(1)
-      .executeTakeFirst();
+    const count = countsOf(entry.productId).find(({at}) => at > timeOf(ctx, entry));
     if (!count) continue;
     const {id, productId, at} = count;
     differences.set(id, {

@@ -1,136 +1,144 @@
-import {DomainError, max, min, type ShortfallReason, sum, type VanItemOutcome} from '@wdm/domain';
+import {DomainError, groupedBy, max, min, type ShortfallReason, sum, type VanItemOutcome} from '@wdm/domain';
 import type {Context} from '../../context';
 import type {Db} from '../../db';
+import type {OrderRow} from '../orders';
 import {moveStock, type StockEntry} from './ledger';
-import {type Carrier, listToComeBack, type Load, loadGoods, shift} from './loads';
+import {type Carrier, gather, listToComeBack, type Load, shift, type TimedLoad} from './loads';
 import type {VanItemRow} from './tables';
-import {entryFor, lockVanItems, placeOf, settlePart, vanItemsOfChains} from './vanItems';
+import {entryFor, lockVanItems, placeOf, type SettledPart, settleParts, takeFrom, vanItemsOfChains} from './vanItems';
 
 // A recount is booked at the time of the mistake, so that later counts and reports see what was true.
+// Each function takes all the lines of one order, no two of which share a chain.
 
 type Line = Load['line'];
 
-/** Takes goods off a load that never held them. They go back to the shelf, as far as they came from there. */
-async function unload(ctx: Context, {line, qty}: Load, onLoad: bigint, at: string): Promise<StockEntry[]> {
-  const reloaded = (await vanItemsOfChains(ctx.db, [line])).filter(item => item.reloadedForLineId === line.id);
-  let left = max(0n, qty - (onLoad - sum(reloaded.map(item => item.qty))));
-  const entries = [
-    shift({line, qty: qty - left}, 'loaded', 'shelf', at),
-    shift({line, qty: left}, 'loaded', 'toComeBack', at),
-  ];
-  for (const item of reloaded.toReversed()) {
-    const part = min(left, item.qty);
-    if (part > 0n) await settlePart(ctx.db, item, part, {outcome: null, settledAt: null, reloadedForLineId: null});
-    left -= part;
-  }
+async function vanItemsBy(db: Db, loads: readonly {line: Line}[], lineIdOf: (item: VanItemRow) => string | null) {
+  const lines = loads.map(load => load.line);
+  return groupedBy(await vanItemsOfChains(db, lines), lineIdOf);
+}
+
+export interface Reload {
+  line: Line;
+  from: bigint;
+  to: bigint;
+  at: string;
+}
+
+/** Takes goods off loads that never held them. They go back to the shelf, as far as they came from there. */
+async function unload(db: Db, reloads: readonly Reload[]): Promise<StockEntry[]> {
+  const lessened = reloads.filter(({from, to}) => to < from);
+  const reloadedFor = await vanItemsBy(db, lessened, item => item.reloadedForLineId);
+  const reopened: SettledPart[] = [];
+  const entries = lessened.flatMap(({line, from, to, at}) => {
+    const items = reloadedFor(line.id);
+    const fromVan = max(0n, sum(items.map(item => item.qty)) - to);
+    for (const part of takeFrom(items.toReversed(), fromVan))
+      reopened.push({...part, outcome: null, settledAt: null, reloadedForLineId: null});
+    return [
+      shift({line, qty: from - to - fromVan}, 'loaded', 'shelf', at),
+      shift({line, qty: fromVan}, 'loaded', 'toComeBack', at),
+    ];
+  });
+  await settleParts(db, reopened);
   return entries;
 }
 
-/** Changes what is loaded for a line that is still on its way. */
-export async function reload(ctx: Context, line: Line, from: bigint, to: bigint, at: string): Promise<void> {
-  if (to > from) await loadGoods(ctx, [{line, qty: to - from}], at);
-  if (to < from) await moveStock(ctx, await unload(ctx, {line, qty: from - to}, from, at));
+const added = ({line, from, to, at}: Reload): TimedLoad => ({line, qty: to - from, at});
+
+/** Changes what is loaded for lines that are still on their way. */
+export async function reload(ctx: Context, reloads: readonly Reload[]): Promise<void> {
+  await moveStock(ctx, [...(await gather(ctx.db, reloads.map(added))), ...(await unload(ctx.db, reloads))]);
 }
 
-/** When a line's load was last counted. That is after its order's check if the lines were changed. */
-export async function loadedAt(db: Db, line: Line, checkedAt: string): Promise<string> {
-  const {at} = await db
-    .selectFrom('place_changes')
-    .select(({fn}) => fn.max<string | null>('at').as('at'))
-    .where('productId', '=', line.productId)
-    .where('at', '>=', checkedAt)
-    .where('orderLineId', '=', line.id)
-    .where('toPlace', '=', 'loaded')
-    .executeTakeFirstOrThrow();
-  return at ?? checkedAt;
-}
-
-/** Goods that the books hold somewhere else, and since when. */
-interface Claim {
-  qty: bigint;
-  at: string;
+/** When each line's load was last counted. That is after its order's check if the lines were changed. */
+export async function loadingTimes(db: Db, order: OrderRow): Promise<(line: Line) => string> {
+  const checkedAt = order.checkedAt ?? order.createdAt;
+  const lines = await db
+    .selectFrom('order_lines as line')
+    .select(({selectFrom}) => [
+      'id',
+      selectFrom('place_changes')
+        .select(({fn}) => fn.max('at').as('at'))
+        .whereRef('productId', '=', 'line.productId')
+        .where('at', '>=', checkedAt)
+        .whereRef('orderLineId', '=', 'line.id')
+        .where('toPlace', '=', 'loaded')
+        .as('at'),
+    ])
+    .where('orderId', '=', order.id)
+    .execute();
+  const times = new Map(lines.map(({id, at}) => [id, at]));
+  return line => times.get(line.id) ?? checkedAt;
 }
 
 const RECLAIM_ORDER = [null, 'lost', 'written_off', 'reloaded', 'shelved'];
 
-/** Voids `qty` of what a line had to come back, and puts it on its load. What has moved on since is given as claims. */
-async function reclaim(ctx: Context, {line, qty}: Load, at: string): Promise<{entries: StockEntry[]; claims: Claim[]}> {
-  const items = (await vanItemsOfChains(ctx.db, [line]))
-    .filter(item => item.orderLineId === line.id && item.outcome !== 'void')
-    .sort((a, b) => RECLAIM_ORDER.indexOf(a.outcome) - RECLAIM_ORDER.indexOf(b.outcome));
+/**
+ * Voids `qty` of what each line had to come back, and puts it on its load.
+ * Goods that the books have since moved somewhere else are given as claims.
+ */
+async function reclaim(ctx: Context, loads: readonly TimedLoad[]) {
+  const wanted = loads.filter(load => load.qty > 0n);
+  const itemsOf = await vanItemsBy(ctx.db, wanted, item => (item.outcome === 'void' ? null : item.orderLineId));
+  const now = ctx.now.toISOString();
   const entries: StockEntry[] = [];
-  const claims: Claim[] = [];
-  let left = qty;
-  for (const item of items) {
-    const [part, {outcome}, settledAt] = [min(left, item.qty), item, item.settledAt ?? at];
-    if (part === 0n) break;
-    if (outcome === 'lost' || outcome === 'written_off') entries.push(entryFor(item, outcome, -part, settledAt));
-    if (outcome === 'reloaded' || outcome === 'shelved') claims.push({qty: part, at: settledAt});
-    else entries.push(shift({line, qty: part}, placeOf(item), 'loaded', at));
-    await settlePart(ctx.db, item, part, {outcome: 'void', settledAt: ctx.now.toISOString(), reloadedForLineId: null});
-    left -= part;
+  const claims: TimedLoad[] = [];
+  const voided: SettledPart[] = [];
+  for (const {line, at, ...load} of wanted) {
+    const items = itemsOf(line.id).sort((a, b) => RECLAIM_ORDER.indexOf(a.outcome) - RECLAIM_ORDER.indexOf(b.outcome));
+    for (const {item, qty} of takeFrom(items, load.qty)) {
+      const [{outcome}, settledAt] = [item, item.settledAt ?? at];
+      if (outcome === 'lost' || outcome === 'written_off') entries.push(entryFor(item, outcome, -qty, settledAt));
+      if (outcome === 'reloaded' || outcome === 'shelved') claims.push({line, qty, at: settledAt});
+      else entries.push(shift({line, qty}, placeOf(item), 'loaded', at));
+      voided.push({item, qty, outcome: 'void', settledAt: now, reloadedForLineId: null});
+    }
   }
+  await settleParts(ctx.db, voided);
   return {entries, claims};
 }
 
-const fromShelf = (line: Line, claims: readonly Claim[]) =>
-  claims.map(({qty, at}) => shift({line, qty}, 'shelf', 'loaded', at));
-
 /** A line whose trip is over: it was delivered, or its order was stopped. */
-export interface Trip {
-  order: Carrier;
+export interface TripRecount {
   line: Line;
+  was: {loaded: bigint; delivered: bigint};
   loaded: bigint;
   delivered: bigint;
-  loadedAt: string;
+  /** When the van took on what it now turns out to have carried, or not to have. */
+  carriedAt: string;
   endedAt: string;
   reason: ShortfallReason | null;
+  /** Takes up to `qty` off the load of the chain's open follow-up, and gives how much that was. */
+  takeFromFollowUp?(qty: bigint): bigint;
 }
 
-/** Only what is to come back changes, since the delivery stands. */
-export async function recountTrip(ctx: Context, trip: Trip, loaded: bigint): Promise<void> {
-  const {line, reason, endedAt} = trip;
-  const carried = max(trip.loaded, trip.delivered);
-  const more = max(loaded, trip.delivered) - carried;
-  if (more > 0n) {
-    await loadGoods(ctx, [{line, qty: more}], trip.loadedAt);
-    await moveStock(ctx, await listToComeBack(ctx.db, trip.order, [{line, qty: more, reason}], endedAt));
-  } else {
-    const {entries, claims} = await reclaim(ctx, {line, qty: -more}, endedAt);
-    await moveStock(ctx, [
-      ...entries,
-      ...fromShelf(line, claims),
-      ...(await unload(ctx, {line, qty: -more}, carried, trip.loadedAt)),
-    ]);
-  }
-}
+/** Puts the goods where the new figures leave them. The caller books any change in the delivery itself. */
+export async function recountTrips(ctx: Context, order: Carrier, recounts: readonly TripRecount[]): Promise<void> {
+  const {db} = ctx;
+  const carried = (trip: TripRecount['was']) => max(trip.loaded, trip.delivered);
+  const leftOver = (trip: TripRecount['was']) => carried(trip) - trip.delivered;
+  const reloads = recounts.map(trip => ({
+    line: trip.line,
+    from: carried(trip.was),
+    to: carried(trip),
+    at: trip.carriedAt,
+  }));
+  const moreBack = recounts.map(trip => ({...trip, qty: leftOver(trip) - leftOver(trip.was), at: trip.endedAt}));
+  const lessBack = moreBack.map(({line, qty, at}) => ({line, qty: -qty, at}));
+  const byLine = new Map(recounts.map(trip => [trip.line, trip]));
+  const beyondFollowUp = ({line, qty, at}: TimedLoad) => {
+    const taken = byLine.get(line)?.takeFromFollowUp?.(max(0n, qty)) ?? 0n;
+    return {line, qty: qty - taken, at};
+  };
 
-/**
- * Finds the goods for a larger delivery, or a place for those of a smaller one. The caller books the delivery itself.
- * Gives how much was taken from `onFollowUp`, the load of the chain's open follow-up.
- */
-export async function redeliver(ctx: Context, trip: Trip, delivered: bigint, onFollowUp: bigint): Promise<bigint> {
-  const {line, loaded, reason, endedAt: at} = trip;
-  const [carried, nowCarried] = [max(loaded, trip.delivered), max(loaded, delivered)];
-  const moreBack = nowCarried - delivered - (carried - trip.delivered);
-  if (delivered < trip.delivered) {
-    await moveStock(ctx, [
-      ...(await unload(ctx, {line, qty: carried - nowCarried}, carried, at)),
-      ...(await listToComeBack(ctx.db, trip.order, [{line, qty: moreBack, reason}], at)),
-    ]);
-    return 0n;
-  }
-  const {entries, claims} = await reclaim(ctx, {line, qty: -moreBack}, at);
-  const uncounted = {qty: nowCarried - carried, at};
-  let spare = onFollowUp;
-  for (const claim of [...claims, uncounted]) {
-    const taken = min(spare, claim.qty);
-    claim.qty -= taken;
-    spare -= taken;
-  }
-  await moveStock(ctx, [...entries, ...fromShelf(line, claims)]);
-  await loadGoods(ctx, [{line, qty: uncounted.qty}], at);
-  return onFollowUp - spare;
+  const {entries, claims} = await reclaim(ctx, lessBack);
+  await moveStock(ctx, [
+    ...entries,
+    ...claims.map(beyondFollowUp).map(claim => shift(claim, 'shelf', 'loaded', claim.at)),
+    ...(await gather(db, reloads.map(added).map(beyondFollowUp))),
+    ...(await unload(db, reloads)),
+    ...(await listToComeBack(db, order, moreBack)),
+  ]);
 }
 
 /** Gives goods that came back another outcome. Gives the item as it was, or null if that is its outcome already. */
@@ -140,7 +148,7 @@ export async function resettleVanItem(ctx: Context, id: string, outcome: VanItem
     throw new DomainError('nothing_to_correct');
   }
   if (item.outcome === outcome) return null;
-  await settlePart(ctx.db, item, item.qty, {outcome, settledAt: item.settledAt, reloadedForLineId: null});
+  await settleParts(ctx.db, [{item, qty: item.qty, outcome, settledAt: item.settledAt, reloadedForLineId: null}]);
   await moveStock(ctx, [
     entryFor(item, item.outcome, -item.qty, item.settledAt),
     entryFor(item, outcome, item.qty, item.settledAt),

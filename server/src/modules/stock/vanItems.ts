@@ -1,4 +1,4 @@
-import {abs, DomainError, type VanItemOutcome} from '@wdm/domain';
+import {abs, DomainError, min, type VanItemOutcome} from '@wdm/domain';
 import type {Context} from '../../context';
 import {type Db, inBatches, insertRows, newId} from '../../db';
 import {lockChain} from '../orders';
@@ -19,17 +19,28 @@ export async function vanItemsOfChains(db: Db, lines: readonly {rootLineId: stri
   return items;
 }
 
-export type Settlement = Pick<VanItemRow, 'outcome' | 'settledAt' | 'reloadedForLineId'>;
+export type SettledPart = Pick<VanItemRow, 'qty' | 'outcome' | 'settledAt' | 'reloadedForLineId'> & {item: VanItemRow};
 
-/** Gives `qty` of an item another outcome. A part of it becomes an item of its own. */
-export async function settlePart(db: Db, item: VanItemRow, qty: bigint, settlement: Settlement): Promise<void> {
-  const row = db.updateTable('van_items').where('id', '=', item.id);
-  await row.set(qty === item.qty ? settlement : {qty: item.qty - qty}).execute();
-  if (qty < item.qty)
-    await db
-      .insertInto('van_items')
-      .values({...item, ...settlement, id: newId(), qty})
-      .execute();
+/** Gives `qty` of each item another outcome. A part of one becomes an item of its own. */
+export function settleParts(db: Db, parts: readonly SettledPart[]): Promise<void> {
+  const rows = parts.flatMap(({item, ...part}) => {
+    if (part.qty === item.qty) return {...item, ...part};
+    return [
+      {...item, qty: item.qty - part.qty},
+      {...item, ...part, id: newId()},
+    ];
+  });
+  return insertRows(db, 'van_items', rows, ['qty', 'outcome', 'settledAt', 'reloadedForLineId']);
+}
+
+/** As much of each item in turn as makes up `qty`. */
+export function takeFrom(items: readonly VanItemRow[], qty: bigint): {item: VanItemRow; qty: bigint}[] {
+  let left = qty;
+  return items.flatMap(item => {
+    const part = min(left, item.qty);
+    left -= part;
+    return part > 0n ? {item, qty: part} : [];
+  });
 }
 
 /** What an outcome does to `qty` of an item. A negative `qty` undoes it. */

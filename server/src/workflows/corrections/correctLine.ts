@@ -1,8 +1,7 @@
-import {DomainError, formatQty, type LineCorrection, parsePrice, parseQty, SHORTFALL_REASONS} from '@wdm/domain';
+import {DomainError, formatQty, type LineCorrection, parsePrice, parseQty} from '@wdm/domain';
 import type {Context} from '../../context';
 import type {OrderLineRow, OrderRow} from '../../modules/orders';
-import {loadedAt, recountTrip, redeliver, reload} from '../../modules/stock';
-import {Chain, shortOf} from './Chain';
+import {type Chain, shortOf} from './Chain';
 
 /** What a line should have said. */
 export interface Truth {
@@ -25,39 +24,14 @@ export function truthOf(line: OrderLineRow, {qtyCounted, qtyDelivered, unitPrice
   };
 }
 
-/** Puts a sale's goods where they would have been. */
-async function correctPlaces(
-  ctx: Context,
-  order: OrderRow,
-  chain: Chain,
-  line: OrderLineRow,
-  truth: Truth,
-): Promise<void> {
-  const [loaded, delivered] = [truth.qtyLoaded ?? 0n, truth.qtyDelivered ?? 0n];
-  const endedAt = order.deliveredAt ?? order.stoppedAt;
-  const startedAt = await loadedAt(ctx.db, line, order.checkedAt ?? order.createdAt);
-  if (endedAt === null) return reload(ctx, line, line.qtyLoaded ?? 0n, loaded, startedAt);
-
-  const reason = SHORTFALL_REASONS.find(code => code === chain.remaindersOf(line)[0]?.reason) ?? null;
-  const trip = {
-    order,
-    line,
-    loaded: line.qtyLoaded ?? 0n,
-    delivered: line.qtyDelivered ?? 0n,
-    loadedAt: startedAt,
-    endedAt,
-    reason,
-  };
-  // A load that was counted too low explains a larger delivery, so it is put right first.
-  if (loaded > trip.loaded) {
-    await recountTrip(ctx, trip, loaded);
-    trip.loaded = loaded;
-  }
-  const followUp = chain.openAfter(line);
-  const taken = await redeliver(ctx, trip, delivered, followUp?.qtyLoaded ?? 0n);
-  if (followUp?.qtyLoaded) followUp.qtyLoaded -= taken;
-  if (loaded < trip.loaded) await recountTrip(ctx, {...trip, delivered}, loaded);
+export interface WrongLine {
+  line: OrderLineRow;
+  chain: Chain;
+  truth: Truth;
 }
+
+export const changesQuantity = ({line, truth}: WrongLine): boolean =>
+  truth.qtyLoaded !== line.qtyLoaded || truth.qtyDelivered !== line.qtyDelivered;
 
 function correctPrice({settings, now}: Context, chain: Chain, line: OrderLineRow, unitPrice: bigint): void {
   if (line.orderType === 'purchase') {
@@ -69,17 +43,11 @@ function correctPrice({settings, now}: Context, chain: Chain, line: OrderLineRow
   chain.repriceReturns(unitPrice, settings.currency);
 }
 
-/** Moves the goods, and works the line's chain out again in memory. */
-export async function correctLine(
-  ctx: Context,
-  order: OrderRow,
-  chain: Chain,
-  line: OrderLineRow,
-  truth: Truth,
-): Promise<void> {
-  const {qtyLoaded, qtyDelivered, unitPrice, notWanted} = truth;
-  if (qtyLoaded !== line.qtyLoaded || qtyDelivered !== line.qtyDelivered) {
-    if (order.type === 'sales') await correctPlaces(ctx, order, chain, line, truth);
+/** Works the line's chain out again in memory. */
+export function correctLine(ctx: Context, order: OrderRow, wrong: WrongLine): void {
+  const {line, chain} = wrong;
+  const {qtyLoaded, qtyDelivered, unitPrice, notWanted} = wrong.truth;
+  if (changesQuantity(wrong)) {
     const restWasWaived = order.type === 'purchase' && shortOf(line) > 0n && chain.remaindersOf(line).length === 0;
     chain.restate(line, () => Object.assign(line, {qtyLoaded, qtyDelivered}), !(notWanted ?? restWasWaived));
   }

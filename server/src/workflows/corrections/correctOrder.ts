@@ -1,6 +1,5 @@
 import {assertFitsUnits, canDo, type Corrections, DomainError, pairWithEntries} from '@wdm/domain';
 import type {Context} from '../../context';
-import {readProduct} from '../../modules/catalogue';
 import {restateOutstanding} from '../../modules/delivery';
 import {fileReceiptSlip} from '../../modules/documents';
 import {
@@ -16,11 +15,12 @@ import {
 } from '../../modules/orders';
 import {deliveryOf, holdStock, type Movement} from '../../modules/stock';
 import {receiptOf} from '../receive';
-import {resolveOutstanding} from '../resolveOutstanding';
+import {closeOpenRemainders} from '../resolveOutstanding';
 import {restockOf} from '../returns';
 import {bookStock} from '../stockArrivals';
 import {billDifference} from './billDifference';
 import {correctLine, type Truth, truthOf} from './correctLine';
+import {correctPlaces} from './correctPlaces';
 import {type Family, readFamily, saveNewRests, saveRelative} from './family';
 
 /** What each order of the family now moved, less what it had booked, on the day on which it did. */
@@ -44,10 +44,9 @@ function movementsOf(family: Family, reason: string): Movement[] {
   });
 }
 
-async function assertWholeUnits(ctx: Context, line: OrderLineRow, truth: Truth): Promise<void> {
-  const {name, wholeUnits} = await readProduct(ctx, line.productId);
+function assertWholeUnits({products}: Family, line: OrderLineRow, truth: Truth): void {
   for (const figure of ['qtyLoaded', 'qtyDelivered'] as const) {
-    assertFitsUnits(truth[figure] ?? 0n, {name, wholeUnits}, line[figure] ?? undefined);
+    assertFitsUnits(truth[figure] ?? 0n, products.get(line.productId)!, line[figure] ?? undefined);
   }
 }
 
@@ -68,14 +67,14 @@ export async function correctOrder(
     wrong.map(line => line.productId),
   );
 
-  const corrected = [];
-  for (const [line, entry] of pairWithEntries(family.linesOf(id).filter(isNamed), entries)) {
+  const corrected = pairWithEntries(family.linesOf(id).filter(isNamed), entries).map(([line, entry]) => {
     const chain = family.chains.get(line.rootLineId)!;
     const truth = truthOf(line, entry);
-    await assertWholeUnits(ctx, line, truth);
-    corrected.push({line, chain, truth, was: {...chain.totals, unitPrice: line.unitPrice}});
-    await correctLine(ctx, before, chain, line, truth);
-  }
+    assertWholeUnits(family, line, truth);
+    return {line, chain, truth, was: {...chain.totals, unitPrice: line.unitPrice}};
+  });
+  if (before.type === 'sales') await correctPlaces(ctx, before, corrected);
+  for (const each of corrected) correctLine(ctx, before, each);
 
   const changes = lineChanges(ctx, family.linesAsStored(id), family.linesOf(id));
   const unwanted = corrected.flatMap(({line, chain, truth}) =>
@@ -91,7 +90,7 @@ export async function correctOrder(
   );
   for (const relative of family.orders) if (relative.id !== id) await saveRelative(ctx, family, relative, reason);
   await saveNewRests(ctx, family, reason);
-  for (const row of unwanted) await resolveOutstanding(ctx, row.id, {outcome: 'closed', reason: 'not_wanted'});
+  await closeOpenRemainders(ctx, unwanted, 'not_wanted');
   await bookStock(ctx, movementsOf(family, reason));
   if (order.type === 'sales') await billDifference(ctx, order, corrected);
   else await fileReceiptSlip(ctx, order);

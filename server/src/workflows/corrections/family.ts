@@ -14,6 +14,7 @@ export interface Family {
   linesOf(orderId: string): OrderLineRow[];
   linesAsStored(orderId: string): OrderLineRow[];
   chains: Map<string, Chain>;
+  products: Map<string, {name: string; wholeUnits: boolean}>;
 }
 
 export async function readFamily(ctx: Context, order: OrderRow, lines: readonly OrderLineRow[]): Promise<Family> {
@@ -47,6 +48,7 @@ export async function readFamily(ctx: Context, order: OrderRow, lines: readonly 
     new Chain(linesIn(rootLineId), outstandingIn(rootLineId), products.get(productId)?.tolerance ?? 0n);
   return {
     orders,
+    products,
     linesOf: groupedBy(copies, line => line.orderId),
     linesAsStored: groupedBy(stored, line => line.orderId),
     chains: new Map(lines.map(line => [line.rootLineId, chainOf(line)])),
