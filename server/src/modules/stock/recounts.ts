@@ -1,4 +1,4 @@
-import {DomainError, groupedBy, max, min, type ShortfallReason, sum, type VanItemOutcome} from '@wdm/domain';
+import {DomainError, groupedBy, max, type ShortfallReason, sum, type VanItemOutcome} from '@wdm/domain';
 import type {Context} from '../../context';
 import type {Db} from '../../db';
 import type {OrderRow} from '../orders';
