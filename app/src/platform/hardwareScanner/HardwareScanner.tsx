@@ -11,7 +11,7 @@ const REFOCUS_MS = 400;
  */
 export function HardwareScanner({onCode}: HardwareScannerProps) {
   const field = useRef<TextInput>(null);
-  const {text, onChange, submit} = useCodeField(onCode);
+  const {text, type, submit} = useCodeField(onCode);
 
   useEffect(() => {
     const timer = setInterval(() => {
@@ -39,7 +39,7 @@ export function HardwareScanner({onCode}: HardwareScannerProps) {
       showSoftInputOnFocus={false}
       submitBehavior="submit"
       value={text}
-      onChange={onChange}
+      onChangeText={type}
       onSubmitEditing={event => submit(event.nativeEvent.text)}
     />
   );

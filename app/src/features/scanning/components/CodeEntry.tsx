@@ -1,20 +1,16 @@
-import {useState} from 'react';
 import {TextField} from '../../../components/form';
 import {IconButton} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
+import {useCodeField} from '../../../platform/hardwareScanner/useCodeField';
 
 export function CodeEntry({onCode, autoFocus}: {onCode: (code: string) => void; autoFocus: boolean}) {
   const t = useStrings('scanning');
-  const [text, setText] = useState('');
-  const submit = (code: string) => {
-    setText('');
-    if (code.trim() !== '') onCode(code);
-  };
+  const {text, type, submit} = useCodeField(onCode);
   return (
     <TextField
       label={t('entry.label')}
       value={text}
-      onChange={setText}
+      onChange={type}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoComplete="off"
