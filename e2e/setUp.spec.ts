@@ -107,7 +107,10 @@ test('a manager moves in from a sheet, exports it, and cannot turn its bottles i
   await button(page, 'Import 2 rows').click();
   await expect(shown(page, 'Somebody has changed some of these records')).toBeVisible();
   await expect(shown(page, /Green limes → Limes/)).toBeVisible();
+  // The answer is lost, and the app finds out by itself.
+  await page.route('**/imports/products?*', route => route.fetch().then(() => route.abort()));
   await button(page, 'Import 2 rows').click();
+  await expect(shown(page, 'New: 1. Changed: 1.')).toBeVisible();
   await button(page, 'Done').click();
 
   await button(page, /Olive oil/).click();

@@ -1,4 +1,4 @@
-import {LIST_KINDS, type ListKind} from '@wdm/domain';
+import {DomainError, LIST_KINDS, type ListKind} from '@wdm/domain';
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {afterEach, beforeEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
@@ -359,6 +359,19 @@ describe('a file of several batches', () => {
     meanwhile(() => load(`${HEADER}OTHER,Salt,Spices,kg,1,P1099,`));
     await expect(load(file)).rejects.toThrow('Row 1101, column sku ("P1099"): Already a code of the product OTHER');
     expect([await count('products'), await count('imports'), await count('import_batches')]).toEqual([1, 0, 0]);
+  });
+
+  test('is not saved once its key is closed, and its key tells of it as soon as it is accepted', async () => {
+    const send = idempotencyKey =>
+      server.manager.importList({params: {kind: 'products'}, upload: file, idempotencyKey});
+    const close = key => server.manager.closeKey({body: {key}});
+    meanwhile(async () => expect(await close('closed')).toMatchObject({used: false}));
+    await expect(send('closed')).rejects.toMatchObject({code: 'idempotency_mismatch'});
+    expect([await count('products'), await count('imports'), await count('import_batches')]).toEqual([0, 0, 0]);
+
+    vi.spyOn(productList, 'save').mockRejectedValueOnce(new DomainError('not_found'));
+    await expect(send('cut')).rejects.toThrow();
+    expect(await close('cut')).toMatchObject({used: true, answer: {saved: true, added: {count: 1100}}});
   });
 
   test('leaves the unit of a product that is ordered meanwhile', async () => {

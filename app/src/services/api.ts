@@ -18,10 +18,12 @@ type OptionalQuery<Input> = Input extends {query: infer Query}
     ? Omit<Input, 'query'> & {query?: Query}
     : Input
   : Input;
-export type ApiInput<Name extends RouteName> = OptionalQuery<RouteInput<Routes[Name]>>;
+export type ApiInput<Name extends RouteName> = OptionalQuery<RouteInput<Routes[Name]>> &
+  (Routes[Name] extends {upload: object} ? {upload: ArrayBuffer} : unknown);
 export type ApiResponse<Name extends RouteName> = RouteResponse<Routes[Name]>;
 
 const TIMEOUT_MS = 20_000;
+const UPLOAD_TIMEOUT_MS = 300_000;
 export const NOT_MODIFIED = 304;
 
 /** Signs each request, and rejects only with `ApiError`. Screens go through `callApi` and the hooks. */
@@ -76,6 +78,7 @@ interface RequestParts {
   params?: Record<string, string>;
   query?: object;
   body?: unknown;
+  upload?: ArrayBuffer;
 }
 
 export function requestFor<Name extends RouteName>(name: Name, input: ApiInput<Name>) {
@@ -90,6 +93,11 @@ export async function callApi<Name extends RouteName>(
   input: ApiInput<Name>,
   {idempotencyKey}: {idempotencyKey?: string} = {},
 ): Promise<ApiResponse<Name>> {
-  const response = await http.request({...requestFor(name, input), headers: {'Idempotency-Key': idempotencyKey}});
+  const {upload} = input as RequestParts;
+  const response = await http.request({
+    ...requestFor(name, input),
+    ...(upload && {data: upload, timeout: UPLOAD_TIMEOUT_MS}),
+    headers: {'Idempotency-Key': idempotencyKey, ...(upload && {'Content-Type': 'application/octet-stream'})},
+  });
   return response.data;
 }

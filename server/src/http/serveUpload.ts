@@ -1,12 +1,13 @@
 import {DomainError, type RouteDefinition} from '@wdm/domain';
 import type {FastifyError, FastifyInstance, FastifyRequest} from 'fastify';
-import {runWrite, type Runtime} from '../context';
+import {runWrite, type AnyContext, type Runtime} from '../context';
 import {oncePerKey} from '../idempotency/firstAnswers';
 import type {Call, Session} from '../modules/accounts';
+import type {Upload} from './handlers/types';
 import {idempotencyHeader} from './idempotency';
 
 export interface UploadHandler {
-  direct(call: Call<Session>, input: {params: unknown; query: unknown; upload: Buffer}): Promise<unknown>;
+  direct(call: Call<Session>, input: {params: unknown; query: unknown} & Upload<unknown>): Promise<unknown>;
 }
 
 const UNANSWERED = new DomainError('not_found');
@@ -28,20 +29,27 @@ export function serveUpload(
     const upload = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
     const input = {params: params?.data, query: route.query?.parse(request.query), upload};
 
-    const idempotencyKey = idempotencyHeader.parse(request.headers)['idempotency-key'];
+    const idempotencyKey = idempotencyHeader.parse(request.headers)['idempotency-key'] ?? null;
     const content = {
       route: `${route.method} ${route.path}`,
       params: request.params,
       body: request.query,
       image: upload,
     };
-    const firstAnswerOr = async (answer: string | DomainError) =>
-      idempotencyKey
-        ? runWrite(runtime, {user: session.user, idempotencyKey}, ctx => oncePerKey(ctx, content, async () => answer))
-        : answer;
-    const first = await firstAnswerOr(UNANSWERED);
+    const {user} = session;
+    const firstAnswerOr = (ctx: AnyContext, answer: string | DomainError) =>
+      oncePerKey({...ctx, user, idempotencyKey}, content, async () => answer);
+    let first = idempotencyKey ? await runWrite(runtime, {user}, ctx => firstAnswerOr(ctx, UNANSWERED)) : UNANSWERED;
     if (first !== UNANSWERED) return first;
-    return firstAnswerOr(JSON.stringify(await handler.direct({runtime, address: request.ip, session}, input)));
+
+    async function keepAnswer(ctx: AnyContext, answer: unknown): Promise<void> {
+      const own = JSON.stringify(answer);
+      const kept = await firstAnswerOr(ctx, own);
+      if (kept instanceof DomainError) throw kept;
+      if (kept !== own) first = kept;
+    }
+    const answer = await handler.direct({runtime, address: request.ip, session}, {...input, keepAnswer});
+    return first === UNANSWERED ? JSON.stringify(answer) : first;
   }
 
   void app.register(async scope => {

@@ -5,10 +5,8 @@ import {toast} from '../../components/common';
 import {translate} from '../../i18n';
 import {errorText} from '../../i18n/errorText';
 import {pickFile} from '../../platform/pickFile';
-import {http, requestFor} from '../../services/api';
-import {refreshQueries} from '../../services/queryClient';
-
-const TIMEOUT_MS = 300_000;
+import {callApi, type ApiInput} from '../../services/api';
+import {useApiMutation} from '../../services/queries';
 
 interface Upload {
   name: string;
@@ -23,38 +21,32 @@ interface Previewed {
 }
 
 /** Saves the `plan` of a preview, and without one only previews. */
-async function send(kind: ListKind, {bytes, options}: Upload, plan?: string): Promise<ImportReport> {
+function importRequest(kind: ListKind, {bytes, options}: Upload, plan?: string): ApiInput<'importList'> {
   const columns = Object.entries(options.columns ?? {})
     .map(match => match.join('='))
     .join('\n');
   const query = {...options, columns, plan, dryRun: `${plan === undefined}`} as const;
-  const {data} = await http.request<ImportReport>({
-    ...requestFor('importList', {params: {kind}, query}),
-    data: bytes,
-    headers: {'Content-Type': 'application/octet-stream'},
-    timeout: TIMEOUT_MS,
-  });
-  return data;
+  return {params: {kind}, query, upload: bytes};
 }
 
 /** A file on its way in: picked, previewed as often as its options change, and then saved. */
 export function useImport(kind: ListKind) {
   const [shown, setShown] = useState<Previewed>();
   const preview = useMutation({
-    mutationFn: (upload: Upload) => send(kind, upload),
+    mutationFn: (upload: Upload) => callApi('importList', importRequest(kind, upload)),
     onSuccess: (report, upload) => {
       setShown({upload, report});
       saving.reset();
     },
     onError: error => toast.error(errorText(error)),
   });
-  const saving = useMutation({
-    mutationFn: ({upload, report}: Previewed) => send(kind, upload, report.plan),
-    onSuccess: (report, {upload}) => {
-      setShown({upload, report});
+  const saving = useApiMutation('importList', {
+    onSuccess(report) {
+      setShown(before => before && {...before, report});
       if (!report.saved) toast.warning(translate('spreadsheets', 'changedMeanwhile'));
     },
-    onSettled: () => void refreshQueries(),
+    // It is shown beside the button.
+    onError() {},
   });
 
   async function pick(): Promise<void> {
@@ -76,9 +68,9 @@ export function useImport(kind: ListKind) {
     failure: saving.error,
     pick,
     choose(changes: ImportOptions) {
-      if (shown && !preview.isPending)
+      if (shown && !preview.isPending && !saving.isPending)
         preview.mutate({...shown.upload, options: {...shown.upload.options, ...changes}});
     },
-    save: () => shown && saving.mutate(shown),
+    save: () => shown && saving.mutate(importRequest(kind, shown.upload, shown.report.plan)),
   };
 }

@@ -6,9 +6,9 @@ import type {Handlers} from './types';
 
 export const importHandlers: Handlers<typeof importRoutes> = {
   importList: {
-    direct({runtime, session}, {params: {kind}, query, upload}) {
+    direct({runtime, session}, {params: {kind}, query, upload, keepAnswer}) {
       const options = {...query, dryRun: query.dryRun === 'true', columns: parseMatches(query.columns?.split('\n'))};
-      return importList(runtime, session.user, {kind, bytes: upload, options});
+      return importList(runtime, session.user, {kind, bytes: upload, options}, keepAnswer);
     },
   },
   exportList: (ctx, {params, query}) =>

@@ -1,12 +1,18 @@
 import type {DomainError, RouteDefinition, RouteRequest, RouteResponse} from '@wdm/domain';
-import type {Context} from '../../context';
+import type {AnyContext, Context} from '../../context';
 import type {FileResponse} from '../../fileResponse';
 import type {JsonText} from '../../jsonText';
 import type {Call, Session} from '../../modules/accounts';
 
+export interface Upload<Answer> {
+  upload: Buffer;
+  /** Uses up the request's idempotency key, in the transaction that decides. It throws if the key was closed. */
+  keepAnswer(ctx: AnyContext, answer: Answer): Promise<void>;
+}
+
 type Input<R extends RouteDefinition> = RouteRequest<R> &
   (R extends {multipart: true} ? {image?: Buffer} : unknown) &
-  (R extends {upload: object} ? {upload: Buffer} : unknown);
+  (R extends {upload: object} ? Upload<RouteResponse<R>> : unknown);
 type Output<R extends RouteDefinition> = R['response'] extends 'file'
   ? FileResponse
   : RouteResponse<R> | JsonText<RouteResponse<R>>;

@@ -18,6 +18,8 @@ const PATIENCE_MS = 30_000;
 const RETRY_MS = 200;
 
 type FileToImport = FileToCheck & {kind: ListKind};
+/** Runs in the transaction that accepts the file, which it can refuse by throwing. */
+type OnAccepted = (ctx: AnyContext, report: ImportReport) => Promise<void>;
 
 const check = (runtime: Runtime, input: FileToImport) =>
   runRead(runtime, {user: null}, ctx => offThread(ctx, {name: 'check', input}));
@@ -58,15 +60,24 @@ const isUnforeseen = ({plan, added, updated}: ImportReport, previewed = plan): b
  * One transaction for a whole file would hold up every driver. So its checked rows are first put aside in the store,
  * then accepted in one step, and then saved batch by batch. A file that is not accepted has changed nothing.
  */
-async function checkAndSave(runtime: Runtime, user: Actor | null, file: FileToImport): Promise<ImportReport> {
+async function checkAndSave(
+  runtime: Runtime,
+  user: Actor | null,
+  file: FileToImport,
+  onAccepted?: OnAccepted,
+): Promise<ImportReport> {
   await finishIdleImports(runtime);
   const begun = await runWrite(runtime, {user}, ctx => beginImport(ctx, file.kind));
   async function stage(): Promise<ImportReport> {
     const {report, batches} = await check(runtime, file);
     if (report.problems.count > 0 || isUnforeseen(report, file.options.plan)) return report;
     for (const batch of batches) await inTurn(runtime, begun, ctx => stageBatch(ctx, begun.id, batch));
-    await inTurn(runtime, begun, ctx => acceptImport(ctx, begun.id));
-    return {...report, saved: true};
+    const accepted = {...report, saved: true};
+    await inTurn(runtime, begun, async ctx => {
+      await onAccepted?.(ctx, accepted);
+      await acceptImport(ctx, begun.id);
+    });
+    return accepted;
   }
   let leftAlone: string[] = [];
   const report = await stage().finally(async () => (leftAlone = await finish(runtime, begun)));
@@ -84,13 +95,14 @@ export async function importList(
   runtime: Runtime,
   user: Actor | null,
   upload: Omit<FileToImport, 'locale'>,
+  onAccepted?: OnAccepted,
 ): Promise<ImportReport> {
   const file = {...upload, locale: user?.locale ?? 'en'};
   if (file.options.dryRun) return (await check(runtime, file)).report;
   const deadline = performance.now() + PATIENCE_MS;
   for (;;) {
     try {
-      return await checkAndSave(runtime, user, file);
+      return await checkAndSave(runtime, user, file, onAccepted);
     } catch (error) {
       if (!metAnotherChange(error) || performance.now() > deadline) throw error;
       await pause(RETRY_MS);

@@ -31,13 +31,7 @@ export default function ListImport({kind}: {kind: OfferedList}) {
   const footer =
     changes > 0 ? (
       <>
-        {failure && (
-          <Banner
-            kind="danger"
-            text={failure.status === null ? t('noAnswer') : errorText(failure)}
-            action={{label: t('checkAgain'), onPress: () => choose({})}}
-          />
-        )}
+        {failure && <Banner kind="danger" text={errorText(failure)} />}
         <Button large label={t('importRows', {count: changes})} busy={saving || checking} onPress={save} />
       </>
     ) : (

@@ -70,9 +70,7 @@ export const spreadsheets = {
   noHeadings: 'The file has no headings',
   importRows_one: 'Import {{count, number}} row',
   importRows_other: 'Import {{count, number}} rows',
-  noAnswer: 'No answer came, so the file may or may not be saved. Importing it twice does no harm.',
   changedMeanwhile: 'Somebody has changed some of these records, so nothing was imported. Read the changes again.',
-  checkAgain: 'Check',
   imported: 'Imported',
   importedCounts: 'New: {{added}}. Changed: {{updated}}.',
 };

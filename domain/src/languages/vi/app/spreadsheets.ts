@@ -69,9 +69,7 @@ export const spreadsheets: AppWords['spreadsheets'] = {
   chooseColumn: 'Hãy chọn cột chứa thông tin này',
   noHeadings: 'Tệp không có tiêu đề',
   importRows_other: 'Nhập {{count, number}} dòng',
-  noAnswer: 'Máy chủ không trả lời nên chưa rõ tệp đã được lưu hay chưa. Nhập lại lần nữa cũng không sao.',
   changedMeanwhile: 'Có người vừa sửa một số dữ liệu này nên chưa nhập gì. Hãy xem lại các thay đổi.',
-  checkAgain: 'Kiểm tra',
   imported: 'Đã nhập xong',
   importedCounts: 'Mới: {{added}}. Thay đổi: {{updated}}.',
 };
