@@ -203,6 +203,23 @@ describe('money at the door', () => {
     await take(server, order, '7');
     expect(await differences()).toEqual(['20.00']);
     expect((await manager.listHeldCash()).items).toMatchObject([{amount: '7.00'}]);
+
+    await manager.updateSettings({body: {timeZone: 'Asia/Ho_Chi_Minh'}});
+    const exported = async day =>
+      parse(await manager.exportAccounts({query: {from: day, to: day, format: 'csv', table: 'handIns'}}), {
+        bom: true,
+        columns: true,
+      });
+    expect(await exported('2027-01-05')).toEqual([]);
+    expect(await exported('2027-01-06')).toMatchObject([
+      {
+        Date: '2027-01-06',
+        Driver: server.driver.user.displayName,
+        Expected: '30.00',
+        Counted: '50.00',
+        Difference: '20.00',
+      },
+    ]);
   });
 
   test('is asked of a customer on terms of 0 days: what is loaded, with tax, less what is paid ahead', async ({

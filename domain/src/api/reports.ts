@@ -33,7 +33,15 @@ export const EXPORT_TABLES = [
 ] as const;
 export type ExportTable = (typeof EXPORT_TABLES)[number];
 
-export const ACCOUNT_TABLES = ['invoices', 'creditNotes', 'billedLines', 'payments', 'taxes', 'accounts'] as const;
+export const ACCOUNT_TABLES = [
+  'invoices',
+  'creditNotes',
+  'billedLines',
+  'payments',
+  'handIns',
+  'taxes',
+  'accounts',
+] as const;
 export type AccountTable = (typeof ACCOUNT_TABLES)[number];
 
 /** A quarter of full days. */

@@ -77,6 +77,7 @@ export const sheets = {
   creditNotes: 'Credit notes',
   billedLines: 'Lines',
   payments: 'Payments',
+  handIns: 'Drivers’ cash',
   taxes: 'Tax by rate',
   number: 'Number',
   day: 'Date',

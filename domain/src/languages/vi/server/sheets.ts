@@ -79,6 +79,7 @@ export const sheets: ServerWords['sheets'] = {
   creditNotes: 'Phiếu giảm nợ',
   billedLines: 'Dòng hàng',
   payments: 'Thanh toán',
+  handIns: 'Tiền tài xế nộp',
   taxes: 'Thuế theo thuế suất',
   number: 'Số chứng từ',
   day: 'Ngày',

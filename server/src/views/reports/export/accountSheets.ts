@@ -22,6 +22,7 @@ import type {ReportContext} from '../scope';
 import {type Columns, money, plain, type Sheet, sheetOf} from './sheet';
 import {type FileResponse} from '../../../fileResponse';
 import {spreadsheetFile} from './files';
+import {handInSheet} from './handInSheet';
 
 /** Invoices and credit notes, each with its document. */
 const billsWithin = ({from, to}: DayRange) => sql`(
@@ -210,6 +211,7 @@ export async function exportAccounts(ctx: ReportContext, {format, table, ...rang
       }),
     billedLines: async () => lineSheet(ctx, await bills()),
     payments: () => paymentSheet(ctx, range),
+    handIns: () => handInSheet(ctx, range),
     taxes: async () => taxSheet(ctx, await bills()),
     accounts: () => balanceSheet(ctx, range),
   };
