@@ -16,21 +16,24 @@ const IMPORTS_EVERY_MS = 5000;
 const waited = (ms: number, signal: AbortSignal): Promise<boolean> => pause(ms, true, {signal}).catch(() => false);
 
 /** A process of its own, so that a backup never holds up a request. Whenever it got to the end, it prints a report. */
-const runMaintain = (signal: AbortSignal) =>
+const runMaintain = (program: string, signal: AbortSignal) =>
   new Promise<string>((resolve, reject) => {
-    const program = fileURLToPath(new URL('./wdm.js', import.meta.url));
     execFile(process.execPath, [program, 'maintain'], {signal, timeout: EVERY_MS}, (error, report, complaint) =>
       report ? resolve(report) : reject(complaint ? new Error(complaint.trim()) : error),
     );
   });
 
 /** Runs `wdm maintain` until `signal` aborts. */
-export async function keepMaintaining({log, runtime}: RunningServer, signal: AbortSignal): Promise<void> {
+export async function keepMaintaining(
+  {log, runtime}: RunningServer,
+  signal: AbortSignal,
+  {program = fileURLToPath(new URL('./wdm.js', import.meta.url)), wait = waited} = {},
+): Promise<void> {
   const firstWait = Math.max(FIRST_MS, EVERY_MS - timeSinceBackup(readStoreConfig()));
-  for (let due = waited(firstWait, signal); await due;) {
-    due = waited(EVERY_MS, signal);
+  for (let due = wait(firstWait, signal); await due;) {
+    due = wait(EVERY_MS, signal);
     try {
-      const report: {problems: string[]} = JSON.parse(await runMaintain(signal));
+      const report: {problems: string[]} = JSON.parse(await runMaintain(program, signal));
       runtime.troubles.clear('upkeep');
       log[report.problems.length > 0 ? 'error' : 'info'](report, 'maintenance done');
     } catch (error) {
