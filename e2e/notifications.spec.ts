@@ -1,4 +1,4 @@
-import {addProduct, button, expect, expectAccessible, heading, placeOrder, shown, test} from './support';
+import {addProduct, assignRice, button, expect, expectAccessible, heading, placeOrder, shown, test} from './support';
 
 test('a new order rings the bell, and its notification opens it and is then read', async ({openAs, server}) => {
   const rice = await addProduct(server, {name: 'Jasmine rice'});
@@ -13,6 +13,15 @@ test('a new order rings the bell, and its notification opens it and is then read
   await expect(heading(page, new RegExp(order.code))).toBeVisible();
   await page.goBack();
   await expect(heading(page, 'Notifications')).toBeVisible();
+  await expect(page.getByRole('img', {name: 'Unread'})).toHaveCount(0);
+});
+
+test('a driver’s new orders are one notice, which opens to each of them', async ({openAs, server}) => {
+  const [first] = await assignRice(server, 3);
+  const page = await openAs(server.driver, 'notifications');
+  await expect(page.getByRole('img', {name: 'Unread'})).toHaveCount(1);
+  await button(page, /3 orders: Assigned/).click();
+  await expect(shown(page, `${first.code}: Assigned`)).toBeVisible();
   await expect(page.getByRole('img', {name: 'Unread'})).toHaveCount(0);
 });
 

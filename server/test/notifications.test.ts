@@ -14,7 +14,7 @@ test('a notification is worded in the language that its reader has when reading 
   await tell(driver.user.id, {code: 'SO-1', status: 'in_transit', party: 'Corner Shop'});
   expect((await driver.listNotifications()).items).toMatchObject([{title: 'SO-1: In transit', read: false}]);
   await driver.updateMe({body: {locale: 'vi'}});
-  expect((await driver.listNotifications()).items).toMatchObject([{title: 'SO-1: Đang giao'}]);
+  expect((await driver.listNotifications()).items).toMatchObject([{title: 'SO-1: Đang giao', status: 'in_transit'}]);
 });
 
 test("a company's name stays text in a notification", async () => {
@@ -36,6 +36,9 @@ test('notifications come newest first, page by page, and only their reader can m
   await expect(server.manager.readNotification({params})).rejects.toMatchObject({status: 404});
   expect(await driver.readNotification({params})).toMatchObject({read: true});
   expect(await driver.countUnreadNotifications()).toEqual({count: 2});
+  await server.manager.readAllNotifications({body: {ids: [first.items[1].id]}});
+  await driver.readAllNotifications({body: {ids: [second.items[0].id]}});
+  expect(await driver.countUnreadNotifications()).toEqual({count: 1});
   await driver.readAllNotifications();
   expect(await driver.countUnreadNotifications()).toEqual({count: 0});
 });

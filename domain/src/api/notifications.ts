@@ -1,16 +1,19 @@
 import {z} from 'zod';
 import {ROLES} from '../roles';
-import {idParams, okResponse, pageOf, pageQuery} from './fields';
+import {idField, idParams, okResponse, pageOf, pageQuery} from './fields';
 import {route} from './route';
 
 /** Unread notifications are counted up to this many. */
 export const MAX_UNREAD_COUNT = 100;
+export const MAX_READ_AT_ONCE = 1000;
 
 export const notificationSchema = z.object({
   id: z.string(),
   userId: z.string(),
   /** `order_placed` announces a new order. */
   kind: z.string(),
+  /** The order's new status, where that is the news. */
+  status: z.string().optional(),
   title: z.string(),
   body: z.string(),
   orderId: z.string().nullable(),
@@ -58,7 +61,8 @@ export const notificationRoutes = {
     method: 'POST',
     path: '/notifications/read',
     roles: ROLES,
-    summary: 'Mark all your notifications as read',
+    summary: 'Mark all your notifications as read, or only those named',
+    body: z.object({ids: z.array(idField).min(1).max(MAX_READ_AT_ONCE).optional()}),
     response: okResponse,
   }),
 };

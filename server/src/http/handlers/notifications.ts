@@ -6,5 +6,5 @@ export const notificationHandlers: Handlers<typeof notificationRoutes> = {
   listNotifications: (ctx, {query}) => listNotifications(ctx, query),
   countUnreadNotifications: async ctx => ({count: await countUnread(ctx)}),
   readNotification: (ctx, {params}) => markRead(ctx, params.id),
-  readAllNotifications: ctx => markAllRead(ctx).then(ok),
+  readAllNotifications: (ctx, {body}) => markAllRead(ctx, body.ids).then(ok),
 };

@@ -27,12 +27,13 @@ export async function markRead({db, user, now}: Context, id: string): Promise<No
   return wordNotification(row, user.locale);
 }
 
-export async function markAllRead({db, user, now}: Context): Promise<void> {
+export async function markAllRead({db, user, now}: Context, ids?: string[]): Promise<void> {
   await db
     .updateTable('notifications')
     .set({readAt: now.toISOString()})
     .where('userId', '=', user.id)
     .where('readAt', 'is', null)
+    .where(eb => eb.and(ids ? [eb('id', 'in', ids)] : []))
     .execute();
 }
 

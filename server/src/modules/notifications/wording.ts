@@ -11,6 +11,7 @@ export function wordNotification(row: NotificationTable, locale: Locale): Notifi
     id: row.id,
     userId: row.userId,
     kind: row.kind,
+    status: params.status,
     title: word('title'),
     body: word('body'),
     orderId: row.orderId,

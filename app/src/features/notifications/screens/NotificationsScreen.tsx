@@ -1,60 +1,72 @@
-import type {Notification} from '@wdm/domain';
-import {View} from 'react-native';
+import type {Notification, StatusName} from '@wdm/domain';
+import {useMemo, useState} from 'react';
 import {PagedList, Screen} from '../../../components/common';
-import {Card, Column, IconButton, Row, Text} from '../../../components/ui';
+import {IconButton} from '../../../components/ui';
 import {useStrings} from '../../../i18n';
 import {showOrder} from '../../../navigation/routes';
 import {useApiMutation, usePagedQuery} from '../../../services/queries';
 import {useOnline} from '../../../store/connection';
 import {useUser} from '../../../store/session';
-import {useFormat} from '../../../store/settings';
-import {radius, themedStyles} from '../../../theme';
+import {NoticeCard} from '../components/NoticeCard';
+import {foldRuns, isUnfolded, type Run} from '../foldRuns';
 
 export function NotificationsScreen() {
   const t = useStrings('notifications');
-  const styles = useStyles();
-  const format = useFormat();
+  const tc = useStrings('common');
   const {role} = useUser();
   const online = useOnline();
-  const notifications = usePagedQuery('listNotifications', {});
+  const {items, ...paging} = usePagedQuery('listNotifications', {});
   const markRead = useApiMutation('readNotification');
   const markAllRead = useApiMutation('readAllNotifications');
+  const [unfoldedIds, setUnfoldedIds] = useState<ReadonlySet<string>>(new Set());
+  // Only a driver hears of a whole van's orders at once.
+  const rows = useMemo(
+    () => (items && role === 'driver' ? foldRuns(items, unfoldedIds) : items),
+    [items, role, unfoldedIds],
+  );
 
   function open({id, read, orderId}: Notification) {
     if (!read && online) markRead.mutate({params: {id}});
     if (orderId) showOrder(orderId, role);
   }
 
+  function unfold({notices}: Run) {
+    setUnfoldedIds(new Set(notices.map(({id}) => id)));
+    const ids = notices.flatMap(({id, read}) => (read ? [] : id));
+    if (ids.length > 0 && online) markAllRead.mutate({body: {ids}});
+  }
+
+  function runCard(run: Run) {
+    const {notices, newest} = run;
+    const unfolded = isUnfolded(run, unfoldedIds);
+    const notice = {
+      title: t('run', {orders: notices.length, status: tc(`status.${newest.status as StatusName}`)}),
+      body: t(unfolded ? 'fold' : 'unfold'),
+      at: newest.at,
+      read: notices.every(({read}) => read),
+    };
+    const toggle = () => (unfolded ? setUnfoldedIds(new Set()) : unfold(run));
+    return <NoticeCard notice={notice} unfolded={unfolded} onPress={toggle} />;
+  }
+
   return (
     <Screen
       title={t('title')}
       headerRight={
-        notifications.items?.some(item => !item.read) && (
-          <IconButton icon="done-all" tone="actionText" label={t('readAll')} onPress={() => markAllRead.mutate({})} />
+        items?.some(item => !item.read) && (
+          <IconButton
+            icon="done-all"
+            tone="actionText"
+            label={t('readAll')}
+            onPress={() => markAllRead.mutate({body: {}})}
+          />
         )
       }>
-      <PagedList
-        source={notifications}
+      <PagedList<Run | Notification>
+        source={{...paging, items: rows}}
         empty={{icon: 'notifications-none', title: t('empty'), hint: t('emptyHint')}}
-        renderItem={item => (
-          <Card onPress={() => open(item)}>
-            <Row gap="md">
-              <Column grow gap="xs">
-                <Text weight={item.read ? 'regular' : 'bold'}>{item.title}</Text>
-                {item.body ? <Text size="small">{item.body}</Text> : null}
-                <Text size="caption" tone="muted">
-                  {format.dateTime(item.at)}
-                </Text>
-              </Column>
-              {!item.read && <View role="img" aria-label={t('unread')} style={styles.dot} />}
-            </Row>
-          </Card>
-        )}
+        renderItem={row => ('notices' in row ? runCard(row) : <NoticeCard notice={row} onPress={() => open(row)} />)}
       />
     </Screen>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  dot: {width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.accent},
-}));

@@ -4,5 +4,8 @@ export const notifications = {
   emptyHint: 'New orders and status changes will appear here.',
   readAll: 'Mark all as read',
   unread: 'Unread',
+  run: '{{orders}} orders: {{status}}',
+  unfold: 'Show each',
+  fold: 'Hide them',
   newDelivery: 'A new delivery is waiting for you',
 };

@@ -6,5 +6,8 @@ export const notifications: AppWords['notifications'] = {
   emptyHint: 'Đơn mới và thay đổi trạng thái sẽ hiện ở đây.',
   readAll: 'Đánh dấu tất cả đã đọc',
   unread: 'Chưa đọc',
+  run: '{{orders}} đơn: {{status}}',
+  unfold: 'Xem từng đơn',
+  fold: 'Thu gọn',
   newDelivery: 'Bạn có đơn giao mới',
 };
