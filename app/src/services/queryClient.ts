@@ -45,7 +45,8 @@ export async function refreshQueries() {
   const firstLoads = queryClient
     .getQueryCache()
     .findAll({fetchStatus: 'fetching', predicate: query => query.state.data === undefined});
-  await queryClient.invalidateQueries();
+  // Marking a query that is asked by the clock would start its wait again.
+  await queryClient.invalidateQueries({predicate: query => !query.isStatic()});
   await queryClient.invalidateQueries({predicate: query => firstLoads.includes(query)});
 }
 
