@@ -51,12 +51,13 @@ test('in XLSX, names stay text, barcodes keep their zeros and quantities are num
   expect(cells).toMatchObject({SKU: '007', Product: FORMULA, Barcode: '036000291452', Closing: -2.5, Flag: 'Negative'});
 });
 
-test('a long and wide sheet is read back whole from both formats, whatever its texts hold', async () => {
-  const titles = Array.from({length: 28}, (_, column) => `Column ${column}`);
+test.each([
+  [600, 28],
+  [20_001, 5],
+])('a sheet of %i by %i is read back whole from both formats, whatever its texts hold', async (length, width) => {
+  const titles = Array.from({length: width}, (_, column) => `Column ${column}`);
   const texts = ['<b>&amp;"', '_x0041_', 'constructor', 'Gạo 🍚'];
-  const rows = Array.from({length: 600}, (_, row) =>
-    titles.map((_title, column) => texts[column] ?? `${row}/${column}`),
-  );
+  const rows = Array.from({length}, (_, row) => titles.map((_title, column) => texts[column] ?? `${row}/${column}`));
   const fileAs = async (format: 'csv' | 'xlsx') =>
     Buffer.from((await spreadsheetFile('long', format, [{name: 'R&D', titles, rows}])).bytes);
 

@@ -62,28 +62,32 @@ const ratesOf = (bills: Bill[]) =>
   [...new Set(bills.flatMap(bill => bill.taxes.map(each => each.rate)))].sort((a, b) => Number(a - b));
 
 function billSheet(ctx: ReportContext, name: 'invoices' | 'creditNotes', bills: Bill[], own: Columns<Bill>): Sheet {
-  const sheet = sheetOf(ctx, name, bills, {
-    number: bill => bill.number,
-    day: bill => bill.day,
-    ...own,
-    order: bill => bill.orderCode,
-    customerCode: bill => bill.party.code,
-    customer: bill => bill.party.name,
-    taxId: bill => bill.content.partyTaxId ?? null,
-    net: bill => amountCell(ctx, bill.total - bill.tax),
-    tax: bill => amountCell(ctx, bill.tax),
-    gross: bill => amountCell(ctx, bill.total),
-  });
   const t = wordsIn(ctx.locale, 'sheets');
   const rates = ratesOf(bills);
-  for (const rate of rates.some(each => each > 0n) ? rates : []) {
-    sheet.titles.push(...[t('net'), t('tax')].map(title => `${title} ${formatPercent(rate)}%`));
-    for (const [index, bill] of bills.entries()) {
-      const {net, tax} = totalAtRate(bill.taxes, rate);
-      sheet.rows[index]?.push(amountCell(ctx, net), amountCell(ctx, tax));
-    }
-  }
-  return sheet;
+  const byRate = (rates.some(each => each > 0n) ? rates : []).flatMap(rate =>
+    (['net', 'tax'] as const).map(figure => [
+      `${t(figure)} ${formatPercent(rate)}%`,
+      (bill: Bill) => amountCell(ctx, totalAtRate(bill.taxes, rate)[figure]),
+    ]),
+  );
+  return sheetOf(
+    ctx,
+    name,
+    bills,
+    {
+      number: bill => bill.number,
+      day: bill => bill.day,
+      ...own,
+      order: bill => bill.orderCode,
+      customerCode: bill => bill.party.code,
+      customer: bill => bill.party.name,
+      taxId: bill => bill.content.partyTaxId ?? null,
+      net: bill => amountCell(ctx, bill.total - bill.tax),
+      tax: bill => amountCell(ctx, bill.tax),
+      gross: bill => amountCell(ctx, bill.total),
+    },
+    Object.fromEntries(byRate),
+  );
 }
 
 const opposite = (decimal: string) => (decimal.startsWith('-') ? decimal.slice(1) : `-${decimal}`);

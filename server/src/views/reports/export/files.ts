@@ -1,22 +1,19 @@
-import {stringify} from 'csv-stringify/sync';
-import {inBatches} from '../../../db';
+import {type Options, stringify} from 'csv-stringify/sync';
 import type {FileResponse} from '../../../fileResponse';
-import {type Cell, type Sheet, textOf} from './sheet';
-import {toXlsx} from './xlsx';
+import {type Cell, type Sheet, slicesOf, textOf} from './sheet';
 
-/** Text that could be read as a formula gets a leading apostrophe. The byte-order mark tells Excel that it is UTF-8. */
-async function toCsv({titles, rows}: Sheet): Promise<Buffer> {
-  const chunks: Buffer[] = [];
-  await inBatches([titles, ...rows], async batch => {
-    const text = stringify(batch, {
-      bom: chunks.length === 0,
-      record_delimiter: 'windows',
-      quoted_string: true,
-      escape_formulas: true,
-      cast: {object: cell => ({value: textOf(cell as Cell), escape_formulas: false})},
-    });
-    chunks.push(Buffer.from(text));
-  });
+/** Text that could be read as a formula gets a leading apostrophe. */
+const CSV: Options = {
+  record_delimiter: 'windows',
+  quoted_string: true,
+  escape_formulas: true,
+  cast: {object: cell => ({value: textOf(cell as Cell), escape_formulas: false})},
+};
+
+/** The byte-order mark tells Excel that it is UTF-8. */
+async function toCsv(sheet: Sheet): Promise<Buffer> {
+  const chunks = [Buffer.from(stringify([sheet.titles], {...CSV, bom: true}))];
+  for await (const rows of slicesOf(sheet)) chunks.push(Buffer.from(stringify(rows, CSV)));
   return Buffer.concat(chunks);
 }
 
@@ -33,5 +30,5 @@ export const spreadsheetFile = async (
 ): Promise<FileResponse> => ({
   fileName: `${name}.${format}`,
   contentType: CONTENT_TYPES[format],
-  bytes: await (format === 'csv' && sheets[0] ? toCsv(sheets[0]) : toXlsx(sheets)),
+  bytes: await (format === 'csv' && sheets[0] ? toCsv(sheets[0]) : (await import('./xlsx')).toXlsx(sheets)),
 });

@@ -1,5 +1,6 @@
 import {currencyDecimals, perMille} from '@wdm/domain';
 import {wordsIn, type ServerKeys} from '@wdm/domain/serverWords';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {ReportContext} from '../scope';
 
 type Word = ServerKeys['sheets'];
@@ -10,7 +11,8 @@ export type Cell = string | {digits: string; format?: string} | null;
 export interface Sheet {
   name: string;
   titles: string[];
-  rows: Cell[][];
+  /** The cells of a long sheet take more memory than its records, so they are made a slice at a time. */
+  rows: {length: number; slice(start: number, end: number): Cell[][]};
 }
 
 export type Columns<Row> = Partial<Record<Word, (row: Row) => Cell>>;
@@ -30,13 +32,33 @@ export function money({currency}: Pick<ReportContext, 'currency'>, amount: strin
   return {digits: amount, format: `#,##0${decimals && `.${decimals}`}`};
 }
 
-export const sheetOf = <Row>(
+export const rowsOf = <Row>(records: Row[], cells: ((row: Row) => Cell)[]): Sheet['rows'] => ({
+  length: records.length,
+  slice: (start, end) => records.slice(start, end).map(record => cells.map(cellOf => cellOf(record))),
+});
+
+/** `extra` columns come last, and have their titles as keys. */
+export function sheetOf<Row>(
   {locale}: Pick<ReportContext, 'locale'>,
   name: Word,
-  rows: Row[],
+  records: Row[],
   columns: Columns<Row>,
-): Sheet => ({
-  name: wordsIn(locale, 'sheets')(name),
-  titles: Object.keys(columns).map(title => wordsIn(locale, 'sheets')(title as Word)),
-  rows: rows.map(row => Object.values(columns).map(cellOf => cellOf(row))),
-});
+  extra: Record<string, (row: Row) => Cell> = {},
+): Sheet {
+  const t = wordsIn(locale, 'sheets');
+  return {
+    name: t(name),
+    titles: [...Object.keys(columns).map(title => t(title as Word)), ...Object.keys(extra)],
+    rows: rowsOf(records, [...Object.values(columns), ...Object.values(extra)]),
+  };
+}
+
+const SLICE_ROWS = 50;
+
+/** Pauses between slices, so that what was written is compressed before more is made. */
+export async function* slicesOf({rows}: Sheet): AsyncGenerator<Cell[][]> {
+  for (let start = 0; start < rows.length; start += SLICE_ROWS) {
+    yield rows.slice(start, start + SLICE_ROWS);
+    await nextTurn();
+  }
+}

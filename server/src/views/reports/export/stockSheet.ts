@@ -19,7 +19,7 @@ async function withCatalogueFacts(db: Db, rows: StockReportRow[]) {
   const byId = new Map(products.map(product => [product.id, product]));
   return rows.map(row => {
     const {barcode = null, category = null} = byId.get(row.productId) ?? {};
-    return {...row, barcode, category};
+    return {barcode, category, ...row};
   });
 }
 
