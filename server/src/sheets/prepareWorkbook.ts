@@ -4,6 +4,9 @@ import {MAX_ROWS, SheetError, tooManyRows} from './SheetError';
 
 const MAX_UNPACKED_MB = 100;
 const MAX_GRID_CELLS = 10_000_000;
+// The reader holds several copies of whatever it is given.
+const PIECE_BYTES = 5 * 2 ** 20;
+const NO_ROWS = '<worksheet><sheetData/></worksheet>';
 
 const WORKSHEET = /^xl\/worksheets\/[^/]+\.xml$/;
 const FILLED_CELL = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
@@ -24,16 +27,31 @@ function unpack(bytes: Buffer): Unzipped {
   });
 }
 
+/** A long sheet as several, each with the next of its rows. */
+function* piecesOf({buffer, byteOffset, length}: Uint8Array): Generator<string, undefined> {
+  const sheet = Buffer.from(buffer, byteOffset, length);
+  let start = sheet.indexOf('sheetData>') + 'sheetData>'.length;
+  const head = sheet.toString('utf8', 0, start);
+  const prefix = /<(\w+:)sheetData>$/.exec(head)?.[1] ?? '';
+  const rowEnd = `</${prefix}row>`;
+  for (let end; (end = sheet.indexOf(rowEnd, start + PIECE_BYTES)) >= 0; start = end + rowEnd.length) {
+    yield `${head}${sheet.toString('utf8', start, end)}${rowEnd}</${prefix}sheetData></${prefix}worksheet>`;
+  }
+  yield head + sheet.toString('utf8', start);
+}
+
 const columnNumber = (letters: string): number =>
   [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 
 /** The reader fills the whole rectangle up to the last cell, so one stray cell far away would take gigabytes. */
-function assertModest(sheet: string): void {
+function assertModest(sheet: Uint8Array): void {
   let [filledRows, lastRow, lastColumn] = [0, '', ''];
-  for (const [, column = '', row = ''] of sheet.matchAll(FILLED_CELL)) {
-    if (row !== lastRow && ++filledRows > MAX_ROWS + TITLE_ROWS) throw tooManyRows();
-    lastRow = row;
-    if (column.padStart(3) > lastColumn.padStart(3)) lastColumn = column;
+  for (const piece of piecesOf(sheet)) {
+    for (const [, column = '', row = ''] of piece.matchAll(FILLED_CELL)) {
+      if (row !== lastRow && ++filledRows > MAX_ROWS + TITLE_ROWS) throw tooManyRows();
+      lastRow = row;
+      if (column.padStart(3) > lastColumn.padStart(3)) lastColumn = column;
+    }
   }
   if (Number(lastRow) * columnNumber(lastColumn) > MAX_GRID_CELLS) {
     throw new SheetError({code: 'stray_cell', params: {lastColumn, lastRow}});
@@ -67,14 +85,19 @@ const withShownText = (sheet: string, formats: string[]): string =>
     return type !== 'e' && shown === value ? cell : `${tag.replace(/ t="\w+"/, '')} t="str"${opening}${shown}`;
   });
 
-/** The workbook as the reader may have it: within the limits, and with nothing that it would misread. */
-export function prepareWorkbook(bytes: Buffer): Buffer {
+/** The workbook as the reader may have it: within the limits, in pieces, and with nothing that it would misread. */
+export function* prepareWorkbook(bytes: Buffer): Generator<Uint8Array> {
   const parts = unpack(bytes);
   const formats = misleadingFormats(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
-  for (const [name, part] of Object.entries(parts).filter(([path]) => WORKSHEET.test(path))) {
-    const sheet = strFromU8(part);
-    assertModest(sheet);
-    if (formats.some(Boolean) || sheet.includes(' t="e"')) parts[name] = strToU8(withShownText(sheet, formats));
+  const readable = (sheet: string) =>
+    strToU8(formats.some(Boolean) || sheet.includes(' t="e"') ? withShownText(sheet, formats) : sheet);
+  const sheets = Object.entries(parts).filter(([path]) => WORKSHEET.test(path));
+  for (const [, sheet] of sheets) assertModest(sheet);
+  const unread = sheets.map(([path, sheet]) => ({path, pieces: piecesOf(sheet)}));
+  for (let isFirst = true; ; isFirst = false) {
+    const next = unread.map(({path, pieces}) => ({path, piece: pieces.next().value}));
+    if (!isFirst && next.every(({piece}) => !piece)) return;
+    const given = next.map(({path, piece = NO_ROWS}) => [path, readable(piece)]);
+    yield zipSync({...parts, ...Object.fromEntries(given)}, {level: 0});
   }
-  return Buffer.from(zipSync(parts, {level: 0}).buffer);
 }

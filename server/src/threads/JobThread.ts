@@ -17,8 +17,8 @@ interface ThreadOptions {
   idleMs?: number;
 }
 
-// Room for the largest workbook. Under its default limit, V8 lets three times as much garbage pile up.
-const HEAP = {maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 12};
+// Thrice what the largest import needs. Under its default limit, V8 lets three times as much garbage pile up.
+const HEAP = {maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12};
 
 /** Runs jobs on a thread whose script calls `answerJobs`. It starts with the first job, and again after it has ended. */
 export class JobThread<Job> {

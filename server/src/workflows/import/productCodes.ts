@@ -34,12 +34,9 @@ export function checkNewBarcode(row: RowWithBarcode, code: string): void {
 /** Who owns each SKU and barcode, in the store and in the rows read so far. */
 export async function productCodes(db: Db) {
   const products = await db.selectFrom('products').select(['id', 'sku']).execute();
-  const stored = await db
-    .selectFrom('product_barcodes')
-    .innerJoin('products', 'products.id', 'productId')
-    .select(['key', 'products.id', 'sku'])
-    .execute();
-  const barcodes = new Map<string, Owner>(stored.map(row => [row.key, row]));
+  const byId = new Map(products.map(product => [product.id, product]));
+  const stored = await db.selectFrom('product_barcodes').select(['key', 'productId']).execute();
+  const barcodes = new Map(stored.map(({key, productId}) => [key, byId.get(productId)]));
   const skus = new Map(products.map(product => [codeKey(product.sku), product]));
 
   return {
