@@ -39,10 +39,12 @@ export function announceStockArrived(ctx: AnyContext, productIds: readonly strin
       unannouncedRemainders(ctx.db, batch),
       linesWithFixedShares(ctx.db, batch),
     ]);
-    const sharings = await sharingsOf(
-      ctx.db,
-      [...waiting, ...fixed].map(row => row.productId),
-    );
+    const withFixed = new Set(fixed.map(line => line.productId));
+    const others = waiting.flatMap(({productId}) => (withFixed.has(productId) ? [] : productId));
+    const sharings = [
+      ...(await sharingsOf(ctx.db, [...withFixed])),
+      ...(await sharingsOf(ctx.db, others, {onlyRemainders: true})),
+    ];
     const supplied = sharings.flatMap(sharing => (isShort(sharing) ? [] : sharing.lines));
     await fixLineShares(
       ctx,

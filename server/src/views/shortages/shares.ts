@@ -28,13 +28,22 @@ export const goesShort = ({share, qty}: Share): boolean => share < qty;
 /** True for a row of `order_lines` that is sold and not yet checked. */
 export const WAITS_FOR_CHECK = sql<SqlBool>`(pending = 'sales' and "qtyLoaded" is null)`;
 
-const waitingLines = (db: Db, productIds: string[]) =>
+const linesOfRemainders = (db: Db, productIds: string[]) =>
+  db
+    .selectFrom('outstanding')
+    .select('followUpLineId')
+    .where('productId', 'in', productIds)
+    .where('resolvedAt', 'is', null);
+
+const waitingLines = (db: Db, productIds: string[], onlyRemainders: boolean) =>
   db
     .selectFrom('order_lines as line')
     .innerJoin('orders', 'orders.id', 'line.orderId')
     .select(['line.id', 'line.productId', 'line.orderId', 'line.qtyOrdered', 'line.fixedShare', 'orders.dueDate'])
     .select(sql<string | null>`nullif(line."rootLineId", line.id)`.as('remainderOf'))
-    .where('line.productId', 'in', productIds)
+    .where(eb =>
+      onlyRemainders ? eb('line.id', 'in', linesOfRemainders(db, productIds)) : eb('line.productId', 'in', productIds),
+    )
     .where(WAITS_FOR_CHECK)
     .orderBy('line.productId')
     .orderBy(sql`case when line."rootLineId" = line.id then orders."dueDate" else '' end`)
@@ -60,12 +69,16 @@ async function soundGoodsOnVans(db: Db, productIds: string[]): Promise<Map<strin
   return new Map(rows.map(row => [row.rootLineId, row.qty]));
 }
 
-/** The one answer to who gets what. */
-export async function sharingsOf(db: Db, productIds: readonly string[]): Promise<Sharing[]> {
+/** The one answer to who gets what. Where no share is fixed, remainders come first, and can be asked for alone. */
+export async function sharingsOf(
+  db: Db,
+  productIds: readonly string[],
+  {onlyRemainders = false} = {},
+): Promise<Sharing[]> {
   const sharings: Sharing[] = [];
   await inBatches([...new Set(productIds)], async ids => {
     const [lines, onVans, levels] = await Promise.all([
-      waitingLines(db, ids),
+      waitingLines(db, ids, onlyRemainders),
       soundGoodsOnVans(db, ids),
       db.selectFrom('stock_levels').selectAll().where('productId', 'in', ids).execute(),
     ]);
