@@ -1,6 +1,7 @@
 import type {closingRoutes, dayRoutes, roundRoutes} from '@wdm/domain';
 import {getVanClosing} from '../../views/days/closing';
-import {getDay, getDaySummary, getDayWithShares} from '../../views/days/day';
+import {getDay, getDaySummary} from '../../views/days/day';
+import {readOffThreadIfLong} from '../../views/longReads';
 import {getRound, listRounds} from '../../views/rounds';
 import {closeVan} from '../../workflows/closeVan';
 import {moveToVan, planVan} from '../../workflows/moveStops';
@@ -14,7 +15,7 @@ export const dayHandlers: Handlers<typeof roundRoutes & typeof dayRoutes & typeo
   updateRound: async (ctx, {params, body}) => getRound(ctx, await updateRound(ctx, params.id, body)),
   deleteRound: (ctx, {params}) => deleteRound(ctx, params.id).then(ok),
 
-  getDay: (ctx, {params, query}) => getDayWithShares(ctx, params.day, query.driverId),
+  getDay: (ctx, {params, query}) => readOffThreadIfLong(ctx, 'day', params.day, query.driverId),
   getDaySummary: (ctx, {params}) => getDaySummary(ctx, params.day),
   planVan: (ctx, {params, body}) => planVan(ctx, params, body).then(() => getDay(ctx, params.day, params.driverId)),
   moveToVan: (ctx, {body}) => moveToVan(ctx, body.driverId, body.orderIds),

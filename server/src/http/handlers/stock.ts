@@ -1,6 +1,6 @@
 import type {stockRoutes} from '@wdm/domain';
 import {listStockMovements} from '../../views/stock/movements';
-import {listStockProposals} from '../../views/stock/proposals';
+import {readOffThreadIfLong} from '../../views/longReads';
 import {adjustStock, countShelf} from '../../workflows/adjustStock';
 import type {Handlers} from './types';
 
@@ -8,5 +8,5 @@ export const stockHandlers: Handlers<typeof stockRoutes> = {
   adjustStock: (ctx, {body}) => adjustStock(ctx, body),
   countShelf: (ctx, {body}) => countShelf(ctx, body),
   listStockMovements: (ctx, {query}) => listStockMovements(ctx, query),
-  listStockProposals: (ctx, {query}) => listStockProposals(ctx, query),
+  listStockProposals: (ctx, {query}) => readOffThreadIfLong(ctx, 'stockProposals', query),
 };

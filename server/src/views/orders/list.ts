@@ -6,7 +6,7 @@ import {type JsonText, pageText} from '../../jsonText';
 import {scopeOf} from '../../modules/orders';
 import {deliveredOnDay, openOnDay} from '../days/layout';
 import {vansOfOrders} from '../days/vansOfOrders';
-import {idsOfShortOrders} from '../shortages/list';
+import {readOffThreadIfLong} from '../longReads';
 import {searchOrders} from './search';
 import {isSelected, newestOf, type OrderFilter, partiesOf, type Selection} from './selection';
 import {summaryQuery, toSummary} from './summary';
@@ -73,6 +73,9 @@ async function findOrders(ctx: Context, filter: OrderFilter) {
 export async function listOrders(ctx: Context, filter: OrderFilter): Promise<JsonText<Page<OrderSummary>>> {
   const page = await findOrders(ctx, filter);
   const vanOf = filter.vans === 'true' && ctx.user.role === 'manager' ? await vansOfOrders(ctx, page.items) : undefined;
-  const short = vanOf && page.items.some(row => row.stage === 'to_check') ? await idsOfShortOrders(ctx.db) : undefined;
+  const short =
+    vanOf && page.items.some(row => row.stage === 'to_check')
+      ? await readOffThreadIfLong(ctx, 'shortOrderIds')
+      : undefined;
   return pageText(mapPage(page, row => toSummary(ctx, row, {van: vanOf?.(row.id), shortOfStock: short?.has(row.id)})));
 }

@@ -1,9 +1,9 @@
 import type {StoreLocation} from '../../db/store';
 import {JobThread} from '../../threads/JobThread';
-import type {StocktakeJob} from '../stocktakes/wholeReads';
+import type {ReadJob} from '../longReads';
 import type {ReportJob, ReportName, ReportResult} from './reports';
 
-export type ReportThreadJob = ReportJob | StocktakeJob;
+export type ReportThreadJob = ReportJob | ReadJob;
 
 /** SQLite calls block their thread, and so does building a workbook, so reports get a thread and a connection. */
 export class ReportThread extends JobThread<ReportThreadJob> {
