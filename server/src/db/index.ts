@@ -6,8 +6,20 @@ export {asJsonText, storedJson} from './json';
 export {Fixed, prepared, preparedCommand, preparedRow, type Slots} from './prepared';
 export {lockName, lockRows} from './locks';
 export {newestIds, unindexed} from './newestIds';
-export {everyRow, mapPage, oneMoreThan, pageById, pageInOrder, pageOfRows, toPage, type PageRequest} from './paging';
-export {matchesWords, searchColumn} from './search';
+export {
+  cursorAt,
+  everyRow,
+  inOrderAfter,
+  mapPage,
+  oneMoreThan,
+  pageById,
+  pageInOrder,
+  pageOfRows,
+  placeOfCursor,
+  toPage,
+  type PageRequest,
+} from './paging';
+export {matchesPatterns, matchesWords, searchColumn, wordPatterns} from './search';
 export {currentMark, latestRestore, numberMarks} from './restores';
 export {takeSerial, type Serial} from './serials';
 export type {Tables} from './tables';

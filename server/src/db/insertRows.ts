@@ -19,6 +19,12 @@ function buildInsert(db: Db, table: string, columns: string[], count: number, ov
 
 const compileInsert = compiledOnce();
 
+function columnsOf(rows: readonly object[]): string[] {
+  const columns = new Set<string>();
+  for (const row of rows) for (const column in row) columns.add(column);
+  return [...columns];
+}
+
 /**
  * Inserts any number of rows, with null for a field that only others have.
  * With `overwrite`, a row whose id exists updates those columns.
@@ -29,7 +35,7 @@ export function insertRows<Table extends keyof Tables>(
   rows: readonly Insertable<Tables[Table]>[],
   overwrite: readonly (keyof Tables[Table] & string)[] = [],
 ): Promise<void> {
-  const columns = [...new Set(rows.flatMap(row => Object.keys(row)))];
+  const columns = columnsOf(rows);
   return inBatches(rows as readonly AnyRow[], batch => {
     const shape = `${table} ${batch.length} ${columns} ${overwrite}`;
     const query = compileInsert(db, shape, () => buildInsert(db, table, columns, batch.length, overwrite));

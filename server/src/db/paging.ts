@@ -16,32 +16,50 @@ export function toPage<Row>(rows: Row[], limit: number, cursorOf: (row: Row) => 
   return {items, nextCursor: rows.length > limit && last !== undefined ? cursorOf(last) : null};
 }
 
-const encode = (value: unknown): string => Buffer.from(String(value)).toString('base64url');
-const decode = (part = ''): string => Buffer.from(part, 'base64url').toString().replaceAll('\0', '');
+/** Text columns that are selected under their own names. The last is an id. */
+type SortColumns<Row> = readonly (`${string}.${keyof Row & string}` | (keyof Row & string))[];
+type Direction = 'asc' | 'desc';
 
-/**
- * One page in the order of text `columns`, which are selected under their own names. The last is an id.
- * The cursor holds their values, so a row renamed between two pages does not move the place.
- */
+const encode = (value: unknown): string => Buffer.from(String(value)).toString('base64url');
+const decode = (part: string): string => Buffer.from(part, 'base64url').toString().replaceAll('\0', '');
+
+/** The cursor holds the values of `columns`, so a row renamed between two pages does not move the place. */
+export const cursorAt =
+  <Row>(columns: SortColumns<Row>) =>
+  (row: Row): string =>
+    columns
+      .map(column => row[column.slice(column.indexOf('.') + 1) as keyof Row])
+      .map((value, index) => (index < columns.length - 1 ? encode(value) : value))
+      .join('.');
+
+export function placeOfCursor(cursor: string | undefined, columns: readonly string[]): string[] | undefined {
+  if (!cursor) return undefined;
+  const parts = cursor.split('.');
+  if (parts.length < columns.length) throw new DomainError('invalid_input', {detail: 'cursor'});
+  const last = columns.length - 1;
+  return [...parts.slice(0, last).map(decode), parts.slice(last).join('.')];
+}
+
+export function inOrderAfter<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  place: readonly unknown[] | undefined,
+  columns: SortColumns<Row>,
+  direction: Direction = 'asc',
+) {
+  const refs = columns.map(column => sql.ref(column));
+  const ordered = refs.reduce((sorted, ref) => sorted.orderBy(ref, direction), query);
+  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  return place ? ordered.where(sql<SqlBool>`(${sql.join(refs)}) ${beyond} (${sql.join(place)})`) : ordered;
+}
+
 export async function pageInOrder<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   {limit, cursor}: PageRequest,
-  columns: readonly (`${string}.${keyof Row & string}` | (keyof Row & string))[],
-  direction: 'asc' | 'desc' = 'asc',
+  columns: SortColumns<Row>,
+  direction?: Direction,
 ): Promise<Page<Row>> {
-  const last = columns.length - 1;
-  const refs = columns.map(column => sql.ref(column));
-  let page = refs.reduce((ordered, ref) => ordered.orderBy(ref, direction), query);
-  if (cursor) {
-    const parts = cursor.split('.');
-    if (parts.length < columns.length) throw new DomainError('invalid_input', {detail: 'cursor'});
-    const values = columns.map((_, index) => (index < last ? decode(parts[index]) : parts.slice(last).join('.')));
-    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-    page = page.where(sql<SqlBool>`(${sql.join(refs)}) ${beyond} (${sql.join(values)})`);
-  }
-  const keys = columns.map(column => column.slice(column.indexOf('.') + 1) as keyof Row);
-  const cursorOf = (row: Row) => keys.map((key, index) => (index < last ? encode(row[key]) : row[key])).join('.');
-  return toPage(await page.limit(oneMoreThan(limit)).execute(), limit, cursorOf);
+  const page = inOrderAfter(query, placeOfCursor(cursor, columns), columns, direction);
+  return toPage(await page.limit(oneMoreThan(limit)).execute(), limit, cursorAt(columns));
 }
 
 /** Newest first. With a join, name the id column with its table. */

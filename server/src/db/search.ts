@@ -10,10 +10,10 @@ export const searchColumn = (...parts: string[]): string => searchText(parts.joi
 /** Each word is one condition, and SQLite nests at most 1,000 of them. */
 const MAX_WORDS = 40;
 
-const wordPatterns = (q = ''): string[] =>
+export const wordPatterns = (q = ''): string[] =>
   [...new Set(searchText(q).split(' '))].slice(0, MAX_WORDS).map(word => `%${word.replace(/[!%_]/g, '!$&')}%`);
 
-function matchesPatterns(column: string, patterns: string[] | Slots<string[]>) {
+export function matchesPatterns(column: string, patterns: string[] | Slots<string[]>) {
   const tests = patterns.map(pattern => sql`${sql.ref(column)} like ${pattern} escape '!'`);
   return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
 }

@@ -1,4 +1,4 @@
-import {createHash} from 'node:crypto';
+import {hash as checksum} from 'node:crypto';
 import type {Actor} from '../context';
 import {asFirstReleaseRead} from './firstReleaseBodies';
 
@@ -11,10 +11,7 @@ export interface Content {
 }
 
 const hash = (text: string, image?: Buffer) =>
-  createHash('sha256')
-    .update(text)
-    .update(image ?? '')
-    .digest('base64url');
+  checksum('sha256', image ? Buffer.concat([Buffer.from(text), image]) : text, 'base64url');
 
 // Deeper than any body that a route takes. It keeps a body of nothing but brackets from overflowing the stack.
 const MAX_DEPTH = 12;

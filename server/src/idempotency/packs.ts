@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 import {promisify} from 'node:util';
 import zlib from 'node:zlib';
 import {inBatches, insertRows, lockName, type Db} from '../db';
@@ -18,7 +18,7 @@ export interface StoredAnswer {
 }
 
 export const keyDigest = (userId: string, key: string): string =>
-  createHash('sha256').update(`${userId}:${key}`).digest('base64url').slice(0, 20);
+  hash('sha256', `${userId}:${key}`, 'base64url').slice(0, 20);
 
 /** A pack has a line for each key. JSON holds no line break, and a fingerprint no space. */
 const lineStart = (digest: string) => `\n${digest} `;

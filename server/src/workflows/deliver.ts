@@ -1,5 +1,6 @@
 import {formatQty, type Order, pairWithEntries, parseQty, reconcile, type SignedDeliveryInput} from '@wdm/domain';
 import type {Context} from '../context';
+import type {JsonText} from '../jsonText';
 import {issueInvoice} from '../modules/billing';
 import {reportedTime, settleFollowUp, type SignatureFacts} from '../modules/delivery';
 import {fileDeliveryNote} from '../modules/documents';
@@ -54,7 +55,7 @@ export async function completeDelivery(
   {lines}: Reconciled,
   signature: SignatureFacts,
   {lat, lng}: SignedDeliveryInput,
-): Promise<Order> {
+): Promise<JsonText<Order>> {
   const {at} = reportedTime(before, signature.signedAt, new Date(signature.receivedAt));
   const deliveredAt = at.toISOString();
 

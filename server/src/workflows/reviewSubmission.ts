@@ -1,5 +1,6 @@
 import {DomainError, isFollowUp, type Order, parseQty, type ReviewOutcome} from '@wdm/domain';
 import type {Context} from '../context';
+import type {JsonText} from '../jsonText';
 import {releaseDoorPayments} from '../modules/billing';
 import {contentOf, fileSignature, markReviewed, reportedTime, type SubmissionRow} from '../modules/delivery';
 import {fileDeliveryNote} from '../modules/documents';
@@ -32,7 +33,7 @@ async function restoreOrder(ctx: Context, before: OrderRow, {driverId, ...submis
   return {order, lines, input};
 }
 
-async function accept(ctx: Context, before: OrderRow, submission: SubmissionRow): Promise<Order> {
+async function accept(ctx: Context, before: OrderRow, submission: SubmissionRow): Promise<JsonText<Order>> {
   const signature = await fileSignature(ctx, submission.signatureId);
   if (before.status === 'delivered') return asOrder(ctx, noteOnOrder(ctx, before, {kind: 'signature_filed'}));
 
@@ -69,7 +70,7 @@ async function correctTo(ctx: Context, before: OrderRow, submission: SubmissionR
   return order;
 }
 
-export async function reviewSubmission(ctx: Context, id: string, outcome: ReviewOutcome): Promise<Order> {
+export async function reviewSubmission(ctx: Context, id: string, outcome: ReviewOutcome): Promise<JsonText<Order>> {
   const submission = await markReviewed(ctx, id, outcome);
 
   const order = await readOrder(ctx.db, submission.orderId);

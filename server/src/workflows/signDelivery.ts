@@ -9,6 +9,7 @@ import {
   type Submission,
 } from '@wdm/domain';
 import type {Context} from '../context';
+import type {JsonText} from '../jsonText';
 import {isSubmitted, keepSubmission, storeSignature} from '../modules/delivery';
 import {
   allLines,
@@ -97,7 +98,11 @@ async function keepForReview(
 }
 
 /** A conflict is returned and not thrown, so that the submission kept for the manager is committed. */
-export async function signDelivery(ctx: Context, id: string, input: SignedDelivery): Promise<Order | DomainError> {
+export async function signDelivery(
+  ctx: Context,
+  id: string,
+  input: SignedDelivery,
+): Promise<JsonText<Order> | DomainError> {
   const order = await lockOrder(ctx, id);
   if (order.type !== 'sales') throw new DomainError('order_changed');
   const cause = await conflictWith(ctx, order, ctx.user.id, input.revision);

@@ -88,7 +88,8 @@ async function bookDelivery(ctx: Context, row: UnbookedWorkRow, orderId: string 
   const input = {signerName: row.signerName ?? '', signedAt: work.at, lines};
   const reconciled = reconcileLines(ctx, await liveLines(ctx.db, order.id), input);
   const signature = await storeSignature(ctx, order, {...input, image: row.image ?? undefined}, 'filed');
-  return (await completeDelivery(ctx, order, reconciled, signature, input)).id;
+  await completeDelivery(ctx, order, reconciled, signature, input);
+  return order.id;
 }
 
 async function bookReturn(ctx: Context, row: UnbookedWorkRow, orderId = ''): Promise<string> {

@@ -10,6 +10,7 @@ import {
   type VisitInput,
 } from '@wdm/domain';
 import type {Context} from '../context';
+import type {JsonText} from '../jsonText';
 import {reportedTime} from '../modules/delivery';
 import {lockForStep, lockOrder, noteOnOrder, notifyAbout, type OrderRow, stepOrder} from '../modules/orders';
 import {getOrder} from '../views/orders/getOrder';
@@ -53,7 +54,11 @@ async function noteLateAttempt(ctx: Context, order: OrderRow, {reason, ...attemp
 }
 
 /** The refusal is returned and not thrown, so that what the office is told is committed. */
-export async function recordAttempt(ctx: Context, id: string, attempt: Attempt): Promise<Order | DomainError> {
+export async function recordAttempt(
+  ctx: Context,
+  id: string,
+  attempt: Attempt,
+): Promise<JsonText<Order> | DomainError> {
   const before = await lockOrder(ctx, id);
   if (before.type !== 'sales') throw new DomainError('order_changed');
   if (before.driverId !== ctx.user.id || !canDo('attempt', before, 'driver')) {

@@ -19,9 +19,10 @@ import {
   updateParty,
   updatePriceListItem,
 } from '../../modules/catalogue';
+import {listCatalogue} from '../../views/catalogue';
 import {getOrderGuide, listProductsToOrder, suggestProducts} from '../../views/orders/orderGuide';
 import {getProduct} from '../../views/productCard';
-import {listFlaggedProducts, listProductsOnSale} from '../../views/productLists';
+import {listFlaggedProducts} from '../../views/productLists';
 import {withRound, withRounds} from '../../views/rounds';
 import {changeProduct} from '../../workflows/changeProduct';
 import {saveParty} from '../../workflows/saveParty';
@@ -38,7 +39,7 @@ export const catalogueHandlers: Handlers<typeof catalogueRoutes & typeof partyRo
   updateProduct: (ctx, {params, body}) => changeProduct(ctx, params.id, body).then(() => getProduct(ctx, params.id)),
   addBarcode: (ctx, {params, body}) => addBarcode(ctx, params.id, body).then(() => getProduct(ctx, params.id)),
   removeBarcode: (ctx, {params}) => removeBarcode(ctx, params.id, params.barcodeId).then(ok),
-  listCatalogue: (ctx, {query}) => listProductsOnSale(ctx, query),
+  listCatalogue: (ctx, {query}) => listCatalogue(ctx, query),
 
   listParties: async (ctx, {query}) => withRounds(ctx, await listParties(ctx, query)),
   getParty: async (ctx, {params}) => withRound(ctx, await getParty(ctx, params.id)),

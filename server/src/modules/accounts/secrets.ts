@@ -1,5 +1,5 @@
 import {hash, verify} from '@node-rs/argon2';
-import {createHash, randomBytes, randomInt} from 'node:crypto';
+import {hash as checksum, randomBytes, randomInt} from 'node:crypto';
 
 // OWASP's Argon2id settings. Argon2id is the library's default algorithm.
 const COST = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
@@ -26,4 +26,4 @@ export function generatePassword(): string {
 
 export const generateToken = (): string => randomBytes(32).toString('base64url');
 
-export const digest = (text: string): string => createHash('sha256').update(text).digest('base64url');
+export const digest = (text: string): string => checksum('sha256', text, 'base64url');

@@ -1,6 +1,6 @@
 import {type Day, dayIn, parseAmount, type Payment, type PaymentMethod} from '@wdm/domain';
 import type {Context} from '../../context';
-import type {Db} from '../../db';
+import {type Db, prepared, type Slots} from '../../db';
 import {announceBalance, changeBalance, settle, spend, unsettle} from './ledger';
 import {bookPayment, getPayment} from './payments';
 import type {CreditRow} from './tables';
@@ -65,17 +65,21 @@ export async function bookDoorPayment(ctx: Context, {takenAt, ...taken}: DoorPay
   return getPayment(ctx, await bookPayment(ctx, {...payment, submissionId}, await invoicesOfStop(db, payment)));
 }
 
+const creditsOfOrderOrDay = prepared(
+  (db, {orderId, partyId, day}: Slots<{orderId: string; partyId: string; day: Day}>) =>
+    db
+      .selectFrom('credits')
+      .selectAll()
+      .where(eb => eb('orderId', '=', orderId).or(eb.and({partyId, day}))),
+);
+
 /** What was taken at this order's stop before it was invoiced. A manager's correction has the last word. */
 export async function takenBeforeInvoice(
   db: Db,
   order: {id: string; partyId: string; driverId: string | null},
   day: Day,
 ): Promise<CreditRow[]> {
-  const credits = await db
-    .selectFrom('credits')
-    .selectAll()
-    .where(eb => eb('orderId', '=', order.id).or(eb.and({partyId: order.partyId, day})))
-    .execute();
+  const credits = await creditsOfOrderOrDay(db, {orderId: order.id, partyId: order.partyId, day});
   return credits
     .filter(each => each.takenAt !== null && each.reversedAt === null && each.correctsId === null)
     .filter(each => each.orderId === order.id || each.driverId === order.driverId);

@@ -23,15 +23,18 @@ export {
   listPriceListProducts,
   updatePriceListItem,
 } from './priceList';
-export {listCatalogue, listPartyProducts, ownPriceOf, pricedProducts} from './prices';
+export {listPartyProducts, ownPriceOf, pricedProducts, taxRateFor} from './prices';
 export {
   assertProductExists,
   BY_NAME,
   forManager,
   listProducts,
   matchingProducts,
+  type ProductMatch,
+  productMatch,
   productName,
   readProduct,
+  selectMatching,
   selectProducts,
   withStock,
 } from './productQueries';

@@ -1,5 +1,4 @@
 import {
-  type CatalogueItem,
   formatPrice,
   formatQty,
   formatTaxRate,
@@ -56,33 +55,24 @@ export function ownPriceOf(party: {id: string | Slots<string>; kind: PartyKind},
 const priceFor = ({kind}: PricedFor, row: {ownPrice: bigint | null; salePrice: bigint}) =>
   row.ownPrice ?? (kind === 'customer' ? row.salePrice : null);
 
-/** 1 for a customer who pays tax. No tax is kept on purchases. */
-const paysTax = (partyId: string | Slots<string>) =>
-  sql<bigint | null>`(select 1 - "taxExempt" from parties where id = ${partyId} and kind = 'customer')`.as('paysTax');
+/** For each row of `products`: the tax that a party pays on it. None is kept on purchases. */
+export const taxRateFor = (partyId: string | Slots<string>, usualRate: bigint | Slots<bigint>) =>
+  sql<bigint>`case when exists (select 1 from parties where id = ${partyId} and kind = 'customer' and "taxExempt" = 0)
+    then coalesce(products."taxRate", ${usualRate}) else 0 end`.as('taxRate');
 
-const taxRateOf = ({settings}: AnyContext, row: {paysTax: bigint | null; taxRate: bigint | null}): bigint =>
-  row.paysTax ? (row.taxRate ?? parseTaxRate(settings.taxRate)) : 0n;
+interface Pricing {
+  id: string;
+  isCustomer: boolean;
+  today: string;
+  usualRate: bigint;
+  productIds: readonly string[];
+}
 
-const withOwnPrices = prepared(
-  (
-    db,
-    {
-      id,
-      isCustomer,
-      today,
-      productIds,
-    }: Slots<{id: string; isCustomer: boolean; today: string; productIds: readonly string[]}>,
-  ) =>
-    selectProducts(db)
-      .select([
-        'archivedAt',
-        'listed',
-        'tolerance',
-        'taxRate',
-        paysTax(id),
-        ownPriceOf({id, kind: isCustomer ? 'customer' : 'supplier'}, today).as('ownPrice'),
-      ])
-      .where('products.id', 'in', productIds),
+const withOwnPrices = prepared((db, {id, isCustomer, today, usualRate, productIds}: Slots<Pricing>) =>
+  selectProducts(db)
+    .select(['archivedAt', 'listed', 'tolerance', taxRateFor(id, usualRate)])
+    .select(ownPriceOf({id, kind: isCustomer ? 'customer' : 'supplier'}, today).as('ownPrice'))
+    .where('products.id', 'in', productIds),
 );
 
 /** What an order placed today would pay for each product. Unknown ids are left out. */
@@ -92,8 +82,13 @@ export async function pricedProducts(
   productIds: readonly string[],
 ): Promise<Map<string, PricedProduct>> {
   if (productIds.length === 0) return new Map();
-  const {db, today} = ctx;
-  const rows = await withOwnPrices(db, {id: party.id, isCustomer: party.kind === 'customer', today, productIds});
+  const rows = await withOwnPrices(ctx.db, {
+    id: party.id,
+    isCustomer: party.kind === 'customer',
+    today: ctx.today,
+    usualRate: parseTaxRate(ctx.settings.taxRate),
+    productIds,
+  });
   return new Map(
     rows.map(row => [
       row.id,
@@ -106,24 +101,10 @@ export async function pricedProducts(
         listed: row.listed === 1n,
         wholeUnits: row.wholeUnits === 1n,
         tolerance: row.tolerance,
-        taxRate: taxRateOf(ctx, row),
+        taxRate: row.taxRate,
       },
     ]),
   );
-}
-
-export async function listCatalogue(ctx: Context, filter: ProductFilter): Promise<Page<CatalogueItem>> {
-  const {query} = await matchingProducts(ctx.db, filter);
-  const ownPrice = ownPriceOf({id: ctx.user.partyId ?? '', kind: 'customer'}, ctx.today);
-  const listed = query
-    .where('products.listed', '=', 1n)
-    .select([ownPrice.as('ownPrice'), 'taxRate', paysTax(ctx.user.partyId ?? '')]);
-  return mapPage(await pageInOrder(listed, filter, BY_NAME), row => ({
-    categoryId: row.categoryId,
-    price: formatPrice(row.ownPrice ?? row.salePrice, ctx.settings.currency),
-    taxRate: formatTaxRate(taxRateOf(ctx, row)),
-    ...productName(row),
-  }));
 }
 
 export async function listPartyProducts(ctx: Context, partyId: string, filter: ProductFilter & {ownPrice?: string}) {
@@ -131,7 +112,7 @@ export async function listPartyProducts(ctx: Context, partyId: string, filter: P
   const ownPrice = ownPriceOf(party, ctx.today);
   const {query} = await matchingProducts(ctx.db, filter);
   const priced = withStock(query)
-    .select([ownPrice.as('ownPrice'), 'taxRate', paysTax(partyId)])
+    .select([ownPrice.as('ownPrice'), taxRateFor(partyId, parseTaxRate(ctx.settings.taxRate))])
     .$if(filter.ownPrice !== undefined, some =>
       some.where(ownPrice, filter.ownPrice === 'true' ? 'is not' : 'is', null),
     );
@@ -140,7 +121,7 @@ export async function listPartyProducts(ctx: Context, partyId: string, filter: P
     salePrice: formatPrice(row.salePrice, ctx.settings.currency),
     ownPrice: format(row.ownPrice),
     price: format(priceFor(party, row)),
-    taxRate: formatTaxRate(taxRateOf(ctx, row)),
+    taxRate: formatTaxRate(row.taxRate),
     stockOnHand: formatQty(row.onHand ?? 0n),
     ...productName(row),
   }));

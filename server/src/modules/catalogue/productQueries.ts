@@ -9,7 +9,7 @@ import {
   type ProductFilter,
 } from '@wdm/domain';
 import type {AnyContext} from '../../context';
-import {type Db, mapPage, matchesWords, pageInOrder} from '../../db';
+import {type Db, mapPage, matchesPatterns, pageInOrder, type Slots, wordPatterns} from '../../db';
 import {findByCode} from './barcodes';
 import {categoryIdsUnder} from './categoryTree';
 
@@ -23,18 +23,39 @@ export const selectProducts = (db: Db) =>
 
 type ProductQuery = ReturnType<typeof selectProducts>;
 
-/** Wrapped, because a query builder cannot be the value of a promise. */
-export async function matchingProducts(db: Db, filter: Omit<ProductFilter, 'limit'> & {archived?: string}) {
-  let query = selectProducts(db).where('products.archivedAt', filter.archived === 'true' ? 'is not' : 'is', null);
-  if (filter.ids) query = query.where('products.id', 'in', filter.ids.split(','));
-  if (filter.categoryId) query = query.where('categoryId', 'in', await categoryIdsUnder(db, filter.categoryId));
-  if (filter.q) {
-    const byWords = matchesWords('products.search', filter.q);
-    const byCode = await findByCode(db, filter.q);
-    query = query.where(eb => (byCode ? eb.or([byWords, eb('products.id', '=', byCode.productId)]) : byWords));
-  }
-  return {query};
+type MatchFilter = Omit<ProductFilter, 'limit'> & {archived?: string};
+
+/** A filter with its subcategories and its scanned code looked up. */
+export interface ProductMatch {
+  archived: boolean;
+  ids?: string[];
+  categoryIds?: string[];
+  patterns?: string[];
+  codedId?: string;
 }
+
+export const productMatch = async (db: Db, {archived, ids, categoryId, q}: MatchFilter): Promise<ProductMatch> => ({
+  archived: archived === 'true',
+  ids: ids ? ids.split(',') : undefined,
+  categoryIds: categoryId ? await categoryIdsUnder(db, categoryId) : undefined,
+  patterns: q ? wordPatterns(q) : undefined,
+  codedId: q ? (await findByCode(db, q))?.productId : undefined,
+});
+
+export function selectMatching(db: Db, match: ProductMatch | Slots<ProductMatch>) {
+  const {archived, ids, categoryIds, patterns, codedId} = match;
+  let query = selectProducts(db).where('products.archivedAt', archived ? 'is not' : 'is', null);
+  if (ids) query = query.where('products.id', 'in', ids);
+  if (categoryIds) query = query.where('categoryId', 'in', categoryIds);
+  if (!patterns) return query;
+  const byWords = matchesPatterns('products.search', patterns);
+  return query.where(eb => (codedId ? eb.or([byWords, eb('products.id', '=', codedId)]) : byWords));
+}
+
+/** Wrapped, because a query builder cannot be the value of a promise. */
+export const matchingProducts = async (db: Db, filter: MatchFilter) => ({
+  query: selectMatching(db, await productMatch(db, filter)),
+});
 
 export const withStock = (query: ProductQuery) =>
   query.leftJoin('stock_levels', 'stock_levels.productId', 'products.id').select('onHand');

@@ -30,7 +30,6 @@ export {
   placeLines,
   totalWithTax,
 } from './lines';
-export {pendingQuantities, type PendingQuantity} from './pending';
 export {lineKey, priceLines} from './pricing';
 export {restateDrafts} from './restate';
 export {announceWhatFollows, comingOf, fixLineShares} from './shares';

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import type {Db} from '../../db';
+import {type Db, preparedRow, type Slots} from '../../db';
 
 /**
  * Whose van a row of `orders` is on. Until its check, that is its planned driver: the one the manager chose, else its
@@ -13,8 +13,10 @@ export const vanDriver = sql<string | null>`(
     (select short."driverId" from orders as short where short.id = orders."parentOrderId")
   ) else orders."driverId" end)`;
 
+const vanOfOrder = preparedRow((db, orderId: Slots<string>) =>
+  db.selectFrom('orders').select(vanDriver.as('driverId')).where('id', '=', orderId),
+);
+
 /** Ask before the order is marked as checked. */
-export async function plannedDriverOf(db: Db, orderId: string): Promise<string | null> {
-  const order = db.selectFrom('orders').select(vanDriver.as('driverId')).where('id', '=', orderId);
-  return (await order.executeTakeFirstOrThrow()).driverId;
-}
+export const plannedDriverOf = async (db: Db, orderId: string): Promise<string | null> =>
+  (await vanOfOrder(db, orderId)).driverId;

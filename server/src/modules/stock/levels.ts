@@ -1,15 +1,9 @@
 import type {Cost} from '@wdm/domain';
 import {sql} from 'kysely';
 import {type Db, inBatches, prepared, type Slots} from '../../db';
-import {pendingQuantities, type PendingQuantity} from '../orders';
 import type {LevelCost, StockLevelRow} from './tables';
 
 export type HeldLevel = StockLevelRow & LevelCost & {openingCost: Cost};
-
-export interface StockFigures extends Omit<StockLevelRow, 'productId'>, PendingQuantity {
-  onShelf: bigint;
-  available: bigint;
-}
 
 export const emptyLevel = (productId: string): StockLevelRow => ({
   productId,
@@ -52,34 +46,3 @@ export async function addToLevels(db: Db, changes: readonly StockLevelRow[]): Pr
 /** Reads the levels, and keeps them from changing until the transaction ends. */
 export const holdStock = (db: Db, productIds: readonly string[]): Promise<HeldLevel[]> =>
   addToLevels(db, [...new Set(productIds)].map(emptyLevel));
-
-const levelsOf = prepared((db, productIds: Slots<string[]>) =>
-  db.selectFrom('stock_levels').selectAll().where('productId', 'in', productIds),
-);
-
-/** The one answer to how much there is of each product, and where. */
-export async function stockFigures(
-  db: Db,
-  productIds: readonly string[],
-): Promise<(productId: string) => StockFigures> {
-  const levels = new Map<string, StockLevelRow>();
-  await inBatches([...new Set(productIds)], async batch => {
-    for (const level of await levelsOf(db, batch)) levels.set(level.productId, level);
-  });
-  const pending = await pendingQuantities(db, productIds);
-  return productId => {
-    const level = levels.get(productId) ?? emptyLevel(productId);
-    const {onHand, loaded, toComeBack, damaged} = level;
-    const {reserved = 0n, incoming = 0n} = pending.get(productId) ?? {};
-    return {
-      onHand,
-      onShelf: onShelfOf(level),
-      loaded,
-      toComeBack,
-      damaged,
-      reserved,
-      incoming,
-      available: onHand - reserved - damaged,
-    };
-  };
-}

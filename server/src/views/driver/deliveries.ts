@@ -2,9 +2,11 @@ import {type Delivery, groupedBy, type Page, stageOf} from '@wdm/domain';
 import {createHash} from 'node:crypto';
 import type {Context} from '../../context';
 import {pageInOrder, type PageRequest} from '../../db';
+import {parseJson} from '../../jsonText';
 import {vansOfOrders} from '../days/vansOfOrders';
 import {moneyOfDeliveries} from '../doorMoney';
-import {detailQuery, toDetails} from '../orders/detail';
+import {detailQuery, detailsViewer} from '../orders/detail';
+import {toSummary} from '../orders/summary';
 import {goodsToBringBack, lastAttempts, lastSigners} from './extras';
 
 /** A page ends with the order that reaches this many lines, which bounds its memory and its time. */
@@ -35,10 +37,8 @@ export async function toDeliveries(
     .select('parties.deliveryInstructions')
     .where('orders.id', 'in', ids)
     .execute();
-  const orders = await toDetails(
-    ctx,
-    details.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)),
-  );
+  details.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const detailsOf = await detailsViewer(ctx, details);
   const vanOf = await vansOfOrders(ctx, open, ctx.user.id);
   const signers = await lastSigners(
     ctx,
@@ -51,10 +51,11 @@ export async function toDeliveries(
   const moneyOf = await moneyOfDeliveries(ctx, rows);
   const bringBackOf = groupedBy(toBringBack, item => item.orderId);
 
-  return orders.map((order, index) => {
+  return details.map(row => {
+    const order = Object.assign(parseJson(toSummary(ctx, row)), detailsOf(row));
     const isOpen = stageOf(order) !== null;
     const delivery = Object.assign(order, {
-      deliveryInstructions: (isOpen && details[index]?.deliveryInstructions) || undefined,
+      deliveryInstructions: (isOpen && row.deliveryInstructions) || undefined,
       lastSigners: isOpen ? signers.get(order.partyId) : undefined,
       lastAttemptAt: attempts.get(order.id),
       bringBack: bringBackOf(order.id).map(item => item.goods),

@@ -1,13 +1,12 @@
-import {formatAmount, formatQty, groupedBy, type Order, type OrderEvent} from '@wdm/domain';
+import {formatAmount, formatQty, groupedBy, type Order, type OrderEvent, type OrderSummary} from '@wdm/domain';
 import {type InferResult, sql} from 'kysely';
 import type {Context} from '../../context';
 import {type Db, prepared, type Slots} from '../../db';
-import {parseJson} from '../../jsonText';
 import {filedSignatures, submissionInReview, toSignature} from '../../modules/delivery';
 import {discrepanciesOf, isLive, linesOfOrders, type Scope, scopeOf, within} from '../../modules/orders';
 import {vanDriver} from '../../modules/rounds';
 import {lineViewer} from './lineView';
-import {seesReceipts, summaryQuery, toSummary} from './summary';
+import {seesReceipts, summaryQuery} from './summary';
 
 export const detailQuery = (db: Db) =>
   summaryQuery(db).select([
@@ -61,9 +60,10 @@ const childrenInScope = prepared((db, {ids, scope}: Slots<{ids: string[]; scope:
 const linkedOrders = async ({db, user}: Context, ids: string[]) =>
   ids.length === 0 ? [] : childrenInScope(db, {ids, scope: scopeOf(user)});
 
-/** Whole orders as the user may see them, in the same few queries for one or for a page. */
-export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[]> {
-  if (rows.length === 0) return [];
+type Details = Omit<Order, keyof OrderSummary> & Pick<Order, 'shortOfStock'>;
+
+/** What the user may see of each order beyond its summary, in the same few queries for one or for a page. */
+export async function detailsViewer(ctx: Context, rows: DetailRow[]): Promise<(row: DetailRow) => Details> {
   const {currency} = ctx.settings;
   const idsWhere = (test: (row: DetailRow) => unknown) => rows.filter(test).map(row => row.id);
   const ids = idsWhere(() => true);
@@ -81,10 +81,10 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
   const signaturesOf = groupedBy(filed, signature => signature.orderId);
   const viewLine = await lineViewer(ctx, rows, linesOf);
 
-  return rows.map(row => {
+  return row => {
     const live = linesOf(row.id).filter(isLive);
     const signatures = signaturesOf(row.id).map(toSignature);
-    const order: Order = Object.assign(parseJson(toSummary(ctx, row)), {
+    const order: Details = {
       note: row.note,
       partyAddress: row.partyAddress,
       partyPhone: row.partyPhone || null,
@@ -95,7 +95,7 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
         ...link,
         deliveredTotal: deliveredTotal === null ? null : formatAmount(deliveredTotal, currency),
       })),
-    });
+    };
     if (seesReceipts(ctx) && row.type !== 'return') {
       order.qrToken = row.qrToken;
       order.discrepancies = discrepanciesOf(live, currency).lines.map(({line, net}) => ({
@@ -113,5 +113,5 @@ export async function toDetails(ctx: Context, rows: DetailRow[]): Promise<Order[
       order.shortOfStock = order.lines.some(line => line.stockAvailable?.startsWith('-'));
     }
     return order;
-  });
+  };
 }

@@ -1,8 +1,8 @@
 import {fitsUnits, formatAmount, formatPrice, formatQty, formatTaxRate, type OrderLine} from '@wdm/domain';
 import type {Context} from '../../context';
-import {type Db, inBatches} from '../../db';
+import {type Db, inBatches, prepared, type Slots} from '../../db';
 import {chainTotals, comingOf, countedOf, type OrderLineRow} from '../../modules/orders';
-import {type StockFigures, stockFigures} from '../../modules/stock';
+import {availableStock} from '../../modules/stock';
 import {expectedQuantities} from '../shortages/shares';
 import type {DetailRow} from './detail';
 
@@ -56,19 +56,17 @@ async function rejectionsOf({db, user}: Context, returns: DetailRow[]) {
   );
 }
 
+const wholeAmong = prepared((db, productIds: Slots<string[]>) =>
+  db.selectFrom('products').select('id').where('id', 'in', productIds).where('wholeUnits', '=', 1n),
+);
+
 async function wholeProducts(db: Db, lines: OrderLineRow[]): Promise<Set<string>> {
   const whole = new Set<string>();
   await inBatches([...new Set(lines.map(line => line.productId))], async ids => {
-    const products = db.selectFrom('products').select('id').where('id', 'in', ids).where('wholeUnits', '=', 1n);
-    for (const {id} of await products.execute()) whole.add(id);
+    for (const {id} of await wholeAmong(db, ids)) whole.add(id);
   });
   return whole;
 }
-
-const formatStock = ({onHand, available}: StockFigures) => ({
-  stockOnHand: formatQty(onHand),
-  stockAvailable: formatQty(available),
-});
 
 /** Fetches what the lines of these orders show beyond their own row, and only where their state calls for it. */
 export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (orderId: string) => OrderLineRow[]) {
@@ -92,10 +90,14 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
     orders.filter(order => order.type === 'return'),
   );
   const totalsOf = await chainTotals(ctx.db, linesWhere(() => true).filter(isReturnable));
-  const stockOf = await stockFigures(
+  const stockOf = await availableStock(
     ctx.db,
     linesWhere(needsStock).map(line => line.productId),
   );
+  const stockFor = (line: OrderLineRow, order: DetailRow, figure: 'onHand' | 'available') =>
+    needsStock(order) && (line.qtyLoaded ?? 0n) < line.qtyOrdered
+      ? formatQty(stockOf(line.productId)[figure])
+      : undefined;
   const isToCheck = (order: DetailRow) => isManager && order.stage === 'to_check';
   const expectedOf = await expectedQuantities(ctx.db, linesWhere(isToCheck));
   function toFollow(line: OrderLineRow, order: DetailRow): string | undefined {
@@ -131,6 +133,7 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
     remainder: (isShort(line) && remainders.get(line.rootLineId)) || null,
     qtyReturnable: isReturnable(line) ? formatQty(totalsOf(line).delivered - totalsOf(line).returned) : undefined,
     priceOverridden: isManager ? line.priceOverriddenAt !== null : undefined,
-    ...(needsStock(order) && (line.qtyLoaded ?? 0n) < line.qtyOrdered && formatStock(stockOf(line.productId))),
+    stockOnHand: stockFor(line, order, 'onHand'),
+    stockAvailable: stockFor(line, order, 'available'),
   });
 }
