@@ -37,10 +37,12 @@ function scan({props}, codes) {
 test.each([
   ['hidden', HardwareScanner, () => screen.getByTestId('hardware-scanner', {includeHiddenElements: true})],
   ['visible', CodeEntry, () => screen.getByLabelText('Barcode, SKU or order code')],
-])('in the %s field each scan is a code of its own, however fast they follow each other', (_, Field, find) => {
+])('in the %s field each scan is a code of its own, however fast they follow each other', async (_, Field, find) => {
   const onCode = jest.fn();
   Object.assign(mockField, {text: '', edits: 0});
   render(<Field onCode={onCode} />);
+  // An icon draws again once its font has loaded.
+  await act(async () => {});
   const bursts = fc.array(fc.array(fc.constantFrom('96385074', 'RICE-5', 'RICE-50', '5', '55', ''), {maxLength: 4}));
   fc.assert(
     fc.property(bursts, all => {
