@@ -52,6 +52,9 @@ export interface Context<User = Actor> {
 /** For work that the console does too, where nobody is signed in. */
 export type AnyContext = Context<Actor | null>;
 
+/** For a write of several transactions, in the one that decides. It uses up the request's key, or throws if that is closed. */
+export type KeepAnswer<Answer> = (ctx: AnyContext, answer: Answer) => Promise<void>;
+
 export interface Runtime {
   store: Store;
   clock(): Date;

@@ -4,7 +4,8 @@ import {afterEach, beforeEach, describe, expect, onTestFinished, test, vi} from 
 import writeWorkbook from 'write-excel-file/node';
 import {describeFinding} from '../src/cli/importReport';
 import {auditBooks} from '../src/views/audit/auditBooks';
-import {finishIdleImports, importList} from '../src/workflows/import/importList';
+import {finishIdleImports} from '../src/workflows/batches';
+import {importList} from '../src/workflows/import/importList';
 import {productList} from '../src/workflows/import/products';
 import {startTestServer, type TestServer} from './harness';
 

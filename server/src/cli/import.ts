@@ -1,6 +1,7 @@
 import type {ListKind, Locale} from '@wdm/domain';
 import {exportList} from '../workflows/import/exportList';
-import {finishIdleImports, importList} from '../workflows/import/importList';
+import {finishIdleImports} from '../workflows/batches';
+import {importList} from '../workflows/import/importList';
 import {openSheet, printImport, type SheetOptions} from './importReport';
 import {writeNewFile} from './newFile';
 import {inspect, withData} from './openData';

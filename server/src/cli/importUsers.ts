@@ -1,5 +1,6 @@
 import type {Locale} from '@wdm/domain';
 import {rm} from 'node:fs/promises';
+import {inflateRawSync} from 'node:zlib';
 import {isLoopback} from '../config';
 import {runRead, runWrite, type Runtime} from '../context';
 import {createUser, generatePassword, hashPassword} from '../modules/accounts';
@@ -54,7 +55,7 @@ export async function importUsers(file: string, options: AccountOptions): Promis
     const {report, batches} = await runRead(runtime, {user: null}, ctx =>
       checkFile(ctx, accountList, {...sheet, locale: 'en'}),
     );
-    const accounts = batches.flatMap((batch): NewAccount[] => JSON.parse(batch));
+    const accounts = batches.flatMap((batch): NewAccount[] => JSON.parse(String(inflateRawSync(batch))));
     if (accounts.length > 0) await issue(runtime, accounts, {...options, address});
     printImport('accounts', {...report, saved: !options.dryRun});
     if (accounts.length > 0) console.log(`Their passwords are only in ${options.cards}. Print it, then delete it.`);

@@ -5,7 +5,7 @@ import {timeSinceBackup} from '../backup/backupFolder';
 import {readStoreConfig} from '../config';
 import {packAnswers} from '../idempotency/packs';
 import type {RunningServer} from '../startServer';
-import {finishIdleImports} from '../workflows/import/importList';
+import {finishIdleImports} from '../workflows/batches';
 
 const FIRST_MS = 60_000;
 // Short of an hour, so that the next backup is whole before the last one is an hour old.
@@ -51,7 +51,7 @@ export async function keepPacking({log, runtime}: RunningServer, signal: AbortSi
   }
 }
 
-/** An import that was accepted is saved whole, also if the command or the server that began it has ended. */
+/** An import or stocktake that was accepted is saved whole, also if the command or the server that began it has ended. */
 export async function keepFinishingImports({log, runtime}: RunningServer, signal: AbortSignal): Promise<void> {
   while (await waited(IMPORTS_EVERY_MS, signal)) {
     await finishIdleImports(runtime).catch(error => log.error(error, 'could not finish an import'));

@@ -7,7 +7,7 @@ const isEdit = (name: RouteName): name is EditRoute => name in editedRecords;
 
 /** Gives the handler of an edit only what its sender changed, so that no save undoes another. */
 export function mergingEdits(name: RouteName, handler: AnyHandler): AnyHandler {
-  if (!isEdit(name) || 'direct' in handler) return handler;
+  if (!isEdit(name) || typeof handler !== 'function') return handler;
   return async (ctx, input) => {
     const {was, ...sent} = input.body as {was?: SeenFields};
     await lockName(ctx.db, `edit:${name}:${JSON.stringify(input.params)}`);

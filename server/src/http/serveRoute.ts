@@ -7,7 +7,7 @@ import type {Content} from '../idempotency/fingerprint';
 import {oncePerKey} from '../idempotency/firstAnswers';
 import type {Call, Session} from '../modules/accounts';
 import {readMultipart} from './bodies';
-import {idempotencyHeader} from './idempotency';
+import {type AnyStepsHandler, idempotencyHeader, runInSteps} from './idempotency';
 import {sendRead} from './sendRead';
 
 type Input = ReturnType<typeof parseInput>;
@@ -15,6 +15,7 @@ type Input = ReturnType<typeof parseInput>;
 /** A handler with its route's types forgotten; `Handlers` checks them where it is written. */
 export type AnyHandler =
   | ((ctx: Context, input: Input) => Promise<unknown>)
+  | AnyStepsHandler<Input>
   | {direct(call: Call<Session | null>, input: Input): Promise<unknown>};
 
 async function readContent(route: RouteDefinition, request: FastifyRequest): Promise<Content> {
@@ -49,6 +50,7 @@ export function serveRoute(app: FastifyInstance, runtime: Runtime, route: RouteD
     const input = () => parseInput(route, request, content);
     const {session} = request;
     if ('direct' in handler) return encode(await handler.direct({runtime, address: request.ip, session}, input()));
+    if ('inSteps' in handler) return runInSteps(runtime, request, handler, {content, input});
     if (!session) throw new DomainError('not_signed_in');
 
     const {user} = session;

@@ -5,6 +5,7 @@ import {getDayWithShares} from './days/day';
 import {countShortages, idsOfShortOrders, listShortages} from './shortages/list';
 import {getSupplyPlan} from './shortages/supplyPlan';
 import {listStockProposals} from './stock/proposals';
+import {checkPosting} from './stocktakes/checkPosting';
 import {getStocktakeSheet, listStocktakeCounts} from './stocktakes/queries';
 import {listStocktakeLines, reviewStocktake} from './stocktakes/review';
 
@@ -28,6 +29,7 @@ const reads = {
   stocktakeCounts: asJson(listStocktakeCounts),
   stocktakeReview: asJson(reviewStocktake),
   stocktakeLines: listStocktakeLines,
+  stocktakePosting: checkPosting,
   stocktakeFile: async (ctx: Context, id: string, format: 'csv' | 'xlsx') =>
     (await import('./stocktakes/exportStocktake')).exportStocktake(ctx, id, format),
 };

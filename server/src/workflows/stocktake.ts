@@ -1,18 +1,19 @@
-import {assertAmountFits, DomainError, fitsUnits, parseQty, type RouteRequest, type stocktakeRoutes} from '@wdm/domain';
-import type {Context} from '../context';
+import {DomainError, fitsUnits, parseQty, type RouteRequest, type stocktakeRoutes} from '@wdm/domain';
+import type {AnyContext, Context} from '../context';
 import {inBatches} from '../db';
 import {holdStock, recordCounts} from '../modules/stock';
 import {
-  countsSavedAfter,
   hasLaterCount,
   insertStocktake,
   lockOpenStocktake,
-  markPosted,
   type NewCount,
+  readStocktake,
   type StocktakeRow,
   storeCounts,
+  storeFindings,
 } from '../modules/stocktakes';
-import {findingsOf} from '../views/stocktakes/findings';
+import type {StocktakePart} from '../views/stocktakes/checkPosting';
+import {compareWithShelves, countsByProduct} from '../views/stocktakes/findings';
 import {productsInScope} from '../views/stocktakes/scope';
 import {announceStockArrived} from './stockArrivals';
 
@@ -75,25 +76,21 @@ export async function saveCounts(ctx: Context, id: string, input: Body<'saveStoc
   return {refused: [...refusals.keys()]};
 }
 
-export async function postStocktake(ctx: Context, id: string, revision?: number): Promise<void> {
-  const stocktake = await lockOpenStocktake(ctx.db, id);
-  if (revision !== undefined && BigInt(revision) !== stocktake.revision) throw new DomainError('stocktake_changed');
-  await holdStock(
-    ctx.db,
-    (await countsSavedAfter(ctx.db, id)).map(count => count.productId),
-  );
-  const found = await findingsOf(ctx, stocktake);
-  const lines = found.map(({line}) => line);
-  for (const line of lines) assertAmountFits(line.value, ctx.settings.currency);
+/** Its figures are worked out under the lock on its stock, so they allow for all that happened since the posting began. */
+export async function bookStocktakePart(ctx: AnyContext, {stocktakeId, position, productIds}: StocktakePart) {
+  const {db} = ctx;
+  const counts = await countsByProduct(db, stocktakeId, productIds);
+  await holdStock(db, [...counts.keys()]);
+  const lines = await compareWithShelves(ctx, await readStocktake(db, stocktakeId), counts, productIds);
 
   await recordCounts(
     ctx,
-    found.flatMap(({counts: [count]}) => count ?? []),
+    lines.flatMap(line => counts.get(line.productId)?.[0] ?? []),
     new Map(
       lines.map(line => [line.productId, {expected: line.qtyExpected, countedSince: line.finding === 'overtaken'}]),
     ),
   );
-  await markPosted(ctx, id, lines);
+  await storeFindings(db, stocktakeId, position, lines);
   await announceStockArrived(
     ctx,
     lines.flatMap(line => (line.difference > 0n ? line.productId : [])),

@@ -6,7 +6,7 @@ import type {Handlers} from './types';
 
 export const importHandlers: Handlers<typeof importRoutes> = {
   importList: {
-    direct({runtime, session}, {params: {kind}, query, upload, keepAnswer}) {
+    inSteps({runtime, session}, {params: {kind}, query, upload}, keepAnswer) {
       const options = {...query, dryRun: query.dryRun === 'true', columns: parseMatches(query.columns?.split('\n'))};
       return importList(runtime, session.user, {kind, bytes: upload, options}, keepAnswer);
     },

@@ -2,8 +2,8 @@ import type {stocktakeRoutes} from '@wdm/domain';
 import {discardStocktake} from '../../modules/stocktakes';
 import {readOffThread, readOffThreadIfLong} from '../../views/longReads';
 import {describeStocktake, listStocktakes} from '../../views/stocktakes/queries';
-import {reviewStocktake} from '../../views/stocktakes/review';
-import {postStocktake, saveCount, saveCounts, startStocktake} from '../../workflows/stocktake';
+import {postStocktake} from '../../workflows/postStocktake';
+import {saveCount, saveCounts, startStocktake} from '../../workflows/stocktake';
 import type {Handlers} from './types';
 
 export const stocktakeHandlers: Handlers<typeof stocktakeRoutes> = {
@@ -18,9 +18,9 @@ export const stocktakeHandlers: Handlers<typeof stocktakeRoutes> = {
   },
   saveStocktakeCounts: (ctx, {params, body}) => saveCounts(ctx, params.id, body),
   listStocktakeLines: (ctx, {params, query}) => readOffThread(ctx, 'stocktakeLines', params.id, query),
-  postStocktake: async (ctx, {params, body}) => {
-    await postStocktake(ctx, params.id, body.revision);
-    return reviewStocktake(ctx, params.id);
+  postStocktake: {
+    inSteps: ({runtime, session}, {params, body}, keepAnswer) =>
+      postStocktake(runtime, session.user, {...params, ...body}, keepAnswer),
   },
   discardStocktake: async (ctx, {params}) => {
     await discardStocktake(ctx, params.id);

@@ -1,16 +1,21 @@
 import {DomainError, type ListKind} from '@wdm/domain';
 import type {AnyContext} from '../../context';
-import {lockName, newId, type Db} from '../../db';
+import {insertRows, lockName, newId, type Db} from '../../db';
 import type {ImportRow} from './tables';
 
 const lock = (db: Db) => lockName(db, 'catalogue');
 
 const dropChecking = (db: Db) => db.updateTable('imports').set({state: 'dropped'}).where('state', '=', 'checking');
 
+const beingSaved = (db: Db) => db.selectFrom('imports').select('id').where('state', '=', 'saving');
+
+export const isBeingSaved = async (db: Db, id: string): Promise<boolean> =>
+  (await beingSaved(db).where('id', '=', id).execute()).length > 0;
+
 async function assertNoneSaving(db: Db): Promise<void> {
   await lock(db);
-  const saving = await db.selectFrom('imports').select('id').where('state', '=', 'saving').executeTakeFirst();
-  if (saving) throw new DomainError('import_under_way');
+  if (await beingSaved(db).where('kind', '!=', 'stocktake').executeTakeFirst())
+    throw new DomainError('import_under_way');
 }
 
 /**
@@ -22,18 +27,24 @@ export async function lockCatalogue(db: Db): Promise<void> {
   await dropChecking(db).execute();
 }
 
-/** Comes before the file is checked against the store. */
-export async function beginImport({db, user, now}: AnyContext, kind: ListKind): Promise<ImportRow> {
-  await assertNoneSaving(db);
-  const row: ImportRow = {
-    id: newId(),
-    kind,
-    state: 'checking',
-    actor: JSON.stringify(user),
-    touchedAt: now.toISOString(),
-  };
+async function insertImport({db, user, now}: AnyContext, begun: Pick<ImportRow, 'id' | 'kind' | 'state'>) {
+  const row: ImportRow = {...begun, actor: JSON.stringify(user), touchedAt: now.toISOString()};
   await db.insertInto('imports').values(row).execute();
   return row;
+}
+
+/** Comes before the file is checked against the store. */
+export async function beginImport(ctx: AnyContext, kind: ListKind): Promise<ImportRow> {
+  await assertNoneSaving(ctx.db);
+  return insertImport(ctx, {id: newId(), kind, state: 'checking'});
+}
+
+/** Its batches only name products, so they are stored in one step, and no change to the catalogue outdates them. */
+export async function acceptStocktake(ctx: AnyContext, id: string, batches: readonly string[]): Promise<ImportRow> {
+  const accepted = await insertImport(ctx, {id, kind: 'stocktake', state: 'saving'});
+  const rows = batches.map(changes => ({id: newId(), importId: id, changes}));
+  await insertRows(ctx.db, 'import_batches', rows);
+  return accepted;
 }
 
 async function touch({db, now}: AnyContext, id: string): Promise<ImportRow['state'] | undefined> {

@@ -1,2 +1,12 @@
-export {acceptImport, beginImport, dropImport, idleImports, lockCatalogue, stageBatch, takeBatch} from './imports';
+export {
+  acceptImport,
+  acceptStocktake,
+  beginImport,
+  dropImport,
+  idleImports,
+  isBeingSaved,
+  lockCatalogue,
+  stageBatch,
+  takeBatch,
+} from './imports';
 export type {ImportRow} from './tables';

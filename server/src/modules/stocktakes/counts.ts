@@ -39,15 +39,21 @@ export async function storeCounts({db, user}: Context, stocktake: StocktakeRow, 
 }
 
 /** In the order in which they were taken. */
-export const countsSavedAfter = (db: Db, stocktakeId: string, revision = 0n) =>
+const allCounts = (db: Db, stocktakeId: string) =>
   db
     .selectFrom('stocktake_counts')
     .innerJoin('users', 'users.id', 'userId')
     .select(['productId', 'userId', 'displayName as userName', 'qtyCounted', 'at'])
     .where('stocktakeId', '=', stocktakeId)
-    .where('revision', '>', revision)
     .orderBy('at')
-    .orderBy('revision')
+    .orderBy('revision');
+
+export const countsSavedAfter = (db: Db, stocktakeId: string, revision: bigint) =>
+  allCounts(db, stocktakeId).where('revision', '>', revision).execute();
+
+export const countsOf = (db: Db, stocktakeId: string, productIds?: string[]) =>
+  allCounts(db, stocktakeId)
+    .$call(counts => (productIds ? counts.where('productId', 'in', productIds) : counts))
     .execute();
 
 export async function hasLaterCount({db, user}: Context, stocktakeId: string, count: NewCount): Promise<boolean> {

@@ -1,4 +1,4 @@
-export {countsSavedAfter, hasLaterCount, type NewCount, storeCounts} from './counts';
+export {countsOf, countsSavedAfter, hasLaterCount, type NewCount, storeCounts} from './counts';
 export {
   discardStocktake,
   type Finding,
@@ -8,5 +8,6 @@ export {
   postedFindings,
   readStocktake,
   type StocktakeScope,
+  storeFindings,
 } from './stocktakes';
 export type {StocktakeRow} from './tables';

@@ -27,9 +27,12 @@ export async function insertStocktake({db, now, user}: Context, scope: Stocktake
   return id;
 }
 
-export async function markPosted({db, now, user}: Context, id: string, findings: readonly Finding[]): Promise<void> {
-  const lines = findings.map((finding, index) => ({...finding, stocktakeId: id, position: BigInt(index)}));
-  await insertRows(db, 'stocktake_lines', lines);
+export function storeFindings(db: Db, stocktakeId: string, first: number, findings: readonly Finding[]): Promise<void> {
+  const lines = findings.map((finding, index) => ({stocktakeId, position: BigInt(first + index), ...finding}));
+  return insertRows(db, 'stocktake_lines', lines);
+}
+
+export async function markPosted({db, now, user}: Context, id: string): Promise<void> {
   await db
     .updateTable('stocktakes')
     .set({postedAt: now.toISOString(), postedBy: user.id})

@@ -17,7 +17,7 @@ const RULES: AuditRules = {
     select 'started ' || "startedAt" as name from stocktakes
     where "countedCount" <> (select count(distinct "productId") from stocktake_counts
                              where "stocktakeId" = stocktakes.id and "qtyCounted" is not null)
-      or case when "postedAt" is null then 0 else "countedCount" end
+      or id not in (select "importId" from import_batches) and case when "postedAt" is null then 0 else "countedCount" end
         <> (select count(*) from stocktake_lines where "stocktakeId" = stocktakes.id and finding <> 'uncounted')`,
 };
 

@@ -1,11 +1,12 @@
 import {dayIn, formatAmount, formatQty} from '@wdm/domain';
 import {wordsIn} from '@wdm/domain/serverWords';
+import type {Context} from '../../context';
 import {readStocktake} from '../../modules/stocktakes';
 import {spreadsheetFile} from '../reports/export/files';
 import {money, plain, sheetOf} from '../reports/export/sheet';
-import {type CountedFinding, findingsOf, type StocktakeContext} from './findings';
+import {type CountedFinding, findingsOf} from './findings';
 
-export async function exportStocktake(ctx: StocktakeContext, id: string, format: 'csv' | 'xlsx') {
+export async function exportStocktake(ctx: Context, id: string, format: 'csv' | 'xlsx') {
   const {currency, timeZone} = ctx.settings;
   const stocktake = await readStocktake(ctx.db, id);
   const words = wordsIn(ctx.user.locale, 'stocktakes');

@@ -4,14 +4,16 @@ import {
   isDoubtfulFigure,
   max,
   type Page,
+  type Stocktake,
   type StocktakeFinding,
   type StocktakeLine,
   type StocktakeReview,
   sum,
 } from '@wdm/domain';
+import type {Context} from '../../context';
 import {mapPage, pageOfRows, type PageRequest} from '../../db';
 import {readStocktake} from '../../modules/stocktakes';
-import {type CountedFinding, findingsOf, type StocktakeContext} from './findings';
+import {type CountedFinding, findingsOf} from './findings';
 import {describeStocktake} from './queries';
 
 function toLine({line, counts: [count, ...earlier]}: CountedFinding, currency: string): StocktakeLine {
@@ -41,11 +43,7 @@ function valuedAt(found: CountedFinding[]): StocktakeReview['valuedAt'] {
   return costed.includes(false) ? 'both' : 'cost';
 }
 
-export async function reviewStocktake(ctx: StocktakeContext, id: string): Promise<StocktakeReview> {
-  const {currency} = ctx.settings;
-  // Its revision is read first, so that it never vouches for counts that are not in these figures.
-  const stocktake = await describeStocktake(ctx, id);
-  const found = await findingsOf(ctx, await readStocktake(ctx.db, id));
+export function toReview(stocktake: Stocktake, found: CountedFinding[], currency: string): StocktakeReview {
   const findings = {different: 0, uncounted: 0, matching: 0, overtaken: 0};
   for (const {line} of found) findings[line.finding]++;
   const total = (sign: bigint) => formatAmount(sum(found.map(({line}) => max(0n, sign * line.value))), currency);
@@ -62,8 +60,14 @@ export async function reviewStocktake(ctx: StocktakeContext, id: string): Promis
   };
 }
 
+export async function reviewStocktake(ctx: Context, id: string): Promise<StocktakeReview> {
+  // Its revision is read first, so that it never vouches for counts that are not in these figures.
+  const stocktake = await describeStocktake(ctx, id);
+  return toReview(stocktake, await findingsOf(ctx, await readStocktake(ctx.db, id)), ctx.settings.currency);
+}
+
 export async function listStocktakeLines(
-  ctx: StocktakeContext,
+  ctx: Context,
   id: string,
   {finding, ...request}: PageRequest & {finding?: StocktakeFinding},
 ): Promise<Page<StocktakeLine>> {

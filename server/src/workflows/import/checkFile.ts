@@ -8,6 +8,7 @@ import {
   type Locale,
 } from '@wdm/domain';
 import {createHash} from 'node:crypto';
+import {deflateRawSync} from 'node:zlib';
 import type {AnyContext} from '../../context';
 import {cellIn, type Column, type Columns} from '../../sheets/columns';
 import {Findings, FirstFew} from '../../sheets/Findings';
@@ -25,6 +26,8 @@ export interface FileToCheck {
 const MOST_BATCHES = 50;
 
 type AnyRow = PlannedRow<Columns, unknown>;
+
+const packed = (changes: unknown[]) => deflateRawSync(JSON.stringify(changes), {level: 1});
 
 const differs = ({before, after}: AnyRow, name: string) => after[name] !== undefined && after[name] !== before?.[name];
 
@@ -46,12 +49,12 @@ function describe(columns: Columns, locale: Locale, currency: string, row: AnyRo
   return {row: row.number, title: row.title, cells};
 }
 
-/** Says what a file would do, and changes nothing. `batches` hold its changes as JSON, unless it has a problem. */
+/** Says what a file would do, and changes nothing. `batches` hold its changes as deflated JSON, unless it has a problem. */
 export async function checkFile(
   ctx: AnyContext,
   {columns, batchSize, planner}: Pick<List, 'columns' | 'batchSize' | 'planner'>,
   {bytes, options, locale}: FileToCheck,
-): Promise<{report: ImportReport; batches: string[]}> {
+): Promise<{report: ImportReport; batches: Uint8Array[]}> {
   const {currency} = ctx.settings;
   const findings = new Findings();
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -62,7 +65,7 @@ export async function checkFile(
   let unchanged = 0;
   const digest = createHash('sha256');
   const rowsPerBatch = Math.max(batchSize, Math.ceil(rowCount / MOST_BATCHES));
-  const batches: string[] = [];
+  const batches: Uint8Array[] = [];
   const waiting: unknown[] = [];
   let rewrites = 0;
   for (const row of rows) {
@@ -77,11 +80,11 @@ export async function checkFile(
     (planned.before ? updated : added).add({number: row.number, ...planned});
     rewrites += planned.rewrites ?? 0;
     if (options.dryRun || waiting.push(planned.change) + rewrites < rowsPerBatch) continue;
-    batches.push(JSON.stringify(waiting.splice(0)));
+    batches.push(packed(waiting.splice(0)));
     rewrites = 0;
   }
-  if (waiting.length > 0) batches.push(JSON.stringify(waiting));
-  for (const change of conclude?.() ?? []) batches.push(JSON.stringify([change]));
+  if (waiting.length > 0) batches.push(packed(waiting));
+  for (const change of conclude?.() ?? []) batches.push(packed([change]));
 
   const worded = (list: keyof Findings) => findings[list].map(finding => findingIn(locale, finding));
   const report = {
