@@ -15,6 +15,8 @@ interface Search {
   table: keyof Tables;
   /** The table needs an index on these columns, followed by its id. */
   groups: Groups;
+  /** That index's own condition, if it is partial. */
+  indexed?: Expression<SqlBool>;
   /** A condition that few rows of those groups fail. */
   where?: Expression<SqlBool>;
   limit: number;
@@ -33,10 +35,11 @@ function asTable([column, values]: [string, Groups[string]]) {
  * The ids of one page, newest first, for filters that no single range of an index covers. It picks the groups with the
  * newest rows and merges a page from each, so its cost follows the number of groups and not the length of the history.
  */
-export function newestIds(db: Db, {table, groups, where = sql<SqlBool>`true`, limit, cursor}: Search) {
+export function newestIds(db: Db, {table, groups, indexed, where = sql<SqlBool>`true`, limit, cursor}: Search) {
   const count = oneMoreThan(limit);
   const conditions = [
     ...Object.keys(groups).map(column => sql`${sql.id(table, column)} = ${sql.id('part', column)}`),
+    ...(indexed ? [indexed] : []),
     ...(cursor ? [sql`id < ${cursor}`] : []),
     unindexed(where),
   ];

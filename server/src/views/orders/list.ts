@@ -20,7 +20,7 @@ const newestFirst = prepared((db, selection: Slots<Selection>) => {
     .orderBy('orders.id', 'desc')
     .limit(oneMoreThan(limit.fixed));
   if (cursor) query = query.where('orders.id', '<', cursor);
-  const byParty = Boolean(partyId ?? scope.driverId ?? scope.partyId);
+  const byParty = selection.stopped || Boolean(partyId ?? scope.driverId ?? scope.partyId);
   if (parentOrderId || !(byParty || type || status)) return query;
   if (type && !byParty && !status) return query.where('orders.type', '=', type);
   return query.where('orders.id', 'in', newestOf(db, selection, byParty ? partiesOf(db, selection) : undefined));
@@ -56,16 +56,23 @@ async function findOrders(ctx: Context, filter: OrderFilter) {
   const {db, user} = ctx;
   const {type, status, parentOrderId, partyId, q, view, limit} = filter;
   const cursor = filter.cursor || undefined;
-  const selection = {scope: scopeOf(user), type, status, parentOrderId, partyId, cursor, limit: new Fixed(limit)};
-  const onVans = user.role === 'manager' && (filter.day ?? filter.driverId);
   const stopped = filter.stopped === 'true';
-  if (!(q || view || onVans || stopped)) return toPage(await newestFirst(db, selection), limit, row => row.id);
+  const selection = {
+    scope: scopeOf(user),
+    type,
+    status,
+    parentOrderId,
+    partyId,
+    stopped,
+    cursor,
+    limit: new Fixed(limit),
+  };
+  const onVans = user.role === 'manager' && (filter.day ?? filter.driverId);
+  if (!(q || view || onVans)) return toPage(await newestFirst(db, selection), limit, row => row.id);
 
   const search = q ? await searchOrders(ctx, selection, q) : undefined;
   let orders = summaryQuery(db).where(isSelected(selection));
-  if (stopped) orders = orders.where('orders.stoppedAt', 'is not', null);
-  if (search)
-    orders = view || onVans || stopped ? orders.where(search.fits) : orders.where('orders.id', 'in', search.newest);
+  if (search) orders = view || onVans ? orders.where(search.fits) : orders.where('orders.id', 'in', search.newest);
   if (onVans) return inStopOrder(ctx, orders, filter);
   return view ? dueFirst(ctx, orders, view, filter) : pageById(orders, filter, 'orders.id');
 }

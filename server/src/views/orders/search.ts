@@ -75,6 +75,7 @@ async function byCompany(db: Db, selection: Selection, q: string): Promise<Lead>
 
 async function byProduct(db: Db, selection: Selection, q: string): Promise<Lead[]> {
   const {status, cursor} = selection;
+  const calledOff = selection.stopped || status === 'cancelled';
   const count = oneMoreThan(selection.limit.fixed);
   const products = db.selectFrom('products').select('id').where(matchesWords('search', q));
   if (!(await products.limit(1).executeTakeFirst())) return [];
@@ -84,7 +85,7 @@ async function byProduct(db: Db, selection: Selection, q: string): Promise<Lead[
 
   function newest(type: OrderType) {
     // Few orders are in any other status, and a product's lines might hold none of them.
-    if (status && status !== USUAL_END[type]) {
+    if (!calledOff && status && status !== USUAL_END[type]) {
       const inStatus = db.selectFrom('orders').select('id').where('type', '=', type).where('status', '=', status);
       return (cursor ? inStatus.where('id', '<', cursor) : inStatus)
         .where(unindexed(eb.and([isSelected(selection), fits])))
@@ -94,6 +95,7 @@ async function byProduct(db: Db, selection: Selection, q: string): Promise<Lead[
     const ofProduct = sql`(
       select distinct "orderId" as id from order_lines
       where "productId" = product.id and "orderType" = ${type} and "removedAt" is null
+        ${calledOff ? sql`and pending is null and "qtyDelivered" is null` : sql``}
         ${cursor ? sql`and "orderId" < ${cursor}` : sql``}
         and (select ${isSelected(selection)} from orders where orders.id = "orderId")
       order by 1 desc limit ${count})`;
