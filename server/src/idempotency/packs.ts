@@ -1,14 +1,19 @@
+import {groupBy} from '@wdm/domain';
 import {sql} from 'kysely';
 import {hash} from 'node:crypto';
+import {buffer} from 'node:stream/consumers';
+import {pipeline} from 'node:stream/promises';
 import {promisify} from 'node:util';
 import zlib from 'node:zlib';
-import {inBatches, insertRows, lockName, type Db} from '../db';
+import {insertRows, lockName, type Db} from '../db';
 import type {Store} from '../db/store';
 import {transact} from '../db/transact';
 
 // The answers to an order's steps repeat each other, so they shrink far more together than one by one.
 const PACK_KEYS = 1000;
 const PACK_BYTES = 4_000_000;
+// A pack that is read whole outlives the young heap, and adds a fifth to the server's memory.
+const SLICE_KEYS = 20;
 const {BROTLI_PARAM_QUALITY, BROTLI_PARAM_LGWIN} = zlib.constants;
 const COMPRESSION = {params: {[BROTLI_PARAM_QUALITY]: 5, [BROTLI_PARAM_LGWIN]: 22}};
 
@@ -35,37 +40,48 @@ export async function unpackAnswer(pack: Buffer, digest: string): Promise<Stored
   };
 }
 
-const oldestFirst = (db: Db) => db.selectFrom('idempotency_keys').orderBy('createdAt');
-
-/** How many of the oldest answers go into the next pack, and whether they fill it. */
-async function measureNextPack(db: Db) {
-  const sizes = await oldestFirst(db)
-    .select(sql<bigint>`octet_length(response)`.as('size'))
+/** The oldest keys that go into the next pack, and whether they fill it. */
+async function chooseNextPack(db: Db) {
+  const oldest = await db
+    .selectFrom('idempotency_keys')
+    .select(['userId', 'key', 'createdAt', sql<bigint>`octet_length(response)`.as('size')])
+    .orderBy('createdAt')
     .limit(PACK_KEYS)
     .execute();
   let [count, bytes] = [0, 0];
-  while (count < sizes.length && bytes < PACK_BYTES) bytes += Number(sizes[count++]?.size);
-  return {count, isFull: count === PACK_KEYS || bytes >= PACK_BYTES};
+  while (count < oldest.length && bytes < PACK_BYTES) bytes += Number(oldest[count++]?.size);
+  return {keys: oldest.slice(0, count), isFull: count === PACK_KEYS || bytes >= PACK_BYTES};
+}
+
+type LooseKey = {userId: string; key: string; createdAt: string};
+
+function* slicesOf(keys: LooseKey[]) {
+  for (const [userId, own] of groupBy(keys, each => each.userId)) {
+    while (own.length > 0) yield {userId, keys: own.splice(0, SLICE_KEYS).map(each => each.key)};
+  }
+}
+
+async function* linesOf(db: Db, chosen: LooseKey[]): AsyncGenerator<string> {
+  for (const {userId, keys} of slicesOf(chosen)) {
+    const slice = db.selectFrom('idempotency_keys').selectAll().where('userId', '=', userId).where('key', 'in', keys);
+    const rows = await slice.execute();
+    yield rows.map(row => `${lineStart(keyDigest(userId, row.key))}${row.fingerprint} ${row.response}`).join('');
+  }
+  yield '\n';
 }
 
 class PackedElsewhere extends Error {}
 
-async function packOldest(store: Store, count: number): Promise<void> {
-  const rows = await oldestFirst(store.db).selectAll().limit(count).execute();
-  const answers = rows.map(row => ({...row, digest: keyDigest(row.userId, row.key)}));
-  const day = answers.at(-1)?.createdAt.slice(0, 10);
+async function packKeys(store: Store, chosen: LooseKey[]): Promise<void> {
+  const day = chosen.at(-1)?.createdAt.slice(0, 10);
   if (day === undefined) return;
-  const lines = answers.map(({digest, fingerprint, response}) => `${lineStart(digest)}${fingerprint} ${response}`);
-  const content = await promisify(zlib.brotliCompress)(`${lines.join('')}\n`, COMPRESSION);
+  const content = await pipeline(linesOf(store.db, chosen), zlib.createBrotliCompress(COMPRESSION), buffer);
 
   await transact(store, async db => {
     await lockName(db, 'answer_packs');
-    for (const userId of new Set(answers.map(answer => answer.userId))) {
-      const keys = answers.filter(answer => answer.userId === userId).map(answer => answer.key);
-      await inBatches(keys, async batch => {
-        const removal = db.deleteFrom('idempotency_keys').where('userId', '=', userId).where('key', 'in', batch);
-        if ((await removal.executeTakeFirst()).numDeletedRows < batch.length) throw new PackedElsewhere();
-      });
+    for (const {userId, keys} of slicesOf(chosen)) {
+      const removal = db.deleteFrom('idempotency_keys').where('userId', '=', userId).where('key', 'in', keys);
+      if ((await removal.executeTakeFirst()).numDeletedRows < keys.length) throw new PackedElsewhere();
     }
     const last = await db.selectFrom('answer_packs').select('id').orderBy('id', 'desc').limit(1).executeTakeFirst();
     const packId = (last?.id ?? 0n) + 1n;
@@ -73,7 +89,7 @@ async function packOldest(store: Store, count: number): Promise<void> {
     await insertRows(
       db,
       'packed_keys',
-      answers.map(({digest}) => ({digest, packId})),
+      chosen.map(({userId, key}) => ({digest: keyDigest(userId, key), packId})),
     );
   }).catch(error => {
     if (!(error instanceof PackedElsewhere)) throw error;
@@ -83,8 +99,8 @@ async function packOldest(store: Store, count: number): Promise<void> {
 /** Compresses stored answers, for as long as they fill a pack, or with `all` to the last one. */
 export async function packAnswers(store: Store, {all, signal}: {all?: boolean; signal?: AbortSignal}): Promise<void> {
   while (!signal?.aborted) {
-    const {count, isFull} = await measureNextPack(store.db);
-    if (isFull || all) await packOldest(store, count);
+    const {keys, isFull} = await chooseNextPack(store.db);
+    if (isFull || all) await packKeys(store, keys);
     if (!isFull) return;
   }
 }
