@@ -1,7 +1,8 @@
 import type {Insertable, Kysely} from 'kysely';
 import type {Db} from './dialect';
 import {inBatches} from './inBatches';
-import {compiledOnce, withParameters} from './prepared';
+import {compiledOnce} from './prepared';
+import {runCompiled} from './runCompiled';
 import type {Tables} from './tables';
 
 type AnyRow = Record<string, unknown>;
@@ -36,11 +37,11 @@ export function insertRows<Table extends keyof Tables>(
   overwrite: readonly (keyof Tables[Table] & string)[] = [],
 ): Promise<void> {
   const columns = columnsOf(rows);
-  return inBatches(rows as readonly AnyRow[], batch => {
+  return inBatches(rows as readonly AnyRow[], async batch => {
     const shape = `${table} ${batch.length} ${columns} ${overwrite}`;
     const query = compileInsert(db, shape, () => buildInsert(db, table, columns, batch.length, overwrite));
     const parameters: unknown[] = [];
     for (const row of batch) for (const column of columns) parameters.push(row[column] ?? null);
-    return db.executeQuery(withParameters(query, parameters));
+    return runCompiled(db, query, parameters);
   });
 }

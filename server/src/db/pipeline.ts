@@ -1,6 +1,7 @@
 import {Kysely, PostgresDialect, type PostgresPoolClient} from 'kysely';
 import type {Pool, PoolClient, QueryResult} from 'pg';
 import type {Db} from './dialect';
+import {onItsConnection, type RunStatement} from './runCompiled';
 
 /** One PostgreSQL transaction. Its statements run in the order sent, and those started together travel together. */
 class Pipeline {
@@ -43,5 +44,6 @@ export async function inPipeline<Result>(pool: Pool, work: (transaction: Db) => 
   const pipeline = new Pipeline(await pool.connect());
   const connection = {query: pipeline.query.bind(pipeline), release() {}} as unknown as PostgresPoolClient;
   const db: Db = new Kysely({dialect: new PostgresDialect({pool: {connect: async () => connection, async end() {}}})});
-  return pipeline.run(() => work(db));
+  const run: RunStatement = (text, values) => pipeline.query(text, values).then(result => result.rows);
+  return pipeline.run(() => onItsConnection(db, run, () => work(db)));
 }

@@ -1,12 +1,4 @@
-import {
-  formatPrice,
-  formatQty,
-  formatTaxRate,
-  type Page,
-  parseTaxRate,
-  type PartyKind,
-  type ProductFilter,
-} from '@wdm/domain';
+import {formatPrice, formatQty, formatTaxRate, parseTaxRate, type PartyKind, type ProductFilter} from '@wdm/domain';
 import {expressionBuilder, sql} from 'kysely';
 import type {AnyContext, Context} from '../../context';
 import {mapPage, pageInOrder, prepared, type Slots, type Tables} from '../../db';

@@ -38,16 +38,14 @@ async function latestRemainders(db: Db, lines: OrderLineRow[]) {
 }
 
 async function rejectionsOf({db, user}: Context, returns: DetailRow[]) {
-  const rejected = db
+  if (returns.length === 0) return undefined;
+  const ids = returns.map(order => order.id);
+  const rows = await db
     .selectFrom('outstanding')
     .select(['orderLineId', 'resolutionReason', 'privateReason'])
-    .where(
-      'orderId',
-      'in',
-      returns.map(order => order.id),
-    )
-    .where('outcome', '=', 'reject');
-  const rows = returns.length > 0 ? await rejected.execute() : [];
+    .where('orderId', 'in', ids)
+    .where('outcome', '=', 'reject')
+    .execute();
   return new Map(
     rows.map(row => [
       row.orderLineId,
@@ -129,7 +127,7 @@ export async function lineViewer(ctx: Context, orders: DetailRow[], linesOf: (or
     taxRate: formatTaxRate(line.taxRate),
     amount: formatAmount(line.amount, currency),
     reason: line.reason,
-    rejection: rejections.get(line.id),
+    rejection: rejections?.get(line.id),
     remainder: (isShort(line) && remainders.get(line.rootLineId)) || null,
     qtyReturnable: isReturnable(line) ? formatQty(totalsOf(line).delivered - totalsOf(line).returned) : undefined,
     priceOverridden: isManager ? line.priceOverriddenAt !== null : undefined,
