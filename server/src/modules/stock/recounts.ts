@@ -98,12 +98,16 @@ async function reclaim(ctx: Context, loads: readonly TimedLoad[]) {
   return {entries, claims};
 }
 
+interface TripFigures {
+  loaded: bigint;
+  delivered: bigint;
+}
+
 /** A line whose trip is over: it was delivered, or its order was stopped. */
 export interface TripRecount {
   line: Line;
-  was: {loaded: bigint; delivered: bigint};
-  loaded: bigint;
-  delivered: bigint;
+  was: TripFigures;
+  now: TripFigures;
   /** When the van took on what it now turns out to have carried, or not to have. */
   carriedAt: string;
   endedAt: string;
@@ -115,15 +119,15 @@ export interface TripRecount {
 /** Puts the goods where the new figures leave them. The caller books any change in the delivery itself. */
 export async function recountTrips(ctx: Context, order: Carrier, recounts: readonly TripRecount[]): Promise<void> {
   const {db} = ctx;
-  const carried = (trip: TripRecount['was']) => max(trip.loaded, trip.delivered);
-  const leftOver = (trip: TripRecount['was']) => carried(trip) - trip.delivered;
+  const carried = (trip: TripFigures) => max(trip.loaded, trip.delivered);
+  const leftOver = (trip: TripFigures) => carried(trip) - trip.delivered;
   const reloads = recounts.map(trip => ({
     line: trip.line,
     from: carried(trip.was),
-    to: carried(trip),
+    to: carried(trip.now),
     at: trip.carriedAt,
   }));
-  const moreBack = recounts.map(trip => ({...trip, qty: leftOver(trip) - leftOver(trip.was), at: trip.endedAt}));
+  const moreBack = recounts.map(trip => ({qty: leftOver(trip.now) - leftOver(trip.was), at: trip.endedAt, ...trip}));
   const lessBack = moreBack.map(({line, qty, at}) => ({line, qty: -qty, at}));
   const byLine = new Map(recounts.map(trip => [trip.line, trip]));
   const beyondFollowUp = ({line, qty, at}: TimedLoad) => {

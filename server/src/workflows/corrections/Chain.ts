@@ -118,11 +118,12 @@ export class Chain {
     let delivered = 0n;
     for (const line of this.#deliveries) {
       line.qtyBefore = delivered;
-      line.amount = netOf({...line, qty: line.qtyOrdered}, currency);
-      if (line.qtyDelivered !== null) line.deliveredAmount = netOf({...line, qty: line.qtyDelivered}, currency);
+      const worth = (qty: bigint) => netOf({qty, unitPrice: line.unitPrice, qtyBefore: line.qtyBefore}, currency);
+      line.amount = worth(line.qtyOrdered);
+      if (line.qtyDelivered !== null) line.deliveredAmount = worth(line.qtyDelivered);
       delivered += line.qtyDelivered ?? 0n;
       for (const row of this.remaindersOf(line))
-        row.amount = netOf({...goodsOf(line), qty: row.qty, qtyBefore: delivered}, currency);
+        row.amount = netOf({qty: row.qty, unitPrice: goodsOf(line).unitPrice, qtyBefore: delivered}, currency);
     }
   }
 

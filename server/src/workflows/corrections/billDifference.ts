@@ -11,8 +11,12 @@ export interface Billed extends ChainTotals {
 
 /** A new price takes back what stands billed at the old one, so that a reader sees both. */
 function differenceOf(line: OrderLineRow, was: Billed, delivered: bigint): BilledLine[] {
+  const {sku, name, unit, taxRate} = line;
   const between = (from: bigint, to: bigint, unitPrice: bigint) => ({
-    ...line,
+    sku,
+    name,
+    unit,
+    taxRate,
     qty: to - from,
     qtyBefore: from,
     unitPrice,

@@ -4,6 +4,20 @@ import type {OrderRow} from '../../modules/orders';
 import {loadingTimes, recountTrips, reload} from '../../modules/stock';
 import {changesQuantity, type WrongLine} from './correctLine';
 
+const asBooked = ({line}: WrongLine) => ({loaded: line.qtyLoaded ?? 0n, delivered: line.qtyDelivered ?? 0n});
+const asItWas = ({truth}: WrongLine) => ({loaded: truth.qtyLoaded ?? 0n, delivered: truth.qtyDelivered ?? 0n});
+const withLargerLoad = (figuresOf: typeof asBooked) => (wrong: WrongLine) => ({
+  loaded: max(asBooked(wrong).loaded, asItWas(wrong).loaded),
+  delivered: figuresOf(wrong).delivered,
+});
+
+/** A load that was counted too low explains a larger delivery, so it is put right first. */
+const STEPS = [
+  {from: asBooked, to: withLargerLoad(asBooked)},
+  {from: withLargerLoad(asBooked), to: withLargerLoad(asItWas)},
+  {from: withLargerLoad(asItWas), to: asItWas},
+];
+
 function takeFromFollowUp({chain, line}: WrongLine, qty: bigint): bigint {
   const followUp = chain.openAfter(line);
   const taken = min(qty, followUp?.qtyLoaded ?? 0n);
@@ -29,29 +43,16 @@ export async function correctPlaces(ctx: Context, order: OrderRow, wrongLines: r
     );
   }
 
-  const trips = miscounted.map(wrong => {
-    const {line, chain, truth} = wrong;
-    const reason = SHORTFALL_REASONS.find(code => code === chain.remaindersOf(line)[0]?.reason) ?? null;
-    const trip = {line, reason, endedAt, carriedAt: loadedAt(line)};
-    const booked = {loaded: line.qtyLoaded ?? 0n, delivered: line.qtyDelivered ?? 0n};
-    const right = {loaded: truth.qtyLoaded ?? 0n, delivered: truth.qtyDelivered ?? 0n};
-    const loaded = max(booked.loaded, right.loaded);
-    return {
-      largerLoad: {...trip, was: booked, ...booked, loaded},
-      delivery: {
-        ...trip,
-        was: {...booked, loaded},
-        ...right,
-        loaded,
-        carriedAt: endedAt,
-        takeFromFollowUp: (qty: bigint) => takeFromFollowUp(wrong, qty),
-      },
-      smallerLoad: {...trip, was: {...right, loaded}, ...right},
-    };
-  });
-  // A load that was counted too low explains a larger delivery, so it is put right first.
-  for (const step of ['largerLoad', 'delivery', 'smallerLoad'] as const) {
-    const recounts = trips.map(trip => trip[step]);
+  for (const step of STEPS) {
+    const recounts = miscounted.flatMap(wrong => {
+      const {line, chain} = wrong;
+      const [was, now] = [step.from(wrong), step.to(wrong)];
+      if (was.loaded === now.loaded && was.delivered === now.delivered) return [];
+      const reason = SHORTFALL_REASONS.find(code => code === chain.remaindersOf(line)[0]?.reason) ?? null;
+      const trip = {line, was, now, endedAt, reason};
+      if (was.delivered === now.delivered) return {carriedAt: loadedAt(line), ...trip};
+      return {carriedAt: endedAt, takeFromFollowUp: (qty: bigint) => takeFromFollowUp(wrong, qty), ...trip};
+    });
     await recountTrips(ctx, order, recounts);
   }
 }
