@@ -59,3 +59,5 @@ export const stockFigures = readerOf({
 });
 
 export const availableStock = readerOf({onHand: ON_HAND, available: AVAILABLE});
+
+export const shelfStock = readerOf({onShelf: ON_SHELF});

@@ -1,8 +1,8 @@
 export {costBefore, COSTED_DELIVERIES, presentCost} from './costs';
 export {recordCounts, shelvesAt} from './counts';
-export {AVAILABLE, availableStock, HAS_FLAG, ON_HAND, ON_SHELF, stockFigures} from './figures';
+export {AVAILABLE, availableStock, HAS_FLAG, ON_HAND, ON_SHELF, shelfStock, stockFigures} from './figures';
 export {type Movement, moveStock} from './ledger';
-export {holdStock, onShelfOf} from './levels';
+export {holdStock} from './levels';
 export {deliveryOf, expectBack, handOver, keepLoaded, loadGoods} from './loads';
 export {recost, runMovementsSince, THE_BEGINNING, workOutCosts} from './recost';
 export {loadingTimes, recountTrips, reload, resettleVanItem} from './recounts';

@@ -13,9 +13,6 @@ export const emptyLevel = (productId: string): StockLevelRow => ({
   damaged: 0n,
 });
 
-export const onShelfOf = (level: StockLevelRow): bigint =>
-  level.onHand - level.loaded - level.toComeBack - level.damaged;
-
 const LEVEL_COLUMNS = ['onHand', 'loaded', 'toComeBack', 'damaged'] as const;
 
 const upsertLevels = prepared((db, rows: Slots<StockLevelRow[]>) =>

@@ -3,7 +3,7 @@ import {sql, type SqlBool} from 'kysely';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {type Db, inBatches} from '../../db';
 import type {OrderLineRow} from '../../modules/orders';
-import {ON_SHELF, onShelfOf} from '../../modules/stock';
+import {ON_SHELF, shelfStock} from '../../modules/stock';
 
 export interface Share extends Claim {
   lineId: string;
@@ -77,15 +77,15 @@ export async function sharingsOf(
 ): Promise<Sharing[]> {
   const sharings: Sharing[] = [];
   await inBatches([...new Set(productIds)], async ids => {
-    const [lines, onVans, levels] = await Promise.all([
+    const [lines, onVans, stockOf] = await Promise.all([
       waitingLines(db, ids, onlyRemainders),
       soundGoodsOnVans(db, ids),
-      db.selectFrom('stock_levels').selectAll().where('productId', 'in', ids).execute(),
+      shelfStock(db, ids),
     ]);
     const linesOf = groupedBy(lines, line => line.productId);
-    const shelves = new Map(levels.map(level => [level.productId, max(0n, onShelfOf(level))]));
+
     for (const productId of ids) {
-      const onShelf = shelves.get(productId) ?? 0n;
+      const onShelf = max(0n, stockOf(productId).onShelf);
       const claims = linesOf(productId).map(line => ({
         lineId: line.id,
         orderId: line.orderId,
