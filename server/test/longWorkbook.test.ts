@@ -11,9 +11,13 @@ test('a workbook that is read in pieces gives the same rows under the same numbe
     {sheet: 'Goods', data},
   ]).toBuffer();
   const parts = unzipSync(book);
-  const path = 'xl/worksheets/sheet2.xml';
-  const padded = strFromU8(parts[path]).replace(/<row r="[25]">/g, tag => tag + ' '.repeat(5 * 2 ** 20));
-  const long = Buffer.from(zipSync({...parts, [path]: strToU8(padded)}, {level: 0}));
+  for (const [path, tags] of [
+    ['xl/worksheets/sheet2.xml', /<row r="[25]">/g],
+    ['xl/sharedStrings.xml', /<\/si>/],
+  ]) {
+    parts[path] = strToU8(strFromU8(parts[path]).replace(tags, tag => tag + ' '.repeat(2 * 2 ** 20)));
+  }
+  const long = Buffer.from(zipSync(parts, {level: 0}));
   const wanted = [{required: true, headings: [['sku']]}];
 
   expect([...prepareWorkbook(long)]).toHaveLength(3);

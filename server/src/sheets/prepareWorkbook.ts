@@ -1,13 +1,13 @@
 import {strFromU8, strToU8, unzipSync, zipSync, type Unzipped} from 'fflate';
 import {TITLE_ROWS} from './header';
 import {MAX_ROWS, SheetError, tooManyRows} from './SheetError';
+import {movedUp, piecesOf, sharedTextsOf} from './workbookPieces';
 
 const MAX_UNPACKED_MB = 100;
 const MAX_GRID_CELLS = 10_000_000;
-// The reader holds several copies of whatever it is given.
-const PIECE_BYTES = 5 * 2 ** 20;
 const NO_ROWS = '<worksheet><sheetData/></worksheet>';
 
+const SHARED_TEXTS = 'xl/sharedStrings.xml';
 const WORKSHEET = /^xl\/worksheets\/[^/]+\.xml$/;
 const FILLED_CELL = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
 /** An opening tag's attributes, then any formula and the opening of the value, then the value. */
@@ -25,19 +25,6 @@ function unpack(bytes: Buffer): Unzipped {
       throw new SheetError({code: 'unpacks_too_large'});
     },
   });
-}
-
-/** A long sheet as several, each with the next of its rows. */
-function* piecesOf({buffer, byteOffset, length}: Uint8Array): Generator<string, undefined> {
-  const sheet = Buffer.from(buffer, byteOffset, length);
-  let start = sheet.indexOf('sheetData>') + 'sheetData>'.length;
-  const head = sheet.toString('utf8', 0, start);
-  const prefix = /<(\w+:)sheetData>$/.exec(head)?.[1] ?? '';
-  const rowEnd = `</${prefix}row>`;
-  for (let end; (end = sheet.indexOf(rowEnd, start + PIECE_BYTES)) >= 0; start = end + rowEnd.length) {
-    yield `${head}${sheet.toString('utf8', start, end)}${rowEnd}</${prefix}sheetData></${prefix}worksheet>`;
-  }
-  yield head + sheet.toString('utf8', start);
 }
 
 const columnNumber = (letters: string): number =>
@@ -86,18 +73,28 @@ const withShownText = (sheet: string, formats: string[]): string =>
   });
 
 /** The workbook as the reader may have it: within the limits, in pieces, and with nothing that it would misread. */
-export function* prepareWorkbook(bytes: Buffer): Generator<Uint8Array> {
+export function* prepareWorkbook(bytes: Buffer): Generator<{workbook: Uint8Array; rowsAbove?: number}> {
   const parts = unpack(bytes);
   const formats = misleadingFormats(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
   const readable = (sheet: string) =>
     strToU8(formats.some(Boolean) || sheet.includes(' t="e"') ? withShownText(sheet, formats) : sheet);
   const sheets = Object.entries(parts).filter(([path]) => WORKSHEET.test(path));
   for (const [, sheet] of sheets) assertModest(sheet);
-  const unread = sheets.map(([path, sheet]) => ({path, pieces: piecesOf(sheet)}));
-  for (let isFirst = true; ; isFirst = false) {
-    const next = unread.map(({path, pieces}) => ({path, piece: pieces.next().value}));
-    if (!isFirst && next.every(({piece}) => !piece)) return;
-    const given = next.map(({path, piece = NO_ROWS}) => [path, readable(piece)]);
-    yield zipSync({...parts, ...Object.fromEntries(given)}, {level: 0});
+  const textsFor = parts[SHARED_TEXTS] && sharedTextsOf(parts[SHARED_TEXTS]);
+  function workbookWith(pieceOf: (path: string) => string | undefined): Uint8Array {
+    const given: Record<string, Uint8Array> = {...parts};
+    const pieces = sheets.map(([path]) => [path, pieceOf(path) ?? NO_ROWS] as const);
+    for (const [path, piece] of pieces) given[path] = readable(piece);
+    if (textsFor) given[SHARED_TEXTS] = textsFor(pieces.map(([, piece]) => piece).join(''));
+    return zipSync(given, {level: 0});
+  }
+
+  const unread = new Map(sheets.map(([path, sheet]) => [path, piecesOf(sheet)]));
+  yield {workbook: workbookWith(path => unread.get(path)?.next().value)};
+  for (const [long, pieces] of unread) {
+    for (const piece of pieces) {
+      const {sheet, rowsAbove} = movedUp(piece);
+      yield {workbook: workbookWith(path => (path === long ? sheet : undefined)), rowsAbove};
+    }
   }
 }

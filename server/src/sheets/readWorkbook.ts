@@ -13,8 +13,7 @@ const copyOf = (text: string): string => Buffer.from(text).toString();
 
 function toRectangle(grid: Grid): Grid {
   const width = grid.reduce((widest, cells) => Math.max(widest, cells.length), 0);
-  for (const cells of grid) while (cells.length < width) cells.push('');
-  return grid;
+  return grid.map(cells => (cells.length < width ? cells.concat(Array(width - cells.length).fill('')) : cells));
 }
 
 async function readGrids(bytes: Buffer) {
@@ -23,12 +22,12 @@ async function readGrids(bytes: Buffer) {
   const numbers = new LRUCache<string, Cell>({max: 1000, memoMethod: shownNumber});
   const texts = new LRUCache<string, Cell>({max: 1000, memoMethod: copyOf});
   const toCell = (read: unknown) => (typeof read === 'object' ? ((read ?? '') as Cell) : texts.memo(String(read)));
-  for (const piece of prepareWorkbook(bytes)) {
-    for (const {sheet, data} of await readSheets(piece, {parseNumber: stored => numbers.memo(stored)})) {
+  for (const {workbook, rowsAbove} of prepareWorkbook(bytes)) {
+    for (const {sheet, data} of await readSheets(workbook, {parseNumber: stored => numbers.memo(stored)})) {
       const grid = grids.get(sheet) ?? [];
-      // The rows of earlier pieces come again as empty ones.
-      const first = data.findIndex((cells, index) => index >= grid.length || cells.some(cell => cell !== null));
-      grids.set(sheet, grid.concat(first < 0 ? [] : data.slice(first).map(cells => cells.map(toCell))));
+      const first = rowsAbove ?? grid.length;
+      for (const [index, cells] of data.entries()) grid[first + index] = cells.map(toCell);
+      grids.set(sheet, grid);
     }
   }
   return [...grids].map(([name, grid]) => ({name, grid: toRectangle(grid)}));

@@ -3,7 +3,7 @@ import {saveBarcodes, type ImportedBarcode} from '../../modules/catalogue';
 import type {Columns} from '../../sheets/columns';
 import type {List} from './list';
 import {checkNewBarcode, plainBarcode, productCodes} from './productCodes';
-import {productFinder, productNameRemark, skuColumn} from './references';
+import {productNameRemark, productOf, productsBySku, skuColumn} from './references';
 
 const columns = {
   sku: skuColumn,
@@ -31,7 +31,8 @@ export const barcodeList: List<typeof columns, ImportedBarcode> = {
   },
 
   async planner({db}) {
-    const [findProduct, codes] = [await productFinder(db), await productCodes(db)];
+    const products = await productsBySku(db);
+    const codes = await productCodes(db, products);
     const stored = await db.selectFrom('product_barcodes').select(['key', 'packQty']).execute();
     const byKey = new Map(stored.map(({key, packQty}) => [key, {packQty: formatQty(packQty)}]));
     return {
@@ -39,7 +40,7 @@ export const barcodeList: List<typeof columns, ImportedBarcode> = {
         const {barcode, packQty} = row.values;
         const code = plainBarcode(barcode);
         const key = barcodeKey(code);
-        const product = findProduct(row);
+        const product = productOf(products, row);
         if (!product || !row.isFirst('barcode', key)) return undefined;
         const owner = codes.otherOwner(code, product);
         if (owner) return row.refuse('barcode', 'code_taken', {sku: owner.sku});

@@ -2,7 +2,7 @@ import {dayField, parsePrice, priceField} from '@wdm/domain';
 import {isReplacedBy, saveCustomerPrices, saveSupplierPrices} from '../../modules/catalogue';
 import type {Columns} from '../../sheets/columns';
 import {plainMoney, type List} from './list';
-import {partyCodeColumn, partyFinder, productFinder, productNameRemark, skuColumn} from './references';
+import {partyCodeColumn, partyFinder, productNameRemark, productOf, productsBySku, skuColumn} from './references';
 
 const priceColumn = {holds: 'money', required: true, schema: priceField} as const;
 
@@ -31,12 +31,12 @@ export const customerPriceList: List<typeof customerColumns, {partyId: string; p
   },
 
   async planner({db}) {
-    const [findCustomer, findProduct] = [await partyFinder(db, 'customer'), await productFinder(db)];
+    const [findCustomer, products] = [await partyFinder(db, 'customer'), await productsBySku(db)];
     const stored = await db.selectFrom('customer_prices').selectAll().execute();
     const byPair = new Map(stored.map(own => [own.partyId + own.productId, {price: plainMoney(own.price)}]));
     return {
       plan(row) {
-        const [customer, product, {price}] = [findCustomer(row), findProduct(row), row.values];
+        const [customer, product, {price}] = [findCustomer(row), productOf(products, row), row.values];
         if (!customer || !product || !row.isFirst('sku', customer.id + product.id)) return undefined;
         return {
           title: `${customer.name} · ${product.name}`,
@@ -84,7 +84,7 @@ export const supplierPriceList: List<typeof supplierColumns, SupplierPrice> = {
   },
 
   async planner({db, today}) {
-    const [findSupplier, findProduct] = [await partyFinder(db, 'supplier'), await productFinder(db)];
+    const [findSupplier, products] = [await partyFinder(db, 'supplier'), await productsBySku(db)];
     // By supplier, product and day. Without a day, it gives the price in effect.
     const stored = new Map<string, {price: string}>();
     for (const item of await db.selectFrom('price_list_items').selectAll().orderBy('effectiveFrom').execute()) {
@@ -94,7 +94,7 @@ export const supplierPriceList: List<typeof supplierColumns, SupplierPrice> = {
     }
     return {
       plan(row) {
-        const [supplier, product, {price, effectiveFrom}] = [findSupplier(row), findProduct(row), row.values];
+        const [supplier, product, {price, effectiveFrom}] = [findSupplier(row), productOf(products, row), row.values];
         if (!supplier || !product) return undefined;
         const change = {supplierId: supplier.id, productId: product.id, price, effectiveFrom: effectiveFrom ?? today};
         if (!row.isFirst('sku', supplier.id + product.id + change.effectiveFrom)) return undefined;

@@ -1,5 +1,5 @@
 import {barcodeKey, codeKey, toGtin} from '@wdm/domain';
-import type {Db} from '../../db';
+import {type Db, everyRow} from '../../db';
 import type {Column} from '../../sheets/columns';
 import type {Row} from '../../sheets/Row';
 
@@ -32,17 +32,19 @@ export function checkNewBarcode(row: RowWithBarcode, code: string): void {
 }
 
 /** Who owns each SKU and barcode, in the store and in the rows read so far. */
-export async function productCodes(db: Db) {
-  const products = await db.selectFrom('products').select(['id', 'sku']).execute();
-  const byId = new Map(products.map(product => [product.id, product]));
-  const stored = await db.selectFrom('product_barcodes').select(['key', 'productId']).execute();
-  const barcodes = new Map(stored.map(({key, productId}) => [key, byId.get(productId)]));
-  const skus = new Map(products.map(product => [codeKey(product.sku), product]));
+export async function productCodes(db: Db, bySku: ReadonlyMap<string, Owner>) {
+  const byId = new Map<string, Owner>();
+  for (const product of bySku.values()) byId.set(product.id, product);
+  const barcodes = new Map<string, Owner | undefined>();
+  for await (const {key, productId} of everyRow(db.selectFrom('product_barcodes').select(['id', 'key', 'productId'])))
+    barcodes.set(key, byId.get(productId));
+  const newSkus = new Map<string, Owner>();
+  const skuOwner = (key: string) => bySku.get(key) ?? newSkus.get(key);
 
   return {
     otherOwner: (code: string, {id}: Owner) =>
-      [barcodes.get(barcodeKey(code)), skus.get(codeKey(code))].find(owner => owner && owner.id !== id),
-    claimSku: (product: Owner) => skus.set(codeKey(product.sku), product),
+      [barcodes.get(barcodeKey(code)), skuOwner(codeKey(code))].find(owner => owner && owner.id !== id),
+    claimSku: (product: Owner) => newSkus.set(codeKey(product.sku), product),
     /** True if the code is new. */
     claimBarcode(key: string, product: Owner): boolean {
       const isNew = !barcodes.has(key);

@@ -51,9 +51,9 @@ export async function storedProducts(db: Db) {
     const averageCost = row.averagedAt && row.averageCost !== null ? plainMoney(row.averageCost) : undefined;
     products.push({
       id: row.id,
+      sku: row.sku,
       key: row.skuKey,
       averageCost,
-      categoryId: row.categoryId,
       archived: row.archivedAt !== null,
       values,
     });

@@ -54,7 +54,11 @@ const startsWhole = ({unit, stock = '0'}: ProductValues): boolean =>
 async function planner({db}: AnyContext): Promise<Planner<typeof columns, Change>> {
   const stored = await storedProducts(db);
   const lostZeros = lostZerosFinder([...stored.values()].map(({values}) => ({code: values.sku, name: values.name})));
-  const [codes, findCategory, traded] = [await productCodes(db), await categoryFinder(db), await tradedProducts(db)];
+  const [codes, findCategory, traded] = [
+    await productCodes(db, stored),
+    await categoryFinder(db),
+    await tradedProducts(db),
+  ];
   let inUse: Promise<Set<string>> | undefined;
 
   function newBarcodeOf(row: ProductRow, product: {id: string; sku: string}): string | undefined {
@@ -76,7 +80,7 @@ async function planner({db}: AnyContext): Promise<Planner<typeof columns, Change
     if (fullSku) return row.refuse('sku', 'zeros_lost', {name, stored: fullSku});
     const owner = codes.otherOwner(sku, {id, sku});
     if (owner) return row.refuse('sku', 'code_taken', {sku: owner.sku});
-    codes.claimSku({id, sku});
+    if (!known) codes.claimSku({id, sku});
     if (known?.archived) row.warn('sku', 'product_archived');
 
     const category = findCategory(row.values.category);

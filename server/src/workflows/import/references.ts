@@ -12,12 +12,14 @@ interface RowWith<Name extends string> {
   refuse(name: Name, code: Finding['code']): undefined;
 }
 
-/** Gives the product that a row names, or refuses the row. */
-export async function productFinder(db: Db) {
+export async function productsBySku(db: Db) {
   const products = await db.selectFrom('products').select(['id', 'sku', 'skuKey', 'name']).execute();
-  const bySku = new Map(products.map(product => [product.skuKey, product]));
-  return (row: RowWith<'sku'>) => bySku.get(codeKey(row.values.sku)) ?? row.refuse('sku', 'no_product');
+  return new Map(products.map(product => [product.skuKey, product]));
 }
+
+/** Gives the product that a row names, or refuses the row. */
+export const productOf = <Product>(bySku: Map<string, Product>, row: RowWith<'sku'>) =>
+  bySku.get(codeKey(row.values.sku)) ?? row.refuse('sku', 'no_product');
 
 /** Gives the company that a row names in the column called as its kind, or refuses the row. */
 export async function partyFinder<Kind extends PartyKind>(db: Db, kind: Kind) {
