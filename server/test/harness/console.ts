@@ -16,7 +16,8 @@ export async function createConsole(store?: StoreLocation) {
 
   const wdm = (args: string[], options: {input?: string; env?: Record<string, string>} = {}) =>
     new Promise<{status: number | null; stdout: string; stderr: string}>(resolve => {
-      const child = execFile(process.execPath, [WDM, ...args], {env: {...env, ...options.env}}, (_, stdout, stderr) =>
+      const settings = {env: {...env, ...options.env}, maxBuffer: Infinity};
+      const child = execFile(process.execPath, [WDM, ...args], settings, (_, stdout, stderr) =>
         resolve({status: child.exitCode, stdout, stderr}),
       );
       child.stdin?.end(options.input);
