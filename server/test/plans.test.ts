@@ -4,6 +4,7 @@ import {runRead} from '../src/context';
 import {auditBooks} from '../src/views/audit/auditBooks';
 import {listOrders} from '../src/views/orders/list';
 import {runReport} from '../src/views/reports/reports';
+import {listVanItems} from '../src/views/stock/vanItems';
 import {onPostgres} from './harness';
 import {tableReads} from './harness/queryPlans';
 import {at} from './harness/shop';
@@ -67,3 +68,11 @@ test('a search among cancelled or stopped orders finds them without reading the 
     expect(plan).toContain(filter.stopped ? 'orders_stopped_by_party' : 'orders_by_party');
   }
 });
+
+test.skipIf(onPostgres)(
+  'the goods that came back are listed without reading those that were reloaded',
+  async ({server}) => {
+    const [first] = await tableReads(server.db, db => listVanItems({db}, {settled: 'true', limit: 50}));
+    expect(first.how).toContain('van_items_settled');
+  },
+);

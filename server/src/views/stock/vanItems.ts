@@ -1,6 +1,10 @@
 import {formatQty, type Page, VAN_ITEM_OUTCOMES, type VanItem, type VanItemOutcome} from '@wdm/domain';
+import {sql} from 'kysely';
 import type {Context} from '../../context';
 import {pageById, type PageRequest} from '../../db';
+
+// Written out, since a partial index serves only a condition that the planner can read.
+const OUTCOMES = VAN_ITEM_OUTCOMES.map(outcome => sql.lit(outcome));
 
 export async function listVanItems({db}: Context, request: PageRequest & {settled?: string}): Promise<Page<VanItem>> {
   const query = db
@@ -13,7 +17,7 @@ export async function listVanItems({db}: Context, request: PageRequest & {settle
     .$if(request.settled !== 'true', open => open.where('item.settledAt', 'is', null))
     .$if(request.settled === 'true', settled =>
       settled
-        .where('item.outcome', 'in', VAN_ITEM_OUTCOMES)
+        .where('item.outcome', 'in', OUTCOMES)
         .select(eb => eb.ref('item.outcome').$castTo<VanItemOutcome>().as('outcome')),
     );
   const page = await pageById(query, request, 'item.id');
