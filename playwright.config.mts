@@ -6,6 +6,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
+  // Most tests work on the real day, and one that runs through midnight fails. The report names any that ran twice.
+  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: {timeout: 10_000},
   reporter: 'list',
