@@ -1,3 +1,4 @@
+import {notifyManager} from '@tanstack/react-query';
 import {isDelivered, type Day, type Van, type VanStop} from '@wdm/domain';
 import {useRef, useState} from 'react';
 import {movedTo} from '../../components/common/SortableList';
@@ -22,7 +23,8 @@ export function useStopOrder(day: Day, van: Van, reload: () => Promise<unknown>)
       to,
     );
     setUnsaved(partyIds);
-    const settle = () => setUnsaved(latest => (latest === partyIds ? [] : latest));
+    // In turn after the reloaded van is drawn. Any sooner, the old order would flash back under the finger.
+    const settle = () => notifyManager.schedule(() => setUnsaved(latest => (latest === partyIds ? [] : latest)));
     // The mutation shows its own failure, and the stops then fall back to the saved order.
     saving.current = saving.current
       .then(() => plan.mutateAsync({params: {day, driverId: van.driverId ?? ''}, body: {partyIds, orderOnly: true}}))
