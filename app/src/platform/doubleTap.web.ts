@@ -18,6 +18,7 @@ export function admitTap({nativeEvent}: GestureResponderEvent, repeats = false):
   });
   // A field that the first tap opened keeps its focus.
   cover.onmousedown = event => event.preventDefault();
-  cover.animate([], ms).onfinish = () => cover.remove();
+  // A delay, since a running animation would wake the page for every frame.
+  cover.animate([], {delay: ms}).onfinish = () => cover.remove();
   return true;
 }
