@@ -79,9 +79,12 @@ describe('shares', () => {
     const [line] = (await customer.getOrder(at(second))).lines;
     expect([line.qtyToFollow, line.qtyExpected]).toEqual(['3', undefined]);
 
+    const stop = async () => (await manager.getDay({params: {day: second.dueDate}})).vans[0].stops[0];
     await shop.check(first, ['5']);
+    expect((await stop()).loadedShort).toBeUndefined();
     expect(await noticesOf(customer, 'part_follows')).toHaveLength(2);
     await shop.check(second, ['2']);
+    expect((await stop()).loadedShort).toBe(true);
     expect((await noticesOf(customer, 'part_follows'))[0].body).toMatch(/2 of 6 on Wednesday.*, and 4 to follow/);
   });
 

@@ -37,6 +37,7 @@ const stopSchema = z.object({
   orderIds: z.array(text),
   orders: z.array(stopOrderSchema),
   shortLines: z.array(shortLineSchema).optional().describe('Unchecked lines whose share is less than they need'),
+  loadedShort: z.literal(true).optional().describe('Less was loaded than ordered, of an order still to deliver'),
 });
 export type VanStop = z.infer<typeof stopSchema>;
 

@@ -13,12 +13,16 @@ import {
   vanState,
   type VanStop,
 } from '@wdm/domain';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {AnyContext} from '../../context';
 import {type Db, inBatches} from '../../db';
 import {readVanDays} from '../../modules/rounds';
 import {shortLinesOfOrders} from '../shortages/list';
 import {cashOnVans, countHomecoming, NOTHING_BACK, openSubmissions} from './homecoming';
 import {type DayOrder, layOutDay, readDrivers, type StopLayout, type VanLayout} from './layout';
+
+/** On SQLite a longer read would hold up every other request. */
+const LINES_AT_A_TIME = 4000;
 
 const toStopOrder = (order: DayOrder, today: Day): StopOrder => ({
   id: order.id,
@@ -138,9 +142,33 @@ export async function getDay(ctx: AnyContext, day: Day, driverId?: string): Prom
   return {day, vans: vans.filter(isAskedFor), splits: splitsOf(vans)};
 }
 
+async function ordersLoadedShort(db: Db, stops: VanStop[]): Promise<Set<string>> {
+  const loaded = stops.flatMap(stop => stop.orders).filter(order => !isUnchecked(order) && !isDelivered(order));
+  const short = new Set<string>();
+  let lines = 0;
+  const batches = groupBy(loaded, order => Math.floor((lines += order.lineCount) / LINES_AT_A_TIME));
+  for (const orders of batches.values()) {
+    const ids = orders.map(order => order.id);
+    const rows = await db
+      .selectFrom('order_lines')
+      .select('orderId')
+      .distinct()
+      .where('orderId', 'in', ids)
+      .where('removedAt', 'is', null)
+      .whereRef('qtyLoaded', '<', 'qtyOrdered')
+      .execute();
+    for (const {orderId} of rows) short.add(orderId);
+    await nextTurn();
+  }
+  return short;
+}
+
 export async function getDayWithShares(ctx: AnyContext, day: Day, driverId?: string): Promise<DayPlan> {
   const [plan, shortLinesOf] = await Promise.all([getDay(ctx, day, driverId), shortLinesOfOrders(ctx.db)]);
-  for (const stop of plan.vans.flatMap(van => van.stops)) {
+  const stops = plan.vans.flatMap(van => van.stops);
+  const loadedShort = await ordersLoadedShort(ctx.db, stops);
+  for (const stop of stops) {
+    if (stop.orderIds.some(id => loadedShort.has(id))) stop.loadedShort = true;
     const shortLines = stop.orderIds.flatMap(shortLinesOf);
     if (shortLines.length > 0) stop.shortLines = shortLines;
   }

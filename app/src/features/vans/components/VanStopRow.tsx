@@ -35,6 +35,7 @@ export function VanStopRow({stop, numbered, isSplit, ticked, onPress}: VanStopRo
   const remarks = [
     ...(inReview > 0 ? [outstanding('review.waiting', {count: inReview})] : []),
     ...REMARKS.filter(kind => orders.some(order => order[kind])).map(kind => t(`remark.${kind}`)),
+    ...(stop.loadedShort ? [t('remark.loadedShort')] : []),
     ...(isSplit ? [t('remark.isSplit')] : []),
     ...shortLines
       .slice(0, SHORT_LINES_NAMED)

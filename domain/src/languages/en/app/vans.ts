@@ -57,6 +57,7 @@ export const vans = {
     overCreditLimit: 'Over the credit limit',
     isLate: 'Late',
     isRemainder: 'With a remainder',
+    loadedShort: 'Loaded short',
     hasShortfall: 'Delivered short',
     share: '{{name}}: {{share}} of {{qty}}',
     short: '{{name}} is short',

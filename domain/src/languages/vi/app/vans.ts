@@ -48,6 +48,7 @@ export const vans: AppWords['vans'] = {
     overCreditLimit: 'Vượt hạn mức nợ',
     isLate: 'Trễ hẹn',
     isRemainder: 'Có hàng giao bù',
+    loadedShort: 'Lên xe thiếu hàng',
     hasShortfall: 'Giao thiếu',
     share: '{{name}}: {{share}}/{{qty}}',
     short: 'Thiếu {{name}}',
