@@ -184,6 +184,7 @@ export function statusName({type, status, stoppedAt, deliveredTotal, awaitingApp
   if (awaitingApproval) return 'awaiting_approval';
   if (status === 'delivered' && Number(deliveredTotal ?? 1) === 0) return 'nothing_delivered';
   if (status === 'acknowledged' && type === 'purchase' && acceptedAt === null) return 'changed';
+  if (status === 'placed' && type === 'return') return 'returned';
   if (status === 'cancelled' && type === 'return') return 'rejected';
   return status === 'checked' ? CHECKED_AS[type] : status;
 }

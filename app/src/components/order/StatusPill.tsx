@@ -14,6 +14,7 @@ export const statusIcons: Record<StatusName, IconName> = {
   delivered: 'check-circle',
   cancelled: 'cancel',
   received: 'inventory',
+  returned: 'assignment-return',
   resolved: 'inventory',
   stopped: 'block',
   rejected: 'block',

@@ -69,6 +69,7 @@ export const common = {
     delivered: 'Delivered',
     cancelled: 'Cancelled',
     received: 'Received',
+    returned: 'Returned',
     resolved: 'Resolved',
     rejected: 'Rejected',
     nothing_delivered: 'Nothing delivered',

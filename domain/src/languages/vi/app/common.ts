@@ -68,6 +68,7 @@ export const common: AppWords['common'] = {
     delivered: 'Đã giao',
     cancelled: 'Đã hủy',
     received: 'Đã nhập kho',
+    returned: 'Đã trả hàng',
     resolved: 'Đã xử lý',
     rejected: 'Bị từ chối',
     nothing_delivered: 'Chưa giao được gì',
