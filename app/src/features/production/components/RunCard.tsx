@@ -10,18 +10,30 @@ const PILLS: Record<ProductionStatus, {icon: IconName; color: string}> = {
   done: {icon: 'check-circle', color: statusColors.delivered},
 };
 
+export function RunPill({run: {status}}: {run: ProductionSummary}) {
+  return <Pill {...PILLS[status]} label={useStrings('production')(`status.${status}`)} />;
+}
+
+/** When a run is due, or was finished. */
+export function useRunDay() {
+  const t = useStrings('production');
+  const format = useFormat();
+  return (run: ProductionSummary) =>
+    run.finishedDay ? t('finishedOn', {day: format.day(run.finishedDay)}) : format.due(run.dueDate);
+}
+
 export function RunCard({run, onPress}: {run: ProductionSummary; onPress?: () => void}) {
   const t = useStrings('production');
   const format = useFormat();
   const planned = format.qty(run.plannedQty, run.unit);
-  const when = run.finishedDay ? t('finishedOn', {day: format.day(run.finishedDay)}) : format.due(run.dueDate);
+  const when = useRunDay()(run);
   return (
     <Card onPress={onPress}>
       <Row>
         <Text grow size="small" tone="muted">
           {run.code}
         </Text>
-        <Pill {...PILLS[run.status]} label={t(`status.${run.status}`)} />
+        <RunPill run={run} />
       </Row>
       <Text weight="bold">{run.name}</Text>
       <Row wrap justify="space-between">

@@ -25,6 +25,7 @@ export const parties = {
   },
   noneHint: 'Add the first one, or bring them all in from a spreadsheet.',
   search: 'Name, code or phone',
+  column: {phone: 'Phone', round: 'Round', terms: 'Days to pay', creditLimit: 'Credit limit'},
   name: 'Name',
   code: 'Code',
   codeHint: 'Your administrator needs it to give this company a sign-in.',

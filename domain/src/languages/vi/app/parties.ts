@@ -27,6 +27,7 @@ export const parties: AppWords['parties'] = {
   },
   noneHint: 'Hãy thêm mục đầu tiên, hoặc nhập tất cả từ bảng tính.',
   search: 'Tên, mã hoặc số điện thoại',
+  column: {phone: 'Điện thoại', round: 'Tuyến', terms: 'Số ngày được nợ', creditLimit: 'Hạn mức nợ'},
   name: 'Tên',
   code: 'Mã',
   codeHint: 'Quản trị viên cần mã này để cấp tài khoản cho đối tác.',
