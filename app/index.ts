@@ -1,5 +1,6 @@
 import './src/platform/pluralRules';
 import {registerRootComponent} from 'expo';
 import {App} from './src/App';
+import './src/atStart';
 
 registerRootComponent(App);

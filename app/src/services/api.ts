@@ -1,11 +1,4 @@
-import {
-  routes,
-  type RouteDefinition,
-  type RouteInput,
-  type RouteName,
-  type RouteResponse,
-  type Routes,
-} from '@wdm/domain';
+import {routeNamed, type RouteInput, type RouteName, type RouteResponse, type Routes} from '@wdm/domain';
 import axios, {type AxiosError, type AxiosResponse} from 'axios';
 import {setOnline} from '../store/connection';
 import {expireSession, useSession} from '../store/session';
@@ -82,7 +75,7 @@ interface RequestParts {
 }
 
 export function requestFor<Name extends RouteName>(name: Name, input: ApiInput<Name>) {
-  const {method, path}: RouteDefinition = routes[name];
+  const {method, path} = routeNamed(name);
   const {params, query, body} = input as RequestParts;
   const url = path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params?.[key] ?? ''));
   return {method, url, params: query, data: method === 'GET' || method === 'DELETE' ? body : (body ?? {})};

@@ -1,5 +1,5 @@
 import type {PersistedQuery} from '@tanstack/query-persist-client-core';
-import {routes, type RouteDefinition} from '@wdm/domain';
+import {routeNamed, type RouteName} from '@wdm/domain';
 import {z} from 'zod';
 import {storedFormat} from './storedFormat';
 
@@ -19,8 +19,8 @@ export function writeCachedAnswer(query: PersistedQuery): string {
 /** Throws unless the answer is what this version expects of the route that its key names. The persister then drops it. */
 export function readCachedAnswer(text: string): PersistedQuery {
   const query = format.read(text);
-  const response = (routes as Record<string, RouteDefinition>)[String(query?.queryKey[0])]?.response;
-  if (!query || !response || response === 'file') throw new Error('Not the answer of a route');
+  const {response} = routeNamed(query?.queryKey[0] as RouteName);
+  if (!query || response === 'file') throw new Error('Not the answer of a route');
   const {pages, pageParams} = pagesOf(query);
   return withData(
     query,

@@ -12,7 +12,7 @@ export const storedValue = <Value>(key: string, format: StoredFormat<Value>) => 
 
 export const storedText = (key: string) => storedValue(key, storedFormat(z.string(), {unmarked: text => text}));
 
-/** The options of zustand's `persist`. A state that cannot be read starts afresh. */
+/** The options of zustand's `persist`, for a store listed in `atStart.ts`. A state that cannot be read starts afresh. */
 export function storedState<State>(
   name: string,
   schema: z.ZodType<State>,

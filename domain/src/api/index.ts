@@ -1,90 +1,104 @@
-import {accountRoutes} from './accounts';
-import {notificationRoutes} from './notifications';
-import {settingsRoutes} from './settings';
-import {billingRoutes} from './billing';
-import {cashRoutes} from './cash';
-import {correctionRoutes} from './corrections';
-import {deliveryRoutes} from './delivery';
-import {dayRoutes} from './days';
-import {closingRoutes} from './closing';
-import {roundRoutes} from './rounds';
-import {driverDayRoutes} from './driverDay';
-import {unbookedWorkRoutes} from './unbookedWork';
-import {documentRoutes} from './documents';
-import {operationRoutes} from './operations';
-import {importRoutes} from './imports';
-import {orderRoutes} from './orders';
-import {outstandingRoutes} from './outstanding';
-import {catalogueRoutes} from './catalogue';
-import {partyRoutes} from './parties';
-import {priceListRoutes} from './priceList';
-import {shortageRoutes} from './shortages';
-import {stockRoutes} from './stock';
-import {stocktakeRoutes} from './stocktakes';
-import {productionRoutes} from './production';
-import {reportRoutes} from './reports';
-import {scanningRoutes} from './scanning';
-
-export * from './billing';
-export * from './cash';
-export * from './changes';
-export * from './corrections';
-export * from './costs';
-export * from './delivery';
-export * from './driverDay';
-export * from './unbookedWork';
-export * from './days';
-export * from './closing';
-export * from './rounds';
-export * from './documents';
-export * from './accounts';
-export * from './fields';
-export * from './imports';
-export * from './notifications';
-export * from './operations';
-export * from './orderRecords';
-export * from './orders';
-export * from './outstanding';
-export * from './catalogue';
-export * from './parties';
-export * from './priceList';
-export * from './shortages';
-export * from './stock';
-export * from './stocktakes';
-export * from './production';
-export * from './reports';
-export * from './route';
-export * from './settings';
-export * from './scanning';
-
-export const routes = {
-  ...accountRoutes,
-  ...settingsRoutes,
-  ...operationRoutes,
-  ...notificationRoutes,
-  ...orderRoutes,
-  ...deliveryRoutes,
-  ...driverDayRoutes,
-  ...unbookedWorkRoutes,
-  ...dayRoutes,
-  ...closingRoutes,
-  ...roundRoutes,
-  ...billingRoutes,
-  ...cashRoutes,
-  ...documentRoutes,
-  ...outstandingRoutes,
-  ...catalogueRoutes,
-  ...partyRoutes,
-  ...priceListRoutes,
-  ...importRoutes,
-  ...stockRoutes,
-  ...shortageRoutes,
-  ...stocktakeRoutes,
-  ...scanningRoutes,
-  ...productionRoutes,
-  ...correctionRoutes,
-  ...reportRoutes,
-};
-
-export type Routes = typeof routes;
-export type RouteName = keyof Routes;
+// Values are named one by one, so that the app builds a file's schemas only when it first uses one of them.
+export type * from './accounts';
+export {
+  accountRoutes,
+  changePasswordBody,
+  loginBody,
+  MIN_PASSWORD_LENGTH,
+  newPasswordField,
+  SERVICE_NAME,
+  userSchema,
+} from './accounts';
+export type * from './billing';
+export {
+  billingRoutes,
+  DEBT_AGES,
+  openingBalanceInput,
+  PAYMENT_METHODS,
+  paymentCorrection,
+  paymentInput,
+} from './billing';
+export type * from './cash';
+export {cashCount, cashRoutes, doorMoney} from './cash';
+export type * from './catalogue';
+export {barcodeInput, catalogueRoutes, categoryInput, productChanges, productInput} from './catalogue';
+export type * from './changes';
+export type * from './closing';
+export {closingRoutes, RETURN_DECISIONS} from './closing';
+export type * from './corrections';
+export {correctionRoutes, corrections} from './corrections';
+export type * from './costs';
+export {COST_TABLES, LOSS_CAUSES, MARGIN_BREAKDOWNS} from './costs';
+export type * from './days';
+export {dayRoutes, NO_VAN} from './days';
+export type * from './delivery';
+export {deliveryRoutes, returnInput, signerNameField} from './delivery';
+export type * from './documents';
+export {DOCUMENT_KINDS, documentRoutes, MAX_LABELS} from './documents';
+export type * from './driverDay';
+export {deliverySchema, driverDayRoutes, MAX_ASKED_REVIEWS, MAX_KNOWN_DELIVERIES} from './driverDay';
+export type * from './fields';
+export {
+  amountField,
+  dayField,
+  idField,
+  MAX_BODY_BYTES,
+  MAX_CATEGORY_DEPTH,
+  MAX_LINES,
+  MAX_NOTE_LENGTH,
+  nameField,
+  okResponse,
+  positiveQtyField,
+  priceField,
+  qtyField,
+  signedQtyField,
+  taxRateField,
+  textField,
+} from './fields';
+export type * from './imports';
+export {DATE_ORDERS, DECIMAL_MARKS, importRoutes, LIST_KINDS, MAX_IMPORT_BYTES} from './imports';
+export type * from './notifications';
+export {MAX_READ_AT_ONCE, MAX_UNREAD_COUNT, notificationRoutes} from './notifications';
+export type * from './operations';
+export {idempotencyKeyField, operationRoutes, TROUBLE_KINDS} from './operations';
+export type * from './orderRecords';
+export type * from './orders';
+export {orderLineInput, orderRoutes, reasonField, REJECT_REASONS} from './orders';
+export type * from './outstanding';
+export {OUTSTANDING_KINDS, outstandingRoutes, RETURN_OUTCOMES, VAN_ITEM_OUTCOMES} from './outstanding';
+export type * from './parties';
+export {customerPriceInput, PARTY_KINDS, partyInput, partyRoutes} from './parties';
+export type * from './priceList';
+export {priceListItemInput, priceListRoutes} from './priceList';
+export type * from './production';
+export {MAX_MANAGER_NAME_LENGTH, productionPlanSchema, productionResultSchema, productionRoutes} from './production';
+export type * from './reports';
+export {
+  ACCOUNT_TABLES,
+  BREAKDOWNS,
+  CAUSE_KINDS,
+  EXPORT_FORMATS,
+  gravestFlag,
+  MAX_EXPORTED_LINES,
+  RECORD_LISTS,
+  reportRoutes,
+  STOCK_FLAGS,
+} from './reports';
+export type * from './rounds';
+export {MAX_STOPS, roundInput, roundNameField, roundRoutes} from './rounds';
+export type * from './route';
+export {OLDEST_APP_HEADER, route} from './route';
+export type * from './scanning';
+export {countedProductSchema, productCodeSchema, scanningRoutes} from './scanning';
+export type * from './settings';
+export {settingsRoutes, settingsSchema} from './settings';
+export type * from './shortages';
+export {shortageRoutes} from './shortages';
+export type * from './stock';
+export {adjustmentInput, shelfCountInput, stockRoutes} from './stock';
+export type * from './stocktakes';
+export {STOCKTAKE_FINDINGS, stocktakeInput, stocktakeRoutes} from './stocktakes';
+export type * from './unbookedWork';
+export {unbookedWorkRoutes} from './unbookedWork';
+export {routeNamed, type RouteName, type Routes} from './routeGroups';
+export {routes} from './routes';

@@ -13,7 +13,9 @@ export function createTranslator() {
   });
 
   function addWords(locale: string, namespaces: object) {
-    for (const [namespace, words] of Object.entries(namespaces)) i18n.addResourceBundle(locale, namespace, words);
+    for (const [namespace, words] of Object.entries(namespaces)) {
+      i18n.addResourceBundle(locale, namespace, words, false, false, {skipCopy: true});
+    }
   }
 
   return {i18n, addWords};

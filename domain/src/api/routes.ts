@@ -1,0 +1,3 @@
+import {routeGroups, type Routes} from './routeGroups';
+
+export const routes: Routes = Object.assign({}, ...routeGroups.map(group => group()));
