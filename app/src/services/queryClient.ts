@@ -1,5 +1,5 @@
 import {experimental_createQueryPersister} from '@tanstack/query-persist-client-core';
-import {QueryClient, type QueryKey} from '@tanstack/react-query';
+import {notifyManager, QueryClient, type QueryKey} from '@tanstack/react-query';
 import type {ApiError} from './ApiError';
 import {readCachedAnswer, writeCachedAnswer} from './cachedAnswer';
 import {CACHE_PREFIX, cacheStorage} from './cacheStorage';
@@ -15,14 +15,28 @@ const DAY_MS = 24 * 3600_000;
 // Every pause in typing is a query of its own, and none is worth the disk.
 const isSearch = (key: QueryKey) => Boolean((key[1] as {query?: {q?: string}} | undefined)?.query?.q);
 
-export const persister = experimental_createQueryPersister({
-  storage: cacheStorage,
-  prefix: CACHE_PREFIX,
-  maxAge: 14 * DAY_MS,
-  refetchOnRestore: 'always',
-  filters: {predicate: query => !isSearch(query.queryKey)},
-  serialize: writeCachedAnswer,
-  deserialize: readCachedAnswer,
+const createPersister = (refetchOnRestore: 'always' | false) =>
+  experimental_createQueryPersister({
+    storage: cacheStorage,
+    prefix: CACHE_PREFIX,
+    maxAge: 14 * DAY_MS,
+    refetchOnRestore,
+    filters: {predicate: query => !isSearch(query.queryKey)},
+    serialize: writeCachedAnswer,
+    deserialize: readCachedAnswer,
+  });
+
+export const persister = createPersister('always');
+
+// Everything is refreshed once the socket has connected. What is restored before that need not be asked for twice.
+const startPersister = createPersister(false);
+let hasRefreshed = false;
+
+// Answers that arrive together are drawn together.
+const notifications: (() => void)[] = [];
+notifyManager.setScheduler(notify => {
+  notifications.push(notify);
+  setTimeout(() => notifications.splice(0).forEach(each => each()));
 });
 
 // With `always`, a request made offline fails at once, instead of waiting unseen.
@@ -33,7 +47,7 @@ export const queryClient = new QueryClient({
       retry: false,
       refetchOnReconnect: true,
       gcTime: DAY_MS,
-      persister: persister.persisterFn,
+      persister: (...query) => (hasRefreshed ? persister : startPersister).persisterFn(...query),
     },
     mutations: {networkMode: 'always'},
   },
@@ -41,6 +55,7 @@ export const queryClient = new QueryClient({
 
 /** Refetches what is on screen, and marks the rest stale. */
 export async function refreshQueries() {
+  hasRefreshed = true;
   // A first load in flight is joined, not restarted, and its answer may be from before the change.
   const firstLoads = queryClient
     .getQueryCache()
