@@ -1,5 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {memo} from 'react';
 import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CountBadge} from '../components/common/Bell';
 import {Icon, Text, Touchable} from '../components/ui';
 import {useStrings} from '../i18n';
@@ -42,8 +44,13 @@ function TabButton({tab, active, onPress}: {tab: MenuScreen; active: boolean; on
   );
 }
 
+interface TabBarProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
+  tabs: MenuScreen[];
+}
+
 /** Takes its own room under the screen, so that it never hides a row or a button. */
-export function FloatingTabBar({tabs, state, navigation, insets}: BottomTabBarProps & {tabs: MenuScreen[]}) {
+export const FloatingTabBar = memo(function TabBar({tabs, state, navigation}: TabBarProps) {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   if (useKeyboardOpen()) return null;
   return (
@@ -60,7 +67,7 @@ export function FloatingTabBar({tabs, state, navigation, insets}: BottomTabBarPr
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   dock: {paddingHorizontal: INSET, paddingTop: 4, alignItems: 'center', backgroundColor: colors.page},

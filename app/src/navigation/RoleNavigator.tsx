@@ -22,6 +22,7 @@ const Stack = createStackNavigator();
 const Drawer = createDrawerNavigator();
 const Tab = createBottomTabNavigator();
 
+const SET_BY_SCREENS = {enabled: false};
 const SLIDE = {animation: 'timing', config: {duration: 300}} as const;
 const FADE = {animation: 'timing', config: {duration: 200}} as const;
 
@@ -36,7 +37,9 @@ function Tabs() {
     <Placement value={isDesk ? 'drawer' : 'tab'}>
       <Tab.Navigator
         screenLayout={menuLayout}
-        tabBar={props => !isDesk && <FloatingTabBar {...props} tabs={tabs} />}
+        tabBar={({state, navigation}) =>
+          !isDesk && <FloatingTabBar state={state} navigation={navigation} tabs={tabs} />
+        }
         screenOptions={{headerShown: false, ...(!still && {animation: 'fade', transitionSpec: FADE})}}>
         {tabs.map(({name, component}) => (
           <Tab.Screen key={name} name={name} component={component} />
@@ -82,7 +85,7 @@ export function RoleNavigator() {
   const still = useStill();
   const isDesk = useIsDesk();
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} {...linking}>
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={SET_BY_SCREENS} {...linking}>
       <View style={styles.beside}>
         {isDesk && <DeskMenu />}
         <View style={styles.card}>

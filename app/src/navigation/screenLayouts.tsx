@@ -46,7 +46,10 @@ function StackScreenLayout({route, children}: LayoutProps) {
 
 export const stackLayout = (props: LayoutProps) => <StackScreenLayout {...props} />;
 
+// With `visibility`, every element of the covered screen is styled again.
+const CAN_SKIP_CONTENT = globalThis.CSS?.supports('content-visibility', 'hidden');
+
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  invisible: {visibility: 'hidden'} as ViewStyle,
+  invisible: {[CAN_SKIP_CONTENT ? 'contentVisibility' : 'visibility']: 'hidden'} as ViewStyle,
 });

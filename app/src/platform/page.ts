@@ -2,6 +2,8 @@
 
 export function forgetAddress() {}
 
+export function setPageTitle(_title: string) {}
+
 export function setPageLanguage(_locale: string) {}
 
 export function warnBeforeUnload(): () => void {

@@ -14,6 +14,10 @@ export function forgetAddress() {
 
 const originalTitle = document.title;
 
+export function setPageTitle(title: string) {
+  document.title = title;
+}
+
 export function setPageLanguage(locale: string) {
   document.documentElement.lang = locale;
 }

@@ -1,5 +1,5 @@
 import {randomUUID} from 'expo-crypto';
-import {navigationRef} from '../navigation/routes';
+import {screenTitle} from '../navigation/screenTitle';
 import {useConnection} from '../store/connection';
 import {useDoubts, type Attempt} from '../store/doubts';
 import {useSession} from '../store/session';
@@ -15,9 +15,8 @@ const onTheirWay = new Map<Attempt, () => boolean>();
 const nobodyIsWaiting = new Promise<never>(() => undefined);
 
 function newAttempt(route: RouteName, url: string): Attempt {
-  const options: {title?: string} | undefined = navigationRef.isReady() ? navigationRef.getCurrentOptions() : undefined;
   const userId = useSession.getState().user?.id ?? '';
-  return {key: randomUUID(), userId, route, url, screen: options?.title ?? '', at: new Date().toISOString()};
+  return {key: randomUUID(), userId, route, url, screen: screenTitle(), at: new Date().toISOString()};
 }
 
 function mayRepeatAnother({route, url}: Attempt): boolean {

@@ -1,7 +1,7 @@
-import {createContext, use, useEffect, type ReactNode} from 'react';
+import {createContext, use, type ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useAppNavigation} from '../../navigation/routes';
+import {useScreenTitle} from '../../navigation/screenTitle';
 import {useUser} from '../../store/session';
 import {CONTENT_WIDTH, FOOTER_TEXT_SCALE, space, themedStyles} from '../../theme';
 import {Column, TextCeiling} from '../ui';
@@ -63,11 +63,10 @@ export function ScreenBody({children, scroll, onRefresh, footer, wide}: ScreenBo
 }
 
 export function Screen({title, subtitle, headerRight, addAction, ...body}: HeaderProps & ScreenBodyProps) {
-  const navigation = useAppNavigation();
   const placement = use(Placement);
   const {role} = useUser();
   const Header = placement === 'pushed' ? BackHeader : TopBar;
-  useEffect(() => navigation.setOptions({title}), [navigation, title]);
+  useScreenTitle(title);
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-useHomeBarRoom()} style={useStyles().page}>
       <Header title={title} subtitle={subtitle} headerRight={headerRight} addAction={addAction} />
