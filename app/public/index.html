@@ -22,6 +22,38 @@
       #root {
         display: flex;
       }
+      /* For src/platform/plainViews.web.tsx. :where() lets any other class win. */
+      :where(.view, .text) {
+        position: relative;
+        box-sizing: border-box;
+        border: 0 solid black;
+      }
+      :where(.view) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+        z-index: 0;
+      }
+      :where(.text) {
+        display: inline;
+        font:
+          14px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where([dir='auto'] > .text) {
+        white-space: inherit;
+      }
     </style>
   </head>
   <body>

@@ -19,7 +19,7 @@ export const CONTENT_WIDTH = 760;
 
 /** With large text, rows wrap, and what stands beside a name goes under it before it squeezes the name. */
 export const LARGE_TEXT = TEXT_SCALE > 1.3;
-export const growing = {flex: 1, minWidth: LARGE_TEXT ? '62%' : 0} as const;
+export const {growing} = StyleSheet.create({growing: {flex: 1, minWidth: LARGE_TEXT ? '62%' : 0}});
 /** Bars, tabs and headline figures grow less, to leave room for the content. */
 export const BAR_TEXT_SCALE = 1.3;
 /** For footers, and for sums, which cannot wrap. */

@@ -3,10 +3,10 @@ import type {ReactElement, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStrings} from '../../i18n';
 import {errorText} from '../../i18n/errorText';
+import {ListCell} from '../../platform/ListCell';
 import type {ApiError} from '../../services/ApiError';
 import {space} from '../../theme';
 import {Banner, Divider} from '../ui';
-import {ListCell} from './ListCell';
 import {EmptyState, ErrorState, LoadingState, type EmptyStateProps} from './States';
 import {usePullToRefresh} from './usePullToRefresh';
 
@@ -36,6 +36,8 @@ const idOf = (item: unknown, index: number) => (item as {id?: string}).id ?? Str
 const Gap = () => <View style={styles.gap} />;
 // Otherwise a new first row is added above the visible area.
 const SHOW_NEW_ROWS = {disabled: true};
+/** FlashList's own figure for phones. In a browser it would take twice that. */
+const DRAW_AHEAD = 250;
 
 export const loadMore = (source: ListSource<unknown>) =>
   source.hasNextPage && !source.isFetchingNextPage && source.fetchNextPage?.();
@@ -86,6 +88,7 @@ export function PagedList<Item>({
         ListEmptyComponent={<NoRows source={source} empty={empty} />}
         ListFooterComponent={source.isFetchingNextPage ? <LoadingState /> : footer}
         onEndReached={() => loadMore(source)}
+        drawDistance={DRAW_AHEAD}
         onEndReachedThreshold={1}
         refreshControl={usePullToRefresh(source.refetch)}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}

@@ -2,6 +2,7 @@ import {memo, useEffect, useRef, useState, type RefObject} from 'react';
 import {Pressable, View} from 'react-native';
 import {useStrings} from '../../i18n';
 import {isFromInside, onKeys, type KeyActions} from '../../platform/keys';
+import {PlainView} from '../../platform/plainViews';
 import {DESK_ROW_HEIGHT, space, themedStyles} from '../../theme';
 import {Icon, Touchable} from '../ui';
 import {useGuardedPress} from '../ui/useGuardedPress';
@@ -118,9 +119,9 @@ function BodyRow<Item>({item, index, table, reached, shown, ticked}: TableRowPro
         {table.columns.map(column => {
           const content = column.cell(item);
           return (
-            <View key={column.title} role="cell" style={[styles.cell, cellLayout(column)]}>
+            <PlainView key={column.title} role="cell" style={[styles.cell, cellLayout(column)]}>
               {typeof content === 'string' ? <CellText>{content}</CellText> : content}
-            </View>
+            </PlainView>
           );
         })}
       </RowTabIndex>

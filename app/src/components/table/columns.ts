@@ -1,6 +1,6 @@
 import {isValidElement, type ReactNode} from 'react';
 import type {ViewStyle} from 'react-native';
-import {space, TEXT_SCALE} from '../../theme';
+import {sharedStyles, space, TEXT_SCALE} from '../../theme';
 
 export interface TableColumn<Item> {
   title: string;
@@ -41,9 +41,11 @@ export function columnsThatFit<Item>(columns: TableColumn<Item>[], room: number)
   return columnsThatFit(rest, room);
 }
 
-export const cellLayout = ({width, grow = 0, align}: TableColumn<never>): ViewStyle => ({
+const layoutOf = sharedStyles((width: number, grow: number, align?: string): ViewStyle => ({
   flexBasis: width * TEXT_SCALE,
   flexGrow: grow,
   flexShrink: grow,
   justifyContent: align ? 'flex-end' : 'flex-start',
-});
+}));
+
+export const cellLayout = ({width, grow = 0, align}: TableColumn<never>) => layoutOf(width, grow, align);

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
-import {View, type ViewProps} from 'react-native';
+import type {ViewProps} from 'react-native';
+import {PlainView} from '../../platform/plainViews';
 import {cardShadow, radius, space, themedStyles} from '../../theme';
 import {Touchable} from './Touchable';
 
@@ -13,7 +14,7 @@ interface CardProps extends ViewProps {
 export function Card({onPress, actions, selected, style, children, ...rest}: CardProps) {
   const styles = useStyles();
   return (
-    <View {...rest} style={[styles.card, !onPress && styles.body, selected && styles.selected, style]}>
+    <PlainView {...rest} style={[styles.card, !onPress && styles.body, selected && styles.selected, style]}>
       {onPress ? (
         <Touchable onPress={() => onPress()} style={styles.body}>
           {children}
@@ -21,8 +22,8 @@ export function Card({onPress, actions, selected, style, children, ...rest}: Car
       ) : (
         children
       )}
-      {actions ? <View style={[styles.actions, onPress && styles.actionsInset]}>{actions}</View> : null}
-    </View>
+      {actions ? <PlainView style={[styles.actions, onPress && styles.actionsInset]}>{actions}</PlainView> : null}
+    </PlainView>
   );
 }
 

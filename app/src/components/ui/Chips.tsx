@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView} from 'react-native';
+import {PlainView} from '../../platform/plainViews';
 import {radius, space, themedStyles, TOUCH_TARGET, useIsDesk} from '../../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -29,12 +30,12 @@ export function Chip({label, selected, onPress, role = 'radio'}: ChipProps) {
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
       style={styles.target}>
-      <View style={[styles.chip, role === 'button' && styles.opens, selected && styles.selected]}>
+      <PlainView style={[styles.chip, role === 'button' && styles.opens, selected && styles.selected]}>
         <Text size="small" tone={selected ? 'onFill' : 'text'} weight={selected ? 'medium' : 'regular'}>
           {label}
         </Text>
         {role === 'button' && <Icon name="arrow-drop-down" size={18} tone={selected ? 'onFill' : 'muted'} />}
-      </View>
+      </PlainView>
     </Touchable>
   );
 }
@@ -56,8 +57,8 @@ export function Chips<Value>({label, options, value, onChange, wrap, children}: 
   // A mouse cannot drag chips sideways.
   const wraps = useIsDesk() || wrap;
   const group = (
-    <View style={[styles.group, wraps && styles.wrap, !wrap && styles.inset]}>
-      <View role="radiogroup" aria-label={label} style={[styles.group, wraps && [styles.wrap, styles.narrows]]}>
+    <PlainView style={[styles.group, wraps && styles.wrap, !wrap && styles.inset]}>
+      <PlainView role="radiogroup" aria-label={label} style={[styles.group, wraps && [styles.wrap, styles.narrows]]}>
         {options.map(option => (
           <Chip
             key={String(option.value)}
@@ -66,9 +67,9 @@ export function Chips<Value>({label, options, value, onChange, wrap, children}: 
             onPress={() => onChange(option.value)}
           />
         ))}
-      </View>
+      </PlainView>
       {children}
-    </View>
+    </PlainView>
   );
   if (wraps) return group;
   return (

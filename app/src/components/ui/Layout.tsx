@@ -1,4 +1,5 @@
-import {View, type FlexStyle, type ViewProps} from 'react-native';
+import type {FlexStyle, ViewProps} from 'react-native';
+import {PlainView} from '../../platform/plainViews';
 import {growing, LARGE_TEXT, sharedStyles, space, themedStyles} from '../../theme';
 
 type Gap = keyof typeof space | 'none';
@@ -12,7 +13,14 @@ interface LayoutProps extends ViewProps {
 }
 
 const layoutOf = sharedStyles(
-  (gap: Gap, align: LayoutProps['align'], justify: LayoutProps['justify'], wrap?: boolean): FlexStyle => ({
+  (
+    gap: Gap,
+    align: LayoutProps['align'],
+    justify: LayoutProps['justify'],
+    wrap?: boolean,
+    flexDirection?: 'row',
+  ): FlexStyle => ({
+    flexDirection,
     gap: gap === 'none' ? undefined : space[gap],
     alignItems: align,
     justifyContent: justify,
@@ -21,18 +29,17 @@ const layoutOf = sharedStyles(
 );
 
 export function Column({gap = 'md', align, justify, grow, wrap, style, ...rest}: LayoutProps) {
-  return <View {...rest} style={[layoutOf(gap, align, justify, wrap), grow && growing, style]} />;
+  return <PlainView {...rest} style={[layoutOf(gap, align, justify, wrap), grow && growing, style]} />;
 }
 
-export function Row({gap = 'sm', align = 'center', wrap = LARGE_TEXT, style, ...rest}: LayoutProps) {
-  return <Column {...rest} gap={gap} align={align} wrap={wrap} style={[useStyles().row, style]} />;
+export function Row({gap = 'sm', align = 'center', justify, grow, wrap = LARGE_TEXT, style, ...rest}: LayoutProps) {
+  return <PlainView {...rest} style={[layoutOf(gap, align, justify, wrap, 'row'), grow && growing, style]} />;
 }
 
 export function Divider() {
-  return <View style={useStyles().divider} />;
+  return <PlainView style={useStyles().divider} />;
 }
 
 const useStyles = themedStyles(colors => ({
-  row: {flexDirection: 'row'},
   divider: {height: 1, backgroundColor: colors.divider},
 }));

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {PlainView} from '../../platform/plainViews';
 import {FOOTER_TEXT_SCALE, LARGE_TEXT, space} from '../../theme';
 import {Icon, type IconName} from './Icon';
 import {Column, Row} from './Layout';
@@ -33,7 +34,7 @@ export function ListRow({title, subtitle, icon, tone, trailing, onPress}: ListRo
       {trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <PlainView style={styles.row}>{content}</PlainView>;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {content}

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {PlainView} from '../../platform/plainViews';
 import {radius, space, themedStyles} from '../../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -6,22 +6,22 @@ import {Text} from './Text';
 /** `color` is one of the theme's fills or status colours, on which white text reads. */
 export function Pill({label, icon, color}: {label: string; icon: IconName; color: string}) {
   return (
-    <View style={[useStyles().pill, {backgroundColor: color}]}>
+    <PlainView style={[useStyles().pill, {backgroundColor: color}]}>
       <Icon name={icon} size={14} tone="onFill" />
       <Text size="caption" weight="medium" tone="onFill" numberOfLines={1} style={useStyles().label}>
         {label}
       </Text>
-    </View>
+    </PlainView>
   );
 }
 
 export function CountBubble({count}: {count: string}) {
   return (
-    <View style={useStyles().bubble}>
+    <PlainView style={useStyles().bubble}>
       <Text size="caption" weight="bold" tone="actionText">
         {count}
       </Text>
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,5 +1,6 @@
 import {createContext, use} from 'react';
-import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import type {TextProps as NativeTextProps} from 'react-native';
+import {PlainText} from '../../platform/plainViews';
 import {BAR_TEXT_SCALE, fontSize, growing, scaledText, sharedStyles, useColors} from '../../theme';
 
 export type Tone =
@@ -43,5 +44,5 @@ export function Text({
   const ceiling = use(TextCeiling);
   const maxScale = maxFontSizeMultiplier ?? (size === 'display' ? BAR_TEXT_SCALE : ceiling);
   const look = lookOf(useColors()[tone], scaledText(fontSize[size], maxScale), weight, align);
-  return <NativeText {...rest} maxFontSizeMultiplier={maxScale} style={[look, grow && growing, style]} />;
+  return <PlainText {...rest} maxFontSizeMultiplier={maxScale} style={[look, grow && growing, style]} />;
 }
