@@ -80,8 +80,9 @@ describe('shares', () => {
     expect([line.qtyToFollow, line.qtyExpected]).toEqual(['3', undefined]);
 
     const stop = async () => (await manager.getDay({params: {day: second.dueDate}})).vans[0].stops[0];
-    await shop.check(first, ['5']);
+    await shop.check(await shop.order(customer, [[await shop.product('1', '8'), '6']]));
     expect((await stop()).loadedShort).toBeUndefined();
+    await shop.check(first, ['5']);
     expect(await noticesOf(customer, 'part_follows')).toHaveLength(2);
     await shop.check(second, ['2']);
     expect((await stop()).loadedShort).toBe(true);
