@@ -35,9 +35,9 @@ test('a receipt is opened by its QR, and counted by the camera and a hardware sc
   expect((await findCamera()).props.enableTorch).toBe(true);
   await showToCamera('ean13', `0${product.barcode}`);
   const scanner = screen.getByTestId('hardware-scanner', {includeHiddenElements: true});
-  for (const scans of [1, 2]) {
-    const nativeEvent = {text: product.barcode, eventCount: scans * product.barcode.length};
-    for (const event of ['change', 'submitEditing']) fireEvent(scanner, event, {nativeEvent});
+  for (let scans = 0; scans < 2; scans++) {
+    fireEvent.changeText(scanner, product.barcode);
+    fireEvent(scanner, 'submitEditing', {nativeEvent: {text: product.barcode}});
   }
   await waitFor(() => expect(counted()).toHaveDisplayValue('3'));
   expect(impactAsync).toHaveBeenCalled();
