@@ -1,15 +1,16 @@
 import {formatAmount, formatQty, type Outstanding, type Page} from '@wdm/domain';
-import {type InferResult, sql} from 'kysely';
+import {type Expression, type InferResult, sql} from 'kysely';
 import type {Context} from '../../context';
 import {type Db, numberMarks, pageInOrder} from '../../db';
 import {vanDriver} from '../../modules/rounds';
 import {type Filter, filteredIds} from './filter';
 import {prospectsOf} from './prospects';
 
-// Left joins keep `outstanding` the outer table, so that a page reads only its own rows.
-const outstandingQuery = (db: Db) =>
+// Left joins keep `outstanding` the outer table, so that a page reads only its own rows. They are picked before the
+// joins, since PostgreSQL does not reorder more than eight tables.
+const outstandingQuery = (db: Db, ids: string[] | Expression<string>) =>
   db
-    .selectFrom('outstanding as item')
+    .selectFrom(db.selectFrom('outstanding').selectAll().where('id', 'in', ids).as('item'))
     .leftJoin('orders', 'orders.id', 'item.orderId')
     .leftJoin('order_lines as line', 'line.id', 'item.orderLineId')
     .leftJoin('parties', 'parties.id', 'item.partyId')
@@ -83,14 +84,14 @@ async function toOutstanding(ctx: Context, rows: Row[]): Promise<Outstanding[]> 
 }
 
 export async function getOutstanding(ctx: Context, id: string): Promise<Outstanding> {
-  const [item] = await toOutstanding(ctx, await outstandingQuery(ctx.db).where('item.id', '=', id).execute());
+  const [item] = await toOutstanding(ctx, await outstandingQuery(ctx.db, [id]).execute());
   if (!item) throw new Error(`Outstanding ${id} is missing`);
   return item;
 }
 
 export async function listOutstanding(ctx: Context, filter: Filter): Promise<Page<Outstanding>> {
   const marks = filter.q ? await numberMarks(ctx.db) : [];
-  const query = outstandingQuery(ctx.db).where('item.id', 'in', filteredIds(ctx, {...filter, marks}));
+  const query = outstandingQuery(ctx.db, filteredIds(ctx, {...filter, marks}));
   const isOpen = filter.resolved === 'false';
   const page =
     isOpen && filter.by === 'product'

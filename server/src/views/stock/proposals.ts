@@ -35,7 +35,14 @@ async function candidates({db}: AnyContext, productId?: string) {
   const products = withStock(query)
     .select('lowStockLevel')
     .select(eb =>
-      eb.selectFrom('production_orders').select('id').whereRef('productId', '=', 'products.id').limit(1).as('runId'),
+      eb
+        .selectFrom('production_orders')
+        .select('id')
+        .whereRef('productId', '=', 'products.id')
+        // Without an order, PostgreSQL would read through all runs.
+        .orderBy('finishedDay')
+        .limit(1)
+        .as('runId'),
     )
     .where(eb => eb.or([HAS_FLAG.low, HAS_FLAG.oversold, eb('products.id', 'in', materialsOfUnfinishedRuns(db))]));
   return {products};
