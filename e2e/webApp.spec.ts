@@ -133,3 +133,14 @@ test("a manager's other screens come once the signal is back, and an unchanged l
   expect(answer.status()).toBe(304);
   await expect(shown(page, order.code)).toBeVisible();
 });
+
+test('a stored list is refreshed at the start where no socket gets through', async ({server, openAs}) => {
+  const {id: productId} = await addProduct(server, {name: 'Rice'});
+  const page = await openAs(server.manager);
+  await page.waitForFunction(() => Object.keys(localStorage).some(key => key.includes('listOrders')));
+  await page.routeWebSocket(/socket\.io/, () => {});
+  await page.goto(`${server.url}/app/profile`);
+  const order = await placeOrder(server, [{productId, qty: '1'}]);
+  await page.goto(`${server.url}/app/orders`);
+  await expect(shown(page, order.code)).toBeVisible();
+});

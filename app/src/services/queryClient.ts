@@ -1,5 +1,5 @@
 import {experimental_createQueryPersister} from '@tanstack/query-persist-client-core';
-import {notifyManager, QueryClient, type QueryKey} from '@tanstack/react-query';
+import {notifyManager, QueryClient, type Query, type QueryKey} from '@tanstack/react-query';
 import type {ApiError} from './ApiError';
 import {readCachedAnswer, writeCachedAnswer} from './cachedAnswer';
 import {CACHE_PREFIX, cacheStorage} from './cacheStorage';
@@ -53,17 +53,22 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refetches what is on screen, and marks the rest stale. */
-export async function refreshQueries() {
+async function refresh(isWanted: (query: Query) => boolean) {
   hasRefreshed = true;
   // A first load in flight is joined, not restarted, and its answer may be from before the change.
   const firstLoads = queryClient
     .getQueryCache()
     .findAll({fetchStatus: 'fetching', predicate: query => query.state.data === undefined});
   // Marking a query that is asked by the clock would start its wait again.
-  await queryClient.invalidateQueries({predicate: query => !query.isStatic()});
-  await queryClient.invalidateQueries({predicate: query => firstLoads.includes(query)});
+  await queryClient.invalidateQueries({predicate: query => !query.isStatic() && isWanted(query)});
+  await queryClient.invalidateQueries({predicate: query => firstLoads.includes(query) && isWanted(query)});
 }
+
+/** Refetches what is on screen, and marks the rest stale. */
+export const refreshQueries = () => refresh(() => true);
+
+/** Leaves alone what could not be loaded, which has its own button. */
+export const refreshAnswers = () => refresh(query => query.state.status !== 'error');
 
 export async function forgetCachedData() {
   queryClient.clear();

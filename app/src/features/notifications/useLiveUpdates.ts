@@ -1,17 +1,17 @@
 import {useEffect} from 'react';
 import type {Notifier} from '../../services/notifier/Notifier';
-import {refreshQueries} from '../../services/queryClient';
+import {refreshAnswers, refreshQueries} from '../../services/queryClient';
 import {useUser} from '../../store/session';
 import {paced} from './paced';
 
-const SOCKET_WAIT_MS = 800;
+const SOCKET_WAIT_MS = 1000;
 
 export function useLiveUpdates(notifier: Notifier) {
   const {id} = useUser();
   useEffect(() => {
     const refresh = paced(refreshQueries);
     // The first screen shows stored answers until the first refresh, which must come without a socket too.
-    const withoutSocket = setTimeout(refresh.ask, SOCKET_WAIT_MS);
+    const withoutSocket = setTimeout(refreshAnswers, SOCKET_WAIT_MS);
     const stopListening = notifier.onMessage(() => {
       clearTimeout(withoutSocket);
       refresh.ask();
