@@ -24,6 +24,7 @@ INSERT INTO "kysely_migration" VALUES ('0017_corrections','2027-01-09T19:42:12.1
 INSERT INTO "kysely_migration" VALUES ('0018_money','2027-01-09T19:42:12.141Z');
 INSERT INTO "kysely_migration" VALUES ('0019_shares','2027-01-09T19:42:12.147Z');
 INSERT INTO "kysely_migration" VALUES ('0020_costs','2027-01-09T19:42:12.156Z');
+INSERT INTO "kysely_migration" VALUES ('0021_large_days','2027-01-09T22:45:00.000Z');
 CREATE TABLE "kysely_migration_lock" ("id" varchar(255) not null primary key, "is_locked" integer default 0 not null);
 INSERT INTO "kysely_migration_lock" VALUES ('migration_lock',0);
 CREATE TABLE "users" ("id" text not null primary key, "username" text not null unique, "email" text unique, "displayName" text not null, "role" text not null, "partyId" text, "locale" text not null, "passwordHash" text not null, "disabledAt" text, "createdAt" text not null);
@@ -200,7 +201,6 @@ CREATE INDEX orders_open_by_driver on orders ("driverId", "dueDate", id, stage) 
 CREATE INDEX orders_delivered_by_driver on orders ("driverId", "deliveredAt", id) where "deliveredAt" is not null;
 CREATE INDEX order_lines_by_order on order_lines ("orderId", position);
 CREATE INDEX order_lines_by_root on order_lines ("rootLineId");
-CREATE INDEX order_lines_pending on order_lines ("productId", pending) where pending is not null;
 CREATE INDEX order_events_by_order on order_events ("orderId", id);
 CREATE INDEX signatures_by_order on signatures ("orderId");
 CREATE INDEX outstanding_open on outstanding ("partyId", id, kind, "resolvedAt") where "resolvedAt" is null;
@@ -266,4 +266,9 @@ CREATE INDEX credits_in_review on credits ("submissionId") where "submissionId" 
 CREATE INDEX credits_held on credits ("driverId")
      where "driverId" is not null and method = 'cash' and "handInId" is null and "reversedAt" is null;
 CREATE INDEX hand_ins_by_driver on hand_ins ("driverId", at);
+CREATE INDEX order_lines_pending on order_lines ("productId", pending, "qtyOrdered", "qtyLoaded", "fixedShare") where pending is not null;
+CREATE INDEX order_lines_called_off on order_lines ("productId", "orderType", "orderId")
+     where "removedAt" is null and pending is null and "qtyDelivered" is null;
+CREATE INDEX orders_stopped_by_party on orders ("partyId", type, id) where "stoppedAt" is not null;
+CREATE INDEX van_items_settled on van_items (id) where outcome in ('shelved', 'written_off', 'lost');
 COMMIT;

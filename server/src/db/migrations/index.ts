@@ -24,6 +24,5 @@ export const migrations: Record<string, Migration> = {
   '0018_money': await import('./0018_money'),
   '0019_shares': await import('./0019_shares'),
   '0020_costs': await import('./0020_costs'),
-  '0022_large_days': await import('./0022_large_days'),
-  '0022_settled_goods': await import('./0022_settled_goods'),
+  '0021_large_days': await import('./0021_large_days'),
 };

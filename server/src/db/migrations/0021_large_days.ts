@@ -7,6 +7,7 @@ const INDEXES = [
   `order_lines_called_off on order_lines ("productId", "orderType", "orderId")
      where "removedAt" is null and pending is null and "qtyDelivered" is null`,
   'orders_stopped_by_party on orders ("partyId", type, id) where "stoppedAt" is not null',
+  `van_items_settled on van_items (id) where outcome in ('shelved', 'written_off', 'lost')`,
 ];
 
 export async function up(db: MigrationDb): Promise<void> {
