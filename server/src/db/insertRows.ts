@@ -1,8 +1,7 @@
 import type {Insertable, Kysely} from 'kysely';
 import type {Db} from './dialect';
 import {inBatches} from './inBatches';
-import {compiledOnce} from './prepared';
-import {runCompiled} from './runCompiled';
+import {compiledOnce, withParameters} from './prepared';
 import type {Tables} from './tables';
 
 type AnyRow = Record<string, unknown>;
@@ -37,11 +36,11 @@ export function insertRows<Table extends keyof Tables>(
   overwrite: readonly (keyof Tables[Table] & string)[] = [],
 ): Promise<void> {
   const columns = columnsOf(rows);
-  return inBatches(rows as readonly AnyRow[], async batch => {
+  return inBatches(rows as readonly AnyRow[], batch => {
     const shape = `${table} ${batch.length} ${columns} ${overwrite}`;
     const query = compileInsert(db, shape, () => buildInsert(db, table, columns, batch.length, overwrite));
     const parameters: unknown[] = [];
     for (const row of batch) for (const column of columns) parameters.push(row[column] ?? null);
-    return runCompiled(db, query, parameters);
+    return db.executeQuery(withParameters(query, parameters));
   });
 }

@@ -1,7 +1,6 @@
 import {Kysely, PostgresDialect, type PostgresPoolClient} from 'kysely';
 import type {Pool, PoolClient, QueryResult} from 'pg';
 import type {Db} from './dialect';
-import {onItsConnection, type RunStatement} from './runCompiled';
 
 /** One PostgreSQL transaction. Its statements run in the order sent, and those started together travel together. */
 class Pipeline {
@@ -44,6 +43,5 @@ export async function inPipeline<Result>(pool: Pool, work: (transaction: Db) => 
   const pipeline = new Pipeline(await pool.connect());
   const connection = {query: pipeline.query.bind(pipeline), release() {}} as unknown as PostgresPoolClient;
   const db: Db = new Kysely({dialect: new PostgresDialect({pool: {connect: async () => connection, async end() {}}})});
-  const run: RunStatement = (text, values) => pipeline.query(text, values).then(result => result.rows);
-  return pipeline.run(() => onItsConnection(db, run, () => work(db)));
+  return pipeline.run(() => work(db));
 }

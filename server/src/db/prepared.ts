@@ -1,7 +1,6 @@
 import {sql, type Compilable, type CompiledQuery, type RawBuilder} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import {isPostgres, type Db} from './dialect';
-import {runCompiled} from './runCompiled';
 import {nameStatement} from './statementNames';
 
 /** A number that the builder can read, and write into the statement. Each value gets a statement of its own. */
@@ -50,6 +49,13 @@ function slotsFor(input: unknown, next: () => number): unknown {
   return Object.fromEntries(Object.entries(input as object).map(([key, part]) => [key, slotsFor(part, next)]));
 }
 
+export const withParameters = ({sql: text, query, queryId}: CompiledQuery, parameters: unknown[]): CompiledQuery => ({
+  sql: text,
+  query,
+  queryId,
+  parameters,
+});
+
 /** Building a query costs more than running it, so it is built once for each shape. */
 export function compiledOnce() {
   const byShape = new LRUCache<string, CompiledQuery>({maxSize: 200_000, sizeCalculation: query => query.sql.length});
@@ -65,17 +71,22 @@ export function compiledOnce() {
   };
 }
 
-/** For the queries that most requests run. */
-export function prepared<Shape, Row>(build: (db: Db, input: Shape) => Compilable<Row>) {
+function binder<Shape>(build: (db: Db, input: Shape) => Compilable) {
   const compile = compiledOnce();
-  return async (db: Db, input: ValuesFor<Shape>): Promise<Row[]> => {
+  return (db: Db, input: ValuesFor<Shape>): CompiledQuery => {
     const values: unknown[] = [];
     let index = 0;
     const query = compile(db, shapeOf(input, values), () => build(db, slotsFor(input, () => index++) as Shape));
     const parameters: unknown[] = [];
     for (const each of query.parameters) parameters.push(each instanceof Slot ? values[each.index] : each);
-    return runCompiled<Row>(db, query, parameters);
+    return withParameters(query, parameters);
   };
+}
+
+/** For the queries that most requests run. */
+export function prepared<Shape, Row>(build: (db: Db, input: Shape) => Compilable<Row>) {
+  const bind = binder(build);
+  return async (db: Db, input: ValuesFor<Shape>): Promise<Row[]> => (await db.executeQuery<Row>(bind(db, input))).rows;
 }
 
 /** A prepared write or lock whose answer nobody reads. */

@@ -1,5 +1,4 @@
 import {CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, type DatabaseConnection} from 'kysely';
-import type {RunStatement} from './runCompiled';
 import {Database} from './sqliteLibrary';
 import {cacheStatements} from './sqliteStatements';
 
@@ -48,13 +47,6 @@ export class EmbeddedDialect extends SqliteDialect {
     this.#config = config;
     this.#readOnly = readOnly;
   }
-
-  readonly runStatement: RunStatement = (text, parameters) => {
-    const statement = this.#config.database.prepare(text);
-    if (statement.reader) return statement.all(parameters);
-    statement.run(parameters);
-    return [];
-  };
 
   override createDriver() {
     return this.#readOnly ? new SqliteDriver(this.#config) : new ImmediateDriver(this.#config);

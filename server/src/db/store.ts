@@ -1,13 +1,17 @@
 import {Kysely, PostgresDialect} from 'kysely';
 import type {Pool} from 'pg';
 import type {Db} from './dialect';
-import type {RunStatement} from './runCompiled';
 
 export const IN_MEMORY = ':memory:';
 
 export type StoreLocation = {kind: 'sqlite'; file: string} | {kind: 'postgres'; url: string};
 
-export type Store = {db: Db; location: StoreLocation} & ({pool: Pool} | {pool?: undefined; runStatement: RunStatement});
+export interface Store {
+  db: Db;
+  location: StoreLocation;
+  /** Only on PostgreSQL. */
+  pool?: Pool;
+}
 
 /** Opens without migrating; `store.db.destroy()` closes. `readOnly` is for a second connection to a SQLite file. */
 export async function openStore(location: StoreLocation, {readOnly = false} = {}): Promise<Store> {
@@ -17,8 +21,7 @@ export async function openStore(location: StoreLocation, {readOnly = false} = {}
     return {db: new Kysely({dialect: new PostgresDialect({pool})}), location, pool};
   }
   const {EmbeddedDialect} = await import('./sqlite');
-  const dialect = new EmbeddedDialect(location.file, readOnly);
-  return {db: new Kysely({dialect}), location, runStatement: dialect.runStatement};
+  return {db: new Kysely({dialect: new EmbeddedDialect(location.file, readOnly)}), location};
 }
 
 export async function withStore<Result>(

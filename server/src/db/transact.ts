@@ -2,10 +2,8 @@ import {CompiledQuery} from 'kysely';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {isDeadlock, type Db} from './dialect';
 import {inPipeline} from './pipeline';
-import {onItsConnection} from './runCompiled';
 import type {Store} from './store';
 
-type EmbeddedStore = Extract<Store, {runStatement: unknown}>;
 type Work<Result> = (transaction: Db) => Promise<Result>;
 
 interface Job {
@@ -34,14 +32,12 @@ async function runInSavepoint(transaction: Db, job: Job): Promise<() => void> {
   return report;
 }
 
-async function commitGroup({db, runStatement}: EmbeddedStore, group: Job[]): Promise<void> {
+async function commitGroup(db: Db, group: Job[]): Promise<void> {
   const reports: (() => void)[] = [];
   try {
-    await db.transaction().execute(transaction =>
-      onItsConnection(transaction, runStatement, async () => {
-        for (const job of group) reports.push(await runInSavepoint(transaction, job));
-      }),
-    );
+    await db.transaction().execute(async transaction => {
+      for (const job of group) reports.push(await runInSavepoint(transaction, job));
+    });
     for (const report of reports) report();
   } catch (error) {
     for (const job of group) job.reject(error);
@@ -54,28 +50,27 @@ async function gathered(group: Job[]): Promise<void> {
 }
 
 /** SQLite has one writer, so writes that arrive together share one flush. None is answered before that flush. */
-function enqueue(store: EmbeddedStore, job: Job): void {
-  const {db} = store;
+function enqueue(db: Db, job: Job): void {
   const waiting = queues.get(db);
   if (waiting && waiting.length < MAX_GROUP) return void waiting.push(job);
   const group = [job];
   queues.set(db, group);
-  void gathered(group).then(() => {
+    void gathered(group).then(() => {
     if (queues.get(db) === group) queues.delete(db);
-    return commitGroup(store, group);
+    return commitGroup(db, group);
   });
 }
 
 /** Runs `work` all or nothing, and again after a deadlock. */
-export async function transact<Result>(store: Store, work: Work<Result>): Promise<Result> {
-  if (!store.pool) {
+export async function transact<Result>({db, pool}: Store, work: Work<Result>): Promise<Result> {
+  if (!pool) {
     return new Promise((resolve, reject) => {
-      enqueue(store, {run: transaction => work(transaction).then(result => () => resolve(result)), reject});
+      enqueue(db, {run: transaction => work(transaction).then(result => () => resolve(result)), reject});
     });
   }
   for (let attempt = 1; ; attempt++) {
     try {
-      return await inPipeline(store.pool, work);
+      return await inPipeline(pool, work);
     } catch (error) {
       if (!isDeadlock(error) || attempt === MAX_ATTEMPTS) throw error;
     }
