@@ -55,7 +55,7 @@ function enqueue(db: Db, job: Job): void {
   if (waiting && waiting.length < MAX_GROUP) return void waiting.push(job);
   const group = [job];
   queues.set(db, group);
-    void gathered(group).then(() => {
+  void gathered(group).then(() => {
     if (queues.get(db) === group) queues.delete(db);
     return commitGroup(db, group);
   });
